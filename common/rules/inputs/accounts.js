@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import { email, language, line } from './fields.js';
+
+export const codeRequestInput = z.object({ email });
+
+export const codeCheckInput = z.object({
+  email,
+  code: z.string().trim().regex(/^\d{6}$/, 'bad_code'),
+});
+
+export const profileInput = z.object({
+  language: language.optional(),
+  pushToken: line(500).nullish(),
+  wantsMail: z.boolean().optional(),
+});

@@ -1,0 +1,50 @@
+// The parts that every input is made of. The app's forms and the server's routes parse with the same schemas.
+import { z } from 'zod';
+import { LANGUAGES, LIMITS } from '../limits.js';
+
+// Control characters other than tab and line ends, and halves of a surrogate pair: no database keeps them intact.
+// eslint-disable-next-line no-control-regex
+const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ud800-\udfff]/u;
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
+const storable = z.string().refine((value) => !UNSTORABLE.test(value), 'bad_characters');
+const inLivingYears = (value) => value >= '2000' && value < '2200';
+
+/** Text that may run over several lines. */
+export const paragraph = (max, min = 0) => storable.trim().normalize('NFC').min(min).max(max);
+
+/** One line: line breaks and runs of spaces, as pasted text has them, become one space. */
+export const line = (max, min = 1) =>
+  storable
+    .overwrite((value) => value.replace(/\s+/g, ' '))
+    .trim()
+    .normalize('NFC')
+    .min(min)
+    .max(max);
+
+export const id = z.string().regex(UUID, 'invalid');
+export const clientId = z.string().regex(/^[\x21-\x7e]{1,100}$/, 'invalid');
+export const name = line(LIMITS.name);
+export const language = z.enum(LANGUAGES);
+export const photoKeys = (min = 0) => z.array(id).min(min).max(LIMITS.photos);
+
+export const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .min(1)
+  .max(LIMITS.email)
+  .regex(/^[^\s@<>()[\]\\,;:"\p{C}]+@([\p{L}\d-]+\.)+[\p{L}\d-]{2,}$/u, 'bad_email');
+
+export const date = z.iso.date('bad_date').refine(inLivingYears, 'bad_date');
+
+export const instant = z.iso
+  .datetime({ offset: true, error: 'bad_date', abort: true })
+  .refine(inLivingYears, { error: 'bad_date', abort: true })
+  .overwrite((value) => new Date(value).toISOString());
+
+/** For `.check()` on an object with `start` and `end`. */
+export const endNotBeforeStart = z.refine(({ start, end }) => !start || !end || start <= end, {
+  path: ['end'],
+  error: 'end_before_start',
+});

@@ -1,0 +1,40 @@
+const LOCALES = { da: 'da-DK', de: 'de-DE', en: 'en-GB', it: 'it-IT', pl: 'pl-PL', ro: 'ro-RO' };
+
+const DAY_AND_MONTH = { day: 'numeric', month: 'short' };
+const TIME = { hour: '2-digit', minute: '2-digit', hour12: false };
+const CALENDAR_DATE = /^\d{4}-\d{2}-\d{2}$/;
+
+/** Date formats of one language. Each takes a calendar date, or an instant, which it shows in `timeZone`. */
+export function createFormats(language, timeZone) {
+  const format = (fields) => {
+    // Built on first use: a formatter is slow to make, and most screens need two or three.
+    const formatters = {};
+    return (value) => {
+      const zone = CALENDAR_DATE.test(value) ? 'UTC' : timeZone;
+      formatters[zone] ??= new Intl.DateTimeFormat(LOCALES[language], { ...fields, timeZone: zone });
+      return formatters[zone].format(new Date(value));
+    };
+  };
+  const day = format(DAY_AND_MONTH);
+  const date = format({ ...DAY_AND_MONTH, year: 'numeric' });
+
+  return {
+    day,
+    date,
+    fullDate: format({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
+    month: format({ month: 'short' }),
+    weekday: format({ weekday: 'short' }),
+    time: format(TIME),
+    dayAndTime: format({ ...DAY_AND_MONTH, ...TIME }),
+    dateAndTime: format({ ...DAY_AND_MONTH, year: 'numeric', ...TIME }),
+    period: (start, end) => `${day(start)} – ${day(end)}`,
+    /** The params of a stored notice or mail, with `start`, `end`, `date` and `…Date` written out. */
+    params: (params) =>
+      Object.fromEntries(
+        Object.entries(params).map(([param, value]) => [
+          param,
+          value && /^(start|end|date|\w+Date)$/.test(param) ? date(value) : value,
+        ]),
+      ),
+  };
+}

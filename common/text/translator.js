@@ -1,0 +1,14 @@
+import { I18n, useMakePlural as withPluralRule } from 'i18n-js';
+import { da, de, en, it, pl, ro } from 'make-plural/plurals';
+
+// Hermes has no Intl.PluralRules.
+const PLURAL_RULES = { da, de, en, it, pl, ro };
+
+/** `t(key, params)` for one language's texts. `count` picks the plural form. */
+export function createTranslator(language, texts) {
+  const i18n = new I18n({ [language]: texts }, { locale: language });
+  i18n.pluralization.register(language, withPluralRule({ pluralizer: PLURAL_RULES[language] }));
+  // One pass, so that a user's text that looks like a placeholder stays text.
+  i18n.interpolate = (_, text, params) => text.replace(/%\{(\w+)\}/g, (__, param) => params[param] ?? '');
+  return (key, params) => i18n.t(key, params);
+}
