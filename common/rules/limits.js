@@ -20,6 +20,7 @@ export const LIMITS = {
   pictureBytes: 20 * 1024 * 1024,
   picturePixels: 25_000_000,
   importRows: 2000,
+  importCell: 300,
   importBytes: 5 * 1024 * 1024,
   importUnpackedBytes: 50 * 1024 * 1024,
 };
