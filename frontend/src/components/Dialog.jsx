@@ -1,0 +1,60 @@
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useText } from '../contexts/LanguageContext';
+import { useStyles } from '../contexts/ThemeContext';
+import { useIsWide } from '../styles/layout';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+/** A sheet from the bottom on a phone, and a centred box when wide. Escape, Back and a tap outside close it. */
+export function Dialog({ visible, title, onClose, footer, children }) {
+  const styles = useStyles(makeStyles);
+  const { t } = useText();
+  const isWide = useIsWide();
+  const safeArea = useSafeAreaInsets();
+  if (!visible) return null;
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && styles.centred]}>
+        <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            isWide ? styles.box : { marginTop: safeArea.top + 24, paddingBottom: safeArea.bottom + 12 },
+          ]}
+        >
+          <Row justify="space-between" style={styles.heading}>
+            <Text variant="header" heading={2}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('ui.close')} onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const makeStyles = ({ colors }) => ({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  centred: { justifyContent: 'center' },
+  panel: {
+    width: '100%',
+    maxWidth: 520,
+    flexShrink: 1,
+    borderTopLeftRadius: 20,
+    borderTopRightRadius: 20,
+    backgroundColor: colors.card,
+  },
+  box: { marginVertical: 40, paddingBottom: 16, borderBottomLeftRadius: 20, borderBottomRightRadius: 20 },
+  heading: { paddingTop: 10, paddingLeft: 20, paddingRight: 10 },
+  content: { gap: 12, paddingHorizontal: 20, paddingVertical: 4 },
+  footer: { gap: 8, paddingHorizontal: 20, paddingTop: 16, paddingBottom: 4 },
+});

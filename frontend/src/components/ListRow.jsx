@@ -1,0 +1,72 @@
+import { View } from 'react-native';
+import { useText } from '../contexts/LanguageContext';
+import { useStyles } from '../contexts/ThemeContext';
+import { Icon } from './Icon';
+import { RoundIcon } from './RoundIcon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** `leading` replaces the round icon, and `children` go under the subtitle. */
+export function ListRow({
+  icon,
+  tone,
+  leading,
+  overline,
+  title,
+  subtitle,
+  trailing,
+  unread,
+  selected,
+  onPress,
+  chevron = Boolean(onPress),
+  lines,
+  children,
+  style,
+  ...props
+}) {
+  const styles = useStyles(makeStyles);
+  const { t } = useText();
+  const Frame = onPress ? Touchable : View;
+  return (
+    <Frame
+      {...(onPress && { onPress, 'aria-current': selected || undefined })}
+      {...props}
+      style={[styles.row, selected && styles.selected, style]}
+    >
+      {leading ?? (icon && <RoundIcon icon={icon} tone={tone} />)}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          {Boolean(overline) && <Text variant="caption">{overline}</Text>}
+          <Text variant="rowTitle" weight={unread ? 'bold' : undefined} numberOfLines={lines}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="secondary" numberOfLines={lines}>
+              {subtitle}
+            </Text>
+          )}
+          {children}
+        </View>
+        {trailing}
+      </View>
+      {unread && <View role="img" aria-label={t('ui.unread')} style={styles.dot} />}
+      {chevron && <Icon name="chevron-right" />}
+    </Frame>
+  );
+}
+
+const makeStyles = ({ colors, tones }) => ({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+  },
+  selected: { backgroundColor: tones.green.bg, boxShadow: `inset 4px 0 0 ${colors.link}` },
+  // What trails moves under the texts when they would otherwise be squeezed.
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: 1 },
+  dot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.link },
+});

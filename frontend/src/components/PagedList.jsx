@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { useText } from '../contexts/LanguageContext';
+import { Button } from './Button';
+import { CardSlice } from './Card';
+import { EmptyState } from './EmptyState';
+import { Stack } from './Layout';
+import { hasContent, QueryPlaceholder, StaleNotice } from './QueryState';
+import { usePageInsets, useRefreshControl } from './scrolling';
+
+const keyById = (item) => item.id;
+const STAY_AT_TOP = { disabled: true };
+
+/**
+ * The rows of an infinite query whose pages are `{ items }`, in a `<Screen scroll={false}>`.
+ * `items` replaces those rows, to add headings or entries that still wait in the outbox.
+ * `joined` draws them as one card. Other props go to FlashList.
+ */
+export function PagedList({
+  query,
+  items,
+  renderItem,
+  header,
+  empty,
+  skeleton,
+  joined,
+  gap = joined ? 0 : 12,
+  fullWidth,
+  flush,
+  ...props
+}) {
+  const { t } = useText();
+  const insets = usePageInsets(fullWidth);
+  const refreshControl = useRefreshControl(query.refetch);
+  const isLoaded = hasContent(query);
+  const pages = isLoaded ? query.data.pages : undefined;
+  const rows = useMemo(() => items ?? pages?.flatMap((page) => page.items) ?? [], [items, pages]);
+  const column = flush ? undefined : insets.column;
+
+  function loadMore() {
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+  }
+
+  function renderRow(row) {
+    const isLast = row.index === rows.length - 1;
+    return (
+      <View style={[column, { paddingBottom: isLast ? 0 : gap }]}>
+        {joined ? (
+          <CardSlice first={row.index === 0} last={isLast}>
+            {renderItem(row)}
+          </CardSlice>
+        ) : (
+          renderItem(row)
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={keyById}
+      onEndReached={query.isError ? undefined : loadMore}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={STAY_AT_TOP}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      tabIndex={0}
+      ListHeaderComponent={
+        <Stack style={[column, !flush && { paddingTop: insets.top, paddingBottom: header ? 12 : 0 }]}>
+          {header}
+          {isLoaded && <StaleNotice query={query} />}
+        </Stack>
+      }
+      ListFooterComponent={
+        <View style={[insets.column, { paddingTop: rows.length > 0 ? 12 : 0, paddingBottom: insets.bottom }]}>
+          {!isLoaded && <QueryPlaceholder query={query} skeleton={skeleton} />}
+          {isLoaded && rows.length === 0 && !query.hasNextPage && <EmptyState {...empty} />}
+          {query.hasNextPage && (
+            <Button variant="text" label={t('ui.loadMore')} busy={query.isFetchingNextPage} onPress={loadMore} />
+          )}
+        </View>
+      }
+      {...props}
+    />
+  );
+}

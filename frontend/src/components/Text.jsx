@@ -1,0 +1,22 @@
+import { Text as NativeText } from 'react-native';
+import { useStyles, useTheme } from '../contexts/ThemeContext';
+import { weights } from '../styles/type';
+
+const QUIET_VARIANTS = ['secondary', 'caption', 'label'];
+
+/** `color` is a name from `theme.colors` or a colour; `heading` is a level from 1 to 3. */
+export function Text({ variant = 'body', tone, color, weight, align, heading, style, ...props }) {
+  const { colors, tones } = useTheme();
+  const styles = useStyles(makeStyles);
+  const usual = QUIET_VARIANTS.includes(variant) ? colors.secondary : colors.text;
+  const ink = tone ? tones[tone].fg : (colors[color] ?? color ?? usual);
+  return (
+    <NativeText
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...props}
+      style={[styles.base, styles[variant], styles[weight], { color: ink, textAlign: align }, style]}
+    />
+  );
+}
+
+const makeStyles = ({ type }) => ({ base: { flexShrink: 1 }, ...type, ...weights });

@@ -1,0 +1,15 @@
+import { unstable_createElement as createElement } from 'react-native-web';
+
+export function DateInput({ value, onChange, min, max, label, style, textStyle, inputProps }) {
+  return createElement('input', {
+    ...inputProps,
+    type: 'date',
+    'aria-label': label,
+    value: value ?? '',
+    min,
+    // Without a maximum, browsers take six digits for the year.
+    max: max ?? '9999-12-31',
+    onChange: (event) => onChange(event.target.value || undefined),
+    style: [{ boxSizing: 'border-box', width: '100%' }, style, textStyle],
+  });
+}
