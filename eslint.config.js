@@ -47,15 +47,28 @@ const hermesRules = {
   ],
 };
 
-const browserOnly = ['window', 'document', 'navigator', 'localStorage', 'indexedDB', 'location', 'history'].map(
-  (name) => ({ name, message: 'What differs on the web belongs in platform/, as a .web.js file.' }),
-);
+const browserOnly = [
+  'window',
+  'document',
+  'navigator',
+  'localStorage',
+  'indexedDB',
+  'location',
+  'history',
+].map((name) => ({ name, message: 'What differs on the web belongs in platform/, as a .web.js file.' }));
 
 const writtenText = 'Texts belong in common/locales, in all six languages.';
 const textProps = '/^(title|subtitle|label|hint|message|placeholder|aria-label|accessibilityLabel)$/';
 
 export default defineConfig([
-  globalIgnores(['frontend/dist', 'frontend/.expo', 'frontend/android', 'frontend/ios', 'test-results']),
+  globalIgnores([
+    'frontend/dist',
+    'frontend/generated',
+    'frontend/.expo',
+    'frontend/android',
+    'frontend/ios',
+    'test-results',
+  ]),
   js.configs.recommended,
   {
     ignores: ['frontend/**'],
@@ -95,7 +108,10 @@ export default defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: 'JSXText[value=/[A-Za-z]{2}/]', message: writtenText },
-        { selector: `JSXAttribute[name.name=${textProps}] > Literal[value=/[A-Za-z]{2}/]`, message: writtenText },
+        {
+          selector: `JSXAttribute[name.name=${textProps}] > Literal[value=/[A-Za-z]{2}/]`,
+          message: writtenText,
+        },
       ],
     },
   },
@@ -105,7 +121,12 @@ export default defineConfig([
     rules: { 'no-restricted-globals': 'off' },
   },
   {
-    files: ['frontend/**/*.test.{js,jsx}', 'frontend/tests/**', 'frontend/*.config.js', 'frontend/scripts/**'],
+    files: [
+      'frontend/**/*.test.{js,jsx}',
+      'frontend/tests/**',
+      'frontend/*.config.js',
+      'frontend/scripts/**',
+    ],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
     rules: { 'no-restricted-globals': 'off', 'no-restricted-properties': 'off' },
   },

@@ -30,7 +30,12 @@ export function ConfirmProvider({ children }) {
           onClose={() => answer(false)}
           footer={
             <Row wrap>
-              <Button grow variant="outline" label={question.cancelLabel ?? t('ui.cancel')} onPress={() => answer(false)} />
+              <Button
+                grow
+                variant="outline"
+                label={question.cancelLabel ?? t('ui.cancel')}
+                onPress={() => answer(false)}
+              />
               <Button
                 grow
                 variant={question.danger ? 'danger' : 'primary'}

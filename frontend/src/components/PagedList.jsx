@@ -79,7 +79,12 @@ export function PagedList({
           {!isLoaded && <QueryPlaceholder query={query} skeleton={skeleton} />}
           {isLoaded && rows.length === 0 && !query.hasNextPage && <EmptyState {...empty} />}
           {query.hasNextPage && (
-            <Button variant="text" label={t('ui.loadMore')} busy={query.isFetchingNextPage} onPress={loadMore} />
+            <Button
+              variant="text"
+              label={t('ui.loadMore')}
+              busy={query.isFetchingNextPage}
+              onPress={loadMore}
+            />
           )}
         </View>
       }

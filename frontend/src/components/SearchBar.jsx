@@ -49,7 +49,12 @@ export function SearchBar({ label, value = '', onChange, style }) {
       />
       <Icon name="magnify" style={styles.icon} />
       {text !== '' && (
-        <IconButton icon="close" label={t('ui.clearSearch')} onPress={() => search('')} style={styles.clear} />
+        <IconButton
+          icon="close"
+          label={t('ui.clearSearch')}
+          onPress={() => search('')}
+          style={styles.clear}
+        />
       )}
     </View>
   );

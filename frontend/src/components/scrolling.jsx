@@ -37,6 +37,11 @@ export function useRefreshControl(onRefresh) {
   }
 
   return (
-    <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.link} colors={[colors.brand]} />
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      tintColor={colors.link}
+      colors={[colors.brand]}
+    />
   );
 }

@@ -26,7 +26,11 @@ function Line({ label, detail, isChosen, role, disabled, onPress }) {
   const styles = useStyles(makeStyles);
   return (
     <Touchable {...{ role, disabled, onPress }} aria-checked={isChosen} style={styles.line}>
-      <Icon name={isChosen ? 'radiobox-marked' : 'radiobox-blank'} size={24} color={isChosen ? 'link' : 'outline'} />
+      <Icon
+        name={isChosen ? 'radiobox-marked' : 'radiobox-blank'}
+        size={24}
+        color={isChosen ? 'link' : 'outline'}
+      />
       <Stack gap={0} grow>
         <Text weight={isChosen ? 'semibold' : 'regular'}>{label}</Text>
         {Boolean(detail) && <Text variant="secondary">{detail}</Text>}
@@ -40,7 +44,12 @@ export function ChoiceGroup({ options, value, onChange, list, disabled, ...field
   const [Group, Choice] = list ? [Stack, Line] : [Row, Tile];
   return (
     <Field {...field}>
-      <Group role="radiogroup" aria-label={field.label} align="stretch" {...(list ? { gap: 0 } : { wrap: true })}>
+      <Group
+        role="radiogroup"
+        aria-label={field.label}
+        align="stretch"
+        {...(list ? { gap: 0 } : { wrap: true })}
+      >
         {options.map(({ value: own, ...option }) => (
           <Choice
             key={String(own)}

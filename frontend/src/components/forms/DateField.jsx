@@ -8,7 +8,7 @@ import { Field, useControl } from './Field';
 export function DateField({ value, onChange, min, max, ...field }) {
   const { t, format, language } = useText();
   const { noteId, ...control } = useControl(field);
-  
+
   return (
     <Field {...field} noteId={noteId}>
       <Row gap={0} align="flex-start">

@@ -1,0 +1,24 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// A module runs when it is first used, so a start pays only for the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+// The web build sets ICON_SUBSET to a folder with the icons in use, in place of all 7,000.
+const ICON_FILES = { 'MaterialDesignIcons.json': 'icons.json', 'MaterialDesignIcons.ttf': 'icons.woff2' };
+
+config.resolver.assetExts.push('woff2');
+config.resolver.resolveRequest = (context, name, platform) => {
+  const subset = process.env.ICON_SUBSET && ICON_FILES[path.basename(name)];
+  return context.resolveRequest(
+    context,
+    subset ? path.join(process.env.ICON_SUBSET, subset) : name,
+    platform,
+  );
+};
+
+module.exports = config;

@@ -1,0 +1,92 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { clearInitialURL } from 'expo-linking';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { enableScreens } from 'react-native-screens';
+import { useIsWide } from '../components';
+import { Container } from './Container';
+import { signedInLinking, TABS } from './links';
+import { routesOf } from './routes';
+import { pushedScreenLayout, tabScreenLayout } from './ScreenFrame';
+import { Sidebar } from './Sidebar';
+import { TabBar } from './TabBar';
+
+// Off by default on the web, where the controls of hidden tabs would then stay within the keyboard's reach.
+enableScreens();
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+const NO_HEADER = { headerShown: false };
+
+/** Lets any screen go to a tab by its name, without knowing whether it is a tab for this role. */
+const reachingTabs = (tabs) => (router) => ({
+  getStateForAction(state, action, options) {
+    const { name, params } = action.payload ?? {};
+    const isToTab = tabs.some((tab) => tab.name === name);
+    const meant = isToTab ? StackActions.popTo(TABS, { screen: name, params }) : action;
+    return router.getStateForAction(state, meant, options);
+  },
+});
+
+function Shell({ routes, state, navigation, children }) {
+  const current = getFocusedRouteNameFromRoute(state.routes[0]) ?? routes.tabs[0]?.name;
+  return (
+    <View style={styles.shell}>
+      {useIsWide() && <Sidebar {...routes} current={current} onOpen={(name) => navigation.navigate(name)} />}
+      <View style={styles.fill}>{children}</View>
+    </View>
+  );
+}
+
+function RoleTabs({ routes }) {
+  const isWide = useIsWide();
+  return (
+    <Tabs.Navigator
+      backBehavior="history"
+      screenOptions={NO_HEADER}
+      screenLayout={tabScreenLayout}
+      tabBar={(bar) => !isWide && <TabBar {...routes} {...bar} />}
+    >
+      {routes.tabs.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+export function RoleNavigator({ role }) {
+  const routes = useMemo(() => routesOf(role), [role]);
+  const linking = useMemo(() => signedInLinking(routes), [routes]);
+  return (
+    <GestureHandlerRootView>
+      <Container linking={linking} onReady={clearInitialURL}>
+        <Stack.Navigator
+          screenOptions={NO_HEADER}
+          UNSTABLE_router={reachingTabs(routes.tabs)}
+          layout={(stack) => <Shell routes={routes} {...stack} />}
+        >
+          <Stack.Screen name={TABS}>
+            {() => routes.tabs.length > 0 && <RoleTabs routes={routes} />}
+          </Stack.Screen>
+          {routes.pushed.map(({ name, component, options }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={options}
+              layout={pushedScreenLayout}
+            />
+          ))}
+        </Stack.Navigator>
+      </Container>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  shell: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,95 @@
+import { Pressable, View } from 'react-native';
+import { Badge, Icon, Text, Touchable } from '../components';
+import { useText } from '../contexts/LanguageContext';
+import { useStyles } from '../contexts/ThemeContext';
+import { CENTRE_BUTTON_RISE } from '../styles/layout';
+import { useTab } from './useTab';
+
+const LABEL = { variant: 'tab', numberOfLines: 1, maxFontSizeMultiplier: 1.2, adjustsFontSizeToFit: true };
+
+function Tab({ tab, isCurrent, onPress }) {
+  const styles = useStyles(makeStyles);
+  const { label, count, icon, accessibility } = useTab(tab, isCurrent);
+  const color = isCurrent ? 'link' : 'secondary';
+  return (
+    <Touchable {...accessibility} onPress={onPress} style={styles.slot}>
+      <View>
+        <Icon name={icon} size={24} color={color} />
+        <Badge count={count} style={styles.badge} />
+      </View>
+      <Text {...LABEL} color={color} weight={isCurrent ? 'bold' : 'medium'}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+function CentreButton({ action, onPress }) {
+  const styles = useStyles(makeStyles);
+  const { t } = useText();
+  return (
+    <Pressable
+      role="button"
+      aria-label={t(`navigation.actions.${action.name}`)}
+      onPress={onPress}
+      style={[styles.slot, styles.centre]}
+    >
+      {({ pressed }) => (
+        <>
+          <View style={[styles.disc, pressed && styles.pressed]}>
+            <Icon name={action.icon} size={28} color="onBrand" />
+          </View>
+          <Text {...LABEL} color="secondary">
+            {t(`navigation.tabs.${action.name}`)}
+          </Text>
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+export function TabBar({ tabs, action, state, navigation, insets }) {
+  const styles = useStyles(makeStyles);
+  const slots = tabs.map((tab, index) => (
+    <Tab
+      key={tab.name}
+      tab={tab}
+      isCurrent={index === state.index}
+      onPress={() => navigation.navigate(tab.name, state.routes[index].params)}
+    />
+  ));
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {slots.slice(0, 2)}
+      {action && <CentreButton action={action} onPress={() => navigation.navigate(action.name)} />}
+      {slots.slice(2)}
+    </View>
+  );
+}
+
+const makeStyles = ({ colors, radius, shadow }) => ({
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.card },
+  slot: {
+    flex: 1,
+    minHeight: 60,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 2,
+    paddingBottom: 7,
+    borderRadius: radius.control,
+  },
+  badge: { position: 'absolute', top: -7, left: 15 },
+  centre: { marginTop: -CENTRE_BUTTON_RISE, gap: 1 },
+  disc: {
+    width: 64,
+    height: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: 4,
+    borderColor: colors.card,
+    backgroundColor: colors.brand,
+    ...shadow,
+  },
+  pressed: { backgroundColor: colors.outbox },
+});

@@ -1,0 +1,41 @@
+// Addresses and screens. The web app lives under /app; a phone's links may leave that out.
+import { getStateFromPath } from '@react-navigation/native';
+import { createURL, getLinkingURL } from 'expo-linking';
+
+export const TABS = 'Tabs';
+
+const BASE = '/app';
+const SIGN_IN = { screens: { SignIn: 'sign-in' } };
+
+const withoutBase = (path) => `/${path.replace(/^\/*(app\b\/*)?/, '')}`;
+const screensOf = (routes) =>
+  Object.fromEntries(routes.map(({ name, path, parse }) => [name, { path, parse }]));
+const resolve = (path, config) => getStateFromPath(BASE + withoutBase(path), { path: BASE, ...config });
+
+const linking = (config, stateOf) => ({
+  prefixes: [createURL('/')],
+  config: { path: BASE, ...config },
+  // The latest link rather than the first, so that one opened while signed out is still there after sign-in.
+  getInitialURL: getLinkingURL,
+  getStateFromPath: stateOf,
+});
+
+/** Every address leads to sign-in. The one that was asked for rides along as `next`, and so survives a reload. */
+export const signedOutLinking = ({ keepsDestination }) =>
+  linking(SIGN_IN, (path) => {
+    const next = withoutBase(path);
+    const params = keepsDestination && next !== '/' ? { next } : undefined;
+    return resolve(path, SIGN_IN) ?? { routes: [{ name: 'SignIn', params }] };
+  });
+
+/** The tabs always lie under a linked screen, so there is a way back. An unknown address opens the first tab. */
+export function signedInLinking({ tabs, pushed }) {
+  const config = {
+    initialRouteName: TABS,
+    screens: { [TABS]: { screens: screensOf(tabs) }, ...screensOf(pushed) },
+  };
+  return linking(config, (path) => {
+    const next = resolve(path, SIGN_IN)?.routes[0].params?.next;
+    return resolve(String(next ?? path), config) ?? { routes: [{ name: TABS }] };
+  });
+}

@@ -1,0 +1,35 @@
+// What each role finds in the tab bar or the sidebar. A tab's label is `navigation.tabs.<name>`.
+const tab = (name, icon, activeIcon) => ({ name, icon, activeIcon });
+
+const inbox = tab('Inbox', 'inbox-full-outline', 'inbox-full');
+const settings = tab('Settings', 'cog-outline', 'cog');
+
+export const MENUS = {
+  resident: {
+    tabs: [
+      tab('Home', 'home-outline', 'home'),
+      tab('Reports', 'clipboard-text-outline', 'clipboard-text'),
+      tab('Messages', 'message-text-outline', 'message-text'),
+      settings,
+    ],
+    action: { name: 'ReportDefect', icon: 'camera' },
+  },
+  company: {
+    tabs: [
+      tab('Portfolio', 'office-building-outline', 'office-building'),
+      inbox,
+      tab('People', 'account-group-outline', 'account-group'),
+      settings,
+    ],
+    action: { name: 'Invite', icon: 'plus' },
+  },
+  staff: {
+    tabs: [
+      tab('Today', 'calendar-check-outline', 'calendar-check'),
+      inbox,
+      tab('Threads', 'message-text-outline', 'message-text'),
+      tab('More', 'dots-horizontal-circle-outline', 'dots-horizontal-circle'),
+    ],
+    action: { name: 'Clock', icon: 'timer-outline' },
+  },
+};
