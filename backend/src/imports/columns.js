@@ -1,0 +1,110 @@
+import { datesIn } from './dates.js';
+import { fieldOfHeading } from './headings.js';
+import { languageOf } from './languages.js';
+import { hasAddress, looksLikeName } from './people.js';
+
+const ROWS_TO_JUDGE_BY = 50;
+const NAME_FIELDS = ['name', 'surnameFirst', 'firstName', 'lastName'];
+
+// An earlier year is a birthday.
+const stayDatesIn = (cell) => datesIn(cell).filter(({ year }) => year >= 2015 && year < 2060);
+const isStayDate = (cell) => stayDatesIn(cell).length === 1;
+const isPeriod = (cell) => stayDatesIn(cell).length === 2;
+const isRoomLabel = (cell) => /^(\p{L}+ )?\p{L}?[-.]?\d{1,4}([-.]?\p{L}|[-.]\d{1,3})?$/u.test(cell);
+
+// "From" can head a column of home towns, and "Mail" one of ticks.
+const FITS = { email: hasAddress, start: isStayDate, end: isStayDate, period: isPeriod };
+
+export const headingCount = (cells) =>
+  cells.some(hasAddress) ? 0 : new Set(cells.map(fieldOfHeading).filter(Boolean)).size;
+
+/** The row that names most columns, above the first person. */
+function findHeader(rows) {
+  let header;
+  for (const row of rows.slice(0, ROWS_TO_JUDGE_BY)) {
+    if (header && row.cells.some(hasAddress)) break;
+    if (headingCount(row.cells) > (header ? headingCount(header.cells) : 1)) header = row;
+  }
+  return header;
+}
+
+function describeColumns(header, rows) {
+  const sample = rows.slice(0, ROWS_TO_JUDGE_BY);
+  const width = Math.max(header?.cells.length ?? 0, ...sample.map(({ cells }) => cells.length));
+  return Array.from({ length: width }, (_, index) => {
+    const values = sample.map(({ cells }) => cells[index]).filter(Boolean);
+    const heading = header?.cells[index] ?? '';
+    return {
+      index,
+      heading,
+      field: fieldOfHeading(heading),
+      variety: new Set(values).size,
+      some: (test) => values.some(test),
+      mostly: (test) => values.length > 0 && values.filter(test).length >= values.length / 2,
+    };
+  });
+}
+
+function byHeadings(columns) {
+  const found = {};
+  for (const column of columns.filter(({ field }) => field)) {
+    const earlier = found[column.field];
+    const fits = FITS[column.field];
+    if (!earlier || (fits && !earlier.some(fits) && column.some(fits))) found[column.field] = column;
+  }
+  return found;
+}
+
+/** Fills in the fields that no heading named, from what the remaining columns hold. */
+function addByContent(found, columns) {
+  const spare = (test) =>
+    columns.filter(
+      (column) => !column.field && !Object.values(found).includes(column) && column.mostly(test),
+    );
+
+  // A foreman's address repeats down its column, and the crew's own do not.
+  found.email ??= spare(hasAddress).sort((one, other) => other.variety - one.variety)[0];
+  found.language ??= spare(languageOf).at(-1);
+
+  const missing = ['start', 'end'].filter((field) => !found[field]);
+  const dates = spare(isStayDate);
+  if (dates.length === missing.length) missing.forEach((field, index) => (found[field] = dates[index]));
+  if (!found.start && !found.end) found.period ??= spare(isPeriod)[0];
+
+  if (!NAME_FIELDS.some((field) => found[field])) {
+    // A trade or an employer repeats down its column.
+    const varied = spare(looksLikeName).filter(({ variety }) => variety > found.email?.variety / 2);
+    Object.assign(found, nameColumns(varied));
+  }
+  // To the left of the address, a short number is the row's own.
+  found.room ??= spare(isRoomLabel).find(({ heading, index }) => !heading && index > found.email?.index);
+}
+
+function nameColumns(columns) {
+  const isFullName = (cell) => cell.includes(' ');
+  const [first, second] = columns;
+  if (!first || first.mostly(isFullName)) return { name: first };
+  if (second?.index === first.index + 1) return { firstName: first, lastName: second };
+  return { name: columns.find((column) => column.mostly(isFullName)) ?? first };
+}
+
+/** Splits a table into the rows `above` its list and the list's `body`, with each field's column in `indexes`. */
+export function findColumns(rows) {
+  const header = findHeader(rows);
+  const firstPerson = rows.findIndex(({ cells }) => cells.some(hasAddress));
+  const people = rows.filter(({ cells }) => cells.some(hasAddress));
+  const body = rows.slice(header ? rows.indexOf(header) + 1 : 0);
+  const columns = describeColumns(header, header && people.length === 0 ? body : people);
+  const found = byHeadings(columns);
+  addByContent(found, columns);
+
+  const indexes = Object.fromEntries(
+    Object.entries(found).flatMap(([field, column]) => (column ? [[field, column.index]] : [])),
+  );
+  // With no header, a first person whose address is mistyped must not pass for a title.
+  const isPerson = ({ cells }) =>
+    cells.some(hasAddress) ||
+    (/\w\.\w|@/.test(cells[indexes.email] ?? '') && cells.filter(Boolean).length > 1);
+  const start = header ? rows.indexOf(header) + 1 : Math.min(firstPerson, rows.findIndex(isPerson));
+  return { indexes, above: rows.slice(0, start), body: rows.slice(start) };
+}

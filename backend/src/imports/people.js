@@ -1,0 +1,34 @@
+const NAME = /^\p{L}[\p{L}\p{M} .,'’`´-]*$/u;
+const SUFFIX = /^(jr|sr|jun|sen|ii|iii)\.?$/i;
+const SURNAME_THEN_REST = /^((?:(?:d[aeiu]|de[lr]|dell[ao]|dal|l[aeo]|v[ao]n) )*\S+) (.+)$/i;
+
+export const hasAddress = (cell) => /\S@\S/.test(cell);
+
+export const looksLikeName = (cell) => NAME.test(cell);
+
+/** The address in "mailto:ana@…" or "Ana <ana@…>". Any other cell stays as typed, to be shown with its error. */
+export function addressOf(cell) {
+  const bracketed = cell.match(/^[^@]*[<(]([^<>()]+@[^<>()]+)[>)]$/)?.[1];
+  return (bracketed ?? cell)
+    .trim()
+    .replace(/^mailto:|[.,;]+$/gi, '')
+    .toLowerCase();
+}
+
+const nameBesideAddress = (cell) => cell.match(/^"?([^@"]+?)"? ?[<(].+@/)?.[1] ?? '';
+
+function givenNameFirst(name) {
+  const parts = name.split(/ ?, ?/);
+  return parts.length === 2 && !SUFFIX.test(parts[1]) ? `${parts[1]} ${parts[0]}`.trim() : name;
+}
+
+/** One name, given name first, from whichever name columns a list has. */
+export function nameOf({ name, surnameFirst, firstName, middleName, lastName, email = '' }) {
+  const join = (given, family) => [given, middleName, family].filter(Boolean).join(' ');
+  if (firstName && lastName) return join(firstName, lastName);
+  // Beside "Vorname", "Name" is the surname; beside "Cognome", "Nome" is the given name.
+  const part = firstName || lastName;
+  if (name && part && !` ${name} `.includes(` ${part} `)) return join(firstName || name, lastName || name);
+  if (surnameFirst && !surnameFirst.includes(',')) return surnameFirst.replace(SURNAME_THEN_REST, '$2 $1');
+  return givenNameFirst(name || surnameFirst || part || nameBesideAddress(email));
+}
