@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useText } from '../contexts/LanguageContext';
 import { Button } from './Button';
@@ -13,7 +12,7 @@ const keyById = (item) => item.id;
 const STAY_AT_TOP = { disabled: true };
 
 /**
- * The rows of an infinite query whose pages are `{ items }`, in a `<Screen scroll={false}>`.
+ * The rows of a `usePagedList` query, in a `<Screen scroll={false}>`.
  * `items` replaces those rows, to add headings or entries that still wait in the outbox.
  * `joined` draws them as one card. Other props go to FlashList.
  */
@@ -34,13 +33,8 @@ export function PagedList({
   const insets = usePageInsets(fullWidth);
   const refreshControl = useRefreshControl(query.refetch);
   const isLoaded = hasContent(query);
-  const pages = isLoaded ? query.data.pages : undefined;
-  const rows = useMemo(() => items ?? pages?.flatMap((page) => page.items) ?? [], [items, pages]);
+  const rows = items ?? (isLoaded ? query.items : []);
   const column = flush ? undefined : insets.column;
-
-  function loadMore() {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
-  }
 
   function renderRow(row) {
     const isLast = row.index === rows.length - 1;
@@ -62,7 +56,7 @@ export function PagedList({
       data={rows}
       renderItem={renderRow}
       keyExtractor={keyById}
-      onEndReached={query.isError ? undefined : loadMore}
+      onEndReached={query.isError ? undefined : query.loadMore}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"
@@ -83,7 +77,7 @@ export function PagedList({
               variant="text"
               label={t('ui.loadMore')}
               busy={query.isFetchingNextPage}
-              onPress={loadMore}
+              onPress={query.loadMore}
             />
           )}
         </View>

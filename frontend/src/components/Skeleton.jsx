@@ -12,7 +12,7 @@ export function Skeleton({ width, height = 14, radius = 7, style }) {
 export function SkeletonList({ rows = 4 }) {
   const { t } = useText();
   return (
-    <Stack role="progressbar" aria-label={t('ui.loading')}>
+    <Stack role="progressbar" aria-busy aria-label={t('ui.loading')}>
       {Array.from({ length: rows }, (_, row) => (
         <Card key={row} dense style={{ opacity: 1 - row / (rows + 1) }}>
           <Row gap={12}>

@@ -1,11 +1,21 @@
-import { ErrorBoundary, Screen, ScreenChrome } from '../components';
+import { ErrorBoundary, Screen, ScreenChrome, Text, useIsWide } from '../components';
 import { useText } from '../contexts/LanguageContext';
 import { OfflineBanner, OutboxBadge } from '../features/settings';
 import { Bell } from '../features/updates';
 
-const everywhere = { status: <OutboxBadge />, banner: <OfflineBanner /> };
-const TAB = { ...everywhere, isTab: true, actions: <Bell /> };
-const PUSHED = { ...everywhere, canGoBack: true };
+function TabStatus() {
+  const { format } = useText();
+  return (
+    <>
+      {useIsWide() && <Text variant="secondary" color="onBrand" style={{ marginHorizontal: 12 }}>{format.fullDate(useToday())}</Text>}
+      <OutboxBadge />
+    </>
+  );
+}
+
+const banner = <OfflineBanner />;
+const TAB = { isTab: true, status: <TabStatus />, actions: <Bell />, banner };
+const PUSHED = { canGoBack: true, status: <OutboxBadge />, banner };
 
 function ScreenFrame({ chrome, children }) {
   const { t } = useText();

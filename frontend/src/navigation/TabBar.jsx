@@ -13,13 +13,9 @@ function Tab({ tab, isCurrent, onPress }) {
   const color = isCurrent ? 'link' : 'secondary';
   return (
     <Touchable {...accessibility} onPress={onPress} style={styles.slot}>
-      <View>
-        <Icon name={icon} size={24} color={color} />
-        <Badge count={count} style={styles.badge} />
-      </View>
+<Icon name={icon} size={24} color={color} />
       <Text {...LABEL} color={color} weight={isCurrent ? 'bold' : 'medium'}>
-        {label}
-      </Text>
+{label}</Text><Badge count={count} style={styles.badge} />
     </Touchable>
   );
 }
@@ -78,7 +74,7 @@ const makeStyles = ({ colors, radius, shadow }) => ({
     paddingBottom: 7,
     borderRadius: radius.control,
   },
-  badge: { position: 'absolute', top: -7, left: 15 },
+  badge: { position: 'absolute', top: 4, left: '50%', marginLeft: 3 },
   centre: { marginTop: -CENTRE_BUTTON_RISE, gap: 1 },
   disc: {
     width: 64,

@@ -10,6 +10,6 @@ export function DateInput({ value, onChange, min, max, label, style, textStyle, 
     // Without a maximum, browsers take six digits for the year.
     max: max ?? '9999-12-31',
     onChange: (event) => onChange(event.target.value || undefined),
-    style: [{ boxSizing: 'border-box', width: '100%' }, style, textStyle],
+    style: [{ boxSizing: 'border-box', width: '100%', height: 44, borderStyle: 'solid' }, style, textStyle],
   });
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Platform, Pressable, Text, View } from 'react-native';
 
 /** Android's picker is a field that opens a list. On iOS it is a tall wheel, so a field unfolds it. */
-export function SelectInput({ label, labels, index, onChange, style, textStyle }) {
+export function SelectInput({ label, labels, index, onChange, arrow, style, textStyle }) {
   const [isOpen, setOpen] = useState(false);
   const picker = (
     <Picker
@@ -32,9 +32,9 @@ export function SelectInput({ label, labels, index, onChange, style, textStyle }
         aria-valuetext={labels[index]}
         aria-expanded={isOpen}
         onPress={() => setOpen(!isOpen)}
-        style={({ pressed }) => [style, { opacity: pressed ? 0.7 : 1 }]}
+        style={({ pressed }) => [style, { paddingRight: 36, opacity: pressed ? 0.7 : 1 }]}
       >
-        <Text style={textStyle}>{labels[index]}</Text>
+        <Text style={textStyle}>{labels[index]}</Text>{arrow}
       </Pressable>
       {isOpen && picker}
     </>

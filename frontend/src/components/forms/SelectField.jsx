@@ -1,5 +1,6 @@
 import { useText } from '../../contexts/LanguageContext';
 import { SelectInput } from '../../platform/SelectInput';
+import { Icon } from '../Icon';
 import { Field, useControl } from './Field';
 
 /** `options` are `{ value, label }`; a value may be of any kind, null included. */
@@ -10,7 +11,7 @@ export function SelectField({ options, value, onChange, placeholder, ...field })
   const choices = isChosen ? options : [{ value, label: placeholder ?? t('ui.choose') }, ...options];
   return (
     <Field {...field} noteId={noteId}>
-      <SelectInput
+      <SelectInput arrow={<Icon name="chevron-down" style={{ position: 'absolute', right: 12, top: 12, pointerEvents: 'none' }} />}
         {...control}
         label={field.label}
         labels={choices.map((choice) => choice.label)}

@@ -1,0 +1,55 @@
+import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
+import { WEB_BUILD } from '../../backend/src/http/webApp.js';
+import { startServer } from '../../backend/tests/support/server.js';
+import { launchBrowser, PHONE, watchForFaults } from './browser.js';
+
+const PATIENCE = 20_000;
+
+/** Goes through the sign-in screen, in whatever language it shows. */
+export async function signInOn(page, email, code) {
+  const emailField = page.locator('input[autocomplete="email"]');
+  await emailField.fill(email);
+  await emailField.press('Enter');
+  await page.locator('input[autocomplete="one-time-code"]').fill(code);
+  await page.waitForURL((url) => url.pathname !== '/app/sign-in');
+}
+
+/**
+ * The real server (all that `startServer` gives) and a browser to use it with.
+ * `stop()` fails if any page had an error, broke its security policy or asked another host for something.
+ */
+export async function startApp(serverOptions) {
+  assert.ok(existsSync(`${WEB_BUILD}index.html`), 'The web app is not built. Run: npm run build');
+  const browser = await launchBrowser();
+  const server = await startServer(serverOptions);
+  const faults = [];
+
+  /**
+   * A new device, showing `path` to `person` (anything with an `email`), or signed out with null.
+   * `device` holds Playwright's context options, such as `...LAPTOP`, `locale`, `colorScheme` and `timezoneId`.
+   */
+  async function open(person, path = '/', device = {}) {
+    const context = await browser.newContext({
+      ...PHONE,
+      locale: 'en-GB',
+      timezoneId: 'Europe/Copenhagen',
+      baseURL: server.url,
+      ...device,
+    });
+    context.setDefaultTimeout(PATIENCE);
+    await watchForFaults(context, server.url, (fault) => faults.push(fault));
+    const page = await context.newPage();
+    await page.goto(`/app${path}`);
+    if (person) await signInOn(page, person.email, await server.codeFor(person.email));
+    return page;
+  }
+
+  async function stop() {
+    await browser.close();
+    await server.stop();
+    assert.deepEqual(faults, []);
+  }
+
+  return { ...server, open, stop };
+}
