@@ -9,7 +9,9 @@ const settled = (page) =>
   page.waitForFunction(
     () =>
       document.fonts.status === 'loaded' &&
-      ![...document.querySelectorAll('[aria-busy="true"]')].some((element) => element.checkVisibility()) &&
+      ![...document.querySelectorAll('[aria-busy="true"]')].some((element) =>
+        element.checkVisibility({ visibilityProperty: true }),
+      ) &&
       [...document.images].every((image) => image.complete || image.loading === 'lazy'),
   );
 

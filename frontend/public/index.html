@@ -31,6 +31,11 @@
       :focus-visible {
         outline-offset: -1px;
       }
+      /* The navigators take covered screens out of the layout, which would send their lists back to the top. */
+      [style*='display: none']:has([role='banner']) {
+        display: flex !important;
+        visibility: hidden;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #111827;

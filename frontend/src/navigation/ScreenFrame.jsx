@@ -2,12 +2,17 @@ import { ErrorBoundary, Screen, ScreenChrome, Text, useIsWide } from '../compone
 import { useText } from '../contexts/LanguageContext';
 import { OfflineBanner, OutboxBadge } from '../features/settings';
 import { Bell } from '../features/updates';
+import { serverNow } from '../services/serverClock';
 
 function TabStatus() {
   const { format } = useText();
   return (
     <>
-      {useIsWide() && <Text variant="secondary" color="onBrand" style={{ marginHorizontal: 12 }}>{format.fullDate(useToday())}</Text>}
+      {useIsWide() && (
+        <Text variant="secondary" color="onBrand" style={{ marginHorizontal: 12 }}>
+          {format.fullDate(serverNow())}
+        </Text>
+      )}
       <OutboxBadge />
     </>
   );

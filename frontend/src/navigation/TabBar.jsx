@@ -13,9 +13,11 @@ function Tab({ tab, isCurrent, onPress }) {
   const color = isCurrent ? 'link' : 'secondary';
   return (
     <Touchable {...accessibility} onPress={onPress} style={styles.slot}>
-<Icon name={icon} size={24} color={color} />
+      <Icon name={icon} size={24} color={color} />
       <Text {...LABEL} color={color} weight={isCurrent ? 'bold' : 'medium'}>
-{label}</Text><Badge count={count} style={styles.badge} />
+        {label}
+      </Text>
+      <Badge count={count} style={styles.badge} />
     </Touchable>
   );
 }

@@ -34,7 +34,8 @@ export function SelectInput({ label, labels, index, onChange, arrow, style, text
         onPress={() => setOpen(!isOpen)}
         style={({ pressed }) => [style, { paddingRight: 36, opacity: pressed ? 0.7 : 1 }]}
       >
-        <Text style={textStyle}>{labels[index]}</Text>{arrow}
+        <Text style={textStyle}>{labels[index]}</Text>
+        {arrow}
       </Pressable>
       {isOpen && picker}
     </>

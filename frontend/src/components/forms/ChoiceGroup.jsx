@@ -69,7 +69,7 @@ export function ChoiceGroup({ options, value, onChange, list, disabled, ...field
 const makeStyles = ({ colors, radius }) => ({
   tile: {
     minHeight: TARGET,
-     minWidth: '30%',
+    minWidth: '30%',
     maxWidth: '100%',
     flexGrow: 1,
     alignItems: 'center',

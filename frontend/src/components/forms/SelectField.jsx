@@ -11,7 +11,13 @@ export function SelectField({ options, value, onChange, placeholder, ...field })
   const choices = isChosen ? options : [{ value, label: placeholder ?? t('ui.choose') }, ...options];
   return (
     <Field {...field} noteId={noteId}>
-      <SelectInput arrow={<Icon name="chevron-down" style={{ position: 'absolute', right: 12, top: 12, pointerEvents: 'none' }} />}
+      <SelectInput
+        arrow={
+          <Icon
+            name="chevron-down"
+            style={{ position: 'absolute', right: 12, top: 12, pointerEvents: 'none' }}
+          />
+        }
         {...control}
         label={field.label}
         labels={choices.map((choice) => choice.label)}
