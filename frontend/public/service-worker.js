@@ -1,0 +1,60 @@
+// Keeps the whole web app on the device and serves it from there, so a hanging network is no slower than none.
+// Replies of the API never pass through its cache. The build puts the release's name and files before this text.
+/* global RELEASE */
+
+const CACHE_PREFIX = 'release-';
+const CACHE = CACHE_PREFIX + RELEASE.name;
+const PAGE = registration.scope;
+
+// A file with a hash in its name never changes, so the copy that the page has just fetched will do.
+const isImmutable = (file) => /[0-9a-f]{16}/.test(file);
+
+async function store() {
+  const requests = ['', ...RELEASE.files].map(
+    (file) => new Request(PAGE + file, { cache: isImmutable(file) ? 'default' : 'reload' }),
+  );
+  const cache = await caches.open(CACHE);
+  await cache.addAll(requests);
+  // A captive portal answers every address with its own page, which must not become the app.
+  for (const file of RELEASE.files.filter((name) => name.endsWith('.js'))) {
+    const reply = await cache.match(PAGE + file, { ignoreVary: true });
+    if (!reply.headers.get('content-type').includes('javascript')) {
+      await caches.delete(CACHE);
+      throw new Error(`${file} is not a script`);
+    }
+  }
+  await skipWaiting();
+}
+
+/** The release before this one stays, for tabs that still run it and have parts of it yet to load. */
+async function takeOver() {
+  const older = (await caches.keys()).filter((name) => name.startsWith(CACHE_PREFIX) && name !== CACHE);
+  await Promise.all(older.slice(0, -1).map((name) => caches.delete(name)));
+  await clients.claim();
+}
+
+async function serve(request) {
+  const wanted = request.mode === 'navigate' ? PAGE : request;
+  const current = await caches.match(wanted, { cacheName: CACHE, ignoreVary: true });
+  return current ?? (await caches.match(wanted, { ignoreVary: true })) ?? fetch(request);
+}
+
+async function openLink(link) {
+  const [tab] = await clients.matchAll({ type: 'window' });
+  if (!tab) return clients.openWindow(PAGE + link.slice(1));
+  tab.postMessage({ link });
+  return tab.focus();
+}
+
+addEventListener('install', (event) => event.waitUntil(store()));
+addEventListener('activate', (event) => event.waitUntil(takeOver()));
+
+addEventListener('fetch', (event) => {
+  if (event.request.method === 'GET' && event.request.url.startsWith(PAGE))
+    event.respondWith(serve(event.request));
+});
+
+addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(openLink(event.notification.data.link));
+});

@@ -1,0 +1,22 @@
+import { useText } from '../../contexts/LanguageContext';
+import { openSystemSettings } from '../../platform/systemSettings';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Row } from '../Layout';
+
+/** Why `usePhotoPicker` gave no photo. Without the camera it offers the library and the phone's settings. */
+export function PickerProblem({ picker }) {
+  const { t, errorText } = useText();
+  if (!picker.error) return null;
+  if (picker.error.code !== 'camera_denied') return <Banner tone="red" message={errorText(picker.error)} />;
+  return (
+    <Banner tone="amber" icon="camera-off-outline" message={errorText(picker.error)}>
+      <Row wrap style={{ marginTop: 6 }}>
+        <Button variant="outline" label={t('outbox.photos.choose')} onPress={picker.fromLibrary} />
+        {openSystemSettings && (
+          <Button variant="outline" label={t('settings.openSystem')} onPress={openSystemSettings} />
+        )}
+      </Row>
+    </Banner>
+  );
+}

@@ -1,0 +1,53 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { pickedWhileClosed, pickFromCamera, pickFromLibrary } from '../../platform/photoPicker';
+import { keepPhoto } from '../../services/photos';
+import { privateStorage } from '../../services/privateStorage';
+
+const PICKING_FOR = 'pickingFor';
+
+/**
+ * Takes or picks photos, and gives them to `onPicked(photos)` once they are shrunk and safely stored.
+ * Android may end the app behind the camera: the picture then goes to the picker with the same `owner`.
+ */
+export function usePhotoPicker({ owner, limit = 1, onPicked }) {
+  const [{ isBusy, error }, setState] = useState({ isBusy: false, error: null });
+  // The picker can stay open for minutes, and the form may have changed meanwhile.
+  const latestOnPicked = useRef(onPicked);
+  useEffect(() => {
+    latestOnPicked.current = onPicked;
+  });
+
+  async function take(pick) {
+    const photos = [];
+    let failure = null;
+    try {
+      const uris = await pick();
+      setState({ isBusy: true, error: null });
+      // One at a time: a decoded picture can take 200 MB.
+      for (const uri of uris.slice(0, limit)) photos.push(await keepPhoto(uri));
+    } catch (cause) {
+      failure = cause;
+    }
+    if (photos.length) latestOnPicked.current(photos);
+    setState({ isBusy: false, error: failure });
+    privateStorage.remove(PICKING_FOR).catch(() => {});
+  }
+
+  function open(pick) {
+    // Not awaited, since a browser opens its picker only in direct answer to a tap.
+    if (owner) privateStorage.set(PICKING_FOR, owner).catch(() => {});
+    return take(pick);
+  }
+
+  const recover = useEffectEvent(() => take(pickedWhileClosed));
+  useEffect(() => {
+    if (owner) privateStorage.get(PICKING_FOR).then((interrupted) => interrupted === owner && recover());
+  }, [owner]);
+
+  return {
+    fromCamera: () => open(pickFromCamera),
+    fromLibrary: () => open(() => pickFromLibrary(limit)),
+    isBusy,
+    error,
+  };
+}

@@ -1,0 +1,48 @@
+import { useLocales } from 'expo-localization';
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { LANGUAGE_PACKS } from '../config/languages';
+import { setPageLanguage } from '../platform/pageLanguage';
+import { storage } from '../platform/storage';
+import { createWording } from '../services/wording';
+import { useSession } from './SessionContext';
+
+const KEY = 'language';
+
+const LanguageContext = createContext(null);
+
+/** `{ t, language, format, errorText }`, and the user's `choice` (null follows the device) with `choose`. */
+export const useText = () => useContext(LanguageContext);
+
+export function LanguageProvider({ children }) {
+  const { user, settings } = useSession();
+  const [choice, setChoice] = useState();
+  const [pack, setPack] = useState(null);
+  const ofDevice = useLocales().find(({ languageCode }) => LANGUAGE_PACKS[languageCode])?.languageCode;
+  const wanted = choice === undefined ? null : (choice ?? ofDevice ?? user?.language ?? 'en');
+
+  useEffect(() => {
+    storage.get(KEY).then(setChoice, () => setChoice(null));
+  }, []);
+
+  useEffect(() => {
+    let isWanted = true;
+    LANGUAGE_PACKS[wanted]?.load().then(({ default: texts }) => {
+      if (!isWanted) return;
+      setPack({ language: wanted, texts });
+      setPageLanguage(wanted);
+    });
+    return () => {
+      isWanted = false;
+    };
+  }, [wanted]);
+
+  const value = useMemo(() => {
+    function choose(language) {
+      setChoice(language);
+      return storage.set(KEY, language);
+    }
+    return pack && { ...createWording(pack.language, pack.texts, settings.timeZone), choice, choose };
+  }, [pack, settings.timeZone, choice]);
+
+  return value && <LanguageContext value={value}>{children}</LanguageContext>;
+}

@@ -1,0 +1,41 @@
+import { codeRequestInput } from '@tenant-housing/common/rules/inputs/accounts';
+import { Button, Text, TextField } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { requestCode } from '../../../services/account';
+import { useForm } from '../../../services/useForm';
+
+export function EmailStep({ initialEmail, onDone }) {
+  const { t, errorText } = useText();
+  const form = useForm({ schema: codeRequestInput, initial: { email: initialEmail } });
+
+  const sendCode = () =>
+    form.submit(async ({ email }) => {
+      await requestCode(email);
+      onDone({ email, wasMailed: true });
+    });
+
+  // A code from staff must work when mail does not, and when the address is locked out.
+  const skipMail = () => form.submit(({ email }) => onDone({ email, wasMailed: false }));
+
+  return (
+    <>
+      <Text variant="title" heading={2}>
+        {t('auth.title')}
+      </Text>
+      <Text color="secondary">{t('auth.intro')}</Text>
+      <TextField
+        {...form.field('email')}
+        label={t('auth.email')}
+        error={form.error && !form.problems.email ? errorText(form.error) : undefined}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={sendCode}
+      />
+      <Button size="large" label={t('auth.sendCode')} busy={form.isSubmitting} onPress={sendCode} />
+      <Button variant="text" label={t('auth.haveCode')} onPress={skipMail} />
+    </>
+  );
+}

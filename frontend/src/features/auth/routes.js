@@ -1,0 +1,3 @@
+import { SignInScreen } from './screens/SignInScreen';
+
+export default [{ name: 'SignIn', path: 'sign-in', roles: [], component: SignInScreen }];

@@ -1,0 +1,94 @@
+import { useEffect, useState } from 'react';
+import { KeyboardAvoidingView, Linking, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner, Card, ListRow, Logo, Stack, Text } from '../../../components';
+import { LanguageField } from '../../../components/forms/LanguageField';
+import { useText } from '../../../contexts/LanguageContext';
+import { useSession } from '../../../contexts/SessionContext';
+import { useStyles } from '../../../contexts/ThemeContext';
+import { serverAddress } from '../../../platform/serverAddress';
+import { telephoneLink } from '../../../utils/telephoneLink';
+import { CodeStep } from '../components/CodeStep';
+import { EmailStep } from '../components/EmailStep';
+import { SampleAccounts } from '../components/SampleAccounts';
+import { ServerRow } from '../components/ServerRow';
+
+const PRODUCT_NAME = 'Tenant Housing';
+const OVERLAP = 40;
+
+export function SignInScreen({ navigation, route }) {
+  const styles = useStyles(makeStyles);
+  const { t } = useText();
+  const { settings, expiredEmail } = useSession();
+  const safeArea = useSafeAreaInsets();
+  const [address, setAddress] = useState(null);
+  const [isOnCode, setOnCode] = useState(false);
+
+  useEffect(() => navigation.setOptions({ title: t('auth.title') }), [navigation, t]);
+
+  function askForCode(entered) {
+    setAddress(entered);
+    setOnCode(true);
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: safeArea.top }]}>
+      <ScrollView role="main" keyboardShouldPersistTaps="handled" style={styles.page}>
+        <View style={styles.hero}>
+          <Logo size={64} />
+          <Text variant="display" color="onBrand" align="center" heading={1} maxFontSizeMultiplier={1.5}>
+            {PRODUCT_NAME}
+          </Text>
+          <Text color="onBrand" align="center">
+            {t('auth.tagline')}
+          </Text>
+        </View>
+        <Stack style={[styles.column, { paddingBottom: safeArea.bottom + 24 }]}>
+          <Card style={styles.form}>
+            {Boolean(expiredEmail) && <Banner tone="amber" message={t('auth.expired')} />}
+            {isOnCode ? (
+              <CodeStep {...address} onBack={() => setOnCode(false)} />
+            ) : (
+              <EmailStep
+                initialEmail={address?.email ?? route.params?.email ?? expiredEmail ?? ''}
+                onDone={askForCode}
+              />
+            )}
+          </Card>
+          {settings.demo && !isOnCode && <SampleAccounts accounts={settings.sampleAccounts} />}
+          {Boolean(settings.dutyPhone) && (
+            <Card flush>
+              <ListRow
+                icon="phone-outline"
+                overline={t('auth.dutyHint')}
+                title={settings.dutyPhone}
+                onPress={() => Linking.openURL(telephoneLink(settings.dutyPhone))}
+              />
+            </Card>
+          )}
+          {serverAddress.isChangeable && (
+            <Card flush>
+              <ServerRow />
+            </Card>
+          )}
+          <LanguageField />
+        </Stack>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const makeStyles = ({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.brand },
+  page: { backgroundColor: colors.page },
+  hero: {
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 24,
+    paddingTop: 32,
+    paddingBottom: OVERLAP + 24,
+    backgroundColor: colors.brand,
+  },
+  column: { width: '100%', maxWidth: 460, alignSelf: 'center', marginTop: -OVERLAP, paddingHorizontal: 16 },
+  form: { padding: 20, paddingBottom: 12 },
+});

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useConfirm } from '../../components';
+import { useText } from '../../contexts/LanguageContext';
+import { signIn } from '../../services/account';
+
+/** `run({ email, code })` gives true, false when the user cancelled, or undefined when `error` says why not. */
+export function useSignIn() {
+  const { t } = useText();
+  const confirm = useConfirm();
+  const [{ isBusy, error }, setState] = useState({ isBusy: false, error: null });
+
+  const confirmDiscard = (count) =>
+    confirm({
+      title: t('auth.discardTitle'),
+      message: t('auth.discardMessage', { count }),
+      confirmLabel: t('auth.discardConfirm'),
+      danger: true,
+    });
+
+  async function run(credentials) {
+    setState({ isBusy: true, error: null });
+    try {
+      const isSignedIn = await signIn(credentials, confirmDiscard);
+      setState({ isBusy: false, error: null });
+      return isSignedIn;
+    } catch (failure) {
+      setState({ isBusy: false, error: failure });
+      return undefined;
+    }
+  }
+
+  return { run, isBusy, error };
+}

@@ -1,0 +1,52 @@
+import { Banner, Button, Dialog, showToast, TextField } from '../../../components';
+import { PhotoField } from '../../../components/photos';
+import { useText } from '../../../contexts/LanguageContext';
+import { KINDS } from '../../../outbox/kinds';
+import { editEntry } from '../../../services/outbox';
+import { useDraft } from '../../../services/useDraft';
+
+/** Puts right what the server refused, and sends it again in its old place in the line. */
+export function EditEntryDialog({ entry, onClose }) {
+  const { t, errorText } = useText();
+  const { clientId, kind, lastError } = entry;
+  const [payload, setPayload, clearDraft] = useDraft(`outbox.${clientId}`, entry.payload);
+
+  const field = (name) => ({
+    value: payload[name],
+    onChange: (value) => setPayload((current) => ({ ...current, [name]: value || undefined })),
+    problem: payload[name] === entry.payload[name] ? lastError.fields?.[name] : undefined,
+  });
+
+  async function send() {
+    try {
+      await editEntry(clientId, payload);
+      clearDraft();
+      onClose();
+    } catch (error) {
+      showToast(errorText(error), { tone: 'red' });
+    }
+  }
+
+  return (
+    <Dialog
+      visible
+      title={t(`outbox.kinds.${kind}`)}
+      onClose={onClose}
+      footer={<Button size="large" icon="send" label={t('outbox.sendAgain')} onPress={send} />}
+    >
+      <Banner tone="red" message={errorText(lastError)} />
+      {KINDS[kind].texts?.map((name) => (
+        <TextField
+          key={name}
+          multiline={name !== 'location'}
+          label={t(`outbox.fields.${name}`)}
+          {...field(name)}
+        />
+      ))}
+      {entry.payload.photoKeys && <PhotoField label={t('outbox.photos.title')} {...field('photoKeys')} />}
+      {entry.payload.photoKey && (
+        <PhotoField single label={t('outbox.photos.title')} {...field('photoKey')} />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,110 @@
+import {
+  Banner,
+  Button,
+  Card,
+  RoundIcon,
+  Row,
+  showToast,
+  Stack,
+  Text,
+  useConfirm,
+} from '../../../components';
+import { Photo } from '../../../components/photos';
+import { useText } from '../../../contexts/LanguageContext';
+import { KINDS } from '../../../outbox/kinds';
+import { discardEntry, retryEntries } from '../../../services/outbox';
+import { photoProgress } from '../../../services/useOutbox';
+import { EntryPill } from './EntryPill';
+
+const ICONS = {
+  defect: 'wrench-outline',
+  request: 'broom',
+  caseEvent: 'comment-text-outline',
+  message: 'message-text-outline',
+  signature: 'draw',
+  referencePhoto: 'camera-outline',
+  clockStart: 'timer-play-outline',
+  clockStop: 'timer-stop-outline',
+};
+
+const THUMBNAIL = { width: 52, height: 52 };
+
+function Trouble({ entry, isHeldBack }) {
+  const { t, errorText } = useText();
+  const { state, lastError, wasRefused, attempts } = entry;
+  if (isHeldBack) return <Text variant="secondary">{t('outbox.heldBack')}</Text>;
+  if (state === 'attention') {
+    return <Banner tone="red" message={wasRefused ? errorText(lastError) : t('outbox.gaveUp')} />;
+  }
+  return attempts > 0 && <Text variant="secondary">{t('outbox.attempts', { count: attempts })}</Text>;
+}
+
+function Actions({ entry, onEdit }) {
+  const { t, errorText } = useText();
+  const confirm = useConfirm();
+  const report = (error) => showToast(errorText(error), { tone: 'red' });
+  const isEditable = entry.wasRefused && (KINDS[entry.kind].texts || entry.payload.photoKeys);
+
+  async function discard() {
+    const isSure = await confirm({
+      title: t('outbox.discardTitle'),
+      message: t('outbox.discardMessage'),
+      confirmLabel: t('outbox.discard'),
+      danger: true,
+    });
+    if (isSure) await discardEntry(entry.clientId).catch(report);
+  }
+
+  return (
+    <Row wrap>
+      <Button
+        grow
+        variant="tonal"
+        label={t('outbox.retry')}
+        onPress={() => retryEntries(entry.clientId).catch(report)}
+      />
+      {Boolean(isEditable) && <Button grow variant="outline" label={t('outbox.edit')} onPress={onEdit} />}
+      <Button grow variant="outline" label={t('outbox.discard')} onPress={discard} />
+    </Row>
+  );
+}
+
+export function OutboxEntry({ entry, isHeldBack, onEdit }) {
+  const { t, format } = useText();
+  const { kind, payload, label, localPhotoPaths } = entry;
+  const text = (KINDS[kind].texts ?? [])
+    .map((field) => payload[field])
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <Card dense role="listitem">
+      <Row gap={12} wrap>
+        <RoundIcon icon={ICONS[kind] ?? 'clipboard-check-outline'} tone="green" />
+        <Stack gap={1} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 120 }}>
+          <Text variant="rowTitle">{t(`outbox.kinds.${kind}`)}</Text>
+          <Text variant="secondary">
+            {[label, format.recentTime(entry.createdAt)].filter(Boolean).join(' · ')}
+          </Text>
+        </Stack>
+        <EntryPill entry={entry} />
+      </Row>
+      {Boolean(text) && <Text numberOfLines={entry.state === 'attention' ? undefined : 3}>{text}</Text>}
+      {localPhotoPaths.length > 0 && (
+        <Row wrap>
+          {localPhotoPaths.map((photo, index) => (
+            <Photo
+              key={photo}
+              photo={photo}
+              label={t('outbox.photos.numbered', { number: index + 1 })}
+              style={THUMBNAIL}
+            />
+          ))}
+          <Text variant="secondary">{t('outbox.photos.progress', photoProgress([entry]))}</Text>
+        </Row>
+      )}
+      <Trouble entry={entry} isHeldBack={isHeldBack} />
+      {entry.state === 'attention' && <Actions entry={entry} onEdit={onEdit} />}
+    </Card>
+  );
+}

@@ -1,0 +1,3 @@
+export { EntryPill } from './components/EntryPill';
+export { OfflineBanner } from './components/OfflineBanner';
+export { OutboxBadge } from './components/OutboxBadge';

@@ -1,0 +1,91 @@
+import { Linking } from 'react-native';
+import {
+  Avatar,
+  Button,
+  Card,
+  ListCard,
+  ListRow,
+  Pill,
+  Row,
+  Screen,
+  SectionHeader,
+  Stack,
+  Text,
+  useConfirm,
+} from '../../../components';
+import { LanguageField } from '../../../components/forms/LanguageField';
+import { useText } from '../../../contexts/LanguageContext';
+import { useSession } from '../../../contexts/SessionContext';
+import { signOut } from '../../../services/account';
+import { useUnsent } from '../../../services/useOutbox';
+import { telephoneLink } from '../../../utils/telephoneLink';
+import { NotificationSettings } from '../components/NotificationSettings';
+import { STATE_LOOKS, summarise } from '../entryStates';
+
+function Profile({ user }) {
+  const { t } = useText();
+  return (
+    <Card>
+      <Row gap={12}>
+        <Avatar name={user.name} size={56} />
+        <Stack gap={2} grow>
+          <Text variant="section">{user.name}</Text>
+          <Text variant="secondary">{user.email}</Text>
+          <Pill
+            tone="green"
+            label={[t(`auth.roles.${user.role}`), user.companyName].filter(Boolean).join(' · ')}
+            style={{ marginTop: 4 }}
+          />
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+export function SettingsScreen({ navigation }) {
+  const { t } = useText();
+  const { user, settings } = useSession();
+  const confirm = useConfirm();
+  const unsent = useUnsent();
+  const { state, count } = summarise(unsent);
+
+  async function leave() {
+    const notes = [t('settings.signOutMessage'), count > 0 && t('settings.signOutKeeps')];
+    const isSure = await confirm({
+      title: t('settings.signOutTitle'),
+      message: notes.filter(Boolean).join(' '),
+      confirmLabel: t('settings.signOut'),
+    });
+    if (isSure) await signOut();
+  }
+
+  return (
+    <Screen title={t('settings.title')}>
+      <Profile user={user} />
+      <ListCard>
+        <ListRow
+          icon="tray-arrow-up"
+          tone={count > 0 ? STATE_LOOKS[state].tone : 'green'}
+          title={t('outbox.title')}
+          subtitle={count > 0 ? t(`outbox.summary.${state}`, { count }) : t('outbox.emptyTitle')}
+          onPress={() => navigation.navigate('Outbox')}
+        />
+        {Boolean(settings.dutyPhone) && (
+          <ListRow
+            icon="phone-outline"
+            tone="blue"
+            title={t('auth.dutyPhone')}
+            subtitle={settings.dutyPhone}
+            onPress={() => Linking.openURL(telephoneLink(settings.dutyPhone))}
+          />
+        )}
+      </ListCard>
+      <Card>
+        <LanguageField />
+      </Card>
+      <SectionHeader title={t('settings.notifications')} />
+      <NotificationSettings />
+      <Button variant="outline" icon="logout" label={t('settings.signOut')} onPress={leave} />
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { Button, PagedList, Row, Screen, showToast } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { useMarkUpdatesRead, useUnreadUpdates, useUpdates } from '../../../services/updates';
+import { UpdateRow } from '../components/UpdateRow';
+
+export function UpdatesScreen() {
+  const { t, errorText } = useText();
+  const query = useUpdates();
+  const unread = useUnreadUpdates();
+  const markRead = useMarkUpdatesRead();
+
+  const header = unread > 0 && (
+    <Row justify="flex-end">
+      <Button
+        variant="text"
+        icon="check-all"
+        label={t('updates.markRead')}
+        busy={markRead.isPending}
+        onPress={() => markRead.run().catch((error) => showToast(errorText(error), { tone: 'red' }))}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen title={t('updates.title')} scroll={false}>
+      <PagedList
+        joined
+        query={query}
+        header={header}
+        renderItem={({ item }) => <UpdateRow update={item} />}
+        empty={{ icon: 'bell-outline', title: t('updates.emptyTitle'), message: t('updates.emptyMessage') }}
+      />
+    </Screen>
+  );
+}

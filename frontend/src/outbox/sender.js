@@ -1,0 +1,91 @@
+import { AppError } from '../utils/AppError.js';
+import { localPhotoId, mapPhotos } from '../utils/localPhotos.js';
+import { afterFailure } from './failures.js';
+import { KINDS } from './kinds.js';
+import { firstInLine } from './order.js';
+
+const AFTER_STORAGE_FAILURE = 30_000;
+
+/** Only our server knows the clientId, so a captive portal's 200 does not pass for a receipt. */
+function echoed(reply, clientId) {
+  if (reply?.clientId !== clientId) throw new AppError('offline');
+  return reply;
+}
+
+/** Sends the entries that `takes` accepts, one at a time and oldest first, from one tab at a time. */
+export function createSender({ name, takes, store, link, clock, withLock, onSending, onSent }) {
+  let isStopped = false;
+  let skipsBackoff = false;
+  let queuedRun = null;
+  let cancelTimer = () => {};
+
+  async function deliver(first) {
+    const { clientId } = first;
+    let entry = first;
+    for (const photo of first.localPhotoPaths.filter((path) => !first.uploaded[path])) {
+      const { key } = echoed(await link.upload(photo), localPhotoId(photo));
+      entry = await store.note(clientId, { uploaded: { ...entry.uploaded, [photo]: key } });
+      if (!entry || isStopped) return;
+    }
+    entry = await store.note(clientId, { mayBeStored: true });
+    if (!entry || isStopped) return;
+
+    const payload = mapPhotos(entry.payload, (photo) => entry.uploaded[photo] ?? photo);
+    const request = KINDS[entry.kind].request(payload);
+    const reply = echoed(await link.send({ ...request, data: { ...request.data, clientId } }), clientId);
+    await store.note(clientId, { state: 'sent', sentAt: clock.now(), recordId: reply.id, lastError: null });
+    onSent();
+  }
+
+  async function attempt(entry) {
+    onSending(entry.clientId, true);
+    try {
+      await deliver(entry);
+    } catch (error) {
+      // An ended session is no fault of the entry, which waits for the next sign-in.
+      if (error.status === 401 || error.code === 'session_ended') isStopped = true;
+      if (isStopped) return;
+      const serverIsThere = error.code !== 'offline' || (await link.isReachable());
+      await store.note(entry.clientId, afterFailure(entry, error, { now: clock.now(), serverIsThere }));
+    } finally {
+      onSending(entry.clientId, false);
+    }
+  }
+
+  function runIn(delay) {
+    cancelTimer();
+    if (!isStopped) cancelTimer = clock.after(delay, run);
+  }
+
+  async function drain() {
+    queuedRun = null;
+    cancelTimer();
+    if (!isStopped) await store.reload();
+    while (!isStopped) {
+      const entry = firstInLine(store.entries.get().filter(takes));
+      const wait = skipsBackoff ? 0 : (entry?.retryAt ?? 0) - clock.now();
+      skipsBackoff = false;
+      if (!entry) return;
+      if (wait > 0) return runIn(wait);
+      await attempt(entry);
+    }
+  }
+
+  /** Resolves when all that can go now has been tried. */
+  function run() {
+    queuedRun ??= withLock(name, drain).catch(() => runIn(AFTER_STORAGE_FAILURE));
+    return queuedRun;
+  }
+
+  function hurry() {
+    skipsBackoff = true;
+    return run();
+  }
+
+  function stop() {
+    isStopped = true;
+    cancelTimer();
+  }
+
+  return { run, hurry, stop };
+}

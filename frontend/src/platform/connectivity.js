@@ -1,0 +1,9 @@
+import NetInfo from '@react-native-community/netinfo';
+import { serverAddress } from './serverAddress';
+
+/** Tells what the system believes about the network, which can be wrong either way. */
+export function onConnectivityHint(handler) {
+  // Left alone, the library asks Google whether the internet is there. The app asks its own server.
+  NetInfo.configure({ reachabilityUrl: `${serverAddress.get()}/health`, reachabilityShouldRun: () => false });
+  return NetInfo.addEventListener(({ isConnected }) => handler(isConnected !== false));
+}

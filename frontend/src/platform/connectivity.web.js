@@ -1,0 +1,7 @@
+export function onConnectivityHint(handler) {
+  const report = () => handler(navigator.onLine);
+  const events = ['online', 'offline'];
+  events.forEach((event) => window.addEventListener(event, report));
+  report();
+  return () => events.forEach((event) => window.removeEventListener(event, report));
+}

@@ -1,0 +1,2 @@
+// Only a web page declares its language.
+export const setPageLanguage = () => {};

@@ -1,0 +1,3 @@
+export function setPageLanguage(language) {
+  document.documentElement.lang = language;
+}

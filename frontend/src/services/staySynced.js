@@ -1,0 +1,89 @@
+// When to ask the server again: on a hint, when the network or the app returns, and on focus without a socket.
+import { onConnectivityHint } from '../platform/connectivity';
+import { onForeground } from '../platform/foreground';
+import { pushChannel } from '../platform/pushChannel';
+import { watchReleases } from '../platform/releases';
+import { createObservable } from '../utils/observable';
+import { refreshUser, updateProfile } from './account';
+import { isOnline, isServerReachable } from './api';
+import { refreshInstallation } from './installation';
+import { hurryOutbox } from './outbox';
+import { pushFor } from './pushes';
+import { refreshQueriesSoon } from './queryClient';
+import { session } from './session';
+import { openSocket } from './socket';
+
+const PROBE_INTERVAL = 10_000;
+
+// What fails here is asked again at the next reconnect, and a 401 has already led to sign-in.
+const quietly = (request) => request.catch(() => {});
+
+let socket = null;
+
+/** Null, or once a newer web app is on the device, the function that starts it. */
+export const reloadIntoNewRelease = createObservable(null);
+
+/** For the navigator to call whenever another screen comes into focus. */
+export function refreshOnScreenFocus() {
+  if (socket && !socket.isConnected()) refreshQueriesSoon();
+}
+
+function catchUp() {
+  quietly(refreshInstallation());
+  if (!socket) return;
+  socket.reconnect();
+  hurryOutbox();
+  refreshQueriesSoon();
+}
+
+/** Runs for as long as the app does. Gives a function that stops it. */
+export function watchConnection() {
+  quietly(refreshInstallation());
+  let wasOffline = false;
+  // Not on every answer: the outbox asks the server too, and would cut its own backoff short.
+  async function probe() {
+    if (!wasOffline || !(await isServerReachable())) return;
+    wasOffline = false;
+    catchUp();
+  }
+  // The system's flag can stay false after the network is back, so the server is asked on a timer too.
+  const timer = setInterval(probe, PROBE_INTERVAL);
+  const stops = [
+    () => clearInterval(timer),
+    isOnline.subscribe((online) => {
+      wasOffline ||= !online;
+    }),
+    onConnectivityHint((isConnected) => (isConnected ? probe() : isOnline.set(false))),
+    onForeground(catchUp),
+    watchReleases(reloadIntoNewRelease.set),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Runs for as long as a session does. Gives a function that stops it. */
+export function watchServer(sessionId) {
+  const opened = openSocket(sessionId, {
+    onHint(event, hint) {
+      refreshQueriesSoon();
+      const { user } = session.get();
+      const push = user && pushFor(user, event, hint);
+      if (push) pushChannel.deliver(push);
+    },
+    // The socket does not resend what was missed while it was down.
+    onConnect() {
+      catchUp();
+      quietly(refreshUser());
+    },
+    // The server also hangs up on a session that has ended, which this request finds out.
+    onDrop: () => quietly(refreshUser()),
+  });
+  socket = opened;
+  hurryOutbox();
+  quietly(pushChannel.register().then((pushToken) => pushToken && updateProfile({ pushToken })));
+
+  return () => {
+    opened.close();
+    pushChannel.clear();
+    socket = null;
+  };
+}

@@ -1,0 +1,9 @@
+import { usePagedList } from './usePagedList';
+import { useResource } from './useResource';
+import { useWrite } from './useWrite';
+
+export const useUpdates = () => usePagedList('/updates');
+
+export const useUnreadUpdates = () => useResource('/updates/count').data?.unread ?? 0;
+
+export const useMarkUpdatesRead = () => useWrite(() => ({ url: '/updates/read' }));

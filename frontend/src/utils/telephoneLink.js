@@ -1,0 +1,1 @@
+export const telephoneLink = (number) => `tel:${number.replace(/[^\d+]/g, '')}`;
