@@ -2,6 +2,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useStyles } from '../contexts/ThemeContext';
+import { SIDEBAR_WIDTH, useIsWide } from '../styles/layout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -15,9 +16,10 @@ export function showToast(message, { tone = 'green', icon = ICONS[tone] ?? 'info
 
 function Notice({ isVisible, text1, props }) {
   const styles = useStyles(makeStyles);
+  const isWide = useIsWide();
   if (!isVisible) return null;
   return (
-    <View role="alert" style={styles.notice}>
+    <View role="alert" style={[styles.notice, isWide && styles.besideSidebar]}>
       <Icon name={props.icon} tone={props.tone} />
       <Text weight="semibold">{text1}</Text>
     </View>
@@ -32,6 +34,7 @@ export function Toasts() {
 }
 
 const makeStyles = ({ colors, radius }) => ({
+  besideSidebar: { marginLeft: SIDEBAR_WIDTH + 56 },
   notice: {
     maxWidth: 480,
     minHeight: 44,

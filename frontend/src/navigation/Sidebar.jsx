@@ -4,7 +4,7 @@ import { Avatar, Badge, Button, Icon, Logo, Row, Stack, Text, Touchable } from '
 import { useText } from '../contexts/LanguageContext';
 import { useSession } from '../contexts/SessionContext';
 import { useStyles } from '../contexts/ThemeContext';
-import { HEADER_HEIGHT, TARGET } from '../styles/layout';
+import { HEADER_HEIGHT, SIDEBAR_WIDTH, TARGET } from '../styles/layout';
 import { useTab } from './useTab';
 
 function Entry({ tab, isCurrent, onPress }) {
@@ -62,7 +62,12 @@ export function Sidebar({ tabs, action, current, onOpen }) {
 }
 
 const makeStyles = ({ colors, tones, radius }) => ({
-  sidebar: { width: 256, borderRightWidth: 1, borderColor: colors.divider, backgroundColor: colors.card },
+  sidebar: {
+    width: SIDEBAR_WIDTH,
+    borderRightWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
   brand: {
     minHeight: HEADER_HEIGHT,
     paddingHorizontal: 20,

@@ -69,7 +69,10 @@ const makeStyles = ({ colors, radius, shadow }) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.card },
   slot: {
     flex: 1,
+    // A browser cannot shrink a long label to fit, so there its slot widens.
+    minWidth: 'auto',
     minHeight: 60,
+    paddingHorizontal: 2,
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 2,

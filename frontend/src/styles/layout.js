@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 export const TARGET = 44;
 export const HEADER_HEIGHT = 56;
+export const SIDEBAR_WIDTH = 256;
 export const READABLE_WIDTH = 720;
 /** How far the tab bar's centre button rises over the screen. */
 export const CENTRE_BUTTON_RISE = 28;
