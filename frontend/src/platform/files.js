@@ -12,7 +12,7 @@ export async function handOverFile(bytes, { name, type }) {
   await shareAsync(file.uri, { mimeType: type });
 }
 
-export function forgetHandedOverFiles() {
+export async function forgetHandedOverFiles() {
   if (sharedFolder().exists) sharedFolder().delete();
 }
 

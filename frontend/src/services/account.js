@@ -1,6 +1,7 @@
 // Beginning and ending a session, and all that is opened or wiped with it.
 import { DAY } from '@tenant-housing/common/rules/dates';
 import { isUnsent } from '../outbox/order';
+import { forgetHandedOverFiles } from '../platform/files';
 import { newId } from '../platform/ids';
 import { serverAddress } from '../platform/serverAddress';
 import { storage } from '../platform/storage';
@@ -11,7 +12,8 @@ import { createLocks } from '../utils/locks';
 import { api, rejectedSession } from './api';
 import { removeAllDrafts, removeDraftsOfOthers, restoreDrafts, storedDrafts } from './drafts';
 import { restoreInstallation } from './installation';
-import { entriesOfOthers, openOutbox, storedEntries } from './outbox';
+import { entriesOfOthers, openOutbox, removeSentEntries, storedEntries } from './outbox';
+import { wipePhotoCache } from './photoCache';
 import { removeUnusedPhotos } from './photos';
 import { wipePrivateStorage } from './privateStorage';
 import { restoreQueries } from './queryStorage';
@@ -45,7 +47,12 @@ async function open(state) {
 /** Leaves nothing of the last session but its drafts, its unsent entries and their photos. */
 async function wipe() {
   await runSessionEndHandlers();
-  await Promise.allSettled([wipePrivateStorage(), sweepPhotos(Infinity)]);
+  await Promise.allSettled([
+    wipePrivateStorage(),
+    wipePhotoCache(),
+    forgetHandedOverFiles(),
+    removeSentEntries().then(() => sweepPhotos(Infinity)),
+  ]);
 }
 
 const revoke = (token) =>

@@ -1,6 +1,5 @@
-import { forgetHandedOverFiles, handOverFile } from '../platform/files';
+import { handOverFile } from '../platform/files';
 import { getBytes } from './api';
-import { onSessionEnd } from './session';
 
 const TYPES = { pdf: 'application/pdf', csv: 'text/csv', json: 'application/json' };
 
@@ -9,5 +8,3 @@ export async function downloadFile(url, { name, params }) {
   const file = { name: name.replace(/[\\/:*?"<>|%#]/g, '-'), type: TYPES[name.split('.').at(-1)] };
   await handOverFile(await getBytes(url, params), file);
 }
-
-onSessionEnd(forgetHandedOverFiles);

@@ -65,11 +65,14 @@ export async function entriesOfOthers(userId) {
   return (await storedEntries()).filter(([key]) => !key.startsWith(`${OUTBOX_PREFIX}${userId}:`));
 }
 
+export async function removeSentEntries() {
+  for (const [key, entry] of await storedEntries()) if (!isUnsent(entry)) await storage.remove(key);
+}
+
 onOtherTab('outbox', () => outbox?.refresh());
 
-onSessionEnd(async () => {
+onSessionEnd(() => {
   outbox?.stop();
   outbox = null;
   outboxEntries.set([]);
-  for (const [key, entry] of await storedEntries()) if (!isUnsent(entry)) await storage.remove(key);
 });

@@ -1,7 +1,7 @@
 // The server's photos, kept on the device after their first view. A key never changes its picture.
 import { createFileStore } from '../platform/fileStore';
 import { getBytes } from './api';
-import { onSessionEnd, session } from './session';
+import { session } from './session';
 
 const MAX_BYTES = 150 * 1024 * 1024;
 const WRITES_BETWEEN_TRIMS = 50;
@@ -65,4 +65,4 @@ export async function prefetchPhotos(keys, size = 'full') {
   return hasAll;
 }
 
-onSessionEnd(() => trimTo(0));
+export const wipePhotoCache = () => trimTo(0);

@@ -42,7 +42,10 @@ export async function tokenOf(sessionId) {
 
 const endHandlers = new Set();
 
-/** Registers what to forget when a session ends, by sign-out, by expiry or in another tab. */
+/**
+ * Registers what to drop from memory when a session ends, by sign-out, by expiry or in another tab.
+ * What is on disk belongs in privateStorage: a module that was never loaded has registered nothing.
+ */
 export function onSessionEnd(handler) {
   endHandlers.add(handler);
   return () => endHandlers.delete(handler);

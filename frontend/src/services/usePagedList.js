@@ -2,7 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { api } from './api';
 
-/** An infinite query over a `{ items, next }` route, with the `items` of all its pages in one list. */
+/** An infinite query over a `{ items, next }` route, with the `items` of all its pages in one list, and `loadMore`. */
 export function usePagedList(url, params = {}, options = {}) {
   const query = useInfiniteQuery({
     queryKey: [url, 'pages', params],
@@ -12,5 +12,6 @@ export function usePagedList(url, params = {}, options = {}) {
     ...options,
   });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
-  return { ...query, items };
+  const loadMore = () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false });
+  return { ...query, items, loadMore };
 }

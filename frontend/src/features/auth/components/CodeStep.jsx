@@ -1,6 +1,10 @@
 import { useRef, useState } from 'react';
 import { OtpInput } from 'react-native-otp-entry';
-import { Button, Field, Row, showToast, Text } from '../../../components';
+import { Button } from '../../../components/Button';
+import { Field } from '../../../components/forms/Field';
+import { Row } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
+import { showToast } from '../../../components/Toasts';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext';
@@ -53,7 +57,7 @@ export function CodeStep({ email, wasMailed, onBack }) {
           focusColor={colors.link}
           onTextChange={setCode}
           onFilled={check}
-          textInputProps={{ 'aria-label': t('auth.code') }}
+          textInputProps={{ 'aria-label': t('auth.code'), autoComplete: 'one-time-code' }}
           theme={{
             containerStyle: styles.boxes,
             pinCodeContainerStyle: styles.box,

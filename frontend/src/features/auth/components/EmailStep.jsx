@@ -1,5 +1,7 @@
 import { codeRequestInput } from '@tenant-housing/common/rules/inputs/accounts';
-import { Button, Text, TextField } from '../../../components';
+import { Button } from '../../../components/Button';
+import { TextField } from '../../../components/forms/TextField';
+import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';
 import { requestCode } from '../../../services/account';
 import { useForm } from '../../../services/useForm';

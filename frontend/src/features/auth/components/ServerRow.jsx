@@ -1,5 +1,8 @@
 import { useState } from 'react';
-import { Button, Dialog, ListRow, TextField } from '../../../components';
+import { Button } from '../../../components/Button';
+import { Dialog } from '../../../components/Dialog';
+import { TextField } from '../../../components/forms/TextField';
+import { ListRow } from '../../../components/ListRow';
 import { useText } from '../../../contexts/LanguageContext';
 import { serverAddress } from '../../../platform/serverAddress';
 import { changeServer } from '../../../services/installation';

@@ -1,7 +1,12 @@
 import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Linking, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banner, Card, ListRow, Logo, Stack, Text } from '../../../components';
+import { Banner } from '../../../components/Banner';
+import { Card } from '../../../components/Card';
+import { Stack } from '../../../components/Layout';
+import { ListRow } from '../../../components/ListRow';
+import { Logo } from '../../../components/Logo';
+import { Text } from '../../../components/Text';
 import { LanguageField } from '../../../components/forms/LanguageField';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
@@ -13,7 +18,6 @@ import { EmailStep } from '../components/EmailStep';
 import { SampleAccounts } from '../components/SampleAccounts';
 import { ServerRow } from '../components/ServerRow';
 
-const PRODUCT_NAME = 'Tenant Housing';
 const OVERLAP = 40;
 
 export function SignInScreen({ navigation, route }) {
@@ -37,7 +41,7 @@ export function SignInScreen({ navigation, route }) {
         <View style={styles.hero}>
           <Logo size={64} />
           <Text variant="display" color="onBrand" align="center" heading={1} maxFontSizeMultiplier={1.5}>
-            {PRODUCT_NAME}
+            {t('navigation.appName')}
           </Text>
           <Text color="onBrand" align="center">
             {t('auth.tagline')}
