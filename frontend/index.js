@@ -1,5 +1,5 @@
 import './src/config/zod';
-import { registerRootComponent } from 'expo';
 import App from './App';
+import { launch } from './src/platform/launch';
 
-registerRootComponent(App);
+launch(App);

@@ -1,7 +1,9 @@
 import { useText } from '../contexts/LanguageContext';
+import { useDataAge } from '../services/useConnection';
 import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
 import { SkeletonList } from './Skeleton';
+import { Text } from './Text';
 
 export function ErrorState({ error, onRetry }) {
   const { t, errorText } = useText();
@@ -20,7 +22,7 @@ export function ErrorState({ error, onRetry }) {
 /** What stands in for a query that has nothing to show yet. */
 export function QueryPlaceholder({ query, skeleton = <SkeletonList /> }) {
   const { t } = useText();
-  if (query.isPaused) {
+  if (query.error?.code === 'offline') {
     return (
       <EmptyState
         icon="cloud-off-outline"
@@ -34,10 +36,17 @@ export function QueryPlaceholder({ query, skeleton = <SkeletonList /> }) {
   return query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
 }
 
-/** Says that what follows is the last known state. With no connection at all, the header says so already. */
+/** Says that what follows is the last known state. The header tells of a missing connection, so then its age is enough. */
 export function StaleNotice({ query }) {
   const { t } = useText();
-  if (!query.isError || !query.error.status) return null;
+  const age = useDataAge(query);
+  if (age)
+    return (
+      <Text variant="caption" align="center">
+        {age}
+      </Text>
+    );
+  if (!query.isError || query.error.code === 'offline') return null;
   const action = { label: t('ui.retry'), busy: query.isFetching, onPress: () => query.refetch() };
   return <Banner tone="amber" message={t('ui.refreshFailed')} action={action} />;
 }

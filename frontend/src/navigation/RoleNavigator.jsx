@@ -7,6 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { enableScreens } from 'react-native-screens';
 import { useIsWide } from '../components';
+import { PushNotices } from '../features/updates';
+import { refreshOnScreenFocus } from '../services/staySynced';
 import { Container } from './Container';
 import { signedInLinking, TABS } from './links';
 import { routesOf } from './routes';
@@ -62,7 +64,8 @@ export function RoleNavigator({ role }) {
   const linking = useMemo(() => signedInLinking(routes), [routes]);
   return (
     <GestureHandlerRootView>
-      <Container linking={linking} onReady={clearInitialURL}>
+      <Container linking={linking} onReady={clearInitialURL} onStateChange={refreshOnScreenFocus}>
+        <PushNotices />
         <Stack.Navigator
           screenOptions={NO_HEADER}
           UNSTABLE_router={reachingTabs(routes.tabs)}

@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+
+// For whoever set up the server, and shown before any language can load.
+const NEEDS_HTTPS = 'Tenant Housing runs only over HTTPS, or on localhost. Open it at an https:// address.';
+
+/** Elsewhere a browser offers neither the encryption nor the offline start that the app is built on. */
+export function launch(App) {
+  if (isSecureContext) registerRootComponent(App);
+  else document.getElementById('root').textContent = NEEDS_HTTPS;
+}
