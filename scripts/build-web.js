@@ -6,6 +6,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs, promisify } from 'node:util';
 import zlib from 'node:zlib';
+import { writeServiceWorker } from '../frontend/scripts/service-worker.js';
 import { subsetIcons } from '../frontend/scripts/subset-icons.js';
 
 const frontend = fileURLToPath(new URL('../frontend', import.meta.url));
@@ -37,7 +38,7 @@ const { quick } = parseArgs({ options: { quick: { type: 'boolean' } } }).values;
 
 await subsetIcons(iconSubset);
 exportApp();
-execFileSync(process.execPath, [path.join(frontend, 'scripts/write-service-worker.js'), dist]);
+await writeServiceWorker(dist);
 if (!quick) {
   const texts = (await readdir(dist, { recursive: true })).filter((file) =>
     /\.(js|css|html|json)$/.test(file),
