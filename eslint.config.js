@@ -123,7 +123,7 @@ export default defineConfig([
   {
     files: [
       'frontend/**/*.test.{js,jsx}',
-      'frontend/tests/**',
+      'frontend/tests/**/*.{js,jsx,mjs}',
       'frontend/*.config.js',
       'frontend/scripts/**',
     ],

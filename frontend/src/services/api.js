@@ -2,6 +2,7 @@ import { create } from 'axios';
 import { serverAddress } from '../platform/serverAddress';
 import { AppError } from '../utils/AppError';
 import { createObservable } from '../utils/observable';
+import { isJson, readReply } from '../utils/readReply';
 import { noteServerTime } from './serverClock';
 import { session, tokenOf } from './session';
 
@@ -28,53 +29,37 @@ api.interceptors.request.use(async (config) => {
   return config;
 });
 
-function noAnswer() {
-  isOnline.set(false);
-  return new AppError('offline');
-}
-
-function readReply({ status, headers, data, config }) {
-  if (config.sessionId && config.sessionId !== session.get().id) throw new AppError('session_ended');
-
-  const type = headers['content-type'] ?? '';
-  const isJson = type.includes('json');
-  const isSuccess = status >= 200 && status < 300;
-  // A captive portal answers every request with a page of its own.
-  const isOurs = isSuccess ? !type.includes('html') : isJson;
-  if (!isOurs && (status < 500 || status === 511)) throw noAnswer();
-  if (isOurs) isOnline.set(true);
+function handleReply(reply) {
+  const { sessionId } = reply.config;
+  if (sessionId && sessionId !== session.get().id) throw new AppError('session_ended');
   // A picture may come from a cache, with the time of its first download.
-  if (isJson) noteServerTime(headers['x-server-time']);
-  if (isSuccess) return data;
-
-  if (status === 401 && config.sessionId) rejectedSession.set(config.sessionId);
-  const body =
-    isJson && config.responseType === 'arraybuffer' ? JSON.parse(new TextDecoder().decode(data)) : data;
-  const retryAfter = status === 503 ? Number(headers['retry-after']) * 1000 : undefined;
-  throw new AppError(body?.error ?? 'unknown', {
-    status,
-    fields: body?.fields,
-    details: body?.details,
-    retryAfter,
-  });
+  if (isJson(reply.headers)) noteServerTime(reply.headers['x-server-time']);
+  try {
+    const body = readReply(reply);
+    isOnline.set(true);
+    return body;
+  } catch (error) {
+    isOnline.set(error.code !== 'offline');
+    if (error.status === 401 && sessionId) rejectedSession.set(sessionId);
+    throw error;
+  }
 }
 
-api.interceptors.response.use(readReply, (error) => {
+function handleSilence(error) {
+  if (!error.isAxiosError || error.code === 'ERR_CANCELED') throw error;
+  isOnline.set(false);
   // The library's own error holds the request, token included, so it goes no further.
-  throw error.isAxiosError && error.code !== 'ERR_CANCELED' ? noAnswer() : error;
-});
+  throw new AppError('offline');
+}
+
+api.interceptors.response.use(handleReply, handleSilence);
 
 /** Posts `fields` and then a file, as multipart. `formPart` comes from the platform. */
 export function postFile(url, formPart, { fields = {}, params } = {}) {
   const form = new FormData();
   Object.entries(fields).forEach(([name, value]) => form.append(name, value));
   form.append('file', formPart);
-  // Without this header axios labels React Native's FormData as URL-encoded, which Android rejects.
-  return api.post(url, form, {
-    params,
-    timeout: FILE_TIMEOUT,
-    headers: { 'Content-Type': 'multipart/form-data' },
-  });
+  return api.post(url, form, { params, timeout: FILE_TIMEOUT });
 }
 
 export const getBytes = async (url, params) =>
