@@ -5,7 +5,10 @@ export const codeRequestInput = z.object({ email });
 
 export const codeCheckInput = z.object({
   email,
-  code: z.string().trim().regex(/^\d{6}$/, 'bad_code'),
+  code: z
+    .string()
+    .trim()
+    .regex(/^\d{6}$/, 'bad_code'),
 });
 
 export const profileInput = z.object({

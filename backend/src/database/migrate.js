@@ -1,0 +1,53 @@
+import { sql } from 'kysely';
+import { SetupError } from '../errors.js';
+import { MIGRATIONS } from './migrations/index.js';
+
+const MIGRATION_LOCK = 48_291_600;
+
+/** The few statements that migrations are written in, the same on both engines. */
+function schemaTools(db, engine) {
+  const run = (text) => sql.raw(text).execute(db);
+  // Byte order on both engines, so that cursors and sort keys mean the same.
+  const typed = (definition) =>
+    engine === 'postgres' ? definition.replace(/^text/, 'text collate "C"') : definition;
+  const quoted = (names) => names.map((name) => `"${name}"`).join(', ');
+
+  return {
+    engine,
+    run,
+    table(name, columns, { key } = {}) {
+      const lines = Object.entries(columns).map(([column, definition]) => `"${column}" ${typed(definition)}`);
+      if (key) lines.push(`primary key (${quoted(key)})`);
+      // With a compound key, SQLite can keep the rows in the key's own tree.
+      return run(
+        `create table "${name}" (${lines.join(', ')})${key && engine === 'sqlite' ? ' without rowid' : ''}`,
+      );
+    },
+    index: (table, columns, { unique, where, name = [table, ...columns].join('_') } = {}) =>
+      run(
+        `create ${unique ? 'unique ' : ''}index "${name}" on "${table}" (${quoted(columns)})` +
+          (where ? ` where ${where}` : ''),
+      ),
+  };
+}
+
+export function refuseNewerFormat(appliedNames) {
+  if (appliedNames.every((name) => name in MIGRATIONS)) return;
+  throw new SetupError('This data was written by a newer release of Tenant Housing. Install that release.');
+}
+
+/** One transaction under a lock: processes that start together migrate once, and a failure changes nothing. */
+export const migrate = ({ engine, transact }) =>
+  transact(async (db) => {
+    const tools = schemaTools(db, engine);
+    if (engine === 'postgres') await tools.run(`select pg_advisory_xact_lock(${MIGRATION_LOCK})`);
+    await tools.run('create table if not exists migrations (name text primary key)');
+
+    const applied = (await db.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
+    refuseNewerFormat(applied);
+    for (const [name, apply] of Object.entries(MIGRATIONS)) {
+      if (applied.includes(name)) continue;
+      await apply(tools);
+      await db.insertInto('migrations').values({ name }).execute();
+    }
+  });

@@ -1,0 +1,58 @@
+export async function cases({ table, index }) {
+  await table('cases', {
+    id: 'text primary key',
+    clientId: 'text',
+    type: 'text not null',
+    status: 'text not null',
+    isOpen: 'integer not null',
+    roomId: 'text not null references rooms',
+    propertyId: 'text not null',
+    stayId: 'text references stays',
+    companyId: 'text',
+    reporterId: 'text references users',
+    assigneeId: 'text references users',
+    text: `text not null default ''`,
+    searchText: `text not null default ''`,
+    location: 'text',
+    photoKeys: `text not null default '[]'`,
+    serviceType: 'text',
+    preferredDate: 'text',
+    scheduledDate: 'text',
+    requestedEnd: 'text',
+    // A move-out's round and counts, kept here so that a list row needs no further query.
+    round: 'integer',
+    itemCount: 'integer',
+    exceptionCount: 'integer',
+    urgent: 'integer not null default 0',
+    overdue: 'integer not null default 0',
+    // Set while the case waits for a decision.
+    waitingSince: 'text',
+    revision: 'integer not null default 1',
+    activityAt: 'text not null',
+    activityBy: 'text',
+    createdAt: 'text not null',
+  });
+  await index('cases', ['activityAt', 'id']);
+  await index('cases', ['companyId', 'activityAt', 'id']);
+  await index('cases', ['reporterId', 'activityAt']);
+  await index('cases', ['roomId']);
+  await index('cases', ['stayId', 'type'], { where: `type in ('move_out', 'extension', 'door_code')` });
+
+  await table('statusEvents', {
+    id: 'text primary key',
+    targetId: 'text not null references cases',
+    from: 'text',
+    to: 'text not null',
+    byUserId: 'text references users',
+    comment: 'text',
+    photoKeys: `text not null default '[]'`,
+    at: 'text not null',
+  });
+  await index('statusEvents', ['targetId']);
+
+  await table(
+    'caseReads',
+    { userId: 'text not null', caseId: 'text not null', revision: 'integer not null' },
+    { key: ['userId', 'caseId'] },
+  );
+}

@@ -1,0 +1,49 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { invalidField } from '../errors.js';
+
+// eslint-disable-next-line no-control-regex
+const cursorValues = z.array(z.string().regex(/^[^\u0000]*$/));
+
+const encodeCursor = (values) => Buffer.from(JSON.stringify(values)).toString('base64url');
+
+function decodeCursor(cursor, length) {
+  try {
+    return cursorValues.length(length).parse(JSON.parse(Buffer.from(cursor, 'base64url')));
+  } catch {
+    throw invalidField('after', 'invalid');
+  }
+}
+
+/**
+ * One page of `query` as `{ items, next }`. `order` maps each selected field to its column, for instance
+ * `{ at: 'notices.at', id: 'notices.id' }`. They are text, never null, and unique together.
+ */
+export async function pageOf(query, { limit, after }, order, direction = 'asc') {
+  const columns = Object.values(order);
+  if (after) {
+    const position = sql.join(decodeCursor(after, columns.length));
+    const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+    query = query.where(sql`(${sql.join(columns.map(sql.ref))}) ${beyond} (${position})`);
+  }
+  for (const column of columns) query = query.orderBy(column, direction);
+
+  const rows = await query.limit(limit + 1).execute();
+  const items = rows.slice(0, limit);
+  const next =
+    rows.length > limit ? encodeCursor(Object.keys(order).map((field) => items.at(-1)[field])) : null;
+  return { items, next };
+}
+
+/** One page of several queries as one list, newest first. Their `order`s name the same fields. */
+export async function mergedPageOf(sources, page) {
+  const pages = await Promise.all(sources.map(({ query, order }) => pageOf(query, page, order, 'desc')));
+  const positionOf = (row) => Object.keys(sources[0].order).map((field) => row[field]);
+  const rows = pages
+    .flatMap(({ items }) => items)
+    .sort((one, other) => (positionOf(one).join() < positionOf(other).join() ? 1 : -1));
+
+  const items = rows.slice(0, page.limit);
+  const hasMore = rows.length > page.limit || pages.some(({ next }) => next);
+  return { items, next: hasMore ? encodeCursor(positionOf(items.at(-1))) : null };
+}

@@ -1,0 +1,35 @@
+import {
+  HandleEmptyInListsPlugin,
+  Kysely,
+  PostgresDialect,
+  replaceWithNoncontingentExpression,
+} from 'kysely';
+import pg from 'pg';
+
+const DEADLOCK = '40P01';
+const DEADLOCK_TRIES = 4;
+
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+export function openPostgres(connectionString) {
+  const pool = new pg.Pool({ connectionString, max: 16, connectionTimeoutMillis: 10_000 });
+  // A dropped connection fails the query that uses it. Unheard, the event would also end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  const db = new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new HandleEmptyInListsPlugin({ strategy: replaceWithNoncontingentExpression })],
+  });
+
+  async function transact(work, triesLeft = DEADLOCK_TRIES) {
+    try {
+      return await db.transaction().execute(work);
+    } catch (error) {
+      if (error.code !== DEADLOCK || triesLeft === 1) throw error;
+      return transact(work, triesLeft - 1);
+    }
+  }
+
+  return { engine: 'postgres', db, pool, transact, close: () => pool.end() };
+}

@@ -1,0 +1,18 @@
+import { sql } from 'kysely';
+
+// Version 7 ids sort by age, which keeps indexes compact and events in order.
+export { v7 as newId } from 'uuid';
+
+/**
+ * Holds the rows until the transaction ends, so that a check and the write that rests on it are one step.
+ * SQLite has a single writer; on PostgreSQL this takes the row locks.
+ */
+export const lockRows = (db, table, ids) =>
+  db.updateTable(table).set('createdAt', sql.ref('createdAt')).where('id', 'in', ids).execute();
+
+export const updateRow = (db, table, id, changes) =>
+  db.updateTable(table).set(changes).where('id', '=', id).execute();
+
+/** A filter for rows whose folded `column` holds `foldedText`, wildcards taken literally. */
+export const contains = (column, foldedText) =>
+  sql`${sql.ref(column)} like ${`%${foldedText.replace(/[!%_]/g, '!$&')}%`} escape '!'`;

@@ -1,0 +1,57 @@
+// A `call` is what every service takes first: { db, user, now, today, settings, store }.
+// Inside a write, `db` is the transaction and `afterCommit` collects what must wait for it.
+import { dateIn } from '@tenant-housing/common/rules/dates';
+import { Refusal } from '../errors.js';
+
+export function startCall({ database, clock, settings, store }, user = null) {
+  const now = clock().toISOString();
+  return { db: database.db, user, now, today: dateIn(settings.timeZone, now), settings, store };
+}
+
+/** Runs `work(call)` in a transaction. It may await the database only: other writes wait behind it. */
+export async function transact(runtime, user, work) {
+  let call;
+  const result = await runtime.database.transact((db) => {
+    call = { ...startCall(runtime, user), db, afterCommit: [] };
+    return work(call);
+  });
+  for (const effect of call.afterCommit) effect(runtime);
+  return result;
+}
+
+const ofWrite = (user, clientId) => (eb) => eb.and({ userId: user.id, clientId });
+
+/** The earlier write that used this `clientId`, if there is one. */
+export async function earlierWrite({ db, user }, { clientId, operation }) {
+  const write = await db
+    .selectFrom('writes')
+    .select(['operation', 'recordId'])
+    .where(ofWrite(user, clientId))
+    .executeTakeFirst();
+  if (write && write.operation !== operation) throw new Refusal('client_id_reused');
+  return write;
+}
+
+/**
+ * A write that happens once however often it is sent. `run` gives the id of its record, and `load` reads
+ * that record through its policy. No reply is stored, since a reply may hold a door code.
+ */
+export const writeOnce = (runtime, user, { clientId, operation, run, load }) =>
+  transact(runtime, user, async (call) => {
+    const claim = await call.db
+      .insertInto('writes')
+      .values({ userId: user.id, clientId, operation })
+      .onConflict((conflict) => conflict.doNothing())
+      .executeTakeFirst();
+
+    if (!claim.numInsertedOrUpdatedRows) {
+      const { recordId } = await earlierWrite(call, { clientId, operation });
+      return { repeated: true, record: await load(call, recordId) };
+    }
+
+    call.clientId = clientId;
+    const recordId = await run(call);
+    if (recordId)
+      await call.db.updateTable('writes').set({ recordId }).where(ofWrite(user, clientId)).execute();
+    return { repeated: false, record: await load(call, recordId) };
+  });

@@ -1,0 +1,48 @@
+/** Every refusal and its HTTP status. Its text is `errors.<code>` in common/locales. */
+const STATUS_BY_CODE = {
+  invalid_input: 400,
+  wrong_code: 400,
+  bad_picture: 400,
+  unknown_photo: 400,
+  signed_out: 401,
+  forbidden: 403,
+  no_invitation: 403,
+  not_found: 404,
+  client_id_reused: 409,
+  ask_operator: 409,
+  not_a_resident: 409,
+  person_deactivated: 409,
+  room_exists: 409,
+  stay_overlap: 409,
+  stay_closed: 409,
+  status_not_allowed: 409,
+  too_large: 413,
+  picture_too_large: 413,
+  too_many_codes: 429,
+  too_many_tries: 429,
+  too_many_requests: 429,
+  unknown: 500,
+  busy: 503,
+};
+
+export class Refusal extends Error {
+  /** `details` are the params of the text; `fields` holds a problem for each input field at fault. */
+  constructor(code, details, fields) {
+    super(code);
+    this.code = code;
+    this.status = STATUS_BY_CODE[code];
+    this.details = details;
+    this.fields = fields;
+  }
+}
+
+export const invalidField = (field, code) => new Refusal('invalid_input', undefined, { [field]: { code } });
+
+/** What a policy hides is answered exactly like what does not exist. */
+export function found(record) {
+  if (!record) throw new Refusal('not_found');
+  return record;
+}
+
+/** A mistake in the settings or on the command line, shown to the operator without a stack trace. */
+export class SetupError extends Error {}
