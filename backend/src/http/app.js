@@ -1,0 +1,77 @@
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import { checkInput } from '@tenant-housing/common/rules/inputs/problems';
+import { LIMITS } from '@tenant-housing/common/rules/limits';
+import Fastify from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { Refusal } from '../errors.js';
+import { loadFolder } from '../loadFolder.js';
+import { replyWithError } from './errorReplies.js';
+import { webApp } from './webApp.js';
+
+// A database error's other fields can quote a whole row, door code included.
+const loggedError = ({ name, code, message, stack }) => ({ type: name, code, message, stack });
+
+const validatorCompiler =
+  ({ schema, httpPart }) =>
+  (input) => {
+    const { value, fields } = checkInput(schema, input ?? {});
+    if (!fields) return { value };
+    return {
+      error:
+        httpPart === 'params' ? new Refusal('not_found') : new Refusal('invalid_input', undefined, fields),
+    };
+  };
+
+// Parsing drops every field that the reply's schema does not list.
+const serializerCompiler =
+  ({ schema }) =>
+  (reply) =>
+    JSON.stringify(schema.parse(reply));
+
+const openapi = {
+  openapi: '3.1.0',
+  info: { title: 'Tenant Housing', version: '1' },
+  components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+};
+
+export async function buildApp(runtime, { logStream }) {
+  const app = Fastify({
+    logger: { level: 'warn', stream: logStream, serializers: { err: loggedError } },
+    disableRequestLogging: true,
+    bodyLimit: LIMITS.jsonBytes,
+    requestTimeout: 5 * 60_000,
+    trustProxy: runtime.settings.trustProxy,
+    frameworkErrors: replyWithError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler((request, reply) => replyWithError(new Refusal('not_found'), request, reply));
+  app.decorateRequest('user', null);
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.headers({
+      'cache-control': 'no-store',
+      'x-content-type-options': 'nosniff',
+      'x-server-time': runtime.clock().toISOString(),
+    });
+    done();
+  });
+
+  await app.register(multipart);
+  await app.register(rateLimit, {
+    global: false,
+    errorResponseBuilder: () => new Refusal('too_many_requests'),
+  });
+  await app.register(swagger, { openapi, transform: jsonSchemaTransform });
+
+  for (const endpoint of (await loadFolder(new URL('../routes/', import.meta.url))).flat())
+    app.route(endpoint(runtime));
+
+  const unlisted = { schema: { hide: true } };
+  app.get('/openapi.json', unlisted, () => app.swagger());
+  app.get('/', unlisted, (request, reply) => reply.redirect('/app/'));
+  await app.register(webApp, { prefix: '/app' });
+  return app;
+}

@@ -1,0 +1,115 @@
+// The four kinds of route. Each takes `summary`, `roles` (everyone signed in when left out; `open` for nobody
+// signed in), and zod schemas `params`, `query`, `body` and `reply`. Services get the parsed parts as one input.
+import { clientId, id } from '@tenant-housing/common/rules/inputs/fields';
+import { checkInput } from '@tenant-housing/common/rules/inputs/problems';
+import { z } from 'zod';
+import { earlierWrite, startCall, transact, writeOnce } from '../database/write.js';
+import { Refusal } from '../errors.js';
+import { authenticate } from '../services/auth/sessions.js';
+import { errorReply } from './errorReplies.js';
+import { readUpload } from './uploads.js';
+
+const withClientId = z.object({ clientId });
+
+const inputOf = ({ query, body, params }) => ({ ...query, ...body, ...params });
+
+function idParams(url) {
+  const names = [...url.matchAll(/:(\w+)/g)].map(([, name]) => name);
+  return names.length > 0 ? z.object(Object.fromEntries(names.map((name) => [name, id]))) : undefined;
+}
+
+function admit(runtime, roles, hidesExistence) {
+  return async (request) => {
+    request.user = await authenticate(runtime, request.headers.authorization?.replace(/^Bearer /i, ''));
+    if (roles && !roles.includes(request.user.role))
+      throw new Refusal(hidesExistence ? 'not_found' : 'forbidden');
+  };
+}
+
+function route(
+  runtime,
+  address,
+  { summary, roles, open, params, query, body, uploadBytes, config },
+  responses,
+) {
+  const [method, url] = address.split(' ');
+  const parts = { params: params ?? idParams(url), querystring: query, body };
+  return {
+    method,
+    url,
+    config,
+    onRequest: open ? [] : [admit(runtime, roles, method === 'GET' && url.includes(':'))],
+    preValidation: uploadBytes ? [readUpload(uploadBytes)] : [],
+    schema: {
+      summary,
+      description: open ? 'Needs no session.' : `For ${roles?.join(', ') ?? 'everyone signed in'}.`,
+      security: open ? [] : [{ bearer: [] }],
+      ...(uploadBytes && { consumes: ['multipart/form-data'] }),
+      ...Object.fromEntries(Object.entries(parts).filter(([, schema]) => schema)),
+      response: { ...responses, default: errorReply },
+    },
+  };
+}
+
+/** `load(call, input, inTransaction)` gives the reply. A read that leaves a trace uses `inTransaction(work)`. */
+export const read = (address, options) => (runtime) => ({
+  ...route(runtime, address, options, { 200: options.reply }),
+  handler: (request) =>
+    options.load(startCall(runtime, request.user), inputOf(request), (work) =>
+      transact(runtime, request.user, work),
+    ),
+});
+
+/** A read that gives a file of the media `type`. `load` gives `{ content, fileName? }`: a buffer or a stream. */
+export const download = (address, options) => (runtime) => ({
+  ...route(runtime, address, options, {
+    200: { content: { [options.type]: { schema: z.string().meta({ format: 'binary' }) } } },
+  }),
+  async handler(request, reply) {
+    const { content, fileName } = await options.load(startCall(runtime, request.user), inputOf(request));
+    if (fileName)
+      reply.header('content-disposition', `attachment; filename="${fileName.replace(/[^\w.-]+/g, '-')}"`);
+    return reply.type(options.type).send(content);
+  },
+});
+
+/** A POST that stores no record, such as a sign-in or a preview, and so needs no `clientId`. It is served like a read. */
+export const action = read;
+
+/**
+ * A once-only write. `run(call, input)` gives the record's id, and `load(call, id, params)` reads it for the
+ * reply, for a repeat too. Slow work goes in `prepare(call, input)`, which runs before the transaction and
+ * gives `run` its input. `status` is that of a first answer: 201 for a POST and otherwise 200, unless given.
+ */
+export const write = (address, options) => (runtime) => {
+  const { run, load = () => ({}), prepare, status = address.startsWith('POST') ? 201 : 200 } = options;
+  const body = (options.body ?? z.object({})).safeExtend(withClientId.shape);
+  const echo = (options.reply ?? z.object({})).extend({ clientId: z.string() });
+
+  return {
+    ...route(runtime, address, { ...options, body }, { 200: echo, [status]: echo }),
+    attachValidation: true,
+    async handler(request, reply) {
+      const { user, params, validationError } = request;
+      const key = { clientId: request.body?.clientId, operation: address };
+      if (validationError && (validationError.status === 404 || checkInput(withClientId, key).fields)) {
+        throw validationError;
+      }
+
+      let input = inputOf(request);
+      // A repeat answers with the stored record whatever it holds now, so it skips validation and preparation.
+      if ((validationError || prepare) && !(await earlierWrite(startCall(runtime, user), key))) {
+        if (validationError) throw validationError;
+        input = await prepare(startCall(runtime, user), input);
+      }
+
+      const { repeated, record } = await writeOnce(runtime, user, {
+        ...key,
+        run: (call) => run(call, input),
+        load: (call, recordId) => load(call, recordId, params),
+      });
+      reply.code(repeated ? 200 : status);
+      return { ...record, clientId: key.clientId };
+    },
+  };
+};

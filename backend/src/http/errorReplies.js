@@ -1,0 +1,42 @@
+import { LIMITS } from '@tenant-housing/common/rules/limits';
+import { z } from 'zod';
+import { Refusal } from '../errors.js';
+import { translatorFor } from '../texts.js';
+
+export const errorReply = z.object({
+  error: z.string(),
+  message: z.string(),
+  details: z.record(z.string(), z.unknown()).optional(),
+  fields: z.record(z.string(), z.looseObject({ code: z.string() })).optional(),
+});
+
+// A full or failing disk, a locked database, or a database or store out of reach: worth trying again.
+const PASSING_CODE =
+  /^(ENOSPC|EDQUOT|EFBIG|EIO|EMFILE|EPIPE|ETIMEDOUT|ECONN\w+|SQLITE_(FULL|IOERR|BUSY|CANTOPEN)\w*|(08|40|53|57)\w{3})$/;
+const PASSING_MESSAGE = /^(Connection terminated|timeout exceeded|Client has encountered a connection error)/;
+
+function asRefusal(error) {
+  if (error instanceof Refusal) return error;
+  if (error.statusCode === 413) return new Refusal('too_large', { megabytes: LIMITS.jsonBytes / 1024 ** 2 });
+  if (error.statusCode === 404) return new Refusal('not_found');
+  if (error.statusCode >= 400 && error.statusCode < 500) return new Refusal('invalid_input');
+  return new Refusal(
+    PASSING_CODE.test(error.code) || PASSING_MESSAGE.test(error.message) ? 'busy' : 'unknown',
+  );
+}
+
+export async function replyWithError(error, request, reply) {
+  const refusal = asRefusal(error);
+  const { code, status, details, fields } = refusal;
+  if (status >= 500 && refusal !== error) {
+    request.log.error({ err: error }, `${request.method} ${request.routeOptions.url} failed`);
+  }
+  if (status === 503) reply.header('retry-after', '5');
+
+  const t = await translatorFor('en');
+  const problems = Object.entries(fields ?? {}).map(
+    ([field, problem]) => `${field || 'body'}: ${t(`problems.${problem.code}`, problem)}`,
+  );
+  const message = [t(`errors.${code}`, details), ...problems].join(' ');
+  return reply.code(status).type('application/json').send({ error: code, message, details, fields });
+}

@@ -1,0 +1,28 @@
+import { textsFor } from '../texts.js';
+
+/** A mail in plain text, which no mail program runs or restyles, whatever users wrote in it. */
+export async function composeMail(parts, reader, { timeZone, publicUrl, dutyPhone, mailFrom }) {
+  const { t, format } = await textsFor(reader.language, timeZone);
+  const sections = parts.map(({ text, params = {}, link }) => {
+    const values = format.params(params);
+    return {
+      title: t(`${text}.title`, values),
+      body: [t(`${text}.body`, values), link && `${publicUrl}/app${link}`].filter(Boolean).join('\n'),
+    };
+  });
+  const several = sections.length > 1;
+
+  return {
+    from: mailFrom,
+    to: { name: reader.name, address: reader.email },
+    subject: several ? t('mail.several', { count: sections.length }) : sections[0].title,
+    headers: { 'Auto-Submitted': 'auto-generated', 'Content-Language': reader.language },
+    text: [
+      t('mail.greeting', { name: reader.name }),
+      ...sections.map(({ title, body }) => (several ? `${title}\n${body}` : body)),
+      dutyPhone && t('mail.dutyPhone', { phone: dutyPhone }),
+    ]
+      .filter(Boolean)
+      .join('\n\n'),
+  };
+}

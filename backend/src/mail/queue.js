@@ -1,0 +1,23 @@
+import { newId } from '../database/rows.js';
+
+/**
+ * Stores a mail with the write that causes it, so that a dead mail server loses nothing and fails no request.
+ * Each part is `{ text, params, link }`, worded in the reader's language when the mail is sent.
+ */
+export async function queueMail(call, userId, parts, { secretUntil = null } = {}) {
+  const id = newId();
+  await call.db
+    .insertInto('mails')
+    .values({
+      id,
+      userId,
+      parts: JSON.stringify(parts),
+      status: 'waiting',
+      nextAttemptAt: call.now,
+      secretUntil,
+      createdAt: call.now,
+    })
+    .execute();
+  call.afterCommit.push(({ mailer }) => mailer?.deliver());
+  return id;
+}

@@ -1,0 +1,24 @@
+import { LIMITS } from '@tenant-housing/common/rules/limits';
+import { z } from 'zod';
+import { download, write } from '../http/endpoints.js';
+import { uploadedFile } from '../http/uploads.js';
+import { readPhoto, recordPhoto, storePhotoFile } from '../services/photos.js';
+import { text } from './replies/parts.js';
+
+export default [
+  write('POST /media', {
+    summary: 'Upload a JPEG, PNG or WebP picture',
+    uploadBytes: LIMITS.pictureBytes,
+    body: z.object({ file: uploadedFile }),
+    reply: z.object({ key: text }),
+    prepare: (call, { file }) => storePhotoFile(call, file),
+    run: recordPhoto,
+    load: (call, key) => ({ key }),
+  }),
+  download('GET /media/:key', {
+    summary: 'A picture, for those who may see its record',
+    type: 'image/jpeg',
+    query: z.object({ size: z.enum(['thumb', 'full']).optional() }),
+    load: async (call, input) => ({ content: await readPhoto(call, input) }),
+  }),
+];

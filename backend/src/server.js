@@ -1,0 +1,40 @@
+import { buildApp } from './http/app.js';
+import { openSockets } from './http/sockets.js';
+import { createMailer } from './mail/mailer.js';
+import { createScheduler } from './scheduler/scheduler.js';
+
+/** Serves `runtime` until `stop()`, which finishes the requests under way and closes the database. */
+export async function startServer(runtime, { logStream = process.stderr } = {}) {
+  const { settings } = runtime;
+  const app = await buildApp(runtime, { logStream });
+  runtime.log = app.log;
+  runtime.mailer = createMailer(runtime);
+  runtime.sockets = await openSockets(app.server, runtime);
+  // Closing the transport, not the session, tells the apps to reconnect.
+  app.addHook('preClose', (done) => {
+    runtime.sockets.engine.close();
+    done();
+  });
+
+  const scheduler = await createScheduler(runtime);
+  async function stop() {
+    await app.close();
+    await scheduler.stop();
+    await runtime.mailer.stop();
+    await runtime.sockets.of('/').adapter.close();
+    await runtime.database.close();
+  }
+
+  try {
+    await app.listen({ port: settings.port, host: settings.host, backlog: 4096 });
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  const host = ['0.0.0.0', '::', '::1'].includes(settings.host) ? 'localhost' : settings.host;
+  const url = `http://${host}:${app.server.address().port}`;
+  settings.publicUrl ??= url;
+  scheduler.start();
+
+  return { url, stop, sweep: scheduler.sweep };
+}

@@ -1,0 +1,74 @@
+// Every type of case is opened and moved here, so that each change has its event, its unread mark and its hint.
+import { awaitsDecision, isOpenStatus } from '@tenant-housing/common/rules/cases';
+import { fold } from '@tenant-housing/common/text/fold';
+import { sql } from 'kysely';
+import { newId, updateRow } from '../../database/rows.js';
+import { publish } from '../../events/hints.js';
+import { caseAudience } from '../../policies/cases.js';
+
+async function addEvent({ db, user, now }, targetId, { from = null, to, comment, photoKeys = [] }) {
+  const id = newId();
+  await db
+    .insertInto('statusEvents')
+    .values({
+      id,
+      targetId,
+      from,
+      to,
+      comment: comment || null,
+      photoKeys: JSON.stringify(photoKeys),
+      byUserId: user?.id ?? null,
+      at: now,
+    })
+    .execute();
+  return id;
+}
+
+const activity = ({ user, now }, type, status, waitingSince) => ({
+  status,
+  isOpen: Number(isOpenStatus(status)),
+  waitingSince: awaitsDecision(type, status) ? (waitingSince ?? now) : null,
+  activityAt: now,
+  activityBy: user?.id ?? null,
+});
+
+/** `fields` are columns of `cases`; `type`, `roomId` and `propertyId` are needed. Gives the new row. */
+export async function openCase(call, { status = 'new', text = '', photoKeys = [], ...fields }) {
+  const record = {
+    id: newId(),
+    clientId: call.clientId,
+    ...fields,
+    text,
+    searchText: fold(`${text} ${fields.location ?? ''}`),
+    photoKeys: JSON.stringify(photoKeys),
+    ...activity(call, fields.type, status),
+    createdAt: call.now,
+  };
+  await call.db.insertInto('cases').values(record).execute();
+  await addEvent(call, record.id, { to: status });
+  publish(call, 'inbox:new', caseAudience(record), { kind: record.type, id: record.id, status });
+  return record;
+}
+
+/** Adds an event, with or without a new status, and sets the columns in `changes`. Gives the event's id. */
+export async function moveCase(call, record, { to = record.status, comment, photoKeys, changes }) {
+  await updateRow(call.db, 'cases', record.id, {
+    ...changes,
+    ...activity(call, record.type, to, record.waitingSince),
+    revision: sql`revision + 1`,
+  });
+  publish(call, 'status:changed', caseAudience(record), { kind: record.type, id: record.id, status: to });
+  return addEvent(call, record.id, { from: record.status, to, comment, photoKeys });
+}
+
+/** A stay's open move-out, request to extend or door-code job. */
+export const openCaseOfStay = ({ db }, stayId, type) =>
+  db
+    .selectFrom('cases')
+    .selectAll()
+    .where('stayId', '=', stayId)
+    // Spelled as in the partial index, which SQLite otherwise passes over.
+    .where(sql`type in ('move_out', 'extension', 'door_code')`)
+    .where('type', '=', type)
+    .where('isOpen', '=', 1)
+    .executeTakeFirst();

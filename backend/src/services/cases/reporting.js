@@ -1,0 +1,55 @@
+import { sql } from 'kysely';
+import { found } from '../../errors.js';
+import { attachPhotos } from '../photos.js';
+import { loadRoom } from '../places/rooms.js';
+import { openCase } from './lifecycle.js';
+
+/** A closed stay counts too: a report written during it may arrive weeks later. */
+async function residentsStamp({ db, user, today }, { roomId, stayId }) {
+  const stay = await db
+    .selectFrom('stays')
+    .innerJoin('rooms', 'rooms.id', 'stays.roomId')
+    .select(['stays.id as stayId', 'roomId', 'propertyId', 'companyId'])
+    .where('userId', '=', user.id)
+    .where('roomId', '=', roomId)
+    .$if(Boolean(stayId), (query) => query.where('stays.id', '=', stayId))
+    .where((eb) => eb.or([eb('closeReason', 'is', null), eb('closeReason', '!=', 'cancelled')]))
+    .orderBy(sql`start > ${today}`)
+    .orderBy('start', 'desc')
+    .executeTakeFirst();
+  return found(stay);
+}
+
+/** Whose report this is, for good: its stay and company decide who sees it. */
+async function stampFor(call, input) {
+  const reporterId = call.user.id;
+  if (call.user.role === 'resident') return { ...(await residentsStamp(call, input)), reporterId };
+  const room = await loadRoom(call, input.roomId);
+  return { roomId: room.id, propertyId: room.propertyId, companyId: room.contractCompanyId, reporterId };
+}
+
+export async function reportDefect(call, input) {
+  const { text, location, photoKeys } = input;
+  const stamp = await stampFor(call, input);
+  const { id } = await openCase(call, {
+    type: 'defect',
+    ...stamp,
+    text,
+    location: location || null,
+    photoKeys,
+  });
+  await attachPhotos(call, photoKeys, 'case', id);
+  return id;
+}
+
+export async function requestService(call, input) {
+  const { id } = await openCase(call, {
+    type: 'request',
+    ...(await stampFor(call, input)),
+    serviceType: input.type,
+    text: input.note,
+    preferredDate: input.preferredDate,
+    urgent: Number(Boolean(input.urgent)),
+  });
+  return id;
+}

@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { found, Refusal } from '../errors.js';
+import { cleanPicture, resizePicture } from '../media/pictures.js';
+import { pictureName, thumbnailName } from '../media/store.js';
+import { maySeePhoto } from '../policies/media.js';
+
+/** The file goes first, outside the transaction: a row must never name a file that is not on disk. */
+export async function storePhotoFile({ store }, upload) {
+  const { bytes, width, height } = await cleanPicture(upload);
+  const key = randomUUID();
+  await store.put(pictureName(key), bytes);
+  return { key, bytes: bytes.length, width, height };
+}
+
+export async function recordPhoto({ db, user, now }, file) {
+  await db
+    .insertInto('media')
+    .values({ ...file, uploaderId: user.id, createdAt: now })
+    .execute();
+  return file.key;
+}
+
+/** Lets those who see a record see these photos too. The kinds of owner are listed in policies/media.js. */
+export async function linkPhotos({ db }, keys, ownerKind, ownerId) {
+  if (keys.length === 0) return;
+  await db
+    .insertInto('mediaLinks')
+    .values(keys.map((key) => ({ key, ownerKind, ownerId })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** `linkPhotos` for keys that a request names: they must be the caller's own uploads. */
+export async function attachPhotos(call, keys, ownerKind, ownerId) {
+  if (keys.length === 0) return;
+  const own = await call.db
+    .selectFrom('media')
+    .select('key')
+    .where('key', 'in', keys)
+    .where('uploaderId', '=', call.user.id)
+    .execute();
+  if (own.length !== new Set(keys).size) throw new Refusal('unknown_photo');
+  await linkPhotos(call, keys, ownerKind, ownerId);
+}
+
+export async function readPhoto(call, { key, size }) {
+  const { store } = call;
+  found(await maySeePhoto(call, key));
+  if (size !== 'thumb') return found(await store.get(pictureName(key)));
+
+  const stored = await store.get(thumbnailName(key));
+  if (stored) return stored;
+  const thumbnail = await resizePicture(found(await store.get(pictureName(key))));
+  // A thumbnail can be made again, so a full disk need not keep it from being shown.
+  await store.put(thumbnailName(key), thumbnail).catch(() => {});
+  return thumbnail;
+}

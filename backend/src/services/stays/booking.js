@@ -1,0 +1,23 @@
+import { lockRows, newId } from '../../database/rows.js';
+import { invalidField } from '../../errors.js';
+import { loadRoom } from '../places/rooms.js';
+import { recordStayChange } from './records.js';
+import { refuseOverlap } from './vacancy.js';
+
+export async function lockRoom(call, roomId) {
+  await lockRows(call.db, 'rooms', [roomId]);
+  return loadRoom(call, roomId);
+}
+
+/** Books a room that `lockRoom` gave. Without `userId` the stay is a block. */
+export async function bookStay(call, room, { userId = null, start, end, note, previousStayId }) {
+  if (end < call.today && call.user.role !== 'staff') throw invalidField('end', 'in_the_past');
+  const stay = { id: newId(), roomId: room.id, userId, companyId: room.contractCompanyId, start, end };
+  await refuseOverlap(call, stay);
+  await call.db
+    .insertInto('stays')
+    .values({ ...stay, note, previousStayId, bookedOn: call.today, createdAt: call.now })
+    .execute();
+  await recordStayChange(call, stay, 'booked', { start, end });
+  return stay;
+}
