@@ -23,9 +23,9 @@ export function DateInput({ value, onChange, min, max, label, text, language, st
     setOpen(!isOpen);
   }
 
-  function finish(event, picked) {
+  function choose(_, picked) {
     setOpen(false);
-    if (event.type === 'set') onChange(toCalendarDate(picked));
+    onChange(toCalendarDate(picked));
   }
 
   return (
@@ -48,7 +48,8 @@ export function DateInput({ value, onChange, min, max, label, text, language, st
           value={shown ? toLocalNoon(shown) : new Date()}
           minimumDate={min ? toLocalNoon(min) : undefined}
           maximumDate={max ? toLocalNoon(max) : undefined}
-          onChange={finish}
+          onValueChange={choose}
+          onDismiss={() => setOpen(false)}
         />
       )}
     </>

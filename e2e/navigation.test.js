@@ -1,0 +1,63 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { signInOn, startApp } from './support/app.js';
+import { LAPTOP } from './support/browser.js';
+import { assertAccessible } from './support/looking.js';
+
+let app;
+before(async () => (app = await startApp()));
+after(() => app.stop());
+
+const heading = (page, name) => page.getByRole('heading', { level: 1, name, exact: true });
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const tabs = (page) => page.getByRole('navigation');
+
+test('a link opened while signed out survives a reload and the sign-in, and has a way back', async () => {
+  const { email } = await app.addResident();
+  const page = await app.open(null, '/outbox');
+  await page.waitForURL(/sign-in/);
+  await page.reload();
+
+  await signInOn(page, email, await app.codeFor(email));
+  await heading(page, 'Outbox').waitFor();
+  assert.equal(await page.title(), 'Outbox · Tenant Housing');
+
+  await page.reload();
+  await button(page, 'Back').click();
+  await tabs(page).locator('[aria-current="page"]').waitFor();
+});
+
+test('an unknown address opens the first tab', async () => {
+  const page = await app.open(await app.addResident(), '/no/such/screen');
+  assert.equal(await tabs(page).getByRole('button').first().getAttribute('aria-current'), 'page');
+  assert.doesNotMatch(page.url(), /such/);
+});
+
+test("the sidebar stays beside an opened screen, and the browser's Back and Forward work", async () => {
+  const page = await app.open(await app.addResident(), '/settings', LAPTOP);
+  await page.getByRole('button', { name: /^Outbox/ }).click();
+  await page.waitForURL('/app/outbox');
+  await assertAccessible(page);
+
+  await page.goBack();
+  await heading(page, 'Settings').waitFor();
+  await page.goForward();
+  await heading(page, 'Outbox').waitFor();
+
+  await tabs(page).getByRole('button', { name: 'Settings' }).click();
+  await page.waitForURL('/app/settings');
+});
+
+test('a dialog closes on Escape and hands the focus back; signing out forgets the screen', async () => {
+  const page = await app.open(await app.addResident(), '/settings', { colorScheme: 'dark' });
+  const dialog = page.getByRole('dialog', { name: 'Sign out?' });
+  await button(page, 'Sign out').press('Enter');
+  await dialog.waitFor();
+  await assertAccessible(page);
+
+  await page.keyboard.press('Escape');
+  await dialog.waitFor({ state: 'detached' });
+  await page.keyboard.press('Enter');
+  await button(dialog, 'Sign out').click();
+  await page.waitForURL('/app/sign-in');
+});
