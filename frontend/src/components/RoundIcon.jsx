@@ -29,7 +29,12 @@ function initials(name) {
 export function Avatar({ name, tone = 'blue', size = 40 }) {
   return (
     <Disc tone={tone} size={size}>
-      <Text variant="secondary" weight="bold" tone={tone} allowFontScaling={false}>
+      <Text
+        weight="bold"
+        tone={tone}
+        allowFontScaling={false}
+        style={{ fontSize: size / 3, lineHeight: size / 2 }}
+      >
         {initials(name ?? '')}
       </Text>
     </Disc>
