@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import { ListRefusal } from '../src/imports/ListRefusal.js';
 import { parseList } from '../src/imports/parseList.js';
+import { sample } from './support/lists.js';
 import { excelDate, fourDigits, workbook } from './support/workbook.js';
 
-const sample = (name) => readFileSync(new URL(`samples/${name}`, import.meta.url));
 const readCrew = (source, options) => parseList(source, { kind: 'crew', ...options });
 const readRooms = (source) => parseList(source, { kind: 'rooms' });
 const people = ({ rows }) =>

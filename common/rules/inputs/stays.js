@@ -18,6 +18,7 @@ export const inviteInput = z
     start: date.nullish(),
     end: date.nullish(),
     holdBack: z.boolean().optional(),
+    endEarlierStay: z.boolean().optional(),
   })
   .check(
     requiredWith('roomId', booksRoom),

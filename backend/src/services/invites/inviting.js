@@ -39,11 +39,11 @@ export function mailInvite(call, person, booking) {
 
 /** Creates the person, the invite and, with a room, the stay. `call.user` is null on the command line. */
 export async function invitePerson(call, input) {
-  const { roomId, start, end, holdBack } = input;
+  const { roomId, start, end, holdBack, endEarlierStay } = input;
   const room = roomId && (await lockRoom(call, roomId));
   const companyId = await companyOfInvitee(call, input, room);
   const person = await personToInvite(call, { ...input, companyId }, { withRoom: Boolean(room) });
-  const stay = room && (await bookStay(call, room, { userId: person.id, start, end }));
+  const stay = room && (await bookStay(call, room, { userId: person.id, start, end, endEarlierStay }));
   const booking = room ? { room: room.label, property: room.propertyName, start, end } : undefined;
 
   const isWelcomed = person.activatedAt && booking;
