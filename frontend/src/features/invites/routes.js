@@ -1,1 +1,11 @@
-export default [];
+import { ImportRoomsScreen } from './screens/ImportRoomsScreen';
+import { InviteCrewScreen } from './screens/InviteCrewScreen';
+import { InviteScreen } from './screens/InviteScreen';
+
+const roles = ['company', 'staff'];
+
+export default [
+  { name: 'Invite', path: 'invite', roles, component: InviteScreen },
+  { name: 'InviteCrew', path: 'invite-crew', roles, component: InviteCrewScreen },
+  { name: 'ImportRooms', path: 'admin/import-rooms', roles: ['staff'], component: ImportRoomsScreen },
+];

@@ -1,0 +1,17 @@
+import { DateField, Row } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+
+const HALF = { flexGrow: 1, flexShrink: 1, flexBasis: 144 };
+
+/** A first and a last day, side by side where they fit. */
+export function PeriodFields({ start, end }) {
+  const { t } = useText();
+  const problem =
+    start.value && end.value && end.value < start.value ? { code: 'end_before_start' } : end.problem;
+  return (
+    <Row align="flex-start" wrap>
+      <DateField label={t('crew.fields.start')} {...start} style={HALF} />
+      <DateField label={t('crew.fields.end')} {...end} problem={problem} min={start.value} style={HALF} />
+    </Row>
+  );
+}

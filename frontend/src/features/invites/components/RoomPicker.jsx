@@ -1,0 +1,98 @@
+import { addDays } from '@tenant-housing/common/rules/dates';
+import { overlaps } from '@tenant-housing/common/rules/stays';
+import { useState } from 'react';
+import {
+  Button,
+  Checkbox,
+  ChoiceGroup,
+  Field,
+  QueryState,
+  SearchBar,
+  SkeletonList,
+  Text,
+} from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { useFreeRooms } from '../../../services/invites';
+import { useResource } from '../../../services/useResource';
+import { usablePeriod } from '../periods';
+
+function useOption(period) {
+  const { t, format } = useText();
+  return (room) => {
+    const inTheWay = room.stays?.findLast((stay) => stay.status !== 'closed' && overlaps(stay, period));
+    return {
+      value: room.id,
+      label: `${room.propertyName} ${room.label}`,
+      detail: inTheWay && t('crew.picker.takenUntil', { date: format.date(inTheWay.end) }),
+    };
+  };
+}
+
+function FreeRooms({ period, companyId, chosen, ...field }) {
+  const { t, format } = useText();
+  const toOption = useOption(period);
+  const [search, setSearch] = useState('');
+  const [withChangeovers, setWithChangeovers] = useState(false);
+  const canChangeOver = period.start < period.end;
+  const freeFrom = withChangeovers && canChangeOver ? addDays(period.start, 1) : period.start;
+  const query = useFreeRooms({ freeFrom, freeTo: period.end, companyId, q: search || undefined });
+  // The chosen room stays in sight when other dates or a search no longer find it.
+  const isListed = !chosen || query.items.some(({ id }) => id === chosen.id);
+  const rooms = isListed ? query.items : [chosen, ...query.items];
+  const none = search
+    ? t('crew.picker.noMatch')
+    : t('crew.picker.none', { period: format.period(period.start, period.end) });
+
+  return (
+    <>
+      {(query.hasNextPage || search !== '') && (
+        <SearchBar label={t('crew.picker.search')} value={search} onChange={setSearch} />
+      )}
+      <QueryState query={query} skeleton={<SkeletonList rows={2} />}>
+        {() =>
+          rooms.length > 0 ? (
+            <ChoiceGroup
+              list
+              {...field}
+              options={rooms.map(toOption)}
+              hint={query.items.length === 0 && none}
+            />
+          ) : (
+            <Field label={field.label} error={field.error}>
+              <Text color="secondary">{none}</Text>
+            </Field>
+          )
+        }
+      </QueryState>
+      {query.hasNextPage && (
+        <Button
+          variant="text"
+          label={t('ui.loadMore')}
+          busy={query.isFetchingNextPage}
+          onPress={query.loadMore}
+        />
+      )}
+      {canChangeOver && (
+        <Checkbox
+          label={t('crew.picker.withChangeovers')}
+          value={withChangeovers}
+          onChange={setWithChangeovers}
+        />
+      )}
+    </>
+  );
+}
+
+/** Dates first, then only the rooms that are free on them. */
+export function RoomPicker({ start, end, companyId, ...field }) {
+  const { t } = useText();
+  const period = usablePeriod({ start, end });
+  const chosen = useResource(`/portfolio/rooms/${field.value}`, {}, { enabled: Boolean(field.value) }).data;
+  const label = t('crew.fields.room');
+  if (period) return <FreeRooms {...{ period, companyId, chosen, label }} {...field} />;
+  return (
+    <Field label={label} hint={t('crew.picker.datesFirst')}>
+      {chosen && <Text variant="rowTitle">{`${chosen.propertyName} ${chosen.label}`}</Text>}
+    </Field>
+  );
+}

@@ -1,0 +1,38 @@
+import { Banner, Button, showToast, Text } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+
+/** The button that confirms a list, under what it will leave out. `onFinished` follows a list with nothing left. */
+export function ListFooter({ list, icon, label, doneMessage, note, onFinished }) {
+  const { t, errorText } = useText();
+  const { rows, ready, faulty } = list;
+
+  async function confirm() {
+    const outcome = await list.confirm();
+    if (outcome) showToast(doneMessage);
+    if (outcome?.isFinished) onFinished();
+  }
+
+  const remark =
+    note ||
+    (faulty.length > 0 && t('crew.list.leftOut', { count: faulty.length })) ||
+    (rows.length > 0 && ready.length === 0 && t('crew.list.nothingNew'));
+
+  return (
+    <>
+      {list.refusal && <Banner tone="red" message={errorText(list.refusal)} />}
+      {Boolean(remark) && (
+        <Text variant="caption" align="center">
+          {remark}
+        </Text>
+      )}
+      <Button
+        size="large"
+        icon={icon}
+        label={label}
+        disabled={ready.length === 0}
+        busy={list.isConfirming || (list.isUpdating && ready.length > 0)}
+        onPress={confirm}
+      />
+    </>
+  );
+}

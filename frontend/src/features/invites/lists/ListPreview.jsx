@@ -1,0 +1,112 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button, Checkbox, Chip, Row, SectionHeader, SkeletonList, Stack, Text } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { READABLE_WIDTH } from '../../../styles/layout';
+import { PreviewRow } from './PreviewRow';
+
+// A shorter list shows its faults without a filter.
+const LONG_LIST = 6;
+const STAY_AT_TOP = { disabled: true };
+const COLUMN = { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center', paddingHorizontal: 20 };
+
+const keyByLine = ({ line }) => String(line);
+const awaitsChangeover = ({ errors }) => errors.some(({ code }) => code === 'changeover');
+
+function Summary({ list, title, showsFaults, onShowFaults }) {
+  const { t } = useText();
+  const { rows, ready, faulty, values } = list;
+  const unchanged = rows.filter(({ action }) => action === 'unchanged').length;
+  const counts = [
+    ready.length > 0 && t('crew.list.ready', { count: ready.length }),
+    unchanged > 0 && t('crew.list.asBefore', { count: unchanged }),
+    faulty.length > 0 && t('crew.list.toFix', { count: faulty.length }),
+  ];
+  return (
+    <>
+      {(values.endEarlierStays || rows.some(awaitsChangeover)) && (
+        <Checkbox
+          label={t('crew.list.endEarlier')}
+          hint={t('crew.list.endEarlierHint')}
+          value={values.endEarlierStays}
+          onChange={(endEarlierStays) => list.set({ endEarlierStays })}
+        />
+      )}
+      <View role="status">
+        <SectionHeader title={title} detail={counts.filter(Boolean).join(' · ')} />
+      </View>
+      {faulty.length > 0 && rows.length > LONG_LIST && (
+        <Row>
+          <Chip
+            icon="alert-circle-outline"
+            label={t('crew.list.onlyToFix')}
+            selected={showsFaults}
+            onPress={() => onShowFaults(!showsFaults)}
+          />
+        </Row>
+      )}
+    </>
+  );
+}
+
+/**
+ * `children` (the list's source and settings) above its rows. `describe(row)` gives the texts of a `PreviewRow`,
+ * and `Editor` is the dialog that corrects one.
+ */
+export function ListPreview({ list, title, describe, Editor, children }) {
+  const { t } = useText();
+  const [wantsFaults, setWantsFaults] = useState(false);
+  const [editedLine, setEditedLine] = useState(null);
+  const showsFaults = wantsFaults && list.faulty.length > 0;
+  const edited = list.rows.find(({ line }) => line === editedLine);
+
+  function finishEditing(correction) {
+    list.correct(editedLine, correction);
+    setEditedLine(null);
+  }
+
+  return (
+    <>
+      <FlashList
+        data={showsFaults ? list.faulty : list.rows}
+        keyExtractor={keyByLine}
+        renderItem={({ item, index }) => (
+          <View style={COLUMN}>
+            <PreviewRow
+              row={item}
+              list={list}
+              isFirst={index === 0}
+              {...describe(item)}
+              onEdit={() => setEditedLine(item.line)}
+            />
+          </View>
+        )}
+        maintainVisibleContentPosition={STAY_AT_TOP}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          <Stack style={[COLUMN, { paddingTop: 12, paddingBottom: 4 }]}>
+            {children}
+            {list.rows.length > 0 && (
+              <Summary {...{ list, title, showsFaults }} onShowFaults={setWantsFaults} />
+            )}
+          </Stack>
+        }
+        ListFooterComponent={
+          <View style={[COLUMN, { paddingVertical: 12 }]}>
+            {list.rows.length === 0 && list.isUpdating && list.hasSource && <SkeletonList rows={3} />}
+            {list.leftOutCount > 0 && (
+              <Row justify="space-between" wrap>
+                <Text variant="secondary">{t('crew.list.takenOut', { count: list.leftOutCount })}</Text>
+                <Button variant="text" label={t('crew.list.putBack')} onPress={list.putBack} />
+              </Row>
+            )}
+          </View>
+        }
+      />
+      {edited && (
+        <Editor row={edited} list={list} onFinish={finishEditing} onClose={() => setEditedLine(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import { Button, Card, Divider, Icon, Pill, Row, Stack, Text, Touchable } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { useStyles } from '../../../contexts/ThemeContext';
+import { TARGET } from '../../../styles/layout';
+import { faultsOf, placeOf } from './rows';
+import { describeError, describeNotices, describePeriod } from './wording';
+
+const PILL_TONES = { rotation: 'purple', changed: 'amber', unchanged: 'neutral' };
+
+function markOf(action) {
+  if (!action) return { name: 'calendar-blank-outline' };
+  return action === 'unchanged' ? { name: 'check-circle-outline' } : { name: 'check-circle', color: 'link' };
+}
+
+function SoundRow({ row, title, place, details, onEdit }) {
+  const styles = useStyles(makeStyles);
+  const wording = useText();
+  const period = describePeriod(wording, row);
+  const tone = PILL_TONES[row.action];
+  return (
+    <Touchable onPress={onEdit} style={styles.row}>
+      <Icon {...markOf(row.action)} />
+      <Stack gap={2} grow>
+        <Row justify="space-between" align="baseline" wrap style={styles.wrapped}>
+          <Text variant="rowTitle">{title}</Text>
+          <Text variant="secondary" weight="semibold" tone="blue">
+            {place}
+          </Text>
+        </Row>
+        {details.filter(Boolean).map((detail) => (
+          <Text key={detail} variant="secondary">
+            {detail}
+          </Text>
+        ))}
+        <Row wrap style={styles.wrapped}>
+          {tone && <Pill tone={tone} label={wording.t(`crew.actions.${row.action}`)} />}
+          {Boolean(period) && <Text variant="secondary">{period}</Text>}
+        </Row>
+        {describeNotices(wording, row).map((notice) => (
+          <Row key={notice} gap={4} align="flex-start">
+            <Icon name="information-outline" size={18} tone="amber" />
+            <Text variant="secondary" tone="amber">
+              {notice}
+            </Text>
+          </Row>
+        ))}
+      </Stack>
+    </Touchable>
+  );
+}
+
+function FaultyRow({ row, title, faults, onEdit, onCorrect }) {
+  const styles = useStyles(makeStyles);
+  const wording = useText();
+  const { t } = wording;
+  const { line, alternative } = row;
+  return (
+    <Card tone="red" dense style={styles.card}>
+      <Row align="flex-start">
+        <Icon name="alert-circle" tone="red" />
+        <Stack gap={2} grow>
+          <Row justify="space-between" align="baseline" wrap style={styles.wrapped}>
+            <Text variant="rowTitle" tone="red">
+              {title}
+            </Text>
+            <Text variant="pill" tone="red">
+              {t('crew.list.line', { line })}
+            </Text>
+          </Row>
+          {faults.map((fault) => (
+            <Text key={fault.field} variant="secondary" tone="red">
+              {describeError(wording, fault)}
+            </Text>
+          ))}
+        </Stack>
+      </Row>
+      <Row wrap>
+        {alternative && (
+          <Button
+            grow
+            variant="outline"
+            icon="swap-horizontal"
+            label={t('crew.list.useInstead', { room: placeOf(alternative) })}
+            onPress={() => onCorrect({ roomId: alternative.roomId })}
+          />
+        )}
+        <Button
+          grow
+          variant="outline"
+          icon="pencil-outline"
+          label={t('crew.list.fixLine', { line })}
+          onPress={onEdit}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+/** One line of a list as it was understood. Pressing it corrects it. */
+export function PreviewRow({ row, list, isFirst, ...props }) {
+  const faults = faultsOf(row, list);
+  if (faults.length > 0) {
+    return (
+      <FaultyRow {...{ row, faults }} {...props} onCorrect={(change) => list.correct(row.line, change)} />
+    );
+  }
+  return (
+    <>
+      {!isFirst && <Divider />}
+      <SoundRow row={row} {...props} />
+    </>
+  );
+}
+
+const makeStyles = () => ({
+  row: { minHeight: TARGET, flexDirection: 'row', gap: 8, paddingVertical: 10 },
+  wrapped: { rowGap: 2 },
+  card: { marginBottom: 8 },
+});

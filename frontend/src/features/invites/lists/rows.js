@@ -1,0 +1,25 @@
+// What the screens need to know of a preview's rows.
+
+const isMissingDate = ({ field, code }) => code === 'required' && ['start', 'end'].includes(field);
+
+/** Its errors, but for the dates that the whole list is about to get. */
+export const faultsOf = (row, { sharesDates }) =>
+  row.errors.filter((error) => !(sharesDates && isMissingDate(error)));
+
+export const isReady = (row) => row.action !== null && row.action !== 'unchanged';
+
+export const placeOf = ({ propertyName, roomLabel }) => (roomLabel ? `${propertyName} ${roomLabel}` : '');
+
+/** A correction belongs to a line as it was read, so it never lands on another person when the list changes. */
+export const correctionKey = (given) => JSON.stringify(given);
+
+/** A correction of null leaves its line out. */
+export const applyCorrections = (rows, corrections) =>
+  rows.flatMap((given) => {
+    const correction = corrections[correctionKey(given)];
+    return correction === null ? [] : [{ ...given, ...correction }];
+  });
+
+/** The sound rows, each held to the room and the action that was shown. */
+export const toConfirmed = (rows) =>
+  rows.filter(({ action }) => action).map(({ given, roomId, action }) => ({ ...given, roomId, action }));

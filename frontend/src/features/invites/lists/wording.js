@@ -1,0 +1,18 @@
+// A row can meet the refusals of a single invite, and then says the same.
+const REFUSALS = ['ask_operator', 'not_a_resident', 'person_deactivated'];
+
+export function describeError({ t, format }, { field, code, params = {} }) {
+  if (REFUSALS.includes(code)) return t(`errors.${code}`);
+  return t(`crew.errors.${code}`, { ...format.params(params), field: t(`crew.fields.${field}`) });
+}
+
+export const describeNotices = ({ t, format }, { notices }) =>
+  notices.map(({ code, params = {} }) => t(`crew.notices.${code}`, format.params(params)));
+
+/** With the year, since a wrong year is the commonest slip in a list. A change reads old → new. */
+export function describePeriod({ format }, { action, start, end, previous }) {
+  if (!action || !start) return '';
+  const first = start.slice(0, 4) === end.slice(0, 4) ? format.day(start) : format.date(start);
+  const period = `${first} – ${format.date(end)}`;
+  return previous ? `${format.period(previous.start, previous.end)} → ${period}` : period;
+}

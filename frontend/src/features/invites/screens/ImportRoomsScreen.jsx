@@ -1,0 +1,86 @@
+import { Banner, Divider, Screen, TextField } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { PeriodFields } from '../components/PeriodFields';
+import { PersonFields } from '../components/PersonFields';
+import { ListFooter } from '../lists/ListFooter';
+import { ListPreview } from '../lists/ListPreview';
+import { ListSource } from '../lists/ListSource';
+import { RowEditor } from '../lists/RowEditor';
+import { useList } from '../lists/useList';
+
+const ROOM_FIELDS = ['property', 'city', 'room', 'doorCode', 'company'];
+
+const joined = (parts) => parts.filter(Boolean).join(' · ');
+
+function ListedRoomEditor(props) {
+  const { t } = useText();
+  return (
+    <RowEditor {...props}>
+      {({ field }) => (
+        <>
+          {ROOM_FIELDS.map((name) => (
+            <TextField key={name} label={t(`crew.fields.${name}`)} {...field(name)} autoComplete="off" />
+          ))}
+          {props.row.email !== undefined && (
+            <>
+              <Divider />
+              <PersonFields field={field} />
+              <PeriodFields start={field('start')} end={field('end')} />
+            </>
+          )}
+        </>
+      )}
+    </RowEditor>
+  );
+}
+
+function describeRoom(t, row) {
+  const invite = row.holdBack ? t('crew.rooms.heldBack') : t('crew.rooms.invited');
+  return {
+    title: `${row.property} ${row.room}`,
+    place: t('crew.rooms.code', { code: row.doorCode }),
+    details: [
+      joined([row.city, row.company]),
+      joined([row.name, row.email]),
+      row.holdBack !== undefined && invite,
+    ],
+  };
+}
+
+/** It keeps no draft, since a room list holds door codes. */
+export function ImportRoomsScreen({ navigation }) {
+  const { t } = useText();
+  const list = useList('rooms');
+  const count = new Set(list.ready.map(({ property, city, room }) => joined([property, city, room]))).size;
+  const { newProperties = [], newCompanies = [] } = list.rows.length > 0 ? list.check.data : {};
+  const additions = [
+    newProperties.length > 0 && t('crew.rooms.newProperties', { names: newProperties.join(', ') }),
+    newCompanies.length > 0 && t('crew.rooms.newCompanies', { names: newCompanies.join(', ') }),
+  ].filter(Boolean);
+
+  return (
+    <Screen
+      title={t('crew.rooms.title')}
+      scroll={false}
+      footer={
+        <ListFooter
+          list={list}
+          icon="check"
+          label={count > 0 ? t('crew.rooms.confirm', { count }) : t('crew.rooms.title')}
+          doneMessage={t('crew.rooms.done', { count })}
+          onFinished={() => navigation.goBack()}
+        />
+      }
+    >
+      <ListPreview
+        list={list}
+        title={t('crew.rooms.rows')}
+        describe={(row) => describeRoom(t, row)}
+        Editor={ListedRoomEditor}
+      >
+        <ListSource list={list} hint={t('crew.rooms.hint')} example={t('crew.rooms.example')} />
+        {additions.length > 0 && <Banner icon="plus-circle" message={additions.join('\n')} />}
+      </ListPreview>
+    </Screen>
+  );
+}

@@ -1,0 +1,154 @@
+import { id } from '@tenant-housing/common/rules/inputs/fields';
+import { ROLES } from '@tenant-housing/common/rules/limits';
+import { useEffect, useRef } from 'react';
+import {
+  Banner,
+  Button,
+  Card,
+  Checkbox,
+  ChoiceGroup,
+  ListCard,
+  ListRow,
+  Screen,
+  SectionHeader,
+  showToast,
+  Switch,
+} from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { useSession } from '../../../contexts/SessionContext';
+import { useInvite } from '../../../services/invites';
+import { useForm } from '../../../services/useForm';
+import { useToday } from '../../../services/useToday';
+import { CompanyField } from '../components/CompanyField';
+import { OverlapNotice } from '../components/OverlapNotice';
+import { PeriodFields } from '../components/PeriodFields';
+import { PersonFields } from '../components/PersonFields';
+import { RoomPicker } from '../components/RoomPicker';
+import { inviteFormInput } from '../inviteForm';
+import { asDate } from '../periods';
+
+// They come from an address, which anyone can mistype.
+const prefilled = ({ roomId, start, end } = {}) => ({
+  roomId: id.safeParse(roomId).data,
+  start: asDate(start),
+  end: asDate(end),
+});
+
+export function InviteScreen({ route, navigation }) {
+  const { t, language, errorText } = useText();
+  const isStaff = useSession().user.role === 'staff';
+  const today = useToday();
+  const invite = useInvite();
+  const scroller = useRef(null);
+  const booking = prefilled(route.params);
+  const form = useForm({
+    schema: inviteFormInput,
+    initial: { name: '', email: '', language, role: 'resident', withRoom: true, ...booking },
+    // A draft for another gap in the timeline must not replace the one just chosen.
+    draftKey: ['invite', ...Object.values(booking)].join(':'),
+  });
+  const { values, error, problems } = form;
+  const booksRoom = values.role === 'resident' && values.withRoom;
+  const canHoldBack = isStaff && booksRoom && values.start <= today;
+  const holdBack = Boolean(canHoldBack && values.holdBack);
+  const isOverlap = error?.code === 'stay_overlap';
+  const isPersonAtFault = Boolean(problems.name || problems.email || problems.companyId);
+
+  async function send(extra) {
+    const wasSent = await form.submit((input) => invite.run({ ...input, holdBack, ...extra }));
+    if (!wasSent) return;
+    const name = values.name.trim();
+    showToast(holdBack ? t('crew.invite.saved', { name }) : t('crew.invite.sent', { name }));
+    navigation.goBack();
+  }
+
+  useEffect(() => {
+    if (isPersonAtFault) scroller.current?.scrollTo({ y: 0 });
+    else if (isOverlap) scroller.current?.scrollToEnd();
+  }, [isPersonAtFault, isOverlap]);
+
+  return (
+    <Screen
+      title={isStaff ? t('crew.invite.staffTitle') : t('crew.invite.title')}
+      scrollRef={scroller}
+      footer={
+        <>
+          {error && !isOverlap && <Banner tone="red" message={errorText(error)} />}
+          <Button
+            size="large"
+            icon={holdBack ? 'check' : 'send'}
+            label={holdBack ? t('crew.invite.save') : t('crew.invite.send')}
+            busy={form.isSubmitting}
+            onPress={() => send()}
+          />
+        </>
+      }
+    >
+      <ListCard>
+        <ListRow
+          icon="account-group"
+          tone="blue"
+          title={t('crew.crew.title')}
+          subtitle={t('crew.invite.crewHint')}
+          onPress={() => navigation.replace('InviteCrew')}
+        />
+      </ListCard>
+
+      <SectionHeader title={t('crew.invite.person')} />
+      <Card>
+        <PersonFields field={form.field} />
+        {isStaff && (
+          <ChoiceGroup
+            label={t('crew.invite.role')}
+            options={ROLES.map((value) => ({ value, label: t(`crew.roles.${value}`) }))}
+            {...form.field('role')}
+          />
+        )}
+        {isStaff && values.role !== 'staff' && (
+          <CompanyField
+            noneLabel={
+              values.role === 'resident' && (booksRoom ? t('crew.invite.companyOfRoom') : t('crew.noCompany'))
+            }
+            {...form.field('companyId')}
+          />
+        )}
+        {isStaff && values.role === 'resident' && (
+          <Switch label={t('crew.invite.withRoom')} {...form.field('withRoom')} />
+        )}
+      </Card>
+
+      {booksRoom && (
+        <>
+          <SectionHeader title={t('crew.invite.stay')} />
+          <Card>
+            <PeriodFields start={form.field('start')} end={form.field('end')} />
+            {canHoldBack && (
+              <Checkbox
+                label={t('crew.invite.holdBack')}
+                hint={t('crew.invite.holdBackHint')}
+                {...form.field('holdBack')}
+              />
+            )}
+            <RoomPicker
+              start={values.start}
+              end={values.end}
+              companyId={values.companyId ?? undefined}
+              value={values.roomId}
+              error={problems.roomId && t('crew.picker.choose')}
+              onChange={(roomId) => form.set({ roomId })}
+            />
+          </Card>
+        </>
+      )}
+      {isOverlap && (
+        <OverlapNotice
+          refusal={error}
+          end={values.end}
+          start={values.start}
+          onChangeDates={form.set}
+          onEndEarlierStay={() => send({ endEarlierStay: true })}
+        />
+      )}
+    </Screen>
+  );
+}

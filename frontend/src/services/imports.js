@@ -1,0 +1,40 @@
+import { LIMITS } from '@tenant-housing/common/rules/limits';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { AppError } from '../utils/AppError';
+import { api, postFile } from './api';
+import { useWrite } from './useWrite';
+
+const PATHS = { crew: '/crew-imports', rooms: '/room-imports' };
+
+// A list can hold door codes, and is of no use once its screen is closed.
+const FLEETING = { gcTime: 0, meta: { persist: false }, placeholderData: keepPreviousData };
+
+function read(path, { file, text, dateOrder }) {
+  if (!file) return api.post(`${path}/paste`, { text }, { params: { dateOrder } });
+  if (file.size > LIMITS.importBytes) {
+    throw new AppError('too_large', { status: 413, details: { megabytes: LIMITS.importBytes / 1024 ** 2 } });
+  }
+  return postFile(`${path}/preview`, file.formPart, { params: { dateOrder } });
+}
+
+/** The rows in a picked `file` or pasted `text`. They depend on nothing else, so they are never fetched again. */
+export const useListReading = (kind, source) =>
+  useQuery({
+    ...FLEETING,
+    queryKey: [PATHS[kind], 'reading', source.file?.id ?? source.text, source.dateOrder],
+    queryFn: () => read(PATHS[kind], source),
+    enabled: Boolean(source.file || source.text),
+    staleTime: 'static',
+  });
+
+/** What importing these rows would do now. */
+export const useListCheck = (kind, list) =>
+  useQuery({
+    ...FLEETING,
+    queryKey: [PATHS[kind], 'check', list],
+    queryFn: () => api.post(`${PATHS[kind]}/check`, list),
+    enabled: list.rows.length > 0,
+  });
+
+// Two thousand invites take longer than the usual request may.
+export const useListImport = (kind) => useWrite((data) => ({ url: PATHS[kind], data, timeout: 120_000 }));
