@@ -3,6 +3,8 @@ import { addDays, daysBetween } from './dates.js';
 export const STAY_STATUSES = ['upcoming', 'active', 'moving_out', 'closed'];
 export const MOVE_OUT_WINDOW_DAYS = 7;
 export const HELP_AFTER_CLOSING_DAYS = 14;
+/** How far ahead the portfolio counts a stay as arriving or leaving. */
+export const SOON_DAYS = 7;
 
 export function stayStatus(stay, today) {
   if (stay.closedAt) return 'closed';

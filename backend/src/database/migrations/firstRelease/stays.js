@@ -19,7 +19,14 @@ export async function stays({ table, index }) {
   await index('stays', ['roomId', 'end']);
   await index('stays', ['userId', 'start']);
   await index('stays', ['companyId', 'end']);
-  await index('stays', ['end'], { where: '"closedAt" is null' });
+  const open = { where: '"closedAt" is null' };
+  await index('stays', ['end'], open);
+  await index('stays', ['start', 'id'], open);
+  // Holds all that the portfolio's counts and filters ask of a stay.
+  await index('stays', ['roomId', 'end', 'start', 'userId', 'companyId', 'closedAt'], {
+    ...open,
+    name: 'stays_occupancy',
+  });
 
   await table('stayChanges', {
     id: 'text primary key',

@@ -1,0 +1,47 @@
+import { STAY_STATUSES } from '@tenant-housing/common/rules/stays';
+import { z } from 'zod';
+import { count, maybeText, text } from './parts.js';
+
+/** `id` is null for a stay that the reader may not see, and `userId` for a block. */
+const roomStay = z.object({
+  id: maybeText,
+  userId: maybeText,
+  userName: maybeText,
+  start: text,
+  end: text,
+  status: z.enum(STAY_STATUSES),
+  note: maybeText.optional(),
+  closedOn: maybeText.optional(),
+});
+
+export const roomRowReply = z.object({
+  id: text,
+  label: text,
+  propertyId: text,
+  propertyName: text,
+  contractCompanyId: maybeText,
+  stays: z.array(roomStay),
+  openReports: count,
+  decisions: z.array(z.object({ id: text, type: text })),
+});
+
+export const roomDetailReply = roomRowReply.extend({
+  city: text,
+  address: maybeText,
+  companyName: maybeText,
+});
+
+const counts = z.object({
+  rooms: count,
+  occupied: count,
+  vacant: count,
+  arriving: count,
+  leaving: count,
+  free: count,
+});
+
+export const summaryReply = counts.extend({
+  properties: z.array(
+    counts.extend({ id: text, name: text, city: text, address: maybeText, photoKey: maybeText }),
+  ),
+});
