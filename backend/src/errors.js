@@ -28,6 +28,7 @@ const STATUS_BY_CODE = {
   round_closed: 409,
   already_approved: 409,
   already_returned: 409,
+  time_overlap: 409,
   too_large: 413,
   too_many_rows: 413,
   list_too_large: 413,

@@ -12,6 +12,7 @@ export const LIMITS = {
   comment: 1000,
   returnNote: { min: 5, max: 1000 },
   message: 2000,
+  documentBody: 50_000,
   photos: 5,
   photoEdge: 1600,
   signaturePoints: 10,

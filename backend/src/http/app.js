@@ -39,7 +39,6 @@ const openapi = {
 export async function buildApp(runtime, { logStream }) {
   const app = Fastify({
     logger: { level: 'warn', stream: logStream, serializers: { err: loggedError } },
-    disableRequestLogging: true,
     bodyLimit: LIMITS.jsonBytes,
     requestTimeout: 5 * 60_000,
     trustProxy: runtime.settings.trustProxy,

@@ -1,0 +1,103 @@
+import {
+  documentInput,
+  signatureInput,
+  translationInput,
+  versionInput,
+} from '@tenant-housing/common/rules/inputs/documents';
+import { id, language } from '@tenant-housing/common/rules/inputs/fields';
+import { z } from 'zod';
+import { pageOf } from '../database/paging.js';
+import { read, write } from '../http/endpoints.js';
+import { addTranslation, createDocument, publishVersion } from '../services/documents/publishing.js';
+import { listDocuments, loadDocument } from '../services/documents/reading.js';
+import { loadSignature, signaturesWithNames, signDocument } from '../services/documents/signing.js';
+import { count, listOf, maybeText, pageQuery, text } from './replies/parts.js';
+
+const signature = z.object({
+  id: text,
+  documentId: text,
+  documentVersion: count,
+  language: text,
+  userId: text,
+  imageKey: maybeText,
+  signedAt: text,
+});
+
+const signatureReply = signature.extend({ userName: text, issuerName: maybeText });
+
+const documentReply = z.object({
+  id: text,
+  propertyId: text,
+  propertyName: text,
+  version: count,
+  title: text,
+  language: text,
+  languages: z.array(text),
+  bodyMarkdown: text,
+  archivedAt: maybeText,
+  status: z.enum(['pending', 'signed']),
+  signature: signature.nullable(),
+});
+
+const readers = ['resident', 'staff'];
+const publishing = {
+  roles: ['staff'],
+  reply: documentReply,
+  load: (call, documentId) => loadDocument(call, documentId),
+};
+
+export default [
+  write('POST /documents', {
+    summary: 'Publish a document',
+    ...publishing,
+    body: documentInput,
+    run: createDocument,
+  }),
+  write('POST /documents/:id/versions', {
+    summary: 'Publish a new version, which every resident must sign again',
+    ...publishing,
+    body: versionInput,
+    run: publishVersion,
+  }),
+  write('POST /documents/:id/translations', {
+    summary: 'Add a language to the current version',
+    ...publishing,
+    body: translationInput,
+    run: addTranslation,
+  }),
+  read('GET /documents', {
+    summary: 'List documents, in the reader’s language where they have it',
+    roles: readers,
+    query: pageQuery.extend({ propertyId: id.optional(), language: language.optional() }),
+    reply: listOf(documentReply),
+    load: listDocuments,
+  }),
+  read('GET /documents/:id', {
+    summary: 'A document, in the reader’s language where it has it',
+    roles: readers,
+    query: z.object({ language: language.optional() }),
+    reply: documentReply,
+    load: (call, input) => loadDocument(call, input.id, input.language),
+  }),
+  write('POST /signatures', {
+    summary: 'Sign a version of a document',
+    roles: ['resident'],
+    body: signatureInput,
+    reply: signatureReply,
+    run: signDocument,
+    load: loadSignature,
+  }),
+  read('GET /signatures', {
+    summary: 'List signatures, newest first',
+    roles: readers,
+    query: pageQuery.extend({ documentId: id.optional() }),
+    reply: listOf(signatureReply),
+    load: (call, { documentId, ...page }) =>
+      pageOf(
+        signaturesWithNames(call).$if(Boolean(documentId), (all) => all.where('documentId', '=', documentId)),
+        page,
+        { signedAt: 'signatures.signedAt', id: 'signatures.id' },
+        'desc',
+      ),
+  }),
+];

@@ -1,0 +1,71 @@
+import { lockRows, newId, updateRow } from '../../database/rows.js';
+import { found, invalidField } from '../../errors.js';
+import { publish } from '../../events/hints.js';
+import { notify } from '../../events/notices.js';
+import { loadProperty } from '../places/properties.js';
+import { textForReader } from './reading.js';
+
+/** Texts are only ever added: what someone has signed stays as it was. */
+async function addTexts({ db, now }, { id: documentId, version }, texts) {
+  const { numInsertedOrUpdatedRows: added } = await db
+    .insertInto('documentTexts')
+    .values(texts.map((text) => ({ isOriginal: 0, ...text, documentId, version, publishedAt: now })))
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirst();
+  if (Number(added) !== texts.length) throw invalidField('language', 'taken');
+}
+
+const residentsOf = ({ db, today }, propertyId) =>
+  db
+    .selectFrom('stays')
+    .innerJoin('rooms', 'rooms.id', 'stays.roomId')
+    .innerJoin('users', 'users.id', 'stays.userId')
+    .select(['users.id', 'users.language'])
+    .distinct()
+    .where('rooms.propertyId', '=', propertyId)
+    .where('stays.closedAt', 'is', null)
+    .where('stays.end', '>=', today)
+    .execute();
+
+const announce = (call, id) => publish(call, 'status:changed', { staff: true }, { kind: 'document', id });
+
+async function addVersion(call, document, { title, language, bodyMarkdown, translations }) {
+  const texts = [{ title, language, bodyMarkdown, isOriginal: 1 }, ...translations];
+  await addTexts(call, document, texts);
+  for (const resident of await residentsOf(call, document.propertyId)) {
+    await notify(call, resident.id, {
+      text: 'documents.notices.toSign',
+      params: { title: textForReader(texts, resident.language).title },
+      link: `/documents/${document.id}`,
+    });
+  }
+  announce(call, document.id);
+  return document.id;
+}
+
+async function lockDocument({ db }, id) {
+  await lockRows(db, 'documents', [id]);
+  return found(await db.selectFrom('documents').selectAll().where('id', '=', id).executeTakeFirst());
+}
+
+export async function createDocument(call, input) {
+  const property = await loadProperty(call, input.propertyId);
+  const document = { id: newId(), propertyId: property.id, version: 1, createdAt: call.now };
+  await call.db.insertInto('documents').values(document).execute();
+  return addVersion(call, document, input);
+}
+
+export async function publishVersion(call, input) {
+  const document = await lockDocument(call, input.id);
+  const version = document.version + 1;
+  await updateRow(call.db, 'documents', document.id, { version, archivedAt: null });
+  return addVersion(call, { ...document, version }, input);
+}
+
+export async function addTranslation(call, { id, version, title, language, bodyMarkdown }) {
+  const document = await lockDocument(call, id);
+  if (version !== document.version) throw invalidField('version', 'invalid');
+  await addTexts(call, document, [{ title, language, bodyMarkdown }]);
+  announce(call, id);
+  return id;
+}

@@ -1,0 +1,91 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { refused } from './support/client.js';
+import { startServer } from './support/server.js';
+
+const server = await startServer();
+const { staff } = server;
+after(server.stop);
+
+const textIn = (language, title = `Rules ${language}`) => ({ language, title, bodyMarkdown: `# ${title}` });
+const publish = (room, fields) =>
+  staff.post('/documents', { propertyId: room.propertyId, ...textIn('da'), ...fields });
+const signing = async (resident, { id, version }, fields) => ({
+  documentId: id,
+  documentVersion: version,
+  imageKey: await resident.upload(),
+  pointCount: 10,
+  ...fields,
+});
+const shownTo = async (resident) =>
+  (await resident.get('/documents')).items.map(({ version, language, status }) => [
+    version,
+    language,
+    status,
+  ]);
+
+test('a reader gets their language, else English, else the original', async () => {
+  const { resident, room } = await server.addCrew({ language: 'pl' });
+  const { id } = await publish(room);
+  assert.deepEqual(await shownTo(resident), [[1, 'da', 'pending']]);
+  await staff.post(`/documents/${id}/translations`, { version: 1, ...textIn('en') });
+  assert.deepEqual(await shownTo(resident), [[1, 'en', 'pending']]);
+  await staff.post(`/documents/${id}/translations`, { version: 1, ...textIn('pl') });
+  assert.deepEqual(await shownTo(resident), [[1, 'pl', 'pending']]);
+});
+
+test('a published text cannot be replaced', async () => {
+  const { id } = await publish(await server.addRoom());
+  const rewrite = staff.send('POST', `/documents/${id}/translations`, {
+    version: 1,
+    ...textIn('da', 'Other'),
+  });
+  assert.deepEqual((await refused(rewrite, 400, 'invalid_input')).fields, { language: { code: 'taken' } });
+  assert.equal((await staff.get(`/documents/${id}`)).title, 'Rules da');
+});
+
+test('a signature binds to its version and language, and a new version is pending again', async () => {
+  const { resident, room } = await server.addCrew({ language: 'ro' });
+  const document = await publish(room, { translations: [textIn('ro')] });
+
+  const signature = await resident.post('/signatures', await signing(resident, document));
+  assert.deepEqual([signature.documentVersion, signature.language], [1, 'ro']);
+  assert.deepEqual(await shownTo(resident), [[1, 'ro', 'signed']]);
+  assert.equal((await resident.post('/signatures', await signing(resident, document))).id, signature.id);
+
+  await staff.post(`/documents/${document.id}/versions`, textIn('en'));
+  assert.deepEqual(await shownTo(resident), [[2, 'en', 'pending']]);
+});
+
+test('a signature that waited while its version was replaced is stored for that version', async () => {
+  const { resident, room } = await server.addCrew();
+  const document = await publish(room);
+  const queued = await signing(resident, document, { signedAt: server.clock.now().toISOString() });
+  server.clock.advance(60_000);
+  await staff.post(`/documents/${document.id}/versions`, textIn('en'));
+
+  const signature = await resident.post('/signatures', queued);
+  assert.deepEqual([signature.documentVersion, signature.signedAt], [1, queued.signedAt]);
+  assert.deepEqual(await shownTo(resident), [[2, 'en', 'pending']]);
+});
+
+test('a stroke of fewer than 10 points, a future version and another property’s document are refused', async () => {
+  const { resident, room } = await server.addCrew();
+  const document = await publish(room);
+  const sign = async (target, fields) =>
+    resident.send('POST', '/signatures', await signing(resident, target, fields));
+
+  const { fields } = await refused(sign(document, { pointCount: 9 }), 400, 'invalid_input');
+  assert.deepEqual(fields, { pointCount: { code: 'empty_signature' } });
+  await refused(sign({ ...document, version: 2 }), 404, 'not_found');
+  await refused(sign(await publish(await server.addRoom())), 404, 'not_found');
+});
+
+test('a signature’s picture is for its owner and staff', async () => {
+  const { resident, contact, room } = await server.addCrew();
+  const { imageKey } = await resident.post('/signatures', await signing(resident, await publish(room)));
+  const statuses = [resident, staff, contact].map(
+    async (who) => (await who.send('GET', `/media/${imageKey}`)).status,
+  );
+  assert.deepEqual(await Promise.all(statuses), [200, 200, 404]);
+});

@@ -1,0 +1,68 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { refused } from './support/client.js';
+import { startServer } from './support/server.js';
+
+const server = await startServer({ at: '2030-03-04T18:00:00Z' });
+after(server.stop);
+const [north, south] = [
+  await server.addProperty({ name: 'North' }),
+  await server.addProperty({ name: 'South' }),
+];
+
+const at = (time) => `2030-03-04T${time}:00.000Z`;
+const start = (worker, property, time) =>
+  worker.post('/time-entries', { propertyId: property.id, startedAt: at(time) });
+const dayOf = async (worker) =>
+  (await worker.get(`/time-entries?staffId=${worker.id}`)).items
+    .map(({ propertyName, startedAt, endedAt }) => [
+      propertyName,
+      startedAt.slice(11, 16),
+      endedAt?.slice(11, 16),
+    ])
+    .reverse();
+
+test('starting on one property ends the running entry at the time of the tap', async () => {
+  const worker = await server.addStaff();
+  await start(worker, north, '08:00');
+  await start(worker, south, '09:30');
+  assert.deepEqual(await dayOf(worker), [
+    ['North', '08:00', '09:30'],
+    ['South', '09:30', undefined],
+  ]);
+});
+
+test('taps that arrive late take their place in the day', async () => {
+  const worker = await server.addStaff();
+  await start(worker, south, '11:00');
+  await start(worker, north, '08:00');
+  await worker.post('/time-entries/stop', { endedAt: at('10:00') });
+  assert.deepEqual(await dayOf(worker), [
+    ['North', '08:00', '10:00'],
+    ['South', '11:00', undefined],
+  ]);
+});
+
+test('twenty simultaneous starts leave one entry running', async () => {
+  const worker = await server.addStaff();
+  await Promise.all(
+    Array.from({ length: 20 }, (_, minute) => start(worker, north, `08:${10 + ((minute * 7) % 20)}`)),
+  );
+  assert.deepEqual(
+    (await dayOf(worker)).filter(([, , end]) => !end),
+    [['North', '08:29', undefined]],
+  );
+});
+
+test('a correction keeps the original, and cannot overlap or touch a colleague’s entry', async () => {
+  const worker = await server.addStaff();
+  const { id } = await start(worker, north, '08:00');
+  await start(worker, south, '10:00');
+  const entry = `/time-entries/${id}`;
+
+  await worker.patch(entry, { startedAt: at('07:00') });
+  const { startedAt, original } = await worker.patch(entry, { startedAt: at('07:30') });
+  assert.deepEqual([startedAt, original.startedAt], [at('07:30'), at('08:00')]);
+  await refused(worker.send('PATCH', entry, { endedAt: at('10:30') }), 409, 'time_overlap');
+  await refused(server.staff.send('PATCH', entry, { startedAt: at('06:00') }), 403, 'forbidden');
+});
