@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { Banner, Button, EmptyState, QueryState, Screen, showToast, Stack } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { enqueue } from '../../../services/outbox';
+import { useIsOnline } from '../../../services/useConnection';
+import { PlaceField } from './PlaceField';
+
+/** The screen around the fields of a `useReportForm`: its room, and Send, which puts it in the outbox. */
+export function ReportForm({ title, form, children }) {
+  const { t, errorText } = useText();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { query, own } = form.places;
+
+  async function send() {
+    const label = form.values.placeName;
+    if (!(await form.submit((report) => enqueue(form.kind, report, { label })))) return;
+    showToast(isOnline ? t('reports.onItsWay') : t('reports.savedOffline'));
+    navigation.goBack();
+  }
+
+  if (own?.length === 0) {
+    return (
+      <Screen title={title}>
+        <QueryState query={query}>
+          {() => (
+            <EmptyState icon="bed-outline" title={t('reports.noRoom')} message={t('reports.noRoomHint')} />
+          )}
+        </QueryState>
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <>
+      {form.error && <Banner tone="red" message={errorText(form.error)} />}
+      <Button size="large" icon="send" label={t('ui.send')} busy={form.isSubmitting} onPress={send} />
+    </>
+  );
+
+  return (
+    <Screen title={title} footer={footer}>
+      <Stack gap={16}>
+        <PlaceField form={form} />
+        {children}
+      </Stack>
+    </Screen>
+  );
+}

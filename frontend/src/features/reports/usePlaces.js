@@ -1,0 +1,27 @@
+import { useSession } from '../../contexts/SessionContext';
+import { useResource } from '../../services/useResource';
+
+/** A room as a report form holds it. */
+export const placeOf = (room) => ({ roomId: room.id, placeName: `${room.propertyName} ${room.label}` });
+
+const placeOfStay = (stay) => ({
+  roomId: stay.roomId,
+  stayId: stay.id,
+  placeName: `${stay.propertyName} ${stay.roomLabel}`,
+});
+
+/**
+ * Where a report can be about. A resident has their `own` rooms, which Home keeps on the device; contacts and
+ * staff search for one. `query` is what the form must wait for, if anything.
+ */
+export function usePlaces(roomId) {
+  const isResident = useSession().user.role === 'resident';
+  const home = useResource('/home', undefined, { enabled: isResident });
+  const room = useResource(`/rooms/${roomId}`, undefined, { enabled: !isResident && Boolean(roomId) });
+  if (!isResident) return { suggested: room.data ? placeOf(room.data) : { roomId } };
+
+  const stays = home.data?.stays.filter((stay) => stay.status !== 'closed') ?? [];
+  const stay =
+    stays.find((one) => one.roomId === roomId) ?? stays.find((one) => one.status !== 'upcoming') ?? stays[0];
+  return { query: home, own: stays.map(placeOfStay), suggested: stay && placeOfStay(stay) };
+}
