@@ -19,6 +19,7 @@ const STATUS_BY_CODE = {
   not_a_resident: 409,
   person_deactivated: 409,
   room_exists: 409,
+  checklist_full: 409,
   list_changed: 409,
   stay_overlap: 409,
   stay_closed: 409,

@@ -14,6 +14,8 @@ export const LIMITS = {
   message: 2000,
   documentBody: 50_000,
   photos: 5,
+  checklistItems: 150,
+  templateRooms: 100,
   photoEdge: 1600,
   signaturePoints: 10,
   page: 200,

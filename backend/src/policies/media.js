@@ -1,4 +1,5 @@
 import { visibleCases } from './cases.js';
+import { visibleReferencePhotos } from './checklists.js';
 import { confidants } from './people.js';
 import { visibleProperties, visibleRooms } from './places.js';
 import { visibleStays } from './stays.js';
@@ -8,6 +9,7 @@ const OWNERS = {
   case: { table: 'cases', policy: visibleCases },
   stay: { table: 'stays', policy: visibleStays },
   room: { table: 'rooms', policy: visibleRooms },
+  reference: { table: 'referencePhotos', policy: visibleReferencePhotos },
   property: { table: 'properties', policy: visibleProperties },
   person: { table: 'users', policy: confidants },
 };

@@ -3,6 +3,7 @@ import { newId } from '../../database/rows.js';
 import { found, Refusal } from '../../errors.js';
 import { publish } from '../../events/hints.js';
 import { visibleRooms } from '../../policies/places.js';
+import { giveDefaultChecklist } from '../checklists/copying.js';
 import { loadCompany } from './companies.js';
 import { loadProperty } from './properties.js';
 
@@ -26,6 +27,7 @@ export async function createRoom(call, { propertyId, label, doorCode, contractCo
     .executeTakeFirst();
   if (!inserted) throw new Refusal('room_exists', { label }, { label: { code: 'taken' } });
 
+  await giveDefaultChecklist(call, room.id);
   announceRoom(call, room);
   return room.id;
 }

@@ -1,5 +1,6 @@
 import { accounts } from './accounts.js';
 import { cases } from './cases.js';
+import { checklists } from './checklists.js';
 import { delivery } from './delivery.js';
 import { documents } from './documents.js';
 import { media } from './media.js';
@@ -10,7 +11,19 @@ import { stays } from './stays.js';
 import { timeEntries } from './timeEntries.js';
 
 // A table comes after the tables that it refers to.
-const PARTS = [accounts, media, places, stays, cases, delivery, moveOuts, documents, messages, timeEntries];
+const PARTS = [
+  accounts,
+  media,
+  places,
+  checklists,
+  stays,
+  cases,
+  delivery,
+  moveOuts,
+  documents,
+  messages,
+  timeEntries,
+];
 
 export async function firstRelease(tools) {
   for (const part of PARTS) await part(tools);

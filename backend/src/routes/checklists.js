@@ -1,0 +1,103 @@
+import {
+  checklistItemInput,
+  checklistOrderInput,
+  referencePhotoInput,
+  templateInput,
+  templateRoomsInput,
+} from '@tenant-housing/common/rules/inputs/checklists';
+import { read, write } from '../http/endpoints.js';
+import { applyTemplate } from '../services/checklists/copying.js';
+import { furnishedRoomTemplate } from '../services/checklists/furnishedRoom.js';
+import {
+  addItem,
+  loadItem,
+  loadRoomChecklist,
+  reorderItems,
+  retireItem,
+} from '../services/checklists/items.js';
+import { addReferencePhoto } from '../services/checklists/references.js';
+import {
+  changeTemplate,
+  createTemplate,
+  listTemplates,
+  loadTemplate,
+  removeTemplate,
+} from '../services/checklists/templates.js';
+import { checklistItemReply, roomChecklistReply, templateReply } from './replies/checklists.js';
+import { listOf } from './replies/parts.js';
+
+const roles = ['staff'];
+const givesItem = { roles, reply: checklistItemReply, load: loadItem };
+const givesTemplate = { roles, reply: templateReply, load: loadTemplate };
+
+export default [
+  read('GET /rooms/:id/checklist', {
+    summary: "A room's checklist with its newest reference photos",
+    roles,
+    reply: roomChecklistReply,
+    load: (call, { id }) => loadRoomChecklist(call, id),
+  }),
+  write('POST /rooms/:id/checklist-items', {
+    summary: "Add an item to a room's checklist",
+    ...givesItem,
+    body: checklistItemInput,
+    run: addItem,
+  }),
+  write('PUT /rooms/:id/checklist-order', {
+    summary: "Reorder a room's checklist",
+    roles,
+    body: checklistOrderInput,
+    reply: roomChecklistReply,
+    run: reorderItems,
+    load: loadRoomChecklist,
+  }),
+  write('PATCH /checklist-items/:id', {
+    summary: 'Add a reference photo to an item; earlier stays keep the photo that they began with',
+    ...givesItem,
+    body: referencePhotoInput,
+    run: addReferencePhoto,
+  }),
+  write('POST /checklist-items/:id/retire', {
+    summary: 'Leave an item out of the checklist of later stays',
+    ...givesItem,
+    status: 200,
+    run: retireItem,
+  }),
+  read('GET /checklist-templates', {
+    summary: 'The checklist templates',
+    roles,
+    reply: listOf(templateReply),
+    load: listTemplates,
+  }),
+  write('POST /checklist-templates', {
+    summary: 'Add a checklist template',
+    ...givesTemplate,
+    body: templateInput,
+    run: createTemplate,
+  }),
+  write('POST /checklist-templates/furnished-room', {
+    summary: 'Add the built-in template for a furnished room, and make it the default',
+    ...givesTemplate,
+    prepare: ({ user }) => furnishedRoomTemplate(user.language),
+    run: createTemplate,
+  }),
+  write('PUT /checklist-templates/:id', {
+    summary: 'Change a template, or make it the default for new rooms; no room changes',
+    ...givesTemplate,
+    body: templateInput,
+    run: changeTemplate,
+  }),
+  write('POST /checklist-templates/:id/remove', {
+    summary: 'Remove a template; rooms keep their copies',
+    roles,
+    status: 200,
+    run: removeTemplate,
+  }),
+  write('POST /checklist-templates/:id/apply', {
+    summary: "Add to each room the template's items that it lacks",
+    roles,
+    status: 200,
+    body: templateRoomsInput,
+    run: applyTemplate,
+  }),
+];

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { id, instant, language, line, name } from './fields.js';
+
+const area = line(LIMITS.label);
+const label = line(LIMITS.name);
+const translation = z.object({
+  area: line(LIMITS.label, 0).optional(),
+  label: line(LIMITS.name, 0).optional(),
+});
+
+export const wordingInput = z.object({
+  area,
+  label,
+  translations: z.partialRecord(language, translation).optional(),
+});
+
+export const checklistItemInput = wordingInput.extend({ referencePhotoKey: id.nullish() });
+
+export const referencePhotoInput = z.object({ referencePhotoKey: id, takenAt: instant.optional() });
+
+export const checklistOrderInput = z.object({ itemIds: z.array(id).max(LIMITS.checklistItems) });
+
+export const templateInput = z.object({
+  name,
+  items: z.array(wordingInput).min(1).max(LIMITS.checklistItems),
+  isDefault: z.boolean().default(false),
+});
+
+export const templateRoomsInput = z.object({ roomIds: z.array(id).min(1).max(LIMITS.templateRooms) });
