@@ -37,7 +37,11 @@ describe('a crew list', () => {
     'Romanian headings': `Nume;Adresa de e-mail;Limba;De la;Până la\n${ROWS}`,
     'headings from a program': `fullName;email_address;LANG;start_date (dd.mm.yyyy);endDate *\n${ROWS}`,
     'headings that it does not know': `Who;Contact;Speaks;First shift;Last shift\n${ROWS}`,
+    'longer headings': `Employee;Contact e-mail;Language;Start of stay;End of stay\n${ROWS}`,
+    'a header of two rows': `Name;Mail;Language;Stay;\n;;;From;To\n${ROWS}`,
     'no header': ROWS,
+    'numbered lines': ROWS.replace(/^/gm, '1. '),
+    'one year for both dates': ROWS.replaceAll(DATES, '4.3.-26.4.2030'),
     'a title and no header': `Crew, week 10\n\n${ROWS}`,
     'a separator line and titles with commas': `sep=;\nNordvind, Esbjerg, week 10\nName;Mail\n${ROWS}`,
     bars: ROWS.replaceAll(';', ' | '),
@@ -75,6 +79,16 @@ describe('a crew list', () => {
       rows.map(({ name, email }) => [name, email]),
       PAIR.map(({ name, email }) => [name, email]),
     );
+  });
+
+  test('says which columns it had to guess', async () => {
+    const { guessedHeadings } = await readCrew(`Name;Mail;Language;Hired;Valid until\n${ROWS}`);
+    assert.deepEqual(guessedHeadings, ['Hired', 'Valid until']);
+  });
+
+  test('may have numbers for names that are not known yet', async () => {
+    const { rows } = await readCrew('Welder 1, w1@example.com\nWelder 2, w2@example.com');
+    assert.equal(rows[1].name, 'Welder 2');
   });
 
   test('may name a room for some of its people', async () => {
@@ -117,6 +131,7 @@ describe('dates', () => {
   const spellings = [
     ['2030/3/4', '2030.04.26'],
     ['20300304', '2030-04-26T00:00:00Z'],
+    ['04032030', '26042030'],
     ['04.03.30', '26-04-30'],
     ['4/3/2030 14:00', '26/4/2030 10:00'],
     ['3/4/30', '4/26/30'],

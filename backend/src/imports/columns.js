@@ -1,7 +1,7 @@
 import { datesIn } from './dates.js';
 import { fieldOfHeading } from './headings.js';
 import { languageOf } from './languages.js';
-import { hasAddress, looksLikeName } from './people.js';
+import { hasAddress, looksLikeName, withoutBullet } from './people.js';
 
 const ROWS_TO_JUDGE_BY = 50;
 const NAME_FIELDS = ['name', 'surnameFirst', 'firstName', 'lastName'];
@@ -10,6 +10,7 @@ const NAME_FIELDS = ['name', 'surnameFirst', 'firstName', 'lastName'];
 const stayDatesIn = (cell) => datesIn(cell).filter(({ year }) => year >= 2015 && year < 2060);
 const isStayDate = (cell) => stayDatesIn(cell).length === 1;
 const isPeriod = (cell) => stayDatesIn(cell).length === 2;
+const startsWithWord = (cell) => /^\p{L}{2}[^@]*$/u.test(withoutBullet(cell));
 const isRoomLabel = (cell) => /^(\p{L}+ )?\p{L}?[-.]?\d{1,4}([-.]?\p{L}|[-.]\d{1,3})?$/u.test(cell);
 
 // "From" can head a column of home towns, and "Mail" one of ticks.
@@ -25,7 +26,15 @@ function findHeader(rows) {
     if (header && row.cells.some(hasAddress)) break;
     if (headingCount(row.cells) > (header ? headingCount(header.cells) : 1)) header = row;
   }
-  return header;
+  if (!header) return undefined;
+
+  // "Stay" merged over "From" and "To" makes a header of two rows.
+  const parts = rows.filter(
+    ({ line, cells }) => Math.abs(line - header.line) <= 1 && headingCount(cells) > 1,
+  );
+  const width = Math.max(...parts.map(({ cells }) => cells.length));
+  const lowest = (_, index) => parts.findLast(({ cells }) => cells[index])?.cells[index] ?? '';
+  return { cells: Array.from({ length: width }, lowest), next: rows.indexOf(parts.at(-1)) + 1 };
 }
 
 function describeColumns(header, rows) {
@@ -72,9 +81,11 @@ function addByContent(found, columns) {
   if (!found.start && !found.end) found.period ??= spare(isPeriod)[0];
 
   if (!NAME_FIELDS.some((field) => found[field])) {
-    // A trade or an employer repeats down its column.
-    const varied = spare(looksLikeName).filter(({ variety }) => variety > found.email?.variety / 2);
-    Object.assign(found, nameColumns(varied));
+    // A trade or an employer repeats down its column, far more than given names do.
+    const varied = (test) =>
+      spare(test).filter(({ variety }) => variety > Math.min(found.email?.variety / 2, 6));
+    const names = varied(looksLikeName);
+    Object.assign(found, nameColumns(names.length > 0 ? names : varied(startsWithWord)));
   }
   // To the left of the address, a short number is the row's own.
   found.room ??= spare(isRoomLabel).find(({ heading, index }) => !heading && index > found.email?.index);
@@ -93,10 +104,11 @@ export function findColumns(rows) {
   const header = findHeader(rows);
   const firstPerson = rows.findIndex(({ cells }) => cells.some(hasAddress));
   const people = rows.filter(({ cells }) => cells.some(hasAddress));
-  const body = rows.slice(header ? rows.indexOf(header) + 1 : 0);
+  const body = rows.slice(header?.next);
   const columns = describeColumns(header, header && people.length === 0 ? body : people);
   const found = byHeadings(columns);
   addByContent(found, columns);
+  const guessed = Object.values(found).filter((column) => column?.heading && !column.field);
 
   const indexes = Object.fromEntries(
     Object.entries(found).flatMap(([field, column]) => (column ? [[field, column.index]] : [])),
@@ -105,6 +117,11 @@ export function findColumns(rows) {
   const isPerson = ({ cells }) =>
     cells.some(hasAddress) ||
     (/\w\.\w|@/.test(cells[indexes.email] ?? '') && cells.filter(Boolean).length > 1);
-  const start = header ? rows.indexOf(header) + 1 : Math.min(firstPerson, rows.findIndex(isPerson));
-  return { indexes, above: rows.slice(0, start), body: rows.slice(start) };
+  const start = header?.next ?? Math.min(firstPerson, rows.findIndex(isPerson));
+  return {
+    indexes,
+    guessedHeadings: guessed.map(({ heading }) => heading),
+    above: rows.slice(0, start),
+    body: rows.slice(start),
+  };
 }

@@ -30,16 +30,24 @@ const GAP = String.raw`[ .,/'-]*`;
 const SPELLINGS = [
   String.raw`(?<year>\d{4}) ?[-./] ?(?<month>\d{1,2}) ?[-./] ?(?<day>\d{1,2})`,
   String.raw`(?<year>20\d\d)(?<month>[01]\d)(?<day>[0-3]\d)`,
+  String.raw`(?<day>[0-3]\d)(?<month>[01]\d)(?<year>20\d\d)`,
   String.raw`(?<day>\d{1,2}) ?(?<separator>[-./ ]) ?(?<month>\d{1,2}) ?[-./ ] ?${YEAR}`,
   `${DAY}${GAP}(?:of )?${MONTH_WORD}${GAP}${YEAR}`,
   String.raw`\b${MONTH_WORD}${GAP}${DAY}[ ,./-]+${YEAR}`,
   String.raw`(?<year>\d{4})[ -]${MONTH_WORD}[ -]${DAY}`,
 ].map((spelling) => new RegExp(String.raw`(?<![\d:])${spelling}(?![\d:])`, 'g'));
 
+// 4.3.-26.4.2030
+const PERIOD_WITH_ONE_YEAR = /(?<![\d.])(\d{1,2})\.(\d{1,2})\.? ?- ?(\d{1,2}\.(\d{1,2})\.(\d{4}))/;
+const withBothYears = (_, day, month, end, endMonth, year) =>
+  `${day}.${month}.${Number(month) > Number(endMonth) ? year - 1 : year} - ${end}`;
+
 /** The dates written in a cell, in their order, whatever weekday or time of day stands beside them. */
 export function datesIn(cell) {
   if (cell.length > 200 || cell.includes('@') || !/\d\d/.test(cell)) return [];
-  const text = fold(cell).replace(/[‐-―−]/g, '-');
+  const text = fold(cell)
+    .replace(/[‐-―−]/g, '-')
+    .replace(PERIOD_WITH_ONE_YEAR, withBothYears);
   const matches = SPELLINGS.flatMap((spelling) => [...text.matchAll(spelling)])
     .filter(({ groups }) => !groups.word || monthOf(groups.word))
     .sort((one, other) => one.index - other.index);

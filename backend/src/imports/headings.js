@@ -48,6 +48,11 @@ const FILLERS = new Set(
   adresse adres adresa indirizzo preferred work`.split(/\s+/),
 );
 
+// Fillers in "start of stay" and "data de sosire", but headings or parts of one in "Stay" and "de la".
+const QUALIFIERS = new Set(
+  'de stay ophold aufenthalt soggiorno pobytu sederii contact private employee dnia'.split(' '),
+);
+
 const FIELD_BY_HEADING = new Map(
   Object.entries(HEADINGS).flatMap(([field, headings]) =>
     headings.split(/,\s+/).map((heading) => [heading, field]),
@@ -66,11 +71,8 @@ function wordsOf(heading) {
 export function fieldOfHeading(heading) {
   if (heading.length > 60 || heading.includes('@') || /\d\d/.test(heading)) return undefined;
   const words = wordsOf(heading).filter((word) => !FILLERS.has(word));
-  // "de" is a filler in "data de sosire", and half the heading in "de la".
-  return (
-    FIELD_BY_HEADING.get(words.join(' ')) ??
-    FIELD_BY_HEADING.get(words.filter((word) => word !== 'de').join(' '))
-  );
+  const core = words.filter((word) => !QUALIFIERS.has(word));
+  return FIELD_BY_HEADING.get(words.join(' ')) ?? FIELD_BY_HEADING.get(core.join(' '));
 }
 
 export const isTotal = (cell) => TOTALS.test(fold(cell));

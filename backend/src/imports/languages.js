@@ -2,12 +2,12 @@ import { LANGUAGES } from '@tenant-housing/common/rules/limits';
 import { fold } from '@tenant-housing/common/text/fold';
 
 const OTHER_NAMES = {
-  da: ['dk', 'dan'],
+  da: ['dk'],
   en: ['gb', 'eng'],
   de: ['ger', 'deu'],
   pl: ['pol', 'polska', 'poloneza', 'polona'],
   it: ['ita'],
-  ro: ['rom', 'ron', 'rum', 'romeno'],
+  ro: ['rom', 'rum', 'romeno'],
 };
 
 const nameIn = (reader, language) => new Intl.DisplayNames(reader, { type: 'language' }).of(language);

@@ -4,6 +4,9 @@ const SURNAME_THEN_REST = /^((?:(?:d[aeiu]|de[lr]|dell[ao]|dal|l[aeo]|v[ao]n) )*
 
 export const hasAddress = (cell) => /\S@\S/.test(cell);
 
+/** A list typed in a mail has "1. Ana Pop - " for a name. */
+export const withoutBullet = (cell) => cell.replace(/^(\d+[.)]|[-–•*]) ?| [-–:]$/g, '');
+
 export const looksLikeName = (cell) => NAME.test(cell);
 
 /** The address in "mailto:ana@…" or "Ana <ana@…>". Any other cell stays as typed, to be shown with its error. */
@@ -30,5 +33,5 @@ export function nameOf({ name, surnameFirst, firstName, middleName, lastName, em
   const part = firstName || lastName;
   if (name && part && !` ${name} `.includes(` ${part} `)) return join(firstName || name, lastName || name);
   if (surnameFirst && !surnameFirst.includes(',')) return surnameFirst.replace(SURNAME_THEN_REST, '$2 $1');
-  return givenNameFirst(name || surnameFirst || part || nameBesideAddress(email));
+  return givenNameFirst(withoutBullet(name || surnameFirst || part || nameBesideAddress(email)));
 }

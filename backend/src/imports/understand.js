@@ -91,12 +91,13 @@ function fillPropertiesDown(entries) {
 
 /**
  * Turns a table into the rows of a `crew` or `rooms` list, with every field as text. What cannot be
- * understood stays as it was typed, so that its error can show it. `skippedLines` held no person or room.
+ * understood stays as it was typed, so that its error can show it. `skippedLines` held no person or room,
+ * and the columns under `guessedHeadings` were known only by what they hold.
  */
 export function understand(table, { kind, dateOrder }) {
   const { needs, refusal, isEntry } = KINDS[kind];
   const lines = filledRows(table);
-  const { indexes, above, body } = findColumns(lines);
+  const { indexes, guessedHeadings, above, body } = findColumns(lines);
   if (!needs.every((field) => field in indexes)) throw new ListRefusal(refusal);
 
   const hasDates = ['start', 'end', 'period'].some((field) => field in indexes);
@@ -122,6 +123,7 @@ export function understand(table, { kind, dateOrder }) {
       start: readDate(row.start, row.line),
       end: readDate(row.end, row.line),
     })),
+    guessedHeadings,
     skippedLines: body.map(({ line }) => line).filter((line) => !readLines.has(line)),
   };
 }

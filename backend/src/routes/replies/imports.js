@@ -15,7 +15,11 @@ const row = place.extend({
   notices: z.array(z.object({ code: text, params })),
 });
 
-const preview = z.object({ sheet: maybeText.optional(), skippedLines: z.array(count).optional() });
+const preview = z.object({
+  sheet: maybeText.optional(),
+  skippedLines: z.array(count).optional(),
+  guessedHeadings: z.array(text).optional(),
+});
 
 export const crewPreviewReply = preview.extend({
   rows: z.array(

@@ -2,14 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, Checkbox, Chip, Row, SectionHeader, SkeletonList, Stack, Text } from '../../../components';
+import { usePageInsets } from '../../../components/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
-import { READABLE_WIDTH } from '../../../styles/layout';
 import { PreviewRow } from './PreviewRow';
 
 // A shorter list shows its faults without a filter.
 const LONG_LIST = 6;
 const STAY_AT_TOP = { disabled: true };
-const COLUMN = { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center', paddingHorizontal: 20 };
 
 const keyByLine = ({ line }) => String(line);
 const awaitsChangeover = ({ errors }) => errors.some(({ code }) => code === 'changeover');
@@ -56,6 +55,7 @@ function Summary({ list, title, showsFaults, onShowFaults }) {
  */
 export function ListPreview({ list, title, describe, Editor, children }) {
   const { t } = useText();
+  const { column } = usePageInsets();
   const [wantsFaults, setWantsFaults] = useState(false);
   const [editedLine, setEditedLine] = useState(null);
   const showsFaults = wantsFaults && list.faulty.length > 0;
@@ -72,7 +72,7 @@ export function ListPreview({ list, title, describe, Editor, children }) {
         data={showsFaults ? list.faulty : list.rows}
         keyExtractor={keyByLine}
         renderItem={({ item, index }) => (
-          <View style={COLUMN}>
+          <View style={column}>
             <PreviewRow
               row={item}
               list={list}
@@ -85,7 +85,7 @@ export function ListPreview({ list, title, describe, Editor, children }) {
         maintainVisibleContentPosition={STAY_AT_TOP}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
-          <Stack style={[COLUMN, { paddingTop: 12, paddingBottom: 4 }]}>
+          <Stack style={[column, { paddingTop: 12, paddingBottom: 4 }]}>
             {children}
             {list.rows.length > 0 && (
               <Summary {...{ list, title, showsFaults }} onShowFaults={setWantsFaults} />
@@ -93,7 +93,7 @@ export function ListPreview({ list, title, describe, Editor, children }) {
           </Stack>
         }
         ListFooterComponent={
-          <View style={[COLUMN, { paddingVertical: 12 }]}>
+          <View style={[column, { paddingVertical: 12 }]}>
             {list.rows.length === 0 && list.isUpdating && list.hasSource && <SkeletonList rows={3} />}
             {list.leftOutCount > 0 && (
               <Row justify="space-between" wrap>

@@ -58,6 +58,9 @@ function ReadingNotes({ list }) {
         />
       )}
       {Boolean(data?.sheet) && <Text variant="secondary">{t('crew.list.sheet', { name: data.sheet })}</Text>}
+      {data?.guessedHeadings.length > 0 && (
+        <Text variant="secondary">{t('crew.list.guessed', { names: data.guessedHeadings.join(', ') })}</Text>
+      )}
       {skipped.length > 0 && <Text variant="secondary">{t('crew.list.skipped', { lines })}</Text>}
     </>
   );

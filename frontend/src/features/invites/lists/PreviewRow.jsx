@@ -1,4 +1,15 @@
-import { Button, Card, Divider, Icon, Pill, Row, Stack, Text, Touchable } from '../../../components';
+import {
+  Button,
+  Card,
+  Divider,
+  Icon,
+  IconButton,
+  Pill,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+} from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { TARGET } from '../../../styles/layout';
@@ -73,25 +84,22 @@ function FaultyRow({ row, title, faults, onEdit, onCorrect }) {
             </Text>
           ))}
         </Stack>
-      </Row>
-      <Row wrap>
-        {alternative && (
-          <Button
-            grow
-            variant="outline"
-            icon="swap-horizontal"
-            label={t('crew.list.useInstead', { room: placeOf(alternative) })}
-            onPress={() => onCorrect({ roomId: alternative.roomId })}
-          />
-        )}
-        <Button
-          grow
-          variant="outline"
+        <IconButton
+          outlined
           icon="pencil-outline"
+          color="text"
           label={t('crew.list.fixLine', { line })}
           onPress={onEdit}
         />
       </Row>
+      {alternative && (
+        <Button
+          variant="outline"
+          icon="swap-horizontal"
+          label={t('crew.list.useInstead', { room: placeOf(alternative) })}
+          onPress={() => onCorrect({ roomId: alternative.roomId })}
+        />
+      )}
     </Card>
   );
 }
@@ -112,8 +120,16 @@ export function PreviewRow({ row, list, isFirst, ...props }) {
   );
 }
 
-const makeStyles = () => ({
-  row: { minHeight: TARGET, flexDirection: 'row', gap: 8, paddingVertical: 10 },
+const makeStyles = ({ radius }) => ({
+  row: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    gap: 8,
+    marginHorizontal: -8,
+    paddingHorizontal: 8,
+    paddingVertical: 10,
+    borderRadius: radius.control,
+  },
   wrapped: { rowGap: 2 },
   card: { marginBottom: 8 },
 });

@@ -36,9 +36,10 @@ function ListedRoomEditor(props) {
 
 function describeRoom(t, row) {
   const invite = row.holdBack ? t('crew.rooms.heldBack') : t('crew.rooms.invited');
+  const isCodeKept = row.notices.some(({ code }) => code === 'code_kept');
   return {
     title: `${row.property} ${row.room}`,
-    place: t('crew.rooms.code', { code: row.doorCode }),
+    place: isCodeKept ? '' : t('crew.rooms.code', { code: row.doorCode }),
     details: [
       joined([row.city, row.company]),
       joined([row.name, row.email]),
