@@ -1,19 +1,27 @@
 import { companyInput, propertyInput, roomInput } from '@tenant-housing/common/rules/inputs/places';
 import { z } from 'zod';
-import { write } from '../http/endpoints.js';
-import { createCompany, loadCompany } from '../services/places/companies.js';
+import { read, write } from '../http/endpoints.js';
+import { createCompany, listCompanies, loadCompany } from '../services/places/companies.js';
 import { createProperty, loadProperty } from '../services/places/properties.js';
 import { createRoom, loadRoom } from '../services/places/rooms.js';
-import { maybeText, text } from './replies/parts.js';
+import { listOf, maybeText, pageQuery, text } from './replies/parts.js';
 
 const roles = ['staff'];
+const companyReply = z.object({ id: text, name: text });
 
 export default [
+  read('GET /companies', {
+    summary: 'List the companies by name',
+    roles,
+    query: pageQuery,
+    reply: listOf(companyReply),
+    load: listCompanies,
+  }),
   write('POST /companies', {
     summary: 'Add a company',
     roles,
     body: companyInput,
-    reply: z.object({ id: text, name: text }),
+    reply: companyReply,
     run: createCompany,
     load: loadCompany,
   }),

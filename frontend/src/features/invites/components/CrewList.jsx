@@ -18,6 +18,7 @@ const lacksDates = ({ given }) => !given.start || !given.end;
 
 function CrewRowEditor({ list, ...props }) {
   const { row } = props;
+  const isStaff = useSession().user.role === 'staff';
   // Someone who has a stay changes room from that stay, where the day of the move is asked.
   const keepsRoom = row.previous || row.action === 'unchanged';
   return (
@@ -30,7 +31,7 @@ function CrewRowEditor({ list, ...props }) {
             <RoomPicker
               start={values.start}
               end={values.end}
-              companyId={list.values.companyId ?? undefined}
+              companyId={isStaff ? (list.values.companyId ?? 'none') : undefined}
               value={values.roomId}
               error={values.roomId === row.roomId ? field('room').error : undefined}
               onChange={(roomId) => set({ roomId })}

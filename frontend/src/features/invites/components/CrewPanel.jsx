@@ -13,7 +13,7 @@ import { CrewFooter, CrewList, useCrewList } from './CrewList';
 export function CrewPanel({ period, companyId, onClose, onProposals }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
-  const list = useCrewList({ ...period, companyId });
+  const list = useCrewList({ ...period, companyId: companyId === 'none' ? null : companyId });
   const { rows } = list;
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { overlaps } from '@tenant-housing/common/rules/stays';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import {
   Button,
@@ -12,14 +13,15 @@ import {
   Text,
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { useFreeRooms } from '../../../services/invites';
-import { useResource } from '../../../services/useResource';
+import { usePortfolioRoom, usePortfolioRooms } from '../../../services/portfolio';
 import { usablePeriod } from '../periods';
+
+const ROOMS_AT_A_TIME = 8;
 
 function useOption(period) {
   const { t, format } = useText();
   return (room) => {
-    const inTheWay = room.stays?.findLast((stay) => stay.status !== 'closed' && overlaps(stay, period));
+    const inTheWay = room.stays.findLast((stay) => stay.status !== 'closed' && overlaps(stay, period));
     return {
       value: room.id,
       label: `${room.propertyName} ${room.label}`,
@@ -35,7 +37,10 @@ function FreeRooms({ period, companyId, chosen, ...field }) {
   const [withChangeovers, setWithChangeovers] = useState(false);
   const canChangeOver = period.start < period.end;
   const freeFrom = withChangeovers && canChangeOver ? addDays(period.start, 1) : period.start;
-  const query = useFreeRooms({ freeFrom, freeTo: period.end, companyId, q: search || undefined });
+  const query = usePortfolioRooms(
+    { freeFrom, freeTo: period.end, companyId, q: search || undefined, limit: ROOMS_AT_A_TIME },
+    { meta: { persist: false }, placeholderData: keepPreviousData },
+  );
   // The chosen room stays in sight when other dates or a search no longer find it.
   const isListed = !chosen || query.items.some(({ id }) => id === chosen.id);
   const rooms = isListed ? query.items : [chosen, ...query.items];
@@ -87,7 +92,7 @@ function FreeRooms({ period, companyId, chosen, ...field }) {
 export function RoomPicker({ start, end, companyId, ...field }) {
   const { t } = useText();
   const period = usablePeriod({ start, end });
-  const chosen = useResource(`/portfolio/rooms/${field.value}`, {}, { enabled: Boolean(field.value) }).data;
+  const chosen = usePortfolioRoom(field.value).data;
   const label = t('crew.fields.room');
   if (period) return <FreeRooms {...{ period, companyId, chosen, label }} {...field} />;
   return (
