@@ -5,6 +5,9 @@ const BACKOFF = [5000, 30_000, 2 * MINUTE, 10 * MINUTE];
 const MAX_ATTEMPTS = 10;
 const WHILE_UNREACHABLE = 30_000;
 
+/** A wait longer than any that is ever set means that the clock was turned back. */
+export const backoffLeft = ({ retryAt }, now) => (retryAt - now > BACKOFF.at(-1) ? 0 : retryAt - now);
+
 /** How an entry changes after a failed try. `serverIsThere` tells a fault of this entry from a dead link. */
 export function afterFailure(entry, error, { now, serverIsThere }) {
   const { code = 'unknown', fields, details, retryAfter } = error;

@@ -1,6 +1,6 @@
 import { AppError } from '../utils/AppError.js';
 import { localPhotoId, mapPhotos } from '../utils/localPhotos.js';
-import { afterFailure } from './failures.js';
+import { afterFailure, backoffLeft } from './failures.js';
 import { KINDS } from './kinds.js';
 import { firstInLine } from './order.js';
 
@@ -15,7 +15,8 @@ function echoed(reply, clientId) {
 /** Sends the entries that `takes` accepts, one at a time and oldest first, from one tab at a time. */
 export function createSender({ name, takes, store, link, clock, withLock, onSending, onSent }) {
   let isStopped = false;
-  let skipsBackoff = false;
+  // Null until something gives new hope. From then on, only a failure since counts as a reason to wait.
+  let triedSinceHurry = null;
   let queuedRun = null;
   let cancelTimer = () => {};
 
@@ -63,12 +64,13 @@ export function createSender({ name, takes, store, link, clock, withLock, onSend
     if (!isStopped) await store.reload();
     while (!isStopped) {
       const entry = firstInLine(store.entries.get().filter(takes));
-      const wait = skipsBackoff ? 0 : (entry?.retryAt ?? 0) - clock.now();
-      skipsBackoff = false;
-      if (!entry) return;
+      if (!entry) break;
+      const wait = triedSinceHurry?.has(entry.clientId) === false ? 0 : backoffLeft(entry, clock.now());
       if (wait > 0) return runIn(wait);
+      triedSinceHurry?.add(entry.clientId);
       await attempt(entry);
     }
+    triedSinceHurry = null;
   }
 
   /** Resolves when all that can go now has been tried. */
@@ -78,7 +80,7 @@ export function createSender({ name, takes, store, link, clock, withLock, onSend
   }
 
   function hurry() {
-    skipsBackoff = true;
+    triedSinceHurry = new Set();
     return run();
   }
 

@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { startMailbox } from '../backend/tests/support/mailbox.js';
+import { startApp } from './support/app.js';
+import { installed } from './support/device.js';
+import { assertAccessible } from './support/looking.js';
+
+let app;
+let mailbox;
+
+before(async () => {
+  mailbox = await startMailbox();
+  app = await startApp({ environment: { SMTP_URL: mailbox.url, DUTY_PHONE: '+45 00 00 00 00' } });
+});
+
+after(async () => {
+  await app.stop().finally(mailbox.stop);
+});
+
+test('acceptance check 1: an uninvited address is turned away, and no account is made', async () => {
+  const page = await app.open(null);
+  await page.getByLabel('E-mail').fill('stranger@example.com');
+  await page.getByRole('button', { name: 'Send code' }).click();
+
+  await page.getByText('No invitation found – ask your employer or the operator').waitFor();
+  await page.getByText('+45 00 00 00 00').waitFor();
+  await assertAccessible(page);
+  assert.deepEqual(
+    await app.db.selectFrom('users').select('id').where('email', '=', 'stranger@example.com').execute(),
+    [],
+  );
+});
+
+test('an invite link fills in the address, a wrong code is refused, and the mailed one signs in', async () => {
+  const email = 'ewa@example.com';
+  await app.staff.post('/invites', { name: 'Ewa Kowalska', email, language: 'en', role: 'resident' });
+  const { pathname, search } = new URL((await mailbox.take(email)).text.match(/http\S+/)[0]);
+  const page = await app.open(null, pathname.replace('/app', '') + search);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  const [code] = (await mailbox.take(email, /\b\d{6}\b/)).text.match(/\b\d{6}\b/);
+
+  await page.getByLabel('Code').fill('000000');
+  await page.getByText('That code is wrong or has expired.').waitFor();
+  await assertAccessible(page);
+  await page.getByLabel('Code').fill(code);
+  await page.getByRole('button', { name: 'Updates' }).waitFor();
+});
+
+test('acceptance check 11: a device set to Polish and dark shows Polish text on a dark page', async () => {
+  const { resident } = await app.addCrew();
+  const page = await app.open(resident, '/settings', { locale: 'pl-PL', colorScheme: 'dark' });
+  const name = page.getByText(resident.name, { exact: true }).last();
+  const inkIs = async (colour) =>
+    page.waitForFunction(
+      ([text, wanted]) => getComputedStyle(text).color === wanted,
+      [await name.elementHandle(), colour],
+    );
+
+  await page.getByRole('heading', { name: 'Ustawienia' }).waitFor();
+  await inkIs('rgb(249, 250, 251)');
+  assert.equal(
+    await page.getByRole('main').evaluate((main) => getComputedStyle(main.parentElement).backgroundColor),
+    'rgb(17, 24, 39)',
+  );
+  await assertAccessible(page);
+
+  await page.emulateMedia({ colorScheme: 'light' });
+  await inkIs('rgb(17, 24, 39)');
+});
+
+test('a language chosen offline lasts through a cold start, and reaches the server on reconnecting', async () => {
+  const { resident } = await app.addCrew();
+  const page = await app.open(resident, '/settings');
+  await installed(page);
+  await page.context().setOffline(true);
+  await page.getByLabel('Language').selectOption({ label: 'Română' });
+  await page.getByRole('heading', { name: 'Setări' }).waitFor();
+  await page.reload();
+  await page.getByRole('heading', { name: 'Setări' }).waitFor();
+
+  const saved = page.waitForResponse((reply) => reply.request().method() === 'PATCH');
+  await page.context().setOffline(false);
+  await saved;
+  assert.equal((await resident.get('/me')).language, 'ro');
+});

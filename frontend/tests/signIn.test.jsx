@@ -1,0 +1,66 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getPermissionsAsync, scheduleNotificationAsync } from 'expo-notifications';
+import { getItemAsync, items as keychain } from 'expo-secure-store';
+import { enqueue } from '../src/services/outbox';
+import { network, openApp, press, restartApp, server } from './support/app';
+
+test('a resident signs in from an invite link, and signs out again', async () => {
+  const { resident } = await server.addCrew({ name: 'Łukasz Nowak' });
+  await openApp(null, `/sign-in?email=${resident.email}&next=/settings`);
+
+  await press('I already have a code');
+  fireEvent.changeText(await screen.findByLabelText('Code'), await server.codeFor(resident.email));
+  await screen.findByText('Łukasz Nowak');
+
+  await press('Sign out');
+  await screen.findByText('Sign out?');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await screen.findByText('Send code');
+  expect([...keychain.keys()]).toEqual([]);
+});
+
+test('a keychain that throws while the phone is locked signs nobody out', async () => {
+  const { resident } = await server.addCrew();
+  await openApp(resident, '/settings');
+  const unlocked = getItemAsync.getMockImplementation();
+  getItemAsync.mockRejectedValue(new Error('User interaction is not allowed'));
+
+  await restartApp('/outbox');
+  await screen.findByText('Everything is sent');
+  await enqueue('request', { roomId: resident.roomId, type: 'cleaning', note: 'The windows, please' });
+  await screen.findByText('Waiting to send');
+
+  getItemAsync.mockImplementation(unlocked);
+  await press('Retry now');
+  await screen.findByText('Everything is sent');
+  expect((await resident.get('/service-requests')).items).toHaveLength(1);
+});
+
+test('what was on screen is there after a cold start in flight mode', async () => {
+  const { resident } = await server.addCrew();
+  const defect = await server.addDefect(resident);
+  await server.staff.post(`/defects/${defect.id}/events`, { to: 'resolved' });
+  await openApp(resident, '/updates');
+  await screen.findByText('Defect: Resolved');
+
+  network.isDown = true;
+  await restartApp('/updates');
+  await screen.findByText('Defect: Resolved');
+  await screen.findByText('No connection');
+});
+
+test('a change of status is a notification, or a notice in the app when those are denied', async () => {
+  const { resident } = await server.addCrew();
+  const defect = await server.addDefect(resident);
+  await openApp(resident, '/updates');
+  await waitFor(async () => expect(await server.socketCount()).toBe(1));
+
+  await server.staff.post(`/defects/${defect.id}/events`, { to: 'in_progress' });
+  await waitFor(() => expect(scheduleNotificationAsync).toHaveBeenCalled());
+  expect(scheduleNotificationAsync.mock.lastCall[0].content.title).toBe('Defect: In progress');
+
+  getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+  await server.staff.post(`/defects/${defect.id}/events`, { to: 'resolved' });
+  await waitFor(() => expect(screen.getAllByText('Defect: Resolved')).toHaveLength(2));
+  expect(scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,69 @@
+// Importing this gives a test file its own server, and each of its tests a phone with nothing on it.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
+import App from '../../App';
+// The app loads this on sign-in. Compiling it here keeps that time out of the first test's wait.
+import '../../src/navigation/RoleNavigator';
+import { serverAddress } from '../../src/platform/serverAddress';
+import { signIn, signOut } from '../../src/services/account';
+import { isOnline } from '../../src/services/api';
+import { queryClient } from '../../src/services/queryClient';
+import { runSessionEndHandlers, session } from '../../src/services/session';
+import { network } from './networking';
+import { server, startServer } from './server';
+
+export { network, server };
+
+let stopServer;
+
+beforeAll(async () => {
+  stopServer = await startServer();
+  // The cache's own timers would keep Jest running for days.
+  const { queries } = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({ queries: { ...queries, gcTime: Infinity } });
+});
+
+beforeEach(async () => {
+  network.isDown = false;
+  isOnline.set(true);
+  await AsyncStorage.clear();
+  await serverAddress.change(server.url);
+});
+
+afterEach(async () => {
+  await cleanupAsync();
+  await signOut();
+  await waitFor(() => expect(network.underWay).toBe(0));
+});
+
+afterAll(() => stopServer());
+
+/** Waits for the button and presses it, without waiting for what that sets off. */
+export async function press(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Signs in on the phone, without drawing anything. */
+export async function signInAs({ email }) {
+  await signIn({ email, code: await server.codeFor(email) }, async () => true);
+}
+
+/** Ends the app as the system would, leaving only what is on disk. */
+export async function killApp() {
+  await cleanupAsync();
+  session.set({ status: 'loading', user: null });
+  await runSessionEndHandlers();
+}
+
+export async function restartApp(path = '/') {
+  await killApp();
+  getLinkingURL.mockReturnValue(`housing:/${path}`);
+  render(<App />);
+}
+
+/** Draws the whole app at `path` for `person`, or signed out with null. Find things with `screen.findBy…`. */
+export async function openApp(person, path) {
+  if (person) await signInAs(person);
+  await restartApp(path);
+}

@@ -1,0 +1,65 @@
+// Stand-ins for what only a phone has. Where a library ships its own, that one is used.
+import { XMLHttpRequest } from './networking';
+
+global.XMLHttpRequest = XMLHttpRequest;
+global.FormData = require('react-native/Libraries/Network/FormData').default;
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('react-native-screens', () => ({
+  ...jest.requireActual('react-native-screens'),
+  enableScreens() {},
+}));
+
+jest.mock('expo-crypto', () => require('./crypto'));
+jest.mock('expo-image-manipulator', () => require('./pictures').manipulator);
+jest.mock('expo-image-picker', () => require('./pictures').picker);
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    items,
+    getItemAsync: jest.fn(async (name) => items.get(name) ?? null),
+    setItemAsync: jest.fn(async (name, text) => void items.set(name, text)),
+    deleteItemAsync: jest.fn(async (name) => void items.delete(name)),
+  };
+});
+
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler() {},
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  scheduleNotificationAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+}));
+
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `housing:/${path}`,
+  getLinkingURL: jest.fn(() => null),
+  clearInitialURL() {},
+}));
+
+// Nothing is laid out under Jest, and a list with no height draws no rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(844),
+    measureItemLayout: sized(80),
+  };
+});
