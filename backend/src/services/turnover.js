@@ -17,3 +17,15 @@ export async function withdrawTurnover(call, stay) {
   const job = await openCaseOfStay(call, stay.id, 'door_code');
   if (job) await moveCase(call, job, { to: 'withdrawn' });
 }
+
+/** One new code on the lock settles the jobs of all earlier stays in the room. */
+export async function finishTurnovers(call, roomId) {
+  const jobs = await call.db
+    .selectFrom('cases')
+    .selectAll()
+    .where('roomId', '=', roomId)
+    .where('type', '=', 'door_code')
+    .where('isOpen', '=', 1)
+    .execute();
+  for (const job of jobs) await moveCase(call, job, { to: 'done' });
+}

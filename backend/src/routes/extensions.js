@@ -1,0 +1,48 @@
+import { declineInput, extensionInput } from '@tenant-housing/common/rules/inputs/home';
+import { z } from 'zod';
+import { read, write } from '../http/endpoints.js';
+import {
+  acceptExtension,
+  askToExtend,
+  declineExtension,
+  loadExtension,
+  takeBackExtension,
+} from '../services/extensions.js';
+import { text } from './replies/parts.js';
+
+const reply = z.object({ id: text, stayId: text, status: text, end: text, requestedEnd: text, note: text });
+
+const answer = { roles: ['company', 'staff'], reply, load: loadExtension, status: 200 };
+
+export default [
+  write('POST /stays/:id/extensions', {
+    summary: 'Ask to stay until a later date',
+    roles: ['resident'],
+    body: extensionInput,
+    reply,
+    run: askToExtend,
+    load: loadExtension,
+  }),
+  read('GET /extensions/:id', {
+    summary: 'A request to extend, with the day on which its stay ends now',
+    reply,
+    load: (call, { id }) => loadExtension(call, id),
+  }),
+  write('POST /extensions/:id/accept', {
+    ...answer,
+    summary: 'Accept a request to extend, if the room is free',
+    run: acceptExtension,
+  }),
+  write('POST /extensions/:id/decline', {
+    ...answer,
+    summary: 'Decline a request to extend',
+    body: declineInput,
+    run: declineExtension,
+  }),
+  write('POST /extensions/:id/withdraw', {
+    ...answer,
+    summary: 'Take back your own request to extend',
+    roles: ['resident'],
+    run: takeBackExtension,
+  }),
+];

@@ -1,0 +1,70 @@
+// A resident's request to stay longer: a case that the stay's company, or staff, accept or decline.
+import { invalidField, Refusal } from '../errors.js';
+import { queueMail } from '../mail/queue.js';
+import { moveCase, openCase, openCaseOfStay } from './cases/lifecycle.js';
+import { lockCase } from './cases/progress.js';
+import { loadCase } from './cases/reading.js';
+import { changeStayDates } from './stays/changeDates.js';
+import { loadStay, lockStay } from './stays/records.js';
+
+export async function withdrawExtension(call, stay) {
+  const request = await openCaseOfStay(call, stay.id, 'extension');
+  if (request) await moveCase(call, request, { to: 'withdrawn' });
+}
+
+/** A new request replaces one that is still waiting. */
+export async function askToExtend(call, { id, requestedEnd, note }) {
+  const stay = await lockStay(call, id);
+  if (stay.closedAt) throw new Refusal('stay_closed');
+  if (requestedEnd <= stay.end || requestedEnd < call.today) throw invalidField('requestedEnd', 'not_later');
+
+  await withdrawExtension(call, stay);
+  const request = await openCase(call, {
+    type: 'extension',
+    roomId: stay.roomId,
+    propertyId: stay.propertyId,
+    stayId: stay.id,
+    companyId: stay.companyId,
+    reporterId: call.user.id,
+    text: note ?? '',
+    requestedEnd,
+  });
+  return request.id;
+}
+
+export async function loadExtension(call, id) {
+  const request = await loadCase(call, id, 'extension');
+  const { end } = await loadStay(call, request.stayId);
+  return { ...request, note: request.text, end };
+}
+
+/** The first answer wins. */
+async function lockWaiting(call, id) {
+  const stay = await lockStay(call, (await loadCase(call, id, 'extension')).stayId);
+  const request = await lockCase(call, id, 'extension');
+  if (!request.isOpen) throw new Refusal('status_not_allowed');
+  return { stay, request };
+}
+
+export async function acceptExtension(call, { id }) {
+  const { stay, request } = await lockWaiting(call, id);
+  await moveCase(call, request, { to: 'accepted' });
+  // The stay may have been extended further meanwhile, and accepting must not shorten it.
+  if (request.requestedEnd > stay.end) await changeStayDates(call, stay.id, { end: request.requestedEnd });
+  return id;
+}
+
+export async function declineExtension(call, { id, comment }) {
+  const { stay, request } = await lockWaiting(call, id);
+  await moveCase(call, request, { to: 'declined', comment });
+  const params = { room: stay.roomLabel, date: request.requestedEnd, end: stay.end };
+  await queueMail(call, stay.userId, [
+    { text: 'home.notices.extensionDeclined', params, link: `/cases/${id}` },
+  ]);
+  return id;
+}
+
+export async function takeBackExtension(call, { id }) {
+  await withdrawExtension(call, (await lockWaiting(call, id)).stay);
+  return id;
+}

@@ -1,0 +1,52 @@
+// What a resident needs to find a property and get into it.
+import { lockRows, updateRow } from '../../database/rows.js';
+import { publish } from '../../events/hints.js';
+import { notify } from '../../events/notices.js';
+import { runningStays } from '../home/residents.js';
+import { attachPhotos } from '../photos.js';
+import { loadProperty } from './properties.js';
+
+const PHOTO_FIELDS = ['photoKey', 'entrancePhotoKey'];
+
+function toColumns({ wayInTranslations, ...facts }) {
+  const given = Object.entries(facts).filter(([, value]) => value !== undefined);
+  const columns = Object.fromEntries(given.map(([field, value]) => [field, value || null]));
+  if (wayInTranslations) {
+    const written = Object.entries(wayInTranslations).filter(([, text]) => text);
+    columns.wayInTranslations = JSON.stringify(Object.fromEntries(written));
+  }
+  return columns;
+}
+
+async function tellResidents(call, property, hasNewEntranceCode) {
+  const stays = await runningStays(call).where('rooms.propertyId', '=', property.id).execute();
+  const hint = { kind: 'property', id: property.id };
+  publish(call, 'status:changed', { staff: true }, hint);
+  for (const { userId } of stays) publish(call, 'status:changed', { userId }, hint);
+  if (!hasNewEntranceCode) return;
+
+  const movedIn = stays.filter((stay) => stay.start <= call.today);
+  for (const userId of new Set(movedIn.map((stay) => stay.userId))) {
+    await notify(call, userId, {
+      text: 'home.notices.entranceChanged',
+      params: { property: property.name },
+      link: '/home',
+      mail: true,
+    });
+  }
+}
+
+export async function saveFacts(call, { id, clientId, ...facts }) {
+  await lockRows(call.db, 'properties', [id]);
+  const property = await loadProperty(call, id);
+  const columns = toColumns(facts);
+  if (Object.keys(columns).length === 0) return id;
+
+  // A photo that stays may be a colleague's upload.
+  const kept = PHOTO_FIELDS.map((field) => property[field]);
+  const added = PHOTO_FIELDS.map((field) => columns[field]).filter((key) => key && !kept.includes(key));
+  await attachPhotos(call, added, 'property', id);
+  await updateRow(call.db, 'properties', id, columns);
+  await tellResidents(call, property, columns.entranceCode && columns.entranceCode !== property.entranceCode);
+  return id;
+}
