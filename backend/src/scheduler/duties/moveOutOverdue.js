@@ -1,0 +1,22 @@
+import { lockRows } from '../../database/rows.js';
+import { followStayChange } from '../../services/moveOuts/stayChanges.js';
+import { staysWithNames } from '../../services/stays/records.js';
+import { onceWhenDue } from '../dueWork.js';
+
+export default onceWhenDue({
+  kind: 'moveOutOverdue',
+  find: ({ db, today }) =>
+    db
+      .selectFrom('stays')
+      .select(['id as subjectId', 'end as dueDate', 'roomId'])
+      .where('closedAt', 'is', null)
+      .where('end', '<', today)
+      .where('userId', 'is not', null),
+  async run(call, { subjectId, roomId }) {
+    await lockRows(call.db, 'rooms', [roomId]);
+    await followStayChange(
+      call,
+      await staysWithNames(call.db).where('stays.id', '=', subjectId).executeTakeFirst(),
+    );
+  },
+});

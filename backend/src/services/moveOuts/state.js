@@ -1,0 +1,69 @@
+// Where a stay's move-out stands, and the one way that its status changes.
+import { sql } from 'kysely';
+import { updateRow } from '../../database/rows.js';
+import { moveCase, openCase } from '../cases/lifecycle.js';
+import { announceStay, lockStay } from '../stays/records.js';
+
+export const moveOutCases = (db) =>
+  db
+    .selectFrom('cases')
+    // Spelled as in the partial index, which SQLite otherwise passes over.
+    .where(sql`cases.type in ('move_out', 'extension', 'door_code')`)
+    .where('cases.type', '=', 'move_out');
+
+/** After a return or a withdrawal, answers go to the next one. */
+export const currentRound = (status, endedRounds) =>
+  status === 'submitted' || status === 'approved' ? endedRounds : endedRounds + 1;
+
+/** `record` is the stay's case, if it has one. `round` is the one being answered, reviewed or approved. */
+export async function moveOutOf({ db }, stay) {
+  const record = await moveOutCases(db).selectAll().where('stayId', '=', stay.id).executeTakeFirst();
+  const { ended } = await db
+    .selectFrom('moveOutRounds')
+    .select((eb) => eb.fn.countAll().as('ended'))
+    .where('stayId', '=', stay.id)
+    .executeTakeFirst();
+  const status = record?.status ?? 'draft';
+  return { stay, record, status, endedRounds: ended, round: currentRound(status, ended) };
+}
+
+export const lockMoveOut = async (call, stayId) => moveOutOf(call, await lockStay(call, stayId));
+
+export const withPhotoKeys = (row) => ({ ...row, photoKeys: JSON.parse(row.photoKeys) });
+
+export const roundsAnswers = (stay, round) => (eb) => eb.and({ stayId: stay.id, round, isLate: 0 });
+
+export async function answersOf({ db }, stay, round) {
+  const rows = await db.selectFrom('moveOutAnswers').selectAll().where(roundsAnswers(stay, round)).execute();
+  return rows.map(withPhotoKeys);
+}
+
+/** Gives the stay a draft case with these columns: a new one, or its withdrawn one again. */
+export async function openDraft(call, { stay, record, round }, columns) {
+  const changes = { round, exceptionCount: 0, ...columns };
+  if (record) {
+    await moveCase(call, record, { to: 'draft', changes });
+    return { ...record, ...changes, status: 'draft' };
+  }
+  return openCase(call, {
+    type: 'move_out',
+    status: 'draft',
+    stayId: stay.id,
+    roomId: stay.roomId,
+    propertyId: stay.propertyId,
+    companyId: stay.companyId,
+    reporterId: stay.userId,
+    ...changes,
+  });
+}
+
+export async function showOnStay(call, stay, moveOutStatus) {
+  await updateRow(call.db, 'stays', stay.id, { moveOutStatus });
+  announceStay(call, stay);
+}
+
+/** `move` is what `moveCase` takes. A withdrawn move-out leaves its stay as if none had been started. */
+export async function changeStatus(call, { stay, record }, move) {
+  await moveCase(call, record, move);
+  await showOnStay(call, stay, move.to === 'withdrawn' ? null : move.to);
+}

@@ -1,0 +1,49 @@
+// What a change to a stay means for its move-out.
+import { takesAnswers } from '@tenant-housing/common/rules/moveOuts';
+import { moveOutOpensOn } from '@tenant-housing/common/rules/stays';
+import { updateRow } from '../../database/rows.js';
+import { publish } from '../../events/hints.js';
+import { caseAudience } from '../../policies/cases.js';
+import { moveCase } from '../cases/lifecycle.js';
+import { changeStatus, moveOutOf, openDraft } from './state.js';
+
+async function withdraw(call, moveOut) {
+  const { stay, round } = moveOut;
+  // Ending the round keeps what it holds as evidence, and a later move-out starts afresh.
+  if (stay.moveOutStatus) {
+    const ending = { decision: 'withdrawn', decidedAt: call.now, decidedBy: call.user?.id ?? null };
+    await call.db
+      .insertInto('moveOutRounds')
+      .values({ stayId: stay.id, round, ...ending })
+      .onConflict((conflict) => conflict.columns(['stayId', 'round']).doUpdateSet(ending))
+      .execute();
+  }
+  await changeStatus(call, moveOut, { to: 'withdrawn', changes: { overdue: 0 } });
+}
+
+async function markOverdue(call, moveOut) {
+  const { record } = moveOut;
+  if (!record?.isOpen) await openDraft(call, moveOut, { overdue: 1 });
+  else if (!record.overdue) await moveCase(call, record, { changes: { overdue: 1 } });
+}
+
+async function clearOverdue(call, record) {
+  await updateRow(call.db, 'cases', record.id, { overdue: 0 });
+  publish(call, 'status:changed', caseAudience(record), { kind: record.type, id: record.id });
+}
+
+/** For a locked stay that has new dates, has closed other than by approval, or has run past its end. */
+export async function followStayChange(call, stay, oldEnd = stay.end) {
+  if (!stay.userId) return;
+  const moveOut = await moveOutOf(call, stay);
+  const { record, status } = moveOut;
+  const isPostponed = stay.end > oldEnd && call.today < moveOutOpensOn(stay);
+
+  if (stay.closedAt || isPostponed) {
+    if (record?.isOpen) await withdraw(call, moveOut);
+  } else if (stay.end < call.today) {
+    if (takesAnswers(status)) await markOverdue(call, moveOut);
+  } else if (record?.overdue) {
+    await clearOverdue(call, record);
+  }
+}
