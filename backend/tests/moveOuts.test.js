@@ -8,6 +8,15 @@ const server = await startServer();
 const { staff, day } = server;
 after(server.stop);
 
+const setColumns = (table, match, columns) =>
+  server.runtime.database.transact((db) =>
+    db
+      .updateTable(table)
+      .set(columns)
+      .where((eb) => eb.and(match))
+      .execute(),
+  );
+
 const caseOf = ({ stayId }) =>
   server.db
     .selectFrom('cases')
@@ -170,11 +179,7 @@ test('the company decides, and staff only when there is none or it has no active
   await refused(resident.send('POST', `${path}/approve`, { round: 1 }), 403, 'forbidden');
   assert.deepEqual([(await contact.get(path)).canDecide, (await staff.get(path)).canDecide], [true, false]);
 
-  await server.db
-    .updateTable('users')
-    .set({ deactivatedAt: server.clock.now().toISOString() })
-    .where('id', '=', contact.id)
-    .execute();
+  await setColumns('users', { id: contact.id }, { deactivatedAt: server.clock.now().toISOString() });
   await staff.post(`${path}/approve`, { round: 1 });
 
   const lodger = await server.addResident(await server.addRoom(), { end: day(1) });
@@ -187,11 +192,7 @@ test('the company decides, and staff only when there is none or it has no active
 
 test('a decision made with a code that staff handed out names the issuer', async () => {
   const { contact, path, submit } = await addLeavingCrew(server);
-  await server.db
-    .updateTable('sessions')
-    .set({ issuedBy: staff.id })
-    .where('userId', '=', contact.id)
-    .execute();
+  await setColumns('sessions', { userId: contact.id }, { issuedBy: staff.id });
   await submit();
   assert.equal((await contact.post(`${path}/approve`, { round: 1 })).rounds[0].issuedByName, staff.name);
 });
