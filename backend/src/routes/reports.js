@@ -5,10 +5,10 @@ import {
 } from '@tenant-housing/common/rules/inputs/reports';
 import { z } from 'zod';
 import { read, write } from '../http/endpoints.js';
-import { addCaseEvent, markSeen } from '../services/cases/progress.js';
-import { listCases, listEvents, loadCase, loadEvent } from '../services/cases/reading.js';
+import { addCaseEvent, lookAtCase } from '../services/cases/progress.js';
+import { listCases, listEvents, listOwnReports, loadCase, loadEvent } from '../services/cases/reading.js';
 import { reportDefect, requestService } from '../services/cases/reporting.js';
-import { defectReply, eventReply, serviceRequestReply } from './replies/cases.js';
+import { caseRowReply, defectReply, eventReply, serviceRequestReply } from './replies/cases.js';
 import { listOf, pageQuery } from './replies/parts.js';
 
 /** Defects and service requests have the same four routes. */
@@ -33,11 +33,7 @@ const reportRoutes = (path, { type, noun, body, reply, create, present = (record
     summary: `A ${noun} with its timeline`,
     reply: reply.extend({ events: z.array(eventReply) }),
     async load(call, { id }, inTransaction) {
-      let record = await loadCase(call, id, type);
-      if (type === 'defect' && record.status === 'new' && call.user.role === 'staff') {
-        await inTransaction((writing) => markSeen(writing, id));
-        record = await loadCase(call, id);
-      }
+      const record = await lookAtCase(call, { id, type }, inTransaction);
       return { ...present(record), events: await listEvents(call, id) };
     },
   }),
@@ -51,6 +47,12 @@ const reportRoutes = (path, { type, noun, body, reply, create, present = (record
 ];
 
 export default [
+  read('GET /reports', {
+    summary: 'The defects and service requests that the caller has sent, newest activity first',
+    query: pageQuery,
+    reply: listOf(caseRowReply),
+    load: listOwnReports,
+  }),
   ...reportRoutes('/defects', {
     type: 'defect',
     noun: 'defect',

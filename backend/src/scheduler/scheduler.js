@@ -1,5 +1,6 @@
 import { MINUTE } from '@tenant-housing/common/rules/dates';
 import { loadFolder } from '../loadFolder.js';
+import { queueActivityMail } from '../services/inbox/mail.js';
 
 const MAIL_INTERVAL = 5_000;
 
@@ -9,21 +10,27 @@ export async function createScheduler(runtime) {
   const timers = [];
   let sweeping = Promise.resolve();
 
+  const attempt = (duty) =>
+    duty(runtime).catch((err) => runtime.log.error({ err }, 'Due work failed, and is tried again'));
+
   async function runDuties() {
-    for (const duty of duties) {
-      await duty(runtime).catch((err) => runtime.log.error({ err }, 'Due work failed, and is tried again'));
-    }
+    for (const duty of duties) await attempt(duty);
   }
 
   async function sweep() {
     await (sweeping = sweeping.then(runDuties));
+    await sendMail();
+  }
+
+  async function sendMail() {
+    await (sweeping = sweeping.then(() => attempt(queueActivityMail)));
     await runtime.mailer.deliver();
   }
 
   return {
     sweep,
     start() {
-      timers.push(setInterval(sweep, MINUTE), setInterval(runtime.mailer.deliver, MAIL_INTERVAL));
+      timers.push(setInterval(sweep, MINUTE), setInterval(sendMail, MAIL_INTERVAL));
       sweep();
     },
     async stop() {

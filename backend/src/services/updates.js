@@ -1,11 +1,9 @@
 // The bell's list: a person's own notices, together with the latest activity on the cases that they may see.
-import { sql } from 'kysely';
 import { mergedPageOf } from '../database/paging.js';
 import { updateRow } from '../database/rows.js';
 import { publish } from '../events/hints.js';
-import { visibleCases } from '../policies/cases.js';
-import { casesWithNames } from './cases/reading.js';
-import { isUnreadBy } from './cases/unread.js';
+import { caseRows } from './cases/reading.js';
+import { countUnread, IN_INBOX, isOthersActivity } from './cases/unread.js';
 
 const noticesOf = ({ db, user }) => db.selectFrom('notices').where('userId', '=', user.id);
 
@@ -21,12 +19,10 @@ const caseUpdate = ({ id, at, unread, type, status, text, roomLabel, propertyNam
 });
 
 export async function listUpdates(call, page) {
-  const { user } = call;
-  const activity = casesWithNames(call)
-    .select(['cases.activityAt as at', isUnreadBy(user).as('unread')])
-    .where(
-      sql`coalesce(cases."activityBy", '') <> ${user.id} and (cases.status <> 'draft' or cases.overdue = 1)`,
-    );
+  const activity = caseRows(call)
+    .select('cases.activityAt as at')
+    .where(IN_INBOX)
+    .where(isOthersActivity(call.user));
 
   const { items, next } = await mergedPageOf(
     [
@@ -39,10 +35,11 @@ export async function listUpdates(call, page) {
 }
 
 export async function countUpdates(call) {
-  const count = async (query) =>
-    (await query.select((eb) => eb.fn.countAll().as('rows')).executeTakeFirst()).rows;
-  const cases = call.db.selectFrom('cases').where(visibleCases(call.user)).where(isUnreadBy(call.user));
-  return { unread: (await count(cases)) + (await count(noticesOf(call).where('readAt', 'is', null))) };
+  const notices = await noticesOf(call)
+    .select((eb) => eb.fn.countAll().as('unread'))
+    .where('readAt', 'is', null)
+    .executeTakeFirst();
+  return { unread: (await countUnread(call)) + notices.unread };
 }
 
 export async function markAllRead(call) {

@@ -26,3 +26,5 @@ export const caseEventInput = z.object({
   photoKeys: photoKeys().default([]),
   scheduledDate: date.nullish(),
 });
+
+export const assignmentInput = z.object({ assigneeId: id.nullable() });

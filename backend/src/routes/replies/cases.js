@@ -1,9 +1,10 @@
 import { SERVICE_TYPES } from '@tenant-housing/common/rules/cases';
 import { z } from 'zod';
-import { flag, maybeText, photoKeyList, text } from './parts.js';
+import { count, flag, maybeText, photoKeyList, text } from './parts.js';
 
 export const eventReply = z.object({
   id: text,
+  clientId: maybeText,
   targetId: text,
   from: maybeText,
   to: text,
@@ -12,6 +13,9 @@ export const eventReply = z.object({
   byRole: maybeText,
   comment: maybeText,
   photoKeys: photoKeyList,
+  scheduledDate: maybeText,
+  assigns: flag,
+  assigneeName: maybeText,
   at: text,
 });
 
@@ -41,4 +45,43 @@ export const serviceRequestReply = reportReply.extend({
   note: text,
   preferredDate: maybeText,
   urgent: flag,
+});
+
+export const caseRowReply = z.object({
+  id: text,
+  clientId: maybeText,
+  type: text,
+  status: text,
+  roomId: text,
+  roomLabel: text,
+  propertyId: text,
+  propertyName: text,
+  stayId: maybeText,
+  reporterName: maybeText,
+  assigneeName: maybeText,
+  text,
+  photoKeys: photoKeyList,
+  serviceType: maybeText,
+  scheduledDate: maybeText,
+  requestedEnd: maybeText,
+  round: count.nullable(),
+  itemCount: count.nullable(),
+  exceptionCount: count.nullable(),
+  urgent: flag,
+  overdue: flag,
+  waitingSince: maybeText,
+  activityAt: text,
+  unread: flag,
+});
+
+export const caseReply = caseRowReply.extend({
+  reporterId: maybeText,
+  assigneeId: maybeText,
+  location: maybeText,
+  preferredDate: maybeText,
+  createdAt: text,
+  revision: count,
+  mayDecide: flag,
+  events: z.array(eventReply),
+  earlier: z.array(caseRowReply),
 });

@@ -1,22 +1,26 @@
 // Every type of case is opened and moved here, so that each change has its event, its unread mark and its hint.
-import { awaitsDecision, isOpenStatus } from '@tenant-housing/common/rules/cases';
+import { awaitsDecision, isOpenStatus, newsOf } from '@tenant-housing/common/rules/cases';
 import { fold } from '@tenant-housing/common/text/fold';
 import { sql } from 'kysely';
 import { newId, updateRow } from '../../database/rows.js';
 import { publish } from '../../events/hints.js';
 import { caseAudience } from '../../policies/cases.js';
 
-async function addEvent({ db, user, now }, targetId, { from = null, to, comment, photoKeys = [] }) {
+async function addEvent({ db, user, now, clientId }, targetId, event) {
+  const { from = null, to, comment, photoKeys = [], changes = {} } = event;
   const id = newId();
   await db
     .insertInto('statusEvents')
     .values({
       id,
+      clientId,
       targetId,
       from,
       to,
       comment: comment || null,
       photoKeys: JSON.stringify(photoKeys),
+      scheduledDate: changes.scheduledDate,
+      ...('assigneeId' in changes && { assigns: 1, assigneeId: changes.assigneeId }),
       byUserId: user?.id ?? null,
       at: now,
     })
@@ -32,6 +36,9 @@ const activity = ({ user, now }, type, status, waitingSince) => ({
   activityBy: user?.id ?? null,
 });
 
+// The mark is all that a write stores for its mail. services/inbox/mail.js finds the readers afterwards.
+const newsMark = ({ now }, record) => newsOf(record) && { newsAt: now };
+
 /** `fields` are columns of `cases`; `type`, `roomId` and `propertyId` are needed. Gives the new row. */
 export async function openCase(call, { status = 'new', text = '', photoKeys = [], ...fields }) {
   const record = {
@@ -42,6 +49,7 @@ export async function openCase(call, { status = 'new', text = '', photoKeys = []
     searchText: fold(`${text} ${fields.location ?? ''}`),
     photoKeys: JSON.stringify(photoKeys),
     ...activity(call, fields.type, status),
+    ...newsMark(call, { ...fields, status }),
     createdAt: call.now,
   };
   await call.db.insertInto('cases').values(record).execute();
@@ -55,10 +63,11 @@ export async function moveCase(call, record, { to = record.status, comment, phot
   await updateRow(call.db, 'cases', record.id, {
     ...changes,
     ...activity(call, record.type, to, record.waitingSince),
+    ...(to !== record.status && to !== 'seen' && newsMark(call, { ...record, status: to })),
     revision: sql`revision + 1`,
   });
   publish(call, 'status:changed', caseAudience(record), { kind: record.type, id: record.id, status: to });
-  return addEvent(call, record.id, { from: record.status, to, comment, photoKeys });
+  return addEvent(call, record.id, { from: record.status, to, comment, photoKeys, changes });
 }
 
 /** A stay's open move-out, request to extend or door-code job. */

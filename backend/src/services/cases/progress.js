@@ -20,17 +20,24 @@ function checkMove({ user }, record, { to, comment }) {
 /** A new status, a comment, photos, or any of them together. */
 export async function addCaseEvent(call, type, { id, to, comment, photoKeys, scheduledDate }) {
   const record = await lockCase(call, id, type);
-  if (!to && !comment && photoKeys.length === 0) throw invalidField('comment', 'required');
+  const changes = scheduledDate && call.user.role === 'staff' ? { scheduledDate } : undefined;
+  if (!to && !comment && !changes && photoKeys.length === 0) throw invalidField('comment', 'required');
   if (to && to !== record.status) checkMove(call, record, { to, comment });
   else if (to && call.user.role !== 'staff' && to !== 'cancelled') throw new Refusal('forbidden');
 
   await attachPhotos(call, photoKeys, 'case', id);
-  const changes = scheduledDate && call.user.role === 'staff' ? { scheduledDate } : {};
   return moveCase(call, record, { to: to ?? undefined, comment, photoKeys, changes });
 }
 
-/** The first time that staff open a defect, it becomes `seen`. */
-export async function markSeen(call, id) {
+async function markSeen(call, id) {
   const record = await lockCase(call, id, 'defect');
   if (record.status === 'new') await moveCase(call, record, { to: 'seen' });
+}
+
+/** The case as someone opens it. The first time that staff open a defect, it becomes `seen`. */
+export async function lookAtCase(call, { id, type }, inTransaction) {
+  const record = await loadCase(call, id, type);
+  if (record.type !== 'defect' || record.status !== 'new' || call.user.role !== 'staff') return record;
+  await inTransaction((writing) => markSeen(writing, id));
+  return loadCase(call, id);
 }

@@ -1,21 +1,35 @@
+import { REPORT_TYPES } from '@tenant-housing/common/rules/cases';
 import { pageOf } from '../../database/paging.js';
 import { found } from '../../errors.js';
 import { visibleCases } from '../../policies/cases.js';
+import { isUnreadBy } from './unread.js';
 
 export const NEWEST_ACTIVITY = { activityAt: 'cases.activityAt', id: 'cases.id' };
 
-/** The cases that the user may see, with their place and people. */
-export const casesWithNames = ({ db, user }) =>
+const joinedCases = ({ db, user }) =>
   db
     .selectFrom('cases')
     .innerJoin('rooms', 'rooms.id', 'cases.roomId')
     .innerJoin('properties', 'properties.id', 'cases.propertyId')
     .leftJoin('users as reporter', 'reporter.id', 'cases.reporterId')
     .leftJoin('users as assignee', 'assignee.id', 'cases.assigneeId')
-    .selectAll('cases')
     .select(['rooms.label as roomLabel', 'properties.name as propertyName'])
     .select(['reporter.name as reporterName', 'assignee.name as assigneeName'])
     .where(visibleCases(user));
+
+/** The cases that the user may see, with their place and people. */
+export const casesWithNames = (call) => joinedCases(call).selectAll('cases');
+
+// Each column costs time in every row of a page, so a list takes only what it shows.
+const ROW_COLUMNS = [
+  ...['id', 'clientId', 'type', 'status', 'roomId', 'propertyId', 'stayId', 'text', 'photoKeys'],
+  ...['serviceType', 'scheduledDate', 'requestedEnd', 'round', 'itemCount', 'exceptionCount'],
+  ...['urgent', 'overdue', 'waitingSince', 'activityAt'],
+].map((column) => `cases.${column}`);
+
+/** The same cases as rows of a list: what `caseRowReply` takes. */
+export const caseRows = (call) =>
+  joinedCases(call).select(ROW_COLUMNS).select(isUnreadBy(call.user).as('unread'));
 
 export async function loadCase(call, id, type) {
   const record = found(await casesWithNames(call).where('cases.id', '=', id).executeTakeFirst());
@@ -25,13 +39,23 @@ export async function loadCase(call, id, type) {
 export const listCases = (call, type, page) =>
   pageOf(casesWithNames(call).where('cases.type', '=', type), page, NEWEST_ACTIVITY, 'desc');
 
+/** The defects and requests that the user has sent. */
+export const listOwnReports = (call, page) =>
+  pageOf(
+    caseRows(call).where('cases.reporterId', '=', call.user.id).where('cases.type', 'in', REPORT_TYPES),
+    page,
+    NEWEST_ACTIVITY,
+    'desc',
+  );
+
 const visibleEvents = ({ db, user }) =>
   db
     .selectFrom('statusEvents')
     .innerJoin('cases', 'cases.id', 'statusEvents.targetId')
     .leftJoin('users', 'users.id', 'statusEvents.byUserId')
+    .leftJoin('users as assignee', 'assignee.id', 'statusEvents.assigneeId')
     .selectAll('statusEvents')
-    .select(['users.name as byName', 'users.role as byRole'])
+    .select(['users.name as byName', 'users.role as byRole', 'assignee.name as assigneeName'])
     .where(visibleCases(user));
 
 export const listEvents = (call, caseId) =>

@@ -27,25 +27,39 @@ export async function cases({ table, index }) {
     overdue: 'integer not null default 0',
     // Set while the case waits for a decision.
     waitingSince: 'text',
+    // Set from a change that someone gets a mail about, until that mail is queued.
+    newsAt: 'text',
     revision: 'integer not null default 1',
     activityAt: 'text not null',
     activityBy: 'text',
     createdAt: 'text not null',
   });
-  await index('cases', ['activityAt', 'id']);
-  await index('cases', ['companyId', 'activityAt', 'id']);
+  // With the filters' columns at hand, the inbox passes over what does not match without reading its row.
+  const byActivity = ['activityAt', 'id', 'type', 'propertyId', 'isOpen'];
+  await index('cases', byActivity, { name: 'cases_activity' });
+  await index('cases', ['companyId', ...byActivity], { name: 'cases_company_activity' });
+  await index('cases', ['companyId', 'status', 'type', 'propertyId', 'overdue'], { name: 'cases_tally' });
+  await index('cases', ['companyId', 'waitingSince'], { where: '"waitingSince" is not null' });
+  await index('cases', ['assigneeId', 'activityAt', 'id'], { where: '"assigneeId" is not null' });
+  await index('cases', ['activityAt', 'id'], { where: 'urgent = 1 and "isOpen" = 1', name: 'cases_urgent' });
+  await index('cases', ['newsAt'], { where: '"newsAt" is not null' });
   await index('cases', ['reporterId', 'activityAt']);
   await index('cases', ['roomId']);
   await index('cases', ['stayId', 'type'], { where: `type in ('move_out', 'extension', 'door_code')` });
 
   await table('statusEvents', {
     id: 'text primary key',
+    clientId: 'text',
     targetId: 'text not null references cases',
     from: 'text',
     to: 'text not null',
     byUserId: 'text references users',
     comment: 'text',
     photoKeys: `text not null default '[]'`,
+    scheduledDate: 'text',
+    // Set when the event hands the case to `assigneeId`, or to nobody.
+    assigns: 'integer not null default 0',
+    assigneeId: 'text references users',
     at: 'text not null',
   });
   await index('statusEvents', ['targetId']);

@@ -1,0 +1,25 @@
+import { invalidField } from '../../errors.js';
+import { moveCase } from './lifecycle.js';
+import { lockCase } from './progress.js';
+
+const assignableStaff = ({ db }) =>
+  db
+    .selectFrom('users')
+    .select(['id', 'name'])
+    .where('role', '=', 'staff')
+    .where('deactivatedAt', 'is', null);
+
+export const listAssignees = async (call) => ({
+  items: await assignableStaff(call).orderBy('searchText').execute(),
+  next: null,
+});
+
+/** Hands a case to a staff member, or with null to nobody. */
+export async function assignCase(call, { id, assigneeId }) {
+  const record = await lockCase(call, id);
+  if (assigneeId && !(await assignableStaff(call).where('id', '=', assigneeId).executeTakeFirst())) {
+    throw invalidField('assigneeId', 'invalid');
+  }
+  if (assigneeId !== record.assigneeId) await moveCase(call, record, { changes: { assigneeId } });
+  return id;
+}

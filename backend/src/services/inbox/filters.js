@@ -1,0 +1,27 @@
+import { sql } from 'kysely';
+import { decidableCases } from '../../policies/decisions.js';
+import { isUnreadBy } from '../cases/unread.js';
+
+// Spelled as in the partial indexes, which SQLite otherwise passes over.
+const IS_WAITING = sql`cases."waitingSince" is not null`;
+const IS_URGENT = sql`cases.urgent = 1 and cases."isOpen" = 1`;
+
+const awaitsDecisionBy = (user) => (eb) => eb.and([IS_WAITING, decidableCases(user)(eb)]);
+
+/** Narrows a query on `cases` by the inbox's filters, search aside. */
+export function filtered(query, user, filters) {
+  const { type, propertyId, unread, urgent, assignee, needsDecision } = filters;
+  // "Mine" and "unassigned" are about work to do, unless closed items are asked for.
+  const state = filters.state ?? (assignee && 'open');
+
+  if (type) query = query.where('cases.type', '=', type);
+  if (propertyId) query = query.where('cases.propertyId', '=', propertyId);
+  if (state) query = query.where('cases.isOpen', '=', Number(state === 'open'));
+  if (unread) query = query.where(isUnreadBy(user));
+  if (urgent) query = query.where(IS_URGENT);
+  if (assignee === 'me') query = query.where('cases.assigneeId', '=', user.id);
+  if (assignee === 'none') query = query.where('cases.assigneeId', 'is', null);
+  if (needsDecision === true) query = query.where(awaitsDecisionBy(user));
+  if (needsDecision === false) query = query.where((eb) => eb.not(awaitsDecisionBy(user)(eb)));
+  return query;
+}

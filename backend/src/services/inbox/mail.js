@@ -1,0 +1,132 @@
+// Turns the marks that writes leave on cases into mail: one for each reader, however much has happened.
+import { newsOf } from '@tenant-housing/common/rules/cases';
+import { later, MINUTE } from '@tenant-housing/common/rules/dates';
+import { startCall, transact } from '../../database/write.js';
+import { queueMail } from '../../mail/queue.js';
+import { activeContacts } from '../../policies/decisions.js';
+
+/** How long news waits for more of its kind. A new defect or an urgent request does not wait. */
+const GATHERING_TIME = MINUTE;
+const MOST_AT_ONCE = 2000;
+const MOST_IN_A_MAIL = 20;
+
+const STAFF = 'staff';
+
+const markedCases = ({ db }) =>
+  db
+    .selectFrom('cases')
+    .innerJoin('rooms', 'rooms.id', 'cases.roomId')
+    .innerJoin('properties', 'properties.id', 'cases.propertyId')
+    .leftJoin('users', 'users.id', 'cases.reporterId')
+    .select([
+      'cases.id',
+      'type',
+      'status',
+      'urgent',
+      'text',
+      'newsAt',
+      'cases.companyId',
+      'reporterId',
+      'stayId',
+    ])
+    .select(['requestedEnd', 'users.name', 'rooms.label as room', 'properties.name as property'])
+    .select(['doorCode', 'entranceCode', 'wifiPassword'])
+    .select((eb) =>
+      eb
+        .exists(activeContacts(eb).select('contact.id').whereRef('contact.companyId', '=', 'cases.companyId'))
+        .as('companyDecides'),
+    )
+    .where('newsAt', 'is not', null)
+    .orderBy('newsAt')
+    .limit(MOST_AT_ONCE)
+    .execute();
+
+/** All of staff, a company's contacts or one resident. Nobody, when the case has moved on since its mark. */
+function audienceOf(record) {
+  const decider = record.companyDecides ? record.companyId : STAFF;
+  return { report: STAFF, decision: decider, result: record.reporterId }[newsOf(record)];
+}
+
+/** The cases of each audience that has waited long enough for one of them. */
+function dueByAudience(records, now) {
+  const batches = new Map();
+  for (const record of records) {
+    const audience = audienceOf(record);
+    if (!batches.has(audience)) batches.set(audience, []);
+    batches.get(audience).push(record);
+  }
+  const isDue = (record) => newsOf(record) === 'report' || record.newsAt <= later(now, -GATHERING_TIME);
+  return [...batches].filter(([audience, batch]) => !audience || batch.some(isDue));
+}
+
+const readersOf = ({ db }, audience) =>
+  db
+    .selectFrom('users')
+    .select('id')
+    .where((eb) =>
+      audience === STAFF
+        ? eb('role', '=', 'staff')
+        : eb.or([eb('id', '=', audience), eb.and({ companyId: audience, role: 'company' })]),
+    )
+    .where('wantsMail', '=', 1)
+    .where('activatedAt', 'is not', null)
+    .where('deactivatedAt', 'is', null)
+    .execute();
+
+/** People quote their codes when a lock fails, and mail is no place for one. */
+const withoutCodes = ({ text, doorCode, entranceCode, wifiPassword }) =>
+  [doorCode, entranceCode, wifiPassword]
+    .filter(Boolean)
+    .reduce((all, code) => all.replaceAll(code, '•••'), text);
+
+function partOf(record) {
+  const { id, type, status, stayId, name, property, room, requestedEnd } = record;
+  const isResult = newsOf(record) === 'result';
+  return {
+    text: `inbox.mail.${isResult ? status : type}`,
+    params: { name, place: `${property} ${room}`, summary: withoutCodes(record), end: requestedEnd },
+    link: isResult ? `/stays/${stayId}/move-out` : `/cases/${id}`,
+  };
+}
+
+function partsOf(records) {
+  const urgentFirst = [...records].sort((one, other) => other.urgent - one.urgent);
+  const parts = urgentFirst.slice(0, MOST_IN_A_MAIL).map(partOf);
+  const count = records.length - parts.length;
+  return count > 0 ? [...parts, { text: 'inbox.mail.more', params: { count }, link: '/inbox' }] : parts;
+}
+
+/** Takes the marks off, and gives the cases that no other process or later change got to first. */
+async function claim({ db }, batch) {
+  const rows = await db
+    .updateTable('cases')
+    .set({ newsAt: null })
+    .where(
+      'id',
+      'in',
+      batch.map(({ id }) => id),
+    )
+    .where('newsAt', '<=', batch.at(-1).newsAt)
+    .returning('id')
+    .execute();
+  const claimed = new Set(rows.map(({ id }) => id));
+  return batch.filter(({ id }) => claimed.has(id));
+}
+
+async function mailAudience(call, audience, batch) {
+  const records = await claim(call, batch);
+  if (!audience) return;
+  for (const reader of await readersOf(call, audience)) {
+    const news = records.filter((record) => audience !== STAFF || record.reporterId !== reader.id);
+    if (news.length > 0) await queueMail(call, reader.id, partsOf(news));
+  }
+}
+
+/** Without a mail server the marks wait, so that one added later sends only what still matters. */
+export async function queueActivityMail(runtime) {
+  if (!runtime.settings.smtpUrl) return;
+  const reading = startCall(runtime);
+  for (const [audience, batch] of dueByAudience(await markedCases(reading), reading.now)) {
+    await transact(runtime, null, (call) => mailAudience(call, audience, batch));
+  }
+}
