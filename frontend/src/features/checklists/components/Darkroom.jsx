@@ -1,0 +1,45 @@
+import { Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Header, IconButton } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { ThemeProvider, useTheme } from '../../../contexts/ThemeContext';
+
+const FILL = { flex: 1 };
+const ANY_WAY_UP = ['portrait', 'landscape'];
+
+/** A full-screen view that is dark in either theme, for looking at and taking pictures. */
+export function Darkroom({ title, subtitle, onClose, onKeyDown, children }) {
+  const { t } = useText();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const ground = { backgroundColor: useTheme().colors.hero };
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={ANY_WAY_UP}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <ThemeProvider scheme="dark">
+        {/* On Android a modal lies outside the app's own root for gestures. */}
+        <GestureHandlerRootView style={FILL}>
+          <View
+            onKeyDown={onKeyDown}
+            onAccessibilityEscape={onClose}
+            style={[FILL, ground, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
+          >
+            <Header
+              title={title}
+              subtitle={subtitle}
+              style={ground}
+              left={<IconButton icon="close" label={t('ui.close')} color="onBrand" onPress={onClose} />}
+            />
+            {children}
+          </View>
+        </GestureHandlerRootView>
+      </ThemeProvider>
+    </Modal>
+  );
+}

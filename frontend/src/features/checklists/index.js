@@ -1,0 +1,3 @@
+export { SameAngleCamera } from './camera/SameAngleCamera';
+export { Comparison } from './viewer/Comparison';
+export { PhotoViewer } from './viewer/PhotoViewer';

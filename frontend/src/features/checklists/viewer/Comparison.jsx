@@ -1,0 +1,137 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button, useIsWide } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { useTheme } from '../../../contexts/ThemeContext';
+import { Caption } from '../components/Caption';
+import { Darkroom } from '../components/Darkroom';
+import { DividerHandle } from './DividerHandle';
+import { PhotoViewer } from './PhotoViewer';
+import { useZoom } from './useZoom';
+import { ViewerControls } from './ViewerControls';
+import { within } from './zoom';
+import { ZoomedPhoto, ZoomPane } from './ZoomPane';
+
+const DIVIDER_STEP = 0.05;
+
+function useDivider() {
+  const [position, setPosition] = useState(0.5);
+  const drag = (by) => setPosition((current) => within(current + by, 0, 1));
+  return {
+    position,
+    drag,
+    step: (steps) => drag(steps * DIVIDER_STEP),
+    moveTo: (place) => setPosition(within(place, 0, 1)),
+  };
+}
+
+function Divided({ before, after, zoom, divider }) {
+  const backgroundColor = useTheme().colors.hero;
+  const overlay = ({ width }) => (
+    <>
+      <DividerHandle position={divider.position} width={width} onDrag={divider.drag} onStep={divider.step} />
+      <Caption text={before.caption} />
+      <Caption text={after.caption} side="right" />
+    </>
+  );
+  return (
+    <ZoomPane zoom={zoom} onPoint={divider.moveTo} overlay={overlay}>
+      {(size) => (
+        <>
+          <ZoomedPhoto photo={after.photo} label={after.caption} zoom={zoom} size={size} />
+          <View style={[styles.revealed, { width: divider.position * size.width, backgroundColor }]}>
+            <ZoomedPhoto photo={before.photo} label={before.caption} zoom={zoom} size={size} />
+          </View>
+        </>
+      )}
+    </ZoomPane>
+  );
+}
+
+/** On an upright phone the two lie one above the other, where each has twice the room. */
+function SideBySide({ before, after, zoom }) {
+  const { width, height } = useWindowDimensions();
+  return (
+    <View style={[styles.pair, { flexDirection: width > height ? 'row' : 'column' }]}>
+      {[before, after].map(({ photo, caption }, side) => (
+        <ZoomPane key={side} zoom={zoom} overlay={() => <Caption text={caption} />}>
+          {(size) => <ZoomedPhoto photo={photo} label={caption} zoom={zoom} size={size} />}
+        </ZoomPane>
+      ))}
+    </View>
+  );
+}
+
+function ModeButton({ icon, isOn, ...props }) {
+  const { colors } = useTheme();
+  return (
+    <Button
+      grow
+      {...props}
+      variant={isOn ? 'tonal' : 'outline'}
+      icon={isOn ? 'check' : icon}
+      aria-pressed={isOn}
+      accessibilityState={{ selected: isOn }}
+      style={[styles.mode, isOn && { borderColor: colors.link }]}
+    />
+  );
+}
+
+function OpenComparison({ title, reference, photos, initialIndex = 0, onClose }) {
+  const { t } = useText();
+  const [chosen, setChosen] = useState(initialIndex);
+  const [hasDivider, setHasDivider] = useState(true);
+  const index = within(chosen, 0, photos.length - 1);
+  const divider = useDivider();
+  const zoom = useZoom(hasDivider ? divider.step : (by) => setChosen(index + by));
+  const pictures = { before: reference, after: photos[index], zoom };
+  const zoomHint = useIsWide() ? t('checklists.viewer.wheelHint') : t('checklists.viewer.pinchHint');
+
+  return (
+    <Darkroom
+      title={title}
+      subtitle={t('checklists.viewer.photoOf', { number: index + 1, total: photos.length })}
+      onClose={onClose}
+      onKeyDown={zoom.onKeyDown}
+    >
+      {hasDivider ? <Divided {...pictures} divider={divider} /> : <SideBySide {...pictures} />}
+      <ViewerControls
+        hint={hasDivider ? `${t('checklists.viewer.dividerHint')} ${zoomHint}` : zoomHint}
+        photos={photos}
+        index={index}
+        onChoose={setChosen}
+        zoom={zoom}
+      >
+        <ModeButton
+          icon="compare"
+          label={t('checklists.viewer.divider')}
+          isOn={hasDivider}
+          onPress={() => setHasDivider(true)}
+        />
+        <ModeButton
+          icon="view-column-outline"
+          label={t('checklists.viewer.sideBySide')}
+          isOn={!hasDivider}
+          onPress={() => setHasDivider(false)}
+        />
+      </ViewerControls>
+    </Darkroom>
+  );
+}
+
+/**
+ * A `reference` against one of `photos`, each `{ photo, caption }`, under one zoom.
+ * With either side lacking, it shows the other alone.
+ */
+export function Comparison({ visible, ...props }) {
+  if (!visible) return null;
+  const { reference, photos } = props;
+  if (reference?.photo && photos.length > 0) return <OpenComparison {...props} />;
+  return <PhotoViewer visible {...props} photos={reference?.photo ? [reference] : photos} />;
+}
+
+const styles = StyleSheet.create({
+  revealed: { height: '100%', overflow: 'hidden' },
+  pair: { flex: 1, gap: 4 },
+  mode: { flexBasis: 0, borderWidth: 1 },
+});

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useIsWide } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { Caption } from '../components/Caption';
+import { Darkroom } from '../components/Darkroom';
+import { useZoom } from './useZoom';
+import { ViewerControls } from './ViewerControls';
+import { within } from './zoom';
+import { ZoomedPhoto, ZoomPane } from './ZoomPane';
+
+function OpenViewer({ title, photos, initialIndex = 0, onClose }) {
+  const { t } = useText();
+  const [chosen, setChosen] = useState(initialIndex);
+  const index = within(chosen, 0, photos.length - 1);
+  const turn = (by) => setChosen(index + by);
+  const zoom = useZoom(turn);
+  const { photo, caption } = photos[index];
+  const place = t('checklists.viewer.photoOf', { number: index + 1, total: photos.length });
+
+  function choose(next) {
+    zoom.reset();
+    setChosen(next);
+  }
+
+  return (
+    <Darkroom
+      title={title}
+      subtitle={photos.length > 1 && place}
+      onClose={onClose}
+      onKeyDown={zoom.onKeyDown}
+    >
+      <ZoomPane zoom={zoom} onSwipe={turn} overlay={() => <Caption text={caption} />}>
+        {(size) => <ZoomedPhoto photo={photo} label={caption ?? place} zoom={zoom} size={size} />}
+      </ZoomPane>
+      <ViewerControls
+        hint={useIsWide() ? t('checklists.viewer.wheelHint') : t('checklists.viewer.pinchHint')}
+        photos={photos}
+        index={index}
+        onChoose={choose}
+        zoom={zoom}
+      />
+    </Darkroom>
+  );
+}
+
+/** `photos`, a list of `{ photo, caption }`, one at a time on the whole screen, with zoom. */
+export function PhotoViewer({ visible, ...props }) {
+  return visible && props.photos.length > 0 ? <OpenViewer {...props} /> : null;
+}

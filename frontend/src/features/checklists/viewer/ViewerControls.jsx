@@ -1,0 +1,71 @@
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { IconButton, Row, Text } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { useStyles } from '../../../contexts/ThemeContext';
+import { Thumbnail } from '../components/Thumbnail';
+
+const ROOM_FOR_HINT = 600;
+
+/** Under the picture: a hint, the photos to choose from, the zoom, and `children`. */
+export function ViewerControls({ hint, photos, index, onChoose, zoom, children }) {
+  const styles = useStyles(makeStyles);
+  const { t } = useText();
+  const { height, fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.controls}>
+      {height / fontScale >= ROOM_FOR_HINT && (
+        <Text variant="secondary" align="center">
+          {hint}
+        </Text>
+      )}
+      <Row wrap gap={12}>
+        <Row style={styles.choices}>
+          <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
+            {photos.length > 1 &&
+              photos.map(({ photo }, place) => (
+                <Thumbnail
+                  key={`${place} ${photo}`}
+                  photo={photo}
+                  label={t('checklists.viewer.photoOf', { number: place + 1, total: photos.length })}
+                  isChosen={place === index}
+                  onPress={() => onChoose(place)}
+                />
+              ))}
+          </ScrollView>
+          <Row gap={0} style={styles.zoom}>
+            <IconButton
+              icon="minus"
+              color="text"
+              label={t('checklists.viewer.zoomOut')}
+              onPress={zoom.zoomOut}
+            />
+            <Text role="status" variant="button" align="center" style={styles.scale}>
+              {`${Math.round(zoom.view.scale * 100)}%`}
+            </Text>
+            <IconButton
+              icon="plus"
+              color="text"
+              label={t('checklists.viewer.zoomIn')}
+              onPress={zoom.zoomIn}
+            />
+          </Row>
+        </Row>
+        {children && <Row style={styles.choices}>{children}</Row>}
+      </Row>
+    </View>
+  );
+}
+
+const makeStyles = ({ colors, radius }) => ({
+  controls: { width: '100%', maxWidth: 860, alignSelf: 'center', gap: 14, padding: 16 },
+  choices: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  strip: { gap: 8 },
+  zoom: {
+    padding: 3,
+    borderRadius: radius.tile,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  scale: { minWidth: 48, fontVariant: ['tabular-nums'] },
+});
