@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { overlaps } from '@tenant-housing/common/rules/stays';
+import fc from 'fast-check';
 import { refused } from './support/client.js';
 import { confirmation, errorsOf, sample } from './support/lists.js';
 import { startServer } from './support/server.js';
@@ -299,4 +301,45 @@ test('a file over 5 MB, and one that is no list, are refused with the cause', as
 
   await refused(preview(Buffer.alloc(5 * 1024 * 1024 + 1, 'a')), 413, 'too_large');
   await refused(preview(sample('polish.xlsx').subarray(0, 3000)), 400, 'unreadable_list');
+});
+
+test('whatever lists come, their sound rows can be confirmed, and no room or person is booked twice', async () => {
+  const row = fc.record({
+    name: fc.constantFrom('ana', 'bo', 'cy', 'di', 'ed'),
+    from: fc.integer({ min: -2, max: 14 }),
+    nights: fc.integer({ min: 0, max: 6 }),
+    room: fc.constantFrom('', '', '1', '2'),
+  });
+  const list = fc.record({
+    rows: fc.array(row, { minLength: 1, maxLength: 7 }),
+    endEarlierStays: fc.boolean(),
+  });
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(list, { minLength: 4, maxLength: 4 }), async (lists) => {
+      const { company, contact, person, check } = await addCompany({ Birkely: 2 });
+      for (const { rows, ...options } of lists) {
+        const preview = await check(
+          rows.map(({ name, from, nights, room }) => person(name, from, from + nights, { room })),
+          options,
+        );
+        const sound = preview.rows.filter(({ action }) => action);
+        if (sound.length > 0) await contact.post('/crew-imports', confirmation({ rows: sound }, options));
+
+        const stays = await server.db
+          .selectFrom('stays')
+          .selectAll()
+          .where('companyId', '=', company.id)
+          .execute();
+        const clash = (one, other) =>
+          (one.roomId === other.roomId || one.userId === other.userId) && overlaps(one, other);
+        assert.ok(stays.every((one, index) => !stays.slice(0, index).some((other) => clash(one, other))));
+        for (const shown of sound.filter(({ action }) => action !== 'unchanged')) {
+          assert.ok(stays.some(({ start }) => start === shown.start));
+          assert.ok(stays.some(({ roomId, end }) => roomId === shown.roomId && end === shown.end));
+        }
+      }
+    }),
+    { seed: 11, numRuns: 80 },
+  );
 });

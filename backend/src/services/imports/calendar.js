@@ -46,9 +46,13 @@ export function conflictIn(room, period, ownStay) {
   return conflictAmong(others, period);
 }
 
+// A stay that is still to be booked cannot end in the past.
+const canEndSooner = ({ start, end, endsToday }) => start < end && !endsToday;
+
 // A block, or a stay that the caller cannot see, has no name and is not theirs to shorten.
-const sharesOneDay = (stay, { start, end }) =>
-  (stay.end === start && stay.start < start && stay.userName) || (stay.start === end && start < end);
+const sharesOneDay = (stay, entry) =>
+  (stay.end === entry.start && stay.userName && canEndSooner(stay.id ? stay : stay.entry)) ||
+  (stay.start === entry.end && canEndSooner(entry));
 
 /** Whether the room would be free if, on each day that two stays share, the earlier one ended the day before. */
 export const isFreeAfterChangeover = (room, period) =>
@@ -78,9 +82,9 @@ function changeOver(entry, sharing) {
     }
     stay.end = addDays(entry.start, -1);
     addNotice(entry, 'changeover', { name: stay.userName, end: stay.end });
-    // A stay from this very list is booked with the shorter dates at once.
     if (stay.entry) endDayBefore(stay.entry, entry.start);
-    else entry.endEarlierStay = true;
+    // A stay that this very list books gets the shorter dates from the start.
+    entry.endEarlierStay = Boolean(stay.id);
   }
 }
 

@@ -22,6 +22,9 @@ function compare(call, entry, stays, roomById) {
   }
   if (!isUnbroken(stays)) return addError(entry, 'start', 'several_stays');
 
+  const held = entry.bookedRoom.stays.find(({ id }) => id === last.id);
+  if (held) held.entry = entry;
+
   if (entry.start !== first.start && (first.start <= call.today || first.closedAt)) {
     entry.start = first.start;
     addNotice(entry, 'already_arrived', { start: first.start });
@@ -78,6 +81,7 @@ export function matchKnownStays(call, entries, roomById) {
     const stays = covering.filter((stay) => !entryByStay.has(stay));
     for (const stay of stays) entryByStay.set(stay, entry);
     entry.cutFrom = covering.map((stay) => entryByStay.get(stay)).find((other) => other !== entry);
+    entry.endsToday = entry.end === call.today;
     if (stays.length > 0) compare(call, entry, stays, roomById);
     else if (entry.end < call.today) addError(entry, 'end', 'in_the_past', { value: entry.end });
     else entry.action = entry.knownStays.length > 0 ? 'rotation' : 'new';

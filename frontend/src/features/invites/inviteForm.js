@@ -9,3 +9,6 @@ function toInvite({ withRoom, roomId, start, end, ...person }) {
 }
 
 export const inviteFormInput = z.preprocess(toInvite, inviteInput);
+
+/** Why an address cannot be invited, alone or in a list. */
+export const ADDRESS_REFUSALS = ['ask_operator', 'not_a_resident', 'person_deactivated'];

@@ -3,13 +3,14 @@ import { LANGUAGE_OPTIONS } from '../../../config/languages';
 import { useText } from '../../../contexts/LanguageContext';
 
 /** `field(name)` gives each control its value, change handler and problem. */
-export function PersonFields({ field }) {
+export function PersonFields({ field, addressError }) {
   const { t } = useText();
   return (
     <>
       <TextField label={t('crew.fields.name')} {...field('name')} autoCapitalize="words" autoComplete="off" />
       <TextField
         label={t('crew.fields.email')}
+        error={addressError}
         {...field('email')}
         inputMode="email"
         autoCapitalize="none"

@@ -1,8 +1,7 @@
-// A row can meet the refusals of a single invite, and then says the same.
-const REFUSALS = ['ask_operator', 'not_a_resident', 'person_deactivated'];
+import { ADDRESS_REFUSALS } from '../inviteForm';
 
 export function describeError({ t, format }, { field, code, params = {} }) {
-  if (REFUSALS.includes(code)) return t(`errors.${code}`);
+  if (ADDRESS_REFUSALS.includes(code)) return t(`errors.${code}`);
   return t(`crew.errors.${code}`, { ...format.params(params), field: t(`crew.fields.${field}`) });
 }
 

@@ -1,6 +1,6 @@
 import { id } from '@tenant-housing/common/rules/inputs/fields';
 import { ROLES } from '@tenant-housing/common/rules/limits';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   Banner,
   Button,
@@ -24,11 +24,13 @@ import { OverlapNotice } from '../components/OverlapNotice';
 import { PeriodFields } from '../components/PeriodFields';
 import { PersonFields } from '../components/PersonFields';
 import { RoomPicker } from '../components/RoomPicker';
-import { inviteFormInput } from '../inviteForm';
+import { ADDRESS_REFUSALS, inviteFormInput } from '../inviteForm';
 import { asDate } from '../periods';
 
 // They come from an address, which anyone can mistype.
-const prefilled = ({ roomId, start, end } = {}) => ({
+const prefilled = ({ roomId, start, end, role, companyId } = {}, isStaff) => ({
+  role: isStaff && ROLES.includes(role) ? role : 'resident',
+  companyId: isStaff ? id.safeParse(companyId).data : undefined,
   roomId: id.safeParse(roomId).data,
   start: asDate(start),
   end: asDate(end),
@@ -40,32 +42,38 @@ export function InviteScreen({ route, navigation }) {
   const today = useToday();
   const invite = useInvite();
   const scroller = useRef(null);
-  const booking = prefilled(route.params);
+  const [failures, setFailures] = useState(0);
+  const wished = prefilled(route.params, isStaff);
   const form = useForm({
     schema: inviteFormInput,
-    initial: { name: '', email: '', language, role: 'resident', withRoom: true, ...booking },
+    initial: { name: '', email: '', language, withRoom: true, ...wished },
     // A draft for another gap in the timeline must not replace the one just chosen.
-    draftKey: ['invite', ...Object.values(booking)].join(':'),
+    draftKey: ['invite', ...Object.values(wished)].join(':'),
   });
   const { values, error, problems } = form;
   const booksRoom = values.role === 'resident' && values.withRoom;
   const canHoldBack = isStaff && booksRoom && values.start <= today;
   const holdBack = Boolean(canHoldBack && values.holdBack);
   const isOverlap = error?.code === 'stay_overlap';
-  const isPersonAtFault = Boolean(problems.name || problems.email || problems.companyId);
+  const isAddressRefused = ADDRESS_REFUSALS.includes(error?.code);
+  const isPersonAtFault = Boolean(isAddressRefused || problems.name || problems.email || problems.companyId);
 
   async function send(extra) {
     const wasSent = await form.submit((input) => invite.run({ ...input, holdBack, ...extra }));
-    if (!wasSent) return;
+    if (!wasSent) return setFailures((count) => count + 1);
     const name = values.name.trim();
     showToast(holdBack ? t('crew.invite.saved', { name }) : t('crew.invite.sent', { name }));
     navigation.goBack();
   }
 
+  // The button is pinned, so what stopped it may be out of sight.
+  const showFault = useEffectEvent(() => {
+    if (isPersonAtFault) scroller.current.scrollTo({ y: 0 });
+    else scroller.current.scrollToEnd();
+  });
   useEffect(() => {
-    if (isPersonAtFault) scroller.current?.scrollTo({ y: 0 });
-    else if (isOverlap) scroller.current?.scrollToEnd();
-  }, [isPersonAtFault, isOverlap]);
+    if (failures > 0) showFault();
+  }, [failures]);
 
   return (
     <Screen
@@ -73,7 +81,7 @@ export function InviteScreen({ route, navigation }) {
       scrollRef={scroller}
       footer={
         <>
-          {error && !isOverlap && <Banner tone="red" message={errorText(error)} />}
+          {error && !isOverlap && !isAddressRefused && <Banner tone="red" message={errorText(error)} />}
           <Button
             size="large"
             icon={holdBack ? 'check' : 'send'}
@@ -96,7 +104,7 @@ export function InviteScreen({ route, navigation }) {
 
       <SectionHeader title={t('crew.invite.person')} />
       <Card>
-        <PersonFields field={form.field} />
+        <PersonFields field={form.field} addressError={isAddressRefused ? errorText(error) : undefined} />
         {isStaff && (
           <ChoiceGroup
             label={t('crew.invite.role')}
