@@ -7,9 +7,11 @@ const MIGRATION_LOCK = 48_291_600;
 /** The few statements that migrations are written in, the same on both engines. */
 function schemaTools(db, engine) {
   const run = (text) => sql.raw(text).execute(db);
-  // Byte order on both engines, so that cursors and sort keys mean the same.
+  // Byte order, as in SQLite, so that cursors and sort keys mean the same; references that a restore can defer.
   const typed = (definition) =>
-    engine === 'postgres' ? definition.replace(/^text/, 'text collate "C"') : definition;
+    engine === 'postgres'
+      ? definition.replace(/^text/, '$& collate "C"').replace(/references \S+/, '$& deferrable')
+      : definition;
   const quoted = (names) => names.map((name) => `"${name}"`).join(', ');
 
   return {
@@ -32,22 +34,26 @@ function schemaTools(db, engine) {
 }
 
 export function refuseNewerFormat(appliedNames) {
-  if (appliedNames.every((name) => name in MIGRATIONS)) return;
+  if (appliedNames.every((name) => Object.hasOwn(MIGRATIONS, name))) return;
   throw new SetupError('This data was written by a newer release of Tenant Housing. Install that release.');
 }
 
-/** One transaction under a lock: processes that start together migrate once, and a failure changes nothing. */
-export const migrate = ({ engine, transact }) =>
-  transact(async (db) => {
-    const tools = schemaTools(db, engine);
-    if (engine === 'postgres') await tools.run(`select pg_advisory_xact_lock(${MIGRATION_LOCK})`);
-    await tools.run('create table if not exists migrations (name text primary key)');
+export const appliedMigrations = async (db) =>
+  (await db.selectFrom('migrations').select('name').orderBy('name').execute()).map(({ name }) => name);
 
-    const applied = (await db.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
-    refuseNewerFormat(applied);
-    for (const [name, apply] of Object.entries(MIGRATIONS)) {
-      if (applied.includes(name)) continue;
-      await apply(tools);
-      await db.insertInto('migrations').values({ name }).execute();
-    }
-  });
+/**
+ * Applies those of `names` that are missing, in the transaction `db` and under a lock: processes that start
+ * together migrate once, and a failure changes nothing.
+ */
+export async function migrate(db, engine, names = Object.keys(MIGRATIONS)) {
+  const tools = schemaTools(db, engine);
+  if (engine === 'postgres') await tools.run(`select pg_advisory_xact_lock(${MIGRATION_LOCK})`);
+  await tools.run('create table if not exists migrations (name text primary key)');
+
+  const applied = await appliedMigrations(db);
+  refuseNewerFormat([...applied, ...names]);
+  for (const name of names.filter((wanted) => !applied.includes(wanted))) {
+    await MIGRATIONS[name](tools);
+    await db.insertInto('migrations').values({ name }).execute();
+  }
+}

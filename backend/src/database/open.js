@@ -10,7 +10,7 @@ export async function connectDatabase({ databaseUrl, dataDir }) {
 export async function openDatabase(settings) {
   const database = await connectDatabase(settings);
   try {
-    await migrate(database);
+    await database.transact((db) => migrate(db, database.engine));
   } catch (error) {
     await database.close();
     throw error;

@@ -5,6 +5,7 @@ import {
   replaceWithNoncontingentExpression,
 } from 'kysely';
 import pg from 'pg';
+import Cursor from 'pg-cursor';
 
 const DEADLOCK = '40P01';
 const DEADLOCK_TRIES = 4;
@@ -18,7 +19,7 @@ export function openPostgres(connectionString) {
   pool.on('connect', (client) => client.on('error', () => {}));
 
   const db = new Kysely({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool, cursor: Cursor }),
     plugins: [new HandleEmptyInListsPlugin({ strategy: replaceWithNoncontingentExpression })],
   });
 

@@ -13,6 +13,8 @@ function connect(file) {
   // In WAL mode the default would acknowledge a commit before it is on disk.
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // What is erased must not linger in the file's free space.
+  connection.pragma('secure_delete = FAST');
 
   const statements = new LRUCache({ max: 500, memoMethod: (text) => connection.prepare(text) });
   const prepare = (text) => statements.memo(text);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { email, language, line } from './fields.js';
+import { email, id, language, line, name } from './fields.js';
 
 export const codeRequestInput = z.object({ email });
 
@@ -16,3 +16,7 @@ export const profileInput = z.object({
   pushToken: line(500).nullish(),
   wantsMail: z.boolean().optional(),
 });
+
+export const personChangeInput = z
+  .object({ name, language, companyId: id.nullable(), deactivated: z.boolean() })
+  .partial();

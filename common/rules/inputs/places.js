@@ -14,3 +14,9 @@ export const roomInput = z.object({
   doorCode,
   contractCompanyId: id.nullish(),
 });
+
+const changesTo = (input) => input.extend({ archived: z.boolean() }).partial();
+
+export const companyChangeInput = changesTo(companyInput);
+export const propertyChangeInput = changesTo(propertyInput);
+export const roomChangeInput = changesTo(roomInput.pick({ label: true, contractCompanyId: true }));

@@ -1,4 +1,5 @@
 // What reply schemas and list queries are made of.
+import { line } from '@tenant-housing/common/rules/inputs/fields';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { z } from 'zod';
 
@@ -23,3 +24,5 @@ export const pageQuery = z.object({
 });
 
 export const queryFlag = z.stringbool({ truthy: ['true'], falsy: ['false'] }).optional();
+
+export const searchQuery = pageQuery.extend({ q: line(LIMITS.name, 0).optional() });

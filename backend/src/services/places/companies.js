@@ -1,7 +1,8 @@
 import { naturalSortKey } from '@tenant-housing/common/text/fold';
 import { pageOf } from '../../database/paging.js';
-import { newId } from '../../database/rows.js';
-import { found } from '../../errors.js';
+import { contains, newId, updateRow } from '../../database/rows.js';
+import { found, Refusal } from '../../errors.js';
+import { archiveChange, isArchived } from './archiving.js';
 
 export async function createCompany({ db, now }, { name }) {
   const id = newId();
@@ -15,8 +16,28 @@ export async function createCompany({ db, now }, { name }) {
 export const loadCompany = async ({ db }, id) =>
   found(await db.selectFrom('companies').selectAll().where('id', '=', id).executeTakeFirst());
 
-export const listCompanies = ({ db }, page) =>
-  pageOf(db.selectFrom('companies').selectAll().where('archivedAt', 'is', null), page, {
-    sortKey: 'sortKey',
-    id: 'id',
+export const listCompanies = ({ db }, { q, archived, ...page }) =>
+  pageOf(
+    db
+      .selectFrom('companies')
+      .selectAll()
+      .where(isArchived('companies', archived))
+      .$if(Boolean(q), (all) => all.where(contains('sortKey', naturalSortKey(q)))),
+    page,
+    { sortKey: 'sortKey', id: 'id' },
+  );
+
+export async function changeCompany(call, { id, ...changes }) {
+  const company = await loadCompany(call, id);
+  const { name = company.name, archived } = changes;
+  const contracted = call.db.selectFrom('rooms').select('id').where('contractCompanyId', '=', id);
+  if (archived && (await contracted.where('archivedAt', 'is', null).limit(1).executeTakeFirst())) {
+    throw new Refusal('company_has_rooms');
+  }
+  await updateRow(call.db, 'companies', id, {
+    name,
+    sortKey: naturalSortKey(name),
+    ...archiveChange(call, archived),
   });
+  return id;
+}

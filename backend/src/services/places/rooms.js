@@ -1,9 +1,12 @@
 import { fold, naturalSortKey } from '@tenant-housing/common/text/fold';
-import { newId } from '../../database/rows.js';
+import { sql } from 'kysely';
+import { pageOf } from '../../database/paging.js';
+import { contains, lockRows, newId, updateRow } from '../../database/rows.js';
 import { found, Refusal } from '../../errors.js';
 import { publish } from '../../events/hints.js';
 import { visibleRooms } from '../../policies/places.js';
 import { giveDefaultChecklist } from '../checklists/copying.js';
+import { archiveChange, isArchived, refuseStaysAhead, staysAhead } from './archiving.js';
 import { loadCompany } from './companies.js';
 import { loadProperty } from './properties.js';
 
@@ -15,6 +18,10 @@ export const announceRoom = (call, room) =>
     { kind: 'room', id: room.id },
   );
 
+const labelling = (label) => ({ label, sortKey: naturalSortKey(label), searchText: fold(label) });
+
+const labelTaken = (label) => new Refusal('room_exists', { label }, { label: { code: 'taken' } });
+
 export async function createRoom(call, { propertyId, label, doorCode, contractCompanyId = null }) {
   await loadProperty(call, propertyId);
   if (contractCompanyId) await loadCompany(call, contractCompanyId);
@@ -22,25 +29,77 @@ export async function createRoom(call, { propertyId, label, doorCode, contractCo
   const room = { id: newId(), propertyId, label, doorCode, contractCompanyId };
   const { numInsertedOrUpdatedRows: inserted } = await call.db
     .insertInto('rooms')
-    .values({ ...room, sortKey: naturalSortKey(label), searchText: fold(label), createdAt: call.now })
+    .values({ ...room, ...labelling(label), createdAt: call.now })
     .onConflict((conflict) => conflict.doNothing())
     .executeTakeFirst();
-  if (!inserted) throw new Refusal('room_exists', { label }, { label: { code: 'taken' } });
+  if (!inserted) throw labelTaken(label);
 
   await giveDefaultChecklist(call, room.id);
   announceRoom(call, room);
   return room.id;
 }
 
-/** The room with its door code, so only a reply for staff may list that field. */
-export const loadRoom = async ({ db, user }, id) =>
-  found(
-    await db
-      .selectFrom('rooms')
-      .innerJoin('properties', 'properties.id', 'rooms.propertyId')
-      .selectAll('rooms')
-      .select('properties.name as propertyName')
-      .where('rooms.id', '=', id)
-      .where(visibleRooms(user))
-      .executeTakeFirst(),
+/** These rows hold the door code, so only a reply for staff may list that field. */
+const roomsOf = ({ db, user }) =>
+  db
+    .selectFrom('rooms')
+    .innerJoin('properties', 'properties.id', 'rooms.propertyId')
+    .leftJoin('companies', 'companies.id', 'rooms.contractCompanyId')
+    .selectAll('rooms')
+    .select(['properties.name as propertyName', 'companies.name as companyName'])
+    .select(sql`coalesce(rooms."archivedAt", properties."archivedAt") is null`.as('isBookable'))
+    .where(visibleRooms(user));
+
+export const loadRoom = async (call, id) =>
+  found(await roomsOf(call).where('rooms.id', '=', id).executeTakeFirst());
+
+export const listRooms = (call, { propertyId, q, archived, ...page }) =>
+  pageOf(
+    roomsOf(call)
+      .where('rooms.propertyId', '=', propertyId)
+      .where(isArchived('rooms', archived))
+      .$if(Boolean(q), (all) => all.where(contains('rooms.searchText', fold(q)))),
+    page,
+    { sortKey: 'rooms.sortKey', id: 'rooms.id' },
   );
+
+async function refuseTakenLabel({ db }, { propertyId }, label) {
+  await lockRows(db, 'properties', [propertyId]);
+  const namesake = db
+    .selectFrom('rooms')
+    .select('id')
+    .where((eb) => eb.and({ propertyId, label }));
+  if (await namesake.executeTakeFirst()) throw labelTaken(label);
+}
+
+async function handOverContract(call, room, companyId) {
+  if (companyId) await loadCompany(call, companyId);
+  const ahead = staysAhead(call, [room.id]);
+  const ofAnotherCompany = ahead.where('userId', 'is not', null).where('companyId', '!=', companyId ?? '');
+  if (await ofAnotherCompany.limit(1).executeTakeFirst()) throw new Refusal('contract_in_use');
+
+  // A block belongs to the room, so whoever has the room next must see it.
+  await call.db
+    .updateTable('stays')
+    .set({ companyId })
+    .where('id', 'in', ahead.where('userId', 'is', null))
+    .execute();
+  announceRoom(call, room);
+}
+
+export async function changeRoom(call, { id, ...changes }) {
+  await lockRows(call.db, 'rooms', [id]);
+  const room = await loadRoom(call, id);
+  const { label = room.label, contractCompanyId = room.contractCompanyId, archived } = changes;
+  if (label !== room.label) await refuseTakenLabel(call, room, label);
+  if (contractCompanyId !== room.contractCompanyId) await handOverContract(call, room, contractCompanyId);
+  if (archived) await refuseStaysAhead(call, [id]);
+
+  await updateRow(call.db, 'rooms', id, {
+    ...labelling(label),
+    contractCompanyId,
+    ...archiveChange(call, archived),
+  });
+  announceRoom(call, { id, contractCompanyId });
+  return id;
+}

@@ -1,0 +1,37 @@
+import { pageOf } from '../database/paging.js';
+import { updateRow } from '../database/rows.js';
+import { found } from '../errors.js';
+import { publish } from '../events/hints.js';
+
+/** A mail with a sign-in code is never among these. */
+const shownMails = (db) =>
+  db
+    .selectFrom('mails')
+    .innerJoin('users', 'users.id', 'mails.userId')
+    .selectAll('mails')
+    .select(['users.name', 'users.email'])
+    .where('secretUntil', 'is', null);
+
+/** Mails that were refused or are being tried again. Without a mail server, that is every waiting one. */
+export async function listFailedMails({ db, settings }, page) {
+  const unsent = shownMails(db)
+    .where('status', 'in', ['waiting', 'failed'])
+    .$if(Boolean(settings.smtpUrl), (all) => all.where('lastError', 'is not', null));
+  return {
+    hasMailServer: Boolean(settings.smtpUrl),
+    ...(await pageOf(unsent, page, { id: 'mails.id' }, 'desc')),
+  };
+}
+
+export const loadMail = async ({ db }, id) =>
+  found(await shownMails(db).where('mails.id', '=', id).executeTakeFirst());
+
+export async function retryMail(call, { id }) {
+  // One with no error is sent, or is on its way at this moment.
+  if ((await loadMail(call, id)).lastError) {
+    await updateRow(call.db, 'mails', id, { status: 'waiting', lastError: null, nextAttemptAt: call.now });
+    call.afterCommit.push(({ mailer }) => mailer.deliver());
+    publish(call, 'status:changed', { staff: true }, { kind: 'mail', id });
+  }
+  return id;
+}

@@ -1,0 +1,41 @@
+import { fold } from '@tenant-housing/common/text/fold';
+import { pageOf } from '../../database/paging.js';
+import { contains } from '../../database/rows.js';
+import { found } from '../../errors.js';
+import { visiblePeople } from '../../policies/people.js';
+import { inviteStatus } from '../invites/inviting.js';
+
+const peopleOf = ({ db, user }) =>
+  db
+    .selectFrom('users')
+    .leftJoin('companies', 'companies.id', 'users.companyId')
+    .selectAll('users')
+    .select('companies.name as companyName')
+    .select((eb) =>
+      eb
+        .selectFrom('invites')
+        .select(({ fn }) => fn.max('expiresAt').as('latest'))
+        .whereRef('invites.userId', '=', 'users.id')
+        .as('expiresAt'),
+    )
+    .where(visiblePeople(user));
+
+const withInviteStatus = (person, now) => ({ ...person, inviteStatus: inviteStatus(person, now) });
+
+export const loadPerson = async (call, id) =>
+  withInviteStatus(found(await peopleOf(call).where('users.id', '=', id).executeTakeFirst()), call.now);
+
+export async function listPeople(call, { role, companyId, q, deactivated, ...page }) {
+  let people = peopleOf(call)
+    .where('erasedAt', 'is', null)
+    .where('deactivatedAt', deactivated ? 'is not' : 'is', null);
+  if (role) people = people.where('role', '=', role);
+  if (companyId) people = people.where('companyId', '=', companyId);
+  if (q)
+    people = people.where((eb) =>
+      eb.or([contains('searchText', fold(q)), contains('email', q.toLowerCase())]),
+    );
+
+  const { items, next } = await pageOf(people, page, { searchText: 'users.searchText', id: 'users.id' });
+  return { items: items.map((person) => withInviteStatus(person, call.now)), next };
+}
