@@ -16,7 +16,7 @@ const oneWay = (root, layers) =>
 
 const backendLayers = oneWay('backend/src', [
   ['cli'],
-  ['http', 'routes', 'scheduler', 'demo'],
+  ['http', 'routes', 'scheduler', 'demo', 'backup'],
   ['services'],
   ['events', 'exports', 'imports'],
   ['policies', 'mail', 'media'],

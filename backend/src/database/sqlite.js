@@ -1,11 +1,9 @@
 import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname } from 'node:path';
 import Database from 'better-sqlite3';
 import { HandleEmptyInListsPlugin, Kysely, replaceWithNoncontingentExpression, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { sharedCommits } from './sharedCommits.js';
-
-export const sqliteFile = (dataDir) => join(dataDir, 'housing.sqlite');
 
 function connect(file) {
   const connection = new Database(file, { timeout: 15_000 });
@@ -26,10 +24,10 @@ function connect(file) {
 }
 
 /** Reads have a connection of their own, so they never see a write that is not yet committed. */
-export function openSqlite(dataDir) {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const writer = connect(sqliteFile(dataDir));
-  const reader = connect(sqliteFile(dataDir));
+export function openSqlite(file) {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  const writer = connect(file);
+  const reader = connect(file);
   reader.connection.pragma('query_only = ON');
   const commits = sharedCommits(writer);
 

@@ -1,0 +1,21 @@
+// A backup is a tar file, the same from either database and either store:
+//   backup.json               { format, migrations }
+//   tables/<table>/<n>.json.gz   rows, in batches
+//   media/<key>.jpg           pictures; thumbnails are made again when needed
+//   checksum                  SHA-256 over the name and bytes of every entry before it
+import { createHash } from 'node:crypto';
+
+export const FORMAT = 'tenant-housing-backup-1';
+export const MANIFEST = 'backup.json';
+export const CHECKSUM = 'checksum';
+
+export function runningChecksum() {
+  const hash = createHash('sha256');
+  return { add: (name, bytes) => hash.update(`${name}\n${bytes.length}\n`).update(bytes), value: () => hash.digest('hex') };
+}
+
+/** The tables that hold data, as opposed to the schema's own record and events in passing. */
+export async function dataTables(db) {
+  const tables = await db.introspection.getTables();
+  return tables.map(({ name }) => name).filter((name) => !['migrations', 'socket_io_attachments'].includes(name));
+}
