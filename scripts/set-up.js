@@ -1,5 +1,4 @@
 // Installs and builds whatever is missing or out of date, so that each README command works in a fresh clone.
-// `--no-build` is for the commands that do not serve the web app.
 import { spawnSync } from 'node:child_process';
 import { existsSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
@@ -10,7 +9,8 @@ const APP_SOURCES = ['frontend/src', 'frontend/public', 'common/locales', 'commo
 
 const changedAt = (path) => (existsSync(join(root, path)) ? statSync(join(root, path)).mtimeMs : 0);
 
-const filesIn = (folder) => readdirSync(join(root, folder), { recursive: true }).map((file) => join(folder, file));
+const filesIn = (folder) =>
+  readdirSync(join(root, folder), { recursive: true }).map((file) => join(folder, file));
 
 function npm(command) {
   const { status } = spawnSync(`npm ${command}`, { cwd: root, stdio: 'inherit', shell: true });
@@ -21,5 +21,4 @@ function npm(command) {
 if (changedAt('node_modules/.package-lock.json') < changedAt('package-lock.json')) npm('ci --include=dev');
 
 const builtAt = changedAt('frontend/dist/service-worker.js');
-const isStale = () => APP_SOURCES.flatMap(filesIn).some((file) => changedAt(file) > builtAt);
-if (!process.argv.includes('--no-build') && isStale()) npm('run build');
+if (APP_SOURCES.flatMap(filesIn).some((file) => changedAt(file) > builtAt)) npm('run build');

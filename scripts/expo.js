@@ -1,0 +1,16 @@
+import { execFileSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const frontend = fileURLToPath(new URL('../frontend', import.meta.url));
+
+/** Runs `expo export` without any outside request. It reports on stderr, since `npm pack` owns stdout. */
+export function expoExport(args, environment) {
+  const expo = createRequire(path.join(frontend, 'package.json')).resolve('expo/bin/cli');
+  execFileSync(process.execPath, [expo, 'export', ...args], {
+    cwd: frontend,
+    stdio: ['ignore', process.stderr, process.stderr],
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment },
+  });
+}
