@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Keyboard, Platform, Pressable, Text } from 'react-native';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 
 // The picker speaks in instants of the phone's own zone. Noon there is the same day whatever the daylight saving.
 function toLocalNoon(date) {
@@ -10,6 +10,19 @@ function toLocalNoon(date) {
 
 const toCalendarDate = (picked) =>
   new Date(Date.UTC(picked.getFullYear(), picked.getMonth(), picked.getDate())).toISOString().slice(0, 10);
+
+/** Android's picker is a dialog already. The calendar on iOS is wider than a field that shares its row. */
+function OverScreen({ onClose, style, children }) {
+  if (Platform.OS !== 'ios') return children;
+  return (
+    <Modal transparent animationType="fade" onRequestClose={onClose}>
+      <View style={styles.scrim} onAccessibilityEscape={onClose}>
+        <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <View style={[style, styles.calendar]}>{children}</View>
+      </View>
+    </Modal>
+  );
+}
 
 /** Takes and gives `YYYY-MM-DD`. `text` is what the closed field shows. */
 export function DateInput({ value, onChange, min, max, label, text, language, style, textStyle }) {
@@ -41,17 +54,24 @@ export function DateInput({ value, onChange, min, max, label, text, language, st
         <Text style={textStyle}>{text}</Text>
       </Pressable>
       {isOpen && (
-        <DateTimePicker
-          mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
-          locale={language}
-          value={shown ? toLocalNoon(shown) : new Date()}
-          minimumDate={min ? toLocalNoon(min) : undefined}
-          maximumDate={max ? toLocalNoon(max) : undefined}
-          onValueChange={choose}
-          onDismiss={() => setOpen(false)}
-        />
+        <OverScreen onClose={() => setOpen(false)} style={style}>
+          <DateTimePicker
+            mode="date"
+            display={Platform.OS === 'ios' ? 'inline' : 'default'}
+            locale={language}
+            value={shown ? toLocalNoon(shown) : new Date()}
+            minimumDate={min ? toLocalNoon(min) : undefined}
+            maximumDate={max ? toLocalNoon(max) : undefined}
+            onValueChange={choose}
+            onDismiss={() => setOpen(false)}
+          />
+        </OverScreen>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: 'rgba(3, 7, 18, 0.6)' },
+  calendar: { paddingHorizontal: 0, borderWidth: 0 },
+});
