@@ -46,8 +46,8 @@ export function conflictIn(room, period, ownStay) {
   return conflictAmong(others, period);
 }
 
-// A stay that is still to be booked cannot end in the past.
-const canEndSooner = ({ start, end, endsToday }) => start < end && !endsToday;
+// A stay gives up one day at most, and one that is still to be booked cannot end in the past.
+const canEndSooner = ({ start, end, keepsEnd }) => start < end && !keepsEnd;
 
 // A block, or a stay that the caller cannot see, has no name and is not theirs to shorten.
 const sharesOneDay = (stay, entry) =>
@@ -70,7 +70,7 @@ export function hold(room, entry) {
 }
 
 function endDayBefore(entry, day) {
-  entry.end = addDays(day, -1);
+  Object.assign(entry, { end: addDays(day, -1), keepsEnd: true });
   addNotice(entry, 'ends_for_changeover', { end: entry.end });
 }
 
@@ -80,7 +80,7 @@ function changeOver(entry, sharing) {
       endDayBefore(entry, stay.start);
       continue;
     }
-    stay.end = addDays(entry.start, -1);
+    Object.assign(stay, { end: addDays(entry.start, -1), keepsEnd: true });
     addNotice(entry, 'changeover', { name: stay.userName, end: stay.end });
     if (stay.entry) endDayBefore(stay.entry, entry.start);
     // A stay that this very list books gets the shorter dates from the start.

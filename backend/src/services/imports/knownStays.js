@@ -81,7 +81,7 @@ export function matchKnownStays(call, entries, roomById) {
     const stays = covering.filter((stay) => !entryByStay.has(stay));
     for (const stay of stays) entryByStay.set(stay, entry);
     entry.cutFrom = covering.map((stay) => entryByStay.get(stay)).find((other) => other !== entry);
-    entry.endsToday = entry.end === call.today;
+    entry.keepsEnd = entry.end === call.today;
     if (stays.length > 0) compare(call, entry, stays, roomById);
     else if (entry.end < call.today) addError(entry, 'end', 'in_the_past', { value: entry.end });
     else entry.action = entry.knownStays.length > 0 ? 'rotation' : 'new';

@@ -1,0 +1,54 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { openApp, press, restartApp, server } from './support/app';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+test('an invite into a room on its changeover day offers to end the earlier stay', async () => {
+  const { contact, room } = await server.addCrew({ name: 'Jonas Weber' });
+  const [start, end] = [await server.day(10), await server.day(30)];
+  await openApp(contact, `/invite?roomId=${room.id}&start=${start}&end=${end}`);
+
+  await type('Name', 'Ana Popescu');
+  await type('E-mail', 'ana@example.com');
+  await press('Send invite');
+  await screen.findByText(/Jonas Weber has the room/);
+  await press(/^End that stay/);
+
+  await screen.findByText('Invite sent to Ana Popescu');
+  const { stays } = await contact.get(`/portfolio/rooms/${room.id}`);
+  expect(stays.map((stay) => stay.end)).toEqual([await server.day(9), end]);
+});
+
+test('a pasted crew and its corrections survive a kill, and are then sent', async () => {
+  const { contact, room } = await server.addCrew();
+  await openApp(contact, '/invite-crew');
+
+  await type('Pasted list', `Jan Lis;jan@example;pl;${await server.day(20)};${await server.day(30)}`);
+  await press('Fix line 1');
+  await type('E-mail', 'jan@example.com');
+  await press('Save');
+  await screen.findByText('jan@example.com · Polish');
+  await restartApp('/invite-crew');
+  await press('Send 1 invite');
+
+  await screen.findByText('1 stay confirmed');
+  expect((await contact.get(`/portfolio/rooms/${room.id}`)).stays.at(-1).userName).toBe('Jan Lis');
+});
+
+test('staff import rooms from a file on the phone', async () => {
+  const file = new File(Paths.cache, 'rooms.csv');
+  file.write('Property;City;Room;Door code\nBirkely;Vejle;1;0471');
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: file.uri, name: 'rooms.csv', size: 50 }] });
+  await openApp(server.staff, '/admin/import-rooms');
+
+  await press('Choose a CSV or Excel file');
+  await screen.findByText('Code 0471');
+  await press('Import 1 room');
+
+  await screen.findByText('1 room imported');
+  expect((await server.staff.get('/portfolio/rooms?q=Birkely')).items).toHaveLength(1);
+});
