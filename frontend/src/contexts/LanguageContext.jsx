@@ -3,6 +3,7 @@ import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { LANGUAGE_PACKS } from '../config/languages';
 import { setPageLanguage } from '../platform/pageLanguage';
 import { storage } from '../platform/storage';
+import { onOtherTab, tellOtherTabs } from '../platform/tabs';
 import { createWording } from '../services/wording';
 import { useSession } from './SessionContext';
 
@@ -21,7 +22,10 @@ export function LanguageProvider({ children }) {
   const wanted = choice === undefined ? null : (choice ?? ofDevice ?? user?.language ?? 'en');
 
   useEffect(() => {
-    storage.get(KEY).then(setChoice, () => setChoice(null));
+    const read = () => storage.get(KEY).then(setChoice, () => setChoice(null));
+    read();
+    // Tabs that disagreed would keep correcting the server's note of the language.
+    return onOtherTab(KEY, read);
   }, []);
 
   useEffect(() => {
@@ -39,7 +43,10 @@ export function LanguageProvider({ children }) {
   const value = useMemo(() => {
     function choose(language) {
       setChoice(language);
-      return storage.set(KEY, language);
+      storage.set(KEY, language).then(
+        () => tellOtherTabs(KEY),
+        () => {},
+      );
     }
     return pack && { ...createWording(pack.language, pack.texts, settings.timeZone), choice, choose };
   }, [pack, settings.timeZone, choice]);

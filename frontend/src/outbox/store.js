@@ -2,6 +2,8 @@ import { createObservable } from '../utils/observable.js';
 
 export const OUTBOX_PREFIX = 'outbox:';
 
+const byPosition = (one, other) => one.position - other.position;
+
 /** One user's entries, one storage key each. Storage is the truth, since another tab may change it. */
 export function createStore({ userId, storage, withLock, onWrite }) {
   const prefix = `${OUTBOX_PREFIX}${userId}:`;
@@ -11,10 +13,12 @@ export function createStore({ userId, storage, withLock, onWrite }) {
 
   const withUnsaved = (entry) => ({ ...entry, ...unsaved.get(entry.clientId) });
   const others = (clientId) => entries.get().filter((entry) => entry.clientId !== clientId);
-  const show = (list) => entries.set(list.sort((one, other) => one.position - other.position));
+  const show = (list) => entries.set(list.sort(byPosition));
 
   async function load() {
-    show((await storage.entries(prefix)).map(([, entry]) => withUnsaved(entry)));
+    const stored = (await storage.entries(prefix)).map(([, entry]) => withUnsaved(entry)).sort(byPosition);
+    // Mostly nothing has changed, and then no screen needs drawing again.
+    if (JSON.stringify(stored) !== JSON.stringify(entries.get())) entries.set(stored);
     return entries.get();
   }
 

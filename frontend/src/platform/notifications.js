@@ -10,14 +10,24 @@ Notifications.setNotificationHandler({
   }),
 });
 
+const CHANNEL = 'updates';
+
 const stateOf = ({ granted, canAskAgain }) => (granted ? 'granted' : canAskAgain ? 'unasked' : 'denied');
 
 /** The permission is `granted`, `unasked` or `denied`. */
 export const notifications = {
   permission: async () => stateOf(await Notifications.getPermissionsAsync()),
-  askPermission: async () => stateOf(await Notifications.requestPermissionsAsync()),
+  /** `channelName` is what Android's settings call these notifications. It asks only once a channel exists. */
+  async askPermission(channelName) {
+    const importance = Notifications.AndroidImportance.HIGH;
+    await Notifications.setNotificationChannelAsync(CHANNEL, { name: channelName, importance });
+    return stateOf(await Notifications.requestPermissionsAsync());
+  },
   show: ({ title, link }) =>
-    Notifications.scheduleNotificationAsync({ content: { title, data: { link } }, trigger: null }),
+    Notifications.scheduleNotificationAsync({
+      content: { title, data: { link } },
+      trigger: { channelId: CHANNEL },
+    }),
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
   onOpen(handler) {
     const subscription = Notifications.addNotificationResponseReceivedListener(({ notification }) =>

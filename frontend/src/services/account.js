@@ -7,7 +7,7 @@ import { serverAddress } from '../platform/serverAddress';
 import { storage } from '../platform/storage';
 import { onOtherTab } from '../platform/tabs';
 import { AppError } from '../utils/AppError';
-import { localPhotosIn } from '../utils/localPhotos';
+import { localPhotosMentionedIn } from '../utils/localPhotos';
 import { createLocks } from '../utils/locks';
 import { api, rejectedSession } from './api';
 import { removeAllDrafts, removeDraftsOfOthers, restoreDrafts, storedDrafts } from './drafts';
@@ -34,7 +34,7 @@ const inTurn = (work) => withLock('session', work);
 
 async function sweepPhotos(savedBefore) {
   const owners = [...(await storedEntries()), ...(await storedDrafts())];
-  await removeUnusedPhotos(localPhotosIn(owners), savedBefore);
+  await removeUnusedPhotos(localPhotosMentionedIn(owners), savedBefore);
 }
 
 async function open(state) {

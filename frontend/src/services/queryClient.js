@@ -19,9 +19,11 @@ export const queryClient = new QueryClient({
 
 /** Refetches what is on screen now, and marks the rest as stale. */
 export async function refreshQueries() {
-  // A first load that is under way may have been answered before the change, and would not be restarted.
-  await queryClient.cancelQueries({ type: 'active', predicate: (query) => query.state.data === undefined });
+  // A first load that is under way may have been answered before the change, and is not restarted.
+  const isFirstLoad = (query) => query.state.data === undefined;
+  const firstLoads = queryClient.getQueryCache().findAll({ fetchStatus: 'fetching', predicate: isFirstLoad });
   await queryClient.invalidateQueries();
+  await queryClient.invalidateQueries({ predicate: (query) => firstLoads.includes(query) });
 }
 
 let isRefreshing = false;

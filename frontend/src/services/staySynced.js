@@ -39,21 +39,32 @@ function catchUp() {
 /** Runs for as long as the app does. Gives a function that stops it. */
 export function watchConnection() {
   quietly(refreshInstallation());
-  let wasOffline = false;
-  // Not on every answer: the outbox asks the server too, and would cut its own backoff short.
+  let wasOutage = false;
+
   async function probe() {
-    if (!wasOffline || !(await isServerReachable())) return;
-    wasOffline = false;
-    catchUp();
+    if (isOnline.get() && !wasOutage) return;
+    if (!(await isServerReachable())) {
+      wasOutage = true;
+    } else if (wasOutage) {
+      wasOutage = false;
+      catchUp();
+    } else if (socket) {
+      // One lost request is no reason to cut the outbox's backoff short.
+      refreshQueriesSoon();
+    }
   }
+
+  function heedHint(isConnected) {
+    if (isConnected) return probe();
+    wasOutage = true;
+    return isOnline.set(false);
+  }
+
   // The system's flag can stay false after the network is back, so the server is asked on a timer too.
   const timer = setInterval(probe, PROBE_INTERVAL);
   const stops = [
     () => clearInterval(timer),
-    isOnline.subscribe((online) => {
-      wasOffline ||= !online;
-    }),
-    onConnectivityHint((isConnected) => (isConnected ? probe() : isOnline.set(false))),
+    onConnectivityHint(heedHint),
     onForeground(catchUp),
     watchReleases(reloadIntoNewRelease.set),
   ];

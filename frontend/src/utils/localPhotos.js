@@ -16,6 +16,9 @@ export function mapPhotos(value, replace, field = '') {
   return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, mapPhotos(item, replace, key)]));
 }
 
+/** Every local photo that `value` may mean, under whatever field. Before deleting files, too many is the safe side. */
+export const localPhotosMentionedIn = (value) => JSON.stringify(value).match(/local:[\w-]+/g) ?? [];
+
 export function localPhotosIn(value) {
   const photos = new Set();
   mapPhotos(value, (photo) => photos.add(photo));

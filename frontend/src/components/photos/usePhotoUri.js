@@ -2,28 +2,39 @@ import { useEffect, useState } from 'react';
 import { cachedThumbnailUri, serverPhotoUri } from '../../services/photoCache';
 import { localPhotoUri } from '../../services/photos';
 import { useIsOnline } from '../../services/useConnection';
+import { isRefusal } from '../../utils/AppError';
 import { isLocalPhoto } from '../../utils/localPhotos';
 
+const RETRY_AFTER = 3000;
+
 async function find(photo, size) {
-  if (isLocalPhoto(photo)) return localPhotoUri(photo);
-  // Without a connection a small picture is better than none.
-  return serverPhotoUri(photo, size).catch(() => cachedThumbnailUri(photo));
+  try {
+    return { uri: await (isLocalPhoto(photo) ? localPhotoUri(photo) : serverPhotoUri(photo, size)) };
+  } catch (error) {
+    // Until the connection is back, a small picture is better than none.
+    return { uri: await cachedThumbnailUri(photo).catch(() => null), isWorthRetrying: !isRefusal(error) };
+  }
 }
 
 /** Where a photo can be read on the device: undefined while it loads, and null when it cannot be had. */
 export function usePhotoUri(photo, size = 'full') {
   const [found, setFound] = useState({});
+  const [tries, setTries] = useState(0);
   const isOnline = useIsOnline();
 
-  // Runs again when the connection returns, for a download that was cut off.
   useEffect(() => {
     let isShown = true;
-    const show = (uri) => isShown && setFound({ photo, uri });
-    if (photo) find(photo, size).then(show, () => show(null));
+    if (photo) find(photo, size).then((result) => isShown && setFound({ ...result, photo }));
     return () => {
       isShown = false;
     };
-  }, [photo, size, isOnline]);
+  }, [photo, size, tries]);
+
+  useEffect(() => {
+    if (!found.isWorthRetrying || !isOnline) return undefined;
+    const timer = setTimeout(() => setTries((count) => count + 1), RETRY_AFTER);
+    return () => clearTimeout(timer);
+  }, [found, isOnline]);
 
   if (!photo) return null;
   return found.photo === photo ? found.uri : undefined;

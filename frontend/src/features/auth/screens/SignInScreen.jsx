@@ -43,7 +43,7 @@ export function SignInScreen({ navigation, route }) {
           <Text variant="display" color="onBrand" align="center" heading={1} maxFontSizeMultiplier={1.5}>
             {t('navigation.appName')}
           </Text>
-          <Text color="onBrand" align="center">
+          <Text color="onBrand" align="center" style={styles.tagline}>
             {t('auth.tagline')}
           </Text>
         </View>
@@ -93,6 +93,7 @@ const makeStyles = ({ colors }) => ({
     paddingBottom: OVERLAP + 24,
     backgroundColor: colors.brand,
   },
+  tagline: { maxWidth: 260 },
   column: { width: '100%', maxWidth: 460, alignSelf: 'center', marginTop: -OVERLAP, paddingHorizontal: 16 },
   form: { padding: 20, paddingBottom: 12 },
 });

@@ -29,7 +29,7 @@ function DevicePermission() {
         <Button
           variant="tonal"
           label={t('settings.turnOn')}
-          onPress={() => notifications.askPermission().then(setPermission)}
+          onPress={() => notifications.askPermission(t('updates.title')).then(setPermission)}
         />
       )}
       {permission === 'denied' && openSystemSettings && (

@@ -1,4 +1,4 @@
-import { Button, PagedList, Row, Screen, showToast } from '../../../components';
+import { Button, PagedList, Row, Screen, showToast, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useMarkUpdatesRead, useUnreadUpdates, useUpdates } from '../../../services/updates';
 import { UpdateRow } from '../components/UpdateRow';
@@ -10,7 +10,8 @@ export function UpdatesScreen() {
   const markRead = useMarkUpdatesRead();
 
   const header = unread > 0 && (
-    <Row justify="flex-end">
+    <Row wrap justify="space-between">
+      <Text weight="semibold">{t('updates.unread', { count: unread })}</Text>
       <Button
         variant="text"
         icon="check-all"
