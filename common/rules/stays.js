@@ -5,6 +5,8 @@ export const MOVE_OUT_WINDOW_DAYS = 7;
 export const HELP_AFTER_CLOSING_DAYS = 14;
 /** How far ahead the portfolio counts a stay as arriving or leaving. */
 export const SOON_DAYS = 7;
+export const ARRIVALS_AHEAD_DAYS = 30;
+export const READINESS_CHECKS = ['inviteAccepted', 'documentsSigned', 'photosTaken', 'doorCodeChanged'];
 
 export function stayStatus(stay, today) {
   if (stay.closedAt) return 'closed';

@@ -1,6 +1,7 @@
-import { inviteInput } from '@tenant-housing/common/rules/inputs/stays';
+import { addressInput, inviteInput } from '@tenant-housing/common/rules/inputs/stays';
 import { write } from '../http/endpoints.js';
 import { invitePerson, loadInvite } from '../services/invites/inviting.js';
+import { correctAddress, resendInvite } from '../services/invites/resending.js';
 import { inviteReply } from './replies/stays.js';
 
 export default [
@@ -10,6 +11,22 @@ export default [
     body: inviteInput,
     reply: inviteReply,
     run: invitePerson,
+    load: loadInvite,
+  }),
+  write('POST /invites/:id/resend', {
+    summary: 'Send an invite again, or for the first time if it was held back',
+    roles: ['company', 'staff'],
+    status: 200,
+    reply: inviteReply,
+    run: resendInvite,
+    load: loadInvite,
+  }),
+  write('PATCH /invites/:id', {
+    summary: 'Correct the address of an invite that is not yet accepted',
+    roles: ['company', 'staff'],
+    body: addressInput,
+    reply: inviteReply,
+    run: correctAddress,
     load: loadInvite,
   }),
 ];

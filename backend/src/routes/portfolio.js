@@ -1,11 +1,24 @@
-import { date, id, line } from '@tenant-housing/common/rules/inputs/fields';
+import { date, id, language, line } from '@tenant-housing/common/rules/inputs/fields';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { z } from 'zod';
-import { read } from '../http/endpoints.js';
-import { listRooms, loadPortfolioRoom } from '../services/portfolio/rooms.js';
+import { CSV_TYPE } from '../exports/csv.js';
+import { download, read } from '../http/endpoints.js';
+import { exportArrivals, exportPeople, exportRooms } from '../services/portfolio/exports.js';
+import { listPeople } from '../services/portfolio/people.js';
+import { listArrivals } from '../services/portfolio/readiness.js';
+import { listRoomCases, listRooms, loadPortfolioRoom } from '../services/portfolio/rooms.js';
 import { summarize } from '../services/portfolio/summary.js';
+import { listRoomStays } from '../services/stays/detail.js';
 import { listOf, pageQuery, queryFlag } from './replies/parts.js';
-import { roomDetailReply, roomRowReply, summaryReply } from './replies/portfolio.js';
+import {
+  arrivalReply,
+  personRowReply,
+  roomCaseReply,
+  roomDetailReply,
+  roomRowReply,
+  summaryReply,
+} from './replies/portfolio.js';
+import { stayReply } from './replies/stays.js';
 
 const roles = ['company', 'staff'];
 
@@ -14,7 +27,18 @@ const scope = { ...company, propertyId: id.optional() };
 const search = { q: line(LIMITS.name, 0).optional() };
 const freePeriod = { freeFrom: date.optional(), freeTo: date.optional() };
 const states = { occupied: queryFlag, vacant: queryFlag, arriving: queryFlag, leaving: queryFlag };
-const roomFilters = { ...scope, ...search, ...freePeriod, ...states };
+const roomFilters = { ...scope, ...search, ...freePeriod, ...states, from: date.optional() };
+const arrivalFilters = { ...scope, ...search };
+const peopleFilters = { ...company, ...search, notAccepted: queryFlag };
+
+const csv = (list, filters, load) =>
+  download(`GET /portfolio/${list}.csv`, {
+    summary: `Export the ${list} that the same filters list`,
+    roles,
+    type: CSV_TYPE,
+    query: z.object({ ...filters, language: language.optional() }),
+    load,
+  });
 
 export default [
   read('GET /portfolio/summary', {
@@ -27,7 +51,7 @@ export default [
   read('GET /portfolio/rooms', {
     summary: 'List rooms with their current and coming stays; `from` adds those since that date',
     roles,
-    query: pageQuery.extend({ ...roomFilters, from: date.optional() }),
+    query: pageQuery.extend(roomFilters),
     reply: listOf(roomRowReply),
     load: listRooms,
   }),
@@ -37,4 +61,35 @@ export default [
     reply: roomDetailReply,
     load: loadPortfolioRoom,
   }),
+  read('GET /portfolio/rooms/:id/stays', {
+    summary: 'List all of a room’s stays, the latest first',
+    roles,
+    query: pageQuery,
+    reply: listOf(stayReply),
+    load: listRoomStays,
+  }),
+  read('GET /portfolio/rooms/:id/cases', {
+    summary: 'List a room’s reports and move-outs',
+    roles,
+    query: pageQuery,
+    reply: listOf(roomCaseReply),
+    load: listRoomCases,
+  }),
+  read('GET /portfolio/arrivals', {
+    summary: 'List the coming arrivals with their readiness, those not ready first',
+    roles,
+    query: pageQuery.extend(arrivalFilters),
+    reply: listOf(arrivalReply),
+    load: listArrivals,
+  }),
+  read('GET /portfolio/people', {
+    summary: 'List people with their stays and the state of their invite',
+    roles,
+    query: pageQuery.extend(peopleFilters),
+    reply: listOf(personRowReply),
+    load: listPeople,
+  }),
+  csv('rooms', roomFilters, exportRooms),
+  csv('arrivals', arrivalFilters, exportArrivals),
+  csv('people', peopleFilters, exportPeople),
 ];

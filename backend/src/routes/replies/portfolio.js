@@ -1,6 +1,7 @@
 import { STAY_STATUSES } from '@tenant-housing/common/rules/stays';
 import { z } from 'zod';
 import { count, maybeText, text } from './parts.js';
+import { inviteStateReply, readinessReply, stayPlaceReply, stayReply } from './stays.js';
 
 /** `id` is null for a stay that the reader may not see, and `userId` for a block. */
 const roomStay = z.object({
@@ -12,6 +13,7 @@ const roomStay = z.object({
   status: z.enum(STAY_STATUSES),
   note: maybeText.optional(),
   closedOn: maybeText.optional(),
+  readiness: readinessReply.optional(),
 });
 
 export const roomRowReply = z.object({
@@ -44,4 +46,27 @@ export const summaryReply = counts.extend({
   properties: z.array(
     counts.extend({ id: text, name: text, city: text, address: maybeText, photoKey: maybeText }),
   ),
+});
+
+export const arrivalReply = stayPlaceReply.extend({ readiness: readinessReply.nullable() });
+
+export const personRowReply = inviteStateReply.extend({
+  id: text,
+  name: text,
+  email: text,
+  role: text,
+  language: text,
+  companyName: maybeText,
+  stays: z.array(stayReply),
+});
+
+export const roomCaseReply = z.object({
+  id: text,
+  type: text,
+  status: text,
+  text,
+  serviceType: maybeText,
+  stayId: maybeText,
+  reporterName: maybeText,
+  activityAt: text,
 });

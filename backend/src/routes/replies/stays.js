@@ -1,7 +1,7 @@
 import { LANGUAGES, ROLES } from '@tenant-housing/common/rules/limits';
-import { STAY_STATUSES } from '@tenant-housing/common/rules/stays';
+import { READINESS_CHECKS, STAY_STATUSES } from '@tenant-housing/common/rules/stays';
 import { z } from 'zod';
-import { count, maybeText, text } from './parts.js';
+import { count, flag, maybeText, stored, text } from './parts.js';
 
 export const stayReply = z.object({
   id: text,
@@ -32,4 +32,54 @@ export const inviteReply = z.object({
   invitedBy: maybeText,
   status: z.enum(['pending', 'accepted', 'expired']),
   expiresAt: text,
+});
+
+/** `inviteId` is null once the person has signed in. */
+export const inviteStateReply = z.object({
+  inviteId: maybeText,
+  inviteState: z.enum(['accepted', 'pending', 'expired', 'held_back', 'mail_failed', 'deactivated']),
+});
+
+export const readinessReply = inviteStateReply.extend(
+  Object.fromEntries(READINESS_CHECKS.map((check) => [check, flag])),
+);
+
+export const stayPlaceReply = stayReply.pick({
+  id: true,
+  roomId: true,
+  roomLabel: true,
+  propertyName: true,
+  userId: true,
+  userName: true,
+  start: true,
+  end: true,
+});
+
+const changeDetails = z
+  .object({ start: text, end: text, oldStart: text, oldEnd: text, reason: text, note: maybeText })
+  .partial();
+
+export const stayDetailReply = stayReply.extend({
+  note: maybeText,
+  person: inviteStateReply.extend({ email: text, language: z.enum(LANGUAGES) }).nullable(),
+  readiness: readinessReply.nullable(),
+  previous: stayPlaceReply.nullable(),
+  following: stayPlaceReply.nullable(),
+  history: z.array(
+    z.object({ id: text, kind: text, details: stored(changeDetails), byName: maybeText, at: text }),
+  ),
+});
+
+const conflict = z.object({ name: maybeText.optional(), start: text, end: text, firstFreeDate: text });
+
+export const changePreviewReply = z.object({
+  rows: z.array(
+    stayPlaceReply.extend({
+      oldStart: text,
+      oldEnd: text,
+      problem: maybeText,
+      conflict: conflict.nullable(),
+      remedy: z.object({ start: text, end: text, endEarlierStay: z.boolean() }).nullable(),
+    }),
+  ),
 });

@@ -17,6 +17,9 @@ export function inviteStatus({ activatedAt, expiresAt }, now) {
   return expiresAt > now ? 'pending' : 'expired';
 }
 
+export const announcePerson = (call, { id, companyId }) =>
+  publish(call, 'status:changed', { staff: true, companyId }, { kind: 'person', id });
+
 async function companyOfInvitee(call, { role, companyId }, room) {
   const { user } = call;
   if (user?.role === 'company') {
@@ -68,12 +71,7 @@ export async function invitePerson(call, input) {
       createdAt: call.now,
     })
     .execute();
-  publish(
-    call,
-    'status:changed',
-    { staff: true, companyId: person.companyId },
-    { kind: 'person', id: person.id },
-  );
+  announcePerson(call, person);
   return id;
 }
 
@@ -82,7 +80,7 @@ export async function loadInvite({ db, user, now }, id) {
     .selectFrom('invites')
     .innerJoin('users', 'users.id', 'invites.userId')
     .selectAll('invites')
-    .select(['name', 'email', 'language', 'role', 'companyId', 'activatedAt'])
+    .select(['name', 'email', 'language', 'role', 'companyId', 'activatedAt', 'deactivatedAt'])
     .where('invites.id', '=', id)
     .where(visiblePeople(user))
     .executeTakeFirst();

@@ -1,11 +1,14 @@
-import { dateIn } from '@tenant-housing/common/rules/dates';
-import { stayStatus } from '@tenant-housing/common/rules/stays';
+import { addDays, dateIn } from '@tenant-housing/common/rules/dates';
+import { SOON_DAYS, stayStatus } from '@tenant-housing/common/rules/stays';
 import { pageOf } from '../../database/paging.js';
 import { found } from '../../errors.js';
+import { groupBy } from '../../groupBy.js';
 import { visibleCases } from '../../policies/cases.js';
 import { visibleRooms } from '../../policies/places.js';
-import { visibleStays } from '../../policies/stays.js';
+import { casesWithNames, NEWEST_ACTIVITY } from '../cases/reading.js';
+import { stayVisibility } from '../stays/records.js';
 import { roomsMatching } from './filters.js';
+import { readinessOf } from './readiness.js';
 
 const NATURAL_ORDER = {
   propertySortKey: 'properties.sortKey',
@@ -39,7 +42,7 @@ async function staysOf(call, roomIds, from) {
     .selectFrom('stays')
     .leftJoin('users', 'users.id', 'stays.userId')
     .select(['stays.id', 'roomId', 'userId', 'start', 'end', 'note', 'moveOutStatus', 'closedAt'])
-    .select((eb) => ['users.name as userName', eb.parens(visibleStays(user)(eb)).as('isVisible')])
+    .select(['users.name as userName', stayVisibility(user)])
     .where('roomId', 'in', roomIds)
     .where('end', '>=', from < today ? from : today)
     .where((eb) => {
@@ -62,22 +65,29 @@ const openCasesOf = ({ db, user }, roomIds) =>
     .where(visibleCases(user))
     .execute();
 
-export function groupBy(rows, field) {
-  const groups = new Map();
-  for (const row of rows) (groups.get(row[field]) ?? groups.set(row[field], []).get(row[field])).push(row);
-  return (key) => groups.get(key) ?? [];
-}
+const byRoom = (rows) => groupBy(rows, ({ roomId }) => roomId);
 
 async function withOccupancy(call, rooms, from) {
   const ids = rooms.map(({ id }) => id);
-  const staysIn = groupBy(await staysOf(call, ids, from), 'roomId');
-  const casesIn = groupBy(await openCasesOf(call, ids), 'roomId');
-  return rooms.map((room) => ({
-    ...room,
-    stays: staysIn(room.id),
-    openReports: casesIn(room.id).filter(({ type }) => type === 'defect' || type === 'request').length,
-    decisions: casesIn(room.id).filter(({ waitingSince }) => waitingSince),
-  }));
+  const stays = await staysOf(call, ids, from);
+  const soon = addDays(call.today, SOON_DAYS);
+  const arriving = stays.filter(({ id, start }) => id && call.today <= start && start <= soon);
+  const readiness = await readinessOf(
+    call,
+    arriving.map(({ id }) => id),
+  );
+  const staysByRoom = byRoom(stays.map((stay) => ({ ...stay, readiness: readiness.get(stay.id) })));
+  const casesByRoom = byRoom(await openCasesOf(call, ids));
+
+  return rooms.map((room) => {
+    const cases = casesByRoom.get(room.id) ?? [];
+    return {
+      ...room,
+      stays: staysByRoom.get(room.id) ?? [],
+      openReports: cases.filter(({ type }) => type === 'defect' || type === 'request').length,
+      decisions: cases.filter(({ waitingSince }) => waitingSince),
+    };
+  });
 }
 
 export async function listRooms(call, { from, ...filters }) {
@@ -101,3 +111,7 @@ export async function loadPortfolioRoom(call, { id }) {
   const [occupied] = await withOccupancy(call, [found(room)]);
   return occupied;
 }
+
+/** The room's reports and move-outs, the newest first. */
+export const listRoomCases = (call, { id, ...page }) =>
+  pageOf(casesWithNames(call).where('cases.roomId', '=', id), page, NEWEST_ACTIVITY, 'desc');

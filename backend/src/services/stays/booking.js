@@ -1,9 +1,7 @@
-import { addDays } from '@tenant-housing/common/rules/dates';
 import { lockRows, newId } from '../../database/rows.js';
-import { invalidField } from '../../errors.js';
-import { visibleStays } from '../../policies/stays.js';
+import { invalidField, Refusal } from '../../errors.js';
 import { loadRoom } from '../places/rooms.js';
-import { changeStayDates } from './changeDates.js';
+import { endStayBefore } from './changeDates.js';
 import { recordStayChange } from './records.js';
 import { refuseOverlap } from './vacancy.js';
 
@@ -12,29 +10,16 @@ export async function lockRoom(call, roomId) {
   return loadRoom(call, roomId);
 }
 
-/** A same-day changeover: the resident whose last day is `start` leaves the day before, and is told. */
-async function endStayBefore(call, room, start) {
-  const earlier = await call.db
-    .selectFrom('stays')
-    .select('id')
-    .where((eb) => eb.and({ roomId: room.id, end: start }))
-    .where('start', '<', start)
-    .where('closedAt', 'is', null)
-    .where('userId', 'is not', null)
-    .where(visibleStays(call.user))
-    .executeTakeFirst();
-  if (earlier) await changeStayDates(call, earlier.id, { end: addDays(start, -1) });
-}
-
 /** Books a room that `lockRoom` gave. Without `userId` the stay is a block. */
 export async function bookStay(
   call,
   room,
   { userId = null, start, end, note, previousStayId, endEarlierStay },
 ) {
+  if (!room.isBookable) throw new Refusal('room_archived');
   if (end < call.today && call.user.role !== 'staff') throw invalidField('end', 'in_the_past');
   const stay = { id: newId(), roomId: room.id, userId, companyId: room.contractCompanyId, start, end };
-  if (endEarlierStay) await endStayBefore(call, room, start);
+  if (endEarlierStay) await endStayBefore(call, stay);
   await refuseOverlap(call, stay);
   await call.db
     .insertInto('stays')
@@ -42,4 +27,8 @@ export async function bookStay(
     .execute();
   await recordStayChange(call, stay, 'booked', { start, end });
   return stay;
+}
+
+export async function blockRoom(call, { id, start, end, note }) {
+  return (await bookStay(call, await lockRoom(call, id), { start, end, note })).id;
 }

@@ -1,31 +1,76 @@
+import { addDays } from '@tenant-housing/common/rules/dates';
 import { updateRow } from '../../database/rows.js';
-import { invalidField, Refusal } from '../../errors.js';
+import { invalidField } from '../../errors.js';
 import { notify } from '../../events/notices.js';
-import { withdrawTurnover } from '../turnover.js';
-import { lockStay, recordStayChange } from './records.js';
+import { visibleStays } from '../../policies/stays.js';
+import { followStayChange } from '../moveOuts/stayChanges.js';
+import { openTurnover, withdrawTurnover } from '../turnover.js';
+import { withdrawExtension } from './closing.js';
+import { lockOpenStay, recordStayChange } from './records.js';
+import { tellResident } from './telling.js';
 import { refuseOverlap } from './vacancy.js';
 
-export async function changeStayDates(call, stayId, dates) {
-  const before = await lockStay(call, stayId);
-  if (before.closedAt) throw new Refusal('stay_closed');
+/** The resident may have had the door code, so a stay that no longer covers today leaves a lock to change. */
+async function followWithTurnover(call, before, stay) {
+  if (stay.end < call.today) await openTurnover(call, stay);
+  else if (stay.start > call.today) await openTurnover(call, before);
+  else if (before.end < call.today) await withdrawTurnover(call, stay);
+}
+
+/** Gives a locked stay other dates, with all that follows from it but telling the resident. */
+export async function redateStay(call, before, { start = before.start, end }, kind = 'dates') {
+  const stay = { ...before, start, end };
+  await refuseOverlap(call, stay);
+  await updateRow(call.db, 'stays', stay.id, { start, end });
+  await recordStayChange(call, stay, kind, { start, end, oldStart: before.start, oldEnd: before.end });
+  await followWithTurnover(call, before, stay);
+  await followStayChange(call, stay, before.end);
+  if (end !== before.end) await withdrawExtension(call, stay);
+  return stay;
+}
+
+/** A same-day changeover: the resident whose last day is `arriving.start` leaves the day before. Both are told. */
+export async function endStayBefore(call, arriving) {
+  const earlier = await call.db
+    .selectFrom('stays')
+    .select('id')
+    .where((eb) => eb.and({ roomId: arriving.roomId, end: arriving.start }))
+    .where('id', '!=', arriving.id)
+    .where('start', '<', arriving.start)
+    .where('closedAt', 'is', null)
+    .where('userId', 'is not', null)
+    .where(visibleStays(call.user))
+    .executeTakeFirst();
+  if (!earlier) return;
+
+  const end = addDays(arriving.start, -1);
+  const stay = await redateStay(call, await lockOpenStay(call, earlier.id), { end }, 'changeover');
+  await tellResident(call, stay, 'stays.notices.leaveForChangeover', { nextDate: arriving.start });
+  if (!arriving.userId) return;
+  await notify(call, arriving.userId, {
+    text: 'stays.notices.arriveAtChangeover',
+    params: { room: stay.roomLabel, start: arriving.start, end },
+    link: '/home',
+  });
+}
+
+export async function changeStayDates(call, stayId, { endEarlierStay, ...dates }) {
+  const before = await lockOpenStay(call, stayId);
   const { start = before.start, end = before.end } = dates;
   if (end < start) throw invalidField(dates.end ? 'end' : 'start', 'end_before_start');
   if (start === before.start && end === before.end) return stayId;
 
-  const stay = { ...before, start, end };
-  await refuseOverlap(call, stay);
-  await updateRow(call.db, 'stays', stayId, { start, end });
-  await recordStayChange(call, stay, 'dates', { start, end, oldStart: before.start, oldEnd: before.end });
-  if (end >= call.today) await withdrawTurnover(call, stay);
-
-  if (stay.userId) {
-    const params = { room: stay.roomLabel, property: stay.propertyName, start, end };
-    await notify(call, stay.userId, {
-      text: 'stays.notices.datesChanged',
-      params,
-      link: '/home',
-      mail: true,
-    });
-  }
+  if (endEarlierStay) await endStayBefore(call, { ...before, start, end });
+  const stay = await redateStay(call, before, { start, end });
+  await tellResident(call, stay, 'stays.notices.datesChanged');
   return stayId;
+}
+
+export async function recordDeparture(call, { id, lastNight }) {
+  const before = await lockOpenStay(call, id);
+  if (lastNight > call.today) throw invalidField('lastNight', 'in_the_future');
+  if (lastNight < before.start || lastNight > before.end) throw invalidField('lastNight', 'outside_stay');
+  const stay = await redateStay(call, before, { end: lastNight }, 'left');
+  await tellResident(call, stay, 'stays.notices.left');
+  return id;
 }

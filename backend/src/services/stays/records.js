@@ -1,6 +1,6 @@
 import { daysRemaining, stayStatus } from '@tenant-housing/common/rules/stays';
 import { lockRows, newId } from '../../database/rows.js';
-import { found } from '../../errors.js';
+import { found, Refusal } from '../../errors.js';
 import { publish } from '../../events/hints.js';
 import { stayAudience, visibleStays } from '../../policies/stays.js';
 
@@ -21,6 +21,9 @@ export const staysWithNames = (db) =>
     .select(['rooms.label as roomLabel', 'rooms.propertyId', 'properties.name as propertyName'])
     .select('users.name as userName');
 
+/** The column `isVisible`, for a query that must also count the days of stays that the user may not see. */
+export const stayVisibility = (user) => (eb) => eb.parens(visibleStays(user)(eb)).as('isVisible');
+
 export async function loadStay({ db, user, today }, id) {
   const stay = await staysWithNames(db)
     .where('stays.id', '=', id)
@@ -33,6 +36,16 @@ export async function loadStay({ db, user, today }, id) {
 export async function lockStay(call, id) {
   await lockRows(call.db, 'rooms', call.db.selectFrom('stays').select('roomId').where('id', '=', id));
   return loadStay(call, id);
+}
+
+/** A block belongs to staff, also in a company's room. */
+export const mayChange = (user, stay) => Boolean(stay.userId) || user.role === 'staff';
+
+export async function lockOpenStay(call, id) {
+  const stay = await lockStay(call, id);
+  if (stay.closedAt) throw new Refusal('stay_closed');
+  if (!mayChange(call.user, stay)) throw new Refusal('forbidden');
+  return stay;
 }
 
 export const announceStay = (call, stay) =>

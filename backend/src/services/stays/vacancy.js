@@ -1,6 +1,7 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { overlaps } from '@tenant-housing/common/rules/stays';
 import { Refusal } from '../../errors.js';
+import { stayVisibility } from './records.js';
 
 /** What stands in the way of `period`, given a room's open stays in order of start; null when it is free. */
 export function conflictAmong(stays, period) {
@@ -18,27 +19,35 @@ export function conflictAmong(stays, period) {
     start: first.start,
     end: first.end,
     firstFreeDate,
-    onlyChangeover: clashing.length === 1 && first.end === period.start && first.start < first.end,
+    lastFreeDate: first.start > period.start ? addDays(first.start, -1) : null,
+    // A block, or a stay that the user may not see, has no name and is not theirs to shorten.
+    onlyChangeover:
+      clashing.length === 1 &&
+      Boolean(first.userName) &&
+      first.end === period.start &&
+      first.start < first.end,
   };
 }
 
-/** The room must be locked, or two bookings could both find it free. */
-export async function refuseOverlap({ db, user }, { id, roomId, start, end }) {
+/** The rooms' open stays that reach `from`, in order of start. One that the user may not see is only its dates. */
+export async function openStaysIn({ db, user }, roomIds, from) {
   const stays = await db
     .selectFrom('stays')
     .leftJoin('users', 'users.id', 'stays.userId')
-    .select(['stays.id', 'start', 'end', 'stays.companyId', 'users.name as userName'])
-    .where('roomId', '=', roomId)
-    .where('end', '>=', start)
+    .select(['stays.id', 'roomId', 'start', 'end', 'users.name as userName', stayVisibility(user)])
+    .where('roomId', 'in', roomIds)
+    .where('end', '>=', from)
     .where('closedAt', 'is', null)
-    .where('stays.id', '!=', id)
     .orderBy('start')
     .execute();
-
-  const isKnown = (stay) => user.role === 'staff' || stay.companyId === user.companyId;
-  const conflict = conflictAmong(
-    stays.map((stay) => (isKnown(stay) ? stay : { start: stay.start, end: stay.end })),
-    { start, end },
+  return stays.map((stay) =>
+    stay.isVisible ? stay : { roomId: stay.roomId, start: stay.start, end: stay.end },
   );
+}
+
+/** The room must be locked, or two bookings could both find it free. */
+export async function refuseOverlap(call, { id, roomId, start, end }) {
+  const others = (await openStaysIn(call, [roomId], start)).filter((stay) => stay.id !== id);
+  const conflict = conflictAmong(others, { start, end });
   if (conflict) throw new Refusal('stay_overlap', conflict);
 }

@@ -22,6 +22,7 @@ export async function stays({ table, index }) {
   const open = { where: '"closedAt" is null' };
   await index('stays', ['end'], open);
   await index('stays', ['start', 'id'], open);
+  await index('stays', ['previousStayId'], { where: '"previousStayId" is not null' });
   // Holds all that the portfolio's counts and filters ask of a stay.
   await index('stays', ['roomId', 'end', 'start', 'userId', 'companyId', 'closedAt'], {
     ...open,

@@ -1,0 +1,11 @@
+import { updateRow } from '../../database/rows.js';
+import { lockOpenStay, recordStayChange } from './records.js';
+
+/** The note is for contacts and staff. The resident never sees it. */
+export async function noteStay(call, { id, note }) {
+  const stay = await lockOpenStay(call, id);
+  if (note === (stay.note ?? '')) return id;
+  await updateRow(call.db, 'stays', id, { note: note || null });
+  await recordStayChange(call, stay, 'note');
+  return id;
+}
