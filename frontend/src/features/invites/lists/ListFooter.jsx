@@ -19,7 +19,7 @@ export function ListFooter({ list, icon, label, doneMessage, note, onFinished })
 
   return (
     <>
-      {list.refusal && <Banner tone="red" message={errorText(list.refusal)} />}
+      {list.refusal && rows.length > 0 && <Banner tone="red" message={errorText(list.refusal)} />}
       {Boolean(remark) && (
         <Text variant="caption" align="center">
           {remark}

@@ -12,8 +12,7 @@ import {
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useTheme } from '../../../contexts/ThemeContext';
-
-const MOST_LINES_NAMED = 12;
+import { firstFew } from './wording';
 
 /** Stays after it is answered, so that a wrong answer can be taken back. */
 function DateQuestion({ list }) {
@@ -43,8 +42,6 @@ function ReadingNotes({ list }) {
   const { data, error } = list.reading;
   const failed = [list.reading, list.check].find((query) => query.error);
   const skipped = data?.skippedLines ?? [];
-  const lines =
-    skipped.slice(0, MOST_LINES_NAMED).join(', ') + (skipped.length > MOST_LINES_NAMED ? ' …' : '');
   const canRetry = !(failed?.error.status < 500);
 
   return (
@@ -61,7 +58,9 @@ function ReadingNotes({ list }) {
       {data?.guessedHeadings.length > 0 && (
         <Text variant="secondary">{t('crew.list.guessed', { names: data.guessedHeadings.join(', ') })}</Text>
       )}
-      {skipped.length > 0 && <Text variant="secondary">{t('crew.list.skipped', { lines })}</Text>}
+      {skipped.length > 0 && (
+        <Text variant="secondary">{t('crew.list.skipped', { lines: firstFew(skipped) })}</Text>
+      )}
     </>
   );
 }

@@ -1,5 +1,7 @@
 import { ADDRESS_REFUSALS } from '../inviteForm';
 
+const MOST_NAMED = 8;
+
 export function describeError({ t, format }, { field, code, params = {} }) {
   if (ADDRESS_REFUSALS.includes(code)) return t(`errors.${code}`);
   return t(`crew.errors.${code}`, { ...format.params(params), field: t(`crew.fields.${field}`) });
@@ -15,3 +17,8 @@ export function describePeriod({ format }, { action, start, end, previous }) {
   const period = `${first} – ${format.date(end)}`;
   return previous ? `${format.period(previous.start, previous.end)} → ${period}` : period;
 }
+
+export const firstFew = (items) =>
+  items.length > MOST_NAMED
+    ? `${items.slice(0, MOST_NAMED).join(', ')} … (+${items.length - MOST_NAMED})`
+    : items.join(', ');

@@ -7,6 +7,7 @@ import { ListPreview } from '../lists/ListPreview';
 import { ListSource } from '../lists/ListSource';
 import { RowEditor } from '../lists/RowEditor';
 import { useList } from '../lists/useList';
+import { firstFew } from '../lists/wording';
 
 const ROOM_FIELDS = ['property', 'city', 'room', 'doorCode', 'company'];
 
@@ -55,8 +56,8 @@ export function ImportRoomsScreen({ navigation }) {
   const count = new Set(list.ready.map(({ property, city, room }) => joined([property, city, room]))).size;
   const { newProperties = [], newCompanies = [] } = list.rows.length > 0 ? list.check.data : {};
   const additions = [
-    newProperties.length > 0 && t('crew.rooms.newProperties', { names: newProperties.join(', ') }),
-    newCompanies.length > 0 && t('crew.rooms.newCompanies', { names: newCompanies.join(', ') }),
+    newProperties.length > 0 && t('crew.rooms.newProperties', { names: firstFew(newProperties) }),
+    newCompanies.length > 0 && t('crew.rooms.newCompanies', { names: firstFew(newCompanies) }),
   ].filter(Boolean);
 
   return (
