@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { moveOutSummaryReply } from './moveOuts.js';
+import { count, maybeText, stored, text } from './parts.js';
+import { stayReply } from './stays.js';
+
+export const factsReply = z.object({
+  address: maybeText,
+  wayIn: maybeText,
+  wayInTranslations: stored(z.record(text, text)),
+  entranceCode: maybeText,
+  wifiName: maybeText,
+  wifiPassword: maybeText,
+  photoKey: maybeText,
+  entrancePhotoKey: maybeText,
+});
+
+const homeStay = stayReply.extend({
+  ...factsReply.shape,
+  city: text,
+  companyName: maybeText,
+  closedAt: maybeText,
+  firstOpenedAt: maybeText,
+  doorCode: maybeText,
+  doorCodeChangedAt: maybeText,
+  doorCodeLapsesAt: maybeText,
+  moveOut: moveOutSummaryReply.nullable(),
+  extension: z.object({ id: text, status: text, requestedEnd: text, activityAt: text }).nullable(),
+});
+
+const pendingItem = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('move_out'), stayId: text }),
+  z.object({ type: z.literal('move_in'), stayId: text }),
+  z.object({ type: z.literal('document'), id: text, title: text, version: count }),
+  z.object({ type: z.literal('messages'), count, latestText: maybeText }),
+]);
+
+export const homeReply = z.object({ today: text, stays: z.array(homeStay), pending: z.array(pendingItem) });

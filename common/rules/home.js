@@ -1,0 +1,33 @@
+// What Home makes of a stay. The app works this out again from its own clock, so it stays right offline.
+import { isMoveInCheckOpen } from './moveOuts.js';
+import { moveOutOpensOn } from './stays.js';
+
+export function stayPhase(stay, today) {
+  if (stay.closedAt) return stay.closeReason === 'approved' ? 'approved' : 'closed';
+  if (today < stay.start) return 'upcoming';
+  if (stay.moveOutStatus === 'submitted' || stay.moveOutStatus === 'returned') return stay.moveOutStatus;
+  if (today > stay.end) return 'overdue';
+  if (today === stay.end) return 'lastDay';
+  if (stay.moveOutStatus === 'draft') return 'moveOutOpen';
+  if (today === stay.start) return 'firstDay';
+  return today >= moveOutOpensOn(stay) ? 'moveOutOpen' : 'active';
+}
+
+/** All that waits for a resident, most urgent first. `others` are their documents and messages. */
+export function pendingItems(stays, others, { today, now }) {
+  const moveOutsIn = (...phases) =>
+    stays
+      .filter((stay) => phases.includes(stayPhase(stay, today)))
+      .map(({ id }) => ({ type: 'move_out', stayId: id }));
+  const moveIns = stays
+    .filter((stay) => !stay.moveOutStatus && today <= stay.end && isMoveInCheckOpen(stay, now))
+    .map(({ id }) => ({ type: 'move_in', stayId: id }));
+
+  return [
+    ...moveOutsIn('returned', 'overdue', 'lastDay'),
+    ...moveIns,
+    ...others.filter(({ type }) => type === 'document'),
+    ...moveOutsIn('moveOutOpen'),
+    ...others.filter(({ type }) => type === 'messages'),
+  ];
+}
