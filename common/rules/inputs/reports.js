@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { SERVICE_TYPES } from '../cases.js';
+import { INBOX_TYPES, SERVICE_TYPES } from '../cases.js';
 import { LIMITS } from '../limits.js';
 import { date, id, line, paragraph, photoKeys } from './fields.js';
 
@@ -28,3 +28,27 @@ export const caseEventInput = z.object({
 });
 
 export const assignmentInput = z.object({ assigneeId: id.nullable() });
+
+// What the app asks for in each kind of event.
+export const commentInput = caseEventInput.refine((event) => event.comment || event.photoKeys.length > 0, {
+  path: ['comment'],
+  error: 'required',
+});
+export const reopeningInput = caseEventInput.extend({ comment: paragraph(LIMITS.comment, 1) });
+export const schedulingInput = caseEventInput.extend({ scheduledDate: date });
+
+const flag = z.stringbool({ truthy: ['true'], falsy: ['false'] });
+
+/** As an address holds them: all are text. */
+export const inboxFilters = z
+  .object({
+    q: line(LIMITS.name, 0),
+    type: z.enum(INBOX_TYPES),
+    propertyId: id,
+    state: z.enum(['open', 'closed']),
+    unread: flag,
+    urgent: flag,
+    needsDecision: flag,
+    assignee: z.enum(['me', 'none']),
+  })
+  .partial();

@@ -1,1 +1,49 @@
 export const SERVICE_ICONS = { cleaning: 'broom', repair: 'hammer-wrench', keys: 'key-variant' };
+
+export const TYPE_ICONS = {
+  defect: 'wrench-outline',
+  request: 'broom',
+  move_out: 'logout',
+  extension: 'calendar-plus',
+  door_code: 'key-outline',
+};
+
+const DONE = { icon: 'check-circle', tone: 'green' };
+const DROPPED = { icon: 'close-circle-outline', tone: 'neutral' };
+
+export const STATUS_LOOKS = {
+  new: { icon: 'star-four-points', tone: 'purple' },
+  seen: { icon: 'eye-outline', tone: 'neutral' },
+  in_progress: { icon: 'progress-wrench', tone: 'blue' },
+  scheduled: { icon: 'calendar-check', tone: 'blue' },
+  draft: { icon: 'pencil-outline', tone: 'neutral' },
+  submitted: { icon: 'send', tone: 'blue' },
+  returned: { icon: 'undo', tone: 'amber' },
+  resolved: DONE,
+  done: DONE,
+  approved: DONE,
+  accepted: DONE,
+  cancelled: DROPPED,
+  declined: DROPPED,
+  withdrawn: DROPPED,
+};
+
+export const iconOf = ({ type, serviceType }) => SERVICE_ICONS[serviceType] ?? TYPE_ICONS[type];
+
+export const placeNameOf = ({ propertyName, roomLabel }) =>
+  [propertyName, roomLabel].filter(Boolean).join(' ');
+
+const joined = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** A case's `title`, and a `subtitle` with what the title leaves out of its type, place and person. */
+export function headlineOf(record, t) {
+  const { type, serviceType, text, reporterName, round } = record;
+  const kind = t(`updates.types.${type}`);
+  const place = placeNameOf(record);
+  if (type === 'defect') return { title: text, subtitle: joined(kind, place, reporterName) };
+  if (type === 'request') {
+    const service = t(`reports.services.${serviceType}`);
+    return { title: text || service, subtitle: joined(text ? service : kind, place, reporterName) };
+  }
+  return { title: joined(kind, reporterName), subtitle: joined(place, round && t('inbox.round', { round })) };
+}

@@ -1,1 +1,2 @@
 export { SERVICE_ICONS } from './caseLooks';
+export { CaseRow } from './components/CaseRow';

@@ -1,1 +1,15 @@
-export default [];
+import { ROLES } from '@tenant-housing/common/rules/limits';
+import { useUnreadInbox } from '../../services/inbox';
+import { CaseScreen } from './screens/CaseScreen';
+import { InboxScreen } from './screens/InboxScreen';
+
+export default [
+  {
+    name: 'Inbox',
+    path: 'inbox',
+    roles: ['company', 'staff'],
+    component: InboxScreen,
+    useBadge: useUnreadInbox,
+  },
+  { name: 'Case', path: 'cases/:id', roles: ROLES, component: CaseScreen },
+];

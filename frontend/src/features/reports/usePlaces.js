@@ -17,7 +17,9 @@ const placeOfStay = (stay) => ({
 export function usePlaces(roomId) {
   const isResident = useSession().user.role === 'resident';
   const home = useResource('/home', undefined, { enabled: isResident });
-  const room = useResource(`/rooms/${roomId}`, undefined, { enabled: !isResident && Boolean(roomId) });
+  const room = useResource(`/portfolio/rooms/${roomId}`, undefined, {
+    enabled: !isResident && Boolean(roomId),
+  });
   if (!isResident) return { suggested: room.data ? placeOf(room.data) : { roomId } };
 
   const stays = home.data?.stays.filter((stay) => stay.status !== 'closed') ?? [];

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView } from 'react-native';
+import { Button, Card, Divider, ListCard, Row, SectionHeader, Stack, Text } from '../../../components';
+import { StaleNotice } from '../../../components/QueryState';
+import { usePageInsets, useRefreshControl } from '../../../components/scrolling';
+import { useText } from '../../../contexts/LanguageContext';
+import { useSession } from '../../../contexts/SessionContext';
+import { headlineOf } from '../caseLooks';
+import { CaseFacts } from './CaseFacts';
+import { CasePhotos } from './CasePhotos';
+import { CasePills } from './CasePills';
+import { CaseRow } from './CaseRow';
+import { CaseTimeline } from './CaseTimeline';
+import { CommentForm } from './CommentForm';
+import { JobSteps } from './JobSteps';
+
+// A request's note can run to 500 characters, which is a paragraph and no longer a heading.
+const LONGEST_HEADING = 140;
+
+/** The one thing that a case of its type asks of this reader, where another feature has the form for it. */
+function Task({ record }) {
+  const { t } = useText();
+  const navigation = useNavigation();
+  const { role } = useSession().user;
+  const { type, stayId } = record;
+
+  if (type === 'move_out' && role === 'resident') {
+    return (
+      <Button label={t('inbox.openMoveOut')} onPress={() => navigation.navigate('MoveOut', { stayId })} />
+    );
+  }
+  return null;
+}
+
+/** What was reported, who is on it, what has happened since, and what came before it in that room. */
+export function CaseActivity({ query, record, onOpen, onDecided }) {
+  const { t } = useText();
+  const insets = usePageInsets();
+  const refreshControl = useRefreshControl(query.refetch);
+  const isLong = record.text.length > LONGEST_HEADING;
+  const { title, subtitle } = headlineOf(isLong ? { ...record, text: '' } : record, t);
+
+  return (
+    <>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={[
+          insets.column,
+          { gap: 12, paddingTop: insets.top, paddingBottom: insets.bottom },
+        ]}
+      >
+        <StaleNotice query={query} />
+        <Stack gap={4}>
+          <Text variant="title" heading={2}>
+            {title}
+          </Text>
+          <Text variant="secondary">{subtitle}</Text>
+          <Row wrap gap={4} style={{ marginTop: 4 }}>
+            <CasePills record={record} />
+          </Row>
+        </Stack>
+        {Boolean(record.text) &&
+          record.text !== title &&
+          !(record.type === 'extension' && record.mayDecide) && <Text>{record.text}</Text>}
+        <Task record={record} onDecided={onDecided} />
+        {record.type !== 'move_out' && <CasePhotos large photoKeys={record.photoKeys} title={title} />}
+        <CaseFacts record={record} />
+
+        <SectionHeader title={t('inbox.timeline')} />
+        <Card>
+          <CaseTimeline record={record} isLoading={query.isFetching} />
+          <Divider />
+          <CommentForm record={record} />
+        </Card>
+
+        {record.earlier.length > 0 && (
+          <>
+            <SectionHeader title={t('inbox.earlier')} />
+            <ListCard>
+              {record.earlier.map((item) => (
+                <CaseRow key={item.id} item={item} onPress={() => onOpen(item.id)} />
+              ))}
+            </ListCard>
+          </>
+        )}
+      </ScrollView>
+      <JobSteps record={record} />
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Chip, ChipRow, QueryState } from '../../../components';
+import { hasContent } from '../../../components/QueryState';
+import { usePageInsets } from '../../../components/scrolling';
+import { useText } from '../../../contexts/LanguageContext';
+import { useSession } from '../../../contexts/SessionContext';
+import { useStyles } from '../../../contexts/ThemeContext';
+import { useCase } from '../../../services/cases';
+import { useWaiting } from '../../../services/useOutbox';
+import { useMarkRead } from '../useMarkRead';
+import { withWaiting } from '../withWaiting';
+import { CaseActivity } from './CaseActivity';
+
+/** Any case, for any role, filling the space that it is given. `onOpen(id)` shows another case. */
+export function CaseDetail({ id, onOpen, onDecided }) {
+  const styles = useStyles(makeStyles);
+  const { t } = useText();
+  const { role } = useSession().user;
+  const { column, top } = usePageInsets(true);
+  const query = useCase(id);
+  const entries = useWaiting('caseEvent', query, query.data?.events);
+  const [showsReview, setShowsReview] = useState(true);
+  useMarkRead(query);
+
+  if (!hasContent(query)) {
+    return (
+      <View style={[column, { paddingTop: top }]}>
+        <QueryState query={query} />
+      </View>
+    );
+  }
+
+  const record = withWaiting(query.data, entries);
+  const activity = <CaseActivity query={query} record={record} onOpen={onOpen} onDecided={onDecided} />;
+  if (record.type !== 'move_out' || role === 'resident') return activity;
+
+  const comments = record.events.filter(({ from, to, comment }) => comment && from === to).length;
+  return (
+    <>
+      <View style={[column, styles.views]}>
+        <ChipRow>
+          <Chip
+            label={t('inbox.review')}
+            icon="clipboard-check-outline"
+            selected={showsReview}
+            onPress={() => setShowsReview(true)}
+          />
+          <Chip
+            label={comments > 0 ? `${t('inbox.activity')} ${comments}` : t('inbox.activity')}
+            icon="comment-text-outline"
+            selected={!showsReview}
+            onPress={() => setShowsReview(false)}
+          />
+        </ChipRow>
+      </View>
+      {activity}
+    </>
+  );
+}
+
+const makeStyles = ({ colors }) => ({
+  views: { paddingVertical: 8, borderBottomWidth: 1, borderColor: colors.divider },
+});

@@ -1,0 +1,45 @@
+import { commentInput } from '@tenant-housing/common/rules/inputs/reports';
+import { useState } from 'react';
+import { Banner, Button, Row, Stack, TextField } from '../../../components';
+import { PhotoField } from '../../../components/photos';
+import { useText } from '../../../contexts/LanguageContext';
+import { queueCaseEvent } from '../../../services/cases';
+import { useForm } from '../../../services/useForm';
+
+const INITIAL = { comment: '', photoKeys: [] };
+
+export function CommentForm({ record }) {
+  const { t, errorText } = useText();
+  const form = useForm({ schema: commentInput, initial: INITIAL, draftKey: `case:${record.id}:comment` });
+  const [wantsPhotos, setWantsPhotos] = useState(false);
+  const showsPhotos = wantsPhotos || form.values.photoKeys.length > 0;
+
+  async function send() {
+    if (await form.submit((event) => queueCaseEvent(record, event))) setWantsPhotos(false);
+  }
+
+  return (
+    <Stack gap={8}>
+      <TextField
+        multiline
+        label={t('inbox.addComment')}
+        hint={record.type === 'door_code' ? undefined : t('inbox.commentHint')}
+        inputStyle={{ minHeight: 68 }}
+        {...form.field('comment')}
+      />
+      {showsPhotos && <PhotoField {...form.photoField('photoKeys')} />}
+      {form.error && <Banner tone="red" message={errorText(form.error)} />}
+      <Row wrap justify="flex-end">
+        {!showsPhotos && (
+          <Button
+            variant="text"
+            icon="camera-outline"
+            label={t('inbox.addPhotos')}
+            onPress={() => setWantsPhotos(true)}
+          />
+        )}
+        <Button variant="tonal" icon="send" label={t('ui.send')} busy={form.isSubmitting} onPress={send} />
+      </Row>
+    </Stack>
+  );
+}

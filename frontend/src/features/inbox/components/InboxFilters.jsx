@@ -1,0 +1,83 @@
+import { INBOX_TYPES, MOST_COUNTED } from '@tenant-housing/common/rules/cases';
+import { Chip, ChipRow, MenuChip, Row, SearchBar, Stack, useIsWide } from '../../../components';
+import { usePageInsets } from '../../../components/scrolling';
+import { useText } from '../../../contexts/LanguageContext';
+import { useSession } from '../../../contexts/SessionContext';
+import { TYPE_ICONS } from '../caseLooks';
+import { InboxActions } from './InboxActions';
+
+const WIDE = { padding: 12 };
+const NARROW = { paddingTop: 12, paddingBottom: 8 };
+
+const counted = (label, count) => (count === undefined ? label : `${label} ${count}`);
+const capped = (count) => (count >= MOST_COUNTED ? `${MOST_COUNTED - 1}+` : count);
+
+export function InboxFilters({ filters, counts, onChange }) {
+  const { t } = useText();
+  const isStaff = useSession().user.role === 'staff';
+  const isWide = useIsWide();
+  const { column } = usePageInsets();
+
+  const menu = (name, options) => ({
+    options,
+    value: filters[name],
+    onChange: (value) => onChange({ [name]: value }),
+  });
+  const toggle = (name, value) => ({
+    selected: filters[name] === value,
+    onPress: () => onChange({ [name]: filters[name] === value ? undefined : value }),
+  });
+
+  const types = INBOX_TYPES.map((type) => ({
+    value: type,
+    icon: TYPE_ICONS[type],
+    label: counted(t(`inbox.types.${type}`), counts?.types[type]),
+  }));
+  const properties = (counts?.properties ?? []).map(({ id, name, count }) => ({
+    value: id,
+    // A name may end in a number of its own.
+    label: `${name} (${count})`,
+  }));
+  const states = ['open', 'closed'].map((state) => ({
+    value: state,
+    label: counted(t(`inbox.states.${state}`), counts?.[state]),
+  }));
+
+  return (
+    <Stack style={isWide ? WIDE : [column, NARROW]}>
+      <Row gap={0}>
+        <SearchBar
+          label={t('inbox.search')}
+          value={filters.q}
+          onChange={(q) => onChange({ q })}
+          style={{ flex: 1 }}
+        />
+        <InboxActions filters={filters} />
+      </Row>
+      <ChipRow>
+        <MenuChip
+          label={t('inbox.columns.type')}
+          {...menu('type', [{ label: t('inbox.allTypes'), icon: 'inbox-outline' }, ...types])}
+        />
+        <MenuChip
+          label={t('inbox.columns.property')}
+          {...menu('propertyId', [{ label: t('inbox.allProperties') }, ...properties])}
+        />
+        <Chip label={counted(t('ui.unread'), capped(counts?.unread))} {...toggle('unread', 'true')} />
+        <MenuChip
+          label={t('inbox.columns.status')}
+          {...menu('state', [{ label: t('inbox.allStates') }, ...states])}
+        />
+        {isStaff && (
+          <Chip label={counted(t('inbox.mine'), capped(counts?.mine))} {...toggle('assignee', 'me')} />
+        )}
+        {isStaff && (
+          <Chip
+            label={counted(t('inbox.unassigned'), capped(counts?.unassigned))}
+            {...toggle('assignee', 'none')}
+          />
+        )}
+      </ChipRow>
+    </Stack>
+  );
+}

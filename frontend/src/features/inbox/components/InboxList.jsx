@@ -1,0 +1,143 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { Button, CardSlice, Divider, PagedList, useIsWide } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { useStyles } from '../../../contexts/ThemeContext';
+import { outlineCase } from '../../../services/cases';
+import { SECTIONS } from '../arrangeRows';
+import { useHold } from '../useHold';
+import { useInboxRows } from '../useInboxRows';
+import { CaseRow } from './CaseRow';
+import { SectionBand } from './SectionBand';
+
+const STEPS = { ArrowDown: 1, ArrowUp: -1 };
+
+const kindOf = (line) => line.kind;
+
+/** The list's lines: for each section a heading, its rows and, above the last section, a way to its next page. */
+function linesOf(rows, queries, allDecisions) {
+  return SECTIONS.flatMap((section) => {
+    const items = rows.filter((row) => row.section === section).map(({ item }) => item);
+    if (items.length === 0) return [];
+    const isOnTop = section !== 'updates';
+    const hasMore = isOnTop && queries[section].hasNextPage;
+    const count = hasMore
+      ? section === 'decisions' && allDecisions
+      : isOnTop && queries[section].items.length;
+    return [
+      { id: section, kind: 'heading', section, count },
+      ...items.map((item, index) => ({
+        id: item.id,
+        kind: 'row',
+        item,
+        first: index === 0,
+        last: index === items.length - 1,
+      })),
+      ...(hasMore ? [{ id: `more ${section}`, kind: 'more', section }] : []),
+    ];
+  });
+}
+
+export function InboxList({ filters, counts, selectedId, onOpen, onClearFilters }) {
+  const styles = useStyles(makeStyles);
+  const { t } = useText();
+  const isWide = useIsWide();
+  const list = useRef();
+  const idToFocus = useRef();
+  const hold = useHold();
+  const { rows, waiting, queries, query } = useInboxRows(filters, { isHeld: hold.isHeld, selectedId });
+  // The counts know nothing of these filters.
+  const allDecisions = !(filters.q || filters.unread || filters.assignee) && counts?.needsDecision;
+
+  function moveSelection(event) {
+    if (!isWide || !STEPS[event.key]) return;
+    event.preventDefault();
+    const next = rows[rows.findIndex(({ item }) => item.id === selectedId) + STEPS[event.key]]?.item;
+    if (!next) return;
+    idToFocus.current = next.id;
+    outlineCase(next);
+    onOpen(next.id);
+  }
+
+  // Focus also scrolls the row into sight.
+  const focusWhenAsked = (id) => (row) => {
+    if (!row || idToFocus.current !== id) return;
+    idToFocus.current = undefined;
+    row.focus();
+  };
+
+  function showNews() {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+    hold.release();
+  }
+
+  function renderLine({ item: { kind, section, count, item, first, last } }) {
+    if (kind === 'heading') return <SectionBand title={t(`inbox.sections.${section}`)} count={count} />;
+    if (kind === 'more') {
+      const { isFetchingNextPage, loadMore } = queries[section];
+      return <Button variant="text" label={t('ui.loadMore')} busy={isFetchingNextPage} onPress={loadMore} />;
+    }
+    const row = (
+      <CaseRow
+        ref={focusWhenAsked(item.id)}
+        item={item}
+        selected={item.id === selectedId}
+        onPress={() => onOpen(item.id)}
+      />
+    );
+    if (!isWide)
+      return (
+        <CardSlice first={first} last={last}>
+          {row}
+        </CardSlice>
+      );
+    return (
+      <>
+        {row}
+        <Divider />
+      </>
+    );
+  }
+
+  const empty =
+    Object.keys(filters).length > 0
+      ? {
+          icon: 'filter-outline',
+          title: t('inbox.noMatchTitle'),
+          message: t('inbox.noMatchMessage'),
+          action: { label: t('inbox.clearFilters'), variant: 'outline', onPress: onClearFilters },
+        }
+      : { icon: 'inbox-outline', title: t('inbox.emptyTitle'), message: t('inbox.emptyMessage') };
+
+  return (
+    <View style={styles.fill} onKeyDown={moveSelection} {...hold.handlers}>
+      <PagedList
+        ref={list}
+        query={query}
+        items={linesOf(rows, queries, allDecisions)}
+        getItemType={kindOf}
+        renderItem={renderLine}
+        onScroll={hold.onScroll}
+        gap={0}
+        flush={isWide}
+        empty={empty}
+      />
+      <View role="status" style={styles.news}>
+        {waiting > 0 && (
+          <Button
+            icon="arrow-up"
+            label={t('inbox.news', { count: waiting })}
+            onPress={showNews}
+            style={styles.newsButton}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const makeStyles = ({ radius, shadow }) => ({
+  fill: { flex: 1 },
+  news: { position: 'absolute', top: 8, alignSelf: 'center' },
+  newsButton: { paddingHorizontal: 16, borderRadius: radius.round, ...shadow },
+});

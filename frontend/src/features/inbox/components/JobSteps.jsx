@@ -1,0 +1,69 @@
+import { STATUS_MOVES } from '@tenant-housing/common/rules/cases';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button, Row, showToast } from '../../../components';
+import { usePageInsets } from '../../../components/scrolling';
+import { useText } from '../../../contexts/LanguageContext';
+import { useSession } from '../../../contexts/SessionContext';
+import { useStyles } from '../../../contexts/ThemeContext';
+import { queueCaseEvent } from '../../../services/cases';
+import { StepDialog } from './StepDialog';
+
+const STEPS = [
+  { step: 'cancel', to: 'cancelled', icon: 'close', variant: 'outline' },
+  { step: 'start', to: 'in_progress', icon: 'progress-wrench', variant: 'outline' },
+  { step: 'resolve', to: 'resolved', icon: 'check' },
+  { step: 'finish', to: 'done', icon: 'check' },
+];
+const REOPEN = { step: 'reopen', to: 'in_progress', icon: 'undo', variant: 'outline' };
+
+function stepsFor({ type, status, reporterId }, user) {
+  const possible = STEPS.filter(({ to }) => STATUS_MOVES[type]?.[status].includes(to));
+  if (user.role === 'staff') return status === 'resolved' ? [REOPEN] : possible;
+  return possible.filter(({ step }) => step === 'cancel' && reporterId === user.id);
+}
+
+/** The footer that moves a defect or request on. Starting takes one tap; the rest ask for a comment first. */
+export function JobSteps({ record }) {
+  const styles = useStyles(makeStyles);
+  const { t, errorText } = useText();
+  const { column } = usePageInsets();
+  const steps = stepsFor(record, useSession().user);
+  const [chosen, setChosen] = useState(null);
+
+  function take({ step, to }) {
+    if (step !== 'start') return setChosen({ step, to });
+    return queueCaseEvent(record, { to }).catch((error) => showToast(errorText(error), { tone: 'red' }));
+  }
+
+  return (
+    <>
+      {steps.length > 0 && (
+        <View style={styles.footer}>
+          <Row wrap style={column}>
+            {steps.map(({ step, to, ...look }) => (
+              <Button
+                key={step}
+                grow
+                size="large"
+                {...look}
+                label={t(`inbox.steps.${step}`)}
+                onPress={() => take({ step, to })}
+              />
+            ))}
+          </Row>
+        </View>
+      )}
+      {chosen && <StepDialog record={record} {...chosen} onClose={() => setChosen(null)} />}
+    </>
+  );
+}
+
+const makeStyles = ({ colors }) => ({
+  footer: {
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,57 @@
+import { caseEventInput, reopeningInput, schedulingInput } from '@tenant-housing/common/rules/inputs/reports';
+import { Banner, Button, DateField, Dialog, TextField } from '../../../components';
+import { PhotoField } from '../../../components/photos';
+import { useText } from '../../../contexts/LanguageContext';
+import { queueCaseEvent } from '../../../services/cases';
+import { useForm } from '../../../services/useForm';
+import { useToday } from '../../../services/useToday';
+
+const SCHEMAS = { schedule: schedulingInput, reopen: reopeningInput };
+
+/** Takes a case one `step` on, to the status `to` if there is one, with a comment and what else that step takes. */
+export function StepDialog({ record, step, to, onClose }) {
+  const { t, errorText } = useText();
+  const today = useToday();
+  const isScheduling = step === 'schedule';
+  const form = useForm({
+    schema: SCHEMAS[step] ?? caseEventInput,
+    initial: {
+      photoKeys: [],
+      ...(isScheduling && { scheduledDate: record.scheduledDate ?? record.preferredDate ?? undefined }),
+    },
+    draftKey: `case:${record.id}:${step}`,
+  });
+  const title = t(`inbox.steps.${step}`);
+
+  async function send() {
+    if (await form.submit((event) => queueCaseEvent(record, { ...event, to }))) onClose();
+  }
+
+  const footer = (
+    <>
+      {form.error && <Banner tone="red" message={errorText(form.error)} />}
+      <Button
+        size="large"
+        variant={step === 'cancel' ? 'danger' : 'primary'}
+        label={title}
+        busy={form.isSubmitting}
+        onPress={send}
+      />
+    </>
+  );
+
+  return (
+    <Dialog visible title={title} onClose={onClose} footer={footer}>
+      {isScheduling && <DateField label={t('inbox.date')} min={today} {...form.field('scheduledDate')} />}
+      <TextField
+        multiline
+        label={t('outbox.fields.comment')}
+        optional={step !== 'reopen'}
+        {...form.field('comment')}
+      />
+      {!isScheduling && step !== 'cancel' && (
+        <PhotoField optional label={t('outbox.photos.title')} {...form.photoField('photoKeys')} />
+      )}
+    </Dialog>
+  );
+}

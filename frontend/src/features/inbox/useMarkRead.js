@@ -1,0 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { markCaseRead } from '../../services/cases';
+
+/** Marks the case of `query` as read while it is in sight. A covered screen or a hidden tab still refetches. */
+export function useMarkRead({ data, dataUpdatedAt }) {
+  const isFocused = useIsFocused();
+  const { id, unread, revision } = data ?? {};
+  useEffect(() => {
+    if (unread && revision && isFocused && AppState.currentState !== 'background') markCaseRead(id, revision);
+  }, [id, unread, revision, isFocused, dataUpdatedAt]);
+}

@@ -1,0 +1,38 @@
+import { newId } from '../platform/ids';
+import { api } from './api';
+import { enqueue } from './outbox';
+import { queryClient, refreshQueriesSoon } from './queryClient';
+import { usePagedList } from './usePagedList';
+import { resource, useResource } from './useResource';
+import { useWrite } from './useWrite';
+
+export const useOwnReports = () => usePagedList('/reports');
+
+export const useCase = (id) => useResource(`/cases/${id}`);
+
+/**
+ * Lets a list's row stand in until its case is loaded, so that a job opens at once and can be worked on in a
+ * basement. It cannot be fetched ahead, since that would tell the reporter that staff have seen it.
+ */
+export const outlineCase = (row) =>
+  queryClient.setQueryData(
+    resource(`/cases/${row.id}`).queryKey,
+    (known) => (known ? undefined : { ...row, isOutline: true, events: [], earlier: [] }),
+    { updatedAt: 0 },
+  );
+
+/** A mark that does not arrive is sent again when the case next loads. */
+export const markCaseRead = (id, revision) =>
+  api.post(`/cases/${id}/read`, { revision, clientId: newId() }).then(refreshQueriesSoon, () => {});
+
+export const queueCaseEvent = (record, event) =>
+  enqueue(
+    'caseEvent',
+    { ...event, caseId: record.id, caseType: record.type },
+    { label: `${record.propertyName} ${record.roomLabel}` },
+  );
+
+export const useAssignees = () => useResource('/assignees');
+
+export const useAssign = (id) =>
+  useWrite((assigneeId) => ({ method: 'put', url: `/cases/${id}/assignee`, data: { assigneeId } }));

@@ -1,0 +1,21 @@
+import { api } from './api';
+import { downloadFile } from './downloads';
+import { usePagedList } from './usePagedList';
+import { useResource } from './useResource';
+
+export const useInbox = (filters, options) => usePagedList('/inbox', filters, options);
+
+// The last counts stay on the chips while those of another filter load.
+export const useInboxCounts = ({ type, propertyId, state }) =>
+  useResource('/inbox/counts', { type, propertyId, state }, { placeholderData: (last) => last }).data;
+
+export const useUnreadInbox = () => useResource('/inbox/unread').data?.unread ?? 0;
+
+export const exportInbox = (filters, name) => downloadFile('/inbox/export.csv', { name, params: filters });
+
+/** The decision that has waited longest, other than the one just made. Without a connection there is none. */
+export async function nextDecision(decidedId, filters) {
+  const params = { ...filters, needsDecision: true, limit: 2 };
+  const page = await api.get('/inbox', { params }).catch(() => null);
+  return page?.items.find(({ id }) => id !== decidedId);
+}
