@@ -4,49 +4,90 @@ import sharp from 'sharp';
 import { picture } from '../../../backend/tests/support/pictures.js';
 import { localPhoto } from '../../src/utils/localPhotos.js';
 
-const REFUSED_MARK = '\u0000';
+const UNSTORABLE = '\u0000';
+const SUBMITTED = 'Action: submit';
+const pictures = {};
 
-/** Gives `nextAction(person)`. An action has a `mark` of its own in its text, and photos told apart by width. */
+/** A resident with a report to comment on, and a move-out of two items to fill in. */
+export async function addPerson(server, propertyId) {
+  const room = await server.addRoom({ propertyId });
+  const addItem = async (label) =>
+    (await server.staff.post(`/rooms/${room.id}/checklist-items`, { area: 'Room', label })).id;
+  const itemIds = [await addItem('Bed'), await addItem('Oven')];
+  const person = await server.addResident(room, { end: server.day(3) });
+  const { id: caseId } = await person.post('/service-requests', { roomId: room.id, type: 'repair' });
+  return { ...person, caseId, itemIds };
+}
+
+/** Gives `nextAction(person, theirEarlierActions)`. Each has its `mark` in its text, and photos told apart by width. */
 export function createActions({ random, photoBytes }) {
   let serial = 0;
 
   async function takePhotos(count) {
     const widths = Array.from({ length: count }, () => 8 + ++serial);
     const photoKeys = widths.map(() => localPhoto(randomUUID()));
-    for (const [index, width] of widths.entries())
-      photoBytes.set(photoKeys[index], await picture({ width, height: 8 }));
+    for (const [index, width] of widths.entries()) {
+      photoBytes.set(photoKeys[index], await (pictures[width] ??= picture({ width, height: 8 })));
+    }
     return { widths, photoKeys };
   }
 
-  const makers = [
+  const reports = [
     ({ roomId }, text, photoKeys) => ['defect', { roomId, text, photoKeys }],
     ({ roomId }, note) => ['request', { roomId, type: 'keys', note, urgent: random.chance(0.5) }],
     ({ caseId }, comment, photoKeys) => ['caseEvent', { caseId, caseType: 'request', comment, photoKeys }],
+    (_, text, [photoKey]) => ['message', { text, photoKey }],
+  ];
+  const answer = ({ stayId, itemIds }, comment, photoKeys) => [
+    'moveOutAnswer',
+    { stayId, round: 1, itemId: random.pick(itemIds), condition: 'damaged', comment, photoKeys },
   ];
 
-  return async (person) => {
+  return async (person, earlier) => {
+    const isMovingOut = !earlier.some(({ kind }) => kind === 'moveOutSubmit') && random.chance(0.5);
+    const isAnswered = (itemId) => earlier.some(({ entry }) => entry?.payload.itemId === itemId);
+    if (isMovingOut && person.itemIds.every(isAnswered)) {
+      return {
+        person,
+        mark: SUBMITTED,
+        kind: 'moveOutSubmit',
+        payload: { stayId: person.stayId, round: 1 },
+        widths: [],
+      };
+    }
+
     const mark = `Action ${++serial}`;
-    const isInvalid = random.chance(0.1);
     const { widths, photoKeys } = await takePhotos(1 + random.below(2));
-    const [kind, payload] = random.pick(makers)(person, isInvalid ? mark + REFUSED_MARK : mark, photoKeys);
-    return { person, mark, kind, payload, isInvalid, widths: payload.photoKeys ? widths : [] };
+    const text = random.chance(0.1) ? mark + UNSTORABLE : mark;
+    const [kind, payload] = (isMovingOut ? answer : random.pick(reports))(person, text, photoKeys);
+    return {
+      person,
+      mark,
+      kind,
+      payload,
+      widths: widths.slice(0, [payload.photoKeys ?? payload.photoKey ?? []].flat().length),
+    };
   };
 }
 
 export const corrected = (payload) => JSON.parse(JSON.stringify(payload).replace('\\u0000', ''));
 
-/** All that the server holds from `person`, as `{ mark, at, photoKeys }`. */
+/** All that the server holds from `person`, as `{ mark, at, photoKeys }`. A late answer is no answer. */
 export async function recordsOf(person) {
-  const [defects, requests, { events }] = await Promise.all([
+  const [defects, requests, messages, { events }, moveOut] = await Promise.all([
     person.get('/defects'),
     person.get('/service-requests'),
+    person.get(`/threads/${person.id}/messages`),
     person.get(`/service-requests/${person.caseId}`),
+    person.get(`/stays/${person.stayId}/move-out`),
   ]);
-  return [...defects.items, ...requests.items, ...events]
-    .map(({ text, note, comment, createdAt, at, photoKeys = [] }) => ({
-      mark: text ?? note ?? comment,
-      at: createdAt ?? at,
-      photoKeys,
+  const answers = moveOut.answers.filter(({ isLate }) => !isLate);
+  const submission = moveOut.submittedAt ? [{ text: SUBMITTED, at: moveOut.submittedAt }] : [];
+  return [...defects.items, ...requests.items, ...messages.items, ...events, ...answers, ...submission]
+    .map((record) => ({
+      mark: record.text ?? record.note ?? record.comment,
+      at: record.createdAt ?? record.sentAt ?? record.at,
+      photoKeys: [record.photoKeys ?? record.photoKey ?? []].flat(),
     }))
     .filter(({ mark }) => mark?.startsWith('Action'));
 }

@@ -1,0 +1,54 @@
+// What must hold after a schedule. An action with an `entry` is one that the user was told is saved.
+import assert from 'node:assert/strict';
+import { heldBack, isUrgent } from '../../src/outbox/order.js';
+import { widthsOf } from './actions.mjs';
+
+export const entriesInSight = (entries) => [
+  ...entries.filter(({ state }) => state === 'attention'),
+  ...heldBack(entries),
+];
+
+/** The accepted actions, but for answers that a later one, in `isPresent`'s word, has overwritten. */
+const standing = (actions, isPresent) =>
+  actions.filter(({ entry, payload: { itemId } }, index) => {
+    const overwrites = (later) => itemId && later.payload.itemId === itemId && isPresent(later);
+    return entry && !actions.slice(index + 1).some(overwrites);
+  });
+
+/** Each action is on the server once, or is in sight in the outbox. */
+export function assertAccountedFor(actions, records, entries) {
+  const copiesOf = ({ mark }) => records.filter((record) => record.mark === mark).length;
+  const isInSight = ({ payload }) =>
+    entriesInSight(entries).some((entry) => JSON.stringify(entry.payload) === JSON.stringify(payload));
+  const isPresent = (action) => copiesOf(action) > 0 || isInSight(action);
+
+  const strays = records.filter(({ mark }) => !actions.some((action) => action.mark === mark));
+  assert.deepEqual(strays, [], 'Sent as the wrong person');
+  for (const action of actions) {
+    assert.ok(
+      copiesOf(action) <= (action.wasDeclined ? 0 : 1),
+      `${action.mark} is there ${copiesOf(action)} times`,
+    );
+  }
+  for (const action of standing(actions, isPresent)) assert.ok(isPresent(action), `${action.mark} is lost`);
+}
+
+/** Photos are the right ones, and only what was urgent or `steppedAside` left its place in the line. */
+export async function assertIntact(actions, records, steppedAside) {
+  const recordOf = ({ mark }) => records.find((record) => record.mark === mark);
+  const arrived = standing(actions, recordOf);
+  for (const action of arrived) {
+    assert.deepEqual(
+      await widthsOf(action.person, recordOf(action)),
+      action.widths,
+      `Photos of ${action.mark}`,
+    );
+  }
+
+  const inLine = arrived.filter(({ entry }) => !isUrgent(entry) && !steppedAside.has(entry.clientId));
+  const onOneCase = arrived.filter(({ kind }) => kind === 'caseEvent');
+  for (const ordered of [inLine, onOneCase]) {
+    const times = ordered.map((action) => recordOf(action).at);
+    assert.deepEqual(times, times.toSorted(), `Order of ${ordered.map(({ mark }) => mark)}`);
+  }
+}
