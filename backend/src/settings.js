@@ -13,6 +13,9 @@ function isTimeZone(timeZone) {
   }
 }
 
+// From the range that Ofcom keeps for drama, so it rings nobody.
+const FICTIONAL_PHONE = '+44 20 7946 0000';
+
 const portError = 'must be a whole number from 0 to 65535';
 
 const environmentSchema = z.object({
@@ -58,7 +61,7 @@ export function readSettings(environment, { demo = false } = {}) {
       data.MAIL_FROM ?? `housing@${data.PUBLIC_URL ? new URL(data.PUBLIC_URL).hostname : 'localhost'}`,
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
     timeZone: data.TIME_ZONE,
-    dutyPhone: data.DUTY_PHONE ?? null,
+    dutyPhone: data.DUTY_PHONE ?? (demo ? FICTIONAL_PHONE : null),
     trustProxy: proxyTrust(data.TRUST_PROXY),
   };
 }

@@ -1,4 +1,6 @@
-const SAMPLE_ADDRESSES = ['resident@example.com', 'company@example.com', 'staff@example.com'];
+const SAMPLE_ADDRESSES = ['resident', 'leaving', 'arriving', 'company', 'staff'].map(
+  (handle) => `${handle}@example.com`,
+);
 
 /** What the app may know before anyone has signed in. */
 export async function describeInstallation({ db, settings: { timeZone, dutyPhone, demo } }) {
