@@ -18,8 +18,10 @@ function findChromium() {
   return found;
 }
 
-export const launchBrowser = () =>
-  chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] });
+// A page gets the made-up camera only where its context has the `camera` permission.
+const SWITCHES = ['--disable-gpu', '--disable-quic', '--use-fake-device-for-media-stream'];
+
+export const launchBrowser = () => chromium.launch({ executablePath: findChromium(), args: SWITCHES });
 
 /** Calls `onFault(text)` for each error in a page, each breach of its policy and each request beyond `origin`. */
 export async function watchForFaults(context, origin, onFault) {

@@ -5,8 +5,12 @@ import {
   templateInput,
   templateRoomsInput,
 } from '@tenant-housing/common/rules/inputs/checklists';
+import { id, line } from '@tenant-housing/common/rules/inputs/fields';
+import { LIMITS } from '@tenant-housing/common/rules/limits';
+import { z } from 'zod';
 import { read, write } from '../http/endpoints.js';
 import { applyTemplate } from '../services/checklists/copying.js';
+import { coverageFilters, listCoverage, listCoverageIds, NEEDS } from '../services/checklists/coverage.js';
 import { furnishedRoomTemplate } from '../services/checklists/furnishedRoom.js';
 import {
   addItem,
@@ -23,19 +27,30 @@ import {
   loadTemplate,
   removeTemplate,
 } from '../services/checklists/templates.js';
-import { checklistItemReply, roomChecklistReply, templateReply } from './replies/checklists.js';
-import { listOf } from './replies/parts.js';
+import {
+  checklistItemReply,
+  coverageReply,
+  roomChecklistReply,
+  templateReply,
+} from './replies/checklists.js';
+import { count, listOf, pageQuery, text } from './replies/parts.js';
 
 const roles = ['staff'];
 const givesItem = { roles, reply: checklistItemReply, load: loadItem };
 const givesTemplate = { roles, reply: templateReply, load: loadTemplate };
+const need = z.enum(Object.keys(NEEDS));
+const roomFilters = z.object({
+  need: need.optional(),
+  propertyId: id.optional(),
+  q: line(LIMITS.name, 0).optional(),
+});
 
 export default [
   read('GET /rooms/:id/checklist', {
     summary: "A room's checklist with its newest reference photos",
     roles,
     reply: roomChecklistReply,
-    load: (call, { id }) => loadRoomChecklist(call, id),
+    load: (call, room) => loadRoomChecklist(call, room.id),
   }),
   write('POST /rooms/:id/checklist-items', {
     summary: "Add an item to a room's checklist",
@@ -99,5 +114,29 @@ export default [
     status: 200,
     body: templateRoomsInput,
     run: applyTemplate,
+  }),
+  read('GET /reference-coverage', {
+    summary: 'Rooms with the state of their reference photos, next arrival first',
+    roles,
+    query: pageQuery.extend(roomFilters.shape),
+    reply: listOf(coverageReply),
+    load: listCoverage,
+  }),
+  read('GET /reference-coverage/ids', {
+    summary: 'The ids of all rooms in that list, to apply a template to',
+    roles,
+    query: roomFilters,
+    reply: z.object({ ids: z.array(text) }),
+    load: listCoverageIds,
+  }),
+  read('GET /reference-coverage/filters', {
+    summary: 'How many rooms have each need, and the properties',
+    roles,
+    query: roomFilters.omit({ need: true }),
+    reply: z.object({
+      counts: z.record(need, count),
+      properties: z.array(z.object({ id: text, name: text })),
+    }),
+    load: coverageFilters,
   }),
 ];

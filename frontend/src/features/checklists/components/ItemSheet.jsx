@@ -1,0 +1,38 @@
+import { Banner, Button, Dialog, Text } from '../../../components';
+import { Photo } from '../../../components/photos';
+import { useText } from '../../../contexts/LanguageContext';
+import { useRetireItem } from '../../../services/checklists';
+
+const PICTURE = { width: '100%', aspectRatio: 4 / 3 };
+
+/** An item of a room, with what retiring it means. */
+export function ItemSheet({ item, onClose }) {
+  const { t, errorText } = useText();
+  const { run, isPending, error } = useRetireItem();
+  // A failure is shown from `error`.
+  const retire = () => run(item.id).then(onClose, () => {});
+  const footer = (
+    <Button
+      size="large"
+      variant="danger"
+      label={t('checklists.room.retire')}
+      busy={isPending}
+      onPress={retire}
+    />
+  );
+  return (
+    <Dialog visible title={item.label} onClose={onClose} footer={footer}>
+      {Boolean(item.referencePhotoKey) && (
+        <Photo
+          photo={item.referencePhotoKey}
+          size="full"
+          fit="contain"
+          label={t('checklists.referencePhoto')}
+          style={PICTURE}
+        />
+      )}
+      <Text color="secondary">{t('checklists.room.retireHint')}</Text>
+      {error && <Banner tone="red" message={errorText(error)} />}
+    </Dialog>
+  );
+}

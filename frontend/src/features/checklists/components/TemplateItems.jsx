@@ -1,0 +1,63 @@
+import { inLanguage, withKnownArea } from '@tenant-housing/common/rules/checklists';
+import { useState } from 'react';
+import { Button, Field } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { AppError } from '../../../utils/AppError';
+import { ItemDialog } from './ItemDialog';
+import { OrderEditor } from './OrderEditor';
+
+const nameOf = ({ area, label }) => `${area}\n${label}`;
+
+/** The form field for a template's wordings: add, word anew, remove and reorder. */
+export function TemplateItems({ value: wordings, onChange, problem, draftKey }) {
+  const { t, language } = useText();
+  // `{}` for a new item.
+  const [opened, setOpened] = useState(null);
+  const items = wordings.map((wording, index) => ({
+    ...inLanguage(wording, language),
+    id: nameOf(wording),
+    wording,
+    index,
+  }));
+  const isOther = (_, index) => index !== opened.index;
+  const close = () => setOpened(null);
+
+  function save(typed) {
+    const wording = withKnownArea(typed, wordings.filter(isOther), language);
+    if (wordings.filter(isOther).some((other) => nameOf(other) === nameOf(wording)))
+      throw new AppError('invalid_input', { fields: { label: { code: 'taken' } } });
+    if (!opened.wording) return onChange([...wordings, wording]);
+    return onChange(wordings.map((other, index) => (index === opened.index ? wording : other)));
+  }
+
+  function remove() {
+    onChange(wordings.filter(isOther));
+    close();
+  }
+
+  return (
+    <>
+      <Field
+        problem={problem}
+        error={problem && wordings.length === 0 ? t('checklists.templates.needsItem') : undefined}
+      >
+        <Button variant="tonal" icon="plus" label={t('checklists.item.add')} onPress={() => setOpened({})} />
+      </Field>
+      <OrderEditor
+        items={items}
+        onChange={(order) => onChange(order.map(({ wording }) => wording))}
+        onPress={setOpened}
+      />
+      {opened && (
+        <ItemDialog
+          item={opened.wording && opened}
+          others={items.filter(isOther)}
+          draftKey={`${draftKey}.${opened.id ?? 'new'}`}
+          onSave={save}
+          onRemove={opened.wording && remove}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

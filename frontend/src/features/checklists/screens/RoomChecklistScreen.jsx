@@ -1,0 +1,146 @@
+import { useState } from 'react';
+import { Button, EmptyState, Menu, QueryState, Row, Screen, showToast } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import {
+  useAddItem,
+  useApplyTemplate,
+  useReorderItems,
+  useRoomChecklist,
+  useTemplates,
+} from '../../../services/checklists';
+import { ItemDialog } from '../components/ItemDialog';
+import { ItemsByArea } from '../components/ItemsByArea';
+import { ItemSheet } from '../components/ItemSheet';
+import { OrderEditor } from '../components/OrderEditor';
+import { placeOf } from '../placeOf';
+import { useAttempt } from '../useAttempt';
+
+function UseTemplateButton({ roomId, onNoTemplates }) {
+  const { t } = useText();
+  const attempt = useAttempt();
+  const templates = useTemplates().data?.items ?? [];
+  const apply = useApplyTemplate();
+  const [isChoosing, setChoosing] = useState(false);
+
+  async function choose(id) {
+    if (await attempt(apply.run(id, [roomId]))) showToast(t('checklists.apply.done', { count: 1 }));
+  }
+
+  return (
+    <>
+      <Button
+        grow
+        variant="outline"
+        icon="playlist-plus"
+        label={t('checklists.room.useTemplate')}
+        busy={apply.isPending}
+        onPress={templates.length > 0 ? () => setChoosing(true) : onNoTemplates}
+      />
+      <Menu
+        visible={isChoosing}
+        title={t('checklists.room.useTemplate')}
+        options={templates.map(({ id, name, items }) => ({
+          value: id,
+          label: name,
+          detail: t('checklists.itemCount', { count: items.length }),
+        }))}
+        onChange={choose}
+        onClose={() => setChoosing(false)}
+      />
+    </>
+  );
+}
+
+function OrderFooter({ roomId, order, onDone }) {
+  const { t } = useText();
+  const attempt = useAttempt();
+  const reorder = useReorderItems(roomId);
+  async function save() {
+    if (await attempt(reorder.run(order.map(({ id }) => id)))) onDone();
+  }
+  return (
+    <Row>
+      <Button size="large" variant="outline" label={t('ui.cancel')} onPress={onDone} />
+      <Button
+        grow
+        size="large"
+        label={t('checklists.room.saveOrder')}
+        busy={reorder.isPending}
+        onPress={save}
+      />
+    </Row>
+  );
+}
+
+export function RoomChecklistScreen({ route, navigation }) {
+  const { t } = useText();
+  const { roomId } = route.params;
+  const { query, items } = useRoomChecklist(roomId);
+  const addItem = useAddItem(roomId);
+  const [isAdding, setAdding] = useState(false);
+  const [opened, setOpened] = useState(null);
+  // The items in their new order, until that is saved.
+  const [order, setOrder] = useState(null);
+
+  const footer = order ? (
+    <OrderFooter roomId={roomId} order={order} onDone={() => setOrder(null)} />
+  ) : (
+    <Button size="large" icon="plus" label={t('checklists.item.add')} onPress={() => setAdding(true)} />
+  );
+
+  const overview = (
+    <>
+      {items.length === 0 && (
+        <EmptyState
+          icon="format-list-checks"
+          title={t('checklists.room.empty')}
+          message={t('checklists.room.emptyHint')}
+        />
+      )}
+      <Row wrap>
+        <UseTemplateButton roomId={roomId} onNoTemplates={() => navigation.navigate('Templates')} />
+        {items.length > 1 && (
+          <Button
+            grow
+            variant="outline"
+            icon="swap-vertical"
+            label={t('checklists.room.reorder')}
+            onPress={() => setOrder(items)}
+          />
+        )}
+        {items.length > 0 && (
+          <Button
+            grow
+            variant="tonal"
+            icon="camera-outline"
+            label={t('checklists.capture.title')}
+            onPress={() => navigation.navigate('ReferenceCapture', { roomId }, { pop: true })}
+          />
+        )}
+      </Row>
+      <ItemsByArea items={items} onPress={setOpened} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('checklists.room.title')}
+      subtitle={placeOf(t, query.data)}
+      footer={query.data && footer}
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query}>
+        {() => (order ? <OrderEditor items={order} onChange={setOrder} /> : overview)}
+      </QueryState>
+      {isAdding && (
+        <ItemDialog
+          others={items}
+          draftKey={`checklistItem.${roomId}`}
+          onSave={addItem.run}
+          onClose={() => setAdding(false)}
+        />
+      )}
+      {opened && <ItemSheet item={opened} onClose={() => setOpened(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import { inLanguage } from '@tenant-housing/common/rules/checklists';
+import { LIMITS } from '@tenant-housing/common/rules/limits';
+import { useEffect, useMemo, useState } from 'react';
+import { useText } from '../contexts/LanguageContext';
+import { api } from './api';
+import { enqueue } from './outbox';
+import { queryClient } from './queryClient';
+import { serverNow } from './serverClock';
+import { useWaiting } from './useOutbox';
+import { usePagedList } from './usePagedList';
+import { resource, useResource } from './useResource';
+import { useWrite } from './useWrite';
+
+const TEMPLATES = '/checklist-templates';
+const ROOMS_FETCHED_AHEAD = 12;
+
+const checklistUrl = (roomId) => `/rooms/${roomId}/checklist`;
+
+/** A room's checklist, and its `items` in the reader's language, with photos from the outbox laid over them. */
+export function useRoomChecklist(roomId) {
+  const { language } = useText();
+  const query = useResource(checklistUrl(roomId));
+  const waiting = useWaiting('referencePhoto', query);
+
+  const items = useMemo(() => {
+    const entries = new Map(waiting.map((entry) => [entry.payload.itemId, entry]));
+    return (query.data?.items ?? []).map((stored) => {
+      const item = inLanguage(stored, language);
+      const entry = entries.get(item.id);
+      if (!entry) return item;
+      const { referencePhotoKey, takenAt } = entry.payload;
+      return { ...item, entry, referencePhotoKey, referenceTakenAt: takenAt, needsRetake: false };
+    });
+  }, [query.data, waiting, language]);
+
+  return { query, items };
+}
+
+export const queueReferencePhoto = (itemId, referencePhotoKey, label) =>
+  enqueue('referencePhoto', { itemId, referencePhotoKey, takenAt: serverNow().toISOString() }, { label });
+
+export const useAddItem = (roomId) => useWrite((data) => ({ url: `/rooms/${roomId}/checklist-items`, data }));
+
+export const useRetireItem = () => useWrite((itemId) => ({ url: `/checklist-items/${itemId}/retire` }));
+
+export const useReorderItems = (roomId) =>
+  useWrite((itemIds) => ({ method: 'put', url: `/rooms/${roomId}/checklist-order`, data: { itemIds } }));
+
+export const useCoverage = (filters) => usePagedList('/reference-coverage', filters);
+
+export const useCoverageFilters = (filters) =>
+  useResource('/reference-coverage/filters', filters, { placeholderData: (previous) => previous });
+
+export const fetchCoverageIds = async (params) => (await api.get('/reference-coverage/ids', { params })).ids;
+
+/** Fetches the checklists of the first of `rooms`, so that they open in a building without a signal. */
+export function useChecklistsAhead(rooms) {
+  const roomIds = rooms
+    .slice(0, ROOMS_FETCHED_AHEAD)
+    .map(({ id }) => id)
+    .join();
+  useEffect(() => {
+    for (const id of roomIds.split(',').filter(Boolean))
+      queryClient.prefetchQuery(resource(checklistUrl(id)));
+  }, [roomIds]);
+}
+
+export const useTemplates = () => useResource(TEMPLATES);
+
+export const useAddFurnishedRoom = () => useWrite(() => ({ url: `${TEMPLATES}/furnished-room` }));
+
+/** Adds a template, or changes the one with this `id`. */
+export const useSaveTemplate = () =>
+  useWrite(({ id, ...data }) =>
+    id ? { method: 'put', url: `${TEMPLATES}/${id}`, data } : { url: TEMPLATES, data },
+  );
+
+export const useRemoveTemplate = () => useWrite((id) => ({ url: `${TEMPLATES}/${id}/remove` }));
+
+/** `run(id, roomIds)` goes in batches, so that no request holds up the server. A repeat adds nothing twice. */
+export function useApplyTemplate() {
+  const batch = useWrite(({ id, roomIds }) => ({ url: `${TEMPLATES}/${id}/apply`, data: { roomIds } }));
+  const [roomsDone, setRoomsDone] = useState(null);
+
+  async function run(id, roomIds) {
+    try {
+      for (let first = 0; first < roomIds.length; first += LIMITS.templateRooms) {
+        setRoomsDone(first);
+        await batch.run({ id, roomIds: roomIds.slice(first, first + LIMITS.templateRooms) });
+      }
+    } finally {
+      setRoomsDone(null);
+    }
+  }
+
+  return { run, roomsDone, isPending: roomsDone !== null, error: batch.error };
+}
