@@ -1,16 +1,12 @@
 // A resident's request to stay longer: a case that the stay's company, or staff, accept or decline.
 import { invalidField, Refusal } from '../errors.js';
 import { queueMail } from '../mail/queue.js';
-import { moveCase, openCase, openCaseOfStay } from './cases/lifecycle.js';
+import { moveCase, openCase } from './cases/lifecycle.js';
 import { lockCase } from './cases/progress.js';
 import { loadCase } from './cases/reading.js';
 import { changeStayDates } from './stays/changeDates.js';
+import { withdrawExtension } from './stays/closing.js';
 import { loadStay, lockStay } from './stays/records.js';
-
-export async function withdrawExtension(call, stay) {
-  const request = await openCaseOfStay(call, stay.id, 'extension');
-  if (request) await moveCase(call, request, { to: 'withdrawn' });
-}
 
 /** A new request replaces one that is still waiting. */
 export async function askToExtend(call, { id, requestedEnd, note }) {

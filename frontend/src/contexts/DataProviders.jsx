@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { updateProfile } from '../services/account';
+import { HomeUpkeep } from '../services/homeUpkeep';
 import { queryClient, refreshQueriesSoon } from '../services/queryClient';
 import { watchConnection, watchServer } from '../services/staySynced';
 import { useIsOnline } from '../services/useConnection';
@@ -23,7 +24,7 @@ function ServerLink() {
     if (isLanguageUnknown && isOnline) updateProfile({ language }).then(refreshQueriesSoon, () => {});
   }, [isLanguageUnknown, language, isOnline]);
 
-  return null;
+  return sessionId && user.role === 'resident' ? <HomeUpkeep key={sessionId} /> : null;
 }
 
 /** Server data, the session, the language and the outbox, for all that is inside. */

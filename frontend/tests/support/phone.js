@@ -47,6 +47,16 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: () => ({ remove() {} }),
 }));
 
+jest.mock('expo-task-manager', () => {
+  const tasks = new Map();
+  return { tasks, defineTask: (name, task) => tasks.set(name, task) };
+});
+
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => {}),
+}));
+
 jest.mock('expo-linking', () => ({
   createURL: (path) => `housing:/${path}`,
   getLinkingURL: jest.fn(() => null),

@@ -1,1 +1,16 @@
-export default [];
+import { AskToExtendScreen } from './screens/AskToExtendScreen';
+import { CantGetInScreen } from './screens/CantGetInScreen';
+import { HomeScreen } from './screens/HomeScreen';
+import { PropertyFactsScreen } from './screens/PropertyFactsScreen';
+
+export default [
+  { name: 'Home', path: 'home', roles: ['resident'], component: HomeScreen },
+  { name: 'CantGetIn', path: 'stays/:stayId/help', roles: ['resident'], component: CantGetInScreen },
+  { name: 'AskToExtend', path: 'stays/:stayId/extend', roles: ['resident'], component: AskToExtendScreen },
+  {
+    name: 'PropertyFacts',
+    path: 'properties/:propertyId/facts',
+    roles: ['staff'],
+    component: PropertyFactsScreen,
+  },
+];

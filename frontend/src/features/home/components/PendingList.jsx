@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { ListCard, ListRow, SectionHeader } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+
+const MOVE_OUT_TONES = { overdue: 'red', returned: 'amber', lastDay: 'amber', moveOutOpen: 'blue' };
+
+const ROWS = {
+  move_out: ({ t, format }, item, stay) => ({
+    icon: 'logout',
+    tone: MOVE_OUT_TONES[stay.phase],
+    title: t('home.pending.moveOut'),
+    subtitle: t('home.pending.moveOutDue', {
+      room: t('home.room', { label: stay.roomLabel }),
+      date: format.day(stay.end),
+    }),
+    to: ['MoveOut', { stayId: stay.id }],
+  }),
+  move_in: ({ t }, item, stay) => ({
+    icon: 'clipboard-search-outline',
+    tone: 'green',
+    title: t('home.pending.moveIn'),
+    subtitle: t('home.phases.firstDay.detail'),
+    to: ['MoveInCheck', { stayId: stay.id }],
+  }),
+  document: ({ t }, { id, title, version }) => ({
+    icon: 'draw',
+    tone: 'amber',
+    title: t('home.pending.sign', { title }),
+    subtitle: t('home.pending.unsigned', { version }),
+    to: ['Document', { id }],
+  }),
+  messages: ({ t }, { count, latestText }) => ({
+    icon: 'message-text-outline',
+    tone: 'blue',
+    title: t('home.pending.unread', { count }),
+    subtitle: latestText,
+    lines: 2,
+    to: ['Messages'],
+  }),
+};
+
+export function PendingList({ title, items, stays }) {
+  const text = useText();
+  const { t } = text;
+  const navigation = useNavigation();
+
+  function renderRow(item) {
+    const stay = stays.find(({ id }) => id === item.stayId);
+    const { to, ...row } = ROWS[item.type](text, item, stay);
+    return (
+      <ListRow
+        key={`${item.type} ${item.id ?? item.stayId}`}
+        {...row}
+        onPress={() => navigation.navigate(...to)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title={title}
+        detail={items.length > 0 && t('home.pending.count', { count: items.length })}
+      />
+      <ListCard>
+        {items.map(renderRow)}
+        {items.length === 0 && <ListRow icon="check" tone="green" title={t('home.pending.none')} />}
+      </ListCard>
+    </>
+  );
+}

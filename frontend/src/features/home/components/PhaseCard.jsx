@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button, Card, Icon, Row, Stack, Text } from '../../../components';
+import { Photo } from '../../../components/photos';
+import { useText } from '../../../contexts/LanguageContext';
+import { describePhase } from '../phases';
+
+export function PhaseCard({ stay }) {
+  const text = useText();
+  const navigation = useNavigation();
+  const card = describePhase(text, stay);
+  if (!card) return null;
+  const { tone, icon, label, title, detail, photo, step } = card;
+
+  return (
+    <Card tone={tone}>
+      <Row gap={12} align="flex-start">
+        <Stack gap={4} grow>
+          <Row gap={6}>
+            <Icon name={icon} size={18} tone={tone} />
+            <Text weight="semibold" tone={tone} heading={3}>
+              {label}
+            </Text>
+          </Row>
+          <Text variant="header" numberOfLines={3}>
+            {title}
+          </Text>
+          {Boolean(detail) && (
+            <Text variant="secondary" tone={tone}>
+              {detail}
+            </Text>
+          )}
+          {!stay.hasCode && (
+            <Text variant="secondary" tone={tone}>
+              {text.t('home.phases.codeEnded')}
+            </Text>
+          )}
+        </Stack>
+        {Boolean(photo) && <Photo photo={photo} style={{ width: 66, height: 66 }} />}
+      </Row>
+      <Button
+        variant={step.isQuiet ? 'outline' : 'primary'}
+        label={step.label}
+        onPress={() => navigation.navigate(step.screen, step.stayId && { stayId: step.stayId })}
+      />
+    </Card>
+  );
+}

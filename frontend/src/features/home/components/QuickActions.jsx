@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { Card, RoundIcon, Row, Text } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+
+const TILE = {
+  flexGrow: 1,
+  minWidth: '30%',
+  alignItems: 'center',
+  gap: 6,
+  paddingHorizontal: 6,
+  paddingVertical: 8,
+};
+
+export function QuickActions({ stay }) {
+  const { t } = useText();
+  const navigation = useNavigation();
+  const tile = (icon, tone, label, ...destination) => (
+    <Card dense onPress={() => navigation.navigate(...destination)} style={TILE}>
+      <RoundIcon icon={icon} tone={tone} size={34} />
+      <Text variant="pill" align="center">
+        {label}
+      </Text>
+    </Card>
+  );
+  const livesThere = !stay.closedAt && stay.phase !== 'upcoming';
+
+  return (
+    <Row wrap align="stretch">
+      {livesThere &&
+        tile('broom', 'blue', t('home.actions.service'), 'RequestService', { roomId: stay.roomId })}
+      {tile('file-document-outline', 'purple', t('home.actions.documents'), 'Documents')}
+      {livesThere && tile('logout', 'amber', t('home.actions.moveOut'), 'MoveOut', { stayId: stay.id })}
+      {!livesThere && tile('message-text-outline', 'blue', t('home.writeToOperator'), 'Messages')}
+    </Row>
+  );
+}

@@ -1,0 +1,43 @@
+import { Row } from '../../../components';
+import { ArrivalCard } from './ArrivalCard';
+import { AskToExtendButton, DaysCard, ExtensionNews } from './DaysCard';
+import { CantGetInButton, DoorCodeCard } from './DoorCodeCard';
+import { Hero } from './Hero';
+import { PhaseCard } from './PhaseCard';
+
+function AfterTheCode({ stay }) {
+  return (
+    <>
+      <PhaseCard stay={stay} />
+      {!stay.closedAt && <ExtensionNews stay={stay} />}
+      <Row wrap>
+        <CantGetInButton grow stay={stay} />
+        {!stay.closedAt && <AskToExtendButton grow variant="outline" stay={stay} />}
+      </Row>
+    </>
+  );
+}
+
+/** The door code comes first, unless a move-out has come back. */
+function WithTheCode({ stay }) {
+  const isReturned = stay.phase === 'returned';
+  return (
+    <>
+      {isReturned && <PhaseCard stay={stay} />}
+      <DoorCodeCard stay={stay} />
+      {!isReturned && <PhaseCard stay={stay} />}
+      <DaysCard stay={stay} />
+    </>
+  );
+}
+
+export function StayCards({ stay }) {
+  const whenNoCode = stay.phase === 'upcoming' ? ArrivalCard : AfterTheCode;
+  const Cards = stay.hasCode ? WithTheCode : whenNoCode;
+  return (
+    <>
+      <Hero stay={stay} />
+      <Cards stay={stay} />
+    </>
+  );
+}

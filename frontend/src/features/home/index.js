@@ -1,0 +1,2 @@
+export { DoorCodeForm } from './components/DoorCodeForm';
+export { ExtensionDecision } from './components/ExtensionDecision';

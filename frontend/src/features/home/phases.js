@@ -1,0 +1,80 @@
+// What the card of each phase says, and its one next step. `active` and `upcoming` need no such card.
+
+const inMoveOut = (stay, label) => ({ label, screen: 'MoveOut', stayId: stay.id });
+
+function toChecklist({ t }, stay) {
+  const { moveOut } = stay;
+  const isStarted = stay.moveOutStatus === 'draft' && moveOut;
+  return {
+    detail: isStarted && t('home.moveOut.progress', moveOut),
+    step: inMoveOut(stay, isStarted ? t('home.moveOut.continue') : t('home.moveOut.start')),
+  };
+}
+
+const toResult = ({ t }, stay) => ({ ...inMoveOut(stay, t('home.moveOut.view')), isQuiet: true });
+
+const decidedBy = ({ format }, { moveOut }) =>
+  moveOut?.decidedAt && `${moveOut.decidedByName} · ${format.recentTime(moveOut.decidedAt)}`;
+
+const CARDS = {
+  firstDay: ({ t }, stay) => ({
+    tone: 'green',
+    icon: 'hand-wave-outline',
+    detail: t('home.phases.firstDay.detail'),
+    step: { label: t('home.phases.firstDay.action'), screen: 'MoveInCheck', stayId: stay.id },
+  }),
+  moveOutOpen: (text, stay) => ({
+    tone: 'blue',
+    icon: 'clipboard-check-outline',
+    ...toChecklist(text, stay),
+  }),
+  lastDay: (text, stay) => ({ tone: 'amber', icon: 'clock-outline', ...toChecklist(text, stay) }),
+  overdue: (text, stay) => ({ tone: 'red', icon: 'alert-circle-outline', ...toChecklist(text, stay) }),
+  queued: (text, stay) => ({ tone: 'amber', icon: 'cloud-off-outline', step: toResult(text, stay) }),
+  submitted: (text, stay) => ({
+    tone: 'blue',
+    icon: 'timer-sand',
+    detail: stay.hasCode && text.t('home.phases.submitted.detail'),
+    step: toResult(text, stay),
+  }),
+  returned(text, stay) {
+    const { flaggedCount: count, flaggedPhotoKey } = stay.moveOut;
+    const label = count
+      ? text.t('home.phases.returned.fixItems', { count })
+      : text.t('home.phases.returned.action');
+    return {
+      tone: 'amber',
+      icon: 'undo',
+      detail: decidedBy(text, stay),
+      photo: flaggedPhotoKey,
+      step: inMoveOut(stay, label),
+    };
+  },
+  approved: (text, stay) => ({
+    tone: 'green',
+    icon: 'check-circle-outline',
+    detail: decidedBy(text, stay),
+    step: toResult(text, stay),
+  }),
+  closed: ({ t }) => ({
+    tone: 'neutral',
+    icon: 'door-closed',
+    step: { label: t('home.writeToOperator'), screen: 'Messages', isQuiet: true },
+  }),
+};
+
+/** `text` is what `useText` gives. */
+export function describePhase(text, stay) {
+  const { phase } = stay;
+  if (!CARDS[phase]) return null;
+  const params = {
+    property: stay.propertyName,
+    end: text.format.day(stay.end),
+    note: stay.moveOut?.returnNote,
+  };
+  return {
+    label: text.t(`home.phases.${phase}.label`),
+    title: text.t(`home.phases.${phase}.title`, params),
+    ...CARDS[phase](text, stay),
+  };
+}

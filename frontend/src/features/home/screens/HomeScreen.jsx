@@ -1,0 +1,126 @@
+import {
+  Banner,
+  EmptyState,
+  Row,
+  Screen,
+  SectionHeader,
+  Skeleton,
+  Stack,
+  useIsWide,
+} from '../../../components';
+import { hasContent, QueryPlaceholder, StaleNotice } from '../../../components/QueryState';
+import { useText } from '../../../contexts/LanguageContext';
+import { useHome } from '../../../services/home';
+import { useIsOnline } from '../../../services/useConnection';
+import { HouseFacts } from '../components/HouseFacts';
+import { PendingList } from '../components/PendingList';
+import { QuickActions } from '../components/QuickActions';
+import { StayCards } from '../components/StayCards';
+import { useHomeView } from '../useHomeView';
+
+const TWO_COLUMNS = { width: '100%', maxWidth: 1040, alignSelf: 'center' };
+
+function HomeSkeleton() {
+  const { t } = useText();
+  return (
+    <Stack role="progressbar" aria-busy aria-label={t('ui.loading')} style={TWO_COLUMNS}>
+      {[88, 184, 96, 112].map((height) => (
+        <Skeleton key={height} height={height} radius={16} />
+      ))}
+    </Stack>
+  );
+}
+
+/** Side by side on a laptop, and one under the other on a phone. */
+function Columns({ first, second }) {
+  if (!useIsWide())
+    return (
+      <Stack>
+        {first}
+        {second}
+      </Stack>
+    );
+  return (
+    <Row gap={20} align="flex-start" style={TWO_COLUMNS}>
+      <Stack grow>{first}</Stack>
+      <Stack grow>{second}</Stack>
+    </Row>
+  );
+}
+
+function NoStay({ pending, navigation }) {
+  const { t } = useText();
+  const write = {
+    label: t('home.writeToOperator'),
+    icon: 'message-text-outline',
+    onPress: () => navigation.navigate('Messages'),
+  };
+  return (
+    <>
+      <EmptyState
+        icon="bed-outline"
+        title={t('home.empty.title')}
+        message={t('home.empty.message')}
+        action={write}
+      />
+      {pending.length > 0 && <PendingList title={t('home.pending.title')} items={pending} stays={[]} />}
+      <HouseFacts />
+    </>
+  );
+}
+
+function Dashboard({ query, navigation }) {
+  const { t } = useText();
+  const { stays, leading, others, pending } = useHomeView(query);
+  const [stay] = leading;
+  if (!stay) return <NoStay pending={pending} navigation={navigation} />;
+
+  const isUpcoming = stay.phase === 'upcoming';
+  const first = (
+    <>
+      {leading.length > 1 && <Banner icon="swap-horizontal" message={t('home.twoRooms')} />}
+      {leading.map((current) => (
+        <StayCards key={current.id} stay={current} />
+      ))}
+      {isUpcoming && <HouseFacts stay={stay} />}
+    </>
+  );
+  const second = (
+    <>
+      <PendingList
+        title={isUpcoming ? t('home.pending.beforeArrival') : t('home.pending.title')}
+        items={pending}
+        stays={stays}
+      />
+      <QuickActions stay={stay} />
+      {!isUpcoming && (
+        <HouseFacts stay={stay} heading={!stay.closedAt && <SectionHeader title={t('home.house.title')} />} />
+      )}
+      {others.length > 0 && <SectionHeader title={t('home.otherStays')} />}
+      {others.map((other) => (
+        <Stack key={other.id}>
+          <StayCards stay={other} />
+          {other.phase === 'upcoming' && other.propertyId !== stay.propertyId && <HouseFacts stay={other} />}
+        </Stack>
+      ))}
+    </>
+  );
+  return <Columns first={first} second={second} />;
+}
+
+export function HomeScreen({ navigation }) {
+  const { t } = useText();
+  const query = useHome();
+  const isOnline = useIsOnline();
+  return (
+    <Screen title={t('home.title')} onRefresh={query.refetch} fullWidth={query.data?.stays.length !== 0}>
+      {/* Offline, the door card tells its own age. */}
+      {hasContent(query) && isOnline && <StaleNotice query={query} />}
+      {hasContent(query) ? (
+        <Dashboard query={query} navigation={navigation} />
+      ) : (
+        <QueryPlaceholder query={query} skeleton={<HomeSkeleton />} />
+      )}
+    </Screen>
+  );
+}

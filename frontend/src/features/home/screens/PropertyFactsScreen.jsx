@@ -1,0 +1,96 @@
+import { factsInput } from '@tenant-housing/common/rules/inputs/home';
+import {
+  Banner,
+  Button,
+  Card,
+  QueryState,
+  Screen,
+  SectionHeader,
+  showToast,
+  TextField,
+} from '../../../components';
+import { PhotoField } from '../../../components/photos';
+import { LANGUAGE_OPTIONS } from '../../../config/languages';
+import { useText } from '../../../contexts/LanguageContext';
+import { useFacts, useSaveFacts } from '../../../services/access';
+import { useForm } from '../../../services/useForm';
+import { CODE_INPUT } from '../codeInput';
+
+function Translations({ form }) {
+  const { wayInTranslations } = form.values;
+  return LANGUAGE_OPTIONS.map(({ value: language, label }) => (
+    <TextField
+      key={language}
+      label={label}
+      optional
+      multiline
+      inputStyle={{ minHeight: 66 }}
+      value={wayInTranslations[language]}
+      problem={form.problems[`wayInTranslations.${language}`]}
+      onChange={(text) => form.set({ wayInTranslations: { ...wayInTranslations, [language]: text } })}
+    />
+  ));
+}
+
+function Fields({ form }) {
+  const { t } = useText();
+  return (
+    <>
+      <SectionHeader title={t('home.facts.before')} />
+      <Card>
+        <TextField label={t('home.house.address')} {...form.field('address')} />
+        <TextField
+          label={t('home.house.wayIn')}
+          hint={t('home.facts.wayInHint')}
+          multiline
+          {...form.field('wayIn')}
+        />
+        <PhotoField label={t('home.facts.housePhoto')} single {...form.photoField('photoKey')} />
+        <PhotoField label={t('home.facts.entrancePhoto')} single {...form.photoField('entrancePhotoKey')} />
+      </Card>
+      <SectionHeader title={t('home.facts.during')} />
+      <Card>
+        <TextField
+          label={t('home.code.entrance')}
+          hint={t('home.facts.entranceHint')}
+          {...CODE_INPUT}
+          {...form.field('entranceCode')}
+        />
+        <TextField label={t('home.facts.wifiName')} {...CODE_INPUT} {...form.field('wifiName')} />
+        <TextField label={t('home.house.wifiPassword')} {...CODE_INPUT} {...form.field('wifiPassword')} />
+      </Card>
+      <SectionHeader title={t('home.facts.translations')} />
+      <Card>
+        <Translations form={form} />
+      </Card>
+    </>
+  );
+}
+
+export function PropertyFactsScreen({ route, navigation }) {
+  const { propertyId } = route.params;
+  const { t, errorText } = useText();
+  const query = useFacts(propertyId);
+  const form = useForm({ schema: factsInput, initial: query.data, draftKey: `facts.${propertyId}` });
+  const saveFacts = useSaveFacts(propertyId);
+
+  async function save() {
+    if (!(await form.submit(saveFacts.run))) return;
+    showToast(t('home.facts.saved'));
+    navigation.goBack();
+  }
+
+  // The field at fault may have scrolled out of sight.
+  const error = form.error ?? (Object.keys(form.problems).length > 0 && { code: 'invalid_input' });
+  const footer = query.data && (
+    <>
+      {error && <Banner tone="red" message={errorText(error)} />}
+      <Button size="large" label={t('ui.save')} busy={form.isSubmitting} onPress={save} />
+    </>
+  );
+  return (
+    <Screen title={t('home.facts.title')} subtitle={query.data?.name} footer={footer}>
+      <QueryState query={query}>{() => <Fields form={form} />}</QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { pendingItems, stayPhase } from '@tenant-housing/common/rules/home';
+import { isDoorCodeWindowOpen } from '@tenant-housing/common/rules/stays';
+import { serverNow } from '../../services/serverClock';
+import { useWaiting } from '../../services/useOutbox';
+import { useToday } from '../../services/useToday';
+
+/** Home as it stands now: the last reply, read with today's date and with the outbox laid over it. */
+export function useHomeView(query) {
+  // A clock that was set back must not undo an arrival day that the server has confirmed.
+  const today = [useToday(), query.data.today].sort().at(-1);
+  const waiting = useWaiting(['signature', 'moveOutSubmit'], query).filter(
+    ({ state }) => state !== 'attention',
+  );
+  const isSigned = ({ id, version }) =>
+    waiting.some(({ payload }) => payload.documentId === id && payload.documentVersion === version);
+
+  const stays = query.data.stays.map((stored) => {
+    const submit = waiting.find(({ payload }) => payload.stayId === stored.id);
+    const stay = submit ? { ...stored, moveOutStatus: 'submitted' } : stored;
+    const phase = stayPhase(stay, today);
+    const isQueued = phase === 'submitted' && submit && submit.state !== 'sent';
+    return { ...stay, today, phase: isQueued ? 'queued' : phase, hasCode: isDoorCodeWindowOpen(stay, today) };
+  });
+
+  // Since the reply, a midnight may have ended one stay and begun the next.
+  const withCode = stays.filter((stay) => stay.hasCode);
+  const leading = withCode.length > 0 ? withCode : stays.slice(0, 1);
+  const unsettled = query.data.pending.filter((item) => item.type !== 'document' || !isSigned(item));
+  return {
+    stays,
+    leading,
+    others: stays.filter((stay) => !leading.includes(stay)),
+    pending: pendingItems(stays, unsettled, { today, now: serverNow() }),
+  };
+}

@@ -1,0 +1,13 @@
+// How residents get in, as staff keep it.
+import { useResource } from './useResource';
+import { useWrite } from './useWrite';
+
+// The copy on the device would lack the codes, and the form would show them as empty.
+export const useFacts = (propertyId) =>
+  useResource(`/properties/${propertyId}/facts`, {}, { meta: { persist: false } });
+
+export const useSaveFacts = (propertyId) =>
+  useWrite((data) => ({ method: 'patch', url: `/properties/${propertyId}/facts`, data }));
+
+export const useChangeDoorCode = (roomId) =>
+  useWrite((data) => ({ method: 'put', url: `/rooms/${roomId}/door-code`, data }));

@@ -1,0 +1,40 @@
+// Keeps a resident's codes right whichever screen is open, and while none is.
+import { useEffect } from 'react';
+import { defineBackgroundWork } from '../platform/backgroundWork';
+import { restoreSession } from './account';
+import { tendCodes, watchCodes } from './doorCodes';
+import { homeQuery, useHome } from './home';
+import { queryClient } from './queryClient';
+import { session } from './session';
+import { useIsOnline } from './useConnection';
+import { useToday } from './useToday';
+
+// The server's midnight may come a moment after ours.
+const ASK_AGAIN_AFTER = 3000;
+
+const backgroundFetch = defineBackgroundWork('fetch-door-code', async () => {
+  // The system may have started the app for this alone, with no screen.
+  if (session.get().status === 'loading') await restoreSession();
+  if (session.get().user?.role !== 'resident') return;
+  await tendCodes();
+  await queryClient.fetchQuery({ ...homeQuery({ background: true }), staleTime: 0 });
+});
+
+/** For as long as a resident is signed in. */
+export function HomeUpkeep() {
+  const today = useToday();
+  const isOnline = useIsOnline();
+  const isOfEarlierDay = (home) => Boolean(home) && home.today < today;
+  const { data, refetch } = useHome({
+    refetchInterval: ({ state }) => isOnline && isOfEarlierDay(state.data) && ASK_AGAIN_AFTER,
+  });
+  const needsNewDay = isOfEarlierDay(data);
+
+  useEffect(() => watchCodes(), []);
+  useEffect(() => backgroundFetch.schedule(), []);
+  useEffect(() => {
+    if (needsNewDay) refetch({ cancelRefetch: false });
+  }, [needsNewDay, refetch]);
+
+  return null;
+}
