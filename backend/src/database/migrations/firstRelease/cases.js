@@ -42,6 +42,7 @@ export async function cases({ table, index }) {
   await index('cases', ['companyId', 'waitingSince'], { where: '"waitingSince" is not null' });
   await index('cases', ['assigneeId', 'activityAt', 'id'], { where: '"assigneeId" is not null' });
   await index('cases', ['activityAt', 'id'], { where: 'urgent = 1 and "isOpen" = 1', name: 'cases_urgent' });
+  await index('cases', ['assigneeId'], { where: '"isOpen" = 1', name: 'cases_open' });
   await index('cases', ['newsAt'], { where: '"newsAt" is not null' });
   await index('cases', ['reporterId', 'activityAt']);
   await index('cases', ['roomId']);

@@ -10,8 +10,8 @@ import { headlineOf, iconOf } from '../caseLooks';
 import { withWaiting } from '../withWaiting';
 import { CasePills } from './CasePills';
 
-/** One case in a list. With `entry`, it is a report that still waits in the outbox. */
-export function CaseRow({ item, entry, selected, onPress, ref }) {
+/** One case in a list. With `entry`, it is a report that still waits in the outbox. `children` are more pills. */
+export function CaseRow({ item, entry, selected, onPress, ref, children }) {
   const styles = useStyles(makeStyles);
   const { t, format } = useText();
   const record = withWaiting(item, useUnsent());
@@ -49,6 +49,7 @@ export function CaseRow({ item, entry, selected, onPress, ref }) {
         </Text>
         <Row wrap gap={4} style={styles.marks}>
           {!entry && <CasePills record={record} />}
+          {children}
           {unsent && <EntryPill entry={unsent} />}
           <Text variant="caption" align="right" style={styles.age}>
             {format.listTime(item.waitingSince ?? item.activityAt)}
