@@ -1,5 +1,6 @@
 import { useSession } from '../../contexts/SessionContext';
-import { useResource } from '../../services/useResource';
+import { useHome } from '../../services/home';
+import { usePortfolioRoom } from '../../services/portfolio';
 
 /** A room as a report form holds it. */
 export const placeOf = (room) => ({ roomId: room.id, placeName: `${room.propertyName} ${room.label}` });
@@ -16,10 +17,8 @@ const placeOfStay = (stay) => ({
  */
 export function usePlaces(roomId) {
   const isResident = useSession().user.role === 'resident';
-  const home = useResource('/home', undefined, { enabled: isResident });
-  const room = useResource(`/portfolio/rooms/${roomId}`, undefined, {
-    enabled: !isResident && Boolean(roomId),
-  });
+  const home = useHome({ enabled: isResident });
+  const room = usePortfolioRoom(isResident ? undefined : roomId);
   if (!isResident) return { suggested: room.data ? placeOf(room.data) : { roomId } };
 
   const stays = home.data?.stays.filter((stay) => stay.status !== 'closed') ?? [];

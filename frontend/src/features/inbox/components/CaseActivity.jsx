@@ -1,3 +1,4 @@
+import { isOpenStatus } from '@tenant-housing/common/rules/cases';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView } from 'react-native';
 import { Button, Card, Divider, ListCard, Row, SectionHeader, Stack, Text } from '../../../components';
@@ -5,6 +6,7 @@ import { StaleNotice } from '../../../components/QueryState';
 import { usePageInsets, useRefreshControl } from '../../../components/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
+import { DoorCodeForm, ExtensionDecision } from '../../home';
 import { headlineOf } from '../caseLooks';
 import { CaseFacts } from './CaseFacts';
 import { CasePhotos } from './CasePhotos';
@@ -18,12 +20,16 @@ import { JobSteps } from './JobSteps';
 const LONGEST_HEADING = 140;
 
 /** The one thing that a case of its type asks of this reader, where another feature has the form for it. */
-function Task({ record }) {
+function Task({ record, onDecided }) {
   const { t } = useText();
   const navigation = useNavigation();
   const { role } = useSession().user;
-  const { type, stayId } = record;
+  const { id, type, status, stayId, roomId, mayDecide } = record;
 
+  if (type === 'extension' && mayDecide) return <ExtensionDecision caseId={id} onDecided={onDecided} />;
+  if (type === 'door_code' && isOpenStatus(status)) {
+    return <DoorCodeForm roomId={roomId} onSaved={() => navigation.goBack()} />;
+  }
   if (type === 'move_out' && role === 'resident') {
     return (
       <Button label={t('inbox.openMoveOut')} onPress={() => navigation.navigate('MoveOut', { stayId })} />
