@@ -1,0 +1,114 @@
+import { byArea } from '@tenant-housing/common/rules/checklists';
+import { Fragment, useCallback, useEffect, useRef } from 'react';
+import {
+  Button,
+  Card,
+  Divider,
+  EmptyState,
+  ProgressBar,
+  Row,
+  Screen,
+  SectionHeader,
+  Text,
+} from '../../../components';
+import { useAnswers } from '../useAnswers';
+import { useMoveOutText } from '../useMoveOutText';
+import { Inspections } from './History';
+import { ItemRow } from './ItemRow';
+import { SavedMark, StuckNotice } from './SendingState';
+import { THUMBNAIL } from './Thumbnails';
+
+function ColumnTitles() {
+  const { t } = useMoveOutText();
+  return (
+    <Row aria-hidden gap={4} style={{ paddingHorizontal: 8, paddingTop: 8, marginBottom: -4 }}>
+      {[t('moveOut.checklist.before'), t('moveOut.checklist.now')].map((title) => (
+        <Text key={title} variant="caption" align="center" style={{ minWidth: THUMBNAIL.width }}>
+          {title}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+export function Checklist({ moveOut, query, navigation }) {
+  const { t, place } = useMoveOutText();
+  const { stayId, stay, items, flaggedItemIds } = moveOut;
+  const { answerOf, save, unanswered } = useAnswers(moveOut);
+  const answered = items.length - unanswered.length;
+  const progress = t('moveOut.checklist.progress', { answered, total: items.length });
+
+  // One function for the life of the list, so that its rows need not draw again.
+  const latestSave = useRef(save);
+  useEffect(() => {
+    latestSave.current = save;
+  });
+  const markOk = useCallback((item) => latestSave.current(item, { condition: 'ok' }), []);
+
+  const top = items.length > 0 && (
+    <>
+      <Row justify="space-between" wrap>
+        <Text variant="rowTitle">{progress}</Text>
+        {answered > 0 && <SavedMark moveOut={moveOut} />}
+      </Row>
+      <ProgressBar value={answered} max={items.length} label={progress} />
+    </>
+  );
+  const onward =
+    unanswered.length > 0
+      ? {
+          icon: 'arrow-down',
+          label: t('moveOut.checklist.nextUnanswered'),
+          onPress: () => navigation.navigate('MoveOutItem', { stayId, itemId: unanswered[0].id }),
+        }
+      : {
+          icon: 'check',
+          label: t('moveOut.checklist.toSummary'),
+          onPress: () => navigation.navigate('MoveOutSummary', { stayId }),
+        };
+
+  return (
+    <Screen
+      title={t('moveOut.title')}
+      subtitle={place(stay)}
+      top={top}
+      footer={<Button size="large" {...onward} />}
+      onRefresh={query.refetch}
+    >
+      <StuckNotice moveOut={moveOut} />
+      {items.length === 0 && (
+        <EmptyState
+          icon="clipboard-text-off-outline"
+          title={t('moveOut.checklist.empty')}
+          message={t('moveOut.checklist.emptyHint')}
+        />
+      )}
+      {byArea(items).map((group) => (
+        <Fragment key={group.area}>
+          <SectionHeader
+            title={group.area}
+            detail={t('moveOut.countOf', {
+              number: group.items.filter((item) => !unanswered.includes(item)).length,
+              total: group.items.length,
+            })}
+          />
+          <Card flush>
+            <ColumnTitles />
+            {group.items.map((item, index) => (
+              <Fragment key={item.id}>
+                {index > 0 && <Divider />}
+                <ItemRow
+                  {...{ stayId, item }}
+                  answer={answerOf(item)}
+                  detail={flaggedItemIds.includes(item.id) && t('moveOut.review.flagged')}
+                  onOk={markOk}
+                />
+              </Fragment>
+            ))}
+          </Card>
+        </Fragment>
+      ))}
+      <Inspections moveOut={moveOut} />
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import { Fragment, useState } from 'react';
+import { Button, Card, Divider, SectionHeader, showToast, Text, Timeline } from '../../../components';
+import { downloadEvidence } from '../../../services/moveOuts';
+import { STATUS_LOOKS } from '../looks';
+import { useMoveOutText } from '../useMoveOutText';
+import { Note } from './Note';
+
+function Round({ round }) {
+  const { t, format, quote, decider, leaving } = useMoveOutText();
+  const { decision, submittedAt, leavesAt } = round;
+  const entries = [
+    decision && {
+      key: 'decision',
+      ...STATUS_LOOKS[decision],
+      title: t(`status.${decision}`),
+      time: format.recentTime(round.decidedAt),
+      detail: [round.note && quote(round.note), decider(round)].filter(Boolean).join('\n'),
+    },
+    submittedAt && {
+      key: 'submission',
+      ...STATUS_LOOKS.submitted,
+      title: round.round > 1 ? t('moveOut.history.resubmitted') : t('status.submitted'),
+      time: format.recentTime(submittedAt),
+      detail: [round.submittedByName, leavesAt && leaving(leavesAt)].filter(Boolean).join(' · '),
+    },
+  ];
+  return (
+    <>
+      <Text variant="label" heading={3}>
+        {t('moveOut.history.round', { round: round.round })}
+      </Text>
+      <Timeline entries={entries.filter(Boolean)} />
+    </>
+  );
+}
+
+function ReportButton({ moveOut: { stayId, stay } }) {
+  const { t, errorText } = useMoveOutText();
+  const [isBusy, setBusy] = useState(false);
+
+  async function share() {
+    setBusy(true);
+    const name = `${t('moveOut.title')} ${stay.propertyName} ${stay.roomLabel} ${stay.end}.pdf`;
+    await downloadEvidence(stayId, name).catch((error) => showToast(errorText(error), { tone: 'red' }));
+    setBusy(false);
+  }
+
+  return (
+    <Button
+      variant="outline"
+      icon="file-pdf-box"
+      label={t('moveOut.history.report')}
+      busy={isBusy}
+      onPress={share}
+    />
+  );
+}
+
+export function Inspections({ moveOut: { inspections } }) {
+  const { t, format } = useMoveOutText();
+  if (inspections.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={t('moveOut.inspection.list')} />
+      {inspections.map(({ id, byName, at, comment, photoKeys, entry }) => (
+        <Note
+          key={id}
+          icon="clipboard-search-outline"
+          title={[byName, format.dateAndTime(at)].filter(Boolean).join(' · ')}
+          {...{ comment, photoKeys, entry }}
+        />
+      ))}
+    </>
+  );
+}
+
+/** Every round, newest first, and the PDF that holds it all. */
+export function History({ moveOut }) {
+  const { t } = useMoveOutText();
+  const { rounds, inspections, moveInNotes } = moveOut;
+  return (
+    <>
+      {rounds.length > 0 && (
+        <>
+          <SectionHeader title={t('moveOut.history.title')} />
+          <Card dense>
+            {[...rounds].reverse().map((round, index) => (
+              <Fragment key={round.round}>
+                {index > 0 && <Divider />}
+                <Round round={round} />
+              </Fragment>
+            ))}
+          </Card>
+        </>
+      )}
+      {rounds.length + inspections.length + moveInNotes.length > 0 && <ReportButton moveOut={moveOut} />}
+    </>
+  );
+}

@@ -1,0 +1,125 @@
+import { useState } from 'react';
+import { Button, Card, Pill, Row, Stack, Text } from '../../../components';
+import { useIsRoomy } from '../useIsRoomy';
+import { useMoveOutText } from '../useMoveOutText';
+import { ConditionPill } from './ConditionPill';
+import { ItemViewer } from './ItemViewer';
+import { MoveInNotes, Note } from './Note';
+import { PhotoPair } from './PhotoPair';
+
+function Remarks({ row: { item, answer, replaced, moveInNotes, lateNotes } }) {
+  const { t, format, quote } = useMoveOutText();
+  const otherAnswer = ({ id, condition, comment, dispute, photoKeys }, icon, title) => (
+    <Note
+      key={id}
+      {...{ item, icon, photoKeys }}
+      title={`${title} · ${t(`status.${condition}`)}`}
+      comment={[comment, dispute].filter(Boolean).join('\n')}
+    />
+  );
+  return (
+    <>
+      {Boolean(answer?.comment) && <Text>{quote(answer.comment)}</Text>}
+      {Boolean(answer?.dispute) && (
+        <Note
+          icon="comment-alert-outline"
+          tone="purple"
+          title={t('moveOut.review.disputed')}
+          comment={answer.dispute}
+        />
+      )}
+      <MoveInNotes item={item} notes={moveInNotes} />
+      {replaced && otherAnswer(replaced, 'history', t('moveOut.history.round', { round: replaced.round }))}
+      {lateNotes.map((note) =>
+        otherAnswer(
+          note,
+          'clock-outline',
+          t('moveOut.review.lateNote', { round: note.round, time: format.dayAndTime(note.at) }),
+        ),
+      )}
+    </>
+  );
+}
+
+/** All that is known about one item. `flag` is the reviewer's control, and `action` any further one. */
+export function ItemEvidence({ row, photoDates, flag, action }) {
+  const { t, photoDate } = useMoveOutText();
+  const isRoomy = useIsRoomy();
+  const [isComparing, setComparing] = useState(false);
+  const { item, answer, replaced, flaggedIn } = row;
+  const photos = answer?.photoKeys ?? [];
+  const author = answer?.byRole === 'staff' ? t('moveOut.review.byStaff') : t('moveOut.review.byResident');
+  const compare = () => setComparing(true);
+
+  const heading = (
+    <Stack gap={4} style={{ flexGrow: 1, flexShrink: 1, flexBasis: isRoomy ? 'auto' : 130 }}>
+      <Row wrap gap={6}>
+        <Text variant="rowTitle" heading={3}>
+          {item.label}
+        </Text>
+        <ConditionPill condition={answer?.condition} />
+        {replaced && <Pill icon="swap-horizontal" tone="blue" label={t('moveOut.review.changed')} />}
+      </Row>
+      <Text variant="caption">
+        {[item.area, flaggedIn && t('moveOut.review.flaggedIn', { round: flaggedIn })]
+          .filter(Boolean)
+          .join(' · ')}
+      </Text>
+    </Stack>
+  );
+  const pair = (
+    <PhotoPair
+      {...{ item, photos }}
+      title={author}
+      date={photoDate(photoDates, photos[0])}
+      aspectRatio={4 / 3}
+      onOpen={compare}
+    />
+  );
+
+  return (
+    <Card dense role="group" aria-label={item.label}>
+      {isRoomy ? (
+        <Row gap={16} align="stretch">
+          <Stack style={{ flex: 1.8 }}>{pair}</Stack>
+          <Stack grow gap={8} style={{ justifyContent: 'space-between' }}>
+            <Stack gap={8}>
+              {heading}
+              <Remarks row={row} />
+            </Stack>
+            <Row wrap>
+              {flag}
+              {photos.length > 0 && item.referencePhotoKey && (
+                <Button
+                  grow
+                  variant="outline"
+                  icon="compare"
+                  label={t('moveOut.item.compare')}
+                  onPress={compare}
+                />
+              )}
+              {action}
+            </Row>
+          </Stack>
+        </Row>
+      ) : (
+        <>
+          <Row wrap>
+            {heading}
+            {flag}
+          </Row>
+          {pair}
+          <Remarks row={row} />
+          {action}
+        </>
+      )}
+      {isComparing && (
+        <ItemViewer
+          item={item}
+          photos={photos.map((photo) => ({ photo, caption: `${author} · ${photoDate(photoDates, photo)}` }))}
+          onClose={() => setComparing(false)}
+        />
+      )}
+    </Card>
+  );
+}

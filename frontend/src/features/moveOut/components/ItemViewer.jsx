@@ -1,0 +1,14 @@
+import { Comparison, PhotoViewer } from '../../checklists';
+import { useMoveOutText } from '../useMoveOutText';
+
+/** Full screen: `photos` against the item's reference, or whichever of the two there is. */
+export function ItemViewer({ item, title = item.label, photos, index = 0, onClose }) {
+  const { t, referenceDate } = useMoveOutText();
+  const reference = item?.referencePhotoKey && {
+    photo: item.referencePhotoKey,
+    caption: `${t('moveOut.item.referenceShort')} · ${referenceDate(item)}`,
+  };
+  const shared = { visible: true, title, initialIndex: index, onClose };
+  if (reference && photos.length > 0) return <Comparison {...shared} reference={reference} photos={photos} />;
+  return <PhotoViewer {...shared} photos={reference ? [reference] : photos} />;
+}

@@ -1,0 +1,145 @@
+import { ScrollView, View } from 'react-native';
+import { Avatar, Banner, Button, Pill, QueryState, Row, Stack, Text } from '../../../components';
+import { hasContent, StaleNotice } from '../../../components/QueryState';
+import { usePageInsets } from '../../../components/scrolling';
+import { useSession } from '../../../contexts/SessionContext';
+import { useStyles } from '../../../contexts/ThemeContext';
+import { useDecision } from '../useDecision';
+import { useIsRoomy } from '../useIsRoomy';
+import { useMoveOut } from '../useMoveOut';
+import { useMoveOutText } from '../useMoveOutText';
+import { DecisionFooter } from './DecisionFooter';
+import { Evidence } from './Evidence';
+import { History, Inspections } from './History';
+import { Note } from './Note';
+import { StuckNotice } from './SendingState';
+import { DefectButton, StaffTools } from './StaffTools';
+import { StatusCard } from './StatusCard';
+import { WaitingCard } from './WaitingCard';
+
+const WIDEST = 1040;
+
+function Heading({ moveOut: { stay, status, rounds, leavesAt } }) {
+  const { t, format, leaving } = useMoveOutText();
+  const isRoomy = useIsRoomy();
+  const isSubmitted = status === 'submitted';
+  const facts = [
+    `${stay.propertyName} ${stay.roomLabel}`,
+    format.period(stay.start, stay.end),
+    isSubmitted && leavesAt && leaving(leavesAt),
+  ];
+  return (
+    <Row gap={12}>
+      <Avatar name={stay.userName} />
+      <Stack gap={0} grow>
+        <Text variant={isRoomy ? 'title' : 'rowTitle'} heading={2}>
+          {isRoomy ? `${t('moveOut.title')} · ${stay.userName}` : stay.userName}
+        </Text>
+        <Text variant="secondary">{facts.filter(Boolean).join(' · ')}</Text>
+      </Stack>
+      {isSubmitted && <Pill icon="history" label={t('moveOut.history.round', { round: rounds.length })} />}
+    </Row>
+  );
+}
+
+function Standing({ moveOut, decision }) {
+  const { t } = useMoveOutText();
+  const { stay, status, waitingSubmit } = moveOut;
+  const { note } = decision.form.values;
+  if (waitingSubmit) return <WaitingCard moveOut={moveOut} />;
+  if (decision.isOpen) {
+    return (
+      decision.isEarly && (
+        <Banner tone="amber" message={t('moveOut.review.stillThere', { name: stay.userName })} />
+      )
+    );
+  }
+  if (status === 'submitted')
+    return <Banner message={t('moveOut.review.companyDecides', { company: stay.companyName })} />;
+  return (
+    <>
+      <StatusCard moveOut={moveOut} />
+      {Boolean(note) && !decision.form.isSubmitting && (
+        <Note icon="pencil-outline" title={t('moveOut.review.unsentNote')} comment={note} />
+      )}
+    </>
+  );
+}
+
+function FlagButton({ item, decision }) {
+  const { t } = useMoveOutText();
+  const isFlagged = decision.flags.includes(item.id);
+  return (
+    <Button
+      role="checkbox"
+      aria-checked={isFlagged}
+      grow={useIsRoomy()}
+      variant={isFlagged ? 'danger' : 'outline'}
+      icon={isFlagged ? 'flag' : 'flag-outline'}
+      label={isFlagged ? t('moveOut.review.flagged') : t('moveOut.review.flag')}
+      onPress={() => decision.toggleFlag(item.id)}
+    />
+  );
+}
+
+function Review({ moveOut, query, column, onDecided }) {
+  const styles = useStyles(makeStyles);
+  const isStaff = useSession().user.role === 'staff';
+  const decision = useDecision(moveOut, onDecided);
+  const controlsFor = (row) => ({
+    flag: decision.isOpen && <FlagButton item={row.item} decision={decision} />,
+    action: isStaff && row.answer && row.answer.condition !== 'ok' && (
+      <DefectButton moveOut={moveOut} row={row} />
+    ),
+  });
+
+  return (
+    <View style={styles.pane}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[column, styles.content]}
+      >
+        <StaleNotice query={query} />
+        <Heading moveOut={moveOut} />
+        <StuckNotice moveOut={moveOut} />
+        <Standing moveOut={moveOut} decision={decision} />
+        {isStaff && <StaffTools moveOut={moveOut} />}
+        <Inspections moveOut={moveOut} />
+        <Evidence moveOut={moveOut} flags={decision.isOpen ? decision.flags : []} controlsFor={controlsFor} />
+        <History moveOut={moveOut} />
+      </ScrollView>
+      {decision.isOpen && (
+        <View style={styles.footer}>
+          <Stack gap={6} style={column}>
+            <DecisionFooter decision={decision} name={moveOut.stay.userName} />
+          </Stack>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** A contact's or staff member's view of a move-out. It fills its parent, and scrolls above its own footer. */
+export function MoveOutReview({ stayId, onDecided }) {
+  const styles = useStyles(makeStyles);
+  const column = { ...usePageInsets().column, maxWidth: WIDEST };
+  const { query, moveOut } = useMoveOut(stayId);
+  if (hasContent(query)) return <Review key={stayId} {...{ moveOut, query, column, onDecided }} />;
+  return (
+    <View style={[styles.pane, column, styles.content]}>
+      <QueryState query={query} />
+    </View>
+  );
+}
+
+const makeStyles = ({ colors }) => ({
+  pane: { flex: 1 },
+  content: { gap: 12, paddingVertical: 16 },
+  footer: {
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { Icon, Row, Stack, Text, Touchable } from '../../../components';
+import { Photo } from '../../../components/photos';
+import { useStyles, useTheme } from '../../../contexts/ThemeContext';
+import { EntryPill } from '../../settings';
+import { useMoveOutText } from '../useMoveOutText';
+import { ItemViewer } from './ItemViewer';
+import { THUMBNAIL } from './Thumbnails';
+
+/** Something said about an item or the room, with its photos: a move-in note, a dispute, an inspection. */
+export function Note({ item, icon, tone = 'neutral', title, comment, photoKeys = [], entry }) {
+  const styles = useStyles(makeStyles);
+  const { tones } = useTheme();
+  const { t, quote } = useMoveOutText();
+  const [opened, setOpened] = useState(null);
+
+  return (
+    <Stack gap={6} style={[styles.note, { backgroundColor: tones[tone].bg }]}>
+      <Row gap={6}>
+        <Icon name={icon} tone={tone} size={16} />
+        <Text variant="pill" tone={tone}>
+          {title}
+        </Text>
+      </Row>
+      {Boolean(comment) && <Text>{quote(comment)}</Text>}
+      {photoKeys.length > 0 && (
+        <Row gap={6} wrap>
+          {photoKeys.map((photo, index) => (
+            <Touchable
+              key={photo}
+              aria-label={`${title}: ${t('outbox.photos.numbered', { number: index + 1 })}`}
+              onPress={() => setOpened(index)}
+            >
+              <Photo photo={photo} style={THUMBNAIL} />
+            </Touchable>
+          ))}
+        </Row>
+      )}
+      {entry && <EntryPill entry={entry} />}
+      {opened !== null && (
+        <ItemViewer
+          item={item}
+          title={item?.label ?? title}
+          photos={photoKeys.map((photo) => ({ photo, caption: title }))}
+          index={opened}
+          onClose={() => setOpened(null)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+export function MoveInNotes({ item, notes }) {
+  const { t, format } = useMoveOutText();
+  return notes.map(({ id, at, isLate, comment, photoKeys, entry }) => {
+    const date = format.date(at);
+    const title = isLate ? t('moveOut.moveIn.notedLate', { date }) : t('moveOut.moveIn.noted', { date });
+    return (
+      <Note key={id} icon="home-import-outline" tone="blue" {...{ item, title, comment, photoKeys, entry }} />
+    );
+  });
+}
+
+const makeStyles = ({ radius }) => ({ note: { padding: 10, borderRadius: radius.control } });

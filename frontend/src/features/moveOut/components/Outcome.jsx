@@ -1,0 +1,95 @@
+import { hasChanged } from '@tenant-housing/common/rules/moveOuts';
+import { Button, Card, ListCard, ListRow, Screen, SectionHeader } from '../../../components';
+import { StaleNotice } from '../../../components/QueryState';
+import { useAnswers } from '../useAnswers';
+import { useMoveOutText } from '../useMoveOutText';
+import { Evidence } from './Evidence';
+import { History, Inspections } from './History';
+import { ItemRow } from './ItemRow';
+import { StuckNotice } from './SendingState';
+import { StatusCard } from './StatusCard';
+import { WaitingCard } from './WaitingCard';
+
+function Frame({ moveOut, query, footer, children }) {
+  const { t, place } = useMoveOutText();
+  return (
+    <Screen
+      title={t('moveOut.title')}
+      subtitle={place(moveOut.stay)}
+      footer={footer}
+      onRefresh={query.refetch}
+    >
+      <StaleNotice query={query} />
+      <StuckNotice moveOut={moveOut} />
+      {moveOut.waitingSubmit ? <WaitingCard moveOut={moveOut} /> : <StatusCard moveOut={moveOut} />}
+      <Inspections moveOut={moveOut} />
+      {children}
+      <History moveOut={moveOut} />
+    </Screen>
+  );
+}
+
+/** What a resident sees while there is nothing to fill in. */
+export function Outcome({ moveOut, query }) {
+  return (
+    <Frame moveOut={moveOut} query={query}>
+      <Evidence moveOut={moveOut} />
+    </Frame>
+  );
+}
+
+/** A returned move-out opens on the note and the flagged items. */
+export function Returned({ moveOut, query, navigation }) {
+  const { t, format } = useMoveOutText();
+  const { stayId, stay, items, rounds, flaggedItemIds } = moveOut;
+  const { answerOf } = useAnswers(moveOut);
+  const flagged = items.filter((item) => flaggedItemIds.includes(item.id));
+  const toFix = flagged.filter((item) => {
+    const returned = rounds.at(-1).answers.find((answer) => answer.itemId === item.id);
+    return !answerOf(item).dispute && !hasChanged(answerOf(item), returned);
+  });
+
+  const onward =
+    toFix.length > 0
+      ? {
+          label: t('moveOut.returned.fix', { count: toFix.length }),
+          onPress: () => navigation.navigate('MoveOutItem', { stayId, itemId: toFix[0].id }),
+        }
+      : {
+          label: t('moveOut.returned.toSummary'),
+          onPress: () => navigation.navigate('MoveOutSummary', { stayId }),
+        };
+
+  return (
+    <Frame moveOut={moveOut} query={query} footer={<Button size="large" {...onward} />}>
+      {flagged.length > 0 && (
+        <>
+          <SectionHeader
+            title={t('moveOut.returned.flaggedItems')}
+            detail={t('moveOut.returned.stayEnds', { date: format.day(stay.end) })}
+          />
+          <ListCard>
+            {flagged.map((item) => (
+              <ItemRow
+                key={item.id}
+                {...{ stayId, item }}
+                answer={answerOf(item)}
+                detail={item.area}
+                isFlagged={toFix.includes(item)}
+              />
+            ))}
+          </ListCard>
+        </>
+      )}
+      <Card flush>
+        <ListRow
+          icon="format-list-checks"
+          tone="green"
+          title={t('moveOut.returned.allItems')}
+          subtitle={t('moveOut.returned.answersKept')}
+          onPress={() => navigation.navigate('MoveOutChecklist', { stayId })}
+        />
+      </Card>
+    </Frame>
+  );
+}

@@ -1,0 +1,67 @@
+import { moveOutOpensOn } from '@tenant-housing/common/rules/stays';
+import { Card, Icon, Row, Text } from '../../../components';
+import { useSession } from '../../../contexts/SessionContext';
+import { STATUS_LOOKS } from '../looks';
+import { useMoveOutText } from '../useMoveOutText';
+
+function wordsFor(
+  { status, stay, rounds, items, answerTo, overdue },
+  isResident,
+  { t, format, quote, decider },
+) {
+  const latest = rounds.at(-1);
+  const when = () => `${decider(latest)} · ${format.dayAndTime(latest.decidedAt)}`;
+  const opensOn = format.date([stay.start, moveOutOpensOn(stay)].sort()[1]);
+
+  if (status === 'returned') return [quote(latest.note), when()];
+  if (status === 'approved') return [t('moveOut.status.approved'), when()];
+  if (status === 'submitted') {
+    return [
+      t('moveOut.status.waiting'),
+      t('moveOut.status.sentAt', { time: format.dayAndTime(latest.submittedAt) }),
+    ];
+  }
+  if (stay.closedAt) return [t('moveOut.status.closed'), t('moveOut.status.closedDetail')];
+  if (status === 'withdrawn')
+    return [t('moveOut.status.extended'), t('moveOut.status.opensOn', { date: opensOn })];
+  if (isResident) return [t('moveOut.status.opensOn', { date: opensOn }), t('moveOut.status.reminder')];
+
+  const progress = t('moveOut.checklist.progress', {
+    answered: Object.keys(answerTo).length,
+    total: items.length,
+  });
+  return [
+    overdue ? t('moveOut.status.overdue', { date: format.day(stay.end) }) : t('moveOut.status.notSubmitted'),
+    stay.moveOutStatus ? progress : t('moveOut.status.notStarted'),
+  ];
+}
+
+/** Where the move-out stands, with the decision and who made it. */
+export function StatusCard({ moveOut }) {
+  const text = useMoveOutText();
+  const { t } = text;
+  const { user } = useSession();
+  const { status, rounds, overdue } = moveOut;
+  const { icon, tone } = overdue ? { icon: 'clock-alert-outline', tone: 'red' } : STATUS_LOOKS[status];
+  const [headline, detail] = wordsFor(moveOut, user.role === 'resident', text);
+  const labels = [
+    overdue && t('status.overdue'),
+    status !== 'draft' && t(`status.${status}`),
+    status !== 'draft' && rounds.length > 0 && t('moveOut.history.round', { round: rounds.length }),
+  ].filter(Boolean);
+
+  return (
+    <Card tone={tone} role="status" style={{ gap: 4 }}>
+      <Row gap={6}>
+        <Icon name={icon} tone={tone} size={18} />
+        <Text weight="semibold" tone={tone}>
+          {labels.join(' · ') || t('moveOut.title')}
+        </Text>
+      </Row>
+      <Text variant={headline.length > 80 ? 'section' : 'title'}>{headline}</Text>
+      <Text variant="secondary" tone={tone}>
+        {detail}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,2 @@
+export { MoveOutReview } from './components/MoveOutReview';
+export { usePrefetchMoveOut } from './usePrefetchMoveOut';

@@ -1,0 +1,13 @@
+export const CONDITION_LOOKS = {
+  ok: { icon: 'check-circle', tone: 'green' },
+  damaged: { icon: 'alert', tone: 'amber' },
+  missing: { icon: 'close-circle', tone: 'red' },
+};
+
+export const STATUS_LOOKS = {
+  draft: { icon: 'clipboard-text-outline', tone: 'neutral' },
+  submitted: { icon: 'send-outline', tone: 'blue' },
+  returned: { icon: 'undo', tone: 'amber' },
+  approved: { icon: 'check-circle', tone: 'green' },
+  withdrawn: { icon: 'calendar-arrow-right', tone: 'neutral' },
+};

@@ -1,0 +1,46 @@
+import { inspectionInput } from '@tenant-housing/common/rules/inputs/moveOuts';
+import { Banner, Button, Screen, TextField } from '../../../components';
+import { PhotoField } from '../../../components/photos';
+import { useText } from '../../../contexts/LanguageContext';
+import { enqueue } from '../../../services/outbox';
+import { useForm } from '../../../services/useForm';
+import { WithMoveOut } from '../components/WithMoveOut';
+import { useMoveOutText } from '../useMoveOutText';
+
+function Inspection({ moveOut: { stayId, stay }, navigation }) {
+  const { t, errorText, place } = useMoveOutText();
+  const form = useForm({
+    schema: inspectionInput,
+    initial: { comment: '', photoKeys: [] },
+    draftKey: `inspection:${stayId}`,
+  });
+
+  async function send() {
+    const queue = (inspection) => enqueue('inspection', { stayId, ...inspection }, { label: place(stay) });
+    if (await form.submit(queue)) navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={t('moveOut.inspection.add')}
+      subtitle={place(stay)}
+      footer={
+        <Button size="large" label={t('moveOut.inspection.save')} busy={form.isSubmitting} onPress={send} />
+      }
+    >
+      <PhotoField optional label={t('outbox.photos.title')} {...form.photoField('photoKeys')} />
+      <TextField
+        multiline
+        label={t('moveOut.inspection.findings')}
+        hint={t('moveOut.inspection.hint')}
+        {...form.field('comment')}
+      />
+      {form.error && <Banner tone="red" message={errorText(form.error)} />}
+    </Screen>
+  );
+}
+
+export function InspectionScreen(props) {
+  const { t } = useText();
+  return <WithMoveOut {...props} title={t('moveOut.inspection.add')} screen={Inspection} />;
+}

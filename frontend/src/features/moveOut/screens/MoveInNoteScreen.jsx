@@ -1,0 +1,49 @@
+import { moveInNoteInput } from '@tenant-housing/common/rules/inputs/moveOuts';
+import { Banner, Button, Field, Screen, TextField } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { enqueue } from '../../../services/outbox';
+import { useForm } from '../../../services/useForm';
+import { PhotoEditor } from '../components/PhotoEditor';
+import { WithMoveOut } from '../components/WithMoveOut';
+
+function MoveInNote({ moveOut: { stayId, photoDates }, item, navigation }) {
+  const { t, errorText } = useText();
+  const form = useForm({
+    schema: moveInNoteInput,
+    initial: { itemId: item.id, comment: '', photoKeys: [] },
+    draftKey: `moveInNote:${stayId}:${item.id}`,
+  });
+  const { value: photos, owner, onChange, problem } = form.photoField('photoKeys');
+
+  async function send() {
+    const queue = (note) => enqueue('moveInNote', { stayId, ...note }, { label: item.label });
+    if (await form.submit(queue)) navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={item.label}
+      subtitle={item.area}
+      footer={
+        <Button size="large" label={t('moveOut.moveIn.save')} busy={form.isSubmitting} onPress={send} />
+      }
+    >
+      <Field error={problem && t('outbox.photos.needed')}>
+        <PhotoEditor {...{ item, photos, photoDates, owner, onChange }} />
+      </Field>
+      <TextField
+        multiline
+        optional
+        label={t('moveOut.moveIn.whatDiffers')}
+        hint={t('moveOut.moveIn.hint')}
+        {...form.field('comment')}
+      />
+      {form.error && <Banner tone="red" message={errorText(form.error)} />}
+    </Screen>
+  );
+}
+
+export function MoveInNoteScreen(props) {
+  const { t } = useText();
+  return <WithMoveOut {...props} title={t('moveOut.moveIn.title')} screen={MoveInNote} />;
+}

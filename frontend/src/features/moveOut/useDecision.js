@@ -1,0 +1,66 @@
+import { returnInput } from '@tenant-housing/common/rules/inputs/moveOuts';
+import { isStillLivingThere } from '@tenant-housing/common/rules/moveOuts';
+import { showToast, useConfirm } from '../../components';
+import { useText } from '../../contexts/LanguageContext';
+import { useMoveOutStep } from '../../services/moveOuts';
+import { serverNow } from '../../services/serverClock';
+import { useForm } from '../../services/useForm';
+import { useToday } from '../../services/useToday';
+
+/** A reviewer's note and flags, which are a draft until the round is decided, and the two ways to decide it. */
+export function useDecision({ stayId, stay, status, canDecide, rounds, leavesAt }, onDecided) {
+  const { t, errorText } = useText();
+  const confirm = useConfirm();
+  const today = useToday();
+  const round = rounds.length;
+  const approval = useMoveOutStep(stayId, 'approve');
+  const giveBack = useMoveOutStep(stayId, 'return');
+  const form = useForm({
+    schema: returnInput,
+    initial: { round, note: '', flaggedItemIds: [] },
+    draftKey: `moveOutReview:${stayId}:${round}`,
+  });
+  const flags = form.values.flaggedItemIds;
+  const isEarly = isStillLivingThere({ leavesAt, end: stay.end }, { now: serverNow(), today });
+  const name = stay.userName;
+
+  async function returnIt() {
+    if (!(await form.submit(giveBack.run))) return false;
+    showToast(t('moveOut.review.returnedToast', { name }));
+    onDecided?.();
+    return true;
+  }
+
+  async function approve() {
+    const isConfirmed = await confirm({
+      title: t('moveOut.review.approveTitle'),
+      message: isEarly ? t('moveOut.review.stillThere', { name }) : t('moveOut.review.approveEffect'),
+      confirmLabel: t('moveOut.review.approveConfirm'),
+      danger: isEarly,
+    });
+    if (!isConfirmed) return;
+    try {
+      await approval.run({ round });
+    } catch (error) {
+      showToast(errorText(error), { tone: 'red' });
+      return;
+    }
+    await form.reset();
+    showToast(t('moveOut.review.approvedToast', { name }));
+    onDecided?.();
+  }
+
+  return {
+    isOpen: status === 'submitted' && canDecide,
+    isEarly,
+    form,
+    flags,
+    toggleFlag: (id) =>
+      form.set({
+        flaggedItemIds: flags.includes(id) ? flags.filter((other) => other !== id) : [...flags, id],
+      }),
+    returnIt,
+    approve,
+    isApproving: approval.isPending,
+  };
+}
