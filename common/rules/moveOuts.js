@@ -7,12 +7,16 @@ export const MOVE_OUT_STATUSES = ['draft', 'submitted', 'returned', 'approved', 
 const MOVE_IN_CHECK_LASTS = 48 * HOUR;
 
 /** "Check your room" is offered from the first opening of Home during the stay. */
-export const isMoveInCheckOpen = ({ firstOpenedAt, closedAt }, now) =>
-  Boolean(firstOpenedAt) && !closedAt && later(now, -MOVE_IN_CHECK_LASTS) < firstOpenedAt;
+export const moveInCheckEndsAt = (stay) => later(stay.firstOpenedAt, MOVE_IN_CHECK_LASTS);
+
+export const isMoveInCheckOpen = (stay, now) =>
+  Boolean(stay.firstOpenedAt) && !stay.closedAt && new Date(now) < new Date(moveInCheckEndsAt(stay));
+
+export const firstMoveOutDay = (stay) => [stay.start, moveOutOpensOn(stay)].sort()[1];
 
 /** Staff may fill one in at any time, and a resident may go on with one that has been started. */
 export const mayStartMoveOut = (role, stay, today) =>
-  role === 'staff' || Boolean(stay.moveOutStatus) || (today >= stay.start && today >= moveOutOpensOn(stay));
+  role === 'staff' || Boolean(stay.moveOutStatus) || today >= firstMoveOutDay(stay);
 
 export const takesAnswers = (status) => status !== 'submitted' && status !== 'approved';
 
@@ -27,5 +31,5 @@ export const hasChanged = (answer, earlier) =>
 /** `leavesAt` is an instant, or a date that lasts to its end. With no answer, the stay's last day counts. */
 export function isStillLivingThere({ leavesAt, end }, { now, today }) {
   if (today > end) return false;
-  return leavesAt?.includes('T') ? leavesAt > later(now, 0) : (leavesAt ?? end) >= today;
+  return leavesAt?.includes('T') ? new Date(leavesAt) > new Date(now) : (leavesAt ?? end) >= today;
 }

@@ -1,5 +1,9 @@
-import { isException, mayStartMoveOut, takesAnswers } from '@tenant-housing/common/rules/moveOuts';
-import { moveOutOpensOn } from '@tenant-housing/common/rules/stays';
+import {
+  firstMoveOutDay,
+  isException,
+  mayStartMoveOut,
+  takesAnswers,
+} from '@tenant-housing/common/rules/moveOuts';
 import { newId, updateRow } from '../../database/rows.js';
 import { found, Refusal } from '../../errors.js';
 import { publish } from '../../events/hints.js';
@@ -26,7 +30,7 @@ async function begin(call, moveOut) {
   if (!takesAnswers(status)) throw new Refusal('round_closed');
   if (stay.closedAt) throw new Refusal('stay_closed');
   if (!mayStartMoveOut(call.user.role, stay, call.today)) {
-    throw new Refusal('move_out_not_open', { date: [stay.start, moveOutOpensOn(stay)].sort()[1] });
+    throw new Refusal('move_out_not_open', { date: firstMoveOutDay(stay) });
   }
 
   const items = await storeChecklist(call, stay);

@@ -1,4 +1,4 @@
-import { moveOutOpensOn } from '@tenant-housing/common/rules/stays';
+import { firstMoveOutDay } from '@tenant-housing/common/rules/moveOuts';
 import { Card, Icon, Row, Text } from '../../../components';
 import { useSession } from '../../../contexts/SessionContext';
 import { STATUS_LOOKS } from '../looks';
@@ -11,7 +11,7 @@ function wordsFor(
 ) {
   const latest = rounds.at(-1);
   const when = () => `${decider(latest)} · ${format.dayAndTime(latest.decidedAt)}`;
-  const opensOn = format.date([stay.start, moveOutOpensOn(stay)].sort()[1]);
+  const opensOn = format.date(firstMoveOutDay(stay));
 
   if (status === 'returned') return [quote(latest.note), when()];
   if (status === 'approved') return [t('moveOut.status.approved'), when()];
