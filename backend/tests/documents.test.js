@@ -89,3 +89,43 @@ test('a signature’s picture is for its owner and staff', async () => {
   );
   assert.deepEqual(await Promise.all(statuses), [200, 200, 404]);
 });
+
+test('staff see who has signed the current version and who has not', async () => {
+  const { resident: ewa, room } = await server.addCrew({ name: 'Ewa' });
+  const neighbouring = () => server.addRoom({ propertyId: room.propertyId });
+  await server.addResident(await neighbouring(), { name: 'Adam', start: server.day(5), end: server.day(9) });
+  await server.addCrew({ name: 'Elsewhere' });
+  const document = await publish(room, { language: 'pl', translations: [textIn('da')] });
+  async function standing() {
+    const { signedCount, unsignedCount, texts } = await staff.get(`/documents/${document.id}/overview`);
+    const first = await staff.get(`/documents/${document.id}/unsigned?limit=1`);
+    const rest = first.next
+      ? (await staff.get(`/documents/${document.id}/unsigned?after=${first.next}`)).items
+      : [];
+    return [
+      texts.map(({ language }) => language),
+      signedCount,
+      unsignedCount,
+      [...first.items, ...rest].map(({ name }) => name),
+    ];
+  }
+
+  await ewa.post('/signatures', await signing(ewa, document));
+  assert.deepEqual(await standing(), [['pl', 'da'], 1, 1, ['Adam']]);
+  await staff.post(`/documents/${document.id}/versions`, textIn('en'));
+  assert.deepEqual(await standing(), [['en'], 0, 2, ['Adam', 'Ewa']]);
+  await refused(ewa.send('GET', `/documents/${document.id}/unsigned`), 404, 'not_found');
+});
+
+test('an archived document awaits nobody, stays with those who signed it, and returns with a new version', async () => {
+  const { resident: signer, room } = await server.addCrew();
+  const neighbour = await server.addResident(await server.addRoom({ propertyId: room.propertyId }));
+  const document = await publish(room);
+  await signer.post('/signatures', await signing(signer, document));
+
+  await staff.post(`/documents/${document.id}/archive`);
+  assert.deepEqual([await shownTo(signer), await shownTo(neighbour)], [[[1, 'da', 'signed']], []]);
+  assert.equal((await staff.get(`/documents/${document.id}/overview`)).unsignedCount, 0);
+  await staff.post(`/documents/${document.id}/versions`, textIn('da'));
+  assert.deepEqual(await shownTo(neighbour), [[2, 'da', 'pending']]);
+});

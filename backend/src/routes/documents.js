@@ -8,7 +8,13 @@ import { id, language } from '@tenant-housing/common/rules/inputs/fields';
 import { z } from 'zod';
 import { pageOf } from '../database/paging.js';
 import { read, write } from '../http/endpoints.js';
-import { addTranslation, createDocument, publishVersion } from '../services/documents/publishing.js';
+import { listAwaitedSigners, loadOverview } from '../services/documents/overview.js';
+import {
+  addTranslation,
+  archiveDocument,
+  createDocument,
+  publishVersion,
+} from '../services/documents/publishing.js';
 import { listDocuments, loadDocument } from '../services/documents/reading.js';
 import { loadSignature, signaturesWithNames, signDocument } from '../services/documents/signing.js';
 import { count, listOf, maybeText, pageQuery, text } from './replies/parts.js';
@@ -39,6 +45,12 @@ const documentReply = z.object({
   signature: signature.nullable(),
 });
 
+const overviewReply = documentReply.omit({ bodyMarkdown: true, status: true, signature: true }).extend({
+  texts: z.array(documentReply.pick({ language: true, title: true, bodyMarkdown: true })),
+  signedCount: count,
+  unsignedCount: count,
+});
+
 const readers = ['resident', 'staff'];
 const publishing = {
   roles: ['staff'],
@@ -65,6 +77,12 @@ export default [
     body: translationInput,
     run: addTranslation,
   }),
+  write('POST /documents/:id/archive', {
+    summary: 'Stop asking residents to sign a document',
+    ...publishing,
+    status: 200,
+    run: archiveDocument,
+  }),
   read('GET /documents', {
     summary: 'List documents, in the reader’s language where they have it',
     roles: readers,
@@ -78,6 +96,19 @@ export default [
     query: z.object({ language: language.optional() }),
     reply: documentReply,
     load: (call, input) => loadDocument(call, input.id, input.language),
+  }),
+  read('GET /documents/:id/overview', {
+    summary: 'The current version in every language, the original first, and how many have signed it',
+    roles: ['staff'],
+    reply: overviewReply,
+    load: loadOverview,
+  }),
+  read('GET /documents/:id/unsigned', {
+    summary: 'List the present and coming residents who have not signed the current version',
+    roles: ['staff'],
+    query: pageQuery,
+    reply: listOf(z.object({ id: text, name: text, roomLabel: text })),
+    load: listAwaitedSigners,
   }),
   write('POST /signatures', {
     summary: 'Sign a version of a document',

@@ -3,6 +3,7 @@ import { found, invalidField } from '../../errors.js';
 import { publish } from '../../events/hints.js';
 import { notify } from '../../events/notices.js';
 import { loadProperty } from '../places/properties.js';
+import { residentsOf } from './overview.js';
 import { textForReader } from './reading.js';
 
 /** Texts are only ever added: what someone has signed stays as it was. */
@@ -15,24 +16,12 @@ async function addTexts({ db, now }, { id: documentId, version }, texts) {
   if (Number(added) !== texts.length) throw invalidField('language', 'taken');
 }
 
-const residentsOf = ({ db, today }, propertyId) =>
-  db
-    .selectFrom('stays')
-    .innerJoin('rooms', 'rooms.id', 'stays.roomId')
-    .innerJoin('users', 'users.id', 'stays.userId')
-    .select(['users.id', 'users.language'])
-    .distinct()
-    .where('rooms.propertyId', '=', propertyId)
-    .where('stays.closedAt', 'is', null)
-    .where('stays.end', '>=', today)
-    .execute();
-
 const announce = (call, id) => publish(call, 'status:changed', { staff: true }, { kind: 'document', id });
 
 async function addVersion(call, document, { title, language, bodyMarkdown, translations }) {
   const texts = [{ title, language, bodyMarkdown, isOriginal: 1 }, ...translations];
   await addTexts(call, document, texts);
-  for (const resident of await residentsOf(call, document.propertyId)) {
+  for (const resident of await residentsOf(call, document.propertyId).execute()) {
     await notify(call, resident.id, {
       text: 'documents.notices.toSign',
       params: { title: textForReader(texts, resident.language).title },
@@ -60,6 +49,17 @@ export async function publishVersion(call, input) {
   const version = document.version + 1;
   await updateRow(call.db, 'documents', document.id, { version, archivedAt: null });
   return addVersion(call, { ...document, version }, input);
+}
+
+/** Nobody is asked to sign it any more, until a new version brings it back. Those who have signed keep it. */
+export async function archiveDocument(call, { id }) {
+  const document = await lockDocument(call, id);
+  await updateRow(call.db, 'documents', id, { archivedAt: document.archivedAt ?? call.now });
+  for (const resident of await residentsOf(call, document.propertyId).execute()) {
+    publish(call, 'status:changed', { userId: resident.id }, { kind: 'document', id });
+  }
+  announce(call, id);
+  return id;
 }
 
 export async function addTranslation(call, { id, version, title, language, bodyMarkdown }) {

@@ -1,0 +1,47 @@
+import { Card, ErrorState, QueryState, Row, Screen, SkeletonList, Text } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { useOwnDocuments } from '../../../services/documents';
+import { DocumentPill } from '../components/DocumentPill';
+import { DocumentText } from '../components/DocumentText';
+import { SignatureCard } from '../components/SignatureCard';
+import { SignatureForm } from '../components/SignatureForm';
+
+function Reader({ document }) {
+  const { t } = useText();
+  const { propertyName: property, version, language } = document;
+  return (
+    <>
+      <Row wrap justify="space-between">
+        <Text variant="secondary">{t('documents.placeAndVersion', { property, version })}</Text>
+        <DocumentPill document={document} />
+      </Row>
+      <Card>
+        <DocumentText markdown={document.bodyMarkdown} language={language} />
+      </Card>
+      {document.signature || document.waiting ? (
+        <SignatureCard document={document} />
+      ) : (
+        // Strokes drawn under one text must not be sent for another.
+        <SignatureForm key={`${document.id} ${version} ${language}`} document={document} />
+      )}
+    </>
+  );
+}
+
+export function DocumentScreen({ route }) {
+  const { t } = useText();
+  const query = useOwnDocuments();
+  const document = query.items.find(({ id }) => id === route.params.id);
+
+  function content() {
+    if (document) return <Reader document={document} />;
+    if (query.isFetching) return <SkeletonList />;
+    return <ErrorState error={query.error ?? { code: 'not_found' }} onRetry={query.refetch} />;
+  }
+
+  return (
+    <Screen title={document?.title ?? t('documents.title')}>
+      <QueryState query={query}>{content}</QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+// Whole lists as `{ value, label }` options, for staff's selects and filters.
+import { LIMITS } from '@tenant-housing/common/rules/limits';
+import { useEffect } from 'react';
+import { usePagedList } from './usePagedList';
+
+/** A `usePagedList` query that goes on until it has every page. */
+export function useWholeList(url, params, options) {
+  const query = usePagedList(url, { ...params, limit: LIMITS.page }, options);
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) fetchNextPage();
+  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+  return query;
+}
+
+export const asOptions = ({ items }) => items.map(({ id, name }) => ({ value: id, label: name }));
+
+export const useAllProperties = () => useWholeList('/properties');
+
+export const usePropertyOptions = () => asOptions(useAllProperties());
+export const useStaffOptions = (options) => asOptions(useWholeList('/users', { role: 'staff' }, options));
