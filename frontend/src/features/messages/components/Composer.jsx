@@ -1,0 +1,75 @@
+import { messageInput } from '@tenant-housing/common/rules/inputs/messages';
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Banner, IconButton, Row, TextField } from '../../../components';
+import { Photo, PickerProblem, usePhotoPicker } from '../../../components/photos';
+import { useText } from '../../../contexts/LanguageContext';
+import { useTheme } from '../../../contexts/ThemeContext';
+import { enqueue } from '../../../services/outbox';
+import { useForm } from '../../../services/useForm';
+import { TARGET } from '../../../styles/layout';
+
+const TALLEST_FIELD = 132;
+const FIELD_BORDERS = 2;
+
+export function Composer({ userId, outboxLabel, onQueued }) {
+  const { t, errorText } = useText();
+  const { colors } = useTheme();
+  const [textHeight, setTextHeight] = useState(0);
+  const draftKey = `message.${userId}`;
+  const form = useForm({
+    schema: messageInput,
+    initial: { threadUserId: userId, text: '', photoKey: null },
+    draftKey,
+  });
+  const picker = usePhotoPicker({ owner: draftKey, onPicked: ([photo]) => form.set({ photoKey: photo }) });
+  const { text, photoKey } = form.values;
+  const fieldHeight = Math.min(TALLEST_FIELD, Math.max(TARGET, text ? textHeight + FIELD_BORDERS : 0));
+
+  async function send() {
+    if (await form.submit((message) => enqueue('message', message, { label: outboxLabel }))) onQueued();
+  }
+
+  return (
+    <>
+      <PickerProblem picker={picker} />
+      {form.error && <Banner tone="red" message={errorText(form.error)} />}
+      {picker.isBusy && <ActivityIndicator aria-label={t('outbox.photos.saving')} color={colors.link} />}
+      {Boolean(photoKey) && (
+        <Row gap={4}>
+          <Photo photo={photoKey} label={t('messages.photo')} style={{ width: 64, height: 64 }} />
+          <IconButton
+            icon="close"
+            label={t('messages.removePhoto')}
+            onPress={() => form.set({ photoKey: null })}
+          />
+        </Row>
+      )}
+      <Row align="flex-end">
+        <Row gap={0} style={{ marginLeft: -10, marginRight: -4 }}>
+          <IconButton icon="camera-outline" label={t('outbox.photos.take')} onPress={picker.fromCamera} />
+          <IconButton icon="image-outline" label={t('outbox.photos.choose')} onPress={picker.fromLibrary} />
+        </Row>
+        <TextField
+          multiline
+          hideLabel
+          label={t('messages.message')}
+          placeholder={t('messages.message')}
+          {...form.field('text')}
+          // A browser's field does not grow with its text by itself.
+          onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
+          inputStyle={{ minHeight: fieldHeight, height: fieldHeight }}
+          style={{ flex: 1 }}
+        />
+        <IconButton
+          icon="send"
+          color="onBrand"
+          label={t('ui.send')}
+          disabled={picker.isBusy || !(text.trim() || photoKey)}
+          onPress={send}
+          style={{ backgroundColor: colors.brand }}
+        />
+      </Row>
+    </>
+  );
+}

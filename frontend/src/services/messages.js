@@ -1,0 +1,28 @@
+import { useWaiting } from './useOutbox';
+import { usePagedList } from './usePagedList';
+import { useResource } from './useResource';
+import { useWrite } from './useWrite';
+
+export const useThreads = (q) => usePagedList('/threads', { q: q || undefined });
+
+export const useResidentSearch = (q) =>
+  usePagedList('/users', { role: 'resident', q: q || undefined, limit: 20 }, { meta: { persist: false } });
+
+export const useUnreadMessages = () => useResource('/messages/unread').data?.count ?? 0;
+
+export const useMarkThreadRead = (userId) => useWrite((data) => ({ url: `/threads/${userId}/read`, data }));
+
+/** A thread's `messages`, newest first. Those still in the outbox come first, each with its `entry`. */
+export function useThread(userId, sender) {
+  const query = usePagedList(`/threads/${userId}/messages`);
+  const waiting = useWaiting('message', query, query.items)
+    .filter(({ payload }) => payload.threadUserId === userId)
+    .map((entry) => ({
+      ...entry.payload,
+      id: entry.clientId,
+      senderId: sender.id,
+      sentAt: entry.createdAt,
+      entry,
+    }));
+  return { query, name: query.data?.pages[0].name, messages: [...waiting.reverse(), ...query.items] };
+}
