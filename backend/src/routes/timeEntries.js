@@ -1,12 +1,20 @@
-import { date, id } from '@tenant-housing/common/rules/inputs/fields';
+import { date, id, language } from '@tenant-housing/common/rules/inputs/fields';
 import {
   clockStartInput,
   clockStopInput,
   timeCorrectionInput,
 } from '@tenant-housing/common/rules/inputs/timeEntries';
 import { z } from 'zod';
-import { read, write } from '../http/endpoints.js';
-import { correctEntry, listEntries, loadEntry, startClock, stopClock } from '../services/timeEntries.js';
+import { CSV_TYPE } from '../exports/csv.js';
+import { download, read, write } from '../http/endpoints.js';
+import {
+  correctEntry,
+  exportEntries,
+  listEntries,
+  loadEntry,
+  startClock,
+  stopClock,
+} from '../services/timeEntries.js';
 import { listOf, maybeText, pageQuery, stored, text } from './replies/parts.js';
 
 const roles = ['staff'];
@@ -55,5 +63,12 @@ export default [
     query: pageQuery.extend(entryFilters.shape),
     reply: listOf(entryReply),
     load: listEntries,
+  }),
+  download('GET /time-entries.csv', {
+    summary: 'Export the time entries that the same filters list',
+    roles,
+    type: CSV_TYPE,
+    query: entryFilters.extend({ language: language.optional() }),
+    load: exportEntries,
   }),
 ];

@@ -1,9 +1,12 @@
 // Entries carry the time of the tap, so they can arrive late and out of order. One person's entries never overlap.
-import { DAY, endOfDay, later, startOfDay } from '@tenant-housing/common/rules/dates';
+import { dateIn, DAY, endOfDay, later, MINUTE, startOfDay } from '@tenant-housing/common/rules/dates';
+import { minutesOf, timeIn } from '@tenant-housing/common/rules/timeClock';
 import { pageOf } from '../database/paging.js';
 import { lockRows, newId, updateRow } from '../database/rows.js';
 import { found, invalidField, Refusal } from '../errors.js';
 import { publish } from '../events/hints.js';
+import { csvStream } from '../exports/csv.js';
+import { textsFor } from '../texts.js';
 import { loadProperty } from './places/properties.js';
 
 const ownEntries = ({ db, user }) => db.selectFrom('timeEntries').selectAll().where('staffId', '=', user.id);
@@ -63,11 +66,23 @@ export async function stopClock(call, { endedAt = call.now }) {
   await endRunningEntry(call, endedAt);
 }
 
+/** A time is typed without seconds, so a start in the minute in which another entry ends means that end. */
+async function typedStart(call, id, startedAt) {
+  const previous = await ownEntries(call)
+    .where('id', '!=', id)
+    .where('endedAt', '>', startedAt)
+    .where('endedAt', '<', later(startedAt, MINUTE))
+    .orderBy('endedAt', 'desc')
+    .executeTakeFirst();
+  return previous?.endedAt ?? startedAt;
+}
+
 export async function correctEntry(call, { id, ...changes }) {
   await lockClock(call, { startedAt: changes.startedAt, endedAt: changes.endedAt });
   const entry = await loadEntry(call, id);
   if (entry.staffId !== call.user.id) throw new Refusal('forbidden');
-  const { propertyId, startedAt, endedAt } = { ...entry, ...changes };
+  const { propertyId, endedAt } = { ...entry, ...changes };
+  const startedAt = changes.startedAt ? await typedStart(call, id, changes.startedAt) : entry.startedAt;
   if (endedAt && endedAt < startedAt) throw invalidField('endedAt', 'end_before_start');
   await loadProperty(call, propertyId);
 
@@ -108,4 +123,28 @@ export function listEntries({ db, settings: { timeZone } }, { staffId, propertyI
   if (from) entries = entries.where('startedAt', '>=', startOfDay(timeZone, from));
   if (to) entries = entries.where('startedAt', '<', endOfDay(timeZone, to));
   return pageOf(entries, page, { startedAt: 'timeEntries.startedAt', id: 'timeEntries.id' }, 'desc');
+}
+
+const CSV_COLUMNS = ['person', 'property', 'start', 'end', 'minutes', 'correctedAt'];
+
+export async function exportEntries(call, { language = call.user.language, ...filters }) {
+  const { timeZone } = call.settings;
+  const { t } = await textsFor(language, timeZone);
+  const local = (instant) => instant && `${dateIn(timeZone, instant)} ${timeIn(timeZone, instant)}`;
+  const content = csvStream({
+    language,
+    headings: CSV_COLUMNS.map((column) => t(`today.columns.${column}`)),
+    loadPage: (page) => listEntries(call, { ...filters, ...page }),
+    rowsOf: (entry) => [
+      [
+        entry.staffName,
+        entry.propertyName,
+        local(entry.startedAt),
+        local(entry.endedAt),
+        entry.endedAt && minutesOf(entry),
+        local(entry.correctedAt),
+      ],
+    ],
+  });
+  return { content, fileName: 'time-entries.csv' };
 }

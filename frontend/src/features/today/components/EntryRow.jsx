@@ -1,0 +1,37 @@
+import { minutesOf } from '@tenant-housing/common/rules/timeClock';
+import { Avatar, ListRow, Pill, Text } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { EntryPill } from '../../settings';
+import { durationText } from '../durations';
+
+export function EntryRow({ entry, showsPerson, onPress }) {
+  const { t, format } = useText();
+  const { original } = entry;
+
+  function period({ startedAt, endedAt }) {
+    const formatEnd =
+      endedAt && format.date(endedAt) === format.date(startedAt) ? format.time : format.dayAndTime;
+    return `${format.time(startedAt)} – ${endedAt ? formatEnd(endedAt) : '…'}`;
+  }
+
+  return (
+    <ListRow
+      leading={showsPerson && <Avatar name={entry.staffName} />}
+      title={entry.propertyName}
+      subtitle={showsPerson ? `${period(entry)} · ${entry.staffName}` : period(entry)}
+      trailing={
+        entry.endedAt ? (
+          <Text weight="semibold">{durationText(t, minutesOf(entry))}</Text>
+        ) : (
+          <Pill tone="green" icon="timer-outline" label={t('today.clock.running')} />
+        )
+      }
+      onPress={onPress}
+    >
+      {original && (
+        <Text variant="caption">{t('today.entries.corrected', { period: period(original) })}</Text>
+      )}
+      {entry.tap && <EntryPill entry={entry.tap} />}
+    </ListRow>
+  );
+}

@@ -1,0 +1,65 @@
+import { fold } from '@tenant-housing/common/text/fold';
+import { useState } from 'react';
+import { Button, EmptyState, ListCard, ListRow, SearchBar, showToast, Text } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { startClock } from '../../../services/timeEntries';
+
+const SHOWN = 6;
+
+/** A Start button for each property, those last worked on first. The search runs on the device, so also offline. */
+export function PropertyStarts({ properties, entries, running }) {
+  const { t, errorText } = useText();
+  const [search, setSearch] = useState('');
+  // As the screen opened: rows that moved after a start would turn a double tap into a second start.
+  const [recentIds] = useState(() => entries.map(({ propertyId }) => propertyId).reverse());
+  const matches = properties
+    .filter(({ name, city }) => fold(`${name} ${city}`).includes(fold(search)))
+    .sort((one, other) => recentIds.lastIndexOf(other.id) - recentIds.lastIndexOf(one.id));
+
+  async function start(property) {
+    try {
+      await startClock(property);
+    } catch (error) {
+      showToast(errorText(error), { tone: 'red' });
+    }
+  }
+
+  function row(property) {
+    const isRunning = property.id === running?.propertyId;
+    const button = isRunning
+      ? { icon: 'timer-outline', label: t('today.clock.running'), disabled: true }
+      : {
+          icon: 'play',
+          label: t('today.clock.start'),
+          'aria-label': t('today.clock.startAt', { name: property.name }),
+        };
+    return (
+      <ListRow
+        key={property.id}
+        icon="office-building-outline"
+        tone={isRunning ? 'green' : 'neutral'}
+        title={property.name}
+        subtitle={property.city}
+        trailing={<Button variant="tonal" {...button} onPress={() => start(property)} />}
+      />
+    );
+  }
+
+  return (
+    <>
+      {properties.length > SHOWN && (
+        <SearchBar label={t('today.clock.search')} value={search} onChange={setSearch} />
+      )}
+      {matches.length > 0 ? (
+        <ListCard>{matches.slice(0, SHOWN).map(row)}</ListCard>
+      ) : (
+        <EmptyState icon="office-building-outline" title={t('today.clock.noProperty')} />
+      )}
+      {matches.length > SHOWN && (
+        <Text variant="secondary" align="center">
+          {t('today.clock.searchForMore')}
+        </Text>
+      )}
+    </>
+  );
+}

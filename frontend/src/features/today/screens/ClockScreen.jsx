@@ -1,0 +1,53 @@
+import { dateIn } from '@tenant-housing/common/rules/dates';
+import { minutesOf } from '@tenant-housing/common/rules/timeClock';
+import { Button, ListCard, QueryState, Screen, SectionHeader } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { useSession } from '../../../contexts/SessionContext';
+import { useClock } from '../../../services/timeEntries';
+import { useToday } from '../../../services/useToday';
+import { ClockCard } from '../components/ClockCard';
+import { EntryRow } from '../components/EntryRow';
+import { PropertyStarts } from '../components/PropertyStarts';
+import { durationText } from '../durations';
+import { useNow } from '../useNow';
+
+function TodaysEntries({ entries }) {
+  const { t } = useText();
+  const now = useNow();
+  const total = entries.reduce((sum, entry) => sum + minutesOf(entry, now), 0);
+  return (
+    <>
+      <SectionHeader title={t('today.title')} detail={durationText(t, total)} />
+      <ListCard>
+        {entries.map((entry) => (
+          <EntryRow key={entry.id} entry={entry} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+export function ClockScreen({ navigation }) {
+  const { t } = useText();
+  const { user, settings } = useSession();
+  const clock = useClock();
+  const today = useToday();
+  const todays = clock.entries.filter(({ startedAt }) => dateIn(settings.timeZone, startedAt) === today);
+
+  return (
+    <Screen title={t('today.clock.title')} onRefresh={clock.query.refetch}>
+      <ClockCard clock={clock} />
+      <SectionHeader title={t('today.clock.properties')} />
+      <QueryState query={clock.properties}>
+        {() => <PropertyStarts key={clock.query.isPending} {...clock} properties={clock.properties.items} />}
+      </QueryState>
+      {todays.length > 0 && <TodaysEntries entries={todays} />}
+      <Button
+        variant="outline"
+        icon="format-list-bulleted"
+        label={t('today.entries.title')}
+        onPress={() => navigation.navigate('TimeEntries', { staffId: user.id })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+import { usePagedList } from './usePagedList';
+
+export const useJobs = () => usePagedList('/today');
