@@ -1,0 +1,60 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { after, test } from 'node:test';
+import { startApp } from './support/app.js';
+import { assertAccessible } from './support/looking.js';
+
+const app = await startApp({ at: '2030-03-04T11:00:00Z' });
+after(app.stop);
+const [north] = [
+  await app.addProperty({ name: 'North House' }),
+  await app.addProperty({ name: 'South House' }),
+];
+
+const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+const entriesOf = async (worker) => (await worker.get(`/time-entries?staffId=${worker.id}`)).items.reverse();
+const stored = (page) => page.waitForResponse((reply) => reply.url().endsWith('/time-entries') && reply.ok());
+
+async function workerAtNorth() {
+  const worker = await app.addStaff();
+  await worker.post('/time-entries', { propertyId: north.id, startedAt: '2030-03-04T07:00:00Z' });
+  return worker;
+}
+
+test('acceptance check 10: starting property B closes the entry at A and opens one at B', async () => {
+  const worker = await workerAtNorth();
+  const page = await app.open(worker, '/today');
+  await page.getByText('Running since 08:00').waitFor();
+  await assertAccessible(page);
+  await button(page, 'Time clock').click();
+  await Promise.all([stored(page), button(page, 'Start at South House').click()]);
+  await button(page, 'Start at North House').waitFor();
+  await assertAccessible(page);
+
+  const [first, second] = await entriesOf(worker);
+  assert.deepEqual([first.propertyName, first.endedAt], ['North House', second.startedAt]);
+  assert.deepEqual([second.propertyName, second.endedAt], ['South House', null]);
+});
+
+test('a stop in the basement keeps the time of the tap, and the entry is corrected and exported', async () => {
+  const worker = await workerAtNorth();
+  const page = await app.open(worker, '/clock');
+  await button(page, 'Start at South House').waitFor();
+  await page.context().setOffline(true);
+  await button(page, 'Stop').click();
+  await page.getByText('The clock is stopped').filter({ visible: true }).waitFor();
+  app.clock.set('2030-03-04T15:00:00Z');
+  await page.context().setOffline(false);
+
+  await button(page, 'Time entries').click();
+  await button(page, /North House.*08:00 – 12:/).click();
+  await page.getByRole('textbox', { name: 'Start time' }).fill('7.75');
+  await button(page, 'Save').click();
+  await page.getByText('Enter a time, such as 07:30.').waitFor();
+  await page.getByRole('textbox', { name: 'Start time' }).fill('745');
+  await button(page, 'Save').click();
+  await button(page, /07:45 – 12:.*Corrected. Was 08:00 – 12:/).waitFor();
+
+  const [file] = await Promise.all([page.waitForEvent('download'), button(page, 'Export as CSV').click()]);
+  assert.match(await readFile(await file.path(), 'utf8'), /North House,2030-03-04 07:45,2030-03-04 12:/);
+});
