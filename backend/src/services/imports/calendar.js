@@ -2,10 +2,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { overlaps } from '@tenant-housing/common/rules/stays';
+import { groupBy } from '../../groupBy.js';
 import { visibleRooms } from '../../policies/places.js';
 import { visibleStays } from '../../policies/stays.js';
 import { conflictAmong } from '../stays/vacancy.js';
-import { addError, addNotice, groupBy } from './entries.js';
+import { addError, addNotice } from './entries.js';
 
 /** The caller's rooms in natural order, each with its open stays that reach `from`. */
 export async function loadCalendar({ db, user }, from) {

@@ -1,6 +1,7 @@
 import { Refusal } from '../../errors.js';
+import { groupBy } from '../../groupBy.js';
 import { book, hold, isFree, isFreeAfterChangeover, loadCalendar } from './calendar.js';
-import { addError, addNotice, groupBy, isSound, nameKey, toEntry } from './entries.js';
+import { addError, addNotice, isSound, nameKey, toEntry } from './entries.js';
 import { matchKnownStays } from './knownStays.js';
 import { checkOccupants, recognisePeople } from './occupants.js';
 import { proposeRooms } from './proposals.js';

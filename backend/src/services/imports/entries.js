@@ -25,14 +25,4 @@ export function checkCells(entry, schema, cells) {
 }
 
 /** Names as two lists spell them: "Nordvind A/S" is "nordvind a/s.", and "Værelse 2 A" is "vaerelse 2a". */
-export const nameKey = (name) => fold(name.normalize('NFKC')).replace(/[\s,]|[.]+$/g, '');
-
-export function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(item);
-  }
-  return groups;
-}
+export const nameKey = (name) => fold(name.normalize('NFKC')).replace(/[\s,'’`´]|[.]+$/g, '');

@@ -1,6 +1,7 @@
 // Matches the rows of a room list to the properties, companies and rooms there are. A new one has no `id` yet.
 import { listedRoomInput } from '@tenant-housing/common/rules/inputs/imports';
-import { addError, addNotice, checkCells, groupBy, isSound, nameKey } from './entries.js';
+import { groupBy } from '../../groupBy.js';
+import { addError, addNotice, checkCells, isSound, nameKey } from './entries.js';
 
 export const hasOccupant = ({ given }) => Boolean(given.name || given.email);
 

@@ -1,10 +1,11 @@
 import { occupantInput } from '@tenant-housing/common/rules/inputs/imports';
 import { LANGUAGES } from '@tenant-housing/common/rules/limits';
 import { overlaps } from '@tenant-housing/common/rules/stays';
+import { groupBy } from '../../groupBy.js';
 import { visibleStays } from '../../policies/stays.js';
 import { obstacleToInviting } from '../invites/people.js';
 import { staysWithNames } from '../stays/records.js';
-import { addError, addNotice, checkCells, groupBy, isSound, nameKey } from './entries.js';
+import { addError, addNotice, checkCells, isSound, nameKey } from './entries.js';
 
 const USUAL_LANGUAGE = 'en';
 

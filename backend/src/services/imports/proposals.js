@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { groupBy } from '../../groupBy.js';
 import { isFree } from './calendar.js';
-import { groupBy } from './entries.js';
 
 /** How many of the entries a property could take. It tries twice as many as it has rooms, and books nothing. */
 function capacity(rooms, entries) {

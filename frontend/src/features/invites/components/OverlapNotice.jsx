@@ -5,27 +5,25 @@ import { useText } from '../../../contexts/LanguageContext';
 /** Says who is in the way, from the `details` of a `stay_overlap` refusal, and offers the ways round it. */
 export function OverlapNotice({ refusal, start, end, onChangeDates, onEndEarlierStay }) {
   const { t, format, errorText } = useText();
-  const { name, onlyChangeover, firstFreeDate } = refusal.details;
+  const { name, onlyChangeover, firstFreeDate, lastFreeDate } = refusal.details;
   const dayBefore = { date: format.day(addDays(refusal.details.end, -1)) };
-  const lastFreeDate = addDays(refusal.details.start, -1);
-  const canChangeOver = onlyChangeover && Boolean(name);
   const conflict = name ? t('crew.overlap.named', format.params(refusal.details)) : errorText(refusal);
 
   return (
     <Stack gap={8}>
       <Banner
-        tone={canChangeOver ? 'amber' : 'red'}
+        tone={onlyChangeover ? 'amber' : 'red'}
         title={t('crew.overlap.title')}
-        message={canChangeOver ? `${conflict} ${t('crew.overlap.changeover', dayBefore)}` : conflict}
+        message={onlyChangeover ? `${conflict} ${t('crew.overlap.changeover', dayBefore)}` : conflict}
       />
-      {canChangeOver && (
+      {onlyChangeover && (
         <Button
           variant="outline"
           label={t('crew.overlap.endEarlier', dayBefore)}
           onPress={onEndEarlierStay}
         />
       )}
-      {start <= lastFreeDate && (
+      {lastFreeDate >= start && (
         <Button
           variant="outline"
           label={t('crew.overlap.endSooner', { date: format.day(lastFreeDate) })}
