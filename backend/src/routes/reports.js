@@ -48,7 +48,8 @@ const reportRoutes = (path, { type, noun, body, reply, create, present = (record
 
 export default [
   read('GET /reports', {
-    summary: 'The defects and service requests that the caller has sent, newest activity first',
+    summary: 'The defects and service requests that a resident has sent, newest activity first',
+    roles: ['resident'],
     query: pageQuery,
     reply: listOf(caseRowReply),
     load: listOwnReports,

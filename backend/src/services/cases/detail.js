@@ -10,7 +10,7 @@ const EARLIER_SHOWN = 5;
 /** The policy keeps these to the reader's own time in the room. */
 const earlierReports = (call, record) =>
   caseRows(call)
-    .where('cases.id', 'in', call.db.selectFrom('cases').select('id').where('roomId', '=', record.roomId))
+    .where('cases.roomId', '=', record.roomId)
     .where('cases.type', 'in', REPORT_TYPES)
     .where('cases.createdAt', '<', record.createdAt)
     .orderBy('cases.createdAt', 'desc')

@@ -14,7 +14,11 @@ const idsWith = (eb, table, word) =>
  */
 export async function matchingSearch(user, search) {
   const t = await translatorFor(user.language);
-  const words = fold(search).split(' ').slice(0, MOST_WORDS);
+  // The longest word is the likeliest to rule a case out, so it is tried first.
+  const words = fold(search)
+    .split(' ')
+    .sort((one, other) => other.length - one.length)
+    .slice(0, MOST_WORDS);
 
   function matches(eb, word) {
     const types = INBOX_TYPES.filter((type) => fold(t(`updates.types.${type}`)).includes(word));

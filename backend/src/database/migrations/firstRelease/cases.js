@@ -45,7 +45,7 @@ export async function cases({ table, index }) {
   await index('cases', ['assigneeId'], { where: '"isOpen" = 1', name: 'cases_open' });
   await index('cases', ['newsAt'], { where: '"newsAt" is not null' });
   await index('cases', ['reporterId', 'activityAt']);
-  await index('cases', ['roomId']);
+  await index('cases', ['roomId', 'createdAt']);
   await index('cases', ['stayId', 'type'], { where: `type in ('move_out', 'extension', 'door_code')` });
 
   await table('statusEvents', {
