@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getPermissionsAsync, scheduleNotificationAsync } from 'expo-notifications';
 import { getItemAsync, items as keychain } from 'expo-secure-store';
+import { serverAddress } from '../src/platform/serverAddress';
 import { enqueue } from '../src/services/outbox';
 import { network, openApp, press, restartApp, server } from './support/app';
 
@@ -47,6 +48,29 @@ test('what was on screen is there after a cold start in flight mode', async () =
   await restartApp('/updates');
   await screen.findByText('Defect: Resolved');
   await screen.findByText('No connection');
+});
+
+test('what happened while the socket was down is fetched when it is back', async () => {
+  const { resident } = await server.addCrew();
+  const defect = await server.addDefect(resident);
+  await openApp(resident, '/updates');
+  await screen.findByText('No updates yet');
+  await waitFor(async () => expect(await server.socketCount()).toBe(1));
+
+  await server.cutSockets();
+  await server.staff.post(`/defects/${defect.id}/events`, { to: 'resolved' });
+  await screen.findByText('Defect: Resolved');
+});
+
+test('a phone is pointed at its server by a link from the invitation', async () => {
+  await serverAddress.change('');
+  await openApp(null);
+  fireEvent.changeText(
+    (await screen.findAllByLabelText('Server address')).at(-1),
+    `${server.url}/app/sign-in?email=ewa%40example.com`,
+  );
+  await press('Connect');
+  await screen.findByText(server.url);
 });
 
 test('a change of status is a notification, or a notice in the app when those are denied', async () => {

@@ -4,6 +4,7 @@ import { startServer } from '../../../backend/tests/support/server.js';
 
 const server = await startServer();
 server.socketCount = () => server.runtime.sockets.sockets.sockets.size;
+server.cutSockets = () => server.runtime.sockets.sockets.sockets.forEach((socket) => socket.conn.close());
 const withClients = (key, value) =>
   value?.token ? { ...value, ...clientFor(server.url, value.token) } : value;
 

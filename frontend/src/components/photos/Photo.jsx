@@ -26,7 +26,7 @@ export function Photo({ photo, size = 'thumb', fit = 'cover', label, style, chil
             recyclingKey={uri}
             contentFit={fit}
             cachePolicy="memory"
-            alt=""
+            accessibilityLabel=""
             style={StyleSheet.absoluteFill}
           />
         )}
