@@ -81,7 +81,6 @@ export const caseReply = caseRowReply.extend({
   preferredDate: maybeText,
   createdAt: text,
   revision: count,
-  mayDecide: flag,
   events: z.array(eventReply),
   earlier: z.array(caseRowReply),
 });

@@ -1,6 +1,5 @@
 import { REPORT_TYPES } from '@tenant-housing/common/rules/cases';
 import { found } from '../../errors.js';
-import { decidableCases } from '../../policies/decisions.js';
 import { lookAtCase } from './progress.js';
 import { caseRows, casesWithNames, listEvents } from './reading.js';
 import { isUnreadBy } from './unread.js';
@@ -23,9 +22,6 @@ export async function describeCase(call, { id }, inTransaction) {
   const record = found(
     await casesWithNames(call)
       .select(isUnreadBy(call.user).as('unread'))
-      .select((eb) =>
-        eb.and([eb('waitingSince', 'is not', null), decidableCases(call.user)(eb)]).as('mayDecide'),
-      )
       .where('cases.id', '=', id)
       .executeTakeFirst(),
   );

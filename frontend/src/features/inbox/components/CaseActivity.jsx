@@ -24,9 +24,11 @@ function Task({ record, onDecided }) {
   const { t } = useText();
   const navigation = useNavigation();
   const { role } = useSession().user;
-  const { id, type, status, stayId, roomId, mayDecide } = record;
+  const { id, type, status, stayId, roomId } = record;
 
-  if (type === 'extension' && mayDecide) return <ExtensionDecision caseId={id} onDecided={onDecided} />;
+  if (type === 'extension' && isOpenStatus(status)) {
+    return <ExtensionDecision caseId={id} onDecided={role === 'resident' ? undefined : onDecided} />;
+  }
   if (type === 'door_code' && isOpenStatus(status)) {
     return <DoorCodeForm roomId={roomId} onSaved={() => navigation.goBack()} />;
   }
@@ -67,9 +69,7 @@ export function CaseActivity({ query, record, onOpen, onDecided }) {
             <CasePills record={record} />
           </Row>
         </Stack>
-        {Boolean(record.text) &&
-          record.text !== title &&
-          !(record.type === 'extension' && record.mayDecide) && <Text>{record.text}</Text>}
+        {Boolean(record.text) && record.text !== title && <Text>{record.text}</Text>}
         <Task record={record} onDecided={onDecided} />
         {record.type !== 'move_out' && <CasePhotos large photoKeys={record.photoKeys} title={title} />}
         <CaseFacts record={record} />

@@ -8,6 +8,7 @@ import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { useCase } from '../../../services/cases';
 import { useWaiting } from '../../../services/useOutbox';
+import { MoveOutReview } from '../../moveOut';
 import { useMarkRead } from '../useMarkRead';
 import { withWaiting } from '../withWaiting';
 import { CaseActivity } from './CaseActivity';
@@ -54,7 +55,7 @@ export function CaseDetail({ id, onOpen, onDecided }) {
           />
         </ChipRow>
       </View>
-      {activity}
+      {showsReview ? <MoveOutReview stayId={record.stayId} onDecided={onDecided} /> : activity}
     </>
   );
 }

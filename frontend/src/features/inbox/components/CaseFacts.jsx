@@ -32,7 +32,7 @@ export function CaseFacts({ record }) {
       value: format.fullDate(preferredDate),
     },
     requestedEnd &&
-      !record.mayDecide && {
+      !isOpen && {
         icon: 'calendar-plus',
         label: t('inbox.requestedEnd'),
         value: format.fullDate(requestedEnd),
