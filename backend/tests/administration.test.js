@@ -140,7 +140,7 @@ test('erasing waits for the stay to close, then leaves the name and address in n
     text: 'I am Zygmunt',
     photoKey: await resident.upload(),
   });
-  await resident.post(`/stays/${resident.stayId}/extensions`, { end: server.day(20) });
+  await resident.post(`/stays/${resident.stayId}/extensions`, { requestedEnd: server.day(20) });
   await server.sweep();
   await refused(staff.send('POST', `/users/${resident.id}/erase`), 409, 'stay_open');
 
