@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { moveInCheckEndsAt } from '@tenant-housing/common/rules/moveOuts';
 import { ListCard, ListRow, SectionHeader } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 
@@ -15,11 +16,11 @@ const ROWS = {
     }),
     to: ['MoveOut', { stayId: stay.id }],
   }),
-  move_in: ({ t }, item, stay) => ({
+  move_in: ({ t, format }, item, stay) => ({
     icon: 'clipboard-search-outline',
     tone: 'green',
     title: t('home.pending.moveIn'),
-    subtitle: t('home.phases.firstDay.detail'),
+    subtitle: t('home.pending.moveInUntil', { time: format.recentTime(moveInCheckEndsAt(stay)) }),
     to: ['MoveInCheck', { stayId: stay.id }],
   }),
   document: ({ t }, { id, title, version }) => ({

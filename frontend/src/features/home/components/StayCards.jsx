@@ -1,4 +1,5 @@
 import { Row } from '../../../components';
+import { usePrefetchMoveOut } from '../../moveOut';
 import { ArrivalCard } from './ArrivalCard';
 import { AskToExtendButton, DaysCard, ExtensionNews } from './DaysCard';
 import { CantGetInButton, DoorCodeCard } from './DoorCodeCard';
@@ -32,6 +33,7 @@ function WithTheCode({ stay }) {
 }
 
 export function StayCards({ stay }) {
+  usePrefetchMoveOut(stay);
   const whenNoCode = stay.phase === 'upcoming' ? ArrivalCard : AfterTheCode;
   const Cards = stay.hasCode ? WithTheCode : whenNoCode;
   return (

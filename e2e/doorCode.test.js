@@ -1,0 +1,170 @@
+import assert from 'node:assert/strict';
+import { after, beforeEach, test } from 'node:test';
+import { HOUR, MINUTE } from '@tenant-housing/common/rules/dates';
+import { addHousedCrew } from '../backend/tests/support/home.js';
+import { eventually } from '../backend/tests/support/waiting.js';
+import { signInOn, startApp } from './support/app.js';
+import { installed, storedOnDevice } from './support/device.js';
+import { button, DUTY_PHONE, revealCode, shown, storedKeys } from './support/home.js';
+
+// The clocks in Copenhagen go forward at 02:00 on 28 March 2027. The devices' own clocks are nowhere near it.
+const EVE_OF_CLOCK_CHANGE = '2027-03-27T22:00:00+01:00';
+
+const app = await startApp({ at: EVE_OF_CLOCK_CHANGE, environment: { DUTY_PHONE } });
+beforeEach(() => app.clock.set(EVE_OF_CLOCK_CHANGE));
+after(app.stop);
+
+const SEALED_CODES = /^private:.*:codes$/;
+const isSealed = async (page) => (await storedKeys(page, SEALED_CODES)).length === 1;
+const wiped = (page) => eventually(async () => !(await isSealed(page)), 'the codes to be wiped');
+const masked = (page) => page.getByRole('img', { name: 'Door code, hidden' }).waitFor();
+
+/** Home, on a device that holds all it needs to start without a connection. */
+async function openHome(t, resident, device) {
+  const page = await app.open(resident, '/home', device);
+  t.after(() => page.context().close());
+  await installed(page);
+  await eventually(async () => (await storedKeys(page, /query:\["home"/)).length === 1, 'Home to be stored');
+  return page;
+}
+
+async function restartOffline(page) {
+  await page.context().setOffline(true);
+  await page.reload();
+}
+
+test('a cold start in flight mode reveals the code, which is in clear nowhere on the device', async (t) => {
+  const page = await openHome(t, (await addHousedCrew(app)).resident);
+
+  await restartOffline(page);
+  await revealCode(page);
+
+  await page.getByRole('img', { name: 'Entrance code: 7, 3, 5, 1, hash' }).waitFor();
+  await shown(page, /Last checked 22:0\d/).waitFor();
+  assert.doesNotMatch(await storedOnDevice(page), /482916|7351#|blue-harbour/);
+});
+
+test('a network that never answers holds nothing up', async (t) => {
+  const page = await openHome(t, (await addHousedCrew(app)).resident);
+  await page.addInitScript(() => (XMLHttpRequest.prototype.send = () => {}));
+
+  await page.reload();
+
+  await revealCode(page);
+});
+
+test('the code masks again after 30 seconds, on leaving the screen and in the background', async (t) => {
+  const page = await openHome(t, (await addHousedCrew(app)).resident);
+  await page.clock.install();
+
+  await revealCode(page);
+  await page.clock.fastForward(30_000);
+  assert.equal(await button(page, 'Hide').count(), 0);
+
+  await revealCode(page);
+  await button(page, 'I can’t get in').click();
+  await button(page, 'Back').click();
+  await button(page, 'I can’t get in').waitFor();
+  assert.equal(await button(page, 'Hide').count(), 0);
+
+  await revealCode(page);
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await masked(page);
+});
+
+test('the code appears at the operator’s midnight without a tap, on a phone in Los Angeles', async (t) => {
+  const { resident } = await addHousedCrew(app, 1, 30);
+  const page = await openHome(t, resident, { timezoneId: 'America/Los_Angeles' });
+  await shown(page, 'tomorrow').waitFor();
+  assert.equal(await isSealed(page), false);
+
+  app.clock.set('2027-03-27T23:59:56+01:00');
+  await page.reload();
+
+  await revealCode(page);
+});
+
+test('a phone that is offline at midnight asks for a connection, and fetches the code when it is back', async (t) => {
+  const page = await openHome(t, (await addHousedCrew(app, 1, 30)).resident);
+  await page.clock.install();
+  await restartOffline(page);
+  await shown(page, 'tomorrow').waitFor();
+
+  app.clock.advance(3 * HOUR);
+  await page.clock.fastForward(3 * HOUR);
+  await shown(page, 'Connect once to get your code').waitFor();
+  await page.context().setOffline(false);
+
+  await revealCode(page);
+});
+
+test('the code is wiped after 23:59 on a 23-hour last day, offline in Tokyo, and turning the clock back does not help', async (t) => {
+  const page = await openHome(t, (await addHousedCrew(app, -20, 1)).resident, { timezoneId: 'Asia/Tokyo' });
+  await page.clock.install();
+  await restartOffline(page);
+  await shown(page, '1 day left').waitFor();
+
+  await page.clock.fastForward(25 * HOUR - 10 * MINUTE);
+  await shown(page, 'Last day').waitFor();
+  await revealCode(page);
+  await page.clock.fastForward(11 * MINUTE);
+  await shown(page, 'Your door code has ended').waitFor();
+  await wiped(page);
+
+  await page.clock.setSystemTime(Date.now());
+  await page.reload();
+  await shown(page, 'Connect once to get your code').waitFor();
+});
+
+test('a changed code arrives at once, says so, and is the one kept for offline', async (t) => {
+  const { resident, room } = await addHousedCrew(app);
+  const page = await openHome(t, resident);
+
+  await app.staff.put(`/rooms/${room.id}/door-code`, { doorCode: '00A7#*19b' });
+  await shown(page, 'Changed today').waitFor();
+  await restartOffline(page);
+
+  await revealCode(page, '00A7#*19b');
+});
+
+test('an approval wipes the code as soon as the phone hears of it, on whichever screen', async (t) => {
+  const { resident, contact, submit, path } = await addHousedCrew(app, -20, 3);
+  await submit();
+  const page = await openHome(t, resident);
+  await page.goto('/app/settings');
+  assert.equal(await isSealed(page), true);
+
+  await contact.post(`${path}/approve`, { round: 1 });
+
+  await wiped(page);
+});
+
+test('a code whose key is lost is dropped quietly and fetched again', async (t) => {
+  const page = await openHome(t, (await addHousedCrew(app)).resident);
+  await page.context().setOffline(true);
+  await storedKeys(page, /^key:private$/, { remove: true });
+
+  await page.reload();
+  await shown(page, 'Connect once to get your code').waitFor();
+  await page.context().setOffline(false);
+
+  await revealCode(page);
+});
+
+test('the next person to sign in on the device finds nothing of the last one’s room', async (t) => {
+  const { resident, room } = await addHousedCrew(app);
+  const next = await app.addResident();
+  const page = await openHome(t, resident);
+  await page.goto('/app/settings');
+  await button(page, 'Sign out').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await signInOn(page, next.email, await app.codeFor(next.email));
+
+  await shown(page, 'Your room will appear once assigned').waitFor();
+  assert.equal(await isSealed(page), false);
+  assert.doesNotMatch(await storedOnDevice(page), new RegExp(`${room.id}|Havnegade`));
+});
