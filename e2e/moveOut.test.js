@@ -1,0 +1,193 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import sharp from 'sharp';
+import { addLeavingCrew } from '../backend/tests/support/moveOuts.js';
+import { eventually } from '../backend/tests/support/waiting.js';
+import { startApp } from './support/app.js';
+import { LAPTOP } from './support/browser.js';
+import { choosePhotos, installed, storedOnDevice } from './support/device.js';
+import { assertAccessible } from './support/looking.js';
+
+const app = await startApp();
+after(app.stop);
+
+const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+const heading = (page, name) => page.getByRole('heading', { name, exact: typeof name === 'string' });
+const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
+const flag = (page, item) => page.getByRole('group', { name: item, exact: true }).getByRole('checkbox');
+
+async function approveOn(page) {
+  await button(page, 'Approve').click();
+  await button(page, 'Approve and close stay').click();
+  await shown(page, 'The stay is closed').waitFor();
+}
+
+test('acceptance check 7: a returned move-out shows its note, and can be edited and resubmitted', async () => {
+  const { resident, contact, path, submit } = await addLeavingCrew(app);
+  await submit();
+  const phone = await app.open(resident, path);
+  await shown(phone, 'Waiting for a decision').waitFor();
+
+  const review = await app.open(contact, path);
+  await button(review, '3 items marked OK').click();
+  await flag(review, 'Oven').click();
+  await assertAccessible(review);
+  await button(review, 'Return').click();
+  await review.getByLabel('Return note').fill('Oven');
+  await button(review, 'Return with 1 flag').click();
+  await shown(review, 'Write at least 5 characters.').waitFor();
+  await review.getByLabel('Return note').fill('Oven not cleaned');
+  await button(review, 'Return with 1 flag').click();
+
+  await shown(phone, 'Returned · Round 1').waitFor();
+  await shown(phone, '“Oven not cleaned”').waitFor();
+  await assertAccessible(phone);
+  await button(phone, 'Fix 1 item and resubmit').click();
+  await phone.getByLabel('Comment').fill('Cleaned now');
+  await button(phone, 'I disagree').click();
+  await phone.getByLabel('Why do you disagree?').fill('The stain was there before');
+  await assertAccessible(phone);
+  await button(phone, 'Save and next').click();
+  await button(phone, 'Resubmit').click();
+
+  await shown(phone, 'Submitted · Round 2').waitFor();
+  await shown(review, '“Cleaned now”').waitFor();
+  await shown(review, '“The stain was there before”').waitFor();
+});
+
+test('acceptance check 8: approving a resubmitted move-out closes the stay and hides the door code', async () => {
+  const { resident, contact, path, submit } = await addLeavingCrew(app);
+  await submit();
+  await contact.post(`${path}/return`, { round: 1, note: 'Oven not cleaned' });
+  await submit({ leavesAt: app.day(2) });
+  const phone = await app.open(resident, '/home');
+  await button(phone, /door code/i).first().click();
+  const digits = phone.getByText(/4\s*8\s*2\s*9\s*1\s*6/);
+  await digits.first().waitFor();
+
+  const review = await app.open(contact, path, LAPTOP);
+  await shown(review, `${resident.name} has not left yet`).waitFor();
+  await approveOn(review);
+
+  await digits.first().waitFor({ state: 'detached' });
+  const [stay] = (await resident.get('/home')).stays;
+  assert.deepEqual([stay.status, stay.doorCode], ['closed', null]);
+});
+
+test('a half-written note and its flags outlast a reload and a lost connection, and a colleague who was first is named', async () => {
+  const { company, contact, path, items, answer, submit } = await addLeavingCrew(app);
+  const colleague = await app.addContact(company, { name: 'Mette Lund' });
+  await answer(items[0], { condition: 'damaged' });
+  await submit();
+  const page = await app.open(contact, path, LAPTOP);
+  await flag(page, 'Oven').click();
+  await page.getByLabel('Return note').fill('The oven needs');
+  await eventually(async () => (await storedOnDevice(page)).includes('The oven needs'), 'the draft');
+  await page.reload();
+
+  await button(page, 'Return with 1 flag').waitFor();
+  await page.context().setOffline(true);
+  await button(page, 'Return with 1 flag').click();
+  await shown(page, 'This needs a connection').waitFor();
+  assert.equal(await page.getByLabel('Return note').inputValue(), 'The oven needs');
+
+  await colleague.post(`${path}/approve`, { round: 1 });
+  await page.context().setOffline(false);
+  await shown(page, 'Approved · Round 1').waitFor();
+  await shown(page, 'Mette Lund').waitFor();
+  await shown(page, '“The oven needs”').waitFor();
+});
+
+test('30 items with 30 photos are done offline across a reload, returned, resubmitted and approved', async () => {
+  const labels = Array.from({ length: 30 }, (_, index) => `Item ${index + 1}`);
+  const { resident, contact, path, items } = await addLeavingCrew(app, { labels });
+  // Each photo has a width of its own, by which the server's copy is known again.
+  const widthFor = (index) => 100 + index;
+
+  const phone = await app.open(resident, '/home');
+  await installed(phone);
+  await eventually(async () => (await storedOnDevice(phone)).includes(`${items.at(-1).referencePhotoKey}-full`), 'the last reference photo');
+  await phone.context().setOffline(true);
+  await phone.goto(`/app${path}`);
+  await button(phone, 'Next unanswered').click();
+
+  for (const [index, label] of labels.entries()) {
+    if (index === 15) {
+      await phone.goto(`/app${path}`);
+      await shown(phone, '15 of 30 answered').waitFor();
+      await button(phone, 'Next unanswered').click();
+    }
+    await heading(phone, label).waitFor();
+    await button(phone, `${label}: Reference photo`).locator('img').waitFor();
+    await choosePhotos(phone, [{ width: widthFor(index) }]);
+    await button(phone, 'Compare').waitFor();
+    if (index === 3) await phone.getByRole('radio', { name: 'Damaged' }).click();
+    await button(phone, index === 3 ? 'Save and next' : 'OK, next').click();
+  }
+  await button(phone, /Item 4.*Damaged/).waitFor();
+  await assertAccessible(phone);
+  await button(phone, 'Submit').click();
+  await heading(phone, 'Waiting to send, 0 of 30 photos').waitFor();
+  assert.equal((await contact.get(path)).answers.length, 0);
+
+  await phone.context().setOffline(false);
+  await shown(phone, 'Waiting for a decision').waitFor({ timeout: 60_000 });
+
+  const review = await app.open(contact, path, LAPTOP);
+  await flag(review, 'Item 4').click();
+  await button(review, '29 items marked OK').click();
+  await flag(review, 'Item 20').click();
+  await review.getByLabel('Return note').fill('Two things to clean');
+  await button(review, 'Return with 2 flags').click();
+
+  await button(phone, 'Fix 2 items and resubmit').click();
+  for (const [label, width] of [['Item 4', 200], ['Item 20', 201]]) {
+    await heading(phone, label).waitFor();
+    await choosePhotos(phone, [{ width }]);
+    await shown(phone, '2 of 2').waitFor();
+    await button(phone, 'Save and next').click();
+  }
+  await button(phone, 'Resubmit').click();
+  await approveOn(review);
+  await shown(phone, 'Approved · Round 2').waitFor();
+
+  const widthOf = async (key) => (await sharp((await contact.send('GET', `/media/${key}`)).body).metadata()).width;
+  const widthsIn = ({ answers }) =>
+    Promise.all(items.map((item) => Promise.all(answers.filter(({ itemId }) => itemId === item.id).flatMap(({ photoKeys }) => photoKeys.map(widthOf)))));
+  const { rounds } = await contact.get(path);
+  const expected = labels.map((_, index) => [widthFor(index)]);
+  assert.deepEqual(await widthsIn(rounds[0]), expected);
+  expected[3].push(200);
+  expected[19].push(201);
+  assert.deepEqual(await widthsIn(rounds[1]), expected);
+  assert.equal((await app.db.selectFrom('media').select('key').where('uploaderId', '=', resident.id).execute()).length, 32);
+});
+
+test('a move-in note stands beside the reference for staff, who inspect and make a defect of the damage', async () => {
+  const { resident, path, items, answer, submit } = await addLeavingCrew(app);
+  const phone = await app.open(resident, `/stays/${resident.stayId}/move-in`);
+  await button(phone.getByRole('group', { name: 'Oven' }), 'Looks different').click();
+  await button(phone, 'Save note').click();
+  await shown(phone, 'Add a photo.').waitFor();
+  await choosePhotos(phone, [{}]);
+  await button(phone, 'Compare').waitFor();
+  await phone.getByLabel('What is different?').fill('Already scratched');
+  await button(phone, 'Save note').click();
+  await shown(phone, '“Already scratched”').waitFor();
+  await assertAccessible(phone);
+  await answer(items[0], { condition: 'damaged' });
+  await submit();
+
+  const page = await app.open(app.staff, path, LAPTOP);
+  await shown(page, '“Already scratched”').waitFor();
+  assert.equal(await button(page, 'Approve').count(), 0);
+  await button(page, 'Create defect').click();
+  await button(page.getByRole('dialog'), 'Create defect').click();
+  await button(page, 'Open defect').waitFor();
+  await button(page, 'Add inspection').click();
+  await page.getByLabel('What did you find?').fill('The scratch is old');
+  await button(page, 'Save inspection').click();
+
+  await phone.goto(`/app${path}`);
+  await shown(phone, '“The scratch is old”').waitFor();
+});
