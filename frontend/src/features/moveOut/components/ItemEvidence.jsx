@@ -73,6 +73,7 @@ export function ItemEvidence({ row, photoDates, flag, action }) {
       title={author}
       date={photoDate(photoDates, photos[0])}
       aspectRatio={4 / 3}
+      size={row.standsOut ? 'full' : 'thumb'}
       onOpen={compare}
     />
   );

@@ -26,18 +26,17 @@ function Line({ stayId, item, condition, photo, photoCount, detail, isFlagged, o
         title={item.label}
         subtitle={detail || noReference || photos || (offersOk && t('moveOut.checklist.notAnswered'))}
         trailing={!offersOk && pill}
-        chevron={!offersOk}
+        chevron={false}
         onPress={() => navigation.navigate('MoveOutItem', { stayId, itemId: item.id })}
         style={ROW}
       />
       {offersOk && (
         <Button
           variant="outline"
-          icon="check"
           label={t('status.ok')}
           aria-label={t('moveOut.checklist.markOk', { item: item.label })}
           onPress={() => onOk(item)}
-          style={{ marginRight: 8 }}
+          style={{ minWidth: 54, marginRight: 8 }}
         />
       )}
     </Row>

@@ -1,4 +1,4 @@
-import { Comparison, PhotoViewer } from '../../checklists';
+import { Comparison } from '../../checklists';
 import { useMoveOutText } from '../useMoveOutText';
 
 /** Full screen: `photos` against the item's reference, or whichever of the two there is. */
@@ -8,7 +8,5 @@ export function ItemViewer({ item, title = item.label, photos, index = 0, onClos
     photo: item.referencePhotoKey,
     caption: `${t('moveOut.item.referenceShort')} · ${referenceDate(item)}`,
   };
-  const shared = { visible: true, title, initialIndex: index, onClose };
-  if (reference && photos.length > 0) return <Comparison {...shared} reference={reference} photos={photos} />;
-  return <PhotoViewer {...shared} photos={reference ? [reference] : photos} />;
+  return <Comparison visible initialIndex={index} {...{ title, reference, photos, onClose }} />;
 }

@@ -30,12 +30,23 @@ function Blank({ icon, label, onPress, aspectRatio }) {
 }
 
 /** An item's dated reference beside one of `photos`, the one at `index`. With `onTake`, an empty half is the camera. */
-export function PhotoPair({ item, photos, index = 0, title, date, aspectRatio, onOpen, onTake, children }) {
+export function PhotoPair({
+  item,
+  photos,
+  index = 0,
+  title,
+  date,
+  aspectRatio,
+  size = 'full',
+  onOpen,
+  onTake,
+  children,
+}) {
   const styles = useStyles(makeStyles);
   const { t, referenceDate } = useMoveOutText();
   const picture = (photo, label, overlay) => (
     <Touchable aria-label={`${item.label}: ${label}`} onPress={onOpen} style={styles.picture}>
-      <Photo photo={photo} size="full" style={{ aspectRatio }}>
+      <Photo photo={photo} size={size} style={{ aspectRatio }}>
         {overlay}
       </Photo>
     </Touchable>

@@ -8,14 +8,16 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useMoveOutStep } from '../../../services/moveOuts';
 import { useForm } from '../../../services/useForm';
 import { useToday } from '../../../services/useToday';
+import { useIsRoomy } from '../useIsRoomy';
 
 export function StaffTools({ moveOut: { stayId, stay, isEditable } }) {
   const { t, errorText } = useText();
   const navigation = useNavigation();
   const start = useMoveOutStep(stayId, 'start');
+  const isRoomy = useIsRoomy();
   const isShutToResident = !mayStartMoveOut('resident', stay, useToday());
   const tool = (icon, label, onPress, busy) => (
-    <Button grow variant="tonal" {...{ icon, label, onPress, busy }} />
+    <Button grow={!isRoomy} variant="tonal" {...{ icon, label, onPress, busy }} />
   );
   const openEarly = () => start.run({}).catch((error) => showToast(errorText(error), { tone: 'red' }));
 

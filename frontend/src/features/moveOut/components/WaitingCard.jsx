@@ -19,7 +19,7 @@ export function WaitingCard({ moveOut }) {
   const { sent, count } = photosSent(moveOut);
   const { clientId, mayBeStored, wasRefused } = moveOut.waitingSubmit;
   const title =
-    count > 0 ? t('moveOut.sending.waitingWithPhotos', { sent, count }) : t('outbox.states.waiting');
+    sent < count ? t('moveOut.sending.waitingWithPhotos', { sent, count }) : t('outbox.states.waiting');
   return (
     <Card tone="amber" role="status">
       <Row>
@@ -28,7 +28,7 @@ export function WaitingCard({ moveOut }) {
           {title}
         </Text>
       </Row>
-      {count > 0 && <ProgressBar value={sent} max={count} label={title} />}
+      {sent < count && <ProgressBar value={sent} max={count} label={title} />}
       <Text tone="amber">{t('moveOut.sending.explanation')}</Text>
       {(!mayBeStored || wasRefused) && (
         <Button

@@ -1,0 +1,57 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { network, openApp, press, restartApp, server } from './support/app';
+
+async function addLeavingCrew() {
+  const crew = await server.addCrew({ start: await server.day(0), end: await server.day(3) });
+  const items = [];
+  for (const label of ['Oven', 'Sink']) {
+    items.push(await server.staff.post(`/rooms/${crew.room.id}/checklist-items`, { area: 'Kitchen', label }));
+  }
+  return { ...crew, items, path: `/stays/${crew.resident.stayId}/move-out` };
+}
+
+test('a resident fills in a move-out in flight mode, and a kill loses neither a tap nor a half-typed comment', async () => {
+  const { resident, path } = await addLeavingCrew();
+  await openApp(resident, path);
+  await screen.findByText('0 of 2 answered');
+  network.isDown = true;
+
+  await press('Oven is OK');
+  await screen.findByText('1 of 2 answered');
+  await press('Next unanswered');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Damaged' }));
+  fireEvent.changeText(screen.getByLabelText('Comment'), 'It leaks');
+  await screen.findByDisplayValue('It leaks');
+
+  await restartApp(path);
+  await press('Review and submit');
+  await screen.findByText('“It leaks”');
+  await press('Submit');
+  await screen.findByText('Waiting to send');
+
+  network.isDown = false;
+  await restartApp('/outbox');
+  await press('Retry now');
+  await waitFor(async () => expect((await resident.get(path)).status).toBe('submitted'));
+  const { answers } = await resident.get(path);
+  expect(answers.map(({ condition, comment }) => [condition, comment])).toEqual([
+    ['ok', null],
+    ['damaged', 'It leaks'],
+  ]);
+});
+
+test('a contact flags an item and returns the move-out', async () => {
+  const { resident, contact, items, path } = await addLeavingCrew();
+  await resident.put(`${path}/answers/${items[0].id}`, { condition: 'missing' });
+  await resident.put(`${path}/answers/${items[1].id}`, { condition: 'ok' });
+  await resident.post(`${path}/submit`);
+  await openApp(contact, path);
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Flag' }));
+  await press('Return');
+  fireEvent.changeText(await screen.findByLabelText('Return note'), 'Where is the oven?');
+  await press('Return with 1 flag');
+
+  await screen.findByText('Returned · Round 1');
+  expect((await resident.get(path)).rounds[0].flaggedItemIds).toEqual([items[0].id]);
+});
