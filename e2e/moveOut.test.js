@@ -6,14 +6,13 @@ import { eventually } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
 import { choosePhotos, installed, storedOnDevice } from './support/device.js';
+import { button, revealCode, shown } from './support/home.js';
 import { assertAccessible } from './support/looking.js';
 
 const app = await startApp();
 after(app.stop);
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const heading = (page, name) => page.getByRole('heading', { name, exact: typeof name === 'string' });
-const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
+const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const flag = (page, item) => page.getByRole('group', { name: item, exact: true }).getByRole('checkbox');
 
 async function approveOn(page) {
@@ -61,15 +60,14 @@ test('acceptance check 8: approving a resubmitted move-out closes the stay and h
   await contact.post(`${path}/return`, { round: 1, note: 'Oven not cleaned' });
   await submit({ leavesAt: app.day(2) });
   const phone = await app.open(resident, '/home');
-  await button(phone, /door code/i).first().click();
-  const digits = phone.getByText(/4\s*8\s*2\s*9\s*1\s*6/);
-  await digits.first().waitFor();
+  await revealCode(phone);
 
   const review = await app.open(contact, path, LAPTOP);
   await shown(review, `${resident.name} has not left yet`).waitFor();
   await approveOn(review);
 
-  await digits.first().waitFor({ state: 'detached' });
+  await phone.getByRole('img', { name: /^Door code/ }).waitFor({ state: 'detached' });
+  assert.equal(await button(phone, 'Tap to reveal').count(), 0);
   const [stay] = (await resident.get('/home')).stays;
   assert.deepEqual([stay.status, stay.doorCode], ['closed', null]);
 });
@@ -106,7 +104,10 @@ test('30 items with 30 photos are done offline across a reload, returned, resubm
 
   const phone = await app.open(resident, '/home');
   await installed(phone);
-  await eventually(async () => (await storedOnDevice(phone)).includes(`${items.at(-1).referencePhotoKey}-full`), 'the last reference photo');
+  await eventually(
+    async () => (await storedOnDevice(phone)).includes(`${items.at(-1).referencePhotoKey}-full`),
+    'the last reference photo',
+  );
   await phone.context().setOffline(true);
   await phone.goto(`/app${path}`);
   await button(phone, 'Next unanswered').click();
@@ -124,7 +125,7 @@ test('30 items with 30 photos are done offline across a reload, returned, resubm
     if (index === 3) await phone.getByRole('radio', { name: 'Damaged' }).click();
     await button(phone, index === 3 ? 'Save and next' : 'OK, next').click();
   }
-  await button(phone, /Item 4.*Damaged/).waitFor();
+  await phone.getByRole('button', { name: /Item 4.*Damaged/ }).waitFor();
   await assertAccessible(phone);
   await button(phone, 'Submit').click();
   await heading(phone, 'Waiting to send, 0 of 30 photos').waitFor();
@@ -141,7 +142,10 @@ test('30 items with 30 photos are done offline across a reload, returned, resubm
   await button(review, 'Return with 2 flags').click();
 
   await button(phone, 'Fix 2 items and resubmit').click();
-  for (const [label, width] of [['Item 4', 200], ['Item 20', 201]]) {
+  for (const [label, width] of [
+    ['Item 4', 200],
+    ['Item 20', 201],
+  ]) {
     await heading(phone, label).waitFor();
     await choosePhotos(phone, [{ width }]);
     await shown(phone, '2 of 2').waitFor();
@@ -151,16 +155,28 @@ test('30 items with 30 photos are done offline across a reload, returned, resubm
   await approveOn(review);
   await shown(phone, 'Approved · Round 2').waitFor();
 
-  const widthOf = async (key) => (await sharp((await contact.send('GET', `/media/${key}`)).body).metadata()).width;
+  const widthOf = async (key) =>
+    (await sharp((await contact.send('GET', `/media/${key}`)).body).metadata()).width;
   const widthsIn = ({ answers }) =>
-    Promise.all(items.map((item) => Promise.all(answers.filter(({ itemId }) => itemId === item.id).flatMap(({ photoKeys }) => photoKeys.map(widthOf)))));
+    Promise.all(
+      items.map((item) =>
+        Promise.all(
+          answers
+            .filter(({ itemId }) => itemId === item.id)
+            .flatMap(({ photoKeys }) => photoKeys.map(widthOf)),
+        ),
+      ),
+    );
   const { rounds } = await contact.get(path);
   const expected = labels.map((_, index) => [widthFor(index)]);
   assert.deepEqual(await widthsIn(rounds[0]), expected);
   expected[3].push(200);
   expected[19].push(201);
   assert.deepEqual(await widthsIn(rounds[1]), expected);
-  assert.equal((await app.db.selectFrom('media').select('key').where('uploaderId', '=', resident.id).execute()).length, 32);
+  assert.equal(
+    (await app.db.selectFrom('media').select('key').where('uploaderId', '=', resident.id).execute()).length,
+    32,
+  );
 });
 
 test('a move-in note stands beside the reference for staff, who inspect and make a defect of the damage', async () => {
