@@ -3,7 +3,6 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useChecklistsAhead, useCoverage, useTemplates } from '../../../services/checklists';
 import { useToday } from '../../../services/useToday';
 import { RoomFilters } from '../components/RoomFilters';
-import { placeOf } from '../placeOf';
 
 const NEEDS = ['photos', 'retakes', 'checklist'];
 
@@ -34,7 +33,8 @@ function CoverageRow({ room, onPress }) {
   return (
     <ListRow
       {...lookOf(room)}
-      title={placeOf(t, room)}
+      overline={room.propertyName}
+      title={t('checklists.roomLabel', { room: room.label })}
       subtitle={needs.filter(Boolean).join(' · ')}
       trailing={arrival}
       onPress={onPress}
