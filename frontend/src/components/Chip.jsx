@@ -3,7 +3,6 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { useStyles } from '../contexts/ThemeContext';
 import { TARGET, useIsWide } from '../styles/layout';
 import { Icon } from './Icon';
-import { Row } from './Layout';
 import { Menu } from './Menu';
 import { Text } from './Text';
 
@@ -68,7 +67,7 @@ export function MenuChip({ label, icon, options, value, onChange }) {
 /** Scrolls sideways under a finger, out to the screen's edges, and wraps where there is a mouse. */
 export function ChipRow({ children }) {
   const styles = useStyles(makeStyles);
-  if (useIsWide()) return <Row style={styles.wrapped}>{children}</Row>;
+  if (useIsWide()) return <View style={styles.wrapped}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -100,7 +99,7 @@ const makeStyles = ({ colors, tones, radius }) => ({
   hovered: { borderColor: colors.outline },
   pressed: { opacity: 0.7 },
   on: { backgroundColor: tones.green.bg, borderColor: colors.link },
-  wrapped: { flexWrap: 'wrap', rowGap: 0, marginVertical: -4 },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, marginVertical: -4 },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -16, marginVertical: -4 },
   scrolled: { gap: 8, paddingHorizontal: 16 },
 });

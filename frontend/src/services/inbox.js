@@ -5,9 +5,13 @@ import { useResource } from './useResource';
 
 export const useInbox = (filters, options) => usePagedList('/inbox', filters, options);
 
-// The last counts stay on the chips while those of another filter load.
-export const useInboxCounts = ({ type, propertyId, state }) =>
-  useResource('/inbox/counts', { type, propertyId, state }, { placeholderData: (last) => last }).data;
+/** The last counts stay while the next load. They pass over every item, so they are kept fresh only when shown. */
+export const useInboxCounts = ({ type, propertyId, state }, isShown) =>
+  useResource(
+    '/inbox/counts',
+    { type, propertyId, state },
+    { placeholderData: (last) => last, enabled: isShown },
+  ).data;
 
 export const useUnreadInbox = () => useResource('/inbox/unread').data?.unread ?? 0;
 

@@ -3,7 +3,10 @@ import { sql } from 'kysely';
 import { publish } from '../../events/hints.js';
 import { visibleCases } from '../../policies/cases.js';
 
-/** What the inbox and the bell show. A draft is the resident's business until overdue; door codes are on Today. */
+/**
+ * What the inbox and the bell show: a draft only once it is overdue, and no door code jobs, which are on Today.
+ * Spelled as in the index `cases_tally`.
+ */
 export const IN_INBOX = sql`cases.type <> 'door_code' and (cases.status <> 'draft' or cases.overdue = 1)`;
 
 export const isOthersActivity = (user) => sql`coalesce(cases."activityBy", '') <> ${user.id}`;

@@ -1,18 +1,18 @@
-import { INBOX_TYPES, isOpenStatus } from '@tenant-housing/common/rules/cases';
+import { INBOX_TYPES } from '@tenant-housing/common/rules/cases';
 import { visibleProperties } from '../../policies/places.js';
 import { countCases, inboxCases } from '../cases/unread.js';
 import { filtered } from './filters.js';
 
 // The columns of the index `cases_tally`, in its order: the tally is one pass over it, with no sort.
-const TALLIED = ['companyId', 'status', 'type', 'propertyId', 'overdue'];
+const TALLIED = ['companyId', 'overdue', 'isOpen', 'type', 'propertyId'];
 
 async function tally(call) {
   const groups = await inboxCases(call)
-    .select(['type', 'status', 'propertyId'])
+    .select(['type', 'isOpen', 'propertyId'])
     .select((eb) => eb.fn.countAll().as('count'))
     .groupBy(TALLIED)
     .execute();
-  for (const group of groups) group.state = isOpenStatus(group.status) ? 'open' : 'closed';
+  for (const group of groups) group.state = group.isOpen ? 'open' : 'closed';
   return groups;
 }
 

@@ -37,13 +37,18 @@ const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** A case's `title`, and a `subtitle` with what the title leaves out of its type, place and person. */
 export function headlineOf(record, t) {
-  const { type, serviceType, text, reporterName, round } = record;
+  const { type, status, serviceType, text, reporterName, round } = record;
   const kind = t(`updates.types.${type}`);
   const place = placeNameOf(record);
-  if (type === 'defect') return { title: text, subtitle: joined(kind, place, reporterName) };
+  // A line breaks before the name rather than inside it.
+  const person = reporterName?.replaceAll(' ', '\u00a0');
+  if (type === 'defect') return { title: text, subtitle: joined(kind, place, person) };
   if (type === 'request') {
     const service = t(`reports.services.${serviceType}`);
-    return { title: text || service, subtitle: joined(text ? service : kind, place, reporterName) };
+    return { title: text || service, subtitle: joined(text ? service : kind, place, person) };
   }
-  return { title: joined(kind, reporterName), subtitle: joined(place, round && t('inbox.round', { round })) };
+  return {
+    title: joined(kind, reporterName),
+    subtitle: joined(place, round && status !== 'draft' && t('inbox.round', { round })),
+  };
 }

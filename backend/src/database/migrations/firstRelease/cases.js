@@ -38,7 +38,11 @@ export async function cases({ table, index }) {
   const byActivity = ['activityAt', 'id', 'type', 'propertyId', 'isOpen'];
   await index('cases', byActivity, { name: 'cases_activity' });
   await index('cases', ['companyId', ...byActivity], { name: 'cases_company_activity' });
-  await index('cases', ['companyId', 'status', 'type', 'propertyId', 'overdue'], { name: 'cases_tally' });
+  // `overdue` comes early so that a list, which never filters by it, does not choose this index and then sort.
+  await index('cases', ['companyId', 'overdue', 'isOpen', 'type', 'propertyId'], {
+    where: `type <> 'door_code' and (status <> 'draft' or overdue = 1)`,
+    name: 'cases_tally',
+  });
   await index('cases', ['companyId', 'waitingSince'], { where: '"waitingSince" is not null' });
   await index('cases', ['assigneeId', 'activityAt', 'id'], { where: '"assigneeId" is not null' });
   await index('cases', ['activityAt', 'id'], { where: 'urgent = 1 and "isOpen" = 1', name: 'cases_urgent' });

@@ -1,4 +1,5 @@
 import { isOpenStatus } from '@tenant-housing/common/rules/cases';
+import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView } from 'react-native';
 import { Button, Card, Divider, ListCard, Row, SectionHeader, Stack, Text } from '../../../components';
@@ -17,7 +18,8 @@ import { CommentForm } from './CommentForm';
 import { JobSteps } from './JobSteps';
 
 // A request's note can run to 500 characters, which is a paragraph and no longer a heading.
-const LONGEST_HEADING = 140;
+const LONGEST_HEADING = LIMITS.defectText.max;
+const BESIDE_WHEN_WIDE = { flexGrow: 1, flexShrink: 1, flexBasis: 300 };
 
 /** The one thing that a case of its type asks of this reader, where another feature has the form for it. */
 function Task({ record, onDecided }) {
@@ -45,6 +47,8 @@ export function CaseActivity({ query, record, onOpen, onDecided }) {
   const { t } = useText();
   const insets = usePageInsets();
   const refreshControl = useRefreshControl(query.refetch);
+  // A move-out's photo is only the thumbnail of its row.
+  const hasPhotos = record.type !== 'move_out' && record.photoKeys.length > 0;
   const isLong = record.text.length > LONGEST_HEADING;
   const { title, subtitle } = headlineOf(isLong ? { ...record, text: '' } : record, t);
 
@@ -71,8 +75,18 @@ export function CaseActivity({ query, record, onOpen, onDecided }) {
         </Stack>
         {Boolean(record.text) && record.text !== title && <Text>{record.text}</Text>}
         <Task record={record} onDecided={onDecided} />
-        {record.type !== 'move_out' && <CasePhotos large photoKeys={record.photoKeys} title={title} />}
-        <CaseFacts record={record} />
+        {hasPhotos ? (
+          <Row wrap gap={12} align="flex-start">
+            <Stack style={BESIDE_WHEN_WIDE}>
+              <CasePhotos large photoKeys={record.photoKeys} title={title} />
+            </Stack>
+            <Stack style={BESIDE_WHEN_WIDE}>
+              <CaseFacts record={record} />
+            </Stack>
+          </Row>
+        ) : (
+          <CaseFacts record={record} />
+        )}
 
         <SectionHeader title={t('inbox.timeline')} />
         <Card>

@@ -1,3 +1,4 @@
+import { isOpenStatus } from '@tenant-housing/common/rules/cases';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipRow, QueryState } from '../../../components';
@@ -11,6 +12,7 @@ import { useWaiting } from '../../../services/useOutbox';
 import { MoveOutReview } from '../../moveOut';
 import { useMarkRead } from '../useMarkRead';
 import { withWaiting } from '../withWaiting';
+import { AssignDialog } from './AssignDialog';
 import { CaseActivity } from './CaseActivity';
 
 /** Any case, for any role, filling the space that it is given. `onOpen(id)` shows another case. */
@@ -22,6 +24,7 @@ export function CaseDetail({ id, onOpen, onDecided }) {
   const query = useCase(id);
   const entries = useWaiting('caseEvent', query, query.data?.events);
   const [showsReview, setShowsReview] = useState(true);
+  const [isAssigning, setAssigning] = useState(false);
   useMarkRead(query);
 
   if (!hasContent(query)) {
@@ -48,12 +51,21 @@ export function CaseDetail({ id, onOpen, onDecided }) {
             onPress={() => setShowsReview(true)}
           />
           <Chip
-            label={comments > 0 ? `${t('inbox.activity')} ${comments}` : t('inbox.activity')}
+            label={comments > 0 ? `${t('inbox.activity')} (${comments})` : t('inbox.activity')}
             icon="comment-text-outline"
             selected={!showsReview}
             onPress={() => setShowsReview(false)}
           />
+          {role === 'staff' && isOpenStatus(record.status) && (
+            <Chip
+              label={record.assigneeName ?? t('inbox.assign')}
+              icon="account-hard-hat-outline"
+              aria-haspopup="dialog"
+              onPress={() => setAssigning(true)}
+            />
+          )}
         </ChipRow>
+        {isAssigning && <AssignDialog record={record} onClose={() => setAssigning(false)} />}
       </View>
       {showsReview ? <MoveOutReview stayId={record.stayId} onDecided={onDecided} /> : activity}
     </>

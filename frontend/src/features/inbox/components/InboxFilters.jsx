@@ -3,16 +3,15 @@ import { Chip, ChipRow, MenuChip, Row, SearchBar, Stack, useIsWide } from '../..
 import { usePageInsets } from '../../../components/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
+import { useStyles } from '../../../contexts/ThemeContext';
 import { TYPE_ICONS } from '../caseLooks';
 import { InboxActions } from './InboxActions';
 
-const WIDE = { padding: 12 };
-const NARROW = { paddingTop: 12, paddingBottom: 8 };
-
-const counted = (label, count) => (count === undefined ? label : `${label} ${count}`);
+const counted = (label, count) => (count === undefined ? label : `${label} (${count})`);
 const capped = (count) => (count >= MOST_COUNTED ? `${MOST_COUNTED - 1}+` : count);
 
 export function InboxFilters({ filters, counts, onChange }) {
+  const styles = useStyles(makeStyles);
   const { t } = useText();
   const isStaff = useSession().user.role === 'staff';
   const isWide = useIsWide();
@@ -35,8 +34,7 @@ export function InboxFilters({ filters, counts, onChange }) {
   }));
   const properties = (counts?.properties ?? []).map(({ id, name, count }) => ({
     value: id,
-    // A name may end in a number of its own.
-    label: `${name} (${count})`,
+    label: counted(name, count),
   }));
   const states = ['open', 'closed'].map((state) => ({
     value: state,
@@ -44,13 +42,13 @@ export function InboxFilters({ filters, counts, onChange }) {
   }));
 
   return (
-    <Stack style={isWide ? WIDE : [column, NARROW]}>
+    <Stack style={isWide ? styles.wide : [column, styles.narrow]}>
       <Row gap={0}>
         <SearchBar
           label={t('inbox.search')}
           value={filters.q}
           onChange={(q) => onChange({ q })}
-          style={{ flex: 1 }}
+          style={styles.search}
         />
         <InboxActions filters={filters} />
       </Row>
@@ -81,3 +79,9 @@ export function InboxFilters({ filters, counts, onChange }) {
     </Stack>
   );
 }
+
+const makeStyles = ({ colors }) => ({
+  wide: { padding: 12, borderBottomWidth: 1, borderColor: colors.divider },
+  narrow: { paddingTop: 12, paddingBottom: 4 },
+  search: { flex: 1 },
+});

@@ -71,8 +71,9 @@ export function InboxList({ filters, counts, selectedId, onOpen, onClearFilters 
     hold.release();
   }
 
-  function renderLine({ item: { kind, section, count, item, first, last } }) {
-    if (kind === 'heading') return <SectionBand title={t(`inbox.sections.${section}`)} count={count} />;
+  function renderLine({ item: { kind, section, count, item, first, last }, index }) {
+    if (kind === 'heading')
+      return <SectionBand title={t(`inbox.sections.${section}`)} count={count} isFirst={index === 0} />;
     if (kind === 'more') {
       const { isFetchingNextPage, loadMore } = queries[section];
       return <Button variant="text" label={t('ui.loadMore')} busy={isFetchingNextPage} onPress={loadMore} />;

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { EmptyState, Screen, useIsWide } from '../../../components';
@@ -14,7 +15,7 @@ export function InboxScreen({ route, navigation }) {
   const { t } = useText();
   const isWide = useIsWide();
   const [filters, changeFilters, clearFilters] = useInboxFilters();
-  const counts = useInboxCounts(filters);
+  const counts = useInboxCounts(filters, useIsFocused());
   const selected = route.params?.selected;
 
   const select = (id) => navigation.setParams({ selected: id });
