@@ -3,7 +3,7 @@
 const REMEMBERED = 50;
 
 /** The channel that needs no vendor: it has no token, and is fed by the socket through `deliver`. */
-export function createLocalPushChannel() {
+function createLocalPushChannel() {
   const handlers = new Set();
   let received = [];
   return {

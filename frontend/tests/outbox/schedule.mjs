@@ -57,6 +57,13 @@ export async function runSchedule({ server, propertyId, seed, count }) {
     action.entry = await device.unlessKilled(adding);
   }
 
+  function changeUser() {
+    const other = people.find((user) => user !== person);
+    if (!other) return;
+    count('userChange');
+    start(other);
+  }
+
   const steps = [
     ...Array(8).fill(act),
     () => device.passTime(random.pick([10_000, 5 * MINUTE, 2 * HOUR])),
@@ -67,7 +74,9 @@ export async function runSchedule({ server, propertyId, seed, count }) {
     () => (device.isDiskFull = !device.isDiskFull),
     () => (device.writesUntilKill = random.below(6)),
     () => network.deliverDelayed(),
-    () => start(random.pick(people)),
+    () => start(person),
+    changeUser,
+    changeUser,
   ];
 
   network.faultRate = random.pick([0.2, 0.5, 0.9]);

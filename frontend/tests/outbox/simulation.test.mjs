@@ -7,7 +7,7 @@ import { runSchedule } from './schedule.mjs';
 
 const SCHEDULES = Number(process.env.SCHEDULES ?? 200);
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
-const KINDS_OF_TROUBLE = 14;
+const KINDS_OF_TROUBLE = 15;
 
 test(`nothing is lost, doubled or reordered in ${SCHEDULES} schedules of faults`, async (t) => {
   const server = await startServer();
