@@ -9,11 +9,11 @@ import { listArrivals } from '../services/portfolio/readiness.js';
 import { listRoomCases, listRooms, loadPortfolioRoom } from '../services/portfolio/rooms.js';
 import { summarize } from '../services/portfolio/summary.js';
 import { listRoomStays } from '../services/stays/detail.js';
+import { caseRowReply } from './replies/cases.js';
 import { listOf, pageQuery, queryFlag } from './replies/parts.js';
 import {
   arrivalReply,
   personRowReply,
-  roomCaseReply,
   roomDetailReply,
   roomRowReply,
   summaryReply,
@@ -72,7 +72,7 @@ export default [
     summary: 'List a room’s reports and move-outs',
     roles,
     query: pageQuery,
-    reply: listOf(roomCaseReply),
+    reply: listOf(caseRowReply),
     load: listRoomCases,
   }),
   read('GET /portfolio/arrivals', {

@@ -36,6 +36,7 @@ export const stayDatesInput = z
   .object({ start: date.optional(), end: date.optional(), endEarlierStay })
   .check(endNotBeforeStart);
 
+export const periodInput = z.object({ start: date, end: date }).check(endNotBeforeStart);
 export const stayNoteInput = z.object({ note: paragraph(LIMITS.note) });
 export const departureInput = z.object({ lastNight: date });
 export const moveInput = z.object({ roomId: id, date, endEarlierStay });

@@ -5,10 +5,15 @@ import { Row, Stack } from './Layout';
 import { RoundIcon } from './RoundIcon';
 import { Text } from './Text';
 
-/** Tiles share out a `Row`. `detail` shows only when wide. */
-export function StatTile({ icon, tone = 'green', value, label, detail, ...props }) {
+/** Tiles share out a `Row`. `detail` shows only when wide. With `selected`, a tile is a filter. */
+export function StatTile({ icon, tone = 'green', value, label, detail, selected, ...props }) {
   const styles = useStyles(makeStyles);
-  const disc = { backgroundColor: useTheme().colors.card };
+  const { colors, tones } = useTheme();
+  const ring = selected && { boxShadow: `inset 0 0 0 2px ${tones[tone].fg}` };
+  const frame = { tone, accessibilityState: { selected }, 'aria-pressed': selected, ...props };
+  const disc = (
+    <RoundIcon icon={selected ? 'check' : icon} tone={tone} style={{ backgroundColor: colors.card }} />
+  );
   const name = (
     <Text variant="label" tone={tone}>
       {label}
@@ -17,8 +22,8 @@ export function StatTile({ icon, tone = 'green', value, label, detail, ...props 
 
   if (useIsWide()) {
     return (
-      <Card tone={tone} {...props} style={[styles.tile, styles.wide]}>
-        <RoundIcon icon={icon} tone={tone} style={disc} />
+      <Card {...frame} style={[styles.tile, styles.wide, ring]}>
+        {disc}
         <Stack gap={0} grow>
           {name}
           <Row gap={6} align="baseline" wrap>
@@ -32,8 +37,8 @@ export function StatTile({ icon, tone = 'green', value, label, detail, ...props 
     );
   }
   return (
-    <Card tone={tone} {...props} style={[styles.tile, styles.narrow]}>
-      <RoundIcon icon={icon} tone={tone} style={disc} />
+    <Card {...frame} style={[styles.tile, styles.narrow, ring]}>
+      {disc}
       <Text variant="title">{value}</Text>
       {name}
     </Card>

@@ -59,14 +59,3 @@ export const personRowReply = inviteStateReply.extend({
   companyName: maybeText,
   stays: z.array(stayReply),
 });
-
-export const roomCaseReply = z.object({
-  id: text,
-  type: text,
-  status: text,
-  text,
-  serviceType: maybeText,
-  stayId: maybeText,
-  reporterName: maybeText,
-  activityAt: text,
-});

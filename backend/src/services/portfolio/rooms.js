@@ -5,7 +5,7 @@ import { found } from '../../errors.js';
 import { groupBy } from '../../groupBy.js';
 import { visibleCases } from '../../policies/cases.js';
 import { visibleRooms } from '../../policies/places.js';
-import { casesWithNames, NEWEST_ACTIVITY } from '../cases/reading.js';
+import { caseRows, NEWEST_ACTIVITY } from '../cases/reading.js';
 import { stayVisibility } from '../stays/records.js';
 import { roomsMatching } from './filters.js';
 import { readinessOf } from './readiness.js';
@@ -114,4 +114,4 @@ export async function loadPortfolioRoom(call, { id }) {
 
 /** The room's reports and move-outs, the newest first. */
 export const listRoomCases = (call, { id, ...page }) =>
-  pageOf(casesWithNames(call).where('cases.roomId', '=', id), page, NEWEST_ACTIVITY, 'desc');
+  pageOf(caseRows(call).where('cases.roomId', '=', id), page, NEWEST_ACTIVITY, 'desc');

@@ -1,1 +1,5 @@
 export { CrewPanel } from './components/CrewPanel';
+export { OverlapNotice } from './components/OverlapNotice';
+export { PeriodFields } from './components/PeriodFields';
+export { PersonFields } from './components/PersonFields';
+export { RoomPicker } from './components/RoomPicker';

@@ -1,1 +1,3 @@
-export default [];
+import { StayScreen } from './screens/StayScreen';
+
+export default [{ name: 'Stay', path: 'stays/:stayId', roles: ['company', 'staff'], component: StayScreen }];

@@ -1,0 +1,69 @@
+// The controls that the portfolio's lists share. `onChange` takes the changed filters.
+import { useState } from 'react';
+import { IconButton, MenuChip, SearchBar, showToast } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { useSession } from '../../../contexts/SessionContext';
+import { useCompanyOptions } from '../../../services/companies';
+import { downloadFile } from '../../../services/downloads';
+import { useToday } from '../../../services/useToday';
+import { NO_FILTERS } from '../filters';
+
+export function Search({ label, filters, onChange, style }) {
+  return (
+    <SearchBar {...{ label, style }} value={filters.q} onChange={(q) => onChange({ q: q || undefined })} />
+  );
+}
+
+/** Only staff see more than one company. */
+export function CompanyChip({ filters, onChange }) {
+  const { t } = useText();
+  const isStaff = useSession().user.role === 'staff';
+  const companies = useCompanyOptions({ enabled: isStaff });
+  if (!isStaff) return null;
+  return (
+    <MenuChip
+      label={t('portfolio.columns.company')}
+      icon="domain"
+      options={[
+        { value: undefined, label: t('portfolio.allCompanies') },
+        { value: 'none', label: t('portfolio.noCompany') },
+        ...companies,
+      ]}
+      value={filters.companyId}
+      onChange={(companyId) => onChange({ companyId })}
+    />
+  );
+}
+
+/** `list` is `rooms`, `arrivals` or `people`, and `params` are those that it is listed with. */
+export function ExportButton({ list, params }) {
+  const { t, language, errorText } = useText();
+  const today = useToday();
+  const [isBusy, setBusy] = useState(false);
+
+  async function download() {
+    setBusy(true);
+    const name = `${t(`portfolio.lists.${list}`)} ${today}.csv`;
+    await downloadFile(`/portfolio/${list}.csv`, { name, params: { ...params, language } }).catch((error) =>
+      showToast(errorText(error), { tone: 'red' }),
+    );
+    setBusy(false);
+  }
+
+  return (
+    <IconButton
+      icon={isBusy ? 'progress-download' : 'tray-arrow-down'}
+      label={t('portfolio.export')}
+      color="onBrand"
+      onPress={isBusy ? undefined : download}
+    />
+  );
+}
+
+/** The empty state of a list that its filters have emptied. */
+export const noMatches = (t, onChange) => ({
+  icon: 'magnify',
+  tone: 'neutral',
+  title: t('portfolio.empty.noMatch'),
+  action: { label: t('portfolio.clearFilters'), variant: 'outline', onPress: () => onChange(NO_FILTERS) },
+});

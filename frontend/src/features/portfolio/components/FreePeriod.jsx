@@ -1,0 +1,56 @@
+import { periodInput } from '@tenant-housing/common/rules/inputs/stays';
+import { useState } from 'react';
+import { Button, Chip, Dialog, IconButton, Row, useIsWide } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { useForm } from '../../../services/useForm';
+import { useToday } from '../../../services/useToday';
+import { PeriodFields } from '../../invites';
+
+function PeriodDialog({ period, onChoose, onClose }) {
+  const { t } = useText();
+  const today = useToday();
+  const form = useForm({ schema: periodInput, initial: period ?? { start: today } });
+  return (
+    <Dialog
+      visible
+      title={t('portfolio.free.title')}
+      onClose={onClose}
+      footer={
+        <Button size="large" label={t('portfolio.free.submit')} onPress={() => form.submit(onChoose)} />
+      }
+    >
+      <PeriodFields start={form.field('start')} end={form.field('end')} />
+    </Dialog>
+  );
+}
+
+/** "Free from … to …": a button beside the search when wide, and a chip on a phone. */
+export function FreePeriod({ period, onChange }) {
+  const { t, format } = useText();
+  const isWide = useIsWide();
+  const [isOpen, setOpen] = useState(false);
+  const control = {
+    icon: 'calendar-search',
+    label: period
+      ? t('portfolio.free.period', { period: format.period(period.start, period.end) })
+      : t('portfolio.free.ask'),
+    onPress: () => setOpen(true),
+  };
+
+  function choose({ start, end }) {
+    setOpen(false);
+    onChange({ freeFrom: start, freeTo: end, week: undefined });
+  }
+
+  return (
+    <Row gap={0}>
+      {isWide ? (
+        <Button variant={period ? 'tonal' : 'outline'} {...control} />
+      ) : (
+        <Chip selected={Boolean(period)} {...control} />
+      )}
+      {period && <IconButton icon="close" label={t('portfolio.free.clear')} onPress={() => choose({})} />}
+      {isOpen && <PeriodDialog period={period} onChoose={choose} onClose={() => setOpen(false)} />}
+    </Row>
+  );
+}

@@ -1,0 +1,159 @@
+import { useNavigation } from '@react-navigation/native';
+import { freePeriods } from '@tenant-housing/common/rules/timeline';
+import { View } from 'react-native';
+import { Button, Card, Checkbox, Divider, Icon, ListRow, Pill, Row, Stack, Text } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { useStyles } from '../../../contexts/ThemeContext';
+import { canSelect, occupantName, Readiness, STAY_LOOKS, StayPill } from '../../stays';
+
+export function RoomLabel({ label }) {
+  const styles = useStyles(makeStyles);
+  return (
+    <View style={styles.label}>
+      <Text variant="rowTitle" weight="bold" align="center">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+function Decision({ decision }) {
+  const styles = useStyles(makeStyles);
+  const { t } = useText();
+  const navigation = useNavigation();
+  return (
+    <Card
+      tone="amber"
+      style={styles.decision}
+      onPress={() => navigation.navigate('Case', { id: decision.id })}
+    >
+      <Icon name="clipboard-check-outline" tone="amber" />
+      <Text variant="secondary" weight="semibold" tone="amber" style={styles.grow}>
+        {t(`portfolio.decisions.${decision.type}`)}
+      </Text>
+      <Icon name="chevron-right" tone="amber" />
+    </Card>
+  );
+}
+
+function Details({ room, current, next, today, period }) {
+  const styles = useStyles(makeStyles);
+  const { t } = useText();
+  const navigation = useNavigation();
+  const arrival = room.stays.find(({ readiness }) => readiness);
+  const offered = period ?? (!current && !arrival && freePeriods(room.stays, today)[0]);
+  if (!arrival && !offered && room.decisions.length === 0) return null;
+  return (
+    <Stack gap={8} style={styles.details}>
+      {room.decisions.map((decision) => (
+        <Decision key={decision.id} decision={decision} />
+      ))}
+      {arrival && <Divider />}
+      {arrival && (
+        <Readiness
+          readiness={arrival.readiness}
+          name={arrival.userName}
+          title={!current && arrival === next ? t('portfolio.vacantUntilArrival') : arrival.userName}
+        />
+      )}
+      {offered && (
+        <Button
+          variant="tonal"
+          icon="account-plus-outline"
+          label={t('portfolio.inviteTo', { room: room.label })}
+          onPress={() => navigation.navigate('Invite', { roomId: room.id, ...offered })}
+        />
+      )}
+    </Stack>
+  );
+}
+
+/** Who is in the room, or about to be. `period` is the one that the list was asked to find free rooms for. */
+export function RoomCard({ room, today, period, showsProperty, selection }) {
+  const styles = useStyles(makeStyles);
+  const { t, format } = useText();
+  const navigation = useNavigation();
+  const current = room.stays.find(({ start }) => start <= today);
+  const next = room.stays.find(({ start }) => start > today);
+  const lead = current ?? (next?.readiness && next);
+  const datesOf = (stay) => format.period(stay.start, stay.end);
+  const freeUntil = freePeriods(room.stays, today)[0].end;
+  const vacancy = freeUntil
+    ? t('portfolio.free.until', { date: format.day(freeUntil) })
+    : t('portfolio.free.unbooked');
+
+  return (
+    <Card flush>
+      <ListRow
+        leading={<RoomLabel label={room.label} />}
+        overline={showsProperty && room.propertyName}
+        title={lead ? occupantName(t, lead) : t('portfolio.noOccupant')}
+        subtitle={lead ? datesOf(lead) : vacancy}
+        trailing={
+          lead ? (
+            <StayPill stay={lead} today={today} />
+          ) : (
+            <Pill {...STAY_LOOKS.vacant} label={t('portfolio.states.vacant')} />
+          )
+        }
+        chevron={false}
+        onPress={() => navigation.navigate('Room', { roomId: room.id })}
+        style={styles.head}
+      >
+        {next && next !== lead && (
+          <Text variant="caption">
+            {t('portfolio.next', { name: occupantName(t, next), period: datesOf(next) })}
+          </Text>
+        )}
+        {room.openReports > 0 && (
+          <Row gap={4}>
+            <Icon name="wrench-outline" size={14} tone="red" />
+            <Text variant="pill" tone="red">
+              {t('portfolio.openReports', { count: room.openReports })}
+            </Text>
+          </Row>
+        )}
+      </ListRow>
+      {selection.isOn ? (
+        room.stays
+          .filter(canSelect)
+          .map((stay) => (
+            <Checkbox
+              key={stay.id}
+              label={`${stay.userName} · ${datesOf(stay)}`}
+              value={selection.has(stay.id)}
+              onChange={() => selection.toggle(stay.id)}
+              style={styles.choice}
+            />
+          ))
+      ) : (
+        <Details {...{ room, current, next, today, period }} />
+      )}
+    </Card>
+  );
+}
+
+const makeStyles = ({ tones, radius, colors }) => ({
+  head: { paddingVertical: 12 },
+  label: {
+    minWidth: 44,
+    minHeight: 44,
+    maxWidth: 96,
+    justifyContent: 'center',
+    padding: 6,
+    borderRadius: radius.control,
+    backgroundColor: tones.neutral.bg,
+  },
+  details: { paddingHorizontal: 12, paddingBottom: 12 },
+  decision: {
+    minHeight: 44,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderRadius: radius.control,
+  },
+  grow: { flex: 1 },
+  choice: { paddingHorizontal: 22, borderTopWidth: 1, borderColor: colors.divider },
+});

@@ -1,0 +1,60 @@
+import { Chip, ChipRow, PagedList, Screen } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { useSession } from '../../../contexts/SessionContext';
+import { usePortfolioPeople } from '../../../services/portfolio';
+import { useToday } from '../../../services/useToday';
+import { SelectChip, SelectionBar, useStaySelection } from '../../stays';
+import { CompanyChip, ExportButton, noMatches, Search } from '../components/Controls';
+import { PersonRow } from '../components/PersonRow';
+import { filtersOf } from '../filters';
+
+export function PeopleScreen({ route, navigation }) {
+  const { t } = useText();
+  const { user } = useSession();
+  const today = useToday();
+  const selection = useStaySelection();
+  const filters = filtersOf(route);
+  const notAccepted = filters.show === 'notAccepted';
+  const params = { companyId: filters.companyId, q: filters.q, notAccepted: notAccepted || undefined };
+  const query = usePortfolioPeople(params);
+  const onChange = (changed) => navigation.setParams(changed);
+
+  return (
+    <Screen
+      scroll={false}
+      title={t('portfolio.lists.people')}
+      subtitle={user.companyName}
+      right={<ExportButton list="people" params={params} />}
+      footer={
+        selection.isOn && (
+          <SelectionBar selection={selection} shown={query.items.flatMap(({ stays }) => stays)} />
+        )
+      }
+    >
+      <PagedList
+        joined
+        query={query}
+        items={selection.isOn ? query.items.filter(({ stays }) => stays.length > 0) : undefined}
+        empty={noMatches(t, (cleared) => onChange({ ...cleared, companyId: undefined }))}
+        header={
+          <>
+            <Search label={t('portfolio.people.search')} {...{ filters, onChange }} />
+            <ChipRow>
+              <CompanyChip {...{ filters, onChange }} />
+              <Chip
+                icon="email-outline"
+                label={t('portfolio.people.notAccepted')}
+                selected={notAccepted}
+                onPress={() => onChange({ show: notAccepted ? undefined : 'notAccepted' })}
+              />
+              <SelectChip selection={selection} />
+            </ChipRow>
+          </>
+        }
+        renderItem={({ item }) => (
+          <PersonRow key={item.id} person={item} isStaff={user.role === 'staff'} {...{ today, selection }} />
+        )}
+      />
+    </Screen>
+  );
+}

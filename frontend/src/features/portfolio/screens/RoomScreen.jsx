@@ -1,0 +1,180 @@
+import { freePeriods } from '@tenant-housing/common/rules/timeline';
+import { useState } from 'react';
+import {
+  Button,
+  Card,
+  ListCard,
+  ListRow,
+  Pill,
+  QueryState,
+  Row,
+  Screen,
+  SectionHeader,
+  SkeletonList,
+  Text,
+} from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { useSession } from '../../../contexts/SessionContext';
+import { usePortfolioRoom, useRoomCases, useRoomStays } from '../../../services/portfolio';
+import { useToday } from '../../../services/useToday';
+import { CaseRow } from '../../inbox';
+import { BlockDialog, occupantName, STAY_LOOKS, StayPill } from '../../stays';
+import { RoomLabel } from '../components/RoomCard';
+
+const STAFF_LINKS = [
+  { name: 'ReferenceCapture', icon: 'camera-outline' },
+  { name: 'RoomChecklist', icon: 'format-list-checks' },
+  { name: 'AdminRoom', icon: 'cog-outline' },
+];
+
+/** The latest few of a paged list, with more on request. */
+function Section({ title, query, none, renderItem }) {
+  const { t } = useText();
+  return (
+    <>
+      <SectionHeader title={title} />
+      <QueryState query={query} skeleton={<SkeletonList rows={2} />}>
+        {() =>
+          query.items.length > 0 ? (
+            <ListCard>{query.items.map(renderItem)}</ListCard>
+          ) : (
+            <Card>
+              <Text color="secondary">{none}</Text>
+            </Card>
+          )
+        }
+      </QueryState>
+      {query.hasNextPage && (
+        <Button
+          variant="text"
+          label={t('ui.loadMore')}
+          busy={query.isFetchingNextPage}
+          onPress={query.loadMore}
+        />
+      )}
+    </>
+  );
+}
+
+function Overview({ room, today, isStaff, navigation }) {
+  const { t, format } = useText();
+  const [isBlocking, setBlocking] = useState(false);
+  const current = room.stays.find(({ start }) => start <= today);
+  const [free] = freePeriods(room.stays, today);
+  const vacant = <Pill {...STAY_LOOKS.vacant} label={t('portfolio.states.vacant')} />;
+  return (
+    <Card>
+      <ListRow
+        leading={<RoomLabel label={room.label} />}
+        title={current ? occupantName(t, current) : t('portfolio.noOccupant')}
+        subtitle={
+          free.end
+            ? t('portfolio.free.period', { period: format.period(free.start, free.end) })
+            : t('portfolio.free.from', { date: format.day(free.start) })
+        }
+        overline={isStaff && (room.companyName ?? t('portfolio.noCompany'))}
+        trailing={current ? <StayPill stay={current} today={today} /> : vacant}
+        style={{ paddingHorizontal: 0, paddingVertical: 0 }}
+      />
+      <Row wrap>
+        <Button
+          grow
+          variant="tonal"
+          icon="account-plus-outline"
+          label={t('portfolio.inviteTo', { room: room.label })}
+          onPress={() => navigation.navigate('Invite', { roomId: room.id, ...free })}
+        />
+        <Button
+          grow
+          variant="outline"
+          icon="wrench-outline"
+          label={t('portfolio.room.report')}
+          onPress={() => navigation.navigate('ReportDefect', { roomId: room.id })}
+        />
+        <Button
+          grow
+          variant="outline"
+          icon="broom"
+          label={t('portfolio.room.request')}
+          onPress={() => navigation.navigate('RequestService', { roomId: room.id })}
+        />
+        {isStaff && (
+          <Button
+            grow
+            variant="outline"
+            icon="lock-outline"
+            label={t('stays.block.title')}
+            onPress={() => setBlocking(true)}
+          />
+        )}
+      </Row>
+      {isBlocking && <BlockDialog roomId={room.id} start={free.start} onClose={() => setBlocking(false)} />}
+    </Card>
+  );
+}
+
+export function RoomScreen({ route, navigation }) {
+  const { t, format } = useText();
+  const isStaff = useSession().user.role === 'staff';
+  const today = useToday();
+  const { roomId } = route.params;
+  const query = usePortfolioRoom(roomId);
+  const stays = useRoomStays(roomId);
+  const cases = useRoomCases(roomId);
+  const known = query.data;
+
+  return (
+    <Screen
+      title={known ? `${known.propertyName} ${known.label}` : t('portfolio.columns.room')}
+      subtitle={known && (known.address || known.city)}
+      onRefresh={() => Promise.all([query, stays, cases].map(({ refetch }) => refetch()))}
+    >
+      <QueryState query={query}>
+        {(room) => (
+          <>
+            <Overview {...{ room, today, isStaff, navigation }} />
+            <Section
+              title={t('portfolio.room.stays')}
+              query={stays}
+              none={t('portfolio.room.noStays')}
+              renderItem={(stay) => (
+                <ListRow
+                  key={stay.id}
+                  title={occupantName(t, stay)}
+                  subtitle={`${format.date(stay.start)} – ${format.date(stay.end)}`}
+                  trailing={<StayPill stay={stay} today={today} />}
+                  onPress={() => navigation.navigate('Stay', { stayId: stay.id })}
+                />
+              )}
+            />
+            <Section
+              title={t('portfolio.room.cases')}
+              query={cases}
+              none={t('portfolio.room.noCases')}
+              renderItem={(item) => (
+                <CaseRow
+                  key={item.id}
+                  item={item}
+                  onPress={() => navigation.navigate('Case', { id: item.id })}
+                />
+              )}
+            />
+            {isStaff && (
+              <ListCard>
+                {STAFF_LINKS.map(({ name, icon }) => (
+                  <ListRow
+                    key={name}
+                    icon={icon}
+                    tone="neutral"
+                    title={t(`portfolio.room.links.${name}`)}
+                    onPress={() => navigation.navigate(name, { roomId })}
+                  />
+                ))}
+              </ListCard>
+            )}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

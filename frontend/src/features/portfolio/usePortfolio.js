@@ -1,0 +1,60 @@
+import { addDays } from '@tenant-housing/common/rules/dates';
+import { SOON_DAYS } from '@tenant-housing/common/rules/stays';
+import { useIsWide } from '../../components';
+import { STEADY, usePortfolioRooms, usePortfolioSummary } from '../../services/portfolio';
+import { useToday } from '../../services/useToday';
+import { canSelect } from '../stays';
+import { filtersOf, freePeriodOf } from './filters';
+import { firstDayShown } from './timeline/scale';
+
+const ROOMS_AT_A_TIME = 100;
+
+/** Under a tile's filter, "Select all" means the stays that the tile is about, not their neighbours in time. */
+function isMeant(stay, show, today) {
+  const isSoon = (date) => today <= date && date <= addDays(today, SOON_DAYS);
+  if (show === 'arriving') return isSoon(stay.start);
+  if (show === 'leaving') return isSoon(stay.end);
+  return stay.end >= today && (show !== 'occupied' || stay.start <= today);
+}
+
+function viewOf({ view, propertyId }, { isWide, needsRooms }) {
+  if (isWide && (view ?? 'timeline') === 'timeline') return 'timeline';
+  return needsRooms || propertyId || view === 'rooms' ? 'rooms' : 'properties';
+}
+
+/** What the address asks for, and its data. While a crew is being placed, a free period marks rooms but hides none. */
+export function usePortfolio(route, { isSelecting, isPlacingCrew }) {
+  const today = useToday();
+  const isWide = useIsWide();
+  const filters = filtersOf(route);
+  const { show, q, companyId, propertyId, freeFrom, freeTo, week } = filters;
+  const period = freePeriodOf(filters);
+  const isFiltered = Boolean(show || q || period);
+  const view = viewOf(filters, { isWide, needsRooms: isFiltered || isSelecting });
+  const firstDay = firstDayShown({ week, period, today });
+
+  const scope = { companyId, propertyId };
+  const free = period && { freeFrom, freeTo };
+  const roomParams = { ...scope, q, ...(show && { [show]: true }), ...(!isPlacingCrew && free) };
+  const summary = usePortfolioSummary({ ...scope, ...free });
+  const rooms = usePortfolioRooms(
+    { ...roomParams, from: view === 'timeline' ? firstDay : undefined, limit: ROOMS_AT_A_TIME },
+    { ...STEADY, enabled: view !== 'properties' },
+  );
+  const selectable = () =>
+    rooms.items.flatMap(({ stays }) => stays).filter((stay) => canSelect(stay) && isMeant(stay, show, today));
+
+  return {
+    today,
+    filters,
+    scope,
+    period,
+    isFiltered,
+    view,
+    firstDay,
+    roomParams,
+    summary,
+    rooms,
+    selectable,
+  };
+}

@@ -1,0 +1,18 @@
+import { daysBetween } from '@tenant-housing/common/rules/dates';
+import { Pill } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { STAY_LOOKS, stayState } from '../looks';
+
+export function StayPill({ stay, today }) {
+  const { t } = useText();
+  const state = stayState(stay, today);
+  if (stay.closeReason === 'cancelled') return <Pill icon="close" label={t('status.cancelled')} />;
+  if (state === 'past' && stay.userId && stay.status !== 'closed') {
+    return <Pill icon="clipboard-check-outline" tone="amber" label={t('status.moving_out')} />;
+  }
+  const label =
+    state === 'arriving'
+      ? t('stays.inDays', { count: daysBetween(today, stay.start) })
+      : t(`portfolio.states.${state}`);
+  return <Pill {...STAY_LOOKS[state]} label={label} />;
+}

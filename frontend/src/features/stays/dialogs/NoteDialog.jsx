@@ -1,0 +1,25 @@
+import { stayNoteInput } from '@tenant-housing/common/rules/inputs/stays';
+import { TextField } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { useNoteStay } from '../../../services/stays';
+import { useForm } from '../../../services/useForm';
+import { FormDialog } from './FormDialog';
+
+export function NoteDialog({ title, stay, onClose }) {
+  const { t } = useText();
+  const form = useForm({
+    schema: stayNoteInput,
+    initial: { note: stay.note ?? '' },
+    draftKey: `note:${stay.id}`,
+  });
+  return (
+    <FormDialog {...{ title, form, onClose }} send={useNoteStay(stay.id).run} done={t('stays.note.done')}>
+      <TextField
+        multiline
+        label={t('portfolio.columns.note')}
+        hint={t('stays.note.hint')}
+        {...form.field('note')}
+      />
+    </FormDialog>
+  );
+}

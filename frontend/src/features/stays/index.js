@@ -1,0 +1,6 @@
+export { InviteActions, InvitePill } from './components/InviteState';
+export { Readiness } from './components/Readiness';
+export { StayPill } from './components/StayPill';
+export { BlockDialog } from './dialogs/BlockDialog';
+export { canSelect, isReady, occupantName, placeName, STAY_LOOKS, stayState } from './looks';
+export { SelectChip, SelectionBar, useStaySelection } from './together/Selection';

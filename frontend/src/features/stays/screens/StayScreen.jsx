@@ -1,0 +1,142 @@
+import { daysBetween } from '@tenant-housing/common/rules/dates';
+import {
+  Avatar,
+  Banner,
+  Card,
+  Divider,
+  ListCard,
+  ListRow,
+  ProgressBar,
+  QueryState,
+  RoundIcon,
+  Row,
+  Screen,
+  SectionHeader,
+  Stack,
+  Text,
+} from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { useSession } from '../../../contexts/SessionContext';
+import { useStay } from '../../../services/stays';
+import { useToday } from '../../../services/useToday';
+import { InviteActions, InvitePill } from '../components/InviteState';
+import { Readiness } from '../components/Readiness';
+import { StayActions } from '../components/StayActions';
+import { StayHistory } from '../components/StayHistory';
+import { StayPill } from '../components/StayPill';
+import { placeName } from '../looks';
+
+function Overview({ stay, today }) {
+  const { t, format } = useText();
+  const { person, readiness, userName, start, end } = stay;
+  const days = daysBetween(start, end) + 1;
+  const isUnderWay = stay.status !== 'closed' && start <= today && today <= end;
+  return (
+    <Card>
+      <ListRow
+        leading={
+          userName ? <Avatar name={userName} size={48} /> : <RoundIcon icon="lock-outline" tone="neutral" />
+        }
+        title={userName ?? t('portfolio.states.blocked')}
+        subtitle={person?.email}
+        trailing={<StayPill stay={stay} today={today} />}
+        style={{ paddingHorizontal: 0, paddingVertical: 0 }}
+      />
+      <Stack gap={6}>
+        <Row justify="space-between" wrap>
+          <Text variant="section">{`${format.date(start)} – ${format.date(end)}`}</Text>
+          <Text variant="secondary">
+            {isUnderWay
+              ? t('stays.daysLeft', { count: stay.daysRemaining })
+              : t('stays.days', { count: days })}
+          </Text>
+        </Row>
+        {isUnderWay && <ProgressBar value={days - stay.daysRemaining} max={days} />}
+      </Stack>
+      {Boolean(stay.note) && <Banner tone="neutral" icon="note-text-outline" message={stay.note} />}
+      {readiness && <Divider />}
+      {readiness && <Readiness readiness={readiness} name={userName} />}
+      {!readiness && person && person.inviteState !== 'accepted' && (
+        <>
+          <Divider />
+          <InvitePill state={person.inviteState} />
+          <InviteActions invite={person} name={userName} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function Links({ stay, isStaff, navigation }) {
+  const { t, format } = useText();
+  const hasMoveOut = stay.userId && (stay.moveOutStatus || !['upcoming', 'closed'].includes(stay.status));
+  const linked = (other, overline) =>
+    other && (
+      <ListRow
+        icon="link-variant"
+        tone="neutral"
+        overline={overline}
+        title={other.userId === stay.userId ? placeName(other) : other.userName}
+        subtitle={format.period(other.start, other.end)}
+        onPress={() => navigation.push('Stay', { stayId: other.id })}
+      />
+    );
+  return (
+    <ListCard>
+      <ListRow
+        icon="door"
+        tone="green"
+        overline={t('portfolio.columns.room')}
+        title={placeName(stay)}
+        onPress={() => navigation.navigate('Room', { roomId: stay.roomId })}
+      />
+      {linked(stay.previous, t('stays.previous'))}
+      {linked(stay.following, t('stays.following'))}
+      {Boolean(hasMoveOut) && (
+        <ListRow
+          icon="clipboard-check-outline"
+          tone="amber"
+          title={t('stays.moveOut')}
+          subtitle={stay.moveOutStatus ? t(`status.${stay.moveOutStatus}`) : t('stays.notStarted')}
+          onPress={() => navigation.navigate('MoveOut', { stayId: stay.id })}
+        />
+      )}
+      {isStaff && stay.person && (
+        <ListRow
+          icon="account-cog-outline"
+          tone="neutral"
+          title={t('stays.account')}
+          onPress={() => navigation.navigate('AdminPerson', { userId: stay.userId })}
+        />
+      )}
+    </ListCard>
+  );
+}
+
+export function StayScreen({ route, navigation }) {
+  const { t } = useText();
+  const isStaff = useSession().user.role === 'staff';
+  const today = useToday();
+  const query = useStay(route.params.stayId);
+  const showStay = (stayId) => navigation.setParams({ stayId });
+
+  return (
+    <Screen title={t('stays.title')} subtitle={query.data && placeName(query.data)} onRefresh={query.refetch}>
+      <QueryState query={query}>
+        {(stay) => (
+          <>
+            <Overview stay={stay} today={today} />
+            {stay.status !== 'closed' && (stay.userId || isStaff) && (
+              <StayActions key={stay.id} {...{ stay, isStaff, today }} onReplaced={showStay} />
+            )}
+            <Links {...{ stay, isStaff, navigation }} />
+            <SectionHeader title={t('stays.historyTitle')} />
+            <Card>
+              <StayHistory history={stay.history} />
+            </Card>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { MOST_STAYS_TOGETHER } from '@tenant-housing/common/rules/inputs/stays';
+import { useMemo, useState } from 'react';
+import { Button, Chip, Row, Text } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { TogetherDialog } from './TogetherDialog';
+
+/** The stays picked to be changed together. `ids` is null until picking starts. */
+export function useStaySelection() {
+  const [ids, setIds] = useState(null);
+  return useMemo(
+    () => ({
+      ids,
+      isOn: ids !== null,
+      has: (id) => ids.includes(id),
+      set: setIds,
+      toggle: (id) => setIds(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]),
+    }),
+    [ids],
+  );
+}
+
+export function SelectChip({ selection }) {
+  const { t } = useText();
+  return (
+    <Chip
+      icon="checkbox-multiple-marked-outline"
+      label={t('stays.select.start')}
+      selected={selection.isOn}
+      onPress={() => selection.set(selection.isOn ? null : [])}
+    />
+  );
+}
+
+/** A screen's footer while picking. `shown` are the stays that "Select all" takes. */
+export function SelectionBar({ selection, shown }) {
+  const { t } = useText();
+  const [isChanging, setChanging] = useState(false);
+  const count = selection.ids.length;
+  const isTooMany = count > MOST_STAYS_TOGETHER;
+  const summary = count === 0 ? t('stays.select.hint') : t('stays.select.count', { count });
+
+  return (
+    <Row wrap justify="flex-end">
+      <Text role="status" weight="semibold" tone={isTooMany ? 'red' : undefined} style={{ flexGrow: 1 }}>
+        {isTooMany ? t('stays.select.tooMany', { most: MOST_STAYS_TOGETHER }) : summary}
+      </Text>
+      <Button
+        variant="text"
+        label={t('stays.select.all', { total: shown.length })}
+        onPress={() => selection.set([...new Set([...selection.ids, ...shown.map(({ id }) => id)])])}
+      />
+      <Row wrap justify="flex-end" style={{ flexShrink: 1 }}>
+        <Button variant="outline" label={t('ui.cancel')} onPress={() => selection.set(null)} />
+        <Button
+          icon="calendar-edit"
+          label={t('stays.together.title')}
+          disabled={count === 0 || isTooMany}
+          onPress={() => setChanging(true)}
+        />
+      </Row>
+      {isChanging && (
+        <TogetherDialog
+          stayIds={selection.ids}
+          onClose={() => setChanging(false)}
+          onChanged={() => selection.set(null)}
+        />
+      )}
+    </Row>
+  );
+}

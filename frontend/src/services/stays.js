@@ -1,0 +1,34 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { api } from './api';
+import { useResource } from './useResource';
+import { useWrite } from './useWrite';
+
+export const useStay = (id) => useResource(`/stays/${id}`);
+
+const writeTo = (method, urlOf) =>
+  function useWriteTo(id) {
+    return useWrite((data) => ({ method, url: urlOf(id), data }));
+  };
+
+export const useChangeDates = writeTo('patch', (id) => `/stays/${id}`);
+export const useNoteStay = writeTo('put', (id) => `/stays/${id}/note`);
+export const useRecordDeparture = writeTo('post', (id) => `/stays/${id}/left`);
+export const useMoveStay = writeTo('post', (id) => `/stays/${id}/move`);
+export const useReplacePerson = writeTo('post', (id) => `/stays/${id}/replace`);
+export const useCancelStay = writeTo('post', (id) => `/stays/${id}/cancel`);
+export const useCloseStay = writeTo('post', (id) => `/stays/${id}/close`);
+export const useBlockRoom = writeTo('post', (id) => `/rooms/${id}/blocks`);
+export const useResendInvite = writeTo('post', (id) => `/invites/${id}/resend`);
+export const useCorrectAddress = writeTo('patch', (id) => `/invites/${id}`);
+export const useChangeTogether = writeTo('post', () => '/stay-changes');
+
+/** What a change to many stays would do. `plan` is undefined until its form is complete. */
+export const useChangePreview = (plan) =>
+  useQuery({
+    queryKey: ['/stay-changes/preview', plan],
+    queryFn: () => api.post('/stay-changes/preview', plan),
+    enabled: Boolean(plan),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    meta: { persist: false },
+  });
