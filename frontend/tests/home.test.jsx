@@ -107,13 +107,14 @@ test('turning the clock back while the app runs does not put off the end of the 
   await keepCodesOf([{ id: 'stay', doorCode: '482916', doorCodeLapsesAt }]);
   expect(heldCodes.get().codes).toHaveLength(1);
 
-  const [clock, stopwatch] = [Date.now() - 3_600_000, performance.now() + 61_000];
-  const spies = [
-    jest.spyOn(Date, 'now').mockReturnValue(clock),
-    jest.spyOn(performance, 'now').mockReturnValue(stopwatch),
-  ];
-  await tendCodes();
-  spies.forEach((spy) => spy.mockRestore());
+  const [{ now: clock }, { now: stopwatch }] = [Date, performance];
+  const [anHourBack, aMinuteOn] = [Date.now() - 3_600_000, performance.now() + 61_000];
+  Date.now = () => anHourBack;
+  performance.now = () => aMinuteOn;
+  const tending = tendCodes();
+  Date.now = clock;
+  performance.now = stopwatch;
+  await tending;
 
   expect(heldCodes.get().codes).toEqual([]);
   expect(await storedKeys(/:codes$/)).toEqual([]);

@@ -10,6 +10,7 @@ import {
 } from '../../../components';
 import { hasContent, QueryPlaceholder, StaleNotice } from '../../../components/QueryState';
 import { useText } from '../../../contexts/LanguageContext';
+import { useDocuments } from '../../../services/documents';
 import { useHome } from '../../../services/home';
 import { useIsOnline } from '../../../services/useConnection';
 import { HouseFacts } from '../components/HouseFacts';
@@ -112,6 +113,8 @@ export function HomeScreen({ navigation }) {
   const { t } = useText();
   const query = useHome();
   const isOnline = useIsOnline();
+  // Puts the texts on the device, so that a pending document can be signed without a connection.
+  useDocuments();
   return (
     <Screen title={t('home.title')} onRefresh={query.refetch} fullWidth={query.data?.stays.length !== 0}>
       {/* Offline, the door card tells its own age. */}
