@@ -75,6 +75,10 @@ test('staff publish a text whose HTML and pictures stay harmless, and it is read
   await phone.context().setOffline(false);
 
   await button(desk, 'Signed 1').click();
-  await button(desk, 'PDF signed by Ewa Nowak').waitFor();
+  const [copy] = await Promise.all([
+    desk.waitForEvent('download'),
+    button(desk, 'PDF signed by Ewa Nowak').click(),
+  ]);
+  assert.equal(copy.suggestedFilename(), 'Contract - Ewa Nowak.pdf');
   await assertAccessible(desk);
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { refused } from './support/client.js';
+import { readPdf } from './support/pdf.js';
 import { startServer } from './support/server.js';
 
 const server = await startServer();
@@ -128,4 +129,25 @@ test('an archived document awaits nobody, stays with those who signed it, and re
   assert.equal((await staff.get(`/documents/${document.id}/overview`)).unsignedCount, 0);
   await staff.post(`/documents/${document.id}/versions`, textIn('da'));
   assert.deepEqual(await shownTo(neighbour), [[2, 'da', 'pending']]);
+});
+
+test('the signed copy holds the text that was signed, and is for the signer and staff', async () => {
+  const { resident, contact, room } = await server.addCrew({ name: 'Łukasz Ștefan' });
+  const neighbour = await server.addResident(await server.addRoom({ propertyId: room.propertyId }));
+  const bodyMarkdown =
+    '## Fees\n\n3. **Pay** [here](https://example.com/pay)\n4. <b>Sort</b> waste\n\n| Key | 500 |\n|-|-|';
+  const document = await publish(room, { language: 'en', title: 'Contract', bodyMarkdown });
+  const { id } = await resident.post('/signatures', await signing(resident, document));
+  await staff.post(`/documents/${document.id}/versions`, textIn('en', 'Replaced'));
+
+  const { text, pictures } = readPdf(await resident.get(`/signatures/${id}/copy.pdf`));
+  assert.match(
+    text,
+    /^Contract .* Version 1 Fees 3\. +Pay here \(https:\/\/example.com\/pay\) 4\. +<b>Sort<\/b> waste Key +\| +500 Signature/,
+  );
+  assert.match(text, /Signed by Łukasz Ștefan/);
+  assert.equal(pictures.length, 1);
+  assert.equal((await staff.send('GET', `/signatures/${id}/copy.pdf`)).status, 200);
+  for (const other of [neighbour, contact])
+    await refused(other.send('GET', `/signatures/${id}/copy.pdf`), 404, 'not_found');
 });

@@ -7,7 +7,8 @@ import {
 import { id, language } from '@tenant-housing/common/rules/inputs/fields';
 import { z } from 'zod';
 import { pageOf } from '../database/paging.js';
-import { read, write } from '../http/endpoints.js';
+import { PDF_TYPE } from '../exports/pdf/renderPdf.js';
+import { download, read, write } from '../http/endpoints.js';
 import { listAwaitedSigners, loadOverview } from '../services/documents/overview.js';
 import {
   addTranslation,
@@ -16,6 +17,7 @@ import {
   publishVersion,
 } from '../services/documents/publishing.js';
 import { listDocuments, loadDocument } from '../services/documents/reading.js';
+import { signedCopy } from '../services/documents/signedCopy.js';
 import { loadSignature, signaturesWithNames, signDocument } from '../services/documents/signing.js';
 import { count, listOf, maybeText, pageQuery, text } from './replies/parts.js';
 
@@ -117,6 +119,12 @@ export default [
     reply: signatureReply,
     run: signDocument,
     load: loadSignature,
+  }),
+  download('GET /signatures/:id/copy.pdf', {
+    summary: 'The text that was signed, with its signature',
+    roles: readers,
+    type: PDF_TYPE,
+    load: signedCopy,
   }),
   read('GET /signatures', {
     summary: 'List signatures, newest first',

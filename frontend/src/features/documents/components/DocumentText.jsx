@@ -1,3 +1,4 @@
+import { documentParser } from '@tenant-housing/common/text/markdown';
 import { useMemo } from 'react';
 import { Linking, View } from 'react-native';
 import Markdown, { MarkdownIt } from 'react-native-markdown-display';
@@ -5,9 +6,7 @@ import { Text } from '../../../components';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { weights } from '../../../styles/type';
 
-// HTML stays text, a picture becomes a link to it, and a link can only open a page, a mail or a call.
-const parser = MarkdownIt({ html: false }).disable('image');
-parser.validateLink = (url) => /^(https?|mailto|tel):/i.test(url);
+const parser = documentParser(MarkdownIt);
 
 const HEADING_LEVELS = [1, 2, 3, 4, 5, 6];
 

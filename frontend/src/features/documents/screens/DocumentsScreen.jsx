@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { ListRow, PagedList, Screen } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useOwnDocuments } from '../../../services/documents';
@@ -25,9 +26,12 @@ export function DocumentsScreen({ navigation }) {
             tone={isSigned(item) ? 'green' : 'amber'}
             title={item.title}
             subtitle={t('documents.placeAndVersion', { property: item.propertyName, version: item.version })}
-            trailing={<DocumentPill document={item} />}
             onPress={() => navigation.navigate('Document', { id: item.id })}
-          />
+          >
+            <View style={{ marginVertical: 3 }}>
+              <DocumentPill document={item} />
+            </View>
+          </ListRow>
         )}
       />
     </Screen>

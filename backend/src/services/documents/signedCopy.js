@@ -1,0 +1,48 @@
+import { markdownBlocks } from '../../exports/markdownBlocks.js';
+import { photosForPdf } from '../../exports/pdf/photosForPdf.js';
+import { renderPdf } from '../../exports/pdf/renderPdf.js';
+import { textsFor } from '../../texts.js';
+import { loadSignature } from './signing.js';
+
+const signedText = ({ db }, { documentId, documentVersion, language }) =>
+  db
+    .selectFrom('documentTexts')
+    .innerJoin('documents', 'documents.id', 'documentTexts.documentId')
+    .innerJoin('properties', 'properties.id', 'documents.propertyId')
+    .select(['title', 'bodyMarkdown', 'properties.name as property'])
+    .where((eb) => eb.and({ documentId, 'documentTexts.version': documentVersion, language }))
+    .executeTakeFirst();
+
+/** The version and language that were signed, with the signature under them. The labels are in that language too. */
+export async function signedCopy(call, { id }) {
+  const signature = await loadSignature(call, id);
+  const { documentVersion: version, language, imageKey, userName, issuerName, signedAt } = signature;
+  const { title, bodyMarkdown, property } = await signedText(call, signature);
+  const { timeZone } = call.settings;
+  const { t, format } = await textsFor(language, timeZone);
+  const jpeg = imageKey && (await photosForPdf(call.store, [imageKey])).get(imageKey);
+  const subtitle = t('documents.placeAndVersion', { property, version });
+
+  const blocks = [
+    { kind: 'title', text: title, subtitle },
+    ...markdownBlocks(bodyMarkdown),
+    { kind: 'subheading', text: t('documents.copy.signature') },
+    { kind: 'pictures', pictures: [{ jpeg, instead: t('documents.copy.noPicture') }] },
+    {
+      kind: 'facts',
+      rows: [
+        {
+          label: t('documents.copy.signedBy'),
+          text: userName,
+          note: issuerName && t('documents.issuedBy', { name: issuerName }),
+        },
+        { label: t('documents.copy.time'), text: format.dateAndTime(signedAt), note: timeZone },
+      ],
+    },
+  ];
+  const footer = `${title} · ${subtitle} · ${userName}`;
+  return {
+    content: await renderPdf(() => ({ title, language, footer, blocks })),
+    fileName: 'signed-copy.pdf',
+  };
+}
