@@ -1,8 +1,9 @@
 import { minutesOf } from '@tenant-housing/common/rules/timeClock';
-import { Avatar, ListRow, Pill, Text } from '../../../components';
+import { Avatar, ListRow, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { EntryPill } from '../../settings';
 import { durationText } from '../durations';
+import { RunningPill } from './RunningPill';
 
 export function EntryRow({ entry, showsPerson, onPress }) {
   const { t, format } = useText();
@@ -20,11 +21,7 @@ export function EntryRow({ entry, showsPerson, onPress }) {
       title={entry.propertyName}
       subtitle={showsPerson ? `${period(entry)} · ${entry.staffName}` : period(entry)}
       trailing={
-        entry.endedAt ? (
-          <Text weight="semibold">{durationText(t, minutesOf(entry))}</Text>
-        ) : (
-          <Pill tone="green" icon="timer-outline" label={t('today.clock.running')} />
-        )
+        entry.endedAt ? <Text weight="semibold">{durationText(t, minutesOf(entry))}</Text> : <RunningPill />
       }
       onPress={onPress}
     >

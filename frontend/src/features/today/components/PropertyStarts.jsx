@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Button, EmptyState, ListCard, ListRow, SearchBar, showToast, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { startClock } from '../../../services/timeEntries';
+import { RunningPill } from './RunningPill';
 
 const SHOWN = 6;
 
@@ -26,13 +27,17 @@ export function PropertyStarts({ properties, entries, running }) {
 
   function row(property) {
     const isRunning = property.id === running?.propertyId;
-    const button = isRunning
-      ? { icon: 'timer-outline', label: t('today.clock.running'), disabled: true }
-      : {
-          icon: 'play',
-          label: t('today.clock.start'),
-          'aria-label': t('today.clock.startAt', { name: property.name }),
-        };
+    const action = isRunning ? (
+      <RunningPill />
+    ) : (
+      <Button
+        variant="tonal"
+        icon="play"
+        label={t('today.clock.start')}
+        aria-label={t('today.clock.startAt', { name: property.name })}
+        onPress={() => start(property)}
+      />
+    );
     return (
       <ListRow
         key={property.id}
@@ -40,7 +45,8 @@ export function PropertyStarts({ properties, entries, running }) {
         tone={isRunning ? 'green' : 'neutral'}
         title={property.name}
         subtitle={property.city}
-        trailing={<Button variant="tonal" {...button} onPress={() => start(property)} />}
+        trailing={action}
+        style={{ minHeight: 60 }}
       />
     );
   }

@@ -5,7 +5,7 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useClock } from '../../../services/timeEntries';
 import { useToday } from '../../../services/useToday';
-import { ClockCard } from '../components/ClockCard';
+import { ClockFace } from '../components/ClockFace';
 import { EntryRow } from '../components/EntryRow';
 import { PropertyStarts } from '../components/PropertyStarts';
 import { durationText } from '../durations';
@@ -36,7 +36,7 @@ export function ClockScreen({ navigation }) {
 
   return (
     <Screen title={t('today.clock.title')} onRefresh={clock.query.refetch}>
-      <ClockCard clock={clock} />
+      <ClockFace clock={clock} />
       <SectionHeader title={t('today.clock.properties')} />
       <QueryState query={clock.properties}>
         {() => <PropertyStarts key={clock.query.isPending} {...clock} properties={clock.properties.items} />}

@@ -1,10 +1,10 @@
-import { Pill, Screen } from '../../../components';
+import { Card, ListRow, Pill, Screen } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useClock } from '../../../services/timeEntries';
 import { useJobs } from '../../../services/today';
 import { useToday } from '../../../services/useToday';
 import { CaseRow } from '../../inbox';
-import { ClockCard } from '../components/ClockCard';
+import { ClockFace } from '../components/ClockFace';
 import { GroupedList } from '../components/GroupedList';
 
 function Arrival({ date }) {
@@ -14,6 +14,17 @@ function Arrival({ date }) {
   if (date < today) return <Pill tone="red" icon="alert" label={t('today.arrival.past')} />;
   if (date === today) return <Pill tone="red" icon="login" label={t('today.arrival.today')} />;
   return <Pill tone="blue" icon="login" label={t('today.arrival.on', { date: format.day(date) })} />;
+}
+
+function Clock({ clock, onOpen }) {
+  const { t } = useText();
+  if (clock.running) return <ClockFace clock={clock} onSwitch={onOpen} />;
+  const title = clock.query.data ? t('today.clock.stopped') : t('today.clock.title');
+  return (
+    <Card flush>
+      <ListRow icon="timer-outline" title={title} subtitle={t('today.clock.howToStart')} onPress={onOpen} />
+    </Card>
+  );
 }
 
 export function TodayScreen({ navigation }) {
@@ -30,7 +41,7 @@ export function TodayScreen({ navigation }) {
     <Screen title={t('today.title')} scroll={false}>
       <GroupedList
         query={jobs}
-        header={<ClockCard clock={clock} onOpen={() => navigation.navigate('Clock')} />}
+        header={<Clock clock={clock} onOpen={() => navigation.navigate('Clock')} />}
         headingOf={({ group }) => t(`today.groups.${group}`)}
         renderRow={(job) => (
           <CaseRow item={job} onPress={() => navigation.navigate('Case', { id: job.id })}>

@@ -1,0 +1,64 @@
+import { Button, Card, Row, showToast, Stack, Text } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { useTheme } from '../../../contexts/ThemeContext';
+import { stopClock } from '../../../services/timeEntries';
+import { EntryPill } from '../../settings';
+import { stopwatchText } from '../durations';
+import { useNow } from '../useNow';
+
+function Stopwatch({ since }) {
+  const now = useNow();
+  return (
+    <Text
+      role="timer"
+      variant="display"
+      color={since ? 'text' : 'secondary'}
+      style={{ fontVariant: ['tabular-nums'] }}
+    >
+      {stopwatchText(since ? now - Date.parse(since) : 0)}
+    </Text>
+  );
+}
+
+/**
+ * The state of `useClock()`. It is as tall stopped as running, so the Start buttons under it stay where they are.
+ * `onSwitch` adds a button that leads to them.
+ */
+export function ClockFace({ clock: { query, running, entries }, onSwitch }) {
+  const { t, format, errorText } = useText();
+  const { colors } = useTheme();
+  const stop = () => stopClock(running).catch((error) => showToast(errorText(error), { tone: 'red' }));
+  const tap = entries[0]?.tap;
+
+  function state() {
+    if (running) return t('today.clock.since', { time: format.recentTime(running.startedAt) });
+    return query.data || tap ? t('today.clock.stopped') : t('today.clock.title');
+  }
+
+  return (
+    <Card style={{ borderWidth: 2, borderColor: running ? colors.progress : colors.divider }}>
+      <Stack gap={2}>
+        <Row wrap justify="space-between" style={{ minHeight: 24 }}>
+          <Text variant="label">{state()}</Text>
+          {tap && <EntryPill entry={tap} />}
+        </Row>
+        <Stopwatch since={running?.startedAt} />
+        <Text variant={running ? 'rowTitle' : 'body'}>
+          {running?.propertyName ?? t('today.clock.howToStart')}
+        </Text>
+      </Stack>
+      <Row wrap>
+        <Button grow icon="stop" label={t('today.clock.stop')} disabled={!running} onPress={stop} />
+        {onSwitch && (
+          <Button
+            grow
+            variant="outline"
+            icon="swap-horizontal"
+            label={t('today.clock.switch')}
+            onPress={onSwitch}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
