@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { clearInitialURL } from 'expo-linking';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { enableScreens } from 'react-native-screens';
@@ -43,7 +43,8 @@ function Shell({ routes, state, navigation, children }) {
   );
 }
 
-function RoleTabs({ routes }) {
+// Without memo, each new param or title of a pushed screen would draw the covered tabs again.
+const RoleTabs = memo(function RoleTabs({ routes }) {
   const isWide = useIsWide();
   return (
     <Tabs.Navigator
@@ -57,7 +58,7 @@ function RoleTabs({ routes }) {
       ))}
     </Tabs.Navigator>
   );
-}
+});
 
 export function RoleNavigator({ role }) {
   const routes = useMemo(() => routesOf(role), [role]);
