@@ -57,4 +57,7 @@ test('a stop in the basement keeps the time of the tap, and the entry is correct
 
   const [file] = await Promise.all([page.waitForEvent('download'), button(page, 'Export as CSV').click()]);
   assert.match(await readFile(await file.path(), 'utf8'), /North House,2030-03-04 07:45,2030-03-04 12:/);
+
+  await page.goto(`/app/time?staffId=${worker.id}&from=nonsense&to=2030-03-03`);
+  await page.getByText('No time entries').waitFor();
 });

@@ -1,11 +1,19 @@
+import { date } from '@tenant-housing/common/rules/inputs/fields';
 import { ClockScreen } from './screens/ClockScreen';
 import { TimeEntriesScreen } from './screens/TimeEntriesScreen';
 import { TodayScreen } from './screens/TodayScreen';
 
 const roles = ['staff'];
+const validDate = (text) => date.safeParse(text).data;
 
 export default [
   { name: 'Today', path: 'today', roles, component: TodayScreen },
   { name: 'Clock', path: 'clock', roles, component: ClockScreen },
-  { name: 'TimeEntries', path: 'time', roles, component: TimeEntriesScreen },
+  {
+    name: 'TimeEntries',
+    path: 'time',
+    roles,
+    component: TimeEntriesScreen,
+    parse: { from: validDate, to: validDate },
+  },
 ];

@@ -37,6 +37,7 @@ export function TextEditor({ field, taken, onRemove }) {
           multiline
           hideLabel
           label={t('documents.text')}
+          placeholder={t('documents.text')}
           hint={t('documents.editor.hint')}
           inputStyle={{ minHeight: 260 }}
           {...body}
