@@ -44,7 +44,7 @@ function CrewRowEditor({ list, ...props }) {
 }
 
 /** The scrolling part of inviting a crew, in a screen or in the panel beside the timeline. */
-export function CrewList({ list }) {
+export function CrewList({ list, autoFocus }) {
   const { t } = useText();
   const { user } = useSession();
   const setting = (name) => ({ value: list.values[name], onChange: (value) => list.set({ [name]: value }) });
@@ -57,7 +57,12 @@ export function CrewList({ list }) {
   return (
     <ListPreview list={list} title={t('crew.crew.rows')} describe={describe} Editor={CrewRowEditor}>
       {user.role === 'staff' && <CompanyField noneLabel={t('crew.noCompany')} {...setting('companyId')} />}
-      <ListSource list={list} hint={t('crew.crew.hint')} example={t('crew.crew.example')} />
+      <ListSource
+        list={list}
+        autoFocus={autoFocus}
+        hint={t('crew.crew.hint')}
+        example={t('crew.crew.example')}
+      />
       {(list.rows.length === 0 || list.rows.some(lacksDates)) && (
         <>
           <PeriodFields start={setting('start')} end={setting('end')} />

@@ -34,7 +34,7 @@ export function CrewPanel({ period, companyId, onClose, onProposals }) {
         </Stack>
         <IconButton icon="close" label={t('ui.close')} onPress={onClose} />
       </Row>
-      <CrewList list={list} />
+      <CrewList list={list} autoFocus />
       <Stack gap={8} style={styles.footer}>
         <CrewFooter list={list} onFinished={onClose} />
       </Stack>

@@ -66,7 +66,7 @@ function ReadingNotes({ list }) {
 }
 
 /** Where a list comes in: a field to paste into or a chosen file, and what there is to say about reading it. */
-export function ListSource({ list, hint, example }) {
+export function ListSource({ list, hint, example, autoFocus }) {
   const { t } = useText();
   const { type } = useTheme();
   return (
@@ -88,6 +88,7 @@ export function ListSource({ list, hint, example }) {
           value={list.values.text}
           onChange={(text) => list.set({ text })}
           multiline
+          autoFocus={autoFocus}
           autoCapitalize="none"
           autoCorrect={false}
           spellCheck={false}

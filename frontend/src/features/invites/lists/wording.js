@@ -11,8 +11,9 @@ export const describeNotices = ({ t, format }, { notices }) =>
   notices.map(({ code, params = {} }) => t(`crew.notices.${code}`, format.params(params)));
 
 /** With the year, since a wrong year is the commonest slip in a list. A change reads old → new. */
-export function describePeriod({ format }, { action, start, end, previous }) {
-  if (!action || !start) return '';
+export function describePeriod({ format }, { action, start, end, previous, given }) {
+  const hasOwnDates = given.start || given.end || action !== 'new';
+  if (!action || !start || !hasOwnDates) return '';
   const first = start.slice(0, 4) === end.slice(0, 4) ? format.day(start) : format.date(start);
   const period = `${first} – ${format.date(end)}`;
   return previous ? `${format.period(previous.start, previous.end)} → ${period}` : period;

@@ -1,0 +1,160 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { sample } from '../backend/tests/support/lists.js';
+import { startApp } from './support/app.js';
+import { LAPTOP } from './support/browser.js';
+import { assertAccessible } from './support/looking.js';
+
+const app = await startApp({ at: '2030-03-01T10:00:00Z' });
+after(app.stop);
+
+const button = (page, name) => page.getByRole('button', { name });
+
+async function addCompany(name, roomCount) {
+  const company = await app.addCompany();
+  const { id: propertyId } = await app.addProperty({ name });
+  const rooms = [];
+  for (let label = 1; label <= roomCount; label++) {
+    rooms.push(await app.addRoom({ company, propertyId, label: String(label) }));
+  }
+  const stays = () =>
+    app.db
+      .selectFrom('stays')
+      .innerJoin('users', 'users.id', 'stays.userId')
+      .select(['name', 'roomId', 'start', 'end'])
+      .where('stays.companyId', '=', company.id)
+      .orderBy('start')
+      .orderBy('name')
+      .execute();
+  return { rooms, stays, contact: await app.addContact(company) };
+}
+
+const thirtyPeople = (domain) =>
+  Array.from(
+    { length: 30 },
+    (_, index) => `Worker ${index}\tworker${index}@${domain}\tPolish\t04.03.2030\t26.04.2030`,
+  ).join('\n');
+
+async function fillInvite(page, name, email) {
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+}
+
+test('acceptance check 9: an invited colleague shows in the portfolio, and overlapping dates are rejected', async () => {
+  const { contact, rooms, stays } = await addCompany('Birkely', 1);
+  const page = await app.open(contact, '/portfolio');
+
+  await button(page, /^Invite/)
+    .last()
+    .click();
+  await fillInvite(page, 'Ana Popescu', 'ana@example.com');
+  await page.getByLabel('First day', { exact: true }).fill('2030-03-01');
+  await page.getByLabel('Last day').fill('2030-03-20');
+  await page.getByRole('radio', { name: 'Birkely 1' }).click();
+  await assertAccessible(page);
+  await button(page, 'Send invite').click();
+  await page.waitForURL('**/app/portfolio*');
+  await button(page, /Birkely/).click();
+  await page.getByRole('main').getByText('Ana Popescu').first().waitFor();
+
+  await page.goto(`/app/invite?roomId=${rooms[0].id}&start=2030-03-10&end=2030-03-30`);
+  await fillInvite(page, 'Jan Lis', 'jan@example.com');
+  await button(page, 'Send invite').click();
+  await page.getByText(/Ana Popescu has the room .* The first free day is 21 Mar 2030/).waitFor();
+  assert.equal((await stays()).length, 1);
+
+  await page.getByLabel('First day', { exact: true }).fill('2030-03-20');
+  await button(page, 'Send invite').click();
+  await button(page, 'End that stay on 19 Mar and invite').click();
+  await page.getByText('Invite sent to Jan Lis').waitFor();
+  assert.deepEqual(
+    (await stays()).map(({ end }) => end),
+    ['2030-03-19', '2030-03-30'],
+  );
+});
+
+test('30 pasted people are housed with one click', async () => {
+  const { contact, stays } = await addCompany('Havnehuset', 30);
+  const page = await app.open(contact, '/invite-crew');
+
+  await page.getByLabel('Pasted list').fill(thirtyPeople('clicks.example.com'));
+  await button(page, 'Send 30 invites').click();
+
+  await page.getByText('30 stays confirmed').waitFor();
+  assert.equal(new Set((await stays()).map(({ roomId }) => roomId)).size, 30);
+});
+
+test('30 pasted people are housed by keyboard alone, beside the timeline', async () => {
+  const { contact, stays } = await addCompany('Møllehuset', 30);
+  const page = await app.open(contact, '/portfolio', LAPTOP);
+  async function tabTo(target) {
+    await target.waitFor();
+    for (
+      let presses = 0;
+      !(await target.evaluate((element) => element === document.activeElement));
+      presses++
+    ) {
+      assert.ok(presses < 60, `The keyboard does not reach ${target}`);
+      await page.keyboard.press('Tab');
+    }
+  }
+
+  await tabTo(button(page, 'Invite a crew'));
+  await page.keyboard.press('Enter');
+  await page.locator('textarea:focus').waitFor();
+  await page.keyboard.insertText(thirtyPeople('keys.example.com'));
+  await tabTo(button(page, 'Send 30 invites'));
+  await assertAccessible(page);
+  await page.keyboard.press('Enter');
+
+  await page.getByText('30 stays confirmed').waitFor();
+  assert.equal((await stays()).length, 30);
+});
+
+test('a list’s dates are asked about, and its errors are fixed in place', async () => {
+  const { contact, rooms, stays } = await addCompany('Egely', 3);
+  await app.addResident(rooms[0], { name: 'Jonas Weber', end: '2030-12-31' });
+  const page = await app.open(contact, '/invite-crew');
+
+  await page
+    .getByLabel('Pasted list')
+    .fill(
+      'Marco Ricci;marco@example.com;it;03/04/2030;05/06/2030;1\nOla Lis;ola.example.com;pl;03/04/2030;05/06/2030',
+    );
+  await page.getByRole('radio', { name: '3 Apr 2030' }).click();
+  await page.getByText(/Jonas Weber has Egely 1/).waitFor();
+  await assertAccessible(page);
+  await button(page, 'Use Egely 2 instead').click();
+  await button(page, 'Fix line 2').click();
+  await page.getByRole('textbox', { name: 'E-mail' }).fill('ola@example.com');
+  await button(page, 'Save').click();
+  await button(page, 'Send 2 invites').click();
+
+  await page.getByText('2 stays confirmed').waitFor();
+  assert.deepEqual(
+    (await stays()).slice(1).map(({ name, roomId, start }) => [name, roomId, start]),
+    [
+      ['Marco Ricci', rooms[1].id, '2030-04-03'],
+      ['Ola Lis', rooms[2].id, '2030-04-03'],
+    ],
+  );
+});
+
+test('staff import rooms from a file, and a code keeps its zero', async () => {
+  const page = await app.open(app.staff, '/admin/import-rooms');
+
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose a CSV or Excel file').click();
+  await (await chooser).setFiles({ name: 'rooms.csv', mimeType: 'text/csv', buffer: sample('rooms.csv') });
+  await page.getByText('Has moved in: the invite is held back').waitFor();
+  await assertAccessible(page);
+  await button(page, 'Import 4 rooms').click();
+
+  await page.getByText('4 rooms imported').waitFor();
+  const room = await app.db
+    .selectFrom('rooms')
+    .select('doorCode')
+    .where('label', '=', '101')
+    .executeTakeFirst();
+  assert.equal(room.doorCode, '0471');
+});
