@@ -16,3 +16,6 @@ export const updateRow = (db, table, id, changes) =>
 /** A filter for rows whose folded `column` holds `foldedText`, wildcards taken literally. */
 export const contains = (column, foldedText) =>
   sql`${sql.ref(column)} like ${`%${foldedText.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+
+/** The same filter, kept from choosing the index: SQLite would walk a company's rows to find a few rooms' own. */
+export const unindexed = (filter) => (eb) => sql`(${filter(eb)}) is true`;

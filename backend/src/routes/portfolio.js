@@ -1,5 +1,4 @@
-import { date, id, language, line } from '@tenant-housing/common/rules/inputs/fields';
-import { LIMITS } from '@tenant-housing/common/rules/limits';
+import { date, id, language } from '@tenant-housing/common/rules/inputs/fields';
 import { z } from 'zod';
 import { CSV_TYPE } from '../exports/csv.js';
 import { download, read } from '../http/endpoints.js';
@@ -10,7 +9,7 @@ import { listRoomCases, listRooms, loadPortfolioRoom } from '../services/portfol
 import { summarize } from '../services/portfolio/summary.js';
 import { listRoomStays } from '../services/stays/detail.js';
 import { caseRowReply } from './replies/cases.js';
-import { listOf, pageQuery, queryFlag } from './replies/parts.js';
+import { listOf, pageQuery, queryFlag, searchQuery } from './replies/parts.js';
 import {
   arrivalReply,
   personRowReply,
@@ -24,7 +23,7 @@ const roles = ['company', 'staff'];
 
 const company = { companyId: id.or(z.literal('none')).optional() };
 const scope = { ...company, propertyId: id.optional() };
-const search = { q: line(LIMITS.name, 0).optional() };
+const search = { q: searchQuery.shape.q };
 const freePeriod = { freeFrom: date.optional(), freeTo: date.optional() };
 const states = { occupied: queryFlag, vacant: queryFlag, arriving: queryFlag, leaving: queryFlag };
 const roomFilters = { ...scope, ...search, ...freePeriod, ...states, from: date.optional() };

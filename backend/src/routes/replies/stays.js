@@ -34,9 +34,10 @@ export const inviteReply = z.object({
   expiresAt: text,
 });
 
-/** `inviteId` is null once the person has signed in. */
+/** `inviteId` and `inviteEmail` are null once the person has signed in. */
 export const inviteStateReply = z.object({
   inviteId: maybeText,
+  inviteEmail: maybeText,
   inviteState: z.enum(['accepted', 'pending', 'expired', 'held_back', 'mail_failed', 'deactivated']),
 });
 

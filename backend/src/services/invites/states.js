@@ -1,3 +1,4 @@
+import { visiblePeople } from '../../policies/people.js';
 import { inviteStatus } from './inviting.js';
 
 function stateOf(person, invite, now) {
@@ -9,21 +10,30 @@ function stateOf(person, invite, now) {
   return inviteStatus(invite, now);
 }
 
-/** Adds `inviteId` and `inviteState` to people, who need `id`, `activatedAt` and `deactivatedAt`. */
-export async function withInvites({ db, now }, people) {
+/**
+ * Adds `inviteState` to people, who need `id`, `activatedAt` and `deactivatedAt`. An invite that still waits, and
+ * that the user may act on, also gives its `inviteId` and `inviteEmail`.
+ */
+export async function withInvites({ db, now, user }, people) {
   const waiting = people.filter(({ activatedAt }) => !activatedAt).map(({ id }) => id);
   const invites = await db
     .selectFrom('invites')
     .leftJoin('mails', 'mails.id', 'invites.mailId')
-    .select(['invites.id', 'invites.userId', 'mailId', 'expiresAt', 'mails.lastError'])
+    .leftJoin('users', (join) => join.onRef('users.id', '=', 'invites.userId').on(visiblePeople(user)))
+    .select(['invites.id', 'invites.userId', 'mailId', 'expiresAt', 'mails.lastError', 'users.email'])
     .where('invites.userId', 'in', waiting)
     .orderBy((eb) => eb('mailId', 'is not', null))
     .orderBy('expiresAt')
     .execute();
   const latest = new Map(invites.map((invite) => [invite.userId, invite]));
-  return people.map((person) => ({
-    ...person,
-    inviteId: latest.get(person.id)?.id ?? null,
-    inviteState: stateOf(person, latest.get(person.id), now),
-  }));
+  return people.map((person) => {
+    const invite = latest.get(person.id);
+    const inviteEmail = invite?.email ?? null;
+    return {
+      ...person,
+      inviteState: stateOf(person, invite, now),
+      inviteId: inviteEmail && invite.id,
+      inviteEmail,
+    };
+  });
 }

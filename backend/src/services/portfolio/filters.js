@@ -1,7 +1,7 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { SOON_DAYS } from '@tenant-housing/common/rules/stays';
 import { fold } from '@tenant-housing/common/text/fold';
-import { contains } from '../../database/rows.js';
+import { contains, unindexed } from '../../database/rows.js';
 import { visibleRooms } from '../../policies/places.js';
 import { visibleStays } from '../../policies/stays.js';
 
@@ -29,7 +29,7 @@ const hasSoon = (eb, column, { today, user }) =>
       .where('stays.end', '>=', today)
       .where(eb.between(column, today, addDays(today, SOON_DAYS)))
       .where('stays.userId', 'is not', null)
-      .where(visibleStays(user)),
+      .where(unindexed(visibleStays(user))),
   );
 
 /** What each tile counts, and filters by. */
@@ -52,7 +52,7 @@ const matchesWord = (eb, { today, user }, word) =>
       openStays(eb)
         .innerJoin('users', 'users.id', 'stays.userId')
         .where('stays.end', '>=', today)
-        .where(visibleStays(user))
+        .where(unindexed(visibleStays(user)))
         .where(contains('users.searchText', word)),
     ),
   ]);

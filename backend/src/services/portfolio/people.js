@@ -1,5 +1,5 @@
 import { pageOf } from '../../database/paging.js';
-import { contains } from '../../database/rows.js';
+import { contains, unindexed } from '../../database/rows.js';
 import { groupBy } from '../../groupBy.js';
 import { visiblePeople } from '../../policies/people.js';
 import { visibleStays } from '../../policies/stays.js';
@@ -11,7 +11,7 @@ const openStaysOf = ({ db, user }, people) =>
   staysWithNames(db)
     .where('stays.userId', 'in', people)
     .where('closedAt', 'is', null)
-    .where(visibleStays(user))
+    .where(unindexed(visibleStays(user)))
     .orderBy('start')
     .execute();
 

@@ -2,7 +2,7 @@ import { addDays } from '@tenant-housing/common/rules/dates';
 import { ARRIVALS_AHEAD_DAYS } from '@tenant-housing/common/rules/stays';
 import { sql } from 'kysely';
 import { pageOf } from '../../database/paging.js';
-import { contains } from '../../database/rows.js';
+import { contains, unindexed } from '../../database/rows.js';
 import { visibleStays } from '../../policies/stays.js';
 import { hasCompleteReferences } from '../checklists/coverage.js';
 import { hasUnsignedDocuments } from '../documents/reading.js';
@@ -33,7 +33,7 @@ const comingStays = ({ db, user, today }) =>
     .innerJoin('users', 'users.id', 'stays.userId')
     .where('stays.closedAt', 'is', null)
     .where('stays.start', '>=', today)
-    .where(visibleStays(user));
+    .where(unindexed(visibleStays(user)));
 
 /** A Map from those of the stays that are still to come to their four checks and the state of their invite. */
 export async function readinessOf(call, stayIds) {
@@ -56,7 +56,7 @@ export async function listArrivals(call, { propertyId, companyId, q, ...page }) 
     .select(sql`case when ${isReady} then 'ready' else 'not ready' end`.as('rank'))
     .where('stays.start', '<=', addDays(call.today, ARRIVALS_AHEAD_DAYS))
     .$if(Boolean(propertyId), (all) => all.where('rooms.propertyId', '=', propertyId))
-    .$if(Boolean(companyId), (all) => all.where(ofCompany('stays.companyId', companyId)))
+    .$if(Boolean(companyId), (all) => all.where(unindexed(ofCompany('stays.companyId', companyId))))
     .where((eb) =>
       eb.and(searchWords(q).map((word) => eb.or(searched.map((column) => contains(column, word))))),
     );

@@ -1,11 +1,12 @@
 import { addDays, dateIn } from '@tenant-housing/common/rules/dates';
 import { SOON_DAYS, stayStatus } from '@tenant-housing/common/rules/stays';
 import { pageOf } from '../../database/paging.js';
+import { unindexed } from '../../database/rows.js';
 import { found } from '../../errors.js';
 import { groupBy } from '../../groupBy.js';
 import { visibleCases } from '../../policies/cases.js';
 import { visibleRooms } from '../../policies/places.js';
-import { caseRows, NEWEST_ACTIVITY } from '../cases/reading.js';
+import { caseRows } from '../cases/reading.js';
 import { stayVisibility } from '../stays/records.js';
 import { roomsMatching } from './filters.js';
 import { readinessOf } from './readiness.js';
@@ -61,8 +62,8 @@ const openCasesOf = ({ db, user }, roomIds) =>
     .selectFrom('cases')
     .select(['id', 'roomId', 'type', 'waitingSince'])
     .where('roomId', 'in', roomIds)
-    .where((eb) => eb('isOpen', '=', eb.lit(1)))
-    .where(visibleCases(user))
+    .where(unindexed((eb) => eb('isOpen', '=', 1)))
+    .where(unindexed(visibleCases(user)))
     .execute();
 
 const byRoom = (rows) => groupBy(rows, ({ roomId }) => roomId);
@@ -114,4 +115,9 @@ export async function loadPortfolioRoom(call, { id }) {
 
 /** The room's reports and move-outs, the newest first. */
 export const listRoomCases = (call, { id, ...page }) =>
-  pageOf(caseRows(call).where('cases.roomId', '=', id), page, NEWEST_ACTIVITY, 'desc');
+  pageOf(
+    caseRows(call).where('cases.roomId', '=', id),
+    page,
+    { createdAt: 'cases.createdAt', id: 'cases.id' },
+    'desc',
+  );

@@ -1,5 +1,5 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
-import { updateRow } from '../../database/rows.js';
+import { unindexed, updateRow } from '../../database/rows.js';
 import { invalidField } from '../../errors.js';
 import { notify } from '../../events/notices.js';
 import { visibleStays } from '../../policies/stays.js';
@@ -39,7 +39,7 @@ export async function endStayBefore(call, arriving) {
     .where('start', '<', arriving.start)
     .where('closedAt', 'is', null)
     .where('userId', 'is not', null)
-    .where(visibleStays(call.user))
+    .where(unindexed(visibleStays(call.user)))
     .executeTakeFirst();
   if (!earlier) return;
 

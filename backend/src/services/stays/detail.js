@@ -1,4 +1,5 @@
 import { pageOf } from '../../database/paging.js';
+import { unindexed } from '../../database/rows.js';
 import { visiblePeople } from '../../policies/people.js';
 import { visibleStays } from '../../policies/stays.js';
 import { withInvites } from '../invites/states.js';
@@ -32,7 +33,7 @@ export async function loadStayDetail(call, { id }) {
   const linked = async (column, value) =>
     (await staysWithNames(call.db)
       .where(column, '=', value)
-      .where(visibleStays(call.user))
+      .where(unindexed(visibleStays(call.user)))
       .executeTakeFirst()) ?? null;
   return {
     ...stay,
@@ -46,7 +47,9 @@ export async function loadStayDetail(call, { id }) {
 
 /** A room's stays, the latest first. */
 export async function listRoomStays(call, { id, ...page }) {
-  const stays = staysWithNames(call.db).where('stays.roomId', '=', id).where(visibleStays(call.user));
+  const stays = staysWithNames(call.db)
+    .where('stays.roomId', '=', id)
+    .where(unindexed(visibleStays(call.user)));
   const { items, next } = await pageOf(stays, page, { start: 'stays.start', id: 'stays.id' }, 'desc');
   return { items: items.map((stay) => withStatus(stay, call.today)), next };
 }

@@ -1,6 +1,6 @@
 // Extending or shifting many stays at once.
 import { addDays } from '@tenant-housing/common/rules/dates';
-import { lockRows } from '../../database/rows.js';
+import { lockRows, unindexed } from '../../database/rows.js';
 import { found } from '../../errors.js';
 import { groupBy } from '../../groupBy.js';
 import { visibleStays } from '../../policies/stays.js';
@@ -11,7 +11,7 @@ import { conflictAmong, openStaysIn } from './vacancy.js';
 async function loadChosen({ db, user }, ids) {
   const stays = await staysWithNames(db)
     .where('stays.id', 'in', ids)
-    .where(visibleStays(user))
+    .where(unindexed(visibleStays(user)))
     .orderBy('users.searchText')
     .orderBy('start')
     .execute();

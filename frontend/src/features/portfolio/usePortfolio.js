@@ -41,8 +41,9 @@ export function usePortfolio(route, { isSelecting, isPlacingCrew }) {
     { ...roomParams, from: view === 'timeline' ? firstDay : undefined, limit: ROOMS_AT_A_TIME },
     { ...STEADY, enabled: view !== 'properties' },
   );
-  const selectable = () =>
-    rooms.items.flatMap(({ stays }) => stays).filter((stay) => canSelect(stay) && isMeant(stay, show, today));
+  const selectable = (isSelecting ? rooms.items : [])
+    .flatMap(({ stays }) => stays)
+    .filter((stay) => canSelect(stay) && isMeant(stay, show, today));
 
   return {
     today,

@@ -3,4 +3,4 @@ export { Readiness } from './components/Readiness';
 export { StayPill } from './components/StayPill';
 export { BlockDialog } from './dialogs/BlockDialog';
 export { canSelect, isReady, occupantName, placeName, STAY_LOOKS, stayState } from './looks';
-export { SelectChip, SelectionBar, useStaySelection } from './together/Selection';
+export { SelectChip, useSelectionBar, useStaySelection } from './together/Selection';

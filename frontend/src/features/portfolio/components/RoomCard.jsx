@@ -81,6 +81,18 @@ export function RoomCard({ room, today, period, showsProperty, selection }) {
   const vacancy = freeUntil
     ? t('portfolio.free.until', { date: format.day(freeUntil) })
     : t('portfolio.free.unbooked');
+  const facts = [
+    next &&
+      next !== lead && {
+        icon: 'arrow-right-bottom',
+        text: t('portfolio.next', { name: occupantName(t, next), period: datesOf(next) }),
+      },
+    room.openReports > 0 && {
+      icon: 'wrench-outline',
+      tone: 'red',
+      text: t('portfolio.openReports', { count: room.openReports }),
+    },
+  ].filter(Boolean);
 
   return (
     <Card flush>
@@ -99,21 +111,19 @@ export function RoomCard({ room, today, period, showsProperty, selection }) {
         chevron={false}
         onPress={() => navigation.navigate('Room', { roomId: room.id })}
         style={styles.head}
-      >
-        {next && next !== lead && (
-          <Text variant="caption">
-            {t('portfolio.next', { name: occupantName(t, next), period: datesOf(next) })}
-          </Text>
-        )}
-        {room.openReports > 0 && (
-          <Row gap={4}>
-            <Icon name="wrench-outline" size={14} tone="red" />
-            <Text variant="pill" tone="red">
-              {t('portfolio.openReports', { count: room.openReports })}
-            </Text>
-          </Row>
-        )}
-      </ListRow>
+      />
+      {facts.length > 0 && (
+        <Stack gap={4} style={styles.details}>
+          {facts.map(({ icon, tone, text }) => (
+            <Row key={icon} gap={6}>
+              <Icon name={icon} size={16} tone={tone} />
+              <Text variant="secondary" tone={tone}>
+                {text}
+              </Text>
+            </Row>
+          ))}
+        </Stack>
+      )}
       {selection.isOn ? (
         room.stays
           .filter(canSelect)

@@ -19,7 +19,7 @@ import {
   placeName,
   Readiness,
   SelectChip,
-  SelectionBar,
+  useSelectionBar,
   StayPill,
   useStaySelection,
 } from '../../stays';
@@ -29,7 +29,7 @@ import { filtersOf } from '../filters';
 function ArrivalCard({ stay, today, selection, onOpen }) {
   const { t, format } = useText();
   const { readiness, userName } = stay;
-  const place = `${placeName(stay)} · ${format.period(stay.start, stay.end)}`;
+  const place = `${placeName(stay)}\n${format.period(stay.start, stay.end)}`;
   const needsWork = readiness && !isReady(readiness);
   if (selection.isOn) {
     return (
@@ -77,6 +77,7 @@ export function ArrivalsScreen({ route, navigation }) {
   const filters = filtersOf(route);
   const params = { companyId: filters.companyId, propertyId: filters.propertyId, q: filters.q };
   const query = useArrivals(params);
+  const selectionBar = useSelectionBar(selection, query.items);
   const onChange = (changed) => navigation.setParams(changed);
   const nobody = {
     icon: 'login',
@@ -91,7 +92,7 @@ export function ArrivalsScreen({ route, navigation }) {
       title={t('portfolio.lists.arrivals')}
       subtitle={t('portfolio.tiles.soon', { count: ARRIVALS_AHEAD_DAYS })}
       right={<ExportButton list="arrivals" params={params} />}
-      footer={selection.isOn && <SelectionBar selection={selection} shown={query.items} />}
+      {...selectionBar}
     >
       <PagedList
         query={query}

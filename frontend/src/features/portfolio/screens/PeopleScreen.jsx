@@ -3,7 +3,7 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { usePortfolioPeople } from '../../../services/portfolio';
 import { useToday } from '../../../services/useToday';
-import { SelectChip, SelectionBar, useStaySelection } from '../../stays';
+import { SelectChip, useSelectionBar, useStaySelection } from '../../stays';
 import { CompanyChip, ExportButton, noMatches, Search } from '../components/Controls';
 import { PersonRow } from '../components/PersonRow';
 import { filtersOf } from '../filters';
@@ -17,6 +17,10 @@ export function PeopleScreen({ route, navigation }) {
   const notAccepted = filters.show === 'notAccepted';
   const params = { companyId: filters.companyId, q: filters.q, notAccepted: notAccepted || undefined };
   const query = usePortfolioPeople(params);
+  const selectionBar = useSelectionBar(
+    selection,
+    query.items.flatMap(({ stays }) => stays),
+  );
   const onChange = (changed) => navigation.setParams(changed);
 
   return (
@@ -25,11 +29,7 @@ export function PeopleScreen({ route, navigation }) {
       title={t('portfolio.lists.people')}
       subtitle={user.companyName}
       right={<ExportButton list="people" params={params} />}
-      footer={
-        selection.isOn && (
-          <SelectionBar selection={selection} shown={query.items.flatMap(({ stays }) => stays)} />
-        )
-      }
+      {...selectionBar}
     >
       <PagedList
         joined

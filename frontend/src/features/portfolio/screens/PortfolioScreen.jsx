@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, Chip, ChipRow, Row, Screen, Stack, useIsWide } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { CrewPanel } from '../../invites';
-import { SelectChip, SelectionBar, useStaySelection } from '../../stays';
+import { SelectChip, useSelectionBar, useStaySelection } from '../../stays';
 import { ArrivalsChip } from '../components/ArrivalsChip';
 import { CardList } from '../components/CardList';
 import { CompanyChip, ExportButton, noMatches, Search } from '../components/Controls';
@@ -46,7 +46,7 @@ function PhoneControls({ portfolio, selection, onChange }) {
   );
 }
 
-function WideControls({ portfolio, selection, onChange, onInviteCrew }) {
+function WideControls({ portfolio, selection, onChange, crewButton, children }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   const { filters, scope, period, summary, view, firstDay, today } = portfolio;
@@ -67,7 +67,7 @@ function WideControls({ portfolio, selection, onChange, onInviteCrew }) {
         {view === 'timeline' && (
           <WeekButtons {...{ firstDay, onChange }} todaysWeek={period && firstDayShown({ today })} />
         )}
-        {onInviteCrew && <Button icon="account-group" label={t('crew.crew.title')} onPress={onInviteCrew} />}
+        <Button icon="account-group" label={t('crew.crew.title')} {...crewButton} />
       </Row>
       <ChipRow>
         {viewChip('timeline', 'chart-gantt')}
@@ -78,6 +78,7 @@ function WideControls({ portfolio, selection, onChange, onInviteCrew }) {
         <ArrivalsChip scope={scope} />
         <SelectChip selection={selection} />
       </ChipRow>
+      {children}
     </Stack>
   );
 }
@@ -91,12 +92,23 @@ export function PortfolioScreen({ route, navigation }) {
   const selection = useStaySelection();
   const [wantsPanel, setWantsPanel] = useState(false);
   const [proposals, setProposals] = useState([]);
+  const panelOpener = useRef(null);
   const isPlacingCrew = wantsPanel && panelFits;
   const portfolio = usePortfolio(route, { isSelecting: selection.isOn, isPlacingCrew });
   const { view, scope, summary, rooms, today, period, firstDay } = portfolio;
 
+  const selectionBar = useSelectionBar(selection, portfolio.selectable);
   const onChange = (changed) => navigation.setParams(changed);
-  const inviteCrew = () => (panelFits ? setWantsPanel(true) : navigation.navigate('InviteCrew'));
+  const crewButton = {
+    ref: panelOpener,
+    variant: isPlacingCrew ? 'tonal' : 'primary',
+    'aria-expanded': isPlacingCrew,
+    onPress: () => (panelFits ? setWantsPanel(!wantsPanel) : navigation.navigate('InviteCrew')),
+  };
+  function closePanel() {
+    setWantsPanel(false);
+    panelOpener.current?.focus();
+  }
   const controls = { portfolio, selection, onChange };
   const property = scope.propertyId && summary.data?.properties.find(({ id }) => id === scope.propertyId);
   const noRooms = {
@@ -119,11 +131,15 @@ export function PortfolioScreen({ route, navigation }) {
       title={property?.name ?? t('portfolio.title')}
       subtitle={property ? property.address || property.city : !isWide && user.companyName}
       right={<ExportButton list="rooms" params={portfolio.roomParams} />}
-      footer={selection.isOn && <SelectionBar selection={selection} shown={portfolio.selectable()} />}
+      footer={selectionBar.footer}
     >
       <Row gap={0} align="stretch" grow>
         <View style={styles.fill}>
-          {isWide && <WideControls {...controls} onInviteCrew={isPlacingCrew ? undefined : inviteCrew} />}
+          {isWide && (
+            <WideControls {...controls} crewButton={crewButton}>
+              {selectionBar.top}
+            </WideControls>
+          )}
           {view === 'timeline' ? (
             <View style={styles.timeline}>
               <RoomTimeline {...list} {...{ firstDay, proposals }} summary={summary.data} />
@@ -145,7 +161,7 @@ export function PortfolioScreen({ route, navigation }) {
               period={period}
               companyId={scope.companyId}
               onProposals={setProposals}
-              onClose={() => setWantsPanel(false)}
+              onClose={closePanel}
             />
           </View>
         )}

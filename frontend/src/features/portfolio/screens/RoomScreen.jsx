@@ -61,21 +61,21 @@ function Overview({ room, today, isStaff, navigation }) {
   const [isBlocking, setBlocking] = useState(false);
   const current = room.stays.find(({ start }) => start <= today);
   const [free] = freePeriods(room.stays, today);
+  const vacancy = free.end
+    ? t('portfolio.free.period', { period: format.period(free.start, free.end) })
+    : t('portfolio.free.from', { date: format.day(free.start) });
   const vacant = <Pill {...STAY_LOOKS.vacant} label={t('portfolio.states.vacant')} />;
   return (
     <Card>
       <ListRow
         leading={<RoomLabel label={room.label} />}
         title={current ? occupantName(t, current) : t('portfolio.noOccupant')}
-        subtitle={
-          free.end
-            ? t('portfolio.free.period', { period: format.period(free.start, free.end) })
-            : t('portfolio.free.from', { date: format.day(free.start) })
-        }
+        subtitle={current ? format.period(current.start, current.end) : vacancy}
         overline={isStaff && (room.companyName ?? t('portfolio.noCompany'))}
         trailing={current ? <StayPill stay={current} today={today} /> : vacant}
         style={{ paddingHorizontal: 0, paddingVertical: 0 }}
       />
+      {current && <Pill {...STAY_LOOKS.vacant} label={vacancy} />}
       <Row wrap>
         <Button
           grow

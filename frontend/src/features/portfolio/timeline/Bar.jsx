@@ -15,6 +15,7 @@ export function Bar({ place, kind, tone, icon, text, detail, label, ...props }) 
   const isChecked = props['aria-checked'];
   const [Frame, role] = props.onPress ? [Touchable, props.role] : [View, 'img'];
   const hasText = width >= ROOM_FOR_TEXT;
+  const hasIcon = !hasText || props.role === 'checkbox' || (kind !== 'gap' && width >= ROOM_FOR_ICON);
   const colours = {
     stay: { backgroundColor: tones[tone].bg, borderColor: isChecked ? tones[tone].fg : tones[tone].border },
     gap: { backgroundColor: tones[tone].bg, borderColor: tones[tone].bg },
@@ -33,9 +34,7 @@ export function Bar({ place, kind, tone, icon, text, detail, label, ...props }) 
           isCutAfter && styles.cutAfter,
         ]}
       >
-        {icon && (!hasText || width >= ROOM_FOR_ICON || props.role) && (
-          <Icon name={icon} size={16} tone={tone} />
-        )}
+        {hasIcon && <Icon name={icon} size={16} tone={tone} />}
         {hasText && (
           <Text variant={kind === 'gap' ? 'caption' : 'pill'} tone={tone} numberOfLines={1}>
             {text}

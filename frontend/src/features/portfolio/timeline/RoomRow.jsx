@@ -66,25 +66,19 @@ function GapBar({ gap, place, room, roomName, period, scale, selection }) {
   const dates = holdsPeriod
     ? period
     : { ...gap, ...(!gap.end && place.isCutBefore && { start: scale.start }) };
-  const from = t('portfolio.free.from', { date: format.day(dates.start) });
   const length = gap.end
     ? t('portfolio.free.days', { count: daysBetween(gap.start, gap.end) + 1 })
-    : undefined;
-  const span = dates.end
-    ? t('portfolio.free.period', { period: format.period(dates.start, dates.end) })
-    : from;
+    : t('portfolio.free.from', { date: format.day(gap.start) });
+  const text = place.width < ROOM_FOR_GAP_LENGTH ? t('portfolio.free.short') : length;
+  const days = `${format.day(dates.start)} – ${dates.end ? format.day(dates.end) : '…'}`;
   const invite = () => navigation.navigate('Invite', { roomId: room.id, ...dates });
   return (
     <Bar
+      {...{ place, text }}
       kind="gap"
       tone="purple"
-      place={place}
-      text={
-        place.width < ROOM_FOR_GAP_LENGTH
-          ? t('portfolio.free.short')
-          : (length ?? t('portfolio.free.from', { date: format.day(gap.start) }))
-      }
-      label={`${span}: ${t('portfolio.inviteTo', { room: roomName })}`}
+      icon="plus"
+      label={`${text}: ${t('portfolio.inviteTo', { room: roomName })}, ${days}`}
       onPress={selection.isOn ? undefined : invite}
     />
   );

@@ -19,7 +19,7 @@ export function InvitePill({ state }) {
 }
 
 /** Resend and Correct address, until `invite` is accepted. */
-export function InviteActions({ invite: { inviteId, inviteState, email }, name, style }) {
+export function InviteActions({ invite: { inviteId, inviteState, inviteEmail }, name, style }) {
   const { t, errorText } = useText();
   const resend = useResendInvite(inviteId);
   const [isCorrecting, setCorrecting] = useState(false);
@@ -49,7 +49,7 @@ export function InviteActions({ invite: { inviteId, inviteState, email }, name, 
         onPress={() => setCorrecting(true)}
       />
       {isCorrecting && (
-        <AddressDialog inviteId={inviteId} email={email} onClose={() => setCorrecting(false)} />
+        <AddressDialog inviteId={inviteId} email={inviteEmail} onClose={() => setCorrecting(false)} />
       )}
     </Row>
   );

@@ -10,6 +10,9 @@ export function StayPill({ stay, today }) {
   if (state === 'past' && stay.userId && stay.status !== 'closed') {
     return <Pill icon="clipboard-check-outline" tone="amber" label={t('status.moving_out')} />;
   }
+  if (state === 'occupied' && stay.start === today) {
+    return <Pill {...STAY_LOOKS.arriving} label={t('portfolio.timeline.today')} />;
+  }
   const label =
     state === 'arriving'
       ? t('stays.inDays', { count: daysBetween(today, stay.start) })

@@ -1,6 +1,6 @@
 import { MOST_STAYS_TOGETHER } from '@tenant-housing/common/rules/inputs/stays';
 import { useMemo, useState } from 'react';
-import { Button, Chip, Row, Text } from '../../../components';
+import { Button, Chip, Row, Text, useIsWide } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { TogetherDialog } from './TogetherDialog';
 
@@ -31,8 +31,7 @@ export function SelectChip({ selection }) {
   );
 }
 
-/** A screen's footer while picking. `shown` are the stays that "Select all" takes. */
-export function SelectionBar({ selection, shown }) {
+function SelectionBar({ selection, shown }) {
   const { t } = useText();
   const [isChanging, setChanging] = useState(false);
   const count = selection.ids.length;
@@ -67,4 +66,13 @@ export function SelectionBar({ selection, shown }) {
       )}
     </Row>
   );
+}
+
+/**
+ * A screen's `top` or `footer` while picking: under the thumb on a phone, and when wide ahead of the list, which
+ * a keyboard could not get past. `shown` are the stays that "Select all" takes.
+ */
+export function useSelectionBar(selection, shown) {
+  const bar = selection.isOn && <SelectionBar selection={selection} shown={shown} />;
+  return useIsWide() ? { top: bar } : { footer: bar };
 }
