@@ -11,6 +11,8 @@ export function useForm({ schema, initial, draftKey }) {
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [failure, setFailure] = useState(null);
+  // Sending now would leave behind a photo that is still being shrunk.
+  const [isAddingPhoto, setIsAddingPhoto] = useState(false);
   const isBusy = useRef(false);
 
   const values = { ...initial, ...changes };
@@ -29,6 +31,7 @@ export function useForm({ schema, initial, draftKey }) {
 
   /** Checks the form and hands its value to `send`. The draft goes only when that succeeds. */
   async function submit(send) {
+    if (isAddingPhoto) return false;
     const { value, fields } = checkForm(schema, values);
     setWasSubmitted(true);
     if (fields || isBusy.current) return false;
@@ -59,10 +62,14 @@ export function useForm({ schema, initial, draftKey }) {
     problems,
     /** Why the last submit failed, when that was not the form's own check. */
     error: failure,
-    isSubmitting,
+    isSubmitting: isSubmitting || isAddingPhoto,
     isChanged: Object.keys(changes).length > 0,
     field,
-    photoField: (name) => ({ ...field(name), owner: draftKey && `${draftKey}.${name}` }),
+    photoField: (name) => ({
+      ...field(name),
+      onBusyChange: setIsAddingPhoto,
+      owner: draftKey && `${draftKey}.${name}`,
+    }),
     set,
     submit,
     reset,

@@ -1,4 +1,5 @@
 import { LIMITS } from '@tenant-housing/common/rules/limits';
+import { useEffect } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useText } from '../../contexts/LanguageContext';
 import { useStyles, useTheme } from '../../contexts/ThemeContext';
@@ -41,7 +42,15 @@ function AddTile({ icon, label, onPress }) {
 }
 
 /** Photo tiles that add from the camera or the library. `value` is a list, or with `single` one photo or null. */
-export function PhotoField({ value, onChange, owner, single, max = single ? 1 : LIMITS.photos, ...field }) {
+export function PhotoField({
+  value,
+  onChange,
+  onBusyChange,
+  owner,
+  single,
+  max = single ? 1 : LIMITS.photos,
+  ...field
+}) {
   const styles = useStyles(makeStyles);
   const { colors } = useTheme();
   const { t } = useText();
@@ -52,6 +61,11 @@ export function PhotoField({ value, onChange, owner, single, max = single ? 1 : 
     limit: max - photos.length,
     onPicked: (picked) => change([...photos, ...picked]),
   });
+  useEffect(() => {
+    if (!picker.isBusy) return undefined;
+    onBusyChange?.(true);
+    return () => onBusyChange?.(false);
+  }, [picker.isBusy, onBusyChange]);
   const isEmptyProblem = field.problem && photos.length === 0;
 
   return (
