@@ -13,6 +13,7 @@ export { Field } from './forms/Field';
 export { SelectField } from './forms/SelectField';
 export { TextField } from './forms/TextField';
 export { Checkbox, Switch } from './forms/Toggles';
+export { FormDialog, submitAndClose } from './FormDialog';
 export { Header } from './Header';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';

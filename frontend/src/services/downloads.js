@@ -1,7 +1,7 @@
 import { handOverFile } from '../platform/files';
 import { getBytes } from './api';
 
-const TYPES = { pdf: 'application/pdf', csv: 'text/csv', json: 'application/json' };
+const TYPES = { pdf: 'application/pdf', csv: 'text/csv', zip: 'application/zip' };
 
 /** Fetches a file as the signed-in user, and shares it from a phone or saves it from a browser. */
 export async function downloadFile(url, { name, params }) {

@@ -1,2 +1,3 @@
 export { DoorCodeForm } from './components/DoorCodeForm';
 export { ExtensionDecision } from './components/ExtensionDecision';
+export { CODE_INPUT } from './codeInput';

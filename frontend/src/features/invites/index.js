@@ -1,3 +1,4 @@
+export { CompanyField } from './components/CompanyField';
 export { CrewPanel } from './components/CrewPanel';
 export { OverlapNotice } from './components/OverlapNotice';
 export { PeriodFields } from './components/PeriodFields';

@@ -1,9 +1,8 @@
 import { addressInput } from '@tenant-housing/common/rules/inputs/stays';
-import { TextField } from '../../../components';
+import { FormDialog, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useCorrectAddress } from '../../../services/stays';
 import { useForm } from '../../../services/useForm';
-import { FormDialog } from './FormDialog';
 
 export function AddressDialog({ inviteId, email, onClose }) {
   const { t, errorText } = useText();

@@ -1,10 +1,9 @@
 import { blockInput } from '@tenant-housing/common/rules/inputs/stays';
-import { TextField } from '../../../components';
+import { FormDialog, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useBlockRoom } from '../../../services/stays';
 import { useForm } from '../../../services/useForm';
 import { PeriodFields } from '../../invites';
-import { FormDialog } from './FormDialog';
 
 export function BlockDialog({ roomId, start, onClose }) {
   const { t } = useText();

@@ -1,11 +1,10 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { periodInput } from '@tenant-housing/common/rules/inputs/stays';
-import { Chip, Row, Text } from '../../../components';
+import { Chip, FormDialog, Row, submitAndClose, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useChangeDates } from '../../../services/stays';
 import { useForm } from '../../../services/useForm';
 import { OverlapNotice, PeriodFields } from '../../invites';
-import { FormDialog, submitAndClose } from './FormDialog';
 
 export const USUAL_WEEKS = [1, 2, 4];
 

@@ -1,11 +1,10 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { closeStayInput, departureInput } from '@tenant-housing/common/rules/inputs/stays';
 import { z } from 'zod';
-import { DateField, Text, TextField } from '../../../components';
+import { DateField, FormDialog, Text, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useCancelStay, useCloseStay, useRecordDeparture } from '../../../services/stays';
 import { useForm } from '../../../services/useForm';
-import { FormDialog } from './FormDialog';
 
 const NO_FIELDS = z.object({});
 

@@ -1,10 +1,9 @@
 import { moveInput } from '@tenant-housing/common/rules/inputs/stays';
-import { DateField } from '../../../components';
+import { DateField, FormDialog, submitAndClose } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useMoveStay } from '../../../services/stays';
 import { useForm } from '../../../services/useForm';
 import { OverlapNotice, RoomPicker } from '../../invites';
-import { FormDialog, submitAndClose } from './FormDialog';
 
 export function MoveDialog({ title, stay, today, onReplaced, onClose }) {
   const { t } = useText();

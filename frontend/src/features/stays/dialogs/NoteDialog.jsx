@@ -1,9 +1,8 @@
 import { stayNoteInput } from '@tenant-housing/common/rules/inputs/stays';
-import { TextField } from '../../../components';
+import { FormDialog, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useNoteStay } from '../../../services/stays';
 import { useForm } from '../../../services/useForm';
-import { FormDialog } from './FormDialog';
 
 export function NoteDialog({ title, stay, onClose }) {
   const { t } = useText();

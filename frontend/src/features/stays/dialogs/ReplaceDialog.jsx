@@ -1,10 +1,9 @@
 import { replacementInput } from '@tenant-housing/common/rules/inputs/stays';
-import { Text } from '../../../components';
+import { FormDialog, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useReplacePerson } from '../../../services/stays';
 import { useForm } from '../../../services/useForm';
 import { PersonFields } from '../../invites';
-import { FormDialog } from './FormDialog';
 
 export function ReplaceDialog({ title, stay, onReplaced, onClose }) {
   const { t, language } = useText();

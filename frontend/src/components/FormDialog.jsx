@@ -1,5 +1,8 @@
-import { Banner, Button, Dialog, showToast } from '../../../components';
-import { useText } from '../../../contexts/LanguageContext';
+import { useText } from '../contexts/LanguageContext';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { showToast } from './Toasts';
 
 /** Sends `form` with `send`, then says `done` and closes. `extra` is added to what the form holds. */
 export async function submitAndClose({ form, send, done, onClose }, extra) {

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { Avatar, ListRow, Row } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { InvitePill } from '../../stays';
+
+export const accountState = ({ deactivatedAt, inviteStatus }) =>
+  deactivatedAt ? 'deactivated' : inviteStatus;
+
+export const roleAndCompany = ({ role, companyName }, t) =>
+  [t(`auth.roles.${role}`), companyName].filter(Boolean).join(' · ');
+
+export function PersonRow({ person }) {
+  const { t } = useText();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      leading={<Avatar name={person.name} />}
+      title={person.name}
+      subtitle={`${roleAndCompany(person, t)}\n${person.email}`}
+      onPress={() => navigation.navigate('AdminPerson', { userId: person.id })}
+    >
+      {accountState(person) !== 'accepted' && (
+        <Row>
+          <InvitePill state={accountState(person)} />
+        </Row>
+      )}
+    </ListRow>
+  );
+}

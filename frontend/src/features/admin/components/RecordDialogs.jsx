@@ -1,0 +1,114 @@
+import { personChangeInput } from '@tenant-housing/common/rules/inputs/accounts';
+import {
+  companyInput,
+  propertyInput,
+  roomChangeInput,
+  roomInput,
+} from '@tenant-housing/common/rules/inputs/places';
+import { FormDialog, SelectField, TextField } from '../../../components';
+import { LANGUAGE_OPTIONS } from '../../../config/languages';
+import { useText } from '../../../contexts/LanguageContext';
+import { useSaveRecord } from '../../../services/admin';
+import { useForm } from '../../../services/useForm';
+import { CODE_INPUT } from '../../home';
+import { CompanyField } from '../../invites';
+
+// The server lets a change leave these out, but in a form a blank one is a mistake.
+const roomEditInput = roomChangeInput.required({ label: true });
+const personEditInput = personChangeInput.required({ name: true });
+
+/** Adds a record or, with `id`, changes it. `children` is a function of the form. */
+function RecordDialog({ resource, id, schema, initial, title, onClose, children }) {
+  const { t } = useText();
+  // A draft is stored in clear, so a form with a door code keeps none.
+  const draftKey = 'doorCode' in initial ? undefined : `admin:${resource}:${id ?? 'new'}`;
+  const form = useForm({ schema, initial, draftKey });
+  return (
+    <FormDialog {...{ title, form, onClose }} send={useSaveRecord(resource, id).run} done={t('admin.saved')}>
+      {children(form)}
+    </FormDialog>
+  );
+}
+
+export function CompanyDialog({ company: { id, name = '' } = {}, onClose }) {
+  const { t } = useText();
+  const title = id ? t('admin.edit') : t('admin.company.add');
+  return (
+    <RecordDialog resource="companies" schema={companyInput} initial={{ name }} {...{ id, title, onClose }}>
+      {(form) => <TextField label={t('admin.name')} {...form.field('name')} />}
+    </RecordDialog>
+  );
+}
+
+export function PropertyDialog({ property: { id, name = '', city = '' } = {}, onClose }) {
+  const { t } = useText();
+  const title = id ? t('admin.edit') : t('admin.property.add');
+  return (
+    <RecordDialog
+      resource="properties"
+      schema={propertyInput}
+      initial={{ name, city }}
+      {...{ id, title, onClose }}
+    >
+      {(form) => (
+        <>
+          <TextField label={t('admin.name')} {...form.field('name')} />
+          <TextField label={t('admin.property.city')} {...form.field('city')} />
+        </>
+      )}
+    </RecordDialog>
+  );
+}
+
+/** A new room takes its first door code here. A change of code has its own form, which tells the resident. */
+export function RoomDialog({ room: { id, propertyId, label = '', contractCompanyId = null }, onClose }) {
+  const { t } = useText();
+  const initial = { label, contractCompanyId, ...(!id && { propertyId, doorCode: '' }) };
+  const title = id ? t('admin.edit') : t('admin.room.add');
+  return (
+    <RecordDialog
+      resource="rooms"
+      schema={id ? roomEditInput : roomInput}
+      {...{ id, initial, title, onClose }}
+    >
+      {(form) => (
+        <>
+          <TextField label={t('admin.room.label')} {...form.field('label')} />
+          {!id && <TextField label={t('admin.room.doorCode')} {...CODE_INPUT} {...form.field('doorCode')} />}
+          <CompanyField label={t('admin.room.contract')} {...form.field('contractCompanyId')} />
+        </>
+      )}
+    </RecordDialog>
+  );
+}
+
+export function PersonDialog({ person: { id, name, language, companyId, role }, onClose }) {
+  const { t } = useText();
+  const initial = { name, language, companyId };
+  return (
+    <RecordDialog
+      resource="users"
+      schema={personEditInput}
+      title={t('admin.edit')}
+      {...{ id, initial, onClose }}
+    >
+      {(form) => (
+        <>
+          <TextField label={t('admin.person.name')} {...form.field('name')} />
+          <SelectField
+            options={LANGUAGE_OPTIONS}
+            label={t('admin.person.language')}
+            {...form.field('language')}
+          />
+          {role === 'resident' && (
+            <CompanyField
+              label={t('admin.person.company')}
+              hint={t('admin.person.companyHint')}
+              {...form.field('companyId')}
+            />
+          )}
+        </>
+      )}
+    </RecordDialog>
+  );
+}

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { ListCard, ListRow, QueryState, SectionHeader } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { useRecord } from '../../../services/admin';
+import { ArchiveRow } from '../components/ActionRow';
+import { EditRow } from '../components/EditRow';
+import { PersonRow } from '../components/PersonRow';
+import { CompanyDialog } from '../components/RecordDialogs';
+import { RecordList } from '../components/RecordList';
+
+export function CompaniesScreen({ navigation }) {
+  const { t } = useText();
+  const [isAdding, setAdding] = useState(false);
+  return (
+    <RecordList
+      resource="companies"
+      title={t('admin.menu.AdminCompanies')}
+      renderRow={({ id, name }) => (
+        <ListRow
+          icon="domain"
+          tone="blue"
+          title={name}
+          onPress={() => navigation.navigate('AdminCompany', { companyId: id })}
+        />
+      )}
+      empty={{ icon: 'domain', title: t('admin.company.none'), message: t('admin.company.noneHint') }}
+      add={{ label: t('admin.company.add'), onPress: () => setAdding(true) }}
+    >
+      {isAdding && <CompanyDialog onClose={() => setAdding(false)} />}
+    </RecordList>
+  );
+}
+
+export function CompanyScreen({ route, navigation }) {
+  const { t } = useText();
+  const { companyId } = route.params;
+  const query = useRecord('companies', companyId);
+
+  const header = (
+    <>
+      <QueryState query={query}>
+        {(company) => (
+          <ListCard>
+            <EditRow dialog={CompanyDialog} company={company} />
+            <ListRow
+              icon="bed-outline"
+              title={t('admin.company.rooms')}
+              onPress={() => navigation.navigate('Portfolio', { companyId })}
+            />
+            <ArchiveRow resource="companies" record={company} />
+          </ListCard>
+        )}
+      </QueryState>
+      <SectionHeader title={t('admin.company.contacts')} />
+    </>
+  );
+
+  return (
+    <RecordList
+      resource="users"
+      filters={{ companyId, role: 'company' }}
+      title={query.data?.name ?? t('admin.menu.AdminCompanies')}
+      header={header}
+      renderRow={(person) => <PersonRow person={person} />}
+      empty={{
+        icon: 'account-tie-outline',
+        title: t('admin.company.noContact'),
+        message: t('admin.company.noContactHint'),
+      }}
+      add={{
+        label: t('admin.company.inviteContact'),
+        onPress: () => navigation.navigate('Invite', { role: 'company', companyId }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { ListCard, ListRow, QueryState, SectionHeader } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { useRecord } from '../../../services/admin';
+import { ArchiveRow } from '../components/ActionRow';
+import { EditRow } from '../components/EditRow';
+import { PropertyDialog, RoomDialog } from '../components/RecordDialogs';
+import { RecordList } from '../components/RecordList';
+
+function ImportRow({ navigation }) {
+  const { t } = useText();
+  return (
+    <ListRow
+      icon="file-table-outline"
+      title={t('admin.room.import')}
+      onPress={() => navigation.navigate('ImportRooms')}
+    />
+  );
+}
+
+export function PropertiesScreen({ navigation }) {
+  const { t } = useText();
+  const [isAdding, setAdding] = useState(false);
+  return (
+    <RecordList
+      resource="properties"
+      title={t('admin.menu.AdminProperties')}
+      header={
+        <ListCard>
+          <ImportRow navigation={navigation} />
+        </ListCard>
+      }
+      renderRow={({ id, name, city }) => (
+        <ListRow
+          icon="home-city-outline"
+          tone="green"
+          title={name}
+          subtitle={city}
+          onPress={() => navigation.navigate('AdminProperty', { propertyId: id })}
+        />
+      )}
+      empty={{ icon: 'home-city-outline', title: t('admin.property.none'), message: t('admin.addOrImport') }}
+      add={{ label: t('admin.property.add'), onPress: () => setAdding(true) }}
+    >
+      {isAdding && <PropertyDialog onClose={() => setAdding(false)} />}
+    </RecordList>
+  );
+}
+
+export function PropertyScreen({ route, navigation }) {
+  const { t } = useText();
+  const { propertyId } = route.params;
+  const query = useRecord('properties', propertyId);
+  const [isAdding, setAdding] = useState(false);
+
+  const header = (
+    <>
+      <QueryState query={query}>
+        {(property) => (
+          <ListCard>
+            <EditRow dialog={PropertyDialog} property={property} />
+            <ListRow
+              icon="door-open"
+              title={t('admin.property.facts')}
+              onPress={() => navigation.navigate('PropertyFacts', { propertyId })}
+            />
+            <ImportRow navigation={navigation} />
+            <ArchiveRow resource="properties" record={property} />
+          </ListCard>
+        )}
+      </QueryState>
+      <SectionHeader title={t('admin.property.rooms')} />
+    </>
+  );
+
+  return (
+    <RecordList
+      resource="rooms"
+      filters={{ propertyId }}
+      title={query.data?.name ?? t('admin.menu.AdminProperties')}
+      subtitle={query.data?.city}
+      header={header}
+      renderRow={({ id, label, companyName }) => (
+        <ListRow
+          icon="bed-outline"
+          tone="green"
+          title={t('admin.room.title', { label })}
+          subtitle={companyName ?? t('admin.noCompany')}
+          onPress={() => navigation.navigate('AdminRoom', { roomId: id })}
+        />
+      )}
+      empty={{ icon: 'bed-outline', title: t('admin.room.none'), message: t('admin.addOrImport') }}
+      add={{ label: t('admin.room.add'), onPress: () => setAdding(true) }}
+    >
+      {isAdding && <RoomDialog room={{ propertyId }} onClose={() => setAdding(false)} />}
+    </RecordList>
+  );
+}

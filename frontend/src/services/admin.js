@@ -1,0 +1,25 @@
+// `resource` is companies, properties, rooms or users: staff keep them all through the same four routes.
+import { keepPreviousData } from '@tanstack/react-query';
+import { usePagedList } from './usePagedList';
+import { useResource } from './useResource';
+import { useWrite } from './useWrite';
+
+// Administration needs a connection anyway, so it leaves the device's storage to the work in the field.
+const notKept = { meta: { persist: false } };
+
+export const useRecords = (resource, filters) =>
+  usePagedList(`/${resource}`, filters, { ...notKept, placeholderData: keepPreviousData });
+
+export const useRecord = (resource, id) => useResource(`/${resource}/${id}`, {}, notKept);
+
+/** Changes the record `id`, or without one adds a record. */
+export const useSaveRecord = (resource, id) =>
+  useWrite((data) =>
+    id ? { method: 'patch', url: `/${resource}/${id}`, data } : { url: `/${resource}`, data },
+  );
+
+export const useIssueCode = (userId) => useWrite(() => ({ url: `/users/${userId}/sign-in-code` }));
+export const useErasePerson = (userId) => useWrite(() => ({ url: `/users/${userId}/erase` }));
+
+export const useFailedMails = () => usePagedList('/failed-mails', {}, { ...notKept, refetchInterval: 5000 });
+export const useRetryMail = (id) => useWrite(() => ({ url: `/failed-mails/${id}/retry` }));
