@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { moveInCheckEndsAt } from '@tenant-housing/common/rules/moveOuts';
-import { ListCard, ListRow, SectionHeader } from '../../../components';
+import { ListCard, ListRow, SectionHeader, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 
 const MOVE_OUT_TONES = { overdue: 'red', returned: 'amber', lastDay: 'amber', moveOutOpen: 'blue' };
@@ -34,8 +34,11 @@ const ROWS = {
     icon: 'message-text-outline',
     tone: 'blue',
     title: t('home.pending.unread', { count }),
-    subtitle: latestText,
-    lines: 2,
+    children: Boolean(latestText) && (
+      <Text variant="secondary" numberOfLines={1}>
+        {latestText}
+      </Text>
+    ),
     to: ['Messages'],
   }),
 };

@@ -12,15 +12,15 @@ export function PhaseCard({ stay }) {
   const { tone, icon, label, title, detail, photo, step } = card;
 
   return (
-    <Card tone={tone}>
-      <Row gap={12} align="flex-start">
+    <Card tone={tone} style={{ gap: 4 }}>
+      <Row gap={6}>
+        <Icon name={icon} size={18} tone={tone} />
+        <Text weight="semibold" tone={tone} heading={3}>
+          {label}
+        </Text>
+      </Row>
+      <Row gap={12} align="flex-start" style={{ marginBottom: 8 }}>
         <Stack gap={4} grow>
-          <Row gap={6}>
-            <Icon name={icon} size={18} tone={tone} />
-            <Text weight="semibold" tone={tone} heading={3}>
-              {label}
-            </Text>
-          </Row>
           <Text variant="header" numberOfLines={3}>
             {title}
           </Text>
@@ -35,7 +35,7 @@ export function PhaseCard({ stay }) {
             </Text>
           )}
         </Stack>
-        {Boolean(photo) && <Photo photo={photo} style={{ width: 66, height: 66 }} />}
+        {Boolean(photo) && <Photo photo={photo} style={{ width: 56, height: 56 }} />}
       </Row>
       <Button
         variant={step.isQuiet ? 'outline' : 'primary'}
