@@ -9,7 +9,7 @@ import { usePhotoUri } from './usePhotoUri';
  * A server's key or a local photo, in a frame whose size comes from `style`. `size` is `thumb` or `full`.
  * Without a `label` it is decoration.
  */
-export function Photo({ photo, size = 'thumb', fit = 'cover', label, style, children }) {
+export function Photo({ photo, size = 'thumb', fit = 'cover', label, style, onLoad, children }) {
   const styles = useStyles(makeStyles);
   const uri = usePhotoUri(photo, size);
   const source = useMemo(() => ({ uri }), [uri]);
@@ -25,6 +25,7 @@ export function Photo({ photo, size = 'thumb', fit = 'cover', label, style, chil
             source={source}
             recyclingKey={uri}
             contentFit={fit}
+            onLoad={onLoad}
             cachePolicy="memory"
             accessibilityLabel=""
             style={StyleSheet.absoluteFill}

@@ -27,7 +27,8 @@ function useDivider() {
 
 function Divided({ before, after, zoom, divider }) {
   const backgroundColor = useTheme().colors.hero;
-  const overlay = ({ width }) => (
+  const width = zoom.size?.width;
+  const overlay = (
     <>
       <DividerHandle position={divider.position} width={width} onDrag={divider.drag} onStep={divider.step} />
       <Caption text={before.caption} />
@@ -36,14 +37,10 @@ function Divided({ before, after, zoom, divider }) {
   );
   return (
     <ZoomPane zoom={zoom} onPoint={divider.moveTo} overlay={overlay}>
-      {(size) => (
-        <>
-          <ZoomedPhoto photo={after.photo} label={after.caption} zoom={zoom} size={size} />
-          <View style={[styles.revealed, { width: divider.position * size.width, backgroundColor }]}>
-            <ZoomedPhoto photo={before.photo} label={before.caption} zoom={zoom} size={size} />
-          </View>
-        </>
-      )}
+      <ZoomedPhoto photo={after.photo} label={after.caption} zoom={zoom} />
+      <View style={[styles.revealed, { width: divider.position * width, backgroundColor }]}>
+        <ZoomedPhoto photo={before.photo} label={before.caption} zoom={zoom} />
+      </View>
     </ZoomPane>
   );
 }
@@ -54,8 +51,8 @@ function SideBySide({ before, after, zoom }) {
   return (
     <View style={[styles.pair, { flexDirection: width > height ? 'row' : 'column' }]}>
       {[before, after].map(({ photo, caption }, side) => (
-        <ZoomPane key={side} zoom={zoom} overlay={() => <Caption text={caption} />}>
-          {(size) => <ZoomedPhoto photo={photo} label={caption} zoom={zoom} size={size} />}
+        <ZoomPane key={side} zoom={zoom} overlay={<Caption text={caption} />}>
+          <ZoomedPhoto photo={photo} label={caption} zoom={zoom} />
         </ZoomPane>
       ))}
     </View>
@@ -83,7 +80,8 @@ function OpenComparison({ title, reference, photos, initialIndex = 0, onClose })
   const [hasDivider, setHasDivider] = useState(true);
   const index = within(chosen, 0, photos.length - 1);
   const divider = useDivider();
-  const zoom = useZoom(hasDivider ? divider.step : (by) => setChosen(index + by));
+  const shown = [reference.photo, photos[index].photo];
+  const zoom = useZoom(shown, hasDivider ? divider.step : (by) => setChosen(index + by));
   const pictures = { before: reference, after: photos[index], zoom };
   const zoomHint = useIsWide() ? t('checklists.viewer.wheelHint') : t('checklists.viewer.pinchHint');
 

@@ -13,8 +13,8 @@ function OpenViewer({ title, photos, initialIndex = 0, onClose }) {
   const [chosen, setChosen] = useState(initialIndex);
   const index = within(chosen, 0, photos.length - 1);
   const turn = (by) => setChosen(index + by);
-  const zoom = useZoom(turn);
   const { photo, caption } = photos[index];
+  const zoom = useZoom([photo], turn);
   const place = t('checklists.viewer.photoOf', { number: index + 1, total: photos.length });
 
   function choose(next) {
@@ -29,8 +29,8 @@ function OpenViewer({ title, photos, initialIndex = 0, onClose }) {
       onClose={onClose}
       onKeyDown={zoom.onKeyDown}
     >
-      <ZoomPane zoom={zoom} onSwipe={turn} overlay={() => <Caption text={caption} />}>
-        {(size) => <ZoomedPhoto photo={photo} label={caption ?? place} zoom={zoom} size={size} />}
+      <ZoomPane zoom={zoom} onSwipe={turn} overlay={<Caption text={caption} />}>
+        <ZoomedPhoto photo={photo} label={caption ?? place} zoom={zoom} />
       </ZoomPane>
       <ViewerControls
         hint={useIsWide() ? t('checklists.viewer.wheelHint') : t('checklists.viewer.pinchHint')}

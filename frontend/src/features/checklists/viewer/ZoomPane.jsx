@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Photo } from '../../../components/photos';
@@ -7,8 +7,8 @@ import { useWheel } from '../../../platform/useWheel';
 const WHEEL_SPEED = 0.002;
 const SWIPE_DISTANCE = 60;
 
-/** A photo as `zoom` shows it in a pane of `size`. */
-export function ZoomedPhoto({ photo, label, zoom: { view }, size }) {
+/** A photo as `zoom` shows it. */
+export function ZoomedPhoto({ photo, label, zoom: { view, size, noteShape } }) {
   const transform = [
     { translateX: view.x * size.width },
     { translateY: view.y * size.height },
@@ -19,6 +19,7 @@ export function ZoomedPhoto({ photo, label, zoom: { view }, size }) {
       photo={photo}
       size="full"
       fit="contain"
+      onLoad={({ source }) => noteShape(photo, source)}
       label={label}
       style={[styles.photo, size, { transform }]}
     />
@@ -26,13 +27,13 @@ export function ZoomedPhoto({ photo, label, zoom: { view }, size }) {
 }
 
 /**
- * Turns pinches, drags, double taps and the wheel into `zoom`. `children` is a function of the pane's size.
+ * Turns pinches, drags, double taps and the wheel into `zoom`.
  * While the picture is whole, a drag or a tap goes to `onPoint(fractionOfWidth)` and a swipe to `onSwipe(±1)`.
- * `overlay`, also a function of the size, lies over the pane and takes its own touches.
+ * `overlay` lies over the pane and takes its own touches.
  */
 export function ZoomPane({ zoom, onPoint, onSwipe, overlay, children }) {
   const pane = useRef(null);
-  const [size, setSize] = useState(null);
+  const { size, setSize } = zoom;
   const pointAt = (x, y) => ({ x: x / size.width - 0.5, y: y / size.height - 0.5 });
 
   useWheel(pane, ({ distance, x, y }) => zoom.scaleBy(Math.exp(-distance * WHEEL_SPEED), pointAt(x, y)));
@@ -61,17 +62,18 @@ export function ZoomPane({ zoom, onPoint, onSwipe, overlay, children }) {
   return (
     <View
       ref={pane}
+      testID="zoomPane"
       style={styles.pane}
       onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
     >
       {size && (
         <GestureDetector gesture={Gesture.Simultaneous(pinch, drag, taps)}>
           <View collapsable={false} style={StyleSheet.absoluteFill}>
-            <View style={styles.content}>{children(size)}</View>
+            <View style={styles.content}>{children}</View>
           </View>
         </GestureDetector>
       )}
-      {size && overlay?.(size)}
+      {size && overlay}
     </View>
   );
 }

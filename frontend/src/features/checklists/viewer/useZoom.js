@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { panned, WHOLE, zoomed } from './zoom';
+import { coverOf, panned, WHOLE, zoomed } from './zoom';
 
 const STEP = 1.5;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -11,12 +11,23 @@ const PAN_KEYS = {
 };
 const SIDEWAYS_KEYS = { ArrowLeft: -1, ArrowRight: 1 };
 
-/** One zoom for any number of panes. While there is nothing to pan, left and right go to `onSideways(±1)`. */
-export function useZoom(onSideways) {
+/**
+ * One zoom for the `photos` on show, in panes of one size.
+ * While there is nothing to pan, left and right go to `onSideways(±1)`.
+ */
+export function useZoom(photos, onSideways) {
   const [view, setView] = useState(WHOLE);
+  const [size, setSize] = useState(null);
+  const [shapes, setShapes] = useState({});
+  const cover = coverOf(
+    size,
+    photos.map((photo) => shapes[photo] ?? null),
+  );
+  const noteShape = (photo, { width, height }) =>
+    setShapes((known) => ({ ...known, [photo]: width / height }));
   const isZoomed = view.scale > 1;
-  const scaleBy = (factor, focus) => setView((current) => zoomed(current, factor, focus));
-  const panBy = (distance) => setView((current) => panned(current, distance));
+  const scaleBy = (factor, focus = WHOLE) => setView((current) => zoomed(current, factor, focus, cover));
+  const panBy = (distance) => setView((current) => panned(current, distance, cover));
   const zoomIn = () => scaleBy(STEP);
   const zoomOut = () => scaleBy(1 / STEP);
   const reset = () => setView(WHOLE);
@@ -35,5 +46,18 @@ export function useZoom(onSideways) {
   }
 
   const toggleAt = (focus) => (isZoomed ? reset() : scaleBy(DOUBLE_TAP_SCALE, focus));
-  return { view, isZoomed, scaleBy, panBy, zoomIn, zoomOut, reset, toggleAt, onKeyDown };
+  return {
+    view,
+    size,
+    setSize,
+    noteShape,
+    isZoomed,
+    scaleBy,
+    panBy,
+    zoomIn,
+    zoomOut,
+    reset,
+    toggleAt,
+    onKeyDown,
+  };
 }

@@ -2,19 +2,33 @@
 // so that one view serves panes of any size.
 
 export const WHOLE = { scale: 1, x: 0, y: 0 };
-export const MAX_SCALE = 6;
+const MAX_SCALE = 6;
 
 export const within = (value, low, high) => Math.min(high, Math.max(low, value));
 
+/** How much of the pane's width and height the whole pictures of these `shapes` (width by height) cover together. */
+export function coverOf(pane, shapes) {
+  if (!pane || shapes.includes(null)) return { x: 1, y: 1 };
+  const relative = shapes.map((shape) => shape / (pane.width / pane.height));
+  return { x: Math.min(1, Math.max(...relative)), y: Math.min(1, 1 / Math.min(...relative)) };
+}
+
 /** Moves the picture, but never so far that its edge leaves the pane's. */
-export function panned({ scale, x, y }, by) {
-  const slack = (scale - 1) / 2;
-  return { scale, x: within(x + by.x, -slack, slack), y: within(y + by.y, -slack, slack) };
+export function panned({ scale, ...offset }, by, cover) {
+  const along = (axis) => {
+    const slack = Math.max(0, (scale * cover[axis] - 1) / 2);
+    return within(offset[axis] + by[axis], -slack, slack);
+  };
+  return { scale, x: along('x'), y: along('y') };
 }
 
 /** Scales the picture so that what is under `focus` stays there. */
-export function zoomed(view, factor, focus = WHOLE) {
+export function zoomed(view, factor, focus, cover) {
   const scale = within(view.scale * factor, 1, MAX_SCALE);
   const growth = scale / view.scale - 1;
-  return panned({ ...view, scale }, { x: (view.x - focus.x) * growth, y: (view.y - focus.y) * growth });
+  return panned(
+    { ...view, scale },
+    { x: (view.x - focus.x) * growth, y: (view.y - focus.y) * growth },
+    cover,
+  );
 }
