@@ -78,7 +78,7 @@ test('decisions wait longest first for whoever decides, and a comment does not r
   assert.deepEqual(await types(staff, `needsDecision=true&propertyId=${ownRoom.propertyId}`), ['extension']);
 });
 
-test('filters narrow the list, and each count is what choosing that filter gives', async () => {
+test('filters narrow the list, and their counts follow the other filters', async () => {
   const { resident, contact, company, room } = await server.addCrew();
   const otherRoom = await server.addRoom({ company });
   const resolved = await addDefect(resident);
@@ -92,10 +92,10 @@ test('filters narrow the list, and each count is what choosing that filter gives
   assert.deepEqual(await ids(contact, `propertyId=${otherRoom.propertyId}`), [elsewhere.id]);
 
   const counts = await contact.get('/inbox/counts?type=defect');
-  assert.deepEqual(counts.types, { defect: 2, request: 1, move_out: 0, extension: 0 });
+  assert.deepEqual(counts.types, { defect: 1, request: 1, move_out: 0, extension: 0 });
   assert.deepEqual([counts.open, counts.closed, counts.unread], [1, 1, 1]);
   assert.deepEqual(Object.fromEntries(counts.properties.map(({ id, count }) => [id, count])), {
-    [room.propertyId]: 1,
+    [room.propertyId]: 0,
     [otherRoom.propertyId]: 1,
   });
 });

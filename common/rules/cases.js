@@ -29,7 +29,7 @@ export const isOpenStatus = (status) => !CLOSED_STATUSES.includes(status);
 export const awaitsDecision = (type, status) =>
   (type === 'move_out' && status === 'submitted') || (type === 'extension' && status === 'new');
 
-/** Counts of what is unread or assigned stop here, so that they stay quick. */
+/** Counts that could take in years of history stop here, so that they stay quick. */
 export const MOST_COUNTED = 1000;
 
 export const STALLED_DAYS = 3;

@@ -20,7 +20,8 @@ export default [
     load: (call, input) => listInbox(call, input),
   }),
   read('GET /inbox/counts', {
-    summary: 'How many items each filter would give, together with those that are passed',
+    summary:
+      'The filters’ counts, within those passed: open items by type and property, and the rest up to 1,000',
     roles,
     query: inboxFilters.pick({ type: true, propertyId: true, state: true }),
     reply: z.object({

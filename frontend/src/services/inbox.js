@@ -5,7 +5,7 @@ import { useResource } from './useResource';
 
 export const useInbox = (filters, options) => usePagedList('/inbox', filters, options);
 
-/** The last counts stay while the next load. They pass over every item, so they are kept fresh only when shown. */
+/** The last counts stay while the next load. They pass over every open item, so they are kept fresh only when shown. */
 export const useInboxCounts = ({ type, propertyId, state }, isShown) =>
   useResource(
     '/inbox/counts',

@@ -1,24 +1,21 @@
 import { INBOX_TYPES } from '@tenant-housing/common/rules/cases';
+import { sql } from 'kysely';
 import { visibleProperties } from '../../policies/places.js';
 import { countCases, inboxCases } from '../cases/unread.js';
 import { filtered } from './filters.js';
 
-// The columns of the index `cases_tally`, in its order: the tally is one pass over it, with no sort.
-const TALLIED = ['companyId', 'overdue', 'isOpen', 'type', 'propertyId'];
-
-async function tally(call) {
-  const groups = await inboxCases(call)
-    .select(['type', 'isOpen', 'propertyId'])
+/** Written to match the index `cases_tally`, so that it is one pass with no sort, however long the history. */
+const tallyOfOpen = (call) =>
+  inboxCases(call)
+    .select(['type', 'propertyId'])
     .select((eb) => eb.fn.countAll().as('count'))
-    .groupBy(TALLIED)
+    .where(sql`cases."isOpen" = 1`)
+    .groupBy(['companyId', 'overdue', 'type', 'propertyId'])
     .execute();
-  for (const group of groups) group.state = group.isOpen ? 'open' : 'closed';
-  return groups;
-}
 
-/** For each value of one filter, how many items choosing it would give, with the other filters as they are. */
-function countsBy(field, groups, filters) {
-  const others = Object.entries(filters).filter(([other, value]) => other !== field && value);
+/** For each value of one filter, how many open items choosing it would give, with the other as it is. */
+function countsBy(field, groups, otherFilter) {
+  const others = Object.entries(otherFilter).filter(([, value]) => value);
   const counts = {};
   for (const group of groups) {
     counts[group[field]] ??= 0;
@@ -27,7 +24,7 @@ function countsBy(field, groups, filters) {
   return counts;
 }
 
-/** A company's earlier properties are listed for as long as it has items from them. */
+/** A company's earlier properties are listed for as long as it has open items in them. */
 async function propertiesWith({ db, user }, counts) {
   const properties = await db
     .selectFrom('properties')
@@ -40,18 +37,19 @@ async function propertiesWith({ db, user }, counts) {
 
 export async function countInbox(call, { type, propertyId, state }) {
   const { user } = call;
-  const filters = { type, propertyId, state };
-  const groups = await tally(call);
-  const types = countsBy('type', groups, filters);
-  const { open = 0, closed = 0 } = countsBy('state', groups, filters);
-  const countWith = (more) => countCases(call, filtered(inboxCases(call), user, { ...filters, ...more }));
+  const groups = await tallyOfOpen(call);
+  const types = countsBy('type', groups, { propertyId });
+  const narrowed = (more) => filtered(inboxCases(call), user, { type, propertyId, state, ...more });
+  const countWith = (more) => countCases(call, narrowed(more));
+  // The order leads through the list's index, which passes over other types and properties without their rows.
+  const countInHistory = (more) => countCases(call, narrowed(more).orderBy('cases.activityAt', 'desc'));
 
   return {
     types: Object.fromEntries(INBOX_TYPES.map((one) => [one, types[one] ?? 0])),
-    properties: await propertiesWith(call, countsBy('propertyId', groups, filters)),
-    open,
-    closed,
-    unread: await countWith({ unread: true }),
+    properties: await propertiesWith(call, countsBy('propertyId', groups, { type })),
+    open: (type ? [type] : INBOX_TYPES).reduce((sum, one) => sum + (types[one] ?? 0), 0),
+    closed: await countInHistory({ state: 'closed' }),
+    unread: await countInHistory({ unread: true }),
     needsDecision: await countWith({ needsDecision: true }),
     ...(user.role === 'staff' && {
       mine: await countWith({ assignee: 'me' }),

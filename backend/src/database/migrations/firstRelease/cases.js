@@ -38,9 +38,12 @@ export async function cases({ table, index }) {
   const byActivity = ['activityAt', 'id', 'type', 'propertyId', 'isOpen'];
   await index('cases', byActivity, { name: 'cases_activity' });
   await index('cases', ['companyId', ...byActivity], { name: 'cases_company_activity' });
+  await index('cases', ['propertyId', 'activityAt', 'id', 'type', 'isOpen', 'companyId'], {
+    name: 'cases_property_activity',
+  });
   // `overdue` comes early so that a list, which never filters by it, does not choose this index and then sort.
-  await index('cases', ['companyId', 'overdue', 'isOpen', 'type', 'propertyId'], {
-    where: `type <> 'door_code' and (status <> 'draft' or overdue = 1)`,
+  await index('cases', ['companyId', 'overdue', 'type', 'propertyId'], {
+    where: `"isOpen" = 1 and type <> 'door_code' and (status <> 'draft' or overdue = 1)`,
     name: 'cases_tally',
   });
   await index('cases', ['companyId', 'waitingSince'], { where: '"waitingSince" is not null' });

@@ -27,18 +27,21 @@ export function InboxFilters({ filters, counts, onChange }) {
     onPress: () => onChange({ [name]: filters[name] === value ? undefined : value }),
   });
 
+  const openIn = (count) => count !== undefined && t('inbox.openCount', { count });
   const types = INBOX_TYPES.map((type) => ({
     value: type,
     icon: TYPE_ICONS[type],
-    label: counted(t(`inbox.types.${type}`), counts?.types[type]),
+    label: t(`inbox.types.${type}`),
+    detail: openIn(counts?.types[type]),
   }));
   const properties = (counts?.properties ?? []).map(({ id, name, count }) => ({
     value: id,
-    label: counted(name, count),
+    label: name,
+    detail: openIn(count),
   }));
   const states = ['open', 'closed'].map((state) => ({
     value: state,
-    label: counted(t(`inbox.states.${state}`), counts?.[state]),
+    label: counted(t(`inbox.states.${state}`), capped(counts?.[state])),
   }));
 
   return (
