@@ -102,7 +102,9 @@ export async function answerItem(call, input) {
     await moveCase(call, moveOut.record, {});
     return addAnswer(call, { ...columns, isLate: 1 });
   }
-  publish(call, 'status:changed', { userId: stay.userId }, { kind: 'stay', id: stay.id });
+  // Only a resident for whom staff answer needs to hear of it: a hint makes an app fetch all that it shows.
+  if (call.user.id !== stay.userId)
+    publish(call, 'status:changed', { userId: stay.userId }, { kind: 'stay', id: stay.id });
   const replaced = await call.db
     .updateTable('moveOutAnswers')
     .set(columns)

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { byArea } from '@tenant-housing/common/rules/checklists';
-import { Fragment, useCallback, useEffect, useRef } from 'react';
+import { Fragment, memo, useCallback, useEffect, useRef } from 'react';
 import {
   Button,
   Card,
@@ -31,10 +32,10 @@ function ColumnTitles() {
   );
 }
 
-export function Checklist({ moveOut, query, navigation }) {
+function List({ moveOut, answers, query, navigation }) {
   const { t, place } = useMoveOutText();
   const { stayId, stay, items, flaggedItemIds } = moveOut;
-  const { answerOf, save, unanswered } = useAnswers(moveOut);
+  const { answerOf, save, unanswered } = answers;
   const answered = items.length - unanswered.length;
   const progress = t('moveOut.checklist.progress', { answered, total: items.length });
 
@@ -111,4 +112,11 @@ export function Checklist({ moveOut, query, navigation }) {
       <Inspections moveOut={moveOut} />
     </Screen>
   );
+}
+
+// The list stays mounted under the item screen, whose every tap would otherwise draw it again.
+const RestingList = memo(List, (before, after) => after.isCovered);
+
+export function Checklist(props) {
+  return <RestingList {...props} answers={useAnswers(props.moveOut)} isCovered={!useIsFocused()} />;
 }

@@ -43,7 +43,7 @@ function Line({ stayId, item, condition, photo, photoCount, detail, isFlagged, o
   );
 }
 
-// The list stays mounted under the item screen, so a row draws again only when its own answer changes.
+// A row draws again only when its own answer changes.
 const SteadyLine = memo(Line);
 
 /** A row that opens its item. With `onOk`, an unanswered one can be marked as fine on the spot. */
