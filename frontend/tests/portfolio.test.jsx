@@ -1,0 +1,36 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openApp, press, server } from './support/app';
+
+test('a contact goes from a property to a stay, and extends it', async () => {
+  const { contact, resident, room } = await server.addCrew({ name: 'Łukasz Nowak' });
+  await openApp(contact, '/portfolio');
+
+  fireEvent.press(await screen.findByText('1 of 1 occupied'));
+  fireEvent.press(await screen.findByText(room.label));
+  fireEvent.press(await screen.findByRole('button', { name: /Łukasz Nowak.*\d{4}/ }));
+  await press('Extend or shorten');
+  await press('+ 2 weeks');
+  await press('Save');
+
+  await screen.findByText('24 days left');
+  expect((await contact.get(`/stays/${resident.stayId}`)).end).toBe(server.day(24));
+});
+
+test('a contact sees what an arrival lacks, and shifts it from People', async () => {
+  const stay = { name: 'Elena Dumitru', start: server.day(3), end: server.day(30) };
+  const { contact, resident } = await server.addCrew(stay);
+  await openApp(contact, '/arrivals');
+  await screen.findByText('Reference photos missing');
+
+  await press('Back');
+  await press('People');
+  await screen.findByText(resident.email);
+  await press('Select stays');
+  await press('Select 1 shown');
+  await press('Change dates');
+  await press('Shift later');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Change 1 stay' })).not.toBeBusy());
+  await press('Change 1 stay');
+
+  await screen.findByText('In 10 days');
+});
