@@ -57,7 +57,7 @@ export const currentItem = async (call, roomId, id) =>
  * `inLanguage`). What was lacking then is filled with the first that came later, but before `until`: an item's
  * photo, or the whole checklist of a room that had none.
  */
-export async function checklistAsOf(call, roomId, instant, until) {
+async function checklistAsOf(call, roomId, instant, until) {
   const history = await historyOf(call, roomId);
   const itemsAt = (moment) =>
     history.filter(({ createdAt, retiredAt }) => createdAt < moment && (!retiredAt || retiredAt >= moment));
