@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import {
   Banner,
   EmptyState,
@@ -73,6 +74,8 @@ function NoStay({ pending, navigation }) {
 function Dashboard({ query, navigation }) {
   const { t } = useText();
   const { stays, leading, others, pending } = useHomeView(query);
+  // The door code is drawn first, and the rest a moment after it.
+  const isCodeDrawn = useDeferredValue(true, false);
   const [stay] = leading;
   if (!stay) return <NoStay pending={pending} navigation={navigation} />;
 
@@ -106,7 +109,7 @@ function Dashboard({ query, navigation }) {
       ))}
     </>
   );
-  return <Columns first={first} second={second} />;
+  return <Columns first={first} second={isCodeDrawn && second} />;
 }
 
 export function HomeScreen({ navigation }) {
