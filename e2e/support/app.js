@@ -15,41 +15,49 @@ export async function signInOn(page, email, code) {
   await page.waitForURL((url) => url.pathname !== '/app/sign-in');
 }
 
-/**
- * The real server (all that `startServer` gives) and a browser to use it with.
- * `stop()` fails if any page had an error, broke its security policy or asked another host for something.
- */
-export async function startApp(serverOptions) {
+/** A browser for the server at `url`. `stop()` fails if a page had an error, broke its security policy or asked another host for something. */
+export async function startBrowser(url) {
   assert.ok(existsSync(`${WEB_BUILD}index.html`), 'The web app is not built. Run: npm run build');
   const browser = await launchBrowser();
-  const server = await startServer(serverOptions);
   const faults = [];
 
-  /**
-   * A new device, showing `path` to `person` (anything with an `email`), or signed out with null.
-   * `device` holds Playwright's context options, such as `...LAPTOP`, `locale`, `colorScheme` and `timezoneId`.
-   */
+  return {
+    /** A new device showing `path`. `device` holds Playwright's context options, such as `...LAPTOP` and `locale`. */
+    async visit(path, device) {
+      const context = await browser.newContext({
+        ...PHONE,
+        locale: 'en-GB',
+        timezoneId: 'Europe/Copenhagen',
+        baseURL: url,
+        ...device,
+      });
+      context.setDefaultTimeout(PATIENCE);
+      await watchForFaults(context, url, (fault) => faults.push(fault));
+      const page = await context.newPage();
+      await page.goto(`/app${path}`);
+      return page;
+    },
+    async stop() {
+      await browser.close();
+      assert.deepEqual(faults, []);
+    },
+  };
+}
+
+/** The real server (all that `startServer` gives) and a browser to use it with. */
+export async function startApp(serverOptions) {
+  const server = await startServer(serverOptions);
+  const browser = await startBrowser(server.url).catch(async (error) => {
+    await server.stop();
+    throw error;
+  });
+
+  /** A new device, showing `path` to `person` (anything with an `email`), or signed out with null. */
   async function open(person, path = '/', device = {}) {
-    const context = await browser.newContext({
-      ...PHONE,
-      locale: 'en-GB',
-      timezoneId: 'Europe/Copenhagen',
-      baseURL: server.url,
-      ...device,
-    });
-    context.setDefaultTimeout(PATIENCE);
-    await watchForFaults(context, server.url, (fault) => faults.push(fault));
-    const page = await context.newPage();
-    await page.goto(`/app${path}`);
+    const page = await browser.visit(path, device);
     if (person) await signInOn(page, person.email, await server.codeFor(person.email));
     return page;
   }
 
-  async function stop() {
-    await browser.close();
-    await server.stop();
-    assert.deepEqual(faults, []);
-  }
-
-  return { ...server, open, stop };
+  return { ...server, open, stop: () => browser.stop().finally(server.stop) };
 }

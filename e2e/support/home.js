@@ -1,4 +1,4 @@
-export const DUTY_PHONE = '+45 20 12 34 56';
+export const DUTY_PHONE = '+44 20 7946 0123';
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 

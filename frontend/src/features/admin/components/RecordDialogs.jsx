@@ -75,7 +75,11 @@ export function RoomDialog({ room: { id, propertyId, label = '', contractCompany
         <>
           <TextField label={t('admin.room.label')} {...form.field('label')} />
           {!id && <TextField label={t('admin.room.doorCode')} {...CODE_INPUT} {...form.field('doorCode')} />}
-          <CompanyField label={t('admin.room.contract')} {...form.field('contractCompanyId')} />
+          <CompanyField
+            label={t('admin.room.contract')}
+            noneLabel={t('admin.noCompany')}
+            {...form.field('contractCompanyId')}
+          />
         </>
       )}
     </RecordDialog>
@@ -103,6 +107,7 @@ export function PersonDialog({ person: { id, name, language, companyId, role }, 
           {role === 'resident' && (
             <CompanyField
               label={t('admin.person.company')}
+              noneLabel={t('admin.noCompany')}
               hint={t('admin.person.companyHint')}
               {...form.field('companyId')}
             />
