@@ -42,6 +42,37 @@ test('acceptance check 6: staff start on a defect, and its resident gets a push 
     .waitFor();
 });
 
+test('a contact requests a service, which staff assign and schedule, and comments on it', async (t) => {
+  const { contact, room } = await app.addCrew();
+  const office = await open(t, contact, '/inbox', LAPTOP);
+  await button(office, 'More actions').click();
+  await button(office, 'Request a service').click();
+  await button(office, 'Choose a room').click();
+  await button(office, new RegExp(`${room.label}$`)).click();
+  await office.getByRole('radio', { name: 'Cleaning' }).click();
+  await button(office, 'Send').click();
+  await button(office, /^Cleaning/).click();
+
+  const [{ id }] = (await contact.get('/inbox')).items;
+  const job = await open(t, app.staff, `/cases/${id}`);
+  await button(job, 'Assign').click();
+  await button(job, /^Me$/).click();
+  await button(job, 'Schedule').click();
+  await job.getByRole('dialog').getByLabel('Date').fill(app.day(2));
+  await button(job.getByRole('dialog'), 'Schedule').click();
+  await button(office, /^Cleaning.*Scheduled/).waitFor();
+  await shown(office, 'Assigned to Sanne Berg').waitFor();
+
+  await office.getByLabel('Add a comment').fill('The crew is out until 16:00');
+  await button(office, 'Add photos').click();
+  await choosePhotos(office, [{}]);
+  await office.getByRole('img', { name: 'Photo 1' }).waitFor();
+  await button(office, 'Send').click();
+  await shown(job, 'The crew is out until 16:00').waitFor();
+  await button(job, 'Photo 1').click();
+  await job.getByRole('dialog').waitFor();
+});
+
 test('a resident, two contacts and staff work together, and another company sees none of it', async (t) => {
   const { resident, company, submit } = await addLeavingCrew(app, { name: 'Andrei Popescu' });
   const [mette, henrik, staff, stranger, phone] = await Promise.all([

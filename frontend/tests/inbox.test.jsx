@@ -27,10 +27,10 @@ test('a contact’s filter survives a restart, and opening an item reads it', as
   const { resident, contact } = await server.addCrew();
   await server.addDefect(resident, { text: 'No hot water' });
   await openApp(contact, '/inbox');
-  await press('Unread (1)');
+  await press('Unread 1');
 
   await restartApp('/inbox');
-  await screen.findByRole('button', { name: 'Unread (1)', selected: true });
+  await screen.findByRole('button', { name: 'Unread 1', selected: true });
   await press(/No hot water/);
   await screen.findByText('Timeline');
   await waitFor(async () => expect(await contact.get('/inbox/unread')).toEqual({ unread: 0 }));

@@ -51,7 +51,7 @@ export function CaseDetail({ id, onOpen, onDecided }) {
             onPress={() => setShowsReview(true)}
           />
           <Chip
-            label={comments > 0 ? `${t('inbox.activity')} (${comments})` : t('inbox.activity')}
+            label={comments > 0 ? `${t('inbox.activity')} ${comments}` : t('inbox.activity')}
             icon="comment-text-outline"
             selected={!showsReview}
             onPress={() => setShowsReview(false)}

@@ -7,7 +7,7 @@ import { useStyles } from '../../../contexts/ThemeContext';
 import { TYPE_ICONS } from '../caseLooks';
 import { InboxActions } from './InboxActions';
 
-const counted = (label, count) => (count === undefined ? label : `${label} (${count})`);
+const counted = (label, count) => (count === undefined ? label : `${label} ${count}`);
 const capped = (count) => (count >= MOST_COUNTED ? `${MOST_COUNTED - 1}+` : count);
 
 export function InboxFilters({ filters, counts, onChange }) {
