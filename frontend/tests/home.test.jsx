@@ -13,7 +13,9 @@ const storedKeys = async (pattern) => (await AsyncStorage.getAllKeys()).filter((
 const stored = (pattern) => waitFor(async () => expect(await storedKeys(pattern)).toHaveLength(1));
 
 function becomeAppState(state) {
-  const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
+  const { calls, results } = AppState.addEventListener.mock;
+  const isRemoved = (index) => results[index].value.remove.mock.calls.length > 0;
+  const listeners = calls.filter(([event], index) => event === 'change' && !isRemoved(index));
   listeners.forEach(([, listener]) => listener(state));
 }
 
