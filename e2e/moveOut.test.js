@@ -148,7 +148,7 @@ test('30 items with 30 photos are done offline across a reload, returned, resubm
   ]) {
     await heading(phone, label).waitFor();
     await choosePhotos(phone, [{ width }]);
-    await shown(phone, '2 of 2').waitFor();
+    await button(phone, `${label}: Your photos: 2 of 2`).waitFor();
     await button(phone, 'Save and next').click();
   }
   await button(phone, 'Resubmit').click();

@@ -105,3 +105,24 @@ test('a move-in note stores the checklist and stands beside it for everyone, mar
   assert.equal(evidence.stay.status, 'active');
   assert.equal((await contact.send('GET', `/media/${evidence.moveInNotes[0].photoKeys[0]}`)).status, 200);
 });
+
+test('a stay that staff close withdraws its move-out, and an answer still on its way is kept', async () => {
+  const { resident, path, items, answer } = await addLeavingCrew(server);
+  await answer(items[0], { round: 1 });
+  await staff.post(`/stays/${resident.stayId}/close`, { reason: 'Left without notice' });
+
+  await answer(items[1], { round: 1, condition: 'damaged' });
+  await refused(resident.send('POST', `${path}/submit`), 409, 'stay_closed');
+
+  const { status, rounds } = await staff.get(path);
+  assert.deepEqual([status, rounds[0].answers.length, rounds[0].lateNotes.length], ['withdrawn', 1, 1]);
+});
+
+test('a last night in the past makes the move-out overdue at once, and a job on Today', async () => {
+  const { resident, contact, path } = await addLeavingCrew(server, { start: day(-10) });
+  await contact.patch(`/stays/${resident.stayId}`, { end: day(-1) });
+
+  const { id, overdue } = await contact.get(path);
+  assert.equal(overdue, true);
+  assert.ok(JSON.stringify(await staff.get('/today')).includes(id));
+});

@@ -1,5 +1,5 @@
 import { LIMITS } from '@tenant-housing/common/rules/limits';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Button, Card, Icon, IconButton, Row, Touchable, useIsWide } from '../../../components';
 import { Photo, PickerProblem, usePhotoPicker } from '../../../components/photos';
@@ -11,7 +11,7 @@ import { ItemViewer } from './ItemViewer';
 import { PhotoPair } from './PhotoPair';
 
 /** The reference beside the user's own photos of an item, with the camera, the library and the comparison. */
-export function PhotoEditor({ item, photos, photoDates, owner, onChange, children }) {
+export function PhotoEditor({ item, photos, photoDates, owner, onChange, onBusyChange, children }) {
   const styles = useStyles(makeStyles);
   const { t, photoDate } = useMoveOutText();
   const [chosen, setChosen] = useState(0);
@@ -26,6 +26,7 @@ export function PhotoEditor({ item, photos, photoDates, owner, onChange, childre
     onChange([...photos, ...added].slice(0, LIMITS.photos));
   }
   const picker = usePhotoPicker({ owner: `${owner}.library`, limit: room, onPicked: add });
+  useEffect(() => onBusyChange(picker.isBusy), [picker.isBusy, onBusyChange]);
   const openCamera = () => setOverlay('camera');
   const openViewer = () => setOverlay('viewer');
   const close = () => setOverlay(null);

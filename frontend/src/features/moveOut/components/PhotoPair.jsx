@@ -44,18 +44,22 @@ export function PhotoPair({
 }) {
   const styles = useStyles(makeStyles);
   const { t, referenceDate } = useMoveOutText();
-  const picture = (photo, label, overlay) => (
-    <Touchable aria-label={`${item.label}: ${label}`} onPress={onOpen} style={styles.picture}>
+  const picture = (photo, label, counter) => (
+    <Touchable
+      aria-label={[item.label, label, counter].filter(Boolean).join(': ')}
+      onPress={onOpen}
+      style={styles.picture}
+    >
       <Photo photo={photo} size={size} style={{ aspectRatio }}>
-        {overlay}
+        {counter && (
+          <Text variant="pill" color="onBrand" style={styles.counter}>
+            {counter}
+          </Text>
+        )}
       </Photo>
     </Touchable>
   );
-  const counter = photos.length > 1 && (
-    <Text variant="pill" color="onBrand" style={styles.counter}>
-      {t('moveOut.countOf', { number: index + 1, total: photos.length })}
-    </Text>
-  );
+  const counter = photos.length > 1 && t('moveOut.countOf', { number: index + 1, total: photos.length });
   const noPhoto = onTake
     ? { icon: 'camera-plus-outline', label: t('outbox.photos.take'), onPress: onTake }
     : { icon: 'camera-off-outline', label: t('moveOut.item.noPhoto') };

@@ -44,6 +44,7 @@ function Item({ moveOut, item, navigation }) {
   const { t, quote } = useMoveOutText();
   const { stayId, items, status, returnNote, flaggedItemIds } = moveOut;
   const { answerOf, edit, save, unanswered } = useAnswers(moveOut);
+  const [isAddingPhoto, setAddingPhoto] = useState(false);
   const scroll = useRef(null);
   const answer = answerOf(item);
   const { condition, comment, photoKeys } = answer;
@@ -60,7 +61,7 @@ function Item({ moveOut, item, navigation }) {
   });
 
   function goTo(other, changes) {
-    if (hasProblem) return;
+    if (hasProblem || isAddingPhoto) return;
     save(item, changes);
     scroll.current?.scrollTo({ y: 0, animated: false });
     if (other) navigation.setParams({ itemId: other.id });
@@ -81,6 +82,7 @@ function Item({ moveOut, item, navigation }) {
       <Button
         grow
         size="large"
+        busy={isAddingPhoto}
         icon={condition ? undefined : 'check'}
         label={condition ? t('moveOut.item.saveAndNext') : t('moveOut.item.okAndNext')}
         onPress={() => goTo(next, condition ? undefined : { condition: 'ok' })}
@@ -102,6 +104,7 @@ function Item({ moveOut, item, navigation }) {
         key={item.id}
         item={item}
         photos={photoKeys}
+        onBusyChange={setAddingPhoto}
         photoDates={moveOut.photoDates}
         owner={`moveOut:${stayId}:${item.id}`}
         onChange={(photos) => save(item, { photoKeys: photos })}

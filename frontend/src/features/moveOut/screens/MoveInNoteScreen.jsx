@@ -13,7 +13,7 @@ function MoveInNote({ moveOut: { stayId, photoDates }, item, navigation }) {
     initial: { itemId: item.id, comment: '', photoKeys: [] },
     draftKey: `moveInNote:${stayId}:${item.id}`,
   });
-  const { value: photos, owner, onChange, problem } = form.photoField('photoKeys');
+  const { value: photos, problem, ...photoField } = form.photoField('photoKeys');
 
   async function send() {
     const queue = (note) => enqueue('moveInNote', { stayId, ...note }, { label: item.label });
@@ -29,7 +29,7 @@ function MoveInNote({ moveOut: { stayId, photoDates }, item, navigation }) {
       }
     >
       <Field error={problem && t('outbox.photos.needed')}>
-        <PhotoEditor {...{ item, photos, photoDates, owner, onChange }} />
+        <PhotoEditor {...{ item, photos, photoDates }} {...photoField} />
       </Field>
       <TextField
         multiline
