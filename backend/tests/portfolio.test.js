@@ -62,6 +62,11 @@ test('a room that is occupied today is free for a period that no stay touches', 
   const asked = `freeFrom=${day(10)}&freeTo=${day(20)}`;
   assert.deepEqual(await find(asked), ['1']);
   assert.equal((await contact.get(`/portfolio/summary?${asked}`)).free, 1);
+  await refused(
+    contact.send('GET', `/portfolio/rooms?freeFrom=${day(2)}&freeTo=${day(1)}`),
+    400,
+    'invalid_input',
+  );
 });
 
 test('search ignores case and accents, and takes wildcards as text', async () => {

@@ -70,6 +70,17 @@ test('someone whose invite is held back gets no mail until it is sent', async ()
   assert.equal(await mailsTo('held@example.com'), 1);
 });
 
+test('staff send a company’s held invites in one go, and nobody gets one twice', async () => {
+  const holding = { start: -10, holdBack: true, inviter: server.staff };
+  const { contact } = await invited('first@example.com', holding);
+  await invited('other.company@example.com', holding);
+
+  await server.staff.post('/invites/send-held', { companyId: contact.companyId });
+  assert.deepEqual([await mailsTo('first@example.com'), await mailsTo('other.company@example.com')], [1, 0]);
+  await server.staff.post('/invites/send-held');
+  assert.deepEqual([await mailsTo('first@example.com'), await mailsTo('other.company@example.com')], [1, 1]);
+});
+
 test('a failed invite says so, and its address can be corrected', async () => {
   const { contact, invite, state } = await invited('unknown.luca@example.com');
   await eventually(async () => (await state()) === 'mail_failed', 'the mail to fail');

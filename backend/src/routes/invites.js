@@ -1,7 +1,7 @@
-import { addressInput, inviteInput } from '@tenant-housing/common/rules/inputs/stays';
+import { addressInput, companyFilter, inviteInput } from '@tenant-housing/common/rules/inputs/stays';
 import { write } from '../http/endpoints.js';
 import { invitePerson, loadInvite } from '../services/invites/inviting.js';
-import { correctAddress, resendInvite } from '../services/invites/resending.js';
+import { correctAddress, resendInvite, sendHeldInvites } from '../services/invites/resending.js';
 import { inviteReply } from './replies/stays.js';
 
 export default [
@@ -20,6 +20,13 @@ export default [
     reply: inviteReply,
     run: resendInvite,
     load: loadInvite,
+  }),
+  write('POST /invites/send-held', {
+    summary: 'Send every invite that is held back, or those of one company',
+    roles: ['staff'],
+    status: 200,
+    body: companyFilter,
+    run: sendHeldInvites,
   }),
   write('PATCH /invites/:id', {
     summary: 'Correct the address of an invite that is not yet accepted',

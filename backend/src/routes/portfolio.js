@@ -1,4 +1,5 @@
 import { date, id, language } from '@tenant-housing/common/rules/inputs/fields';
+import { companyFilter } from '@tenant-housing/common/rules/inputs/stays';
 import { z } from 'zod';
 import { CSV_TYPE } from '../exports/csv.js';
 import { download, read } from '../http/endpoints.js';
@@ -21,7 +22,7 @@ import { stayReply } from './replies/stays.js';
 
 const roles = ['company', 'staff'];
 
-const company = { companyId: id.or(z.literal('none')).optional() };
+const company = companyFilter.shape;
 const scope = { ...company, propertyId: id.optional() };
 const search = { q: searchQuery.shape.q };
 const freePeriod = { freeFrom: date.optional(), freeTo: date.optional() };

@@ -29,6 +29,9 @@ export const inviteInput = z
 
 export const addressInput = z.object({ email });
 
+/** `none` stands for what belongs to no company. */
+export const companyFilter = z.object({ companyId: id.or(z.literal('none')).optional() });
+
 /** Set when only the changeover day is shared, and the earlier stay is to end the day before. */
 const endEarlierStay = z.boolean().optional();
 

@@ -20,6 +20,7 @@ export const useCloseStay = writeTo('post', (id) => `/stays/${id}/close`);
 export const useBlockRoom = writeTo('post', (id) => `/rooms/${id}/blocks`);
 export const useResendInvite = writeTo('post', (id) => `/invites/${id}/resend`);
 export const useCorrectAddress = writeTo('patch', (id) => `/invites/${id}`);
+export const useSendHeldInvites = writeTo('post', () => '/invites/send-held');
 export const useChangeTogether = writeTo('post', () => '/stay-changes');
 
 /** What a change to many stays would do. `plan` is undefined until its form is complete. */

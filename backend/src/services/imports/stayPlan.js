@@ -1,11 +1,9 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { inTurns } from '../../database/inTurns.js';
 import { lockRows } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
 import { invitePerson } from '../invites/inviting.js';
 import { changeStayDates } from '../stays/changeDates.js';
 import { isSound } from './entries.js';
-
-const WRITES_PER_TURN = 20;
 
 export const needsRoom = (entry) => isSound(entry) && ['new', 'rotation'].includes(entry.action);
 
@@ -29,14 +27,6 @@ export const lockListedRooms = ({ db }, rows) =>
 export function refuseSurprises(entries) {
   const surprise = entries.find((entry) => !isSound(entry) || entry.action !== entry.given.action);
   if (surprise) throw new Refusal('list_changed', { line: surprise.line });
-}
-
-/** SQLite answers without waiting, so a long import has to let other requests in itself. */
-export async function inTurns(items, write) {
-  for (const [index, item] of items.entries()) {
-    await write(item);
-    if ((index + 1) % WRITES_PER_TURN === 0) await nextTurn();
-  }
 }
 
 export async function writeStays(call, { changes, bookings }) {

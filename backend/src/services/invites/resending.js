@@ -1,6 +1,8 @@
+import { inTurns } from '../../database/inTurns.js';
 import { lockRows, updateRow } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
 import { endAllSessions } from '../auth/sessions.js';
+import { ofCompany } from '../portfolio/filters.js';
 import { staysWithNames } from '../stays/records.js';
 import { bookingOf } from '../stays/telling.js';
 import { announcePerson, inviteExpiry, loadInvite, mailInvite } from './inviting.js';
@@ -80,3 +82,14 @@ export const waitingInvites = (db) =>
     .select(['invites.id', 'invites.userId', 'mailId', 'expiresAt', 'email', 'users.companyId'])
     .where('activatedAt', 'is', null)
     .where('deactivatedAt', 'is', null);
+
+/** One invite to each person who has never been mailed one. */
+export async function sendHeldInvites(call, { companyId }) {
+  const invites = await waitingInvites(call.db)
+    .$if(Boolean(companyId), (all) => all.where(ofCompany('users.companyId', companyId)))
+    .orderBy((eb) => eb('mailId', 'is not', null))
+    .execute();
+  const onePerPerson = new Map(invites.map((invite) => [invite.userId, invite]));
+  const held = [...onePerPerson.values()].filter(({ mailId }) => !mailId);
+  await inTurns(held, (invite) => issueAfresh(call, invite));
+}

@@ -2,6 +2,7 @@ import { addDays } from '@tenant-housing/common/rules/dates';
 import { SOON_DAYS } from '@tenant-housing/common/rules/stays';
 import { fold } from '@tenant-housing/common/text/fold';
 import { contains, unindexed } from '../../database/rows.js';
+import { invalidField } from '../../errors.js';
 import { visibleRooms } from '../../policies/places.js';
 import { visibleStays } from '../../policies/stays.js';
 
@@ -41,8 +42,10 @@ export const ROOM_STATES = {
 };
 
 /** With only one of the two dates, the period is that day, or runs from today. */
-export const isFree = (eb, { today }, { freeFrom = today, freeTo = freeFrom }) =>
-  eb.not(isTaken(eb, freeFrom < freeTo ? freeFrom : freeTo, freeTo));
+export function isFree(eb, { today }, { freeFrom = today, freeTo = freeFrom }) {
+  if (freeTo < freeFrom) throw invalidField('freeTo', 'end_before_start');
+  return eb.not(isTaken(eb, freeFrom, freeTo));
+}
 
 const matchesWord = (eb, { today, user }, word) =>
   eb.or([

@@ -1,5 +1,6 @@
 // Extending or shifting many stays at once.
 import { addDays } from '@tenant-housing/common/rules/dates';
+import { inTurns } from '../../database/inTurns.js';
 import { lockRows, unindexed } from '../../database/rows.js';
 import { found } from '../../errors.js';
 import { groupBy } from '../../groupBy.js';
@@ -78,5 +79,5 @@ export async function applyChanges(call, { changes }) {
 
   const inOrder = changes.toSorted((one, other) => one.start.localeCompare(other.start));
   if (!changes.some(({ id, start }) => start < starts.get(id))) inOrder.reverse();
-  for (const { id, ...dates } of inOrder) await changeStayDates(call, id, dates);
+  await inTurns(inOrder, ({ id, ...dates }) => changeStayDates(call, id, dates));
 }

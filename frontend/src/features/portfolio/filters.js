@@ -1,5 +1,6 @@
 // The filters are the route's params, so Back, a reload and a link all keep them.
 import { date, id } from '@tenant-housing/common/rules/inputs/fields';
+import { companyFilter } from '@tenant-housing/common/rules/inputs/stays';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { z } from 'zod';
 
@@ -12,7 +13,7 @@ const filterParams = z.object({
   view: lenient(z.enum(['timeline', 'rooms', 'properties'])),
   show: lenient(z.enum([...ROOM_STATES, 'notAccepted'])),
   q: lenient(z.string().min(1).max(LIMITS.name)),
-  companyId: lenient(id.or(z.literal('none'))),
+  companyId: lenient(companyFilter.shape.companyId),
   propertyId: lenient(id),
   freeFrom: lenient(date),
   freeTo: lenient(date),

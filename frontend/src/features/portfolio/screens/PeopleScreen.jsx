@@ -5,12 +5,14 @@ import { usePortfolioPeople } from '../../../services/portfolio';
 import { useToday } from '../../../services/useToday';
 import { SelectChip, useSelectionBar, useStaySelection } from '../../stays';
 import { CompanyChip, ExportButton, noMatches, Search } from '../components/Controls';
+import { HeldInvites } from '../components/HeldInvites';
 import { PersonRow } from '../components/PersonRow';
 import { filtersOf } from '../filters';
 
 export function PeopleScreen({ route, navigation }) {
   const { t } = useText();
   const { user } = useSession();
+  const isStaff = user.role === 'staff';
   const today = useToday();
   const selection = useStaySelection();
   const filters = filtersOf(route);
@@ -49,10 +51,13 @@ export function PeopleScreen({ route, navigation }) {
               />
               <SelectChip selection={selection} />
             </ChipRow>
+            {isStaff && query.items.some(({ inviteState }) => inviteState === 'held_back') && (
+              <HeldInvites companyId={filters.companyId} />
+            )}
           </>
         }
         renderItem={({ item }) => (
-          <PersonRow key={item.id} person={item} isStaff={user.role === 'staff'} {...{ today, selection }} />
+          <PersonRow key={item.id} person={item} {...{ isStaff, today, selection }} />
         )}
       />
     </Screen>
