@@ -1,0 +1,103 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { fileURLToPath, URL } from 'node:url';
+import { LANGUAGES } from '../rules/limits.js';
+import { createTranslator } from '../text/translator.js';
+
+const root = fileURLToPath(new URL('../..', import.meta.url));
+const PLURAL_FORMS = { pl: ['few', 'many', 'one', 'other'], ro: ['few', 'one', 'other'] };
+
+const isPlural = (node) => 'one' in node && 'other' in node;
+
+/** Each key with its text, or with its plural forms. */
+const flatten = (node, path = []) =>
+  typeof node === 'string' || isPlural(node)
+    ? [[path.join('.'), node]]
+    : Object.entries(node).flatMap(([name, child]) => flatten(child, [...path, name]));
+
+const locales = {};
+for (const language of LANGUAGES)
+  locales[language] = (await import(`../locales/${language}/index.js`)).default;
+const english = new Map(flatten(locales.en));
+const keys = [...english.keys()];
+
+const source = ['backend/src', 'frontend/src', 'common/rules', 'common/text']
+  .flatMap((folder) =>
+    readdirSync(join(root, folder), { recursive: true }).map((file) => join(root, folder, file)),
+  )
+  .filter((file) => /\.jsx?$/.test(file))
+  .map((file) => readFileSync(file, 'utf8'))
+  .join('\n');
+
+const areas = Object.keys(locales.en).join('|');
+const matches = (pattern) => [
+  ...new Set([...source.matchAll(new RegExp(pattern, 'g'))].map(([, found]) => found)),
+];
+/** Whole keys, and groups such as a notice's, which has `.title` and `.body` below it. */
+const written = matches(`'((?:${areas})\\.[\\w.]+)'`);
+/** Keys with a variable part, as patterns. */
+const composed = matches(`\`((?:${areas})\\.[\\w.]*\\$\\{[^\`]+)\``).map((template) => {
+  const fixedParts = template.split(/\$\{[^}]+\}/).map((part) => part.replaceAll('.', '\\.'));
+  return new RegExp(`^${fixedParts.join('\\w+')}(\\.|$)`);
+});
+const isBelow = (key, group) => key === group || key.startsWith(`${group}.`);
+
+const placeholdersOf = (text) => [...new Set(JSON.stringify(text).match(/%\{\w+\}/g))].sort();
+
+for (const language of LANGUAGES) {
+  test(`${language} has every text, with the same placeholders and its own plural forms`, () => {
+    const texts = new Map(flatten(locales[language]));
+    assert.deepEqual([...texts.keys()].sort(), [...keys].sort());
+    for (const [key, text] of texts) {
+      const original = english.get(key);
+      assert.deepEqual([key, placeholdersOf(text)], [key, placeholdersOf(original)]);
+      assert.equal(typeof text, typeof original, key);
+      if (typeof text === 'string') assert.ok(text.trim(), key);
+      else
+        assert.deepEqual([key, Object.keys(text).sort()], [key, PLURAL_FORMS[language] ?? ['one', 'other']]);
+    }
+  });
+}
+
+test('every key that the code asks for has a text', () => {
+  const askedFor = matches(`(?:\\bt\\(|notify\\([^;]*?text: )'((?:${areas})\\.[\\w.]+)'`);
+  assert.deepEqual(
+    askedFor.filter((asked) => !keys.some((key) => isBelow(key, asked))),
+    [],
+  );
+  assert.deepEqual(
+    composed.filter((pattern) => !keys.some((key) => pattern.test(key))),
+    [],
+  );
+  const refusals = matches(`new Refusal\\(\\s*'(\\w+)'`).map((code) => `errors.${code}`);
+  const problems = matches(`invalidField\\([^()]*,\\s*'(\\w+)'\\)`).map((code) => `problems.${code}`);
+  assert.deepEqual(
+    [...refusals, ...problems].filter((key) => !english.has(key)),
+    [],
+  );
+});
+
+test('every text is used', () => {
+  const isUsed = (key) =>
+    written.some((group) => isBelow(key, group)) || composed.some((pattern) => pattern.test(key));
+  assert.deepEqual(
+    keys.filter((key) => !isUsed(key)),
+    [],
+  );
+});
+
+test('Polish and Romanian plurals need no Intl.PluralRules', (t) => {
+  t.mock.method(Intl, 'PluralRules', () => assert.fail('Hermes lacks Intl.PluralRules'));
+  const forms = { one: 'one', few: 'few', many: 'many', other: 'other' };
+  const formsFor = (language, counts) =>
+    counts.map((count) => createTranslator(language, { forms })('forms', { count }));
+  assert.deepEqual(formsFor('pl', [0, 1, 2, 5, 12, 22]), ['many', 'one', 'few', 'many', 'many', 'few']);
+  assert.deepEqual(formsFor('ro', [0, 1, 2, 19, 20, 101]), ['few', 'one', 'few', 'few', 'other', 'few']);
+});
+
+test('a user’s text that looks like a placeholder stays text', () => {
+  const t = createTranslator('en', { line: '%{name} wrote %{note}' });
+  assert.equal(t('line', { name: '%{note} $&', note: 'this' }), '%{note} $& wrote this');
+});
