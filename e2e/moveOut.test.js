@@ -114,6 +114,7 @@ test('30 items with 30 photos are done offline across a reload, returned, resubm
 
   for (const [index, label] of labels.entries()) {
     if (index === 15) {
+      await shown(phone, '15 waiting to send').waitFor();
       await phone.goto(`/app${path}`);
       await shown(phone, '15 of 30 answered').waitFor();
       await button(phone, 'Next unanswered').click();
