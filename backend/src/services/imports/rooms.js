@@ -1,3 +1,4 @@
+import { inTurns } from '../../database/inTurns.js';
 import { createCompany } from '../places/companies.js';
 import { createProperty } from '../places/properties.js';
 import { createRoom } from '../places/rooms.js';
@@ -9,7 +10,6 @@ import { checkOccupants, recognisePeople } from './occupants.js';
 import {
   describeEntry,
   firstDayOf,
-  inTurns,
   lockListedRooms,
   needsRoom,
   refuseSurprises,
