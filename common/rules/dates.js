@@ -15,8 +15,19 @@ export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / D
 export const later = (instant, milliseconds) =>
   new Date(new Date(instant).getTime() + milliseconds).toISOString();
 
+let lastAsked = {};
+
 /** The calendar date that a clock in `timeZone` shows at `instant`. */
 export function dateIn(timeZone, instant) {
+  // Intl is slow, and no zone changes its date within a quarter of an hour.
+  const quarter = Math.floor(new Date(instant) / QUARTER_HOUR);
+  if (lastAsked.quarter !== quarter || lastAsked.timeZone !== timeZone) {
+    lastAsked = { timeZone, quarter, date: formatDate(timeZone, instant) };
+  }
+  return lastAsked.date;
+}
+
+function formatDate(timeZone, instant) {
   if (!dateFormats.has(timeZone)) {
     const fields = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
     dateFormats.set(timeZone, new Intl.DateTimeFormat('en-US', fields));

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { invalidField } from '../errors.js';
+import { prepared } from './prepared.js';
 
 // eslint-disable-next-line no-control-regex
 const cursorValues = z.array(z.string().regex(/^[^\u0000]*$/));
@@ -15,24 +16,48 @@ function decodeCursor(cursor, length) {
   }
 }
 
+const startOf = (after, order) => (after ? decodeCursor(after, Object.keys(order).length) : undefined);
+
+function rowsBeyond(query, start, limit, order, direction) {
+  const columns = Object.values(order);
+  if (start) {
+    const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+    query = query.where(sql`(${sql.join(columns.map(sql.ref))}) ${beyond} (${sql.join(start)})`);
+  }
+  for (const column of columns) query = query.orderBy(column, direction);
+  // With a bound limit, SQLite would plan the query anew each time.
+  return query.limit(sql.lit(limit + 1));
+}
+
+function asPage(rows, limit, order) {
+  const items = rows.slice(0, limit);
+  const next =
+    rows.length > limit ? encodeCursor(Object.keys(order).map((field) => items.at(-1)[field])) : null;
+  return { items, next };
+}
+
 /**
  * One page of `query` as `{ items, next }`. `order` maps each selected field to its column, for instance
  * `{ at: 'notices.at', id: 'notices.id' }`. They are text, never null, and unique together.
  */
 export async function pageOf(query, { limit, after }, order, direction = 'asc') {
-  const columns = Object.values(order);
-  if (after) {
-    const position = sql.join(decodeCursor(after, columns.length));
-    const beyond = sql.raw(direction === 'asc' ? '>' : '<');
-    query = query.where(sql`(${sql.join(columns.map(sql.ref))}) ${beyond} (${position})`);
-  }
-  for (const column of columns) query = query.orderBy(column, direction);
+  const rows = await rowsBeyond(query, startOf(after, order), limit, order, direction).execute();
+  return asPage(rows, limit, order);
+}
 
-  const rows = await query.limit(limit + 1).execute();
-  const items = rows.slice(0, limit);
-  const next =
-    rows.length > limit ? encodeCursor(Object.keys(order).map((field) => items.at(-1)[field])) : null;
-  return { items, next };
+/**
+ * `pageOf` as a `prepared` query, for a busy list. `queryOf(call, filters)` gives the query, and `orderOf(filters)`
+ * its `[order, direction]`.
+ */
+export function preparedPages(queryOf, orderOf) {
+  const read = prepared(async (call, { start }, { filters, limit }) =>
+    rowsBeyond(await queryOf(call, filters), start, limit, ...orderOf(filters)),
+  );
+  return async (call, { limit, after, ...filters }) => {
+    const [order] = orderOf(filters);
+    const { rows } = await read(call, { start: startOf(after, order) }, { filters, limit });
+    return asPage(rows, limit, order);
+  };
 }
 
 /** One page of several queries as one list, newest first. Their `order`s name the same fields. */

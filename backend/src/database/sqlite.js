@@ -1,9 +1,26 @@
 import { mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Database from 'better-sqlite3';
-import { HandleEmptyInListsPlugin, Kysely, replaceWithNoncontingentExpression, SqliteDialect } from 'kysely';
+import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { sharedCommits } from './sharedCommits.js';
+
+/** The driver makes a row's object at half the speed that JavaScript makes it from a list of values. */
+function withQuickRows(statement) {
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  function toRow(values) {
+    const row = { ...blank };
+    for (let index = 0; index < names.length; index++) row[names[index]] = values[index];
+    return row;
+  }
+  return {
+    reader: true,
+    all: (parameters) => statement.raw(true).all(parameters).map(toRow),
+    iterate: (parameters) => statement.raw(false).iterate(parameters),
+  };
+}
 
 function connect(file) {
   const connection = new Database(file, { timeout: 15_000 });
@@ -13,13 +30,19 @@ function connect(file) {
   connection.pragma('foreign_keys = ON');
   // What is erased must not linger in the file's free space.
   connection.pragma('secure_delete = FAST');
+  // Each write's savepoint keeps the pages that it changes, which would otherwise spill into a file.
+  connection.pragma('temp_store = MEMORY');
 
-  const statements = new LRUCache({ max: 500, memoMethod: (text) => connection.prepare(text) });
-  const prepare = (text) => statements.memo(text);
-  const db = new Kysely({
-    dialect: new SqliteDialect({ database: { prepare, close: () => {} } }),
-    plugins: [new HandleEmptyInListsPlugin({ strategy: replaceWithNoncontingentExpression })],
+  const statements = new LRUCache({
+    max: 500,
+    memoMethod: (text) => withQuickRows(connection.prepare(text)),
   });
+  function prepare(text) {
+    // A kept statement would go on naming the columns as they were.
+    if (text.startsWith('alter table')) statements.clear();
+    return statements.memo(text);
+  }
+  const db = new Kysely({ dialect: new SqliteDialect({ database: { prepare, close: () => {} } }) });
   return { connection, db, run: (text) => prepare(text).run() };
 }
 

@@ -2,6 +2,7 @@
 // Inside a write, `db` is the transaction and `afterCommit` collects what must wait for it.
 import { dateIn } from '@tenant-housing/common/rules/dates';
 import { Refusal } from '../errors.js';
+import { prepared } from './prepared.js';
 
 export function startCall({ database, clock, settings, store }, user = null) {
   const now = clock().toISOString();
@@ -21,13 +22,24 @@ export async function transact(runtime, user, work) {
 
 const ofWrite = (user, clientId) => (eb) => eb.and({ userId: user.id, clientId });
 
+const findWrite = prepared(({ db, user }, { clientId }) =>
+  db.selectFrom('writes').select(['operation', 'recordId']).where(ofWrite(user, clientId)),
+);
+
+const claimWrite = prepared(({ db, user }, write) =>
+  db
+    .insertInto('writes')
+    .values({ userId: user.id, ...write })
+    .onConflict((conflict) => conflict.doNothing()),
+);
+
+const noteRecord = prepared(({ db, user }, { clientId, recordId }) =>
+  db.updateTable('writes').set({ recordId }).where(ofWrite(user, clientId)),
+);
+
 /** The earlier write that used this `clientId`, if there is one. */
-export async function earlierWrite({ db, user }, { clientId, operation }) {
-  const write = await db
-    .selectFrom('writes')
-    .select(['operation', 'recordId'])
-    .where(ofWrite(user, clientId))
-    .executeTakeFirst();
+export async function earlierWrite(call, { clientId, operation }) {
+  const [write] = (await findWrite(call, { clientId })).rows;
   if (write && write.operation !== operation) throw new Refusal('client_id_reused');
   return write;
 }
@@ -38,20 +50,14 @@ export async function earlierWrite({ db, user }, { clientId, operation }) {
  */
 export const writeOnce = (runtime, user, { clientId, operation, run, load }) =>
   transact(runtime, user, async (call) => {
-    const claim = await call.db
-      .insertInto('writes')
-      .values({ userId: user.id, clientId, operation })
-      .onConflict((conflict) => conflict.doNothing())
-      .executeTakeFirst();
-
-    if (!claim.numInsertedOrUpdatedRows) {
+    const claim = await claimWrite(call, { clientId, operation });
+    if (!claim.numAffectedRows) {
       const { recordId } = await earlierWrite(call, { clientId, operation });
       return { repeated: true, record: await load(call, recordId) };
     }
 
     call.clientId = clientId;
     const recordId = await run(call);
-    if (recordId)
-      await call.db.updateTable('writes').set({ recordId }).where(ofWrite(user, clientId)).execute();
+    if (recordId) await noteRecord(call, { clientId, recordId });
     return { repeated: false, record: await load(call, recordId) };
   });

@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY, HOUR, later } from '@tenant-housing/common/rules/dates';
+import { prepared } from '../../database/prepared.js';
 import { startCall, transact } from '../../database/write.js';
 import { Refusal } from '../../errors.js';
 import { channels, disconnect } from '../../events/hints.js';
@@ -17,19 +18,20 @@ export async function openSession({ db, now }, userId, issuedBy = null) {
   return token;
 }
 
+const findSession = prepared(({ db }, { hash }) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['id', 'name', 'role', 'companyId', 'language', 'inboxReadAt'])
+    .select(['hash as sessionHash', 'issuedBy', 'lastUsedAt'])
+    .where('hash', '=', hash)
+    .where('deactivatedAt', 'is', null),
+);
+
 /** The user behind a token, as every call carries it. `issuedBy` names the issuer of a hand-issued code. */
 export async function authenticate(runtime, token) {
   const { db, now } = startCall(runtime);
-  const user =
-    typeof token === 'string' &&
-    (await db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .select(['id', 'name', 'role', 'companyId', 'language', 'inboxReadAt'])
-      .select(['hash as sessionHash', 'issuedBy', 'lastUsedAt'])
-      .where('hash', '=', hashOf(token))
-      .where('deactivatedAt', 'is', null)
-      .executeTakeFirst());
+  const user = typeof token === 'string' && (await findSession({ db }, { hash: hashOf(token) })).rows[0];
   if (!user || user.lastUsedAt <= later(now, -SESSION_LIFE)) throw new Refusal('signed_out');
 
   if (user.lastUsedAt < later(now, -HOUR)) {

@@ -2,6 +2,7 @@
 import { awaitsDecision, isOpenStatus, newsOf } from '@tenant-housing/common/rules/cases';
 import { fold } from '@tenant-housing/common/text/fold';
 import { sql } from 'kysely';
+import { insertRow } from '../../database/prepared.js';
 import { newId, updateRow } from '../../database/rows.js';
 import { publish } from '../../events/hints.js';
 import { caseAudience } from '../../policies/cases.js';
@@ -9,22 +10,19 @@ import { caseAudience } from '../../policies/cases.js';
 async function addEvent({ db, user, now, clientId }, targetId, event) {
   const { from = null, to, comment, photoKeys = [], changes = {} } = event;
   const id = newId();
-  await db
-    .insertInto('statusEvents')
-    .values({
-      id,
-      clientId,
-      targetId,
-      from,
-      to,
-      comment: comment || null,
-      photoKeys: JSON.stringify(photoKeys),
-      scheduledDate: changes.scheduledDate,
-      ...('assigneeId' in changes && { assigns: 1, assigneeId: changes.assigneeId }),
-      byUserId: user?.id ?? null,
-      at: now,
-    })
-    .execute();
+  await insertRow({ db }, 'statusEvents', {
+    id,
+    clientId,
+    targetId,
+    from,
+    to,
+    comment: comment || null,
+    photoKeys: JSON.stringify(photoKeys),
+    scheduledDate: changes.scheduledDate,
+    ...('assigneeId' in changes && { assigns: 1, assigneeId: changes.assigneeId }),
+    byUserId: user?.id ?? null,
+    at: now,
+  });
   return id;
 }
 
@@ -52,7 +50,7 @@ export async function openCase(call, { status = 'new', text = '', photoKeys = []
     ...newsMark(call, { ...fields, status }),
     createdAt: call.now,
   };
-  await call.db.insertInto('cases').values(record).execute();
+  await insertRow(call, 'cases', record);
   await addEvent(call, record.id, { to: status });
   publish(call, 'inbox:new', caseAudience(record), { kind: record.type, id: record.id, status });
   return record;

@@ -1,5 +1,6 @@
 import { REPORT_TYPES } from '@tenant-housing/common/rules/cases';
 import { pageOf } from '../../database/paging.js';
+import { prepared } from '../../database/prepared.js';
 import { found } from '../../errors.js';
 import { visibleCases } from '../../policies/cases.js';
 import { isUnreadBy } from './unread.js';
@@ -31,8 +32,10 @@ const ROW_COLUMNS = [
 export const caseRows = (call) =>
   joinedCases(call).select(ROW_COLUMNS).select(isUnreadBy(call.user).as('unread'));
 
+const findCase = prepared((call, { id }) => casesWithNames(call).where('cases.id', '=', id));
+
 export async function loadCase(call, id, type) {
-  const record = found(await casesWithNames(call).where('cases.id', '=', id).executeTakeFirst());
+  const record = found((await findCase(call, { id })).rows[0]);
   return found((!type || record.type === type) && record);
 }
 

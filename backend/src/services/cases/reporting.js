@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
+import { prepared } from '../../database/prepared.js';
 import { found } from '../../errors.js';
 import { attachPhotos } from '../photos.js';
 import { loadRoom } from '../places/rooms.js';
 import { openCase } from './lifecycle.js';
 
 /** A closed stay counts too: a report written during it may arrive weeks later. */
-async function residentsStamp({ db, user, today }, { roomId, stayId }) {
-  const stay = await db
+const findOwnStay = prepared(({ db, user }, { today, roomId, stayId }) =>
+  db
     .selectFrom('stays')
     .innerJoin('rooms', 'rooms.id', 'stays.roomId')
     .select(['stays.id as stayId', 'roomId', 'propertyId', 'companyId'])
@@ -15,9 +16,12 @@ async function residentsStamp({ db, user, today }, { roomId, stayId }) {
     .$if(Boolean(stayId), (query) => query.where('stays.id', '=', stayId))
     .where((eb) => eb.or([eb('closeReason', 'is', null), eb('closeReason', '!=', 'cancelled')]))
     .orderBy(sql`start > ${today}`)
-    .orderBy('start', 'desc')
-    .executeTakeFirst();
-  return found(stay);
+    .orderBy('start', 'desc'),
+);
+
+async function residentsStamp(call, { roomId, stayId }) {
+  const { rows } = await findOwnStay(call, { today: call.today, roomId, stayId: stayId ?? undefined });
+  return found(rows[0]);
 }
 
 /** Whose report this is, for good: its stay and company decide who sees it. */

@@ -1,8 +1,7 @@
 import { dateIn } from '@tenant-housing/common/rules/dates';
 import { csvStream } from '../../exports/csv.js';
 import { textsFor } from '../../texts.js';
-import { casesWithNames } from '../cases/reading.js';
-import { listInbox } from './list.js';
+import { listInboxInFull } from './list.js';
 
 const COLUMNS = {
   type: (item, { t }) => t(`updates.types.${item.type}`),
@@ -30,7 +29,7 @@ export async function exportInbox(call, filters) {
     content: csvStream({
       language,
       headings: Object.keys(COLUMNS).map((column) => t(`inbox.columns.${column}`)),
-      loadPage: (page) => listInbox(call, { ...filters, ...page }, casesWithNames(call)),
+      loadPage: (page) => listInboxInFull(call, { ...filters, ...page }),
       rowsOf: (item) => [Object.values(COLUMNS).map((cell) => cell(item, wording))],
     }),
   };
