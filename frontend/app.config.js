@@ -3,6 +3,11 @@ const LANGUAGES = ['da', 'de', 'en', 'it', 'pl', 'ro'];
 const permissionTexts = (language) => require(`../common/locales/${language}/permissions.json`);
 const english = permissionTexts('en');
 
+const APP_ID = process.env.APP_ID ?? 'com.tenanthousing.app';
+const server = process.env.EXPO_PUBLIC_SERVER_URL && new URL(process.env.EXPO_PUBLIC_SERVER_URL);
+// The links in mail open the app, once the server's domain vouches for it.
+const linkHosts = server?.protocol === 'https:' ? [server.hostname] : [];
+
 module.exports = {
   name: 'Tenant Housing',
   slug: 'tenant-housing',
@@ -13,17 +18,27 @@ module.exports = {
   experiments: { baseUrl: '/app' },
   locales: Object.fromEntries(LANGUAGES.map((language) => [language, { ios: permissionTexts(language) }])),
   ios: {
-    bundleIdentifier: 'com.tenanthousing.app',
+    bundleIdentifier: APP_ID,
     supportsTablet: true,
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    ...(linkHosts.length > 0 && { associatedDomains: linkHosts.map((host) => `applinks:${host}`) }),
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSLocalNetworkUsageDescription: english.NSLocalNetworkUsageDescription,
+    },
   },
   android: {
-    package: 'com.tenanthousing.app',
+    package: APP_ID,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND,
     },
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host, pathPrefix: '/app' }],
+    })),
     // A backup would carry the outbox and the door code's ciphertext to a phone that lacks their key.
     allowBackup: false,
     blockedPermissions: [
@@ -35,6 +50,7 @@ module.exports = {
   web: { output: 'single', favicon: './assets/logo.png' },
   plugins: [
     './scripts/without-remote-push.js',
+    ...(server?.protocol === 'http:' ? ['./scripts/with-plain-http.js'] : []),
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 96, backgroundColor: BRAND }],
     ['expo-localization', { supportedLocales: LANGUAGES }],
     [

@@ -1,8 +1,10 @@
+import { useRef } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../contexts/LanguageContext';
 import { useStyles } from '../contexts/ThemeContext';
-import { useIsWide } from '../styles/layout';
+import { useFieldInView } from '../platform/useFieldInView';
+import { ANY_WAY_UP, useIsWide } from '../styles/layout';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -13,6 +15,8 @@ export function Dialog({ visible, title, onClose, footer, children }) {
   const { t } = useText();
   const isWide = useIsWide();
   const safeArea = useSafeAreaInsets();
+  const scroller = useRef(null);
+  useFieldInView(scroller);
   if (!visible) return null;
 
   return (
@@ -20,6 +24,7 @@ export function Dialog({ visible, title, onClose, footer, children }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={ANY_WAY_UP}
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -42,7 +47,11 @@ export function Dialog({ visible, title, onClose, footer, children }) {
             </Text>
             <IconButton icon="close" label={t('ui.close')} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scroller}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}

@@ -22,9 +22,10 @@ function Side({ justifyContent, children }) {
 
 export function Header({ title, subtitle, left, right, style }) {
   const styles = useStyles(makeStyles);
-  const { top } = useSafeAreaInsets();
+  const { top, left: leftEdge, right: rightEdge } = useSafeAreaInsets();
+  const safeArea = { paddingTop: top, paddingLeft: leftEdge + 8, paddingRight: rightEdge + 8 };
   return (
-    <View role="banner" style={[styles.header, { paddingTop: top, minHeight: HEADER_HEIGHT + top }, style]}>
+    <View role="banner" style={[styles.header, safeArea, { minHeight: HEADER_HEIGHT + top }, style]}>
       <Side justifyContent="flex-start">{left}</Side>
       <View style={styles.titles}>
         <Text {...TITLE} variant="header" heading={1} numberOfLines={2}>
@@ -42,7 +43,7 @@ export function Header({ title, subtitle, left, right, style }) {
 }
 
 const makeStyles = ({ colors }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 8, backgroundColor: colors.brand },
+  header: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.brand },
   side: { flex: 1, flexDirection: 'row' },
   controls: { flexDirection: 'row', alignItems: 'center' },
   titles: { flexShrink: 1, padding: 4 },

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext, useEffect } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../contexts/LanguageContext';
 import { useStyles } from '../contexts/ThemeContext';
+import { useFieldInView } from '../platform/useFieldInView';
 import { useIsWide } from '../styles/layout';
 import { Header } from './Header';
 import { IconButton } from './IconButton';
@@ -38,7 +39,10 @@ export function Screen({
   const isAboveTabBar = !useIsWide() && chrome.isTab;
   const homeBar = isAboveTabBar ? 0 : safeArea.bottom;
   const goBack = onBack ?? (chrome.canGoBack ? () => navigation.goBack() : undefined);
+  const ownScrollRef = useRef(null);
+  const scroller = scrollRef ?? ownScrollRef;
 
+  useFieldInView(scroller);
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
@@ -60,7 +64,7 @@ export function Screen({
         }
       />
       {chrome.banner}
-      <View role="main" style={styles.fill}>
+      <View role="main" style={[styles.fill, { paddingLeft: safeArea.left, paddingRight: safeArea.right }]}>
         {top && (
           <View style={[styles.bar, styles.top]}>
             <View style={[insets.column, styles.barContent]}>{top}</View>
@@ -68,7 +72,7 @@ export function Screen({
         )}
         {scroll ? (
           <ScrollView
-            ref={scrollRef}
+            ref={scroller}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}

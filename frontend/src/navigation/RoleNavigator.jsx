@@ -66,7 +66,6 @@ export function RoleNavigator({ role }) {
   return (
     <GestureHandlerRootView>
       <Container linking={linking} onReady={clearInitialURL} onStateChange={refreshOnScreenFocus}>
-        <PushNotices />
         <Stack.Navigator
           screenOptions={NO_HEADER}
           UNSTABLE_router={reachingTabs(routes.tabs)}
@@ -85,6 +84,8 @@ export function RoleNavigator({ role }) {
             />
           ))}
         </Stack.Navigator>
+        {/* After the navigator, which must be ready when a notification has started the app. */}
+        <PushNotices />
       </Container>
     </GestureHandlerRootView>
   );

@@ -57,7 +57,13 @@ export function TabBar({ tabs, action, state, navigation, insets }) {
     />
   ));
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="navigation"
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
       {slots.slice(0, 2)}
       {action && <CentreButton action={action} onPress={() => navigation.navigate(action.name)} />}
       {slots.slice(2)}

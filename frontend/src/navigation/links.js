@@ -1,6 +1,7 @@
 // Addresses and screens. The web app lives under /app; a phone's links may leave that out.
 import { getStateFromPath } from '@react-navigation/native';
 import { createURL, getLinkingURL } from 'expo-linking';
+import { serverAddress } from '../platform/serverAddress';
 
 export const TABS = 'Tabs';
 
@@ -13,7 +14,8 @@ const screensOf = (routes) =>
 const resolve = (path, config) => getStateFromPath(BASE + withoutBase(path), { path: BASE, ...config });
 
 const linking = (config, stateOf) => ({
-  prefixes: [createURL('/')],
+  // The links in mail lead to the server's own address.
+  prefixes: [createURL('/'), serverAddress.get()].filter(Boolean),
   config: { path: BASE, ...config },
   // The latest link rather than the first, so that one opened while signed out is still there after sign-in.
   getInitialURL: getLinkingURL,

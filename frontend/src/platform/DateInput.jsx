@@ -1,6 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard, Modal, Platform, Pressable, StyleSheet, Text, View } from 'react-native';
+import { ANY_WAY_UP } from '../styles/layout';
 
 // The picker speaks in instants of the phone's own zone. Noon there is the same day whatever the daylight saving.
 function toLocalNoon(date) {
@@ -15,7 +16,7 @@ const toCalendarDate = (picked) =>
 function OverScreen({ onClose, style, children }) {
   if (Platform.OS !== 'ios') return children;
   return (
-    <Modal transparent animationType="fade" onRequestClose={onClose}>
+    <Modal transparent animationType="fade" supportedOrientations={ANY_WAY_UP} onRequestClose={onClose}>
       <View style={styles.scrim} onAccessibilityEscape={onClose}>
         <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={[style, styles.calendar]}>{children}</View>
@@ -24,10 +25,27 @@ function OverScreen({ onClose, style, children }) {
   );
 }
 
+/** Its props stay as they were when it opened: Android's dialog jumps back to its first day at each new one. */
+function Calendar({ day, min, max, language, onChoose, onClose }) {
+  const latest = useRef(null);
+  useEffect(() => {
+    latest.current = { onChoose, onClose };
+  });
+  const [props] = useState(() => ({
+    value: day ? toLocalNoon(day) : new Date(),
+    minimumDate: min ? toLocalNoon(min) : undefined,
+    maximumDate: max ? toLocalNoon(max) : undefined,
+    onValueChange: (_, picked) => latest.current.onChoose(toCalendarDate(picked)),
+    onDismiss: () => latest.current.onClose(),
+  }));
+  const display = Platform.OS === 'ios' ? 'inline' : 'default';
+  return <DateTimePicker mode="date" display={display} locale={language} {...props} />;
+}
+
 /** Takes and gives `YYYY-MM-DD`. `text` is what the closed field shows. */
 export function DateInput({ value, onChange, min, max, label, text, language, style, textStyle }) {
   const [isOpen, setOpen] = useState(false);
-  const shown = value || min;
+  const close = () => setOpen(false);
 
   function toggle() {
     Keyboard.dismiss();
@@ -36,9 +54,9 @@ export function DateInput({ value, onChange, min, max, label, text, language, st
     setOpen(!isOpen);
   }
 
-  function choose(_, picked) {
-    setOpen(false);
-    onChange(toCalendarDate(picked));
+  function choose(date) {
+    close();
+    onChange(date);
   }
 
   return (
@@ -54,17 +72,8 @@ export function DateInput({ value, onChange, min, max, label, text, language, st
         <Text style={textStyle}>{text}</Text>
       </Pressable>
       {isOpen && (
-        <OverScreen onClose={() => setOpen(false)} style={style}>
-          <DateTimePicker
-            mode="date"
-            display={Platform.OS === 'ios' ? 'inline' : 'default'}
-            locale={language}
-            value={shown ? toLocalNoon(shown) : new Date()}
-            minimumDate={min ? toLocalNoon(min) : undefined}
-            maximumDate={max ? toLocalNoon(max) : undefined}
-            onValueChange={choose}
-            onDismiss={() => setOpen(false)}
-          />
+        <OverScreen onClose={close} style={style}>
+          <Calendar day={value || min} {...{ min, max, language }} onChoose={choose} onClose={close} />
         </OverScreen>
       )}
     </>

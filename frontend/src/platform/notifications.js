@@ -14,25 +14,38 @@ const CHANNEL = 'updates';
 
 const stateOf = ({ granted, canAskAgain }) => (granted ? 'granted' : canAskAgain ? 'unasked' : 'denied');
 
-/** The permission is `granted`, `unasked` or `denied`. */
+const nameChannel = (name) =>
+  Notifications.setNotificationChannelAsync(CHANNEL, {
+    name,
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+
+/** The permission is `granted`, `unasked` or `denied`. `channelName` is what Android's settings call these notifications. */
 export const notifications = {
   permission: async () => stateOf(await Notifications.getPermissionsAsync()),
-  /** `channelName` is what Android's settings call these notifications. It asks only once a channel exists. */
   async askPermission(channelName) {
-    const importance = Notifications.AndroidImportance.HIGH;
-    await Notifications.setNotificationChannelAsync(CHANNEL, { name: channelName, importance });
+    // Android asks only once a channel exists.
+    await nameChannel(channelName);
     return stateOf(await Notifications.requestPermissionsAsync());
   },
-  show: ({ title, link }) =>
-    Notifications.scheduleNotificationAsync({
+  async show({ title, link, channelName }) {
+    // Before Android 13, and in the phone's settings, the permission comes without our asking.
+    await nameChannel(channelName);
+    await Notifications.scheduleNotificationAsync({
       content: { title, data: { link } },
       trigger: { channelId: CHANNEL },
-    }),
+    });
+  },
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
   onOpen(handler) {
-    const subscription = Notifications.addNotificationResponseReceivedListener(({ notification }) =>
-      handler(notification.request.content.data.link),
-    );
+    function open({ notification }) {
+      Notifications.clearLastNotificationResponse();
+      handler(notification.request.content.data.link);
+    }
+    // The tap that started the app came before anything listened.
+    const missed = Notifications.getLastNotificationResponse();
+    if (missed) open(missed);
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
     return () => subscription.remove();
   },
 };

@@ -6,6 +6,8 @@ export const SIDEBAR_WIDTH = 256;
 export const READABLE_WIDTH = 720;
 /** How far the tab bar's centre button rises over the screen. */
 export const CENTRE_BUTTON_RISE = 28;
+/** For a Modal, which on an iPhone would otherwise turn the screen upright. */
+export const ANY_WAY_UP = ['portrait', 'landscape'];
 
 const WIDE_FROM = 1024;
 

@@ -4,6 +4,14 @@ import { XMLHttpRequest } from './networking';
 global.XMLHttpRequest = XMLHttpRequest;
 global.FormData = require('react-native/Libraries/Network/FormData').default;
 
+// What Hermes lacks is missing here too, for the libraries as well as for our own code.
+['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames'].forEach(
+  (name) => delete Intl[name],
+);
+delete Array.prototype.toSorted;
+delete Object.groupBy;
+delete Map.groupBy;
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -37,7 +45,11 @@ jest.mock('expo-secure-store', () => {
 });
 
 jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
   setNotificationHandler() {},
+  setNotificationChannelAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(async () => ({ granted: true })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),

@@ -4,9 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header, IconButton } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { ThemeProvider, useTheme } from '../../../contexts/ThemeContext';
+import { ANY_WAY_UP } from '../../../styles/layout';
 
 const FILL = { flex: 1 };
-const ANY_WAY_UP = ['portrait', 'landscape'];
 
 /** A full-screen view that is dark in either theme, for looking at and taking pictures. */
 export function Darkroom({ title, subtitle, onClose, onKeyDown, children }) {
@@ -25,18 +25,16 @@ export function Darkroom({ title, subtitle, onClose, onKeyDown, children }) {
       <ThemeProvider scheme="dark">
         {/* On Android a modal lies outside the app's own root for gestures. */}
         <GestureHandlerRootView style={FILL}>
-          <View
-            onKeyDown={onKeyDown}
-            onAccessibilityEscape={onClose}
-            style={[FILL, ground, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
-          >
+          <View onKeyDown={onKeyDown} onAccessibilityEscape={onClose} style={[FILL, ground]}>
             <Header
               title={title}
               subtitle={subtitle}
               style={ground}
               left={<IconButton icon="close" label={t('ui.close')} color="onBrand" onPress={onClose} />}
             />
-            {children}
+            <View style={[FILL, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
+              {children}
+            </View>
           </View>
         </GestureHandlerRootView>
       </ThemeProvider>

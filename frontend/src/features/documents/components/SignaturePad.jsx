@@ -20,10 +20,10 @@ export function SignaturePad({ label, strokes, onChange, ref }) {
   const drawing = useRef(null);
 
   useImperativeHandle(ref, () => ({
-    toPicture: () =>
-      new Promise((resolve) =>
-        drawing.current.toDataURL((base64) => resolve(`data:image/png;base64,${base64.replace(/\s/g, '')}`)),
-      ),
+    async toPicture() {
+      const base64 = await new Promise((resolve) => drawing.current.toDataURL(resolve));
+      return `data:image/png;base64,${base64.replace(/\s/g, '')}`;
+    },
   }));
 
   // It takes the touch at the first movement, before the page can begin to scroll.

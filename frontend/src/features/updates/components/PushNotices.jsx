@@ -22,7 +22,7 @@ export function PushNotices() {
   const show = useEffectEvent(async (push) => {
     const title = titleOf(push, t);
     if ((await notifications.permission()) === 'granted')
-      await notifications.show({ title, link: push.link });
+      await notifications.show({ title, link: push.link, channelName: t('updates.title') });
     else showToast(title, { tone: 'blue', icon: 'bell-ring-outline' });
   });
 

@@ -1,0 +1,2 @@
+/** A browser's Back follows its history. */
+export function useBackButton() {}
