@@ -27,6 +27,8 @@ test('a resident reads and signs offline, and the signature outlives a restart',
     .png()
     .toBuffer();
   screen.UNSAFE_getByType(Svg).instance.toDataURL = (done) => done(png.toString('base64'));
+  // The pad takes the touch before the page could begin to scroll.
+  expect(getByGestureTestId('signature').config.minDist).toBe(0);
   fireGestureHandler(
     getByGestureTestId('signature'),
     Array.from({ length: 20 }, (_, step) => ({ x: step * 5, y: 40 })),

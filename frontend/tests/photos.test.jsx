@@ -8,6 +8,7 @@ import { PhotoField } from '../src/components/photos';
 import { DataProviders } from '../src/contexts/DataProviders';
 import { useSession } from '../src/contexts/SessionContext';
 import { ThemeProvider } from '../src/contexts/ThemeContext';
+import { createFileStore } from '../src/platform/fileStore';
 import { signOut } from '../src/services/account';
 import { enqueue, hurryOutbox } from '../src/services/outbox';
 import { prefetchPhotos, serverPhotoUri } from '../src/services/photoCache';
@@ -76,6 +77,17 @@ describe('the server’s photos', () => {
     await signOut();
     expect(new File(uri).exists).toBe(false);
   });
+
+  test('a file whose writing is cut off never gets its name', async () => {
+    const files = createFileStore('cut-off', { durable: false });
+    const { write } = File.prototype;
+    jest.spyOn(File.prototype, 'write').mockImplementationOnce(function writeHalf(bytes) {
+      write.call(this, bytes.slice(0, 2));
+      throw new Error('No space left on device');
+    });
+    await expect(files.write('photo', new Uint8Array(4))).rejects.toThrow('No space');
+    expect(await files.uri('photo')).toBeNull();
+  });
 });
 
 describe('the photo field', () => {
@@ -111,7 +123,7 @@ describe('the photo field', () => {
   });
 
   test('a picture taken while Android ended the app returns to its own form, and stays in its draft', async () => {
-    await signInResident();
+    const resident = await signInResident();
     launchCameraAsync.mockClear().mockReturnValueOnce(new Promise(() => {}));
     fireEvent.press(await startOn('defect'));
     await waitFor(() => expect(launchCameraAsync).toHaveBeenCalled());
@@ -122,7 +134,8 @@ describe('the photo field', () => {
     await startOn('defect');
     await screen.findByLabelText('Photo 1');
 
-    await startOn('defect');
+    // A sign-in clears away every photo that no draft or entry owns.
+    await signInAs(resident);
     const [[, draft]] = await AsyncStorage.multiGet(
       (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('draft:')),
     );

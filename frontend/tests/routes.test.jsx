@@ -1,0 +1,87 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { ROLES } from '@tenant-housing/common/rules/limits';
+import { SkeletonList } from '../src/components';
+import { ErrorState } from '../src/components/QueryState';
+import { routesOf } from '../src/navigation/routes';
+import { queryClient } from '../src/services/queryClient';
+import { restartApp, server, signInAs } from './support/app';
+import { nativeFaults } from './support/nativeRules';
+
+let people;
+let paramsOf;
+
+const sharing = (params, names) => Object.fromEntries(names.split(/\s+/).map((name) => [name, params]));
+
+beforeAll(async () => {
+  const { staff } = server;
+  const stay = { start: await server.day(0), end: await server.day(3) };
+  const { company, room, contact, resident } = await server.addCrew(stay);
+  const { propertyId } = room;
+  const checklistItem = { area: 'Kitchen', label: 'Oven' };
+  const item = await staff.post(`/rooms/${room.id}/checklist-items`, {
+    ...checklistItem,
+    referencePhotoKey: await staff.upload(),
+  });
+  const template = await staff.post('/checklist-templates', { name: 'Single room', items: [checklistItem] });
+  const rules = {
+    propertyId,
+    title: 'House rules',
+    language: 'en',
+    bodyMarkdown: '# Quiet\n\n- From **22:00**',
+  };
+  const document = await staff.post('/documents', rules);
+  const defect = await server.addDefect(resident);
+  await resident.post('/messages', { text: 'Hello' });
+
+  people = { resident, company: contact, staff };
+  paramsOf = {
+    ...sharing(
+      {},
+      `Home Reports ReportDefect RequestService Documents Messages Settings Outbox Updates Inbox Portfolio Arrivals
+      People Invite InviteCrew ImportRooms Today Clock TimeEntries Threads More AdminProperties AdminCompanies
+      AdminAccounts FailedMail ReferenceCoverage Templates NewTemplate ManageDocuments NewDocument`,
+    ),
+    ...sharing(
+      { stayId: resident.stayId, itemId: item.id },
+      'Stay CantGetIn AskToExtend MoveOut MoveOutChecklist MoveOutItem MoveOutSummary Inspection MoveInCheck MoveInNote',
+    ),
+    ...sharing({ propertyId }, 'PortfolioProperty PropertyFacts AdminProperty'),
+    ...sharing({ roomId: room.id }, 'Room AdminRoom RoomChecklist ReferenceCapture'),
+    ...sharing({ userId: resident.id }, 'Thread AdminPerson'),
+    ...sharing({ id: document.id }, 'Document DocumentOverview NewVersion NewTranslation'),
+    ...sharing({ id: template.id }, 'Template ApplyTemplate'),
+    AdminCompany: { companyId: company.id },
+    Case: { id: defect.id },
+  };
+});
+
+const countOf = (component) => screen.UNSAFE_queryAllByType(component).length;
+
+/** What is wrong with a route, opened by its link on a cold start, once its data has arrived. */
+async function faultsOf({ name, path, component }) {
+  if (!paramsOf[name]) return ['this test does not know the route'];
+  await restartApp(`/${path.replace(/:(\w+)/g, (_, param) => paramsOf[name][param])}`);
+  await waitFor(
+    () => {
+      if (!countOf(component) && !countOf(ErrorState)) throw new Error(`${name} is not drawn`);
+      if (queryClient.isFetching() || countOf(SkeletonList)) throw new Error(`${name} is still loading`);
+    },
+    { interval: 20 },
+  );
+  const failures = screen.UNSAFE_queryAllByType(ErrorState).map(({ props }) => String(props.error));
+  return [...failures, ...new Set(nativeFaults(screen.toJSON()))];
+}
+
+test.each(ROLES)(
+  'every route of the role %s is drawn, with nothing that a phone would refuse',
+  async (role) => {
+    await signInAs(people[role]);
+    const { tabs, pushed } = routesOf(role);
+    const faults = [];
+    for (const route of [...tabs, ...pushed]) {
+      faults.push(...(await faultsOf(route)).map((fault) => `${route.name}: ${fault}`));
+    }
+    expect(faults).toEqual([]);
+  },
+  300_000,
+);
