@@ -34,7 +34,7 @@ const reachingTabs = (tabs) => (router) => ({
 });
 
 function Shell({ routes, state, navigation, children }) {
-  const current = getFocusedRouteNameFromRoute(state.routes[0]) ?? routes.tabs[0]?.name;
+  const current = getFocusedRouteNameFromRoute(state.routes[0]) ?? routes.tabs[0].name;
   return (
     <View style={styles.shell}>
       {useIsWide() && <Sidebar {...routes} current={current} onOpen={(name) => navigation.navigate(name)} />}
@@ -71,9 +71,7 @@ export function RoleNavigator({ role }) {
           UNSTABLE_router={reachingTabs(routes.tabs)}
           layout={(stack) => <Shell routes={routes} {...stack} />}
         >
-          <Stack.Screen name={TABS}>
-            {() => routes.tabs.length > 0 && <RoleTabs routes={routes} />}
-          </Stack.Screen>
+          <Stack.Screen name={TABS}>{() => <RoleTabs routes={routes} />}</Stack.Screen>
           {routes.pushed.map(({ name, component, options }) => (
             <Stack.Screen
               key={name}

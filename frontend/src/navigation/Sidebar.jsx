@@ -34,14 +34,12 @@ export function Sidebar({ tabs, action, current, onOpen }) {
         <Text variant="section">{t('navigation.appName')}</Text>
       </Row>
       <ScrollView contentContainerStyle={styles.entries}>
-        {action && (
-          <Button
-            icon={action.icon}
-            label={t(`navigation.actions.${action.name}`)}
-            onPress={() => onOpen(action.name)}
-            style={styles.action}
-          />
-        )}
+        <Button
+          icon={action.icon}
+          label={t(`navigation.actions.${action.name}`)}
+          onPress={() => onOpen(action.name)}
+          style={styles.action}
+        />
         {tabs.map((tab) => (
           <Entry key={tab.name} tab={tab} isCurrent={tab.name === current} onPress={() => onOpen(tab.name)} />
         ))}

@@ -65,7 +65,7 @@ export function TabBar({ tabs, action, state, navigation, insets }) {
       ]}
     >
       {slots.slice(0, 2)}
-      {action && <CentreButton action={action} onPress={() => navigation.navigate(action.name)} />}
+      <CentreButton action={action} onPress={() => navigation.navigate(action.name)} />
       {slots.slice(2)}
     </View>
   );
