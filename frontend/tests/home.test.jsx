@@ -44,7 +44,7 @@ test('the code is kept encrypted, is there in flight mode, and masks in the app 
   await screen.findByText('10 days left');
 
   becomeAppState('inactive');
-  await waitFor(() => expect(screen.queryByText('Hide')).toBeNull(), { timeout: 10_000 });
+  await waitFor(() => expect(screen.queryByText('Hide')).not.toBeOnTheScreen(), { timeout: 10_000 });
 });
 
 test('a restored backup has the ciphertext without its key: it is dropped and fetched again', async () => {

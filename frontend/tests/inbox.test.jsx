@@ -45,7 +45,7 @@ test('staff open and close a job with no connection, and it arrives in order', a
   network.isDown = true;
   await press(/Fuse has blown/);
   await press('Start work');
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Start work' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Start work' })).not.toBeOnTheScreen());
   await press('Close job');
   fireEvent.changeText(await screen.findByLabelText('Comment'), 'New fuse fitted');
   fireEvent.press(screen.getAllByRole('button', { name: 'Close job' }).at(-1));

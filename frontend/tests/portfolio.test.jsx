@@ -13,11 +13,11 @@ test('a contact goes from a property to a stay, and extends it', async () => {
   await press('Save');
 
   await screen.findByText('24 days left');
-  expect((await contact.get(`/stays/${resident.stayId}`)).end).toBe(server.day(24));
+  expect((await contact.get(`/stays/${resident.stayId}`)).end).toBe(await server.day(24));
 });
 
 test('a contact sees what an arrival lacks, and shifts it from People', async () => {
-  const stay = { name: 'Elena Dumitru', start: server.day(3), end: server.day(30) };
+  const stay = { name: 'Elena Dumitru', start: await server.day(3), end: await server.day(30) };
   const { contact, resident } = await server.addCrew(stay);
   await openApp(contact, '/arrivals');
   await screen.findByText('Reference photos missing');

@@ -85,6 +85,6 @@ test('a change of status is a notification, or a notice in the app when those ar
 
   getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
   await server.staff.post(`/defects/${defect.id}/events`, { to: 'resolved' });
-  await waitFor(() => expect(screen.getAllByText('Defect: Resolved')).toHaveLength(2));
+  await waitFor(() => expect(screen.getAllByText('Defect: Resolved').length).toBe(2));
   expect(scheduleNotificationAsync).toHaveBeenCalledTimes(1);
 });
