@@ -22,7 +22,8 @@ export async function loadHome(call, { background }, inTransaction) {
   const opened = own.filter(
     (stay) => !background && !stay.firstOpenedAt && isDoorCodeWindowOpen(stay, today),
   );
-  if (opened.length > 0) await inTransaction((writing) => markOpened(writing, opened));
+  // A full disk must not keep a resident from their door code. The next look notes it instead.
+  if (opened.length > 0) await inTransaction((writing) => markOpened(writing, opened)).catch(() => {});
 
   const moveOuts = await moveOutSummaries(call, idsOf(own));
   const extensions = await latestExtensions(call, idsOf(own));
