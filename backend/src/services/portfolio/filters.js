@@ -47,16 +47,18 @@ export function isFree(eb, { today }, { freeFrom = today, freeTo = freeFrom }) {
   return eb.not(isTaken(eb, freeFrom, freeTo));
 }
 
+const peopleNamed = (eb, word) =>
+  eb.selectFrom('users').select('users.id').where(contains('users.searchText', word));
+
 const matchesWord = (eb, { today, user }, word) =>
   eb.or([
     contains('rooms.searchText', word),
     contains('properties.searchText', word),
     eb.exists(
       openStays(eb)
-        .innerJoin('users', 'users.id', 'stays.userId')
         .where('stays.end', '>=', today)
         .where(unindexed(visibleStays(user)))
-        .where(contains('users.searchText', word)),
+        .where(unindexed(() => eb('stays.userId', 'in', peopleNamed(eb, word)))),
     ),
   ]);
 
