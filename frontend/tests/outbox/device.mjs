@@ -11,6 +11,7 @@ export function createDevice() {
   let life;
 
   const device = {
+    disk,
     isDiskFull: false,
     /** The app dies instead of making the write that takes this below zero. */
     writesUntilKill: Infinity,
