@@ -1,11 +1,11 @@
 import { createFormats } from '@tenant-housing/common/text/formats';
-import { createTranslator } from '@tenant-housing/common/text/translator';
 
 const translators = new Map();
 
 /** `t(key, params)` for a language, loaded on first use. */
 export async function translatorFor(language) {
   if (!translators.has(language)) {
+    const { createTranslator } = await import('@tenant-housing/common/text/translator');
     const { default: texts } = await import(`@tenant-housing/common/locales/${language}/index`);
     translators.set(language, createTranslator(language, texts));
   }

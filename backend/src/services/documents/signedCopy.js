@@ -1,4 +1,3 @@
-import { markdownBlocks } from '../../exports/markdownBlocks.js';
 import { photosForPdf } from '../../exports/pdf/photosForPdf.js';
 import { renderPdf } from '../../exports/pdf/renderPdf.js';
 import { textsFor } from '../../texts.js';
@@ -22,6 +21,8 @@ export async function signedCopy(call, { id }) {
   const { t, format } = await textsFor(language, timeZone);
   const jpeg = imageKey && (await photosForPdf(call.store, [imageKey])).get(imageKey);
   const subtitle = t('documents.placeAndVersion', { property, version });
+  // Loaded on first use, which spares the server's start its parser.
+  const { markdownBlocks } = await import('../../exports/markdownBlocks.js');
 
   const blocks = [
     { kind: 'title', text: title, subtitle },

@@ -1,3 +1,4 @@
+import { REPORT_TYPES } from '@tenant-housing/common/rules/cases';
 import { sql } from 'kysely';
 import { decidableCases } from '../../policies/decisions.js';
 import { isUnreadBy } from '../cases/unread.js';
@@ -5,6 +6,7 @@ import { isUnreadBy } from '../cases/unread.js';
 // Spelled as in the partial indexes, which SQLite otherwise passes over.
 const IS_WAITING = sql`cases."waitingSince" is not null`;
 const IS_URGENT = sql`cases.urgent = 1 and cases."isOpen" = 1`;
+const IS_DECISION = sql`cases.type in ('move_out', 'extension')`;
 const NEEDS_SOMEONE = sql`cases."assigneeId" is null and cases."isOpen" = 1`;
 
 const awaitsDecisionBy = (user) => (eb) => eb.and([IS_WAITING, decidableCases(user)(eb)]);
@@ -16,6 +18,7 @@ export function filtered(query, user, filters) {
   const state = filters.state ?? (assignee === 'me' && 'open');
 
   if (type) query = query.where('cases.type', '=', type);
+  if (type && !REPORT_TYPES.includes(type)) query = query.where(IS_DECISION);
   if (propertyId) query = query.where('cases.propertyId', '=', propertyId);
   if (state) query = query.where('cases.isOpen', '=', Number(state === 'open'));
   if (unread) query = query.where(isUnreadBy(user));

@@ -63,17 +63,19 @@ const matchesWord = (eb, { today, user }, word) =>
   ]);
 
 /** The rooms in use that the user sees, of one property or company if asked. */
-export const roomsInScope = ({ db, user }, { propertyId, companyId }) =>
-  db
-    .selectFrom('rooms')
+export const roomsInScope = ({ db, user }, { propertyId, companyId }, rooms = db.selectFrom('rooms')) =>
+  rooms
     .where(visibleRooms(user))
     .where('rooms.archivedAt', 'is', null)
     .$if(Boolean(propertyId), (query) => query.where('rooms.propertyId', '=', propertyId))
     .$if(Boolean(companyId), (query) => query.where(ofCompany('rooms.contractCompanyId', companyId)));
 
+// SQLite keeps the order of a cross join, so it goes property by property and stops at the end of the page.
+const roomsByProperty = ({ db }) =>
+  db.selectFrom('properties').crossJoin('rooms').whereRef('rooms.propertyId', '=', 'properties.id');
+
 export const roomsMatching = (call, filters) =>
-  roomsInScope(call, filters)
-    .innerJoin('properties', 'properties.id', 'rooms.propertyId')
+  roomsInScope(call, filters, roomsByProperty(call))
     .where('properties.archivedAt', 'is', null)
     .where((eb) =>
       eb.and([

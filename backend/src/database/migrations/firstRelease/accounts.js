@@ -30,6 +30,13 @@ export async function accounts({ table, index }) {
   });
   await index('users', ['companyId', 'role', 'searchText']);
   await index('users', ['role', 'searchText']);
+  for (const columns of [
+    ['searchText', 'id'],
+    ['companyId', 'searchText', 'id'],
+  ]) {
+    await index('users', columns);
+    await index('users', columns, { where: '"activatedAt" is null', name: `users_invited_${columns[0]}` });
+  }
 
   await table('signInCodes', {
     id: 'text primary key',

@@ -48,8 +48,19 @@ export async function cases({ table, index }) {
   });
   await index('cases', ['companyId', 'waitingSince'], { where: '"waitingSince" is not null' });
   await index('cases', ['assigneeId', 'activityAt', 'id'], { where: '"assigneeId" is not null' });
-  await index('cases', ['activityAt', 'id'], { where: 'urgent = 1 and "isOpen" = 1', name: 'cases_urgent' });
-  await index('cases', ['assigneeId'], { where: '"isOpen" = 1', name: 'cases_open' });
+  // What is rare would otherwise be looked for through the whole history, by staff or within one company.
+  for (const [name, columns, where] of [
+    ['urgent', ['activityAt', 'id'], 'urgent = 1 and "isOpen" = 1'],
+    ['decisions', ['type', 'activityAt', 'id'], `type in ('move_out', 'extension')`],
+  ]) {
+    await index('cases', columns, { where, name: `cases_${name}` });
+    await index('cases', ['companyId', ...columns], { where, name: `cases_company_${name}` });
+  }
+  await index('cases', ['roomId', 'type', 'isOpen'], {
+    where: `type = 'door_code'`,
+    name: 'cases_door_codes',
+  });
+  await index('cases', ['assigneeId', 'activityAt', 'id'], { where: '"isOpen" = 1', name: 'cases_open' });
   await index('cases', ['newsAt'], { where: '"newsAt" is not null' });
   await index('cases', ['reporterId', 'activityAt']);
   await index('cases', ['roomId', 'createdAt']);

@@ -16,6 +16,8 @@ export async function places({ table, index }) {
     archivedAt: 'text',
     createdAt: 'text not null',
   });
+  // Being unique, it lets a list of rooms go property by property and stop at the end of its page.
+  await index('properties', ['sortKey', 'id'], { unique: true });
 
   await table('rooms', {
     id: 'text primary key',
@@ -30,6 +32,6 @@ export async function places({ table, index }) {
     createdAt: 'text not null',
   });
   await index('rooms', ['propertyId', 'label'], { unique: true });
-  await index('rooms', ['propertyId', 'sortKey']);
-  await index('rooms', ['contractCompanyId', 'propertyId']);
+  await index('rooms', ['propertyId', 'sortKey', 'id']);
+  await index('rooms', ['contractCompanyId', 'propertyId', 'sortKey', 'id']);
 }
