@@ -10,6 +10,10 @@ export { v7 as newId } from 'uuid';
 export const lockRows = (db, table, ids) =>
   db.updateTable(table).set('createdAt', sql.ref('createdAt')).where('id', 'in', ids).execute();
 
+/** For a check about rows that are not there yet, and so have no lock. Those who take this one go one at a time. */
+export const lockInstallation = (db) =>
+  db.updateTable('installation').set('value', sql.ref('value')).where('key', '=', 'mode').execute();
+
 export const updateRow = (db, table, id, changes) =>
   db.updateTable(table).set(changes).where('id', '=', id).execute();
 

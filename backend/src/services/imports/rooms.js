@@ -1,4 +1,5 @@
 import { inTurns } from '../../database/inTurns.js';
+import { lockInstallation } from '../../database/rows.js';
 import { createCompany } from '../places/companies.js';
 import { createProperty } from '../places/properties.js';
 import { createRoom } from '../places/rooms.js';
@@ -58,6 +59,8 @@ export async function previewRooms(call, input) {
 }
 
 export async function importRooms(call, input) {
+  // Two lists that name the same new property must not each add it.
+  await lockInstallation(call.db);
   await lockListedRooms(call, input.rows);
   const plan = await planRooms(call, input);
   refuseSurprises(plan.entries);
