@@ -13,15 +13,16 @@ import { webApp } from './webApp.js';
 // A database error's other fields can quote a whole row, door code included.
 const loggedError = ({ name, code, message, stack }) => ({ type: name, code, message, stack });
 
+const MOST_PROBLEMS_NAMED = 100;
+
 const validatorCompiler =
   ({ schema, httpPart }) =>
   (input) => {
     const { value, fields } = checkInput(schema, input ?? {});
     if (!fields) return { value };
-    return {
-      error:
-        httpPart === 'params' ? new Refusal('not_found') : new Refusal('invalid_input', undefined, fields),
-    };
+    if (httpPart === 'params') return { error: new Refusal('not_found') };
+    const named = Object.fromEntries(Object.entries(fields).slice(0, MOST_PROBLEMS_NAMED));
+    return { error: new Refusal('invalid_input', undefined, named) };
   };
 
 // Parsing drops every field that the reply's schema does not list.

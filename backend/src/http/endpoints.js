@@ -6,12 +6,18 @@ import { z } from 'zod';
 import { earlierWrite, startCall, transact, writeOnce } from '../database/write.js';
 import { Refusal } from '../errors.js';
 import { authenticate } from '../services/auth/sessions.js';
+import { FORM_OVERHEAD, OPEN_BODY_BYTES, readUpload, refuseTooManyValues } from './bodies.js';
 import { errorReply } from './errorReplies.js';
-import { readUpload } from './uploads.js';
+import { claimShare, keepShare, releaseShare } from './load.js';
 
 const withClientId = z.object({ clientId });
 
-const inputOf = ({ query, body, params }) => ({ ...query, ...body, ...params });
+/** Only a part with a schema has been checked, so no other reaches a service. */
+const inputOf = ({ query, body, params, routeOptions: { schema } }) => ({
+  ...(schema.querystring && query),
+  ...(schema.body && body),
+  ...params,
+});
 
 function idParams(url) {
   const names = [...url.matchAll(/:(\w+)/g)].map(([, name]) => name);
@@ -38,8 +44,15 @@ function route(
     method,
     url,
     config,
-    onRequest: open ? [] : [admit(runtime, roles, method === 'GET' && url.includes(':'))],
-    preValidation: uploadBytes ? [readUpload(uploadBytes)] : [],
+    ...(open
+      ? { bodyLimit: OPEN_BODY_BYTES }
+      : {
+          onRequest: [admit(runtime, roles, method === 'GET' && url.includes(':')), claimShare],
+          preHandler: keepShare,
+          onSend: releaseShare,
+        }),
+    ...(uploadBytes && { bodyLimit: uploadBytes + FORM_OVERHEAD }),
+    preValidation: [refuseTooManyValues, ...(uploadBytes ? [readUpload(uploadBytes)] : [])],
     schema: {
       summary,
       description: open ? 'Needs no session.' : `For ${roles?.join(', ') ?? 'everyone signed in'}.`,

@@ -1,7 +1,7 @@
-import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { z } from 'zod';
 import { Refusal } from '../errors.js';
 import { translatorFor } from '../texts.js';
+import { discardRestOfBody, tooLarge } from './bodies.js';
 
 export const errorReply = z.object({
   error: z.string(),
@@ -15,9 +15,9 @@ const PASSING_CODE =
   /^(ENOSPC|EDQUOT|EFBIG|EIO|EMFILE|EPIPE|ETIMEDOUT|ECONN\w+|SQLITE_(FULL|IOERR|BUSY|CANTOPEN)\w*|(08|40|53|57)\w{3})$/;
 const PASSING_MESSAGE = /^(Connection terminated|timeout exceeded|Client has encountered a connection error)/;
 
-function asRefusal(error) {
+function asRefusal(error, request) {
   if (error instanceof Refusal) return error;
-  if (error.statusCode === 413) return new Refusal('too_large', { megabytes: LIMITS.jsonBytes / 1024 ** 2 });
+  if (error.statusCode === 413) return tooLarge(request);
   if (error.statusCode === 404) return new Refusal('not_found');
   if (error.statusCode >= 400 && error.statusCode < 500) return new Refusal('invalid_input');
   return new Refusal(
@@ -26,12 +26,14 @@ function asRefusal(error) {
 }
 
 export async function replyWithError(error, request, reply) {
-  const refusal = asRefusal(error);
+  const refusal = asRefusal(error, request);
   const { code, status, details, fields } = refusal;
   if (status >= 500 && refusal !== error) {
     request.log.error({ err: error }, `${request.method} ${request.routeOptions.url} failed`);
   }
   if (status === 503) reply.header('retry-after', '5');
+
+  await discardRestOfBody(request, reply);
 
   const t = await translatorFor('en');
   const problems = Object.entries(fields ?? {}).map(

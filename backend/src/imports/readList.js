@@ -1,12 +1,10 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import pLimit from 'p-limit';
 import { Refusal } from '../errors.js';
+import { heavyWork } from '../heavyWork.js';
 
-const MOST_WAITING = 20;
 const MOST_MILLISECONDS = 15_000;
 const resourceLimits = { maxOldGenerationSizeMb: 200 };
-const oneAtATime = pLimit(1);
 
 async function readInWorker(source, options) {
   const worker = new Worker(new URL('listWorker.js', import.meta.url), {
@@ -30,8 +28,7 @@ async function readInWorker(source, options) {
  * and the spreadsheet libraries take no memory between imports.
  */
 export async function readList(source, options) {
-  if (oneAtATime.pendingCount >= MOST_WAITING) throw new Refusal('busy');
-  const { list, refusal } = await oneAtATime(readInWorker, source, options);
+  const { list, refusal } = await heavyWork(() => readInWorker(source, options));
   if (refusal) throw new Refusal(refusal.code, refusal.details);
   return list;
 }

@@ -1,6 +1,7 @@
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import pLimit from 'p-limit';
 import { Refusal } from '../errors.js';
+import { heavyWork } from '../heavyWork.js';
 import { isBareJpeg } from './bareJpeg.js';
 
 const THUMBNAIL_EDGE = 320;
@@ -11,8 +12,6 @@ const PICTURE_START = /^(\xff\xd8\xff|\x89PNG\r\n\x1a\n|RIFF....WEBP)/s;
 
 // Three of Node's four worker threads, so that file reads never queue behind pictures.
 const decoding = pLimit(3);
-// A large picture can take over 100 MB while it is decoded.
-const decodingLarge = pLimit(1);
 
 let library;
 async function openPicture(bytes) {
@@ -41,7 +40,7 @@ async function clean(bytes) {
     await decoding(() => picture.resize(16).raw().toBuffer());
     return { bytes, width, height };
   }
-  const queue = width * height > SMALL_PIXELS ? decodingLarge : decoding;
+  const queue = width * height > SMALL_PIXELS ? heavyWork : decoding;
   const { data, info } = await queue(() => shrunk(picture, LIMITS.photoEdge, 85));
   return { bytes: data, width: info.width, height: info.height };
 }

@@ -6,7 +6,7 @@ import {
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { z } from 'zod';
 import { action, write } from '../http/endpoints.js';
-import { uploadedFile } from '../http/uploads.js';
+import { uploadedFile } from '../http/bodies.js';
 import { importCrew, previewCrew } from '../services/imports/crew.js';
 import { previewSource } from '../services/imports/previewSource.js';
 import { importRooms, previewRooms } from '../services/imports/rooms.js';

@@ -1,7 +1,7 @@
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { z } from 'zod';
 import { download, write } from '../http/endpoints.js';
-import { uploadedFile } from '../http/uploads.js';
+import { uploadedFile } from '../http/bodies.js';
 import { readPhoto, recordPhoto, storePhotoFile } from '../services/photos.js';
 import { text } from './replies/parts.js';
 

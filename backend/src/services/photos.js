@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import pLimit from 'p-limit';
 import { found, Refusal } from '../errors.js';
 import { cleanPicture, resizePicture } from '../media/pictures.js';
 import { pictureName, thumbnailName } from '../media/store.js';
 import { maySeePhoto } from '../policies/media.js';
+
+// A picture is read only when its turn has come, so that a long queue holds none in memory.
+const thumbnailing = pLimit(4);
 
 /** The file goes first, outside the transaction: a row must never name a file that is not on disk. */
 export async function storePhotoFile({ store }, upload) {
@@ -50,7 +54,7 @@ export async function readPhoto(call, { key, size }) {
 
   const stored = await store.get(thumbnailName(key));
   if (stored) return stored;
-  const thumbnail = await resizePicture(found(await store.get(pictureName(key))));
+  const thumbnail = await thumbnailing(async () => resizePicture(found(await store.get(pictureName(key)))));
   // A thumbnail can be made again, so a full disk need not keep it from being shown.
   await store.put(thumbnailName(key), thumbnail).catch(() => {});
   return thumbnail;
