@@ -7,8 +7,9 @@ import {
 import pg from 'pg';
 import Cursor from 'pg-cursor';
 
-const DEADLOCK = '40P01';
-const DEADLOCK_TRIES = 4;
+// A deadlock, or a unique or foreign key that another transaction got to first. The next try sees what that one did.
+const LOST_RACE = ['40P01', '23505', '23503'];
+const TRIES = 4;
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
@@ -23,11 +24,11 @@ export function openPostgres(connectionString) {
     plugins: [new HandleEmptyInListsPlugin({ strategy: replaceWithNoncontingentExpression })],
   });
 
-  async function transact(work, triesLeft = DEADLOCK_TRIES) {
+  async function transact(work, triesLeft = TRIES) {
     try {
       return await db.transaction().execute(work);
     } catch (error) {
-      if (error.code !== DEADLOCK || triesLeft === 1) throw error;
+      if (!LOST_RACE.includes(error.code) || triesLeft === 1) throw error;
       return transact(work, triesLeft - 1);
     }
   }

@@ -2,7 +2,7 @@
 import { fold } from '@tenant-housing/common/text/fold';
 import { sql } from 'kysely';
 import { pageOf } from '../database/paging.js';
-import { contains, newId } from '../database/rows.js';
+import { contains, lockRows, newId } from '../database/rows.js';
 import { found, invalidField } from '../errors.js';
 import { publish } from '../events/hints.js';
 import { confidants } from '../policies/people.js';
@@ -37,7 +37,9 @@ const visibleMessages = ({ db, user }) =>
 export async function sendMessage(call, { text, photoKey = null, threadUserId }) {
   const { db, user, now, clientId } = call;
   if (user.role === 'staff' && !threadUserId) throw invalidField('threadUserId', 'required');
-  const { id: userId } = await threadOwner(call, threadUserId ?? user.id);
+  const userId = threadUserId ?? user.id;
+  await lockRows(db, 'users', [userId]);
+  await threadOwner(call, userId);
   if (photoKey) await attachPhotos(call, [photoKey], 'person', userId);
 
   const id = newId();

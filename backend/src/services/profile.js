@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { updateRow } from '../database/rows.js';
 
 export const loadProfile = ({ db }, userId) =>
@@ -9,7 +10,7 @@ export const loadProfile = ({ db }, userId) =>
     .where('users.id', '=', userId)
     .executeTakeFirst();
 
-export async function changeProfile({ db, user }, { language = user.language, pushToken, wantsMail }) {
+export async function changeProfile({ db, user }, { language = sql.ref('language'), pushToken, wantsMail }) {
   await updateRow(db, 'users', user.id, {
     language,
     pushToken,

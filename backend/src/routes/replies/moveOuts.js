@@ -12,6 +12,7 @@ export const moveInNoteReply = entry.extend({ itemId: text, isLate: flag });
 export const inspectionReply = entry.extend({ byName: text });
 
 export const answerReply = entry.extend({
+  moveOutId: text,
   itemId: text,
   round: count,
   condition: z.enum(CONDITIONS),

@@ -1,4 +1,4 @@
-import { newId, updateRow } from '../../database/rows.js';
+import { lockInstallation, newId, updateRow } from '../../database/rows.js';
 import { found } from '../../errors.js';
 import { announceChecklists } from './counts.js';
 import { loadWordings, storeWordings } from './wordings.js';
@@ -23,6 +23,7 @@ export async function loadTemplate(call, id) {
 
 /** Rooms hold copies, so no room changes with its template. */
 export async function changeTemplate(call, { id, name, items, isDefault }) {
+  await lockInstallation(call.db);
   await loadTemplate(call, id);
   if (isDefault) await call.db.updateTable('checklistTemplates').set('isDefault', 0).execute();
   const wordingIds = JSON.stringify([...new Set(await storeWordings(call, items))]);

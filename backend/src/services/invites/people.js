@@ -11,9 +11,12 @@ export function obstacleToInviting(inviter, person, { withRoom }) {
   return (withRoom || inviter?.role === 'company') && person.role !== 'resident' ? 'not_a_resident' : null;
 }
 
-/** The person with this address, created if new. A known person keeps their name, role and company. */
+/**
+ * The person with this address, created if new. A known person keeps their name, role and company, and is
+ * locked, so that they are not erased or given another address meanwhile.
+ */
 export async function personToInvite({ db, now, user }, { name, email, language, role, companyId }, options) {
-  await db
+  const person = await db
     .insertInto('users')
     .values({
       id: newId(),
@@ -26,10 +29,10 @@ export async function personToInvite({ db, now, user }, { name, email, language,
       inboxReadAt: '',
       createdAt: now,
     })
-    .onConflict((conflict) => conflict.column('email').doNothing())
-    .execute();
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+    .returningAll()
+    .executeTakeFirst();
 
-  const person = await db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
   const obstacle = obstacleToInviting(user, person, options);
   if (obstacle) throw new Refusal(obstacle);
   return person;

@@ -3,7 +3,7 @@ import { found } from '../../errors.js';
 import { loadStay } from '../stays/records.js';
 import { mayDecide } from './deciding.js';
 import { itemsOfStay } from './snapshot.js';
-import { moveOutOf, withPhotoKeys } from './state.js';
+import { moveOutCases, moveOutOf, withPhotoKeys } from './state.js';
 
 const withAuthor = (db, table) =>
   db
@@ -13,7 +13,13 @@ const withAuthor = (db, table) =>
     .select(['users.name as byName', 'users.role as byRole']);
 
 const QUERIES = {
-  moveOutAnswers: (db) => withAuthor(db, 'moveOutAnswers'),
+  moveOutAnswers: (db) =>
+    withAuthor(db, 'moveOutAnswers').select((eb) =>
+      moveOutCases(eb)
+        .select('cases.id')
+        .whereRef('cases.stayId', '=', 'moveOutAnswers.stayId')
+        .as('moveOutId'),
+    ),
   inspections: (db) => withAuthor(db, 'inspections'),
   moveInNotes: (db) => db.selectFrom('moveInNotes').selectAll(),
 };

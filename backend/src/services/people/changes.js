@@ -4,7 +4,7 @@ import { Refusal } from '../../errors.js';
 import { publish } from '../../events/hints.js';
 import { endAllSessions } from '../auth/sessions.js';
 import { loadCompany } from '../places/companies.js';
-import { staysWithNames } from '../stays/records.js';
+import { lockStay, staysWithNames } from '../stays/records.js';
 import { openTurnover } from '../turnover.js';
 import { loadPerson } from './directory.js';
 
@@ -46,7 +46,7 @@ export async function deactivate(call, person) {
   }
   await updateRow(db, 'users', person.id, { deactivatedAt: now, pushToken: null });
   await endAllSessions(call, person.id);
-  for (const stay of await openStaysOf(db, person.id)) await openTurnover(call, stay);
+  for (const { id } of await openStaysOf(db, person.id)) await openTurnover(call, await lockStay(call, id));
 }
 
 export async function changePerson(call, { id, ...changes }) {

@@ -1,6 +1,6 @@
 import { naturalSortKey } from '@tenant-housing/common/text/fold';
 import { pageOf } from '../../database/paging.js';
-import { contains, newId, updateRow } from '../../database/rows.js';
+import { contains, lockRows, newId, updateRow } from '../../database/rows.js';
 import { found, Refusal } from '../../errors.js';
 import { archiveChange, isArchived } from './archiving.js';
 
@@ -28,6 +28,7 @@ export const listCompanies = ({ db }, { q, archived, ...page }) =>
   );
 
 export async function changeCompany(call, { id, ...changes }) {
+  await lockRows(call.db, 'companies', [id]);
   const company = await loadCompany(call, id);
   const { name = company.name, archived } = changes;
   const contracted = call.db.selectFrom('rooms').select('id').where('contractCompanyId', '=', id);

@@ -36,6 +36,7 @@ export const listProperties = (call, { q, archived, ...page }) =>
   );
 
 export async function changeProperty(call, { id, archived, ...changes }) {
+  await lockRows(call.db, 'properties', [id]);
   const property = await loadProperty(call, id);
   if (archived) {
     const rooms = call.db.selectFrom('rooms').select('id').where('propertyId', '=', id);

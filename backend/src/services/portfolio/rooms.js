@@ -7,6 +7,7 @@ import { groupBy } from '../../groupBy.js';
 import { visibleCases } from '../../policies/cases.js';
 import { visibleRooms } from '../../policies/places.js';
 import { caseRows } from '../cases/reading.js';
+import { loadRoom } from '../places/rooms.js';
 import { stayVisibility } from '../stays/records.js';
 import { roomsMatching } from './filters.js';
 import { readinessOf } from './readiness.js';
@@ -114,10 +115,12 @@ export async function loadPortfolioRoom(call, { id }) {
 }
 
 /** The room's reports and move-outs, the newest first. */
-export const listRoomCases = (call, { id, ...page }) =>
-  pageOf(
+export async function listRoomCases(call, { id, ...page }) {
+  await loadRoom(call, id);
+  return pageOf(
     caseRows(call).where('cases.roomId', '=', id),
     page,
     { createdAt: 'cases.createdAt', id: 'cases.id' },
     'desc',
   );
+}

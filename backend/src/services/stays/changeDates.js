@@ -1,9 +1,10 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { unindexed, updateRow } from '../../database/rows.js';
-import { invalidField } from '../../errors.js';
+import { invalidField, Refusal } from '../../errors.js';
 import { notify } from '../../events/notices.js';
 import { visibleStays } from '../../policies/stays.js';
 import { followStayChange } from '../moveOuts/stayChanges.js';
+import { loadRoom } from '../places/rooms.js';
 import { openTurnover, withdrawTurnover } from '../turnover.js';
 import { withdrawExtension } from './closing.js';
 import { lockOpenStay, recordStayChange } from './records.js';
@@ -17,9 +18,21 @@ async function followWithTurnover(call, before, stay) {
   else if (before.end < call.today) await withdrawTurnover(call, stay);
 }
 
+/** Once a stay has ended, its room may be archived or pass to another company. It must not then get the code again. */
+async function refuseLostRoom(call, { roomId, userId, companyId }) {
+  const room = await call.db
+    .selectFrom('rooms')
+    .select('contractCompanyId')
+    .where('id', '=', roomId)
+    .executeTakeFirst();
+  if (userId && companyId && companyId !== room.contractCompanyId) throw new Refusal('contract_ended');
+  if (!(await loadRoom(call, roomId)).isBookable) throw new Refusal('room_archived');
+}
+
 /** Gives a locked stay other dates, with all that follows from it but telling the resident. */
 export async function redateStay(call, before, { start = before.start, end }, kind = 'dates') {
   const stay = { ...before, start, end };
+  if (before.end < call.today && end > before.end) await refuseLostRoom(call, stay);
   await refuseOverlap(call, stay);
   await updateRow(call.db, 'stays', stay.id, { start, end });
   await recordStayChange(call, stay, kind, { start, end, oldStart: before.start, oldEnd: before.end });

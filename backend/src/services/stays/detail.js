@@ -3,6 +3,7 @@ import { unindexed } from '../../database/rows.js';
 import { visiblePeople } from '../../policies/people.js';
 import { visibleStays } from '../../policies/stays.js';
 import { withInvites } from '../invites/states.js';
+import { loadRoom } from '../places/rooms.js';
 import { readinessOf } from '../portfolio/readiness.js';
 import { loadStay, staysWithNames, withStatus } from './records.js';
 
@@ -47,6 +48,7 @@ export async function loadStayDetail(call, { id }) {
 
 /** A room's stays, the latest first. */
 export async function listRoomStays(call, { id, ...page }) {
+  await loadRoom(call, id);
   const stays = staysWithNames(call.db)
     .where('stays.roomId', '=', id)
     .where(unindexed(visibleStays(call.user)));
