@@ -21,19 +21,25 @@ export async function startBrowser(url) {
   const browser = await launchBrowser();
   const faults = [];
 
+  /** `device` holds Playwright's context options, such as `...LAPTOP` and `locale`. */
+  async function newDevice(device) {
+    const context = await browser.newContext({
+      ...PHONE,
+      locale: 'en-GB',
+      timezoneId: 'Europe/Copenhagen',
+      baseURL: url,
+      ...device,
+    });
+    context.setDefaultTimeout(PATIENCE);
+    await watchForFaults(context, url, (fault) => faults.push(fault));
+    return context;
+  }
+
   return {
-    /** A new device showing `path`. `device` holds Playwright's context options, such as `...LAPTOP` and `locale`. */
+    newDevice,
+    /** A new device showing `path`. */
     async visit(path, device) {
-      const context = await browser.newContext({
-        ...PHONE,
-        locale: 'en-GB',
-        timezoneId: 'Europe/Copenhagen',
-        baseURL: url,
-        ...device,
-      });
-      context.setDefaultTimeout(PATIENCE);
-      await watchForFaults(context, url, (fault) => faults.push(fault));
-      const page = await context.newPage();
+      const page = await (await newDevice(device)).newPage();
       await page.goto(`/app${path}`);
       return page;
     },
