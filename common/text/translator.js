@@ -6,7 +6,9 @@ const PLURAL_RULES = { da, de, en, it, pl, ro };
 
 /** `t(key, params)` for one language's texts. `count` picks the plural form. */
 export function createTranslator(language, texts) {
-  const i18n = new I18n({ [language]: texts }, { locale: language });
+  const i18n = new I18n({}, { locale: language });
+  // The constructor would copy every text, which is felt at a slow phone's start.
+  i18n.translations[language] = texts;
   i18n.pluralization.register(language, withPluralRule({ pluralizer: PLURAL_RULES[language] }));
   // One pass, so that a user's text that looks like a placeholder stays text.
   i18n.interpolate = (_, text, params) => text.replace(/%\{(\w+)\}/g, (__, param) => params[param] ?? '');

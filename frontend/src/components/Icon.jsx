@@ -1,5 +1,5 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
 import { useTheme } from '../contexts/ThemeContext';
+import { MaterialDesignIcons } from '../platform/fonts';
 
 /**
  * Decoration: the text beside it carries the meaning.

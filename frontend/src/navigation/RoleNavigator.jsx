@@ -4,10 +4,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { clearInitialURL } from 'expo-linking';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { enableScreens } from 'react-native-screens';
 import { useIsWide } from '../components';
 import { PushNotices } from '../features/updates';
+import { GestureRoot } from '../platform/GestureRoot';
 import { refreshOnScreenFocus } from '../services/staySynced';
 import { Container } from './Container';
 import { signedInLinking, TABS } from './links';
@@ -53,8 +53,8 @@ const RoleTabs = memo(function RoleTabs({ routes }) {
       screenLayout={tabScreenLayout}
       tabBar={(bar) => !isWide && <TabBar {...routes} {...bar} />}
     >
-      {routes.tabs.map(({ name, component }) => (
-        <Tabs.Screen key={name} name={name} component={component} />
+      {routes.tabs.map(({ name, getComponent }) => (
+        <Tabs.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Tabs.Navigator>
   );
@@ -64,7 +64,7 @@ export function RoleNavigator({ role }) {
   const routes = useMemo(() => routesOf(role), [role]);
   const linking = useMemo(() => signedInLinking(routes), [routes]);
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <Container linking={linking} onReady={clearInitialURL} onStateChange={refreshOnScreenFocus}>
         <Stack.Navigator
           screenOptions={NO_HEADER}
@@ -72,11 +72,11 @@ export function RoleNavigator({ role }) {
           layout={(stack) => <Shell routes={routes} {...stack} />}
         >
           <Stack.Screen name={TABS}>{() => <RoleTabs routes={routes} />}</Stack.Screen>
-          {routes.pushed.map(({ name, component, options }) => (
+          {routes.pushed.map(({ name, getComponent, options }) => (
             <Stack.Screen
               key={name}
               name={name}
-              component={component}
+              getComponent={getComponent}
               options={options}
               layout={pushedScreenLayout}
             />
@@ -85,7 +85,7 @@ export function RoleNavigator({ role }) {
         {/* After the navigator, which must be ready when a notification has started the app. */}
         <PushNotices />
       </Container>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -25,8 +25,8 @@ function SignedOut({ keepsDestination }) {
   return (
     <Container linking={linking}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {authRoutes.map(({ name, component }) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {authRoutes.map(({ name, getComponent }) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
     </Container>

@@ -1,16 +1,26 @@
-import { FontDisplay, useFonts } from 'expo-font';
+import { useEffect } from 'react';
+
+// Without the library's own loading, which would check for the font and draw again in every single icon.
+export { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 
 export const fontFamily = (name) => `${name}, system-ui, sans-serif`;
 
-const swapped = (uri) => ({ uri, display: FontDisplay.SWAP });
+function addFont(family, url, display = 'swap') {
+  const font = new FontFace(family, `url("${url}")`, { display });
+  document.fonts.add(font);
+  // The system's font stands in for one that does not arrive.
+  font.load().catch(() => {});
+}
 
-/** A browser swaps each font in as it arrives, so nothing waits. */
+/** A browser swaps each font in as it arrives, so nothing waits and nothing is drawn again. */
 export function useFontsReady() {
-  useFonts({
-    'Inter-Regular': swapped(require('../../assets/fonts/Inter-Regular.woff2')),
-    'Inter-Medium': swapped(require('../../assets/fonts/Inter-Medium.woff2')),
-    'Inter-SemiBold': swapped(require('../../assets/fonts/Inter-SemiBold.woff2')),
-    'Inter-Bold': swapped(require('../../assets/fonts/Inter-Bold.woff2')),
-  });
+  useEffect(() => {
+    addFont('Inter-Regular', require('../../assets/fonts/Inter-Regular.woff2'));
+    addFont('Inter-Medium', require('../../assets/fonts/Inter-Medium.woff2'));
+    addFont('Inter-SemiBold', require('../../assets/fonts/Inter-SemiBold.woff2'));
+    addFont('Inter-Bold', require('../../assets/fonts/Inter-Bold.woff2'));
+    const icons = require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+    addFont('MaterialDesignIcons', icons, 'block');
+  }, []);
   return true;
 }

@@ -6,16 +6,16 @@ import { PersonScreen } from './screens/PersonScreen';
 import { PropertiesScreen, PropertyScreen } from './screens/PropertyScreens';
 import { RoomSettingsScreen } from './screens/RoomSettingsScreen';
 
-const forStaff = (name, path, component) => ({ name, path, component, roles: ['staff'] });
+const forStaff = (name, path, getComponent) => ({ name, path, getComponent, roles: ['staff'] });
 
 export default [
-  forStaff('More', 'more', MoreScreen),
-  forStaff('AdminProperties', 'admin/properties', PropertiesScreen),
-  forStaff('AdminProperty', 'admin/properties/:propertyId', PropertyScreen),
-  forStaff('AdminRoom', 'admin/rooms/:roomId', RoomSettingsScreen),
-  forStaff('AdminCompanies', 'admin/companies', CompaniesScreen),
-  forStaff('AdminCompany', 'admin/companies/:companyId', CompanyScreen),
-  forStaff('AdminAccounts', 'admin/people', AccountsScreen),
-  forStaff('AdminPerson', 'admin/people/:userId', PersonScreen),
-  forStaff('FailedMail', 'admin/mail', FailedMailScreen),
+  forStaff('More', 'more', () => MoreScreen),
+  forStaff('AdminProperties', 'admin/properties', () => PropertiesScreen),
+  forStaff('AdminProperty', 'admin/properties/:propertyId', () => PropertyScreen),
+  forStaff('AdminRoom', 'admin/rooms/:roomId', () => RoomSettingsScreen),
+  forStaff('AdminCompanies', 'admin/companies', () => CompaniesScreen),
+  forStaff('AdminCompany', 'admin/companies/:companyId', () => CompanyScreen),
+  forStaff('AdminAccounts', 'admin/people', () => AccountsScreen),
+  forStaff('AdminPerson', 'admin/people/:userId', () => PersonScreen),
+  forStaff('FailedMail', 'admin/mail', () => FailedMailScreen),
 ];

@@ -1,3 +1,3 @@
 import { SignInScreen } from './screens/SignInScreen';
 
-export default [{ name: 'SignIn', path: 'sign-in', roles: [], component: SignInScreen }];
+export default [{ name: 'SignIn', path: 'sign-in', roles: [], getComponent: () => SignInScreen }];

@@ -8,11 +8,16 @@ import { TemplatesScreen } from './screens/TemplatesScreen';
 const roles = ['staff'];
 
 export default [
-  { name: 'ReferenceCoverage', path: 'reference', roles, component: ReferenceCoverageScreen },
-  { name: 'ReferenceCapture', path: 'rooms/:roomId/reference', roles, component: ReferenceCaptureScreen },
-  { name: 'RoomChecklist', path: 'rooms/:roomId/checklist', roles, component: RoomChecklistScreen },
-  { name: 'Templates', path: 'templates', roles, component: TemplatesScreen },
-  { name: 'NewTemplate', path: 'templates/new', roles, component: TemplateScreen },
-  { name: 'Template', path: 'templates/:id', roles, component: TemplateScreen },
-  { name: 'ApplyTemplate', path: 'templates/:id/apply', roles, component: ApplyTemplateScreen },
+  { name: 'ReferenceCoverage', path: 'reference', roles, getComponent: () => ReferenceCoverageScreen },
+  {
+    name: 'ReferenceCapture',
+    path: 'rooms/:roomId/reference',
+    roles,
+    getComponent: () => ReferenceCaptureScreen,
+  },
+  { name: 'RoomChecklist', path: 'rooms/:roomId/checklist', roles, getComponent: () => RoomChecklistScreen },
+  { name: 'Templates', path: 'templates', roles, getComponent: () => TemplatesScreen },
+  { name: 'NewTemplate', path: 'templates/new', roles, getComponent: () => TemplateScreen },
+  { name: 'Template', path: 'templates/:id', roles, getComponent: () => TemplateScreen },
+  { name: 'ApplyTemplate', path: 'templates/:id/apply', roles, getComponent: () => ApplyTemplateScreen },
 ];

@@ -4,19 +4,19 @@ import { DocumentsScreen } from './screens/DocumentsScreen';
 import { ManageDocumentsScreen } from './screens/ManageDocumentsScreen';
 import { NewDocumentScreen, NewTranslationScreen, NewVersionScreen } from './screens/PublishingScreens';
 
-const forResidents = (name, path, component) => ({ name, path, component, roles: ['resident'] });
-const forStaff = (name, path, component) => ({ name, path, component, roles: ['staff'] });
+const forResidents = (name, path, getComponent) => ({ name, path, getComponent, roles: ['resident'] });
+const forStaff = (name, path, getComponent) => ({ name, path, getComponent, roles: ['staff'] });
 
 export default [
-  forResidents('Documents', 'documents', DocumentsScreen),
+  forResidents('Documents', 'documents', () => DocumentsScreen),
   {
-    ...forResidents('Document', 'documents/:id', DocumentScreen),
+    ...forResidents('Document', 'documents/:id', () => DocumentScreen),
     // From iOS 26 a swipe anywhere goes back, and a signature is such a swipe.
     options: { fullScreenGestureEnabled: false },
   },
-  forStaff('ManageDocuments', 'admin/documents', ManageDocumentsScreen),
-  forStaff('NewDocument', 'admin/documents/new', NewDocumentScreen),
-  forStaff('DocumentOverview', 'admin/documents/:id', DocumentOverviewScreen),
-  forStaff('NewVersion', 'admin/documents/:id/version', NewVersionScreen),
-  forStaff('NewTranslation', 'admin/documents/:id/translation', NewTranslationScreen),
+  forStaff('ManageDocuments', 'admin/documents', () => ManageDocumentsScreen),
+  forStaff('NewDocument', 'admin/documents/new', () => NewDocumentScreen),
+  forStaff('DocumentOverview', 'admin/documents/:id', () => DocumentOverviewScreen),
+  forStaff('NewVersion', 'admin/documents/:id/version', () => NewVersionScreen),
+  forStaff('NewTranslation', 'admin/documents/:id/translation', () => NewTranslationScreen),
 ];

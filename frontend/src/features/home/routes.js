@@ -4,13 +4,18 @@ import { HomeScreen } from './screens/HomeScreen';
 import { PropertyFactsScreen } from './screens/PropertyFactsScreen';
 
 export default [
-  { name: 'Home', path: 'home', roles: ['resident'], component: HomeScreen },
-  { name: 'CantGetIn', path: 'stays/:stayId/help', roles: ['resident'], component: CantGetInScreen },
-  { name: 'AskToExtend', path: 'stays/:stayId/extend', roles: ['resident'], component: AskToExtendScreen },
+  { name: 'Home', path: 'home', roles: ['resident'], getComponent: () => HomeScreen },
+  { name: 'CantGetIn', path: 'stays/:stayId/help', roles: ['resident'], getComponent: () => CantGetInScreen },
+  {
+    name: 'AskToExtend',
+    path: 'stays/:stayId/extend',
+    roles: ['resident'],
+    getComponent: () => AskToExtendScreen,
+  },
   {
     name: 'PropertyFacts',
     path: 'properties/:propertyId/facts',
     roles: ['staff'],
-    component: PropertyFactsScreen,
+    getComponent: () => PropertyFactsScreen,
   },
 ];

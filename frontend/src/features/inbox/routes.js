@@ -8,8 +8,8 @@ export default [
     name: 'Inbox',
     path: 'inbox',
     roles: ['company', 'staff'],
-    component: InboxScreen,
+    getComponent: () => InboxScreen,
     useBadge: useUnreadInbox,
   },
-  { name: 'Case', path: 'cases/:id', roles: ROLES, component: CaseScreen },
+  { name: 'Case', path: 'cases/:id', roles: ROLES, getComponent: () => CaseScreen },
 ];

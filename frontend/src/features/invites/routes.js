@@ -5,7 +5,12 @@ import { InviteScreen } from './screens/InviteScreen';
 const roles = ['company', 'staff'];
 
 export default [
-  { name: 'Invite', path: 'invite', roles, component: InviteScreen },
-  { name: 'InviteCrew', path: 'invite-crew', roles, component: InviteCrewScreen },
-  { name: 'ImportRooms', path: 'admin/import-rooms', roles: ['staff'], component: ImportRoomsScreen },
+  { name: 'Invite', path: 'invite', roles, getComponent: () => InviteScreen },
+  { name: 'InviteCrew', path: 'invite-crew', roles, getComponent: () => InviteCrewScreen },
+  {
+    name: 'ImportRooms',
+    path: 'admin/import-rooms',
+    roles: ['staff'],
+    getComponent: () => ImportRoomsScreen,
+  },
 ];

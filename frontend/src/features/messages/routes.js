@@ -7,15 +7,15 @@ export default [
     name: 'Messages',
     path: 'messages',
     roles: ['resident'],
-    component: MessagesScreen,
+    getComponent: () => MessagesScreen,
     useBadge: useUnreadMessages,
   },
   {
     name: 'Threads',
     path: 'threads',
     roles: ['staff'],
-    component: ThreadsScreen,
+    getComponent: () => ThreadsScreen,
     useBadge: useUnreadMessages,
   },
-  { name: 'Thread', path: 'threads/:userId', roles: ['staff'], component: ThreadScreen },
+  { name: 'Thread', path: 'threads/:userId', roles: ['staff'], getComponent: () => ThreadScreen },
 ];

@@ -6,9 +6,9 @@ import { RoomScreen } from './screens/RoomScreen';
 const roles = ['company', 'staff'];
 
 export default [
-  { name: 'Portfolio', path: 'portfolio', roles, component: PortfolioScreen },
-  { name: 'PortfolioProperty', path: 'portfolio/:propertyId', roles, component: PortfolioScreen },
-  { name: 'Arrivals', path: 'arrivals', roles, component: ArrivalsScreen },
-  { name: 'Room', path: 'rooms/:roomId', roles, component: RoomScreen },
-  { name: 'People', path: 'people', roles, component: PeopleScreen },
+  { name: 'Portfolio', path: 'portfolio', roles, getComponent: () => PortfolioScreen },
+  { name: 'PortfolioProperty', path: 'portfolio/:propertyId', roles, getComponent: () => PortfolioScreen },
+  { name: 'Arrivals', path: 'arrivals', roles, getComponent: () => ArrivalsScreen },
+  { name: 'Room', path: 'rooms/:roomId', roles, getComponent: () => RoomScreen },
+  { name: 'People', path: 'people', roles, getComponent: () => PeopleScreen },
 ];

@@ -4,7 +4,7 @@ import { ReportsScreen } from './screens/ReportsScreen';
 import { RequestServiceScreen } from './screens/RequestServiceScreen';
 
 export default [
-  { name: 'Reports', path: 'reports', roles: ['resident'], component: ReportsScreen },
-  { name: 'ReportDefect', path: 'report', roles: ROLES, component: ReportDefectScreen },
-  { name: 'RequestService', path: 'request', roles: ROLES, component: RequestServiceScreen },
+  { name: 'Reports', path: 'reports', roles: ['resident'], getComponent: () => ReportsScreen },
+  { name: 'ReportDefect', path: 'report', roles: ROLES, getComponent: () => ReportDefectScreen },
+  { name: 'RequestService', path: 'request', roles: ROLES, getComponent: () => RequestServiceScreen },
 ];

@@ -3,6 +3,6 @@ import { OutboxScreen } from './screens/OutboxScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
 
 export default [
-  { name: 'Settings', path: 'settings', roles: ROLES, component: SettingsScreen },
-  { name: 'Outbox', path: 'outbox', roles: ROLES, component: OutboxScreen },
+  { name: 'Settings', path: 'settings', roles: ROLES, getComponent: () => SettingsScreen },
+  { name: 'Outbox', path: 'outbox', roles: ROLES, getComponent: () => OutboxScreen },
 ];

@@ -1,3 +1,5 @@
 import { StayScreen } from './screens/StayScreen';
 
-export default [{ name: 'Stay', path: 'stays/:stayId', roles: ['company', 'staff'], component: StayScreen }];
+export default [
+  { name: 'Stay', path: 'stays/:stayId', roles: ['company', 'staff'], getComponent: () => StayScreen },
+];

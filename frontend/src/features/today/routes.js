@@ -7,13 +7,13 @@ const roles = ['staff'];
 const validDate = (text) => date.safeParse(text).data;
 
 export default [
-  { name: 'Today', path: 'today', roles, component: TodayScreen },
-  { name: 'Clock', path: 'clock', roles, component: ClockScreen },
+  { name: 'Today', path: 'today', roles, getComponent: () => TodayScreen },
+  { name: 'Clock', path: 'clock', roles, getComponent: () => ClockScreen },
   {
     name: 'TimeEntries',
     path: 'time',
     roles,
-    component: TimeEntriesScreen,
+    getComponent: () => TimeEntriesScreen,
     parse: { from: validDate, to: validDate },
   },
 ];
