@@ -153,6 +153,9 @@ test('erasing waits for the stay to close, then leaves the name and address in n
   }
   await eventually(async () => (await server.runtime.store.get(pictureName(photoKey))) === null);
   assert.equal((await contact.get(`/defects/${defect.id}`)).reporterName, 'Erased person');
+  await contact.patch('/me', { language: 'pl' });
+  assert.equal((await contact.get(`/defects/${defect.id}`)).reporterName, 'Usunięta osoba');
+  assert.match(String(await contact.get('/inbox/export.csv')), /;Usunięta osoba;/);
   await contact.get(`/media/${defect.photoKeys[0]}`);
   await refused(staff.send('PATCH', `/users/${resident.id}`, { deactivated: false }), 409, 'person_erased');
 });

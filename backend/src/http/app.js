@@ -6,6 +6,7 @@ import { LIMITS } from '@tenant-housing/common/rules/limits';
 import Fastify from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { Refusal } from '../errors.js';
+import { wordErasedNamesInReply } from '../erasedName.js';
 import { loadFolder } from '../loadFolder.js';
 import { replyWithError } from './errorReplies.js';
 import { webApp } from './webApp.js';
@@ -58,6 +59,7 @@ export async function buildApp(runtime, { logStream }) {
     });
     done();
   });
+  app.addHook('onSend', wordErasedNamesInReply);
 
   await app.register(multipart);
   await app.register(rateLimit, {

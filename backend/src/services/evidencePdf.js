@@ -1,4 +1,5 @@
 import { fold } from '@tenant-housing/common/text/fold';
+import { wordErasedNames } from '../erasedName.js';
 import { evidenceReport } from '../exports/evidenceReport.js';
 import { photosForPdf } from '../exports/pdf/photosForPdf.js';
 import { renderPdf } from '../exports/pdf/renderPdf.js';
@@ -19,7 +20,7 @@ async function withPhotos(store, report, { t }) {
 /** Made on each request and never stored, so it holds nothing that has since been erased. */
 export async function evidencePdf(call, { id }) {
   const { user, now, store, settings } = call;
-  const evidence = await loadEvidence(call, id);
+  const evidence = await wordErasedNames(await loadEvidence(call, id), user.language);
   const texts = await textsFor(user.language, settings.timeZone);
   const report = {
     ...evidenceReport(evidence, texts, { now, timeZone: settings.timeZone }),

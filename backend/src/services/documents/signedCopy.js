@@ -1,3 +1,4 @@
+import { wordErasedNames } from '../../erasedName.js';
 import { photosForPdf } from '../../exports/pdf/photosForPdf.js';
 import { renderPdf } from '../../exports/pdf/renderPdf.js';
 import { textsFor } from '../../texts.js';
@@ -14,7 +15,8 @@ const signedText = ({ db }, { documentId, documentVersion, language }) =>
 
 /** The version and language that were signed, with the signature under them. The labels are in that language too. */
 export async function signedCopy(call, { id }) {
-  const signature = await loadSignature(call, id);
+  const stored = await loadSignature(call, id);
+  const signature = await wordErasedNames(stored, stored.language);
   const { documentVersion: version, language, imageKey, userName, issuerName, signedAt } = signature;
   const { title, bodyMarkdown, property } = await signedText(call, signature);
   const { timeZone } = call.settings;

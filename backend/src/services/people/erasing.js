@@ -1,10 +1,9 @@
 // The one exception to immutable evidence. Rounds, reports and room photos remain, under "Erased person".
 import { updateRow } from '../../database/rows.js';
+import { ERASED_NAME } from '../../erasedName.js';
 import { Refusal } from '../../errors.js';
 import { pictureName, thumbnailName } from '../../media/store.js';
 import { announcePerson, deactivate, lockPerson, openStaysOf } from './changes.js';
-
-export const ERASED_NAME = 'Erased person';
 
 /** Message photos, signatures and unused uploads. A picture that another record also shows stays with that. */
 async function removePrivatePhotos({ db, afterCommit }, userId) {
