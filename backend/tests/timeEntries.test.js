@@ -34,6 +34,18 @@ test('starting on one property ends the running entry at the time of the tap', a
   ]);
 });
 
+test('the total follows the filters, and leaves out the running entry', async () => {
+  const worker = await server.addStaff();
+  await start(worker, north, '08:00');
+  await start(worker, south, '09:30');
+  await start(worker, north, '10:15');
+  const total = async (filter) =>
+    (await worker.get(`/time-entries/total?staffId=${worker.id}&${filter}`)).minutes;
+  assert.equal(await total('from=2030-03-04&to=2030-03-04'), 135);
+  assert.equal(await total(`propertyId=${north.id}`), 90);
+  assert.equal(await total('from=2030-03-05'), 0);
+});
+
 test('taps that arrive late take their place in the day', async () => {
   const worker = await server.addStaff();
   await start(worker, south, '11:00');

@@ -14,8 +14,9 @@ import {
   loadEntry,
   startClock,
   stopClock,
+  totalTime,
 } from '../services/timeEntries.js';
-import { listOf, maybeText, pageQuery, stored, text } from './replies/parts.js';
+import { count, listOf, maybeText, pageQuery, stored, text } from './replies/parts.js';
 
 const roles = ['staff'];
 
@@ -63,6 +64,13 @@ export default [
     query: pageQuery.extend(entryFilters.shape),
     reply: listOf(entryReply),
     load: listEntries,
+  }),
+  read('GET /time-entries/total', {
+    summary: 'Add up the finished entries that the same filters list',
+    roles,
+    query: entryFilters,
+    reply: z.object({ minutes: count }),
+    load: totalTime,
   }),
   download('GET /time-entries.csv', {
     summary: 'Export the time entries that the same filters list',

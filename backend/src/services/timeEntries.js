@@ -116,13 +116,33 @@ const entriesWithNames = (db) =>
 export const loadEntry = async ({ db }, id) =>
   found(await entriesWithNames(db).where('timeEntries.id', '=', id).executeTakeFirst());
 
-export function listEntries({ db, settings: { timeZone } }, { staffId, propertyId, from, to, ...page }) {
-  let entries = entriesWithNames(db);
+function narrowed(all, timeZone, { staffId, propertyId, from, to }) {
+  let entries = all;
   if (staffId) entries = entries.where('staffId', '=', staffId);
   if (propertyId) entries = entries.where('propertyId', '=', propertyId);
   if (from) entries = entries.where('startedAt', '>=', startOfDay(timeZone, from));
   if (to) entries = entries.where('startedAt', '<', endOfDay(timeZone, to));
-  return pageOf(entries, page, { startedAt: 'timeEntries.startedAt', id: 'timeEntries.id' }, 'desc');
+  return entries;
+}
+
+export function listEntries({ db, settings }, { limit, after, ...filters }) {
+  const entries = narrowed(entriesWithNames(db), settings.timeZone, filters);
+  return pageOf(
+    entries,
+    { limit, after },
+    { startedAt: 'timeEntries.startedAt', id: 'timeEntries.id' },
+    'desc',
+  );
+}
+
+/** Like the export, it leaves out what is still running. */
+export async function totalTime({ db, settings }, filters) {
+  const ended = db
+    .selectFrom('timeEntries')
+    .select(['startedAt', 'endedAt'])
+    .where('endedAt', 'is not', null);
+  const entries = await narrowed(ended, settings.timeZone, filters).execute();
+  return { minutes: entries.reduce((sum, entry) => sum + minutesOf(entry), 0) };
 }
 
 const CSV_COLUMNS = ['person', 'property', 'start', 'end', 'minutes', 'correctedAt'];

@@ -10,6 +10,8 @@ import { useWrite } from './useWrite';
 
 export const useTimeEntries = (filters) => usePagedList('/time-entries', filters);
 
+export const useTotalTime = (filters) => useResource('/time-entries/total', filters);
+
 export const useCorrectEntry = (id) =>
   useWrite((data) => ({ method: 'patch', url: `/time-entries/${id}`, data }));
 

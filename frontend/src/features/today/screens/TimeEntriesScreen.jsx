@@ -7,6 +7,7 @@ import { CorrectionDialog } from '../components/CorrectionDialog';
 import { EntryFilters } from '../components/EntryFilters';
 import { EntryRow } from '../components/EntryRow';
 import { GroupedList } from '../components/GroupedList';
+import { TotalTime } from '../components/TotalTime';
 
 export function TimeEntriesScreen({ route, navigation }) {
   const { t, format, language, errorText } = useText();
@@ -32,13 +33,16 @@ export function TimeEntriesScreen({ route, navigation }) {
       top={<EntryFilters filters={filters} onChange={navigation.setParams} />}
       footer={
         query.items.length > 0 && (
-          <Button
-            variant="outline"
-            icon="tray-arrow-down"
-            label={t('today.entries.export')}
-            busy={isExporting}
-            onPress={exportEntries}
-          />
+          <>
+            <TotalTime filters={filters} />
+            <Button
+              variant="outline"
+              icon="tray-arrow-down"
+              label={t('today.entries.export')}
+              busy={isExporting}
+              onPress={exportEntries}
+            />
+          </>
         )
       }
     >

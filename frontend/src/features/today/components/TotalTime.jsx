@@ -1,0 +1,21 @@
+import { Row, Text } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { useTotalTime } from '../../../services/timeEntries';
+import { useToday } from '../../../services/useToday';
+import { durationText } from '../durations';
+
+/** The sum for the chosen period, or with none for this month. */
+export function TotalTime({ filters }) {
+  const { t } = useText();
+  const firstOfMonth = `${useToday().slice(0, 7)}-01`;
+  const hasPeriod = Boolean(filters.from || filters.to);
+  const { data } = useTotalTime(hasPeriod ? filters : { ...filters, from: firstOfMonth });
+  return (
+    <Row justify="space-between" wrap>
+      <Text variant="secondary">
+        {hasPeriod ? t('today.entries.periodTotal') : t('today.entries.monthTotal')}
+      </Text>
+      <Text variant="section">{data ? durationText(t, data.minutes) : '…'}</Text>
+    </Row>
+  );
+}
