@@ -65,6 +65,18 @@ test('staff skip forward, close with a photo, and reopen only with a comment', a
   assert.deepEqual([status, scheduledDate], ['in_progress', server.day(2)]);
 });
 
+test('starting a job that is nobody’s puts it on one’s Today, and takes none from a colleague', async () => {
+  const { resident } = await server.addCrew();
+  const [free, taken] = [await server.addDefect(resident), await server.addDefect(resident)];
+  const [worker, colleague] = [await server.addStaff(), await server.addStaff()];
+  await colleague.post(`/defects/${taken.id}/events`, { to: 'in_progress' });
+  for (const { id } of [free, taken]) await worker.post(`/defects/${id}/events`, { to: 'in_progress' });
+
+  const jobsOf = async (person) =>
+    (await person.get('/today')).items.filter(({ group }) => group === 'mine').map(({ id }) => id);
+  assert.deepEqual([await jobsOf(worker), await jobsOf(colleague)], [[free.id], [taken.id]]);
+});
+
 test('a request is scheduled and done, or cancelled by its reporter but not by their contact', async () => {
   const { resident, contact, room } = await server.addCrew();
   const eventsOfNewRequest = async () =>

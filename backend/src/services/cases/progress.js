@@ -17,11 +17,21 @@ function checkMove({ user }, record, { to, comment }) {
   if (record.status === 'resolved' && !comment) throw invalidField('comment', 'required');
 }
 
+/** Whoever starts a job that is nobody's has it, so that it is on their Today and the reporter sees who is on it. */
+function plannedBy({ user }, record, { to, scheduledDate }) {
+  if (user.role !== 'staff') return {};
+  return {
+    ...(scheduledDate && { scheduledDate }),
+    ...(to === 'in_progress' && !record.assigneeId && { assigneeId: user.id }),
+  };
+}
+
 /** A new status, a comment, photos, or any of them together. */
 export async function addCaseEvent(call, type, { id, to, comment, photoKeys, scheduledDate }) {
   const record = await lockCase(call, id, type);
-  const changes = scheduledDate && call.user.role === 'staff' ? { scheduledDate } : undefined;
-  if (!to && !comment && !changes && photoKeys.length === 0) throw invalidField('comment', 'required');
+  const changes = plannedBy(call, record, { to, scheduledDate });
+  if (!to && !comment && !changes.scheduledDate && photoKeys.length === 0)
+    throw invalidField('comment', 'required');
   if (to && to !== record.status) checkMove(call, record, { to, comment });
   else if (to && call.user.role !== 'staff' && to !== 'cancelled') throw new Refusal('forbidden');
 

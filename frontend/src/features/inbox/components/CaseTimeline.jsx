@@ -6,7 +6,7 @@ import { STATUS_LOOKS } from '../caseLooks';
 import { CasePhotos } from './CasePhotos';
 
 function happening({ from, to, assigns, assigneeName, scheduledDate, comment, photoKeys }, { t, format }) {
-  if (assigns) {
+  if (assigns && from === to) {
     const title = assigneeName
       ? t('inbox.events.assigned', { name: assigneeName })
       : t('inbox.events.unassigned');
