@@ -83,14 +83,15 @@ test('each state of a stay has its card and its next step', async (t) => {
 });
 
 test('during a room change each room has its own code', async (t) => {
-  const { resident, company } = await app.addCrew({ end: day(0) });
+  const { resident, company } = await app.addCrew({ end: day(30) });
   const newRoom = await app.addRoom({ company, doorCode: '0071*' });
-  await app.addResident(newRoom, { email: resident.email, start: day(0), end: day(30) });
+  await app.staff.post(`/stays/${resident.stayId}/move`, { roomId: newRoom.id, date: day(0) });
   const page = await open(t, resident, '/home');
 
   await shown(page, 'You have more than one room today').waitFor();
   await revealCode(page, '0071*');
   await revealCode(page, '482916');
+  assert.equal(await button(page, 'Ask to extend').count(), 1);
 });
 
 test('an urgent request says that it has not gone while offline, and arrives once', async (t) => {

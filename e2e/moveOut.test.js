@@ -192,6 +192,8 @@ test('a move-in note stands beside the reference for staff, who inspect and make
   await button(phone, 'Save note').click();
   await shown(phone, '“Already scratched”').waitFor();
   await assertAccessible(phone);
+  await button(phone, 'Done').click();
+  await shown(phone, '1 item').waitFor();
   await answer(items[0], { condition: 'damaged' });
   await submit();
 

@@ -20,7 +20,10 @@ export function pendingItems(stays, others, { today, now }) {
       .filter((stay) => phases.includes(stayPhase(stay, today)))
       .map(({ id }) => ({ type: 'move_out', stayId: id }));
   const moveIns = stays
-    .filter((stay) => !stay.moveOutStatus && today <= stay.end && isMoveInCheckOpen(stay, now))
+    .filter(
+      (stay) =>
+        !stay.isRoomChecked && !stay.moveOutStatus && today <= stay.end && isMoveInCheckOpen(stay, now),
+    )
     .map(({ id }) => ({ type: 'move_in', stayId: id }));
 
   return [

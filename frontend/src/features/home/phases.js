@@ -21,7 +21,12 @@ const CARDS = {
     tone: 'green',
     icon: 'hand-wave-outline',
     detail: t('home.phases.firstDay.detail'),
-    step: { label: t('home.phases.firstDay.action'), screen: 'MoveInCheck', stayId: stay.id },
+    step: {
+      label: t('home.phases.firstDay.action'),
+      screen: 'MoveInCheck',
+      stayId: stay.id,
+      isQuiet: stay.isRoomChecked,
+    },
   }),
   moveOutOpen: (text, stay) => ({
     tone: 'blue',

@@ -1,5 +1,6 @@
 import { pendingItems, stayPhase } from '@tenant-housing/common/rules/home';
 import { isDoorCodeWindowOpen } from '@tenant-housing/common/rules/stays';
+import { useCheckedRooms } from '../../services/checkedRooms';
 import { serverNow } from '../../services/serverClock';
 import { useWaiting } from '../../services/useOutbox';
 import { useToday } from '../../services/useToday';
@@ -8,6 +9,7 @@ import { useToday } from '../../services/useToday';
 export function useHomeView(query) {
   // A clock that was set back must not undo an arrival day that the server has confirmed.
   const today = [useToday(), query.data.today].sort().at(-1);
+  const { isChecked } = useCheckedRooms();
   const waiting = useWaiting(['signature', 'moveOutSubmit'], query).filter(
     ({ state }) => state !== 'attention',
   );
@@ -17,9 +19,17 @@ export function useHomeView(query) {
   const stays = query.data.stays.map((stored) => {
     const submit = waiting.find(({ payload }) => payload.stayId === stored.id);
     const stay = submit ? { ...stored, moveOutStatus: 'submitted' } : stored;
+    const movesOn = query.data.stays.some((next) => next.previousStayId === stay.id && !next.closedAt);
     const phase = stayPhase(stay, today);
     const isQueued = phase === 'submitted' && submit && submit.state !== 'sent';
-    return { ...stay, today, phase: isQueued ? 'queued' : phase, hasCode: isDoorCodeWindowOpen(stay, today) };
+    return {
+      ...stay,
+      today,
+      movesOn,
+      isRoomChecked: isChecked(stay.id),
+      phase: isQueued ? 'queued' : phase,
+      hasCode: isDoorCodeWindowOpen(stay, today),
+    };
   });
 
   // Since the reply, a midnight may have ended one stay and begun the next.

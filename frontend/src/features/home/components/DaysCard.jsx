@@ -35,7 +35,8 @@ export function ExtensionNews({ stay }) {
 export function AskToExtendButton({ stay, ...props }) {
   const { t } = useText();
   const navigation = useNavigation();
-  if (stay.extension?.status === 'new') return null;
+  // After a room change, it is the new room that can be kept longer.
+  if (stay.movesOn || stay.extension?.status === 'new') return null;
   return (
     <Button
       variant="text"

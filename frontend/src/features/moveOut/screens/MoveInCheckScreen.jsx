@@ -15,6 +15,7 @@ import {
 } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
+import { useCheckedRooms } from '../../../services/checkedRooms';
 import { serverNow } from '../../../services/serverClock';
 import { useToday } from '../../../services/useToday';
 import { ItemViewer } from '../components/ItemViewer';
@@ -72,12 +73,18 @@ function MoveInCheck({ moveOut: { stayId, stay, items, moveInNotes }, navigation
       { ...stay, firstOpenedAt: stay.firstOpenedAt ?? serverNow().toISOString() },
       serverNow(),
     );
+  const { markChecked } = useCheckedRooms();
+
+  function finish() {
+    if (isOpen) markChecked(stayId);
+    navigation.goBack();
+  }
 
   return (
     <Screen
       title={t('moveOut.moveIn.title')}
       subtitle={place(stay)}
-      footer={<Button size="large" label={t('moveOut.moveIn.done')} onPress={() => navigation.goBack()} />}
+      footer={<Button size="large" label={t('moveOut.moveIn.done')} onPress={finish} />}
     >
       {items.length === 0 ? (
         <EmptyState icon="clipboard-text-off-outline" title={t('moveOut.checklist.empty')} />
