@@ -1,2 +1,2 @@
-export { SERVICE_ICONS } from './caseLooks';
+export { iconOf, SERVICE_ICONS, STATUS_LOOKS } from './caseLooks';
 export { CaseRow } from './components/CaseRow';

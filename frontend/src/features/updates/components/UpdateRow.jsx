@@ -1,22 +1,17 @@
 import { useLinkTo } from '@react-navigation/native';
 import { ListRow, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-
-const CASE_LOOKS = {
-  defect: { icon: 'wrench-outline', tone: 'red' },
-  request: { icon: 'broom', tone: 'blue' },
-  move_out: { icon: 'logout', tone: 'amber' },
-  extension: { icon: 'calendar-plus', tone: 'purple' },
-  door_code: { icon: 'key-outline', tone: 'green' },
-};
+import { iconOf, STATUS_LOOKS } from '../../inbox';
 
 function describe({ text, params }, { t, format }) {
   if (text !== 'updates.case') {
-    return { icon: 'bell-outline', tone: 'green', title: t(`${text}.title`, format.params(params)) };
+    const worded = (part) => t(`${text}.${part}`, format.params(params));
+    return { icon: 'bell-outline', tone: 'green', title: worded('title'), subtitle: worded('body') };
   }
   const { type, status, summary, place } = params;
   return {
-    ...CASE_LOOKS[type],
+    icon: iconOf(params),
+    tone: STATUS_LOOKS[status].tone,
     title: `${t(`updates.types.${type}`)}: ${t(`status.${status}`)}`,
     subtitle: [summary, place].filter(Boolean).join(' · '),
   };
