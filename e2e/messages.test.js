@@ -19,8 +19,11 @@ test('staff write first, and the resident’s answer waits offline with its phot
   await desk.getByRole('button', { name: 'New message' }).first().click();
   await desk.getByRole('dialog').getByRole('searchbox').fill('lukasz');
   await desk.getByRole('button', { name: /Łukasz Wójcik/ }).click();
-  await field(desk).fill('Is this your parcel?');
-  await send(desk);
+  await field(desk).fill('Hello');
+  await field(desk).press('Shift+Enter');
+  await field(desk).pressSequentially('Yours?');
+  assert.equal(await field(desk).inputValue(), 'Hello\nYours?');
+  await field(desk).press('Enter');
   await ticks(desk, 'Sent').waitFor();
   await phone.getByRole('button', { name: 'Messages: 1 waiting' }).click();
   await ticks(desk, 'Read').waitFor();

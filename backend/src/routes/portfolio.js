@@ -8,7 +8,7 @@ import { listPeople } from '../services/portfolio/people.js';
 import { listArrivals } from '../services/portfolio/readiness.js';
 import { listRoomCases, listRooms, loadPortfolioRoom } from '../services/portfolio/rooms.js';
 import { summarize } from '../services/portfolio/summary.js';
-import { listRoomStays } from '../services/stays/detail.js';
+import { listPersonStays, listRoomStays } from '../services/stays/detail.js';
 import { caseRowReply } from './replies/cases.js';
 import { listOf, pageQuery, queryFlag, searchQuery } from './replies/parts.js';
 import {
@@ -67,6 +67,13 @@ export default [
     query: pageQuery,
     reply: listOf(stayReply),
     load: listRoomStays,
+  }),
+  read('GET /portfolio/people/:id/stays', {
+    summary: 'List all of a person’s stays, the latest first',
+    roles: ['staff'],
+    query: pageQuery,
+    reply: listOf(stayReply),
+    load: listPersonStays,
   }),
   read('GET /portfolio/rooms/:id/cases', {
     summary: 'List a room’s reports and move-outs',

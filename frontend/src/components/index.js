@@ -30,6 +30,7 @@ export { Screen } from './Screen';
 export { ScreenChrome } from './ScreenChrome';
 export { SearchBar } from './SearchBar';
 export { SectionHeader } from './SectionHeader';
+export { ShortList } from './ShortList';
 export { Skeleton, SkeletonList } from './Skeleton';
 export { StatTile } from './StatTile';
 export { Text } from './Text';

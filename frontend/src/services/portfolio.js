@@ -15,4 +15,5 @@ export const usePortfolioPeople = (filters) => usePagedList('/portfolio/people',
 export const usePortfolioRoom = (id) =>
   useResource(`/portfolio/rooms/${id}`, undefined, { enabled: Boolean(id) });
 export const useRoomStays = (id) => usePagedList(`/portfolio/rooms/${id}/stays`, A_FEW);
+export const usePersonStays = (id) => usePagedList(`/portfolio/people/${id}/stays`, A_FEW);
 export const useRoomCases = (id) => usePagedList(`/portfolio/rooms/${id}/cases`, A_FEW);

@@ -3,6 +3,7 @@ import { unindexed } from '../../database/rows.js';
 import { visiblePeople } from '../../policies/people.js';
 import { visibleStays } from '../../policies/stays.js';
 import { withInvites } from '../invites/states.js';
+import { loadPerson } from '../people/directory.js';
 import { loadRoom } from '../places/rooms.js';
 import { readinessOf } from '../portfolio/readiness.js';
 import { loadStay, staysWithNames, withStatus } from './records.js';
@@ -46,12 +47,21 @@ export async function loadStayDetail(call, { id }) {
   };
 }
 
-/** A room's stays, the latest first. */
-export async function listRoomStays(call, { id, ...page }) {
-  await loadRoom(call, id);
+/** The latest first. */
+async function listStaysBy(column, call, { id, ...page }) {
   const stays = staysWithNames(call.db)
-    .where('stays.roomId', '=', id)
+    .where(column, '=', id)
     .where(unindexed(visibleStays(call.user)));
   const { items, next } = await pageOf(stays, page, { start: 'stays.start', id: 'stays.id' }, 'desc');
   return { items: items.map((stay) => withStatus(stay, call.today)), next };
+}
+
+export async function listRoomStays(call, input) {
+  await loadRoom(call, input.id);
+  return listStaysBy('stays.roomId', call, input);
+}
+
+export async function listPersonStays(call, input) {
+  await loadPerson(call, input.id);
+  return listStaysBy('stays.userId', call, input);
 }

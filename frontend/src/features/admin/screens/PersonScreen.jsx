@@ -1,9 +1,22 @@
 import { useState } from 'react';
-import { Avatar, Banner, Card, ListCard, ListRow, QueryState, Row, Screen, Text } from '../../../components';
+import {
+  Avatar,
+  Banner,
+  Card,
+  ListCard,
+  ListRow,
+  QueryState,
+  Row,
+  Screen,
+  ShortList,
+  Text,
+} from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useErasePerson, useIssueCode, useRecord, useSaveRecord } from '../../../services/admin';
 import { downloadFile } from '../../../services/downloads';
-import { InvitePill } from '../../stays';
+import { usePersonStays } from '../../../services/portfolio';
+import { useToday } from '../../../services/useToday';
+import { InvitePill, placeName, StayPill } from '../../stays';
 import { ActionRow } from '../components/ActionRow';
 import { EditRow } from '../components/EditRow';
 import { accountState, roleAndCompany } from '../components/PersonRow';
@@ -18,6 +31,27 @@ function HandedCode({ code, expiresAt }) {
       </Text>
       <Text align="center">{t('admin.person.codeHint', { time: format.dayAndTime(expiresAt) })}</Text>
     </Card>
+  );
+}
+
+function Stays({ userId, navigation }) {
+  const { t, format } = useText();
+  const today = useToday();
+  return (
+    <ShortList
+      title={t('portfolio.room.stays')}
+      query={usePersonStays(userId)}
+      none={t('portfolio.people.without.resident')}
+      renderItem={(stay) => (
+        <ListRow
+          key={stay.id}
+          title={placeName(stay)}
+          subtitle={`${format.date(stay.start)} – ${format.date(stay.end)}`}
+          trailing={<StayPill stay={stay} today={today} />}
+          onPress={() => navigation.navigate('Stay', { stayId: stay.id })}
+        />
+      )}
+    />
   );
 }
 
@@ -43,6 +77,7 @@ function Account({ person, navigation }) {
         </ListRow>
       </ListCard>
       {handedCode && !deactivatedAt && <HandedCode {...handedCode} />}
+      {person.role === 'resident' && <Stays userId={id} navigation={navigation} />}
       <ListCard>
         <EditRow dialog={PersonDialog} person={person} />
         {person.role === 'resident' && (

@@ -10,6 +10,7 @@ import { useSession } from '../../../contexts/SessionContext';
 import { DoorCodeForm, ExtensionDecision } from '../../home';
 import { headlineOf } from '../caseLooks';
 import { CaseFacts } from './CaseFacts';
+import { CaseLinks } from './CaseLinks';
 import { CasePhotos } from './CasePhotos';
 import { CasePills } from './CasePills';
 import { CaseRow } from './CaseRow';
@@ -87,6 +88,7 @@ export function CaseActivity({ query, record, onOpen, onDecided }) {
         ) : (
           <CaseFacts record={record} />
         )}
+        <CaseLinks record={record} />
 
         <SectionHeader title={t('inbox.timeline')} />
         <Card>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { isOpenStatus } from '@tenant-housing/common/rules/cases';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -19,6 +20,7 @@ import { CaseActivity } from './CaseActivity';
 export function CaseDetail({ id, onOpen, onDecided }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
+  const navigation = useNavigation();
   const { role } = useSession().user;
   const { column, top } = usePageInsets(true);
   const query = useCase(id);
@@ -55,6 +57,11 @@ export function CaseDetail({ id, onOpen, onDecided }) {
             icon="comment-text-outline"
             selected={!showsReview}
             onPress={() => setShowsReview(false)}
+          />
+          <Chip
+            label={t('stays.title')}
+            icon="bed-outline"
+            onPress={() => navigation.navigate('Stay', { stayId: record.stayId })}
           />
           {role === 'staff' && isOpenStatus(record.status) && (
             <Chip

@@ -28,7 +28,9 @@ import { ADDRESS_REFUSALS, inviteFormInput } from '../inviteForm';
 import { asDate } from '../periods';
 
 // They come from an address, which anyone can mistype.
-const prefilled = ({ roomId, start, end, role, companyId } = {}, isStaff) => ({
+const prefilled = ({ roomId, start, end, role, companyId, name = '', email = '' } = {}, isStaff) => ({
+  name: String(name),
+  email: String(email),
   role: isStaff && ROLES.includes(role) ? role : 'resident',
   companyId: isStaff ? id.safeParse(companyId).data : undefined,
   roomId: id.safeParse(roomId).data,
@@ -46,7 +48,7 @@ export function InviteScreen({ route, navigation }) {
   const wished = prefilled(route.params, isStaff);
   const form = useForm({
     schema: inviteFormInput,
-    initial: { name: '', email: '', language, withRoom: true, ...wished },
+    initial: { language, withRoom: true, ...wished },
     // A draft for another gap in the timeline must not replace the one just chosen.
     draftKey: ['invite', ...Object.values(wished)].join(':'),
   });
@@ -108,7 +110,7 @@ export function InviteScreen({ route, navigation }) {
         {isStaff && (
           <ChoiceGroup
             label={t('crew.invite.role')}
-            options={ROLES.map((value) => ({ value, label: t(`crew.roles.${value}`) }))}
+            options={ROLES.map((value) => ({ value, label: t(`auth.roles.${value}`) }))}
             {...form.field('role')}
           />
         )}

@@ -5,6 +5,7 @@ import { Banner, IconButton, Row, TextField } from '../../../components';
 import { Photo, PickerProblem, usePhotoPicker } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useTheme } from '../../../contexts/ThemeContext';
+import { sendOnEnter } from '../../../platform/enterKey';
 import { enqueue } from '../../../services/outbox';
 import { useForm } from '../../../services/useForm';
 import { TARGET } from '../../../styles/layout';
@@ -25,8 +26,10 @@ export function Composer({ userId, outboxLabel, onQueued }) {
   const picker = usePhotoPicker({ owner: draftKey, onPicked: ([photo]) => form.set({ photoKey: photo }) });
   const { text, photoKey } = form.values;
   const fieldHeight = Math.min(TALLEST_FIELD, Math.max(TARGET, text ? textHeight + FIELD_BORDERS : 0));
+  const maySend = !picker.isBusy && Boolean(text.trim() || photoKey);
 
   async function send() {
+    if (!maySend) return;
     if (await form.submit((message) => enqueue('message', message, { label: outboxLabel }))) onQueued();
   }
 
@@ -56,6 +59,7 @@ export function Composer({ userId, outboxLabel, onQueued }) {
           label={t('messages.message')}
           placeholder={t('messages.message')}
           {...form.field('text')}
+          {...sendOnEnter(send)}
           // A browser's field does not grow with its text by itself.
           onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
           inputStyle={{ minHeight: fieldHeight, height: fieldHeight }}
@@ -65,7 +69,7 @@ export function Composer({ userId, outboxLabel, onQueued }) {
           icon="send"
           color="onBrand"
           label={t('ui.send')}
-          disabled={picker.isBusy || !(text.trim() || photoKey)}
+          disabled={!maySend}
           onPress={send}
           style={{ backgroundColor: colors.brand }}
         />

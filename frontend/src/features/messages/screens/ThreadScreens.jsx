@@ -1,13 +1,16 @@
 import { useRef } from 'react';
-import { Screen } from '../../../components';
+import { IconButton, Screen } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useThread } from '../../../services/messages';
+import { usePersonStays } from '../../../services/portfolio';
+import { useToday } from '../../../services/useToday';
+import { placeName } from '../../stays';
 import { Composer } from '../components/Composer';
 import { MessageList } from '../components/MessageList';
 import { useReadReceipts } from '../useReadReceipts';
 
-function Conversation({ userId }) {
+function Conversation({ userId, subtitle, right }) {
   const { t } = useText();
   const { user } = useSession();
   const list = useRef(null);
@@ -25,7 +28,7 @@ function Conversation({ userId }) {
     />
   );
   return (
-    <Screen title={resident ?? t('messages.title')} scroll={false} footer={composer}>
+    <Screen title={resident ?? t('messages.title')} {...{ subtitle, right }} scroll={false} footer={composer}>
       <MessageList
         ref={list}
         {...{ query, messages, userId, isOurs }}
@@ -40,6 +43,20 @@ export function MessagesScreen() {
   return <Conversation userId={useSession().user.id} />;
 }
 
-export function ThreadScreen({ route }) {
-  return <Conversation key={route.params.userId} userId={route.params.userId} />;
+/** Staff see which room the resident is writing from. */
+export function ThreadScreen({ route, navigation }) {
+  const { t } = useText();
+  const { userId } = route.params;
+  const today = useToday();
+  const open = usePersonStays(userId).items.filter(({ status }) => status !== 'closed');
+  const stay = open.find(({ start }) => start <= today) ?? open.at(-1);
+  const toAccount = (
+    <IconButton
+      icon="account-cog-outline"
+      color="onBrand"
+      label={t('stays.account')}
+      onPress={() => navigation.navigate('AdminPerson', { userId })}
+    />
+  );
+  return <Conversation key={userId} userId={userId} subtitle={stay && placeName(stay)} right={toAccount} />;
 }

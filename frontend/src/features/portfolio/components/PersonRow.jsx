@@ -47,6 +47,13 @@ export function PersonRow({ person, today, isStaff, selection }) {
             {[person.email, isStaff && person.companyName].filter(Boolean).join(' · ')}
           </Text>
         </ListRow>
+        {!stay && person.role === 'resident' && person.inviteState !== 'deactivated' && (
+          <IconButton
+            icon="calendar-plus"
+            label={t('portfolio.people.book', { name })}
+            onPress={() => navigation.navigate('Invite', { name, email: person.email })}
+          />
+        )}
         {isStaff && (
           <IconButton
             icon="account-cog-outline"

@@ -9,9 +9,7 @@ import {
   QueryState,
   Row,
   Screen,
-  SectionHeader,
-  SkeletonList,
-  Text,
+  ShortList,
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
@@ -26,35 +24,6 @@ const STAFF_LINKS = [
   { name: 'RoomChecklist', icon: 'format-list-checks' },
   { name: 'AdminRoom', icon: 'cog-outline' },
 ];
-
-/** The latest few of a paged list, with more on request. */
-function Section({ title, query, none, renderItem }) {
-  const { t } = useText();
-  return (
-    <>
-      <SectionHeader title={title} />
-      <QueryState query={query} skeleton={<SkeletonList rows={2} />}>
-        {() =>
-          query.items.length > 0 ? (
-            <ListCard>{query.items.map(renderItem)}</ListCard>
-          ) : (
-            <Card>
-              <Text color="secondary">{none}</Text>
-            </Card>
-          )
-        }
-      </QueryState>
-      {query.hasNextPage && (
-        <Button
-          variant="text"
-          label={t('ui.loadMore')}
-          busy={query.isFetchingNextPage}
-          onPress={query.loadMore}
-        />
-      )}
-    </>
-  );
-}
 
 function Overview({ room, today, isStaff, navigation }) {
   const { t, format } = useText();
@@ -133,7 +102,7 @@ export function RoomScreen({ route, navigation }) {
         {(room) => (
           <>
             <Overview {...{ room, today, isStaff, navigation }} />
-            <Section
+            <ShortList
               title={t('portfolio.room.stays')}
               query={stays}
               none={t('portfolio.room.noStays')}
@@ -147,7 +116,7 @@ export function RoomScreen({ route, navigation }) {
                 />
               )}
             />
-            <Section
+            <ShortList
               title={t('portfolio.room.cases')}
               query={cases}
               none={t('portfolio.room.noCases')}

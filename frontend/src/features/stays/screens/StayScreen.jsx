@@ -103,6 +103,14 @@ function Links({ stay, isStaff, navigation }) {
       )}
       {isStaff && stay.person && (
         <ListRow
+          icon="message-text-outline"
+          tone="blue"
+          title={t('inbox.writeTo', { name: stay.userName })}
+          onPress={() => navigation.navigate('Thread', { userId: stay.userId })}
+        />
+      )}
+      {isStaff && stay.person && (
+        <ListRow
           icon="account-cog-outline"
           tone="neutral"
           title={t('stays.account')}

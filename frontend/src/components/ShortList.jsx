@@ -1,0 +1,36 @@
+import { useText } from '../contexts/LanguageContext';
+import { Button } from './Button';
+import { Card, ListCard } from './Card';
+import { QueryState } from './QueryState';
+import { SectionHeader } from './SectionHeader';
+import { SkeletonList } from './Skeleton';
+import { Text } from './Text';
+
+/** The latest few of a paged list, with more on request. */
+export function ShortList({ title, query, none, renderItem }) {
+  const { t } = useText();
+  return (
+    <>
+      <SectionHeader title={title} />
+      <QueryState query={query} skeleton={<SkeletonList rows={2} />}>
+        {() =>
+          query.items.length > 0 ? (
+            <ListCard>{query.items.map(renderItem)}</ListCard>
+          ) : (
+            <Card>
+              <Text color="secondary">{none}</Text>
+            </Card>
+          )
+        }
+      </QueryState>
+      {query.hasNextPage && (
+        <Button
+          variant="text"
+          label={t('ui.loadMore')}
+          busy={query.isFetchingNextPage}
+          onPress={query.loadMore}
+        />
+      )}
+    </>
+  );
+}
