@@ -4,6 +4,7 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Stack } from './Layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const ICONS = { red: 'alert-circle', amber: 'alert', green: 'check-circle' };
 
@@ -11,6 +12,7 @@ const ICONS = { red: 'alert-circle', amber: 'alert', green: 'check-circle' };
 export function Banner({ tone = 'blue', icon, title, message, action, strip, children, style }) {
   const styles = useStyles(makeStyles);
   const { tones } = useTheme();
+  useAnnouncement(tone === 'red' && [title, message].filter(Boolean).join('. '));
   return (
     <View
       role={tone === 'red' ? 'alert' : 'status'}

@@ -10,6 +10,7 @@ import { signIn, signOut } from '../../src/services/account';
 import { isOnline } from '../../src/services/api';
 import { queryClient } from '../../src/services/queryClient';
 import { runSessionEndHandlers, session } from '../../src/services/session';
+import { nativeFaults } from './nativeRules';
 import { network } from './networking';
 import { server, startServer } from './server';
 
@@ -41,7 +42,10 @@ afterAll(() => stopServer());
 
 /** Waits for the button and presses it, without waiting for what that sets off. */
 export async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  // So each story also checks the dialogs and states that it passes through.
+  expect(nativeFaults(screen.toJSON())).toEqual([]);
+  fireEvent.press(button);
 }
 
 /** Signs in on the phone, without drawing anything. */

@@ -36,9 +36,12 @@ const STYLES = {
 };
 const isLength = (value) => !Number.isNaN(value) && !/^-?[\d.]+(px|r?em|v[hw])$|^calc/.test(value);
 
+// Null resets a prop or a style, but inside a state it crashes Android.
+const orNull = (rule) => (value) => value === null || rule?.(value);
+
 const broken = (values, ruleOf) =>
   Object.entries(values ?? {})
-    .filter(([name, value]) => value !== undefined && value !== null && ruleOf(name)?.(value) === false)
+    .filter(([name, value]) => value !== undefined && ruleOf(name)?.(value) === false)
     .map(([name, value]) => `${name}: ${JSON.stringify(value)}`);
 
 /** The faults in a drawn tree of host elements, as `screen.toJSON()` gives it. */
@@ -48,9 +51,9 @@ export function nativeFaults(node, isInText = false) {
   const { accessibilityState, accessibilityValue, style } = node.props;
   const styles = Object.assign({}, ...[style].flat(Infinity));
   return [
-    ...broken(node.props, (name) => PROPS[name]),
+    ...broken(node.props, (name) => orNull(PROPS[name])),
     ...broken({ ...accessibilityState, ...accessibilityValue }, (name) => ACCESSIBILITY[name]),
-    ...broken(styles, (name) => STYLES[name] ?? isLength),
+    ...broken(styles, (name) => orNull(STYLES[name] ?? isLength)),
     ...nativeFaults(node.children ?? [], isInText || node.type === 'Text'),
   ];
 }

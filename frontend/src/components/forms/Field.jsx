@@ -5,6 +5,7 @@ import { TARGET } from '../../styles/layout';
 import { Icon } from '../Icon';
 import { Row, Stack } from '../Layout';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 /** The look and wiring that every boxed input shares. Hand `noteId` to its `Field`. */
 export function useControl({ problem, error, hint }) {
@@ -29,6 +30,7 @@ export function useControl({ problem, error, hint }) {
 export function Field({ label, optional, hint, problem, error, noteId, style, children }) {
   const { t } = useText();
   const refusal = error || (problem && t(`problems.${problem.code}`, problem));
+  useAnnouncement(refusal);
   return (
     <Stack gap={6} style={style}>
       {Boolean(label) && (

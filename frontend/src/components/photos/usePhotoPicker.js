@@ -28,7 +28,11 @@ export function usePhotoPicker({ owner, limit = 1, onPicked }) {
     } catch (cause) {
       failure = cause;
     }
-    if (photos.length) latestOnPicked.current(photos);
+    try {
+      if (photos.length) await latestOnPicked.current(photos);
+    } catch (cause) {
+      failure = cause;
+    }
     setState({ isBusy: false, error: failure });
     privateStorage.remove(PICKING_FOR).catch(() => {});
   }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, Linking, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../../components/Banner';
@@ -12,6 +12,7 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { serverAddress } from '../../../platform/serverAddress';
+import { useFieldInView } from '../../../platform/useFieldInView';
 import { telephoneLink } from '../../../utils/telephoneLink';
 import { CodeStep } from '../components/CodeStep';
 import { EmailStep } from '../components/EmailStep';
@@ -27,7 +28,9 @@ export function SignInScreen({ navigation, route }) {
   const safeArea = useSafeAreaInsets();
   const [address, setAddress] = useState(null);
   const [isOnCode, setOnCode] = useState(false);
+  const scroller = useRef(null);
 
+  useFieldInView(scroller);
   useEffect(() => navigation.setOptions({ title: t('auth.title') }), [navigation, t]);
 
   function askForCode(entered) {
@@ -37,7 +40,7 @@ export function SignInScreen({ navigation, route }) {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: safeArea.top }]}>
-      <ScrollView role="main" keyboardShouldPersistTaps="handled" style={styles.page}>
+      <ScrollView ref={scroller} role="main" keyboardShouldPersistTaps="handled" style={styles.page}>
         <View style={styles.hero}>
           <Logo size={64} />
           <Text variant="display" color="onBrand" align="center" heading={1} maxFontSizeMultiplier={1.5}>

@@ -4,13 +4,11 @@ import { useText } from '../../../contexts/LanguageContext';
 import { queueReferencePhoto } from '../../../services/checklists';
 import { Darkroom } from '../components/Darkroom';
 import { ItemStrip } from '../components/ItemStrip';
-import { useAttempt } from '../useAttempt';
 import { SideButton, Viewfinder } from './Viewfinder';
 
 /** Photographs the items with `itemIds` one after another, each over its previous photo, and then closes. */
 export function CaptureRun({ items, itemIds, place, onClose }) {
   const { t } = useText();
-  const attempt = useAttempt();
   const [aheadIds, setAheadIds] = useState(itemIds);
   // A colleague may retire an item meanwhile.
   const ahead = aheadIds.map((id) => items.find((item) => item.id === id)).filter(Boolean);
@@ -28,7 +26,7 @@ export function CaptureRun({ items, itemIds, place, onClose }) {
 
   const picker = usePhotoPicker({
     owner: `reference.${current?.id}`,
-    onPicked: ([photo]) => attempt(keep(photo)),
+    onPicked: ([photo]) => keep(photo),
   });
   // After a retake the run goes on where it was.
   const turnTo = ({ id }) => setAheadIds((ids) => [id, ...ids.filter((other) => other !== id)]);

@@ -1,22 +1,20 @@
 import { messageInput } from '@tenant-housing/common/rules/inputs/messages';
-import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Banner, IconButton, Row, TextField } from '../../../components';
 import { Photo, PickerProblem, usePhotoPicker } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { sendOnEnter } from '../../../platform/enterKey';
+import { useGrowingField } from '../../../platform/useGrowingField';
 import { enqueue } from '../../../services/outbox';
 import { useForm } from '../../../services/useForm';
 import { TARGET } from '../../../styles/layout';
 
 const TALLEST_FIELD = 132;
-const FIELD_BORDERS = 2;
 
 export function Composer({ userId, outboxLabel, onQueued }) {
   const { t, errorText } = useText();
   const { colors } = useTheme();
-  const [textHeight, setTextHeight] = useState(0);
   const draftKey = `message.${userId}`;
   const form = useForm({
     schema: messageInput,
@@ -25,8 +23,8 @@ export function Composer({ userId, outboxLabel, onQueued }) {
   });
   const picker = usePhotoPicker({ owner: draftKey, onPicked: ([photo]) => form.set({ photoKey: photo }) });
   const { text, photoKey } = form.values;
-  const fieldHeight = Math.min(TALLEST_FIELD, Math.max(TARGET, text ? textHeight + FIELD_BORDERS : 0));
   const maySend = !picker.isBusy && Boolean(text.trim() || photoKey);
+  const growing = useGrowingField({ text, least: TARGET, most: TALLEST_FIELD });
 
   async function send() {
     if (!maySend) return;
@@ -60,9 +58,7 @@ export function Composer({ userId, outboxLabel, onQueued }) {
           placeholder={t('messages.message')}
           {...form.field('text')}
           {...sendOnEnter(send)}
-          // A browser's field does not grow with its text by itself.
-          onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
-          inputStyle={{ minHeight: fieldHeight, height: fieldHeight }}
+          {...growing}
           style={{ flex: 1 }}
         />
         <IconButton
