@@ -162,6 +162,7 @@ const ROWS = [
   onFresh('PATCH /rooms/{id}', STAFF, given.spareRoom, () => ({ label: unique() })),
   onFresh('PUT /rooms/{id}/door-code', STAFF, given.spareRoom, () => ({ doorCode: '0471' })),
   ['GET /users/{id}', STAFF, person()],
+  ['GET /portfolio/people/{id}/stays', STAFF, person()],
   ['GET /users/{id}/export.zip', STAFF, person()],
   ['POST /users/{id}/sign-in-code', STAFF, person()],
   onFresh('PATCH /users/{id}', STAFF, given.sparePerson, () => ({ deactivated: true })),
@@ -180,7 +181,7 @@ const ROWS = [
   onFresh('POST /checklist-templates/{id}/apply', STAFF, given.spareTemplate, ({ elsewhere }) => ({ roomIds: [elsewhere.id] })),
   onFresh('POST /checklist-templates/{id}/remove', STAFF, given.spareTemplate),
 
-  ...plain(STAFF, 'GET /time-entries', 'GET /time-entries.csv', 'POST /time-entries/stop'),
+  ...plain(STAFF, 'GET /time-entries', 'GET /time-entries/total', 'GET /time-entries.csv', 'POST /time-entries/stop'),
   ['POST /time-entries', STAFF, sending(({ propertyId }) => ({ propertyId }))],
   onFresh('PATCH /time-entries/{id}', STAFF, given.runningClock, ({ elsewhere }) => ({ propertyId: elsewhere.propertyId })),
 ];

@@ -58,11 +58,6 @@ export function CaseDetail({ id, onOpen, onDecided }) {
             selected={!showsReview}
             onPress={() => setShowsReview(false)}
           />
-          <Chip
-            label={t('stays.title')}
-            icon="bed-outline"
-            onPress={() => navigation.navigate('Stay', { stayId: record.stayId })}
-          />
           {role === 'staff' && isOpenStatus(record.status) && (
             <Chip
               label={record.assigneeName ?? t('inbox.assign')}
@@ -71,6 +66,11 @@ export function CaseDetail({ id, onOpen, onDecided }) {
               onPress={() => setAssigning(true)}
             />
           )}
+          <Chip
+            label={t('stays.title')}
+            icon="bed-outline"
+            onPress={() => navigation.navigate('Stay', { stayId: record.stayId })}
+          />
         </ChipRow>
         {isAssigning && <AssignDialog record={record} onClose={() => setAssigning(false)} />}
       </View>
