@@ -17,6 +17,12 @@ export const lockInstallation = (db) =>
 export const updateRow = (db, table, id, changes) =>
   db.updateTable(table).set(changes).where('id', '=', id).execute();
 
+/** How many rows `query` gives. */
+export async function countRows(db, query) {
+  const counted = db.selectFrom(query.as('counted')).select((eb) => eb.fn.countAll().as('count'));
+  return (await counted.executeTakeFirst()).count;
+}
+
 /** A filter for rows whose folded `column` holds `foldedText`, wildcards taken literally. */
 export const contains = (column, foldedText) =>
   sql`${sql.ref(column)} like ${`%${foldedText.replace(/[!%_]/g, '!$&')}%`} escape '!'`;

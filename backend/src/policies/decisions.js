@@ -8,12 +8,13 @@ export const activeContacts = (db) =>
     .where('contact.activatedAt', 'is not', null)
     .where('contact.deactivatedAt', 'is', null);
 
+/** A filter for a query on `cases`: its company has a contact who can act. */
+export const companyDecides = (eb) =>
+  eb.exists(activeContacts(eb).select('contact.id').whereRef('contact.companyId', '=', 'cases.companyId'));
+
 /** The cases that the user decides: a company its own, and staff those with no company or no active contact. */
 export const decidableCases = (user) => (eb) => {
   if (user.role === 'company') return eb('cases.companyId', '=', user.companyId);
   if (user.role !== 'staff') return nothing(eb);
-  const contacts = activeContacts(eb)
-    .select('contact.id')
-    .whereRef('contact.companyId', '=', 'cases.companyId');
-  return eb.not(eb.exists(contacts));
+  return eb.not(companyDecides(eb));
 };

@@ -7,15 +7,8 @@ import {
 import { z } from 'zod';
 import { CSV_TYPE } from '../exports/csv.js';
 import { download, read, write } from '../http/endpoints.js';
-import {
-  correctEntry,
-  exportEntries,
-  listEntries,
-  loadEntry,
-  startClock,
-  stopClock,
-  totalTime,
-} from '../services/timeEntries.js';
+import { correctEntry, startClock, stopClock } from '../services/timeEntries/clocking.js';
+import { exportEntries, listEntries, loadEntry, totalTime } from '../services/timeEntries/reading.js';
 import { count, listOf, maybeText, pageQuery, stored, text } from './replies/parts.js';
 
 const roles = ['staff'];

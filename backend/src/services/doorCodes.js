@@ -1,8 +1,7 @@
 import { updateRow } from '../database/rows.js';
 import { notify } from '../events/notices.js';
-import { currentStays } from './home/residents.js';
-import { announceRoom } from './places/rooms.js';
-import { lockRoom } from './stays/booking.js';
+import { announceRoom, lockRoom } from './places/rooms.js';
+import { currentStays } from './stays/running.js';
 import { finishTurnovers } from './turnover.js';
 
 /** Records the code that is now on the lock. */

@@ -1,6 +1,7 @@
 // An offline phone keeps a door code until its next contact, so after each stay the lock itself must change.
 import { endOfDay } from '@tenant-housing/common/rules/dates';
-import { moveCase, openCase, openCaseOfStay } from './cases/lifecycle.js';
+import { moveCase, openCase } from './cases/lifecycle.js';
+import { openCaseOfStay } from './cases/ofStay.js';
 
 const doorCodeJobs = ({ db }, roomId) =>
   db.selectFrom('cases').selectAll().where('roomId', '=', roomId).where('type', '=', 'door_code');

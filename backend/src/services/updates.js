@@ -1,6 +1,6 @@
 // The bell's list: a person's own notices, together with the latest activity on the cases that they may see.
 import { mergedPageOf } from '../database/paging.js';
-import { updateRow } from '../database/rows.js';
+import { countRows, updateRow } from '../database/rows.js';
 import { publish } from '../events/hints.js';
 import { caseRows } from './cases/reading.js';
 import { countUnread, IN_INBOX, isOthersActivity } from './cases/unread.js';
@@ -35,11 +35,8 @@ export async function listUpdates(call, page) {
 }
 
 export async function countUpdates(call) {
-  const notices = await noticesOf(call)
-    .select((eb) => eb.fn.countAll().as('unread'))
-    .where('readAt', 'is', null)
-    .executeTakeFirst();
-  return { unread: (await countUnread(call)) + notices.unread };
+  const notices = await countRows(call.db, noticesOf(call).select('readAt').where('readAt', 'is', null));
+  return { unread: (await countUnread(call)) + notices };
 }
 
 export async function markAllRead(call) {

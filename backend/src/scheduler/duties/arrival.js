@@ -1,5 +1,5 @@
 import { notify } from '../../events/notices.js';
-import { runningStays } from '../../services/home/residents.js';
+import { runningStays } from '../../services/stays/running.js';
 import { onceWhenDue } from '../dueWork.js';
 
 // The code is never sent early, so the phone must be online once today, before it reaches a door with no signal.

@@ -1,7 +1,7 @@
 import { DAY, later } from '@tenant-housing/common/rules/dates';
 import { lockRows, updateRow } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
-import { publish } from '../../events/hints.js';
+import { announcePerson } from '../people/announcing.js';
 import { loadProfile } from '../profile.js';
 import { mailCode, spendCode } from './codes.js';
 import { openSession } from './sessions.js';
@@ -69,14 +69,7 @@ export async function checkCode(call, { email, code }) {
     activatedAt: person.activatedAt ?? call.now,
     wrongCodes: 0,
   });
-  if (!person.activatedAt) {
-    publish(
-      call,
-      'status:changed',
-      { staff: true, companyId: person.companyId },
-      { kind: 'person', id: person.id },
-    );
-  }
+  if (!person.activatedAt) announcePerson(call, person);
   return {
     token: await openSession(call, person.id, match.issuedBy),
     user: await loadProfile(call, person.id),

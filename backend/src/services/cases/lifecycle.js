@@ -67,15 +67,3 @@ export async function moveCase(call, record, { to = record.status, comment, phot
   publish(call, 'status:changed', caseAudience(record), { kind: record.type, id: record.id, status: to });
   return addEvent(call, record.id, { from: record.status, to, comment, photoKeys, changes });
 }
-
-/** A stay's open move-out, request to extend or door-code job. */
-export const openCaseOfStay = ({ db }, stayId, type) =>
-  db
-    .selectFrom('cases')
-    .selectAll()
-    .where('stayId', '=', stayId)
-    // Spelled as in the partial index, which SQLite otherwise passes over.
-    .where(sql`type in ('move_out', 'extension', 'door_code')`)
-    .where('type', '=', type)
-    .where('isOpen', '=', 1)
-    .executeTakeFirst();

@@ -1,5 +1,6 @@
 import { MOST_COUNTED } from '@tenant-housing/common/rules/cases';
 import { sql } from 'kysely';
+import { countRows } from '../../database/rows.js';
 import { publish } from '../../events/hints.js';
 import { visibleCases } from '../../policies/cases.js';
 
@@ -24,13 +25,7 @@ export const isUnreadBy = (user) => sql`(
 export const inboxCases = ({ db, user }) => db.selectFrom('cases').where(visibleCases(user)).where(IN_INBOX);
 
 /** How many cases `query` has, up to `MOST_COUNTED`. */
-export async function countCases({ db }, query) {
-  const { cases } = await db
-    .selectFrom(query.select('cases.id').limit(MOST_COUNTED).as('counted'))
-    .select((eb) => eb.fn.countAll().as('cases'))
-    .executeTakeFirst();
-  return cases;
-}
+export const countCases = ({ db }, query) => countRows(db, query.select('cases.id').limit(MOST_COUNTED));
 
 export const countUnread = (call) => countCases(call, inboxCases(call).where(isUnreadBy(call.user)));
 

@@ -2,15 +2,14 @@ import { inLanguage, withKnownArea } from '@tenant-housing/common/rules/checklis
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { lockRows, newId, updateRow } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
-import { loadRoom } from '../places/rooms.js';
+import { loadRoom, lockRoom } from '../places/rooms.js';
 import { checklistChanged } from './counts.js';
 import { currentChecklist, currentItem } from './reading.js';
 import { addReferencePhoto, findItem } from './references.js';
 import { storeWordings } from './wordings.js';
 
 async function lockChecklist(call, roomId) {
-  await lockRows(call.db, 'rooms', [roomId]);
-  await loadRoom(call, roomId);
+  await lockRoom(call, roomId);
   return currentChecklist(call, roomId);
 }
 

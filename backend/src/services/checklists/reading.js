@@ -2,8 +2,6 @@ import { byArea } from '@tenant-housing/common/rules/checklists';
 import { dateIn, endOfDay } from '@tenant-housing/common/rules/dates';
 import { withTranslations } from './wordings.js';
 
-export { inLanguage } from '@tenant-housing/common/rules/checklists';
-
 const earliest = (...instants) => instants.filter(Boolean).sort()[0];
 const latest = (...values) => values.sort().at(-1);
 const inAreas = (items) => byArea(items).flatMap((group) => group.items);

@@ -1,5 +1,6 @@
 // What staff see of a document: all its texts, and who has yet to sign.
 import { pageOf } from '../../database/paging.js';
+import { countRows } from '../../database/rows.js';
 import { loadDocument } from './reading.js';
 
 /** Those who live in the property or are to come, each once. */
@@ -25,11 +26,6 @@ const awaitedSigners = (call, document) =>
     .where('users.id', 'not in', signersOf(call, document))
     .$if(Boolean(document.archivedAt), (residents) => residents.where((eb) => eb.or([])));
 
-async function countOf({ db }, query) {
-  const counted = db.selectFrom(query.as('rows')).select((eb) => eb.fn.countAll().as('count'));
-  return (await counted.executeTakeFirst()).count;
-}
-
 export async function loadOverview(call, { id }) {
   const document = await loadDocument(call, id);
   const texts = await call.db
@@ -42,8 +38,8 @@ export async function loadOverview(call, { id }) {
   return {
     ...document,
     texts,
-    signedCount: await countOf(call, signersOf(call, document)),
-    unsignedCount: await countOf(call, awaitedSigners(call, document)),
+    signedCount: await countRows(call.db, signersOf(call, document)),
+    unsignedCount: await countRows(call.db, awaitedSigners(call, document)),
   };
 }
 

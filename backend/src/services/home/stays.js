@@ -2,6 +2,7 @@ import { addDays, endOfDay, startOfDay } from '@tenant-housing/common/rules/date
 import { HELP_AFTER_CLOSING_DAYS, isDoorCodeWindowOpen } from '@tenant-housing/common/rules/stays';
 import { sql } from 'kysely';
 import { visibleStays } from '../../policies/stays.js';
+import { stayCases } from '../cases/ofStay.js';
 import { staysWithNames, withStatus } from '../stays/records.js';
 
 const NO_CODES = {
@@ -56,13 +57,9 @@ export async function homeStays(call) {
 
 /** Each stay's latest request to extend, by stay. */
 export async function latestExtensions({ db }, stayIds) {
-  const requests = await db
-    .selectFrom('cases')
+  const requests = await stayCases(db, 'extension')
     .select(['id', 'stayId', 'status', 'requestedEnd', 'activityAt'])
     .where('stayId', 'in', stayIds)
-    // Spelled as in the partial index, which SQLite otherwise passes over.
-    .where(sql`type in ('move_out', 'extension', 'door_code')`)
-    .where('type', '=', 'extension')
     .orderBy('id')
     .execute();
   return new Map(requests.map((request) => [request.stayId, request]));

@@ -2,8 +2,9 @@
 import { newsOf } from '@tenant-housing/common/rules/cases';
 import { later, MINUTE } from '@tenant-housing/common/rules/dates';
 import { startCall, transact } from '../../database/write.js';
+import { groupBy } from '../../groupBy.js';
 import { queueMail } from '../../mail/queue.js';
-import { activeContacts } from '../../policies/decisions.js';
+import { companyDecides } from '../../policies/decisions.js';
 
 /** How long news waits for more of its kind. A new defect or an urgent request does not wait. */
 const GATHERING_TIME = MINUTE;
@@ -31,11 +32,7 @@ const markedCases = ({ db }) =>
     ])
     .select(['requestedEnd', 'users.name', 'rooms.label as room', 'properties.name as property'])
     .select(['doorCode', 'entranceCode', 'wifiPassword'])
-    .select((eb) =>
-      eb
-        .exists(activeContacts(eb).select('contact.id').whereRef('contact.companyId', '=', 'cases.companyId'))
-        .as('companyDecides'),
-    )
+    .select((eb) => companyDecides(eb).as('companyDecides'))
     .where('newsAt', 'is not', null)
     .orderBy('newsAt')
     .limit(MOST_AT_ONCE)
@@ -49,12 +46,7 @@ function audienceOf(record) {
 
 /** The cases of each audience that has waited long enough for one of them. */
 function dueByAudience(records, now) {
-  const batches = new Map();
-  for (const record of records) {
-    const audience = audienceOf(record);
-    if (!batches.has(audience)) batches.set(audience, []);
-    batches.get(audience).push(record);
-  }
+  const batches = groupBy(records, audienceOf);
   const isDue = (record) => newsOf(record) === 'report' || record.newsAt <= later(now, -GATHERING_TIME);
   return [...batches].filter(([audience, batch]) => !audience || batch.some(isDue));
 }

@@ -2,12 +2,13 @@ import { DAY, later } from '@tenant-housing/common/rules/dates';
 import { INVITE_DAYS } from '@tenant-housing/common/rules/limits';
 import { newId } from '../../database/rows.js';
 import { found, invalidField, Refusal } from '../../errors.js';
-import { publish } from '../../events/hints.js';
 import { notify } from '../../events/notices.js';
 import { queueMail } from '../../mail/queue.js';
 import { visiblePeople } from '../../policies/people.js';
+import { announcePerson } from '../people/announcing.js';
 import { loadCompany } from '../places/companies.js';
-import { bookStay, lockRoom } from '../stays/booking.js';
+import { lockRoom } from '../places/rooms.js';
+import { bookStay } from '../stays/booking.js';
 import { personToInvite } from './people.js';
 
 export const inviteExpiry = (now) => later(now, INVITE_DAYS * DAY);
@@ -16,9 +17,6 @@ export function inviteStatus({ activatedAt, expiresAt }, now) {
   if (activatedAt) return 'accepted';
   return expiresAt > now ? 'pending' : 'expired';
 }
-
-export const announcePerson = (call, { id, companyId }) =>
-  publish(call, 'status:changed', { staff: true, companyId }, { kind: 'person', id });
 
 async function companyOfInvitee(call, { role, companyId }, room) {
   const { user } = call;

@@ -2,10 +2,11 @@ import { inTurns } from '../../database/inTurns.js';
 import { lockRows, updateRow } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
 import { endAllSessions } from '../auth/sessions.js';
+import { announcePerson } from '../people/announcing.js';
 import { ofCompany } from '../portfolio/filters.js';
 import { staysWithNames } from '../stays/records.js';
 import { bookingOf } from '../stays/telling.js';
-import { announcePerson, inviteExpiry, loadInvite, mailInvite } from './inviting.js';
+import { inviteExpiry, loadInvite, mailInvite } from './inviting.js';
 
 const nextStayOf = ({ db, today }, userId) =>
   staysWithNames(db)

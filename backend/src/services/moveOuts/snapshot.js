@@ -1,5 +1,6 @@
 // The checklist that a stay is held to. Once it is stored, no retake or edit reaches it.
-import { checklistOfStay, inLanguage } from '../checklists/reading.js';
+import { inLanguage } from '@tenant-housing/common/rules/checklists';
+import { checklistOfStay } from '../checklists/reading.js';
 import { linkPhotos } from '../photos.js';
 
 async function storedItems({ db }, stay) {

@@ -1,15 +1,10 @@
 // Where a stay's move-out stands, and the one way that its status changes.
-import { sql } from 'kysely';
-import { updateRow } from '../../database/rows.js';
+import { countRows, updateRow } from '../../database/rows.js';
 import { moveCase, openCase } from '../cases/lifecycle.js';
+import { stayCases } from '../cases/ofStay.js';
 import { announceStay, lockStay } from '../stays/records.js';
 
-export const moveOutCases = (db) =>
-  db
-    .selectFrom('cases')
-    // Spelled as in the partial index, which SQLite otherwise passes over.
-    .where(sql`cases.type in ('move_out', 'extension', 'door_code')`)
-    .where('cases.type', '=', 'move_out');
+export const moveOutCases = (db) => stayCases(db, 'move_out');
 
 /** After a return or a withdrawal, answers go to the next one. */
 export const currentRound = (status, endedRounds) =>
@@ -18,11 +13,10 @@ export const currentRound = (status, endedRounds) =>
 /** `record` is the stay's case, if it has one. `round` is the one being answered, reviewed or approved. */
 export async function moveOutOf({ db }, stay) {
   const record = await moveOutCases(db).selectAll().where('stayId', '=', stay.id).executeTakeFirst();
-  const { ended } = await db
-    .selectFrom('moveOutRounds')
-    .select((eb) => eb.fn.countAll().as('ended'))
-    .where('stayId', '=', stay.id)
-    .executeTakeFirst();
+  const ended = await countRows(
+    db,
+    db.selectFrom('moveOutRounds').select('round').where('stayId', '=', stay.id),
+  );
   const status = record?.status ?? 'draft';
   return { stay, record, status, endedRounds: ended, round: currentRound(status, ended) };
 }

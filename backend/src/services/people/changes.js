@@ -1,11 +1,11 @@
 import { fold } from '@tenant-housing/common/text/fold';
 import { lockRows, updateRow } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
-import { publish } from '../../events/hints.js';
 import { endAllSessions } from '../auth/sessions.js';
 import { loadCompany } from '../places/companies.js';
 import { lockStay, staysWithNames } from '../stays/records.js';
 import { openTurnover } from '../turnover.js';
+import { announcePerson } from './announcing.js';
 import { loadPerson } from './directory.js';
 
 export async function lockPerson(call, id) {
@@ -17,9 +17,6 @@ export async function lockPerson(call, id) {
 
 export const openStaysOf = (db, userId) =>
   staysWithNames(db).where('stays.userId', '=', userId).where('closedAt', 'is', null).execute();
-
-export const announcePerson = (call, { id, companyId }) =>
-  publish(call, 'status:changed', { staff: true, companyId, userId: id }, { kind: 'person', id });
 
 /** Someone who has never signed in might never do so, and so does not count. */
 async function refuseLastStaff({ db }, person) {

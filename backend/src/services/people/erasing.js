@@ -3,7 +3,8 @@ import { updateRow } from '../../database/rows.js';
 import { ERASED_NAME } from '../../erasedName.js';
 import { Refusal } from '../../errors.js';
 import { pictureName, thumbnailName } from '../../media/store.js';
-import { announcePerson, deactivate, lockPerson, openStaysOf } from './changes.js';
+import { announcePerson } from './announcing.js';
+import { deactivate, lockPerson, openStaysOf } from './changes.js';
 
 /** Message photos, signatures and unused uploads. A picture that another record also shows stays with that. */
 async function removePrivatePhotos({ db, afterCommit }, userId) {

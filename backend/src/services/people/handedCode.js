@@ -2,7 +2,8 @@ import { Refusal } from '../../errors.js';
 import { notify } from '../../events/notices.js';
 import { issueHandedCode } from '../auth/codes.js';
 import { inviteExpiry } from '../invites/inviting.js';
-import { announcePerson, lockPerson } from './changes.js';
+import { announcePerson } from './announcing.js';
+import { lockPerson } from './changes.js';
 
 /** A sign-in code for someone whose mail does not arrive. It renews their invite, and they are told of it. */
 export async function handOverCode(call, { id }) {

@@ -2,8 +2,8 @@
 import { lockRows, updateRow } from '../../database/rows.js';
 import { publish } from '../../events/hints.js';
 import { notify } from '../../events/notices.js';
-import { runningStays } from '../home/residents.js';
 import { attachPhotos } from '../photos.js';
+import { runningStays } from '../stays/running.js';
 import { loadProperty } from './properties.js';
 
 const PHOTO_FIELDS = ['photoKey', 'entrancePhotoKey'];

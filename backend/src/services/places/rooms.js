@@ -53,6 +53,11 @@ const roomsOf = ({ db, user }) =>
 export const loadRoom = async (call, id) =>
   found(await roomsOf(call).where('rooms.id', '=', id).executeTakeFirst());
 
+export async function lockRoom(call, roomId) {
+  await lockRows(call.db, 'rooms', [roomId]);
+  return loadRoom(call, roomId);
+}
+
 export const listRooms = (call, { propertyId, q, archived, ...page }) =>
   pageOf(
     roomsOf(call)
@@ -88,8 +93,7 @@ async function handOverContract(call, room, companyId) {
 }
 
 export async function changeRoom(call, { id, ...changes }) {
-  await lockRows(call.db, 'rooms', [id]);
-  const room = await loadRoom(call, id);
+  const room = await lockRoom(call, id);
   const { label = room.label, contractCompanyId = room.contractCompanyId, archived } = changes;
   if (label !== room.label) await refuseTakenLabel(call, room, label);
   if (contractCompanyId !== room.contractCompanyId) await handOverContract(call, room, contractCompanyId);

@@ -1,14 +1,9 @@
-import { lockRows, newId } from '../../database/rows.js';
+import { newId } from '../../database/rows.js';
 import { invalidField, Refusal } from '../../errors.js';
-import { loadRoom } from '../places/rooms.js';
+import { lockRoom } from '../places/rooms.js';
 import { endStayBefore } from './changeDates.js';
 import { recordStayChange } from './records.js';
 import { refuseOverlap } from './vacancy.js';
-
-export async function lockRoom(call, roomId) {
-  await lockRows(call.db, 'rooms', [roomId]);
-  return loadRoom(call, roomId);
-}
 
 /** Books a room that `lockRoom` gave. Without `userId` the stay is a block. */
 export async function bookStay(

@@ -1,5 +1,6 @@
 import { updateRow } from '../../database/rows.js';
-import { moveCase, openCaseOfStay } from '../cases/lifecycle.js';
+import { moveCase } from '../cases/lifecycle.js';
+import { openCaseOfStay } from '../cases/ofStay.js';
 import { openTurnover } from '../turnover.js';
 import { recordStayChange } from './records.js';
 

@@ -1,6 +1,7 @@
 import { lockRows } from '../../database/rows.js';
 import { invalidField } from '../../errors.js';
-import { bookStay, lockRoom } from './booking.js';
+import { lockRoom } from '../places/rooms.js';
+import { bookStay } from './booking.js';
 import { redateStay } from './changeDates.js';
 import { endWithoutApproval } from './ending.js';
 import { loadStay, lockOpenStay } from './records.js';

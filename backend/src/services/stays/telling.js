@@ -8,22 +8,26 @@ export const bookingOf = ({ roomLabel, propertyName, start, end }) => ({
 });
 
 /** Someone whose invite is held back has not heard of the app, so their first mail must be the invite. */
-const knowsOfTheApp = ({ db }, userId) =>
-  db
-    .selectFrom('users')
-    .select('users.id')
-    .leftJoin('invites', 'invites.userId', 'users.id')
-    .where('users.id', '=', userId)
-    .where((eb) => eb.or([eb('activatedAt', 'is not', null), eb('mailId', 'is not', null)]))
-    .executeTakeFirst();
+export const knowsOfTheApp = (eb) =>
+  eb.or([
+    eb('users.activatedAt', 'is not', null),
+    eb.exists(
+      eb
+        .selectFrom('invites')
+        .select('invites.id')
+        .whereRef('invites.userId', '=', 'users.id')
+        .where('invites.mailId', 'is not', null),
+    ),
+  ]);
 
 /** Tells the stay's resident under the bell and by mail. */
 export async function tellResident(call, stay, text, params) {
   if (!stay.userId) return;
+  const resident = call.db.selectFrom('users').select('id').where('id', '=', stay.userId);
   await notify(call, stay.userId, {
     text,
     params: { ...bookingOf(stay), ...params },
     link: '/home',
-    mail: Boolean(await knowsOfTheApp(call, stay.userId)),
+    mail: Boolean(await resident.where(knowsOfTheApp).executeTakeFirst()),
   });
 }

@@ -1,13 +1,10 @@
 // Entries carry the time of the tap, so they can arrive late and out of order. One person's entries never overlap.
-import { dateIn, DAY, endOfDay, later, MINUTE, startOfDay } from '@tenant-housing/common/rules/dates';
-import { minutesOf, timeIn } from '@tenant-housing/common/rules/timeClock';
-import { pageOf } from '../database/paging.js';
-import { lockRows, newId, updateRow } from '../database/rows.js';
-import { found, invalidField, Refusal } from '../errors.js';
-import { publish } from '../events/hints.js';
-import { csvStream } from '../exports/csv.js';
-import { textsFor } from '../texts.js';
-import { loadProperty } from './places/properties.js';
+import { DAY, later, MINUTE } from '@tenant-housing/common/rules/dates';
+import { lockRows, newId, updateRow } from '../../database/rows.js';
+import { invalidField, Refusal } from '../../errors.js';
+import { publish } from '../../events/hints.js';
+import { loadProperty } from '../places/properties.js';
+import { loadEntry } from './reading.js';
 
 const ownEntries = ({ db, user }) => db.selectFrom('timeEntries').selectAll().where('staffId', '=', user.id);
 
@@ -103,68 +100,4 @@ export async function correctEntry(call, { id, ...changes }) {
     correctedAt: call.now,
   });
   return id;
-}
-
-const entriesWithNames = (db) =>
-  db
-    .selectFrom('timeEntries')
-    .innerJoin('users', 'users.id', 'timeEntries.staffId')
-    .innerJoin('properties', 'properties.id', 'timeEntries.propertyId')
-    .selectAll('timeEntries')
-    .select(['users.name as staffName', 'properties.name as propertyName']);
-
-export const loadEntry = async ({ db }, id) =>
-  found(await entriesWithNames(db).where('timeEntries.id', '=', id).executeTakeFirst());
-
-function narrowed(all, timeZone, { staffId, propertyId, from, to }) {
-  let entries = all;
-  if (staffId) entries = entries.where('staffId', '=', staffId);
-  if (propertyId) entries = entries.where('propertyId', '=', propertyId);
-  if (from) entries = entries.where('startedAt', '>=', startOfDay(timeZone, from));
-  if (to) entries = entries.where('startedAt', '<', endOfDay(timeZone, to));
-  return entries;
-}
-
-export function listEntries({ db, settings }, { limit, after, ...filters }) {
-  const entries = narrowed(entriesWithNames(db), settings.timeZone, filters);
-  return pageOf(
-    entries,
-    { limit, after },
-    { startedAt: 'timeEntries.startedAt', id: 'timeEntries.id' },
-    'desc',
-  );
-}
-
-/** Like the export, it leaves out what is still running. */
-export async function totalTime({ db, settings }, filters) {
-  const ended = db
-    .selectFrom('timeEntries')
-    .select(['startedAt', 'endedAt'])
-    .where('endedAt', 'is not', null);
-  const entries = await narrowed(ended, settings.timeZone, filters).execute();
-  return { minutes: entries.reduce((sum, entry) => sum + minutesOf(entry), 0) };
-}
-
-const CSV_COLUMNS = ['person', 'property', 'start', 'end', 'minutes', 'correctedAt'];
-
-export async function exportEntries(call, { language = call.user.language, ...filters }) {
-  const { timeZone } = call.settings;
-  const { t } = await textsFor(language, timeZone);
-  const local = (instant) => instant && `${dateIn(timeZone, instant)} ${timeIn(timeZone, instant)}`;
-  const content = csvStream({
-    language,
-    headings: CSV_COLUMNS.map((column) => t(`today.columns.${column}`)),
-    loadPage: (page) => listEntries(call, { ...filters, ...page }),
-    rowsOf: (entry) => [
-      [
-        entry.staffName,
-        entry.propertyName,
-        local(entry.startedAt),
-        local(entry.endedAt),
-        entry.endedAt && minutesOf(entry),
-        local(entry.correctedAt),
-      ],
-    ],
-  });
-  return { content, fileName: 'time-entries.csv' };
 }
