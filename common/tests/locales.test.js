@@ -101,3 +101,9 @@ test('a user’s text that looks like a placeholder stays text', () => {
   const t = createTranslator('en', { line: '%{name} wrote %{note}' });
   assert.equal(t('line', { name: '%{note} $&', note: 'this' }), '%{note} $& wrote this');
 });
+
+test('a sentence that ends in an abbreviated date has one full stop', () => {
+  const t = createTranslator('da', { line: 'Forlænget til %{date}.' });
+  assert.equal(t('line', { date: '8. jan.' }), 'Forlænget til 8. jan.');
+  assert.equal(t('line', { date: '8. maj' }), 'Forlænget til 8. maj.');
+});

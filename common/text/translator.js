@@ -4,6 +4,9 @@ import { da, de, en, it, pl, ro } from 'make-plural/plurals';
 // Hermes has no Intl.PluralRules.
 const PLURAL_RULES = { da, de, en, it, pl, ro };
 
+/** An abbreviation such as the Danish "8. jan." also ends its sentence. */
+const withStop = (value, stop) => (value.endsWith('.') ? value : value + stop);
+
 /** `t(key, params)` for one language's texts. `count` picks the plural form. */
 export function createTranslator(language, texts) {
   const i18n = new I18n({}, { locale: language });
@@ -11,6 +14,7 @@ export function createTranslator(language, texts) {
   i18n.translations[language] = texts;
   i18n.pluralization.register(language, withPluralRule({ pluralizer: PLURAL_RULES[language] }));
   // One pass, so that a user's text that looks like a placeholder stays text.
-  i18n.interpolate = (_, text, params) => text.replace(/%\{(\w+)\}/g, (__, param) => params[param] ?? '');
+  i18n.interpolate = (_, text, params) =>
+    text.replace(/%\{(\w+)\}(\.?)/g, (__, param, stop) => withStop(`${params[param] ?? ''}`, stop));
   return (key, params) => i18n.t(key, params);
 }
