@@ -163,7 +163,7 @@ test('an export holds the filtered view, in the form that Excel reads in that la
 
   assert.equal(
     String(await contact.get('/portfolio/rooms.csv?occupied=true&language=da')),
-    '\ufeffEjendom;Værelse;Navn;Fra;Til;Status;Åbne indberetninger;Note\r\n' +
+    '\ufeffEjendom;Værelse;Navn;Fra;Til;Status;Åbne sager;Note\r\n' +
       `"Æblehuset; nord";1;"'=HYPERLINK(""x"")";${day(-20)};${day(10)};Aktivt;0;"'+45 late\nshift"\r\n`,
   );
   assert.equal(
