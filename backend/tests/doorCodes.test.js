@@ -109,7 +109,7 @@ test('on arrival day the resident gets one mail without the code, unless their i
   await nextDay();
   await server.sweep();
 
-  const mail = await mailbox.take(resident.email, /otwórz aplikację przed wyjazdem/);
+  const mail = await mailbox.take(resident.email, /otwórz aplikację przed podróżą/);
   assert.doesNotMatch(mail.text, /482916/);
   assert.deepEqual(
     [await noticesTo(resident, 'arrival'), await noticesTo({ id: unaware.userId }, 'arrival')],
