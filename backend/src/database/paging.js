@@ -22,6 +22,8 @@ function rowsBeyond(query, start, limit, order, direction) {
   const columns = Object.values(order);
   if (start) {
     const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+    // The bound on the first column lets an index skip the earlier pages when the columns span tables.
+    query = query.where(columns[0], direction === 'asc' ? '>=' : '<=', start[0]);
     query = query.where(sql`(${sql.join(columns.map(sql.ref))}) ${beyond} (${sql.join(start)})`);
   }
   for (const column of columns) query = query.orderBy(column, direction);

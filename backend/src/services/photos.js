@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import pLimit from 'p-limit';
+import { insertRow, prepared } from '../database/prepared.js';
 import { found, Refusal } from '../errors.js';
 import { cleanPicture, resizePicture } from '../media/pictures.js';
 import { pictureName, thumbnailName } from '../media/store.js';
@@ -16,33 +17,31 @@ export async function storePhotoFile({ store }, upload) {
   return { key, bytes: bytes.length, width, height };
 }
 
-export async function recordPhoto({ db, user, now }, file) {
-  await db
-    .insertInto('media')
-    .values({ ...file, uploaderId: user.id, createdAt: now })
-    .execute();
+export async function recordPhoto(call, file) {
+  await insertRow(call, 'media', { ...file, uploaderId: call.user.id, createdAt: call.now });
   return file.key;
 }
 
-/** Lets those who see a record see these photos too. The kinds of owner are listed in policies/media.js. */
-export async function linkPhotos({ db }, keys, ownerKind, ownerId) {
-  if (keys.length === 0) return;
-  await db
+const insertLinks = prepared(({ db }, { keys, ownerKind, ownerId }) =>
+  db
     .insertInto('mediaLinks')
     .values(keys.map((key) => ({ key, ownerKind, ownerId })))
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+    .onConflict((conflict) => conflict.doNothing()),
+);
+
+const findOwnUploads = prepared(({ db, user }, { keys }) =>
+  db.selectFrom('media').select('key').where('key', 'in', keys).where('uploaderId', '=', user.id),
+);
+
+/** Lets those who see a record see these photos too. The kinds of owner are listed in policies/media.js. */
+export async function linkPhotos({ db }, keys, ownerKind, ownerId) {
+  if (keys.length > 0) await insertLinks({ db }, { keys, ownerKind, ownerId });
 }
 
 /** `linkPhotos` for keys that a request names: they must be the caller's own uploads. */
 export async function attachPhotos(call, keys, ownerKind, ownerId) {
   if (keys.length === 0) return;
-  const own = await call.db
-    .selectFrom('media')
-    .select('key')
-    .where('key', 'in', keys)
-    .where('uploaderId', '=', call.user.id)
-    .execute();
+  const { rows: own } = await findOwnUploads(call, { keys });
   if (own.length !== new Set(keys).size) throw new Refusal('unknown_photo');
   await linkPhotos(call, keys, ownerKind, ownerId);
 }
