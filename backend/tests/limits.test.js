@@ -33,6 +33,8 @@ test('a picture may be 20 MB and 25 megapixels, and a list 5 MB', async () => {
   await staff.upload(await pictureOf(20 * MEGABYTE));
   await assertTooLarge(staff.send('POST', '/media', { file: await pictureOf(20 * MEGABYTE + 1) }), 20);
   await staff.upload(await picture({ width: 5000, height: 5000 }));
+  const torn = (await picture({ width: 3000, height: 3000 })).subarray(0, 9000);
+  await refused(staff.send('POST', '/media', { file: torn }), 400, 'bad_picture');
   const file = await picture({ width: 5001, height: 5000 });
   await refused(staff.send('POST', '/media', { file }), 413, 'picture_too_large');
   await assertTooLarge(staff.send('POST', '/crew-imports/preview', { file: Buffer.alloc(6 * MEGABYTE) }), 5);

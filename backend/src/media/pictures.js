@@ -1,8 +1,12 @@
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import pLimit from 'p-limit';
 import { Refusal } from '../errors.js';
 import { heavyWork } from '../heavyWork.js';
 import { isBareJpeg } from './bareJpeg.js';
+import { openPicture, shrink } from './shrinking.js';
 
 const THUMBNAIL_EDGE = 320;
 const SMALL_PIXELS = LIMITS.photoEdge ** 2;
@@ -13,36 +17,41 @@ const PICTURE_START = /^(\xff\xd8\xff|\x89PNG\r\n\x1a\n|RIFF....WEBP)/s;
 // Three of Node's four worker threads, so that file reads never queue behind pictures.
 const decoding = pLimit(3);
 
-let library;
-async function openPicture(bytes) {
-  library ??= import('sharp').then(({ default: sharp }) => {
-    sharp.cache(false);
-    return sharp;
+const SHRINK_PROCESS = fileURLToPath(new URL('shrinkProcess.js', import.meta.url));
+
+/** In a process of its own: the allocator of a long-lived one keeps much of the memory that a large picture took. */
+async function shrinkLarge(bytes) {
+  const running = promisify(execFile)(process.execPath, [SHRINK_PROCESS, bytes.length, LIMITS.photoEdge], {
+    encoding: 'buffer',
+    maxBuffer: LIMITS.pictureBytes,
+    timeout: 60_000,
   });
-  return (await library)(bytes, { failOn: 'error', limitInputPixels: false });
+  // A process that ends early also fails `running`.
+  running.child.stdin.on('error', () => {}).end(bytes);
+  const { stdout } = await running.catch(() => {
+    throw new Refusal('busy');
+  });
+  return stdout;
 }
 
-const shrunk = (picture, edge, quality) =>
-  picture
-    .autoOrient()
-    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: '#ffffff' })
-    .jpeg({ quality })
-    .toBuffer({ resolveWithObject: true });
+async function sizeOf(bytes) {
+  const { width, height } = await (await openPicture(bytes)).metadata();
+  return { width, height };
+}
 
-async function clean(bytes) {
-  const picture = await openPicture(bytes);
-  const { width, height } = await picture.metadata();
+async function clean(upload) {
+  const { width, height } = await sizeOf(upload);
   if (width * height > LIMITS.picturePixels) throw new Refusal('picture_too_large');
 
-  if (Math.max(width, height) <= LIMITS.photoEdge && isBareJpeg(bytes)) {
+  if (Math.max(width, height) <= LIMITS.photoEdge && isBareJpeg(upload)) {
     // The app's own photos stay as they are; a decode at the smallest scale proves that they are whole.
-    await decoding(() => picture.resize(16).raw().toBuffer());
-    return { bytes, width, height };
+    await decoding(async () => (await openPicture(upload)).resize(16).raw().toBuffer());
+    return { bytes: upload, width, height };
   }
-  const queue = width * height > SMALL_PIXELS ? heavyWork : decoding;
-  const { data, info } = await queue(() => shrunk(picture, LIMITS.photoEdge, 85));
-  return { bytes: data, width: info.width, height: info.height };
+  const bytes = await (width * height > SMALL_PIXELS
+    ? heavyWork(() => shrinkLarge(upload))
+    : decoding(() => shrink(upload, LIMITS.photoEdge)));
+  return { bytes, ...(await sizeOf(bytes)) };
 }
 
 /** An upload as it is stored: an upright JPEG of at most 1600 px, with no location or camera data. */
@@ -54,5 +63,4 @@ export async function cleanPicture(bytes) {
 }
 
 /** A stored picture at a smaller size. */
-export const resizePicture = (bytes, edge = THUMBNAIL_EDGE) =>
-  decoding(async () => (await shrunk(await openPicture(bytes), edge, 75)).data);
+export const resizePicture = (bytes, edge = THUMBNAIL_EDGE) => decoding(() => shrink(bytes, edge, 75));
