@@ -1,6 +1,5 @@
-import { useText } from '../contexts/LanguageContext';
-import { Button } from './Button';
 import { Card, ListCard } from './Card';
+import { LoadMore } from './LoadMore';
 import { QueryState } from './QueryState';
 import { SectionHeader } from './SectionHeader';
 import { SkeletonList } from './Skeleton';
@@ -8,7 +7,6 @@ import { Text } from './Text';
 
 /** The latest few of a paged list, with more on request. */
 export function ShortList({ title, query, none, renderItem }) {
-  const { t } = useText();
   return (
     <>
       <SectionHeader title={title} />
@@ -23,14 +21,7 @@ export function ShortList({ title, query, none, renderItem }) {
           )
         }
       </QueryState>
-      {query.hasNextPage && (
-        <Button
-          variant="text"
-          label={t('ui.loadMore')}
-          busy={query.isFetchingNextPage}
-          onPress={query.loadMore}
-        />
-      )}
+      <LoadMore query={query} />
     </>
   );
 }

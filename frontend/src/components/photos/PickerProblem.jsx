@@ -2,13 +2,14 @@ import { useText } from '../../contexts/LanguageContext';
 import { openSystemSettings } from '../../platform/systemSettings';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
+import { ErrorBanner } from '../ErrorBanner';
 import { Row } from '../Layout';
 
 /** Why `usePhotoPicker` gave no photo. Without the camera it offers the library and the phone's settings. */
 export function PickerProblem({ picker }) {
   const { t, errorText } = useText();
   if (!picker.error) return null;
-  if (picker.error.code !== 'camera_denied') return <Banner tone="red" message={errorText(picker.error)} />;
+  if (picker.error.code !== 'camera_denied') return <ErrorBanner error={picker.error} />;
   return (
     <Banner tone="amber" icon="camera-off-outline" message={errorText(picker.error)}>
       <Row wrap style={{ marginTop: 6 }}>

@@ -1,5 +1,4 @@
-import { showToast } from '../../components';
-import { useText } from '../../contexts/LanguageContext';
+import { useAttempt } from '../../components';
 import { enqueue } from '../../services/outbox';
 import { useDraft } from '../../services/useDraft';
 
@@ -11,7 +10,7 @@ const NO_EDITS = {};
  * the item has a condition and is saved, and whatever is still a draft goes with Submit.
  */
 export function useAnswers({ stayId, round, items, answerTo }) {
-  const { errorText } = useText();
+  const attempt = useAttempt();
   const [edits, setEdits, clearEdits] = useDraft(`moveOut:${stayId}:${round}`, NO_EDITS);
 
   const answerOf = (item) => ({ ...BLANK, ...answerTo[item.id], ...edits[item.id] });
@@ -33,10 +32,7 @@ export function useAnswers({ stayId, round, items, answerTo }) {
     );
   }
 
-  const save = (item, changes) =>
-    queue(item, changes ? edit(item, changes) : edits[item.id]).catch((error) =>
-      showToast(errorText(error), { tone: 'red' }),
-    );
+  const save = (item, changes) => attempt(queue(item, changes ? edit(item, changes) : edits[item.id]));
 
   async function submit(leavesAt, label) {
     for (const item of items) await queue(item, edits[item.id]);

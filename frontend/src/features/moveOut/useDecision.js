@@ -1,6 +1,6 @@
 import { returnInput } from '@tenant-housing/common/rules/inputs/moveOuts';
 import { isStillLivingThere } from '@tenant-housing/common/rules/moveOuts';
-import { showToast, useConfirm } from '../../components';
+import { showToast, useAttempt, useConfirm } from '../../components';
 import { useText } from '../../contexts/LanguageContext';
 import { useMoveOutStep } from '../../services/moveOuts';
 import { serverNow } from '../../services/serverClock';
@@ -9,7 +9,8 @@ import { useToday } from '../../services/useToday';
 
 /** A reviewer's note and flags, which are a draft until the round is decided, and the two ways to decide it. */
 export function useDecision({ stayId, stay, status, canDecide, rounds, leavesAt }, onDecided) {
-  const { t, errorText } = useText();
+  const { t } = useText();
+  const attempt = useAttempt();
   const confirm = useConfirm();
   const today = useToday();
   const round = rounds.length;
@@ -38,13 +39,7 @@ export function useDecision({ stayId, stay, status, canDecide, rounds, leavesAt 
       confirmLabel: t('moveOut.review.approveConfirm'),
       danger: isEarly,
     });
-    if (!isConfirmed) return;
-    try {
-      await approval.run({ round });
-    } catch (error) {
-      showToast(errorText(error), { tone: 'red' });
-      return;
-    }
+    if (!isConfirmed || !(await attempt(approval.run({ round })))) return;
     await form.reset();
     showToast(t('moveOut.review.approvedToast', { name }));
     onDecided?.();

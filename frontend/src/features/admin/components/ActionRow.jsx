@@ -1,20 +1,15 @@
-import { ListRow, showToast, useConfirm } from '../../../components';
+import { ListRow, useAttempt, useConfirm } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSaveRecord } from '../../../services/admin';
 
 /** A row that does something at once, after asking `question` if there is one. `done` is said afterwards. */
 export function ActionRow({ title, question, danger, run, done, ...row }) {
-  const { errorText } = useText();
+  const attempt = useAttempt();
   const confirm = useConfirm();
 
   async function act() {
     if (question && !(await confirm({ title, message: question, confirmLabel: title, danger }))) return;
-    try {
-      await run();
-      if (done) showToast(done);
-    } catch (error) {
-      showToast(errorText(error), { tone: 'red' });
-    }
+    await attempt(run(), done);
   }
   return <ListRow title={title} tone={danger ? 'red' : 'neutral'} chevron={false} onPress={act} {...row} />;
 }

@@ -1,16 +1,13 @@
-import { Banner, Button, Card, PagedList, Pill, Row, Screen, showToast, Text } from '../../../components';
+import { Banner, Button, Card, PagedList, Pill, Row, Screen, Text, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useFailedMails, useRetryMail } from '../../../services/admin';
 
 function MailCard({ mail, onOpenPerson }) {
-  const { t, format, errorText } = useText();
+  const { t, format } = useText();
+  const attempt = useAttempt();
   const retry = useRetryMail(mail.id);
   const [{ text, params = {} }] = mail.parts;
-  const tryAgain = () =>
-    retry.run().then(
-      () => showToast(t('admin.mail.retrying')),
-      (error) => showToast(errorText(error), { tone: 'red' }),
-    );
+  const tryAgain = () => attempt(retry.run(), t('admin.mail.retrying'));
 
   return (
     <Card>

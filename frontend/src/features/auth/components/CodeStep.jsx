@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { Field } from '../../../components/forms/Field';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
-import { showToast } from '../../../components/Toasts';
+import { useAttempt } from '../../../components/useAttempt';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext';
@@ -19,6 +19,7 @@ export function CodeStep({ email, wasMailed, onBack }) {
   const styles = useStyles(makeStyles);
   const { colors } = useTheme();
   const { t, errorText } = useText();
+  const attempt = useAttempt();
   const { settings } = useSession();
   const signIn = useSignIn();
   const input = useRef(null);
@@ -30,13 +31,7 @@ export function CodeStep({ email, wasMailed, onBack }) {
   }
 
   async function resend() {
-    try {
-      await requestCode(email);
-      input.current.clear();
-      showToast(t('auth.resent'));
-    } catch (error) {
-      showToast(errorText(error), { tone: 'red' });
-    }
+    if (await attempt(requestCode(email), t('auth.resent'))) input.current?.clear();
   }
 
   return (

@@ -1,5 +1,5 @@
-import { Banner } from '../../../components/Banner';
 import { ListCard } from '../../../components/Card';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useText } from '../../../contexts/LanguageContext';
@@ -13,12 +13,12 @@ const ROLE_LOOKS = {
 };
 
 export function SampleAccounts({ accounts }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const signIn = useSignIn();
   return (
     <>
       <SectionHeader title={t('auth.demoTitle')} />
-      {signIn.error && <Banner tone="red" message={errorText(signIn.error)} />}
+      <ErrorBanner error={signIn.error} />
       <ListCard>
         {accounts.map(({ email, name, role }) => (
           <ListRow

@@ -1,6 +1,6 @@
 import { wordingInput } from '@tenant-housing/common/rules/inputs/checklists';
 import { useState } from 'react';
-import { Banner, Button, Chip, Dialog, Row, Stack, Text, TextField } from '../../../components';
+import { Button, Chip, Dialog, ErrorBanner, Row, Stack, Text, TextField } from '../../../components';
 import { LANGUAGE_OPTIONS } from '../../../config/languages';
 import { useText } from '../../../contexts/LanguageContext';
 import { useForm } from '../../../services/useForm';
@@ -37,7 +37,7 @@ function Translations({ form, hasNewArea }) {
  * whose areas are on offer. `onSave(wording)` may reject, and then what was typed stays.
  */
 export function ItemDialog({ item, others, draftKey, onSave, onRemove, onClose }) {
-  const { t, language, errorText } = useText();
+  const { t, language } = useText();
   // The two main fields hold the reader's own language.
   const { [language]: own, ...translations } = item?.translations ?? {};
   const form = useForm({ schema: wordingInput, initial: { ...BLANK, ...item, translations }, draftKey });
@@ -55,7 +55,7 @@ export function ItemDialog({ item, others, draftKey, onSave, onRemove, onClose }
 
   const footer = (
     <>
-      {form.error && <Banner tone="red" message={errorText(form.error)} />}
+      <ErrorBanner error={form.error} />
       <Row>
         {onRemove && (
           <Button size="large" variant="danger" label={t('checklists.remove')} onPress={onRemove} />

@@ -1,4 +1,4 @@
-import { Banner, Button, Dialog, Text } from '../../../components';
+import { Button, Dialog, ErrorBanner, Text } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useRetireItem } from '../../../services/checklists';
@@ -7,7 +7,7 @@ const PICTURE = { width: '100%', aspectRatio: 4 / 3 };
 
 /** An item of a room, with what retiring it means. */
 export function ItemSheet({ item, onClose }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const { run, isPending, error } = useRetireItem();
   // A failure is shown from `error`.
   const retire = () => run(item.id).then(onClose, () => {});
@@ -32,7 +32,7 @@ export function ItemSheet({ item, onClose }) {
         />
       )}
       <Text color="secondary">{t('checklists.room.retireHint')}</Text>
-      {error && <Banner tone="red" message={errorText(error)} />}
+      <ErrorBanner error={error} />
     </Dialog>
   );
 }

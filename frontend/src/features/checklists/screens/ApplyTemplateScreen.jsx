@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import {
-  Banner,
   Button,
   Checkbox,
+  ErrorBanner,
   PagedList,
   ProgressBar,
   Row,
@@ -11,19 +11,19 @@ import {
   showToast,
   Stack,
   Text,
+  useAttempt,
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { fetchCoverageIds, useApplyTemplate, useCoverage } from '../../../services/checklists';
 import { RoomFilters } from '../components/RoomFilters';
 import { WithTemplate } from '../components/WithTemplate';
 import { placeOf } from '../placeOf';
-import { useAttempt } from '../useAttempt';
 
 const NEEDS = ['checklist'];
 const ROW = { paddingHorizontal: 12, paddingVertical: 4 };
 
 function RoomChoice({ template, onDone }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const attempt = useAttempt();
   const [filters, setFilters] = useState({});
   const [chosen, setChosen] = useState([]);
@@ -62,7 +62,7 @@ function RoomChoice({ template, onDone }) {
 
   const footer = (
     <>
-      {apply.error && <Banner tone="red" message={errorText(apply.error)} />}
+      <ErrorBanner error={apply.error} />
       {apply.isPending && (
         <ProgressBar value={apply.roomsDone} max={chosen.length} label={t('checklists.apply.title')} />
       )}

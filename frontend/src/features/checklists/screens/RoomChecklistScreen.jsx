@@ -1,5 +1,14 @@
 import { useState } from 'react';
-import { Button, EmptyState, Menu, QueryState, Row, Screen, showToast } from '../../../components';
+import {
+  Button,
+  EmptyState,
+  Menu,
+  QueryState,
+  Row,
+  Screen,
+  showToast,
+  useAttempt,
+} from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import {
   useAddItem,
@@ -13,7 +22,6 @@ import { ItemsByArea } from '../components/ItemsByArea';
 import { ItemSheet } from '../components/ItemSheet';
 import { OrderEditor } from '../components/OrderEditor';
 import { placeOf } from '../placeOf';
-import { useAttempt } from '../useAttempt';
 
 function UseTemplateButton({ roomId, onNoTemplates }) {
   const { t } = useText();

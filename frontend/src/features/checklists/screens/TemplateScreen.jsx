@@ -1,14 +1,15 @@
 import { templateInput } from '@tenant-housing/common/rules/inputs/checklists';
 import {
-  Banner,
   Button,
   Card,
+  ErrorBanner,
   Row,
   Screen,
   showToast,
   Switch,
   Text,
   TextField,
+  useAttempt,
   useConfirm,
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
@@ -16,12 +17,11 @@ import { useRemoveTemplate, useSaveTemplate } from '../../../services/checklists
 import { useForm } from '../../../services/useForm';
 import { TemplateItems } from '../components/TemplateItems';
 import { WithTemplate } from '../components/WithTemplate';
-import { useAttempt } from '../useAttempt';
 
 const BLANK = { name: '', items: [], isDefault: false };
 
 function TemplateForm({ title, template, onDone }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const confirm = useConfirm();
   const attempt = useAttempt();
   const draftKey = `template.${template.id ?? 'new'}`;
@@ -49,7 +49,7 @@ function TemplateForm({ title, template, onDone }) {
 
   const footer = (
     <>
-      {form.error && <Banner tone="red" message={errorText(form.error)} />}
+      <ErrorBanner error={form.error} />
       <Row>
         {form.isChanged && (
           <Button

@@ -1,8 +1,17 @@
 import { byArea, inLanguage } from '@tenant-housing/common/rules/checklists';
-import { Button, Card, EmptyState, ListRow, Pill, QueryState, Row, Screen } from '../../../components';
+import {
+  Button,
+  Card,
+  EmptyState,
+  ListRow,
+  Pill,
+  QueryState,
+  Row,
+  Screen,
+  useAttempt,
+} from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useAddFurnishedRoom, useSaveTemplate, useTemplates } from '../../../services/checklists';
-import { useAttempt } from '../useAttempt';
 
 function TemplateCard({ template, onEdit, onApply }) {
   const { t, language } = useText();

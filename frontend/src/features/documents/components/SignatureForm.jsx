@@ -1,6 +1,6 @@
 import { signatureInput } from '@tenant-housing/common/rules/inputs/documents';
 import { useRef, useState } from 'react';
-import { Banner, Button, Card, Field, Row, showToast } from '../../../components';
+import { Button, Card, ErrorBanner, Field, Row, showToast } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { enqueue } from '../../../services/outbox';
 import { keepPhoto } from '../../../services/photos';
@@ -11,7 +11,7 @@ import { SignaturePad } from './SignaturePad';
 const strokeInput = signatureInput.pick({ pointCount: true });
 
 export function SignatureForm({ document }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const pad = useRef(null);
   const [strokes, setStrokes] = useState([]);
   // A resting finger repeats its point, and that is no signature.
@@ -43,7 +43,7 @@ export function SignatureForm({ document }) {
       >
         <SignaturePad ref={pad} label={t('documents.sign.pad')} strokes={strokes} onChange={setStrokes} />
       </Field>
-      {form.error && <Banner tone="red" message={errorText(form.error)} />}
+      <ErrorBanner error={form.error} />
       <Row wrap>
         <Button grow size="large" variant="outline" label={t('documents.sign.clear')} onPress={clear} />
         <Button

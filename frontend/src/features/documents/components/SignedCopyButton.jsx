@@ -1,19 +1,10 @@
-import { useState } from 'react';
-import { Button, showToast } from '../../../components';
-import { useText } from '../../../contexts/LanguageContext';
+import { Button, useBusyAttempt } from '../../../components';
 import { downloadSignedCopy } from '../../../services/documents';
 
 export function SignedCopyButton({ signature, fileName, ...button }) {
-  const { errorText } = useText();
-  const [isBusy, setBusy] = useState(false);
+  const [isBusy, attempt] = useBusyAttempt();
 
-  async function download() {
-    setBusy(true);
-    await downloadSignedCopy(signature.id, fileName).catch((error) =>
-      showToast(errorText(error), { tone: 'red' }),
-    );
-    setBusy(false);
-  }
+  const download = () => attempt(downloadSignedCopy(signature.id, fileName));
 
   return <Button variant="outline" icon="tray-arrow-down" busy={isBusy} onPress={download} {...button} />;
 }

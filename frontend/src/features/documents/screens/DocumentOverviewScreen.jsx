@@ -10,7 +10,7 @@ import {
   QueryState,
   Row,
   Screen,
-  showToast,
+  useAttempt,
   useConfirm,
 } from '../../../components';
 import { LANGUAGE_PACKS } from '../../../config/languages';
@@ -22,7 +22,8 @@ import { AwaitedSigners, Signatures } from '../components/Signers';
 const LISTS = { signed: Signatures, unsigned: AwaitedSigners };
 
 function ArchiveButton({ document }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
+  const attempt = useAttempt();
   const confirm = useConfirm();
   const { run, isPending } = useArchiveDocument(document.id);
   const label = t('documents.archive.action');
@@ -30,7 +31,7 @@ function ArchiveButton({ document }) {
   async function archive() {
     const question = { title: t('documents.archive.question'), message: t('documents.archive.effect') };
     if (!(await confirm({ ...question, confirmLabel: label, danger: true }))) return;
-    await run().catch((error) => showToast(errorText(error), { tone: 'red' }));
+    await attempt(run());
   }
 
   return <Button variant="text" icon="archive-outline" label={label} busy={isPending} onPress={archive} />;

@@ -5,6 +5,7 @@ import {
   Banner,
   Button,
   Card,
+  ErrorBanner,
   QueryState,
   Screen,
   SectionHeader,
@@ -26,7 +27,7 @@ import { TextEditor } from '../components/TextEditor';
 import { VersionEditor } from '../components/VersionEditor';
 
 function PublishingScreen({ title, subtitle, form, write, isReady = true, children }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const failure = form.error ?? (Object.keys(form.problems).length > 0 && { code: 'invalid_input' });
@@ -52,7 +53,7 @@ function PublishingScreen({ title, subtitle, form, write, isReady = true, childr
 
   const footer = isReady && (
     <>
-      {failure && <Banner tone="red" message={errorText(failure)} />}
+      <ErrorBanner error={failure} />
       <Button size="large" label={t('documents.editor.publish')} busy={form.isSubmitting} onPress={publish} />
     </>
   );

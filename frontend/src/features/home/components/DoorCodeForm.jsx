@@ -1,5 +1,5 @@
 import { doorCodeInput } from '@tenant-housing/common/rules/inputs/home';
-import { Banner, Button, Card, showToast, TextField } from '../../../components';
+import { Button, Card, ErrorBanner, showToast, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useChangeDoorCode } from '../../../services/access';
 import { useForm } from '../../../services/useForm';
@@ -7,7 +7,7 @@ import { CODE_INPUT } from '../codeInput';
 
 /** For staff. Saving also closes the room's "change the door code" job. */
 export function DoorCodeForm({ roomId, onSaved }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const form = useForm({ schema: doorCodeInput, initial: { doorCode: '' } });
   const change = useChangeDoorCode(roomId);
 
@@ -26,7 +26,7 @@ export function DoorCodeForm({ roomId, onSaved }) {
         {...CODE_INPUT}
         {...form.field('doorCode')}
       />
-      {form.error && <Banner tone="red" message={errorText(form.error)} />}
+      <ErrorBanner error={form.error} />
       <Button icon="key-change" label={t('home.lock.save')} busy={form.isSubmitting} onPress={save} />
     </Card>
   );

@@ -1,9 +1,9 @@
 import { declineInput } from '@tenant-housing/common/rules/inputs/home';
 import { useState } from 'react';
 import {
-  Banner,
   Button,
   Card,
+  ErrorBanner,
   Icon,
   QueryState,
   Row,
@@ -30,7 +30,7 @@ function LastDay({ label, date, tone }) {
 }
 
 function Answers({ request, onDecided }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const isOwn = useSession().user.role === 'resident';
   const form = useForm({ schema: declineInput, initial: { comment: '' }, draftKey: `decline.${request.id}` });
   const { run } = useAnswerExtension(request.id);
@@ -58,7 +58,7 @@ function Answers({ request, onDecided }) {
         <LastDay label={t('home.extend.newEnd')} date={request.requestedEnd} tone="green" />
       </Row>
       {!isOwn && <TextField label={t('home.extend.reason')} optional {...form.field('comment')} />}
-      {form.error && <Banner tone="red" message={errorText(form.error)} />}
+      <ErrorBanner error={form.error} />
       <Row wrap>
         {isOwn && button('withdraw', 'outline', t('home.extend.withdraw'))}
         {!isOwn && button('decline', 'outline', t('home.extend.decline'))}

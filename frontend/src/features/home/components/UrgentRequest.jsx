@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { HOUR } from '@tenant-housing/common/rules/dates';
 import { useState } from 'react';
-import { Banner, Button, Card, Stack, Text } from '../../../components';
+import { Banner, Button, Card, ErrorBanner, Stack, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { enqueue, hurryOutbox, outboxEntries, retryEntries } from '../../../services/outbox';
@@ -48,7 +48,7 @@ function Progress({ entry }) {
 
 /** The outbox has a lane of its own for this, so it never waits behind photos. */
 export function UrgentRequest({ stay }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const [{ isSaving, error }, setSaving] = useState({});
   const entry = useObservable(outboxEntries).find((other) => isStanding(other, stay.id));
 
@@ -69,7 +69,7 @@ export function UrgentRequest({ stay }) {
         </Text>
         <Text color="secondary">{t('home.help.askDetail')}</Text>
       </Stack>
-      {error && <Banner tone="red" message={errorText(error)} />}
+      <ErrorBanner error={error} />
       {entry ? (
         <Progress entry={entry} />
       ) : (

@@ -1,11 +1,11 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { extensionInput } from '@tenant-housing/common/rules/inputs/home';
 import {
-  Banner,
   Button,
   Card,
   Chip,
   DateField,
+  ErrorBanner,
   Row,
   Screen,
   showToast,
@@ -22,7 +22,7 @@ import { OwnStay } from '../components/OwnStay';
 const USUAL_WEEKS = [1, 2, 4];
 
 function Fields({ stay, form }) {
-  const { t, format, errorText } = useText();
+  const { t, format } = useText();
   const today = useToday();
   const lastDay = stay.end < today ? addDays(today, -1) : stay.end;
 
@@ -59,7 +59,7 @@ function Fields({ stay, form }) {
         </Row>
       </Stack>
       <TextField label={t('home.extend.note')} optional multiline {...form.field('note')} />
-      {form.error && !form.error.fields && <Banner tone="red" message={errorText(form.error)} />}
+      {form.error && !form.error.fields && <ErrorBanner error={form.error} />}
     </Card>
   );
 }

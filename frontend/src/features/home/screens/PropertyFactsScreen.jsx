@@ -1,8 +1,8 @@
 import { factsInput } from '@tenant-housing/common/rules/inputs/home';
 import {
-  Banner,
   Button,
   Card,
+  ErrorBanner,
   QueryState,
   Screen,
   SectionHeader,
@@ -69,7 +69,7 @@ function Fields({ form }) {
 
 export function PropertyFactsScreen({ route, navigation }) {
   const { propertyId } = route.params;
-  const { t, errorText } = useText();
+  const { t } = useText();
   const query = useFacts(propertyId);
   const form = useForm({ schema: factsInput, initial: query.data, draftKey: `facts.${propertyId}` });
   const saveFacts = useSaveFacts(propertyId);
@@ -84,7 +84,7 @@ export function PropertyFactsScreen({ route, navigation }) {
   const error = form.error ?? (Object.keys(form.problems).length > 0 && { code: 'invalid_input' });
   const footer = query.data && (
     <>
-      {error && <Banner tone="red" message={errorText(error)} />}
+      <ErrorBanner error={error} />
       <Button size="large" label={t('ui.save')} busy={form.isSubmitting} onPress={save} />
     </>
   );

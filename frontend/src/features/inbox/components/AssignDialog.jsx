@@ -1,10 +1,10 @@
-import { Avatar, Banner, Dialog, Icon, ListCard, ListRow, QueryState } from '../../../components';
+import { Avatar, Dialog, ErrorBanner, Icon, ListCard, ListRow, QueryState } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useAssign, useAssignees } from '../../../services/cases';
 
 export function AssignDialog({ record, onClose }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const { user } = useSession();
   const query = useAssignees();
   const { run, isPending, error } = useAssign(record.id);
@@ -23,7 +23,7 @@ export function AssignDialog({ record, onClose }) {
       visible
       title={t('inbox.assign')}
       onClose={onClose}
-      footer={error && <Banner tone="red" message={errorText(error)} />}
+      footer={error && <ErrorBanner error={error} />}
     >
       <QueryState query={query}>
         {({ items }) => (

@@ -1,6 +1,6 @@
 import { commentInput } from '@tenant-housing/common/rules/inputs/reports';
 import { useState } from 'react';
-import { Banner, Button, Row, Stack, TextField } from '../../../components';
+import { Button, ErrorBanner, Row, Stack, TextField } from '../../../components';
 import { PhotoField } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { queueCaseEvent } from '../../../services/cases';
@@ -9,7 +9,7 @@ import { useForm } from '../../../services/useForm';
 const INITIAL = { comment: '', photoKeys: [] };
 
 export function CommentForm({ record }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const form = useForm({ schema: commentInput, initial: INITIAL, draftKey: `case:${record.id}:comment` });
   const [wantsPhotos, setWantsPhotos] = useState(false);
   const showsPhotos = wantsPhotos || form.values.photoKeys.length > 0;
@@ -28,7 +28,7 @@ export function CommentForm({ record }) {
         {...form.field('comment')}
       />
       {showsPhotos && <PhotoField {...form.photoField('photoKeys')} />}
-      {form.error && <Banner tone="red" message={errorText(form.error)} />}
+      <ErrorBanner error={form.error} />
       <Row wrap justify="flex-end">
         {!showsPhotos && (
           <Button

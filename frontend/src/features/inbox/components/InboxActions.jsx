@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { IconButton, Menu, showToast } from '../../../components';
+import { IconButton, Menu, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { exportInbox } from '../../../services/inbox';
 import { useMarkUpdatesRead } from '../../../services/updates';
 import { useToday } from '../../../services/useToday';
 
 export function InboxActions({ filters }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
+  const attempt = useAttempt();
   const navigation = useNavigation();
   const today = useToday();
   const markAllRead = useMarkUpdatesRead();
   const [isOpen, setOpen] = useState(false);
-  const attempt = (request) => request.catch((error) => showToast(errorText(error), { tone: 'red' }));
 
   const options = [
     { value: 'ReportDefect', icon: 'wrench-outline', label: t('reports.defect.title') },
@@ -29,7 +29,7 @@ export function InboxActions({ filters }) {
       <IconButton
         icon="check-all"
         label={t('updates.markRead')}
-        onPress={() => attempt(markAllRead.run().then(() => showToast(t('inbox.allRead'))))}
+        onPress={() => attempt(markAllRead.run(), t('inbox.allRead'))}
         style={{ marginLeft: 4 }}
       />
       <IconButton

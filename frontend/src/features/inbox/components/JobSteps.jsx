@@ -1,7 +1,7 @@
 import { STATUS_MOVES } from '@tenant-housing/common/rules/cases';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Row, showToast } from '../../../components';
+import { Button, Row, useAttempt } from '../../../components';
 import { usePageInsets } from '../../../components/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
@@ -26,14 +26,15 @@ function stepsFor({ type, status, reporterId }, user) {
 /** The footer that moves a defect or request on. Starting takes one tap; the rest ask for a comment first. */
 export function JobSteps({ record }) {
   const styles = useStyles(makeStyles);
-  const { t, errorText } = useText();
+  const { t } = useText();
+  const attempt = useAttempt();
   const { column } = usePageInsets();
   const steps = stepsFor(record, useSession().user);
   const [chosen, setChosen] = useState(null);
 
   function take({ step, to }) {
     if (step !== 'start') return setChosen({ step, to });
-    return queueCaseEvent(record, { to }).catch((error) => showToast(errorText(error), { tone: 'red' }));
+    return attempt(queueCaseEvent(record, { to }));
   }
 
   return (

@@ -1,5 +1,5 @@
 import { caseEventInput, reopeningInput, schedulingInput } from '@tenant-housing/common/rules/inputs/reports';
-import { Banner, Button, DateField, Dialog, TextField } from '../../../components';
+import { DateField, FormDialog, TextField } from '../../../components';
 import { PhotoField } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { queueCaseEvent } from '../../../services/cases';
@@ -10,7 +10,7 @@ const SCHEMAS = { schedule: schedulingInput, reopen: reopeningInput };
 
 /** Takes a case one `step` on, to the status `to` if there is one, with a comment and what else that step takes. */
 export function StepDialog({ record, step, to, onClose }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const today = useToday();
   const isScheduling = step === 'schedule';
   const form = useForm({
@@ -23,25 +23,10 @@ export function StepDialog({ record, step, to, onClose }) {
   });
   const title = t(`inbox.steps.${step}`);
 
-  async function send() {
-    if (await form.submit((event) => queueCaseEvent(record, { ...event, to }))) onClose();
-  }
-
-  const footer = (
-    <>
-      {form.error && <Banner tone="red" message={errorText(form.error)} />}
-      <Button
-        size="large"
-        variant={step === 'cancel' ? 'danger' : 'primary'}
-        label={title}
-        busy={form.isSubmitting}
-        onPress={send}
-      />
-    </>
-  );
+  const send = (event) => queueCaseEvent(record, { ...event, to });
 
   return (
-    <Dialog visible title={title} onClose={onClose} footer={footer}>
+    <FormDialog {...{ title, form, send, onClose }} submitLabel={title} danger={step === 'cancel'}>
       {isScheduling && <DateField label={t('inbox.date')} min={today} {...form.field('scheduledDate')} />}
       <TextField
         multiline
@@ -52,6 +37,6 @@ export function StepDialog({ record, step, to, onClose }) {
       {!isScheduling && step !== 'cancel' && (
         <PhotoField optional label={t('outbox.photos.title')} {...form.photoField('photoKeys')} />
       )}
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -3,10 +3,10 @@ import { overlaps } from '@tenant-housing/common/rules/stays';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import {
-  Button,
   Checkbox,
   ChoiceGroup,
   Field,
+  LoadMore,
   QueryState,
   SearchBar,
   SkeletonList,
@@ -69,14 +69,7 @@ function FreeRooms({ period, companyId, chosen, ...field }) {
           )
         }
       </QueryState>
-      {query.hasNextPage && (
-        <Button
-          variant="text"
-          label={t('ui.loadMore')}
-          busy={query.isFetchingNextPage}
-          onPress={query.loadMore}
-        />
-      )}
+      <LoadMore query={query} />
       {canChangeOver && (
         <Checkbox
           label={t('crew.picker.withChangeovers')}

@@ -1,9 +1,9 @@
-import { Banner, Button, showToast, Text } from '../../../components';
+import { Button, ErrorBanner, showToast, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 
 /** The button that confirms a list, under what it will leave out. `onFinished` follows a list with nothing left. */
 export function ListFooter({ list, icon, label, doneMessage, note, onFinished }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const { rows, ready, faulty } = list;
 
   async function confirm() {
@@ -19,7 +19,7 @@ export function ListFooter({ list, icon, label, doneMessage, note, onFinished })
 
   return (
     <>
-      {list.refusal && rows.length > 0 && <Banner tone="red" message={errorText(list.refusal)} />}
+      {list.refusal && rows.length > 0 && <ErrorBanner error={list.refusal} />}
       {Boolean(remark) && (
         <Text variant="caption" align="center">
           {remark}

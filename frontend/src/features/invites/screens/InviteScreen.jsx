@@ -2,11 +2,11 @@ import { id } from '@tenant-housing/common/rules/inputs/fields';
 import { ROLES } from '@tenant-housing/common/rules/limits';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
-  Banner,
   Button,
   Card,
   Checkbox,
   ChoiceGroup,
+  ErrorBanner,
   ListCard,
   ListRow,
   Screen,
@@ -83,7 +83,7 @@ export function InviteScreen({ route, navigation }) {
       scrollRef={scroller}
       footer={
         <>
-          {error && !isOverlap && !isAddressRefused && <Banner tone="red" message={errorText(error)} />}
+          {error && !isOverlap && !isAddressRefused && <ErrorBanner error={error} />}
           <Button
             size="large"
             icon={holdBack ? 'check' : 'send'}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Avatar, Button, Dialog, EmptyState, ListRow, QueryState, SearchBar } from '../../../components';
+import { Avatar, Dialog, EmptyState, ListRow, LoadMore, QueryState, SearchBar } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useResidentSearch } from '../../../services/messages';
 
@@ -32,14 +32,7 @@ export function ResidentPicker({ initialSearch = '', onPick, onClose }) {
             )
           }
         </QueryState>
-        {query.hasNextPage && (
-          <Button
-            variant="text"
-            label={t('ui.loadMore')}
-            busy={query.isFetchingNextPage}
-            onPress={query.loadMore}
-          />
-        )}
+        <LoadMore query={query} />
       </View>
     </Dialog>
   );

@@ -1,12 +1,12 @@
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { useState } from 'react';
-import { Banner, Button, Dialog, Row, Text, TextField } from '../../../components';
+import { Button, Dialog, ErrorBanner, Row, Text, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useIsRoomy } from '../useIsRoomy';
 
 /** Return and Approve. The note stands beside them where there is room, and otherwise in a sheet. */
 export function DecisionFooter({ decision, name }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const isRoomy = useIsRoomy();
   const [isWriting, setWriting] = useState(false);
   const { form, flags } = decision;
@@ -17,7 +17,7 @@ export function DecisionFooter({ decision, name }) {
     hint: t('moveOut.review.noteHint', { name, least: LIMITS.returnNote.min }),
     multiline: true,
   };
-  const failure = form.error && !form.problems.note && <Banner tone="red" message={errorText(form.error)} />;
+  const failure = form.error && !form.problems.note && <ErrorBanner error={form.error} />;
   const giveBack = {
     size: 'large',
     icon: 'undo',

@@ -1,5 +1,5 @@
-import { Fragment, useState } from 'react';
-import { Button, Card, Divider, SectionHeader, showToast, Text, Timeline } from '../../../components';
+import { Fragment } from 'react';
+import { Button, Card, Divider, SectionHeader, Text, Timeline, useBusyAttempt } from '../../../components';
 import { downloadEvidence } from '../../../services/moveOuts';
 import { STATUS_LOOKS } from '../looks';
 import { useMoveOutText } from '../useMoveOutText';
@@ -35,14 +35,12 @@ function Round({ round }) {
 }
 
 function ReportButton({ moveOut: { stayId, stay } }) {
-  const { t, errorText } = useMoveOutText();
-  const [isBusy, setBusy] = useState(false);
+  const { t } = useMoveOutText();
+  const [isBusy, attempt] = useBusyAttempt();
 
-  async function share() {
-    setBusy(true);
+  function share() {
     const name = `${t('moveOut.title')} ${stay.propertyName} ${stay.roomLabel} ${stay.end}.pdf`;
-    await downloadEvidence(stayId, name).catch((error) => showToast(errorText(error), { tone: 'red' }));
-    setBusy(false);
+    return attempt(downloadEvidence(stayId, name));
   }
 
   return (

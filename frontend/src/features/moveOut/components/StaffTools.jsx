@@ -3,7 +3,7 @@ import { itemDefectInput } from '@tenant-housing/common/rules/inputs/moveOuts';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { mayStartMoveOut } from '@tenant-housing/common/rules/moveOuts';
 import { useState } from 'react';
-import { Banner, Button, Dialog, Row, showToast, TextField } from '../../../components';
+import { Button, Dialog, ErrorBanner, Row, TextField, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useMoveOutStep } from '../../../services/moveOuts';
 import { useForm } from '../../../services/useForm';
@@ -11,7 +11,8 @@ import { useToday } from '../../../services/useToday';
 import { useIsRoomy } from '../useIsRoomy';
 
 export function StaffTools({ moveOut: { stayId, stay, isEditable } }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
+  const attempt = useAttempt();
   const navigation = useNavigation();
   const start = useMoveOutStep(stayId, 'start');
   const isRoomy = useIsRoomy();
@@ -19,7 +20,7 @@ export function StaffTools({ moveOut: { stayId, stay, isEditable } }) {
   const tool = (icon, label, onPress, busy) => (
     <Button grow={!isRoomy} variant="tonal" {...{ icon, label, onPress, busy }} />
   );
-  const openEarly = () => start.run({}).catch((error) => showToast(errorText(error), { tone: 'red' }));
+  const openEarly = () => attempt(start.run({}));
 
   return (
     <Row wrap>
@@ -39,7 +40,7 @@ export function StaffTools({ moveOut: { stayId, stay, isEditable } }) {
 
 /** Turns a damaged or missing item into a defect, and from then on leads to it. */
 export function DefectButton({ moveOut: { stayId, defects }, row: { item, answer } }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const navigation = useNavigation();
   const [isOpen, setOpen] = useState(false);
   const create = useMoveOutStep(stayId, 'defects');
@@ -86,7 +87,7 @@ export function DefectButton({ moveOut: { stayId, defects }, row: { item, answer
           hint={t('moveOut.staff.defectHint')}
           {...form.field('text')}
         />
-        {form.error && <Banner tone="red" message={errorText(form.error)} />}
+        <ErrorBanner error={form.error} />
       </Dialog>
     </>
   );

@@ -1,5 +1,5 @@
 import { inspectionInput } from '@tenant-housing/common/rules/inputs/moveOuts';
-import { Banner, Button, Screen, TextField } from '../../../components';
+import { Button, ErrorBanner, Screen, TextField } from '../../../components';
 import { PhotoField } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { enqueue } from '../../../services/outbox';
@@ -8,7 +8,7 @@ import { WithMoveOut } from '../components/WithMoveOut';
 import { useMoveOutText } from '../useMoveOutText';
 
 function Inspection({ moveOut: { stayId, stay }, navigation }) {
-  const { t, errorText, place } = useMoveOutText();
+  const { t, place } = useMoveOutText();
   const form = useForm({
     schema: inspectionInput,
     initial: { comment: '', photoKeys: [] },
@@ -35,7 +35,7 @@ function Inspection({ moveOut: { stayId, stay }, navigation }) {
         hint={t('moveOut.inspection.hint')}
         {...form.field('comment')}
       />
-      {form.error && <Banner tone="red" message={errorText(form.error)} />}
+      <ErrorBanner error={form.error} />
     </Screen>
   );
 }

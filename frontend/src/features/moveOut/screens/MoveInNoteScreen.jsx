@@ -1,5 +1,5 @@
 import { moveInNoteInput } from '@tenant-housing/common/rules/inputs/moveOuts';
-import { Banner, Button, Field, Screen, TextField } from '../../../components';
+import { Button, ErrorBanner, Field, Screen, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { enqueue } from '../../../services/outbox';
 import { useForm } from '../../../services/useForm';
@@ -7,7 +7,7 @@ import { PhotoEditor } from '../components/PhotoEditor';
 import { WithMoveOut } from '../components/WithMoveOut';
 
 function MoveInNote({ moveOut: { stayId, photoDates }, item, navigation }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const form = useForm({
     schema: moveInNoteInput,
     initial: { itemId: item.id, comment: '', photoKeys: [] },
@@ -38,7 +38,7 @@ function MoveInNote({ moveOut: { stayId, photoDates }, item, navigation }) {
         hint={t('moveOut.moveIn.hint')}
         {...form.field('comment')}
       />
-      {form.error && <Banner tone="red" message={errorText(form.error)} />}
+      <ErrorBanner error={form.error} />
     </Screen>
   );
 }

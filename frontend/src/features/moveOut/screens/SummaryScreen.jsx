@@ -7,6 +7,7 @@ import {
   Card,
   ChoiceGroup,
   DateField,
+  ErrorBanner,
   ListCard,
   ListRow,
   Screen,
@@ -56,7 +57,7 @@ function LeavingQuestion({ form, stay, today }) {
 }
 
 function Summary({ moveOut, navigation }) {
-  const { t, errorText, place, quote } = useMoveOutText();
+  const { t, place, quote } = useMoveOutText();
   const { stayId, stay, items, status, round } = moveOut;
   const { answerOf, submit, unanswered } = useAnswers(moveOut);
   const today = useToday();
@@ -97,7 +98,7 @@ function Summary({ moveOut, navigation }) {
     );
   const footer = (
     <>
-      {form.error && <Banner tone="red" message={errorText(form.error)} />}
+      <ErrorBanner error={form.error} />
       <Button
         size="large"
         icon="send-outline"

@@ -1,6 +1,5 @@
 // The controls that the portfolio's lists share. `onChange` takes the changed filters.
-import { useState } from 'react';
-import { IconButton, MenuChip, SearchBar, showToast } from '../../../components';
+import { IconButton, MenuChip, SearchBar, useBusyAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useCompanyOptions } from '../../../services/companies';
@@ -37,17 +36,13 @@ export function CompanyChip({ filters, onChange }) {
 
 /** `list` is `rooms`, `arrivals` or `people`, and `params` are those that it is listed with. */
 export function ExportButton({ list, params }) {
-  const { t, language, errorText } = useText();
+  const { t, language } = useText();
   const today = useToday();
-  const [isBusy, setBusy] = useState(false);
+  const [isBusy, attempt] = useBusyAttempt();
 
-  async function download() {
-    setBusy(true);
+  function download() {
     const name = `${t(`portfolio.lists.${list}`)} ${today}.csv`;
-    await downloadFile(`/portfolio/${list}.csv`, { name, params: { ...params, language } }).catch((error) =>
-      showToast(errorText(error), { tone: 'red' }),
-    );
-    setBusy(false);
+    return attempt(downloadFile(`/portfolio/${list}.csv`, { name, params: { ...params, language } }));
   }
 
   return (

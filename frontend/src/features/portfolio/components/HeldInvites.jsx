@@ -1,10 +1,11 @@
-import { Banner, showToast, useConfirm } from '../../../components';
+import { Banner, useAttempt, useConfirm } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSendHeldInvites } from '../../../services/stays';
 
 /** Lets staff send every invite that they held back, for one company or for all. */
 export function HeldInvites({ companyId }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
+  const attempt = useAttempt();
   const confirm = useConfirm();
   const sending = useSendHeldInvites();
   const label = t('portfolio.people.held.send');
@@ -12,10 +13,7 @@ export function HeldInvites({ companyId }) {
   async function send() {
     const message = companyId ? t('portfolio.people.held.company') : t('portfolio.people.held.all');
     if (!(await confirm({ title: label, message, confirmLabel: t('ui.send') }))) return;
-    await sending.run({ companyId }).then(
-      () => showToast(t('portfolio.people.held.sent')),
-      (error) => showToast(errorText(error), { tone: 'red' }),
-    );
+    await attempt(sending.run({ companyId }), t('portfolio.people.held.sent'));
   }
 
   return (

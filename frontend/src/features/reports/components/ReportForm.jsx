@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Banner, Button, EmptyState, QueryState, Screen, showToast, Stack } from '../../../components';
+import { Button, EmptyState, ErrorBanner, QueryState, Screen, showToast, Stack } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { enqueue } from '../../../services/outbox';
 import { useIsOnline } from '../../../services/useConnection';
@@ -7,7 +7,7 @@ import { PlaceField } from './PlaceField';
 
 /** The screen around the fields of a `useReportForm`: its room, and Send, which puts it in the outbox. */
 export function ReportForm({ title, form, children }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { query, own } = form.places;
@@ -33,7 +33,7 @@ export function ReportForm({ title, form, children }) {
 
   const footer = (
     <>
-      {form.error && <Banner tone="red" message={errorText(form.error)} />}
+      <ErrorBanner error={form.error} />
       <Button size="large" icon="send" label={t('ui.send')} busy={form.isSubmitting} onPress={send} />
     </>
   );

@@ -1,4 +1,4 @@
-import { Banner, Button, Dialog, showToast, TextField } from '../../../components';
+import { Button, Dialog, ErrorBanner, TextField, useAttempt } from '../../../components';
 import { PhotoField } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { KINDS } from '../../../outbox/kinds';
@@ -7,7 +7,8 @@ import { useDraft } from '../../../services/useDraft';
 
 /** Puts right what the server refused, and sends it again in its old place in the line. */
 export function EditEntryDialog({ entry, onClose }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
+  const attempt = useAttempt();
   const { clientId, kind, lastError } = entry;
   const [payload, setPayload, clearDraft] = useDraft(`outbox.${clientId}`, entry.payload);
 
@@ -18,13 +19,9 @@ export function EditEntryDialog({ entry, onClose }) {
   });
 
   async function send() {
-    try {
-      await editEntry(clientId, payload);
-      clearDraft();
-      onClose();
-    } catch (error) {
-      showToast(errorText(error), { tone: 'red' });
-    }
+    if (!(await attempt(editEntry(clientId, payload)))) return;
+    clearDraft();
+    onClose();
   }
 
   return (
@@ -34,7 +31,7 @@ export function EditEntryDialog({ entry, onClose }) {
       onClose={onClose}
       footer={<Button size="large" icon="send" label={t('outbox.sendAgain')} onPress={send} />}
     >
-      <Banner tone="red" message={errorText(lastError)} />
+      <ErrorBanner error={lastError} />
       {KINDS[kind].texts?.map((name) => (
         <TextField
           key={name}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, EmptyState, Screen, showToast, Stack, Text } from '../../../components';
+import { Button, EmptyState, Screen, Stack, Text, useBusyAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { heldBack } from '../../../outbox/order';
 import { retryEntries } from '../../../services/outbox';
@@ -11,21 +11,17 @@ import { OutboxEntry } from '../components/OutboxEntry';
 const SHOWN = 50;
 
 export function OutboxScreen() {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const entries = useUnsent();
   const [editedId, setEditedId] = useState(null);
-  const [isRetrying, setRetrying] = useState(false);
+  const [isRetrying, attempt] = useBusyAttempt();
 
   const stuck = entries.filter((entry) => entry.state === 'attention');
   const inLine = entries.filter((entry) => entry.state !== 'attention');
   const held = heldBack(entries);
   const edited = stuck.find((entry) => entry.clientId === editedId);
 
-  async function retryAll() {
-    setRetrying(true);
-    await retryEntries().catch((error) => showToast(errorText(error), { tone: 'red' }));
-    setRetrying(false);
-  }
+  const retryAll = () => attempt(retryEntries());
 
   if (entries.length === 0) {
     return (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Pill, Row, showToast } from '../../../components';
+import { Button, Pill, Row, showToast, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useResendInvite } from '../../../services/stays';
 import { AddressDialog } from '../dialogs/AddressDialog';
@@ -20,16 +20,13 @@ export function InvitePill({ state }) {
 
 /** Resend and Correct address, until `invite` is accepted. */
 export function InviteActions({ invite: { inviteId, inviteState, inviteEmail }, name, style }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
+  const attempt = useAttempt();
   const resend = useResendInvite(inviteId);
   const [isCorrecting, setCorrecting] = useState(false);
   if (!inviteId || inviteState === 'deactivated') return null;
 
-  const send = () =>
-    resend.run().then(
-      (invite) => showToast(t('stays.inviteSent', { email: invite.email })),
-      (error) => showToast(errorText(error), { tone: 'red' }),
-    );
+  const send = () => attempt(resend.run().then(({ email }) => showToast(t('stays.inviteSent', { email }))));
   const sendLabel = inviteState === 'held_back' ? t('stays.sendInvite') : t('stays.resend');
 
   return (

@@ -1,11 +1,11 @@
 import { stayChangePlanInput } from '@tenant-housing/common/rules/inputs/stays';
 import { useState } from 'react';
 import {
-  Banner,
   Button,
   Chip,
   DateField,
   Dialog,
+  ErrorBanner,
   QueryState,
   Row,
   SectionHeader,
@@ -73,7 +73,7 @@ function PlanFields({ choice, problems, onChange }) {
 }
 
 export function TogetherDialog({ stayIds, onClose, onChanged }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const [choice, setChoice] = useState({ way: 'extend', days: '7', remedies: {} });
   const wanted = WAYS[choice.way]({ days: Number(choice.days), end: choice.end });
   const { value: plan, fields: problems = {} } = checkForm(stayChangePlanInput, { stayIds, ...wanted });
@@ -101,7 +101,7 @@ export function TogetherDialog({ stayIds, onClose, onChanged }) {
       onClose={onClose}
       footer={
         <>
-          {change.error && <Banner tone="red" message={errorText(change.error)} />}
+          <ErrorBanner error={change.error} />
           <Text variant="caption" align="center">
             {leftOut > 0 ? t('stays.together.leftOut', { count: leftOut }) : t('stays.together.promise')}
           </Text>

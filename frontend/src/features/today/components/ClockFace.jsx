@@ -1,4 +1,4 @@
-import { Button, Card, Row, showToast, Stack, Text } from '../../../components';
+import { Button, Card, Row, Stack, Text, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { stopClock } from '../../../services/timeEntries';
@@ -25,9 +25,10 @@ function Stopwatch({ since }) {
  * `onSwitch` adds a button that leads to them.
  */
 export function ClockFace({ clock: { query, running, entries }, onSwitch }) {
-  const { t, format, errorText } = useText();
+  const { t, format } = useText();
+  const attempt = useAttempt();
   const { colors } = useTheme();
-  const stop = () => stopClock(running).catch((error) => showToast(errorText(error), { tone: 'red' }));
+  const stop = () => attempt(stopClock(running));
   const tap = entries[0]?.tap;
 
   function state() {

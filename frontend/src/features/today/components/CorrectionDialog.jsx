@@ -3,6 +3,7 @@ import {
   Button,
   DateField,
   Dialog,
+  ErrorBanner,
   Row,
   SelectField,
   showToast,
@@ -31,7 +32,7 @@ function Moment({ date, time }) {
 }
 
 export function CorrectionDialog({ entry, onClose }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const { timeZone } = useSession().settings;
   const { run } = useCorrectEntry(entry.id);
   const initial = formOf(entry, timeZone);
@@ -47,7 +48,7 @@ export function CorrectionDialog({ entry, onClose }) {
 
   const footer = (
     <>
-      {form.error && <Banner tone="red" message={errorText(form.error)} />}
+      <ErrorBanner error={form.error} />
       <Button
         size="large"
         label={t('ui.save')}

@@ -1,6 +1,6 @@
 import { fold } from '@tenant-housing/common/text/fold';
 import { useState } from 'react';
-import { Button, EmptyState, ListCard, ListRow, SearchBar, showToast, Text } from '../../../components';
+import { Button, EmptyState, ListCard, ListRow, SearchBar, Text, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { startClock } from '../../../services/timeEntries';
 import { RunningPill } from './RunningPill';
@@ -9,21 +9,14 @@ const SHOWN = 6;
 
 /** A Start button for each property, those last worked on first. The search runs on the device, so also offline. */
 export function PropertyStarts({ properties, entries, running }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
+  const attempt = useAttempt();
   const [search, setSearch] = useState('');
   // As the screen opened: rows that moved after a start would turn a double tap into a second start.
   const [recentIds] = useState(() => entries.map(({ propertyId }) => propertyId).reverse());
   const matches = properties
     .filter(({ name, city }) => fold(`${name} ${city}`).includes(fold(search)))
     .sort((one, other) => recentIds.lastIndexOf(other.id) - recentIds.lastIndexOf(one.id));
-
-  async function start(property) {
-    try {
-      await startClock(property);
-    } catch (error) {
-      showToast(errorText(error), { tone: 'red' });
-    }
-  }
 
   function row(property) {
     const isRunning = property.id === running?.propertyId;
@@ -35,7 +28,7 @@ export function PropertyStarts({ properties, entries, running }) {
         icon="play"
         label={t('today.clock.start')}
         aria-label={t('today.clock.startAt', { name: property.name })}
-        onPress={() => start(property)}
+        onPress={() => attempt(startClock(property))}
       />
     );
     return (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Screen, showToast } from '../../../components';
+import { Button, Screen, useBusyAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { exportTimeEntries, useTimeEntries } from '../../../services/timeEntries';
@@ -10,21 +10,15 @@ import { GroupedList } from '../components/GroupedList';
 import { TotalTime } from '../components/TotalTime';
 
 export function TimeEntriesScreen({ route, navigation }) {
-  const { t, format, language, errorText } = useText();
+  const { t, format, language } = useText();
   const { user } = useSession();
   const { staffId, propertyId, from, to } = route.params ?? {};
   const filters = { staffId, propertyId, from, to };
   const query = useTimeEntries(filters);
   const [corrected, setCorrected] = useState(null);
-  const [isExporting, setExporting] = useState(false);
+  const [isExporting, attempt] = useBusyAttempt();
 
-  async function exportEntries() {
-    setExporting(true);
-    await exportTimeEntries(t('today.entries.title'), { ...filters, language }).catch((error) =>
-      showToast(errorText(error), { tone: 'red' }),
-    );
-    setExporting(false);
-  }
+  const exportEntries = () => attempt(exportTimeEntries(t('today.entries.title'), { ...filters, language }));
 
   return (
     <Screen

@@ -1,10 +1,11 @@
-import { Button, PagedList, Row, Screen, showToast, Text } from '../../../components';
+import { Button, PagedList, Row, Screen, Text, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useMarkUpdatesRead, useUnreadUpdates, useUpdates } from '../../../services/updates';
 import { UpdateRow } from '../components/UpdateRow';
 
 export function UpdatesScreen() {
-  const { t, errorText } = useText();
+  const { t } = useText();
+  const attempt = useAttempt();
   const query = useUpdates();
   const unread = useUnreadUpdates();
   const markRead = useMarkUpdatesRead();
@@ -17,7 +18,7 @@ export function UpdatesScreen() {
         icon="check-all"
         label={t('updates.markRead')}
         busy={markRead.isPending}
-        onPress={() => markRead.run().catch((error) => showToast(errorText(error), { tone: 'red' }))}
+        onPress={() => attempt(markRead.run())}
       />
     </Row>
   );
