@@ -74,7 +74,9 @@ test('every route of the OpenAPI document has a row, and every row a route', () 
   const routes = Object.entries(openapi.paths).flatMap(([path, operations]) =>
     Object.keys(operations).map((method) => `${method.toUpperCase()} ${path}`),
   );
-  assert.deepEqual(new Set(TABLE.map(({ route }) => route)), new Set(routes));
+  const rows = TABLE.map(({ route }) => route);
+  const unmatched = (these, those) => these.filter((route) => !those.includes(route));
+  assert.deepEqual([...unmatched(routes, rows), ...unmatched(rows, routes)], []);
 });
 
 test('each route serves those it is for, once however often it is sent, and tells the rest nothing', async (t) => {
