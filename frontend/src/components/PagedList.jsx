@@ -10,6 +10,8 @@ import { usePageInsets, useRefreshControl } from './scrolling';
 
 const keyById = (item) => item.id;
 const STAY_AT_TOP = { disabled: true };
+// As on phones. In a browser FlashList would draw twice as far beyond the screen's edge.
+const DRAW_DISTANCE = 250;
 
 /**
  * The rows of a `usePagedList` query, in a `<Screen scroll={false}>`.
@@ -56,6 +58,7 @@ export function PagedList({
       data={rows}
       renderItem={renderRow}
       keyExtractor={keyById}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={query.isError ? undefined : query.loadMore}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={STAY_AT_TOP}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext, useEffect, useRef } from 'react';
+import { useContext, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../contexts/LanguageContext';
@@ -10,6 +10,7 @@ import { Header } from './Header';
 import { IconButton } from './IconButton';
 import { ScreenChrome } from './ScreenChrome';
 import { usePageInsets, useRefreshControl } from './scrolling';
+import { usePageTitle } from './usePageTitle';
 
 /**
  * The frame of every screen. Its children scroll in a readable column, 12 apart;
@@ -43,7 +44,7 @@ export function Screen({
   const scroller = scrollRef ?? ownScrollRef;
 
   useFieldInView(scroller);
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  usePageTitle(title);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>

@@ -1,7 +1,7 @@
 import { useLocales } from 'expo-localization';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { LANGUAGE_PACKS } from '../config/languages';
-import { setPageLanguage } from '../platform/pageLanguage';
+import { setPageLanguage } from '../platform/page';
 import { storage } from '../platform/storage';
 import { onOtherTab, tellOtherTabs } from '../platform/tabs';
 import { createWording } from '../services/wording';

@@ -6,10 +6,16 @@ import { ErrorState } from '../components/QueryState';
 import { useSession } from '../contexts/SessionContext';
 import { useTheme } from '../contexts/ThemeContext';
 import authRoutes from '../features/auth/routes';
+import { session } from '../services/session';
 import { Container } from './Container';
 import { signedOutLinking } from './links';
 
 const Stack = createNativeStackNavigator();
+
+const loadSignedIn = () => import('./RoleNavigator');
+
+// A head start, while the user's data and language are still being read. `SignedIn` reports a failure.
+session.subscribe(() => session.get().user && loadSignedIn().catch(() => {}));
 
 function Starting({ children }) {
   return (
@@ -40,7 +46,7 @@ function SignedOut({ keepsDestination }) {
 function SignedIn({ role }) {
   const [{ RoleNavigator, error }, setLoaded] = useState({});
   useEffect(() => {
-    if (!error) import('./RoleNavigator').then(setLoaded, (failure) => setLoaded({ error: failure }));
+    if (!error) loadSignedIn().then(setLoaded, (failure) => setLoaded({ error: failure }));
   }, [error]);
 
   if (RoleNavigator) return <RoleNavigator role={role} />;

@@ -1,14 +1,45 @@
+import { NavigationContext } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useContext, useEffect, useMemo, useReducer, useRef } from 'react';
 import { api } from './api';
+
+// Not `isFetching`: the start of a refresh changes nothing that a list shows, except the Retry of a failed one.
+const SHOWN = ['data', 'status', 'dataUpdatedAt', 'isFetchingNextPage'];
+
+/** Gives a function that tells whether to put off drawing: a covered screen catches up when it is shown again. */
+function usePutOff() {
+  const navigation = useContext(NavigationContext);
+  const isBehind = useRef(false);
+  const [, draw] = useReducer((count) => count + 1, 0);
+
+  useEffect(
+    () =>
+      navigation?.addListener('focus', () => {
+        if (isBehind.current) draw();
+        isBehind.current = false;
+      }),
+    [navigation],
+  );
+
+  return () => {
+    const isCovered = navigation?.isFocused() === false;
+    isBehind.current ||= isCovered;
+    return isCovered;
+  };
+}
 
 /** An infinite query over a `{ items, next }` route, with the `items` of all its pages in one list, and `loadMore`. */
 export function usePagedList(url, params = {}, options = {}) {
+  const putOff = usePutOff();
   const query = useInfiniteQuery({
     queryKey: [url, 'pages', params],
     queryFn: ({ pageParam }) => api.get(url, { params: { ...params, after: pageParam ?? undefined } }),
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
+    notifyOnChangeProps() {
+      if (putOff()) return [];
+      return query.isError ? 'all' : SHOWN;
+    },
     ...options,
   });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);

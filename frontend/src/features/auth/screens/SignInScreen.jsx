@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { KeyboardAvoidingView, Linking, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../../components/Banner';
@@ -8,6 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Logo } from '../../../components/Logo';
 import { Text } from '../../../components/Text';
 import { LanguageField } from '../../../components/forms/LanguageField';
+import { usePageTitle } from '../../../components/usePageTitle';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
@@ -21,7 +22,7 @@ import { ServerRow } from '../components/ServerRow';
 
 const OVERLAP = 40;
 
-export function SignInScreen({ navigation, route }) {
+export function SignInScreen({ route }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   const { settings, expiredEmail } = useSession();
@@ -31,7 +32,7 @@ export function SignInScreen({ navigation, route }) {
   const scroller = useRef(null);
 
   useFieldInView(scroller);
-  useEffect(() => navigation.setOptions({ title: t('auth.title') }), [navigation, t]);
+  usePageTitle(t('auth.title'));
 
   function askForCode(entered) {
     setAddress(entered);

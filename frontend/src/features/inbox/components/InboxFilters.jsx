@@ -1,16 +1,19 @@
+import { useIsFocused } from '@react-navigation/native';
 import { INBOX_TYPES, MOST_COUNTED } from '@tenant-housing/common/rules/cases';
 import { Chip, ChipRow, MenuChip, Row, SearchBar, Stack, useIsWide } from '../../../components';
 import { usePageInsets } from '../../../components/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
+import { useInboxCounts } from '../../../services/inbox';
 import { TYPE_ICONS } from '../caseLooks';
 import { InboxActions } from './InboxActions';
 
 const counted = (label, count) => (count === undefined ? label : `${label} ${count}`);
 const capped = (count) => (count >= MOST_COUNTED ? `${MOST_COUNTED - 1}+` : count);
 
-export function InboxFilters({ filters, counts, onChange }) {
+export function InboxFilters({ filters, onChange }) {
+  const counts = useInboxCounts(filters, useIsFocused());
   const styles = useStyles(makeStyles);
   const { t } = useText();
   const isStaff = useSession().user.role === 'staff';

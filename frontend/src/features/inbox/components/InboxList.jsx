@@ -4,6 +4,7 @@ import { Button, CardSlice, Divider, PagedList, useIsWide } from '../../../compo
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { outlineCase } from '../../../services/cases';
+import { useInboxCounts } from '../../../services/inbox';
 import { SECTIONS } from '../arrangeRows';
 import { useHold } from '../useHold';
 import { useInboxRows } from '../useInboxRows';
@@ -38,7 +39,7 @@ function linesOf(rows, queries, allDecisions) {
   });
 }
 
-export function InboxList({ filters, counts, selectedId, onOpen, onClearFilters }) {
+export function InboxList({ filters, selectedId, onOpen, onClearFilters }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   const isWide = useIsWide();
@@ -46,6 +47,8 @@ export function InboxList({ filters, counts, selectedId, onOpen, onClearFilters 
   const idToFocus = useRef();
   const hold = useHold();
   const { rows, waiting, queries, query } = useInboxRows(filters, { isHeld: hold.isHeld, selectedId });
+  // The filter bar keeps them fresh. Following the focus here would draw every row again as a case opens.
+  const counts = useInboxCounts(filters, false);
   // The counts know nothing of these filters.
   const allDecisions = !(filters.q || filters.unread || filters.assignee) && counts?.needsDecision;
 

@@ -1,10 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { EmptyState, Screen, useIsWide } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { nextDecision, useInboxCounts } from '../../../services/inbox';
+import { nextDecision } from '../../../services/inbox';
 import { CaseDetail } from '../components/CaseDetail';
 import { InboxFilters } from '../components/InboxFilters';
 import { InboxList } from '../components/InboxList';
@@ -15,7 +14,6 @@ export function InboxScreen({ route, navigation }) {
   const { t } = useText();
   const isWide = useIsWide();
   const [filters, changeFilters, clearFilters] = useInboxFilters();
-  const counts = useInboxCounts(filters, useIsFocused());
   const selected = route.params?.selected;
 
   const select = (id) => navigation.setParams({ selected: id });
@@ -33,11 +31,10 @@ export function InboxScreen({ route, navigation }) {
     <Screen title={t('navigation.tabs.Inbox')} scroll={false}>
       <View style={styles.panes}>
         <View style={isWide ? styles.listPane : styles.fill}>
-          <InboxFilters filters={filters} counts={counts} onChange={changeFilters} />
+          <InboxFilters filters={filters} onChange={changeFilters} />
           <InboxList
             key={JSON.stringify(filters)}
             filters={filters}
-            counts={counts}
             selectedId={selected}
             onOpen={open}
             onClearFilters={clearFilters}

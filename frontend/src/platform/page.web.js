@@ -1,3 +1,7 @@
 export function setPageLanguage(language) {
   document.documentElement.lang = language;
 }
+
+export function setPageTitle(title) {
+  document.title = title;
+}

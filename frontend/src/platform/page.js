@@ -1,0 +1,3 @@
+// Only a web page has a language and a title.
+export const setPageLanguage = () => {};
+export const setPageTitle = () => {};

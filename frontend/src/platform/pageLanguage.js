@@ -1,2 +1,0 @@
-// Only a web page declares its language.
-export const setPageLanguage = () => {};
