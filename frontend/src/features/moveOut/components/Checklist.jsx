@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { byArea } from '@tenant-housing/common/rules/checklists';
-import { Fragment, memo, useCallback, useEffect, useRef } from 'react';
+import { Fragment, memo, useCallback, useDeferredValue, useEffect, useRef } from 'react';
 import {
   Button,
   Card,
@@ -18,6 +18,8 @@ import { Inspections } from './History';
 import { ItemRow } from './ItemRow';
 import { SavedMark, StuckNotice } from './SendingState';
 import { THUMBNAIL } from './Thumbnails';
+
+const FIRST_ROWS = 8;
 
 function ColumnTitles() {
   const { t } = useMoveOutText();
@@ -38,6 +40,11 @@ function List({ moveOut, answers, query, navigation }) {
   const { answerOf, save, unanswered } = answers;
   const answered = items.length - unanswered.length;
   const progress = t('moveOut.checklist.progress', { answered, total: items.length });
+  const areas = byArea(items);
+  // What fills the screen is drawn first, and the rest a moment after it.
+  const drawn = new Set(
+    areas.flatMap((group) => group.items).slice(0, useDeferredValue(Infinity, FIRST_ROWS)),
+  );
 
   // One function for the life of the list, so that its rows need not draw again.
   const latestSave = useRef(save);
@@ -84,7 +91,7 @@ function List({ moveOut, answers, query, navigation }) {
           message={t('moveOut.checklist.emptyHint')}
         />
       )}
-      {byArea(items).map((group) => (
+      {areas.map((group) => (
         <Fragment key={group.area}>
           <SectionHeader
             title={group.area}
@@ -95,17 +102,19 @@ function List({ moveOut, answers, query, navigation }) {
           />
           <Card flush>
             <ColumnTitles />
-            {group.items.map((item, index) => (
-              <Fragment key={item.id}>
-                {index > 0 && <Divider />}
-                <ItemRow
-                  {...{ stayId, item }}
-                  answer={answerOf(item)}
-                  detail={flaggedItemIds.includes(item.id) && t('moveOut.review.flagged')}
-                  onOk={markOk}
-                />
-              </Fragment>
-            ))}
+            {group.items
+              .filter((item) => drawn.has(item))
+              .map((item, index) => (
+                <Fragment key={item.id}>
+                  {index > 0 && <Divider />}
+                  <ItemRow
+                    {...{ stayId, item }}
+                    answer={answerOf(item)}
+                    detail={flaggedItemIds.includes(item.id) && t('moveOut.review.flagged')}
+                    onOk={markOk}
+                  />
+                </Fragment>
+              ))}
           </Card>
         </Fragment>
       ))}
