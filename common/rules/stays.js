@@ -6,6 +6,8 @@ export const HELP_AFTER_CLOSING_DAYS = 14;
 /** How far ahead the portfolio counts a stay as arriving or leaving. */
 export const SOON_DAYS = 7;
 export const ARRIVALS_AHEAD_DAYS = 30;
+/** The extensions that a form offers at one tap. */
+export const USUAL_WEEKS = [1, 2, 4];
 export const READINESS_CHECKS = ['inviteAccepted', 'documentsSigned', 'photosTaken', 'doorCodeChanged'];
 
 export function stayStatus(stay, today) {

@@ -28,6 +28,7 @@ export function createFormats(language, timeZone) {
     dayAndTime: format({ ...DAY_AND_MONTH, ...TIME }),
     dateAndTime: format({ ...DAY_AND_MONTH, year: 'numeric', ...TIME }),
     period: (start, end) => `${day(start)} – ${day(end)}`,
+    fullPeriod: (start, end) => `${date(start)} – ${date(end)}`,
     /** The params of a stored notice or mail, with `start`, `end`, `date` and `…Date` written out. */
     params: (params) =>
       Object.fromEntries(

@@ -1,10 +1,10 @@
 // A stay's move-out as the blocks of a PDF. `texts` is `{ t, format }`, and pictures carry only their `key`.
 import { byArea } from '@tenant-housing/common/rules/checklists';
 import { hasChanged } from '@tenant-housing/common/rules/moveOuts';
+import { dotted } from '@tenant-housing/common/text/names';
 
 const TONES = { ok: 'green', damaged: 'amber', missing: 'red', approved: 'green', returned: 'amber' };
 
-const joined = (...parts) => parts.filter(Boolean).join(' · ');
 const pillOf = (t, status) => ({ label: t(`status.${status}`), tone: TONES[status] ?? 'neutral' });
 const facts = (rows) => ({ kind: 'facts', rows: rows.filter(Boolean) });
 const ofItem = (entries, item) => entries.filter(({ itemId }) => itemId === item.id);
@@ -28,7 +28,7 @@ function overview({ stay, id, status, items, answers }, { t, format }) {
   return facts([
     { label: t('checklists.report.resident'), text: stay.userName },
     stay.companyName && { label: t('checklists.report.company'), text: stay.companyName },
-    { label: t('checklists.report.stay'), text: `${format.date(stay.start)} – ${format.date(stay.end)}` },
+    { label: t('checklists.report.stay'), text: format.fullPeriod(stay.start, stay.end) },
     {
       label: t('checklists.report.status'),
       text: id ? t(`status.${status}`) : t('checklists.report.notStarted'),
@@ -57,7 +57,7 @@ function roundBlocks(round, { items }, { t, format }) {
     facts([
       submittedAt && {
         label: t('status.submitted'),
-        text: joined(round.submittedByName, format.dateAndTime(submittedAt)),
+        text: dotted([round.submittedByName, format.dateAndTime(submittedAt)]),
       },
       leavesAt && {
         label: t('checklists.report.leaves'),
@@ -65,7 +65,7 @@ function roundBlocks(round, { items }, { t, format }) {
       },
       decision && {
         label: t(`status.${decision}`),
-        text: joined(round.decidedByName, format.dateAndTime(round.decidedAt)),
+        text: dotted([round.decidedByName, format.dateAndTime(round.decidedAt)]),
         note: issuedByName && t('checklists.report.issuedBy', { name: issuedByName }),
       },
       note && { label: t('checklists.report.note'), text: note },
@@ -99,8 +99,8 @@ function storyRows({ label, entry, isRepeat }, { t, format }) {
   return [
     {
       label,
-      text: joined(condition && t(`status.${condition}`), comment),
-      note: joined(byName, format.dateAndTime(at)),
+      text: dotted([condition && t(`status.${condition}`), comment]),
+      note: dotted([byName, format.dateAndTime(at)]),
     },
     dispute && { label: t('checklists.report.dispute'), text: dispute },
   ];
@@ -142,7 +142,7 @@ function itemBlocks(item, evidence, texts) {
 function inspectionBlocks(entry, evidence, texts) {
   const pictures = picturesOf([{ entry, label: texts.t('checklists.report.inspection') }], evidence, texts);
   return [
-    { kind: 'subheading', text: joined(entry.byName, texts.format.dateAndTime(entry.at)) },
+    { kind: 'subheading', text: dotted([entry.byName, texts.format.dateAndTime(entry.at)]) },
     pictures.length > 0 && { kind: 'pictures', pictures },
     entry.comment && { kind: 'paragraph', text: entry.comment },
   ].filter(Boolean);
@@ -154,12 +154,12 @@ export function evidenceReport(evidence, texts, { now, timeZone }) {
   const title = t('checklists.report.title');
   const place = t('checklists.place', { property: stay.propertyName, room: stay.roomLabel });
   return {
-    title: joined(title, place, stay.userName),
-    footer: joined(
+    title: dotted([title, place, stay.userName]),
+    footer: dotted([
       t('checklists.report.made', { time: format.dateAndTime(now), timeZone }),
       stay.userName,
       place,
-    ),
+    ]),
     blocks: [
       { kind: 'title', text: title, subtitle: place },
       overview(evidence, texts),

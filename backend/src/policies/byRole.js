@@ -1,4 +1,4 @@
-export const everything = (eb) => eb.lit(true);
+const everything = (eb) => eb.lit(true);
 export const nothing = (eb) => eb.lit(false);
 
 /**

@@ -38,6 +38,9 @@ export const email = z
 
 export const date = z.iso.date('bad_date').refine(inLivingYears, 'bad_date');
 
+/** The text if it is a date, and else undefined: for an address, or a field that is still being typed in. */
+export const asDate = (text) => date.safeParse(text).data;
+
 export const instant = z.iso
   .datetime({ offset: true, error: 'bad_date', abort: true })
   .refine(inLivingYears, { error: 'bad_date', abort: true })

@@ -1,3 +1,4 @@
+import { placeName } from '@tenant-housing/common/text/names';
 import { newId } from '../platform/ids';
 import { api } from './api';
 import { enqueue } from './outbox';
@@ -26,11 +27,7 @@ export const markCaseRead = (id, revision) =>
   api.post(`/cases/${id}/read`, { revision, clientId: newId() }).then(refreshQueriesSoon, () => {});
 
 export const queueCaseEvent = (record, event) =>
-  enqueue(
-    'caseEvent',
-    { ...event, caseId: record.id, caseType: record.type },
-    { label: `${record.propertyName} ${record.roomLabel}` },
-  );
+  enqueue('caseEvent', { ...event, caseId: record.id, caseType: record.type }, { label: placeName(record) });
 
 export const useAssignees = () => useResource('/assignees');
 

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { usePagedList } from './usePagedList';
 
 /** A `usePagedList` query that goes on until it has every page. */
-export function useWholeList(url, params, options) {
+function useWholeList(url, params, options) {
   const query = usePagedList(url, { ...params, limit: LIMITS.page }, options);
   const { hasNextPage, isFetching, isError, fetchNextPage } = query;
   useEffect(() => {
@@ -13,9 +13,11 @@ export function useWholeList(url, params, options) {
   return query;
 }
 
-export const asOptions = ({ items }) => items.map(({ id, name }) => ({ value: id, label: name }));
+const asOptions = ({ items }) => items.map(({ id, name }) => ({ value: id, label: name }));
 
 export const useAllProperties = () => useWholeList('/properties');
 
 export const usePropertyOptions = () => asOptions(useAllProperties());
 export const useStaffOptions = (options) => asOptions(useWholeList('/users', { role: 'staff' }, options));
+
+export const useCompanyOptions = (options) => asOptions(useWholeList('/companies', {}, options));

@@ -2,6 +2,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { overlaps } from '@tenant-housing/common/rules/stays';
+import { nameOfRoom } from '@tenant-housing/common/text/names';
 import { groupBy } from '../../groupBy.js';
 import { visibleRooms } from '../../policies/places.js';
 import { visibleStays } from '../../policies/stays.js';
@@ -59,10 +60,8 @@ const sharesOneDay = (stay, entry) =>
 export const isFreeAfterChangeover = (room, period) =>
   room.stays.every((stay) => !overlaps(stay, period) || sharesOneDay(stay, period));
 
-const fullName = ({ propertyName, label }) => `${propertyName} ${label}`;
-
 export function addConflict(entry, room, { name, start, end, firstFreeDate }) {
-  const params = { name, room: fullName(room), start, end, firstFreeDate };
+  const params = { name, room: nameOfRoom(room), start, end, firstFreeDate };
   addError(entry, 'room', name ? 'overlap' : 'room_taken', params);
 }
 
@@ -95,7 +94,7 @@ export function book(entry, room, { endEarlierStays }) {
   const sharing = room.stays.filter((stay) => overlaps(stay, entry));
   if (sharing.length > 0 && !endEarlierStays) {
     const date = sharing[0].start > entry.start ? entry.end : entry.start;
-    return addError(entry, 'room', 'changeover', { room: fullName(room), date });
+    return addError(entry, 'room', 'changeover', { room: nameOfRoom(room), date });
   }
   changeOver(entry, sharing);
   hold(room, entry);

@@ -2,4 +2,3 @@ export { Photo } from './Photo';
 export { PhotoField } from './PhotoField';
 export { PickerProblem } from './PickerProblem';
 export { usePhotoPicker } from './usePhotoPicker';
-export { usePhotoUri } from './usePhotoUri';

@@ -1,3 +1,5 @@
+import { dotted, placeName } from '@tenant-housing/common/text/names';
+
 export const SERVICE_ICONS = { cleaning: 'broom', repair: 'hammer-wrench', keys: 'key-variant' };
 
 export const TYPE_ICONS = {
@@ -30,25 +32,20 @@ export const STATUS_LOOKS = {
 
 export const iconOf = ({ type, serviceType }) => SERVICE_ICONS[serviceType] ?? TYPE_ICONS[type];
 
-export const placeNameOf = ({ propertyName, roomLabel }) =>
-  [propertyName, roomLabel].filter(Boolean).join(' ');
-
-const joined = (...parts) => parts.filter(Boolean).join(' · ');
-
 /** A case's `title`, and a `subtitle` with what the title leaves out of its type, place and person. */
 export function headlineOf(record, t) {
   const { type, status, serviceType, text, reporterName, round } = record;
   const kind = t(`updates.types.${type}`);
-  const place = placeNameOf(record);
+  const place = placeName(record);
   // A line breaks before the name rather than inside it.
   const person = reporterName?.replaceAll(' ', '\u00a0');
-  if (type === 'defect') return { title: text, subtitle: joined(kind, place, person) };
+  if (type === 'defect') return { title: text, subtitle: dotted([kind, place, person]) };
   if (type === 'request') {
     const service = t(`reports.services.${serviceType}`);
-    return { title: text || service, subtitle: joined(text ? service : kind, place, person) };
+    return { title: text || service, subtitle: dotted([text ? service : kind, place, person]) };
   }
   return {
-    title: joined(kind, reporterName),
-    subtitle: joined(place, round && status !== 'draft' && t('inbox.round', { round })),
+    title: dotted([kind, reporterName]),
+    subtitle: dotted([place, round && status !== 'draft' && t('inbox.round', { round })]),
   };
 }

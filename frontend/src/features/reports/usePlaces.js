@@ -1,14 +1,15 @@
+import { nameOfRoom, placeName } from '@tenant-housing/common/text/names';
 import { useSession } from '../../contexts/SessionContext';
 import { useHome } from '../../services/home';
 import { usePortfolioRoom } from '../../services/portfolio';
 
 /** A room as a report form holds it. */
-export const placeOf = (room) => ({ roomId: room.id, placeName: `${room.propertyName} ${room.label}` });
+export const placeOf = (room) => ({ roomId: room.id, placeName: nameOfRoom(room) });
 
 const placeOfStay = (stay) => ({
   roomId: stay.roomId,
   stayId: stay.id,
-  placeName: `${stay.propertyName} ${stay.roomLabel}`,
+  placeName: placeName(stay),
 });
 
 /**

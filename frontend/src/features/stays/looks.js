@@ -22,8 +22,6 @@ export function stayState(stay, today) {
 /** A block goes by its note, and another company's stay by nothing. */
 export const occupantName = (t, stay) => stay.userName ?? stay.note ?? t('portfolio.states.blocked');
 
-export const placeName = (stay) => `${stay.propertyName} ${stay.roomLabel}`;
-
 export const isReady = (readiness) => READINESS_CHECKS.every((check) => readiness[check]);
 
 export const canSelect = (stay) => Boolean(stay.userId) && stay.status !== 'closed';

@@ -1,10 +1,9 @@
-import { date } from '@tenant-housing/common/rules/inputs/fields';
+import { asDate } from '@tenant-housing/common/rules/inputs/fields';
 import { ClockScreen } from './screens/ClockScreen';
 import { TimeEntriesScreen } from './screens/TimeEntriesScreen';
 import { TodayScreen } from './screens/TodayScreen';
 
 const roles = ['staff'];
-const validDate = (text) => date.safeParse(text).data;
 
 export default [
   { name: 'Today', path: 'today', roles, getComponent: () => TodayScreen },
@@ -14,6 +13,6 @@ export default [
     path: 'time',
     roles,
     getComponent: () => TimeEntriesScreen,
-    parse: { from: validDate, to: validDate },
+    parse: { from: asDate, to: asDate },
   },
 ];

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { dotted } from '@tenant-housing/common/text/names';
 import { Avatar, ListRow, Row } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { InvitePill } from '../../stays';
@@ -6,8 +7,7 @@ import { InvitePill } from '../../stays';
 export const accountState = ({ deactivatedAt, inviteStatus }) =>
   deactivatedAt ? 'deactivated' : inviteStatus;
 
-export const roleAndCompany = ({ role, companyName }, t) =>
-  [t(`auth.roles.${role}`), companyName].filter(Boolean).join(' · ');
+export const roleAndCompany = ({ role, companyName }, t) => dotted([t(`auth.roles.${role}`), companyName]);
 
 export function PersonRow({ person }) {
   const { t } = useText();

@@ -1,3 +1,4 @@
+import { dotted } from '@tenant-housing/common/text/names';
 import { Banner, Button, Card, PagedList, Pill, Row, Screen, Text, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useFailedMails, useRetryMail } from '../../../services/admin';
@@ -21,7 +22,7 @@ function MailCard({ mail, onOpenPerson }) {
       </Row>
       <Text>{t(`${text}.title`, format.params(params))}</Text>
       <Text variant="secondary">
-        {[mail.email, format.dayAndTime(mail.createdAt), mail.lastError].filter(Boolean).join(' · ')}
+        {dotted([mail.email, format.dayAndTime(mail.createdAt), mail.lastError])}
       </Text>
       <Row wrap>
         {Boolean(mail.lastError) && (

@@ -1,3 +1,4 @@
+import { placeName } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import {
   Avatar,
@@ -16,7 +17,7 @@ import { useErasePerson, useIssueCode, useRecord, useSaveRecord } from '../../..
 import { downloadFile } from '../../../services/downloads';
 import { usePersonStays } from '../../../services/portfolio';
 import { useToday } from '../../../services/useToday';
-import { InvitePill, placeName, StayPill } from '../../stays';
+import { InvitePill, StayPill } from '../../stays';
 import { ActionRow } from '../components/ActionRow';
 import { EditRow } from '../components/EditRow';
 import { accountState, roleAndCompany } from '../components/PersonRow';
@@ -46,7 +47,7 @@ function Stays({ userId, navigation }) {
         <ListRow
           key={stay.id}
           title={placeName(stay)}
-          subtitle={`${format.date(stay.start)} – ${format.date(stay.end)}`}
+          subtitle={format.fullPeriod(stay.start, stay.end)}
           trailing={<StayPill stay={stay} today={today} />}
           onPress={() => navigation.navigate('Stay', { stayId: stay.id })}
         />

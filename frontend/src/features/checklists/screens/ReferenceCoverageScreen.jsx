@@ -1,3 +1,4 @@
+import { dotted } from '@tenant-housing/common/text/names';
 import { Banner, IconButton, ListRow, PagedList, Pill, Screen, Stack } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useChecklistsAhead, useCoverage, useTemplates } from '../../../services/checklists';
@@ -35,7 +36,7 @@ function CoverageRow({ room, onPress }) {
       {...lookOf(room)}
       overline={room.propertyName}
       title={t('checklists.roomLabel', { room: room.label })}
-      subtitle={needs.filter(Boolean).join(' · ')}
+      subtitle={dotted(needs)}
       trailing={arrival}
       onPress={onPress}
     />

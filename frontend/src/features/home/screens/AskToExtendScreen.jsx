@@ -1,5 +1,6 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { extensionInput } from '@tenant-housing/common/rules/inputs/home';
+import { USUAL_WEEKS } from '@tenant-housing/common/rules/stays';
 import {
   Button,
   Card,
@@ -18,8 +19,6 @@ import { useAskToExtend } from '../../../services/extensions';
 import { useForm } from '../../../services/useForm';
 import { useToday } from '../../../services/useToday';
 import { OwnStay } from '../components/OwnStay';
-
-const USUAL_WEEKS = [1, 2, 4];
 
 function Fields({ stay, form }) {
   const { t, format } = useText();

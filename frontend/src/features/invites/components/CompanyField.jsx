@@ -1,6 +1,6 @@
 import { SelectField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { useCompanyOptions } from '../../../services/companies';
+import { useCompanyOptions } from '../../../services/options';
 
 /** For staff. With `noneLabel`, choosing no company is one of the options. */
 export function CompanyField({ noneLabel, value, ...field }) {

@@ -1,3 +1,4 @@
+import { placeName } from '@tenant-housing/common/text/names';
 import { Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
@@ -5,7 +6,6 @@ import { ListFooter } from '../lists/ListFooter';
 import { ListPreview } from '../lists/ListPreview';
 import { ListSource } from '../lists/ListSource';
 import { RowEditor } from '../lists/RowEditor';
-import { placeOf } from '../lists/rows';
 import { useList } from '../lists/useList';
 import { CompanyField } from './CompanyField';
 import { PeriodFields } from './PeriodFields';
@@ -50,7 +50,7 @@ export function CrewList({ list, autoFocus }) {
   const setting = (name) => ({ value: list.values[name], onChange: (value) => list.set({ [name]: value }) });
   const describe = (row) => ({
     title: row.name || row.email,
-    place: placeOf(row),
+    place: placeName(row),
     details: [`${row.email} · ${t(`crew.languages.${row.language}`)}`],
   });
 

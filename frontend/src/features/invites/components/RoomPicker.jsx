@@ -1,6 +1,7 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { overlaps } from '@tenant-housing/common/rules/stays';
 import { keepPreviousData } from '@tanstack/react-query';
+import { nameOfRoom } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import {
   Checkbox,
@@ -24,7 +25,7 @@ function useOption(period) {
     const inTheWay = room.stays.findLast((stay) => stay.status !== 'closed' && overlaps(stay, period));
     return {
       value: room.id,
-      label: `${room.propertyName} ${room.label}`,
+      label: nameOfRoom(room),
       detail: inTheWay && t('crew.picker.takenUntil', { date: format.date(inTheWay.end) }),
     };
   };
@@ -90,7 +91,7 @@ export function RoomPicker({ start, end, companyId, ...field }) {
   if (period) return <FreeRooms {...{ period, companyId, chosen, label }} {...field} />;
   return (
     <Field label={label} hint={t('crew.picker.datesFirst')}>
-      {chosen && <Text variant="rowTitle">{`${chosen.propertyName} ${chosen.label}`}</Text>}
+      {chosen && <Text variant="rowTitle">{nameOfRoom(chosen)}</Text>}
     </Field>
   );
 }

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { dotted } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, Checkbox, Chip, Row, SectionHeader, SkeletonList, Stack, Text } from '../../../components';
@@ -33,7 +34,7 @@ function Summary({ list, title, showsFaults, onShowFaults }) {
         />
       )}
       <View role="status">
-        <SectionHeader title={title} detail={counts.filter(Boolean).join(' · ')} />
+        <SectionHeader title={title} detail={dotted(counts)} />
       </View>
       {faulty.length > 0 && rows.length > LONG_LIST && (
         <Row>

@@ -1,3 +1,4 @@
+import { placeName } from '@tenant-housing/common/text/names';
 import {
   Button,
   Card,
@@ -13,7 +14,7 @@ import {
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { TARGET } from '../../../styles/layout';
-import { faultsOf, placeOf } from './rows';
+import { faultsOf } from './rows';
 import { describeError, describeNotices, describePeriod } from './wording';
 
 const PILL_TONES = { rotation: 'purple', changed: 'amber', unchanged: 'neutral' };
@@ -96,7 +97,7 @@ function FaultyRow({ row, title, faults, onEdit, onCorrect }) {
         <Button
           variant="outline"
           icon="swap-horizontal"
-          label={t('crew.list.useInstead', { room: placeOf(alternative) })}
+          label={t('crew.list.useInstead', { room: placeName(alternative) })}
           onPress={() => onCorrect({ roomId: alternative.roomId })}
         />
       )}

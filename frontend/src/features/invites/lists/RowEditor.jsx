@@ -1,8 +1,8 @@
+import { asDate } from '@tenant-housing/common/rules/inputs/fields';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { useState } from 'react';
 import { Button, Dialog } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { asDate } from '../periods';
 import { describeError } from './wording';
 
 /**

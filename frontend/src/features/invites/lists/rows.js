@@ -8,8 +8,6 @@ export const faultsOf = (row, { sharesDates }) =>
 
 export const isReady = (row) => row.action !== null && row.action !== 'unchanged';
 
-export const placeOf = ({ propertyName, roomLabel }) => (roomLabel ? `${propertyName} ${roomLabel}` : '');
-
 /** A correction belongs to a line as it was read, so it never lands on another person when the list changes. */
 export const correctionKey = (given) => JSON.stringify(given);
 

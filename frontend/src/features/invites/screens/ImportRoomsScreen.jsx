@@ -1,3 +1,4 @@
+import { dotted } from '@tenant-housing/common/text/names';
 import { Banner, Divider, Screen, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { PeriodFields } from '../components/PeriodFields';
@@ -10,8 +11,6 @@ import { useList } from '../lists/useList';
 import { firstFew } from '../lists/wording';
 
 const ROOM_FIELDS = ['property', 'city', 'room', 'doorCode', 'company'];
-
-const joined = (parts) => parts.filter(Boolean).join(' · ');
 
 function ListedRoomEditor(props) {
   const { t } = useText();
@@ -42,8 +41,8 @@ function describeRoom(t, row) {
     title: `${row.property} ${row.room}`,
     place: isCodeKept ? '' : t('crew.rooms.code', { code: row.doorCode }),
     details: [
-      joined([row.city, row.company]),
-      joined([row.name, row.email]),
+      dotted([row.city, row.company]),
+      dotted([row.name, row.email]),
       row.holdBack !== undefined && invite,
     ],
   };
@@ -53,7 +52,7 @@ function describeRoom(t, row) {
 export function ImportRoomsScreen({ navigation }) {
   const { t } = useText();
   const list = useList('rooms');
-  const count = new Set(list.ready.map(({ property, city, room }) => joined([property, city, room]))).size;
+  const count = new Set(list.ready.map(({ property, city, room }) => dotted([property, city, room]))).size;
   const { newProperties = [], newCompanies = [] } = list.rows.length > 0 ? list.check.data : {};
   const additions = [
     newProperties.length > 0 && t('crew.rooms.newProperties', { names: firstFew(newProperties) }),

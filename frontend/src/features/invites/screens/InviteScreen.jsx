@@ -1,4 +1,4 @@
-import { id } from '@tenant-housing/common/rules/inputs/fields';
+import { asDate, id } from '@tenant-housing/common/rules/inputs/fields';
 import { ROLES } from '@tenant-housing/common/rules/limits';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
@@ -25,7 +25,6 @@ import { PeriodFields } from '../components/PeriodFields';
 import { PersonFields } from '../components/PersonFields';
 import { RoomPicker } from '../components/RoomPicker';
 import { ADDRESS_REFUSALS, inviteFormInput } from '../inviteForm';
-import { asDate } from '../periods';
 
 // They come from an address, which anyone can mistype.
 const prefilled = ({ roomId, start, end, role, companyId, name = '', email = '' } = {}, isStaff) => ({

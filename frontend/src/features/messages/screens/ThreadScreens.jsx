@@ -1,3 +1,4 @@
+import { placeName } from '@tenant-housing/common/text/names';
 import { useRef } from 'react';
 import { IconButton, Screen } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
@@ -5,7 +6,6 @@ import { useSession } from '../../../contexts/SessionContext';
 import { useThread } from '../../../services/messages';
 import { usePersonStays } from '../../../services/portfolio';
 import { useToday } from '../../../services/useToday';
-import { placeName } from '../../stays';
 import { Composer } from '../components/Composer';
 import { MessageList } from '../components/MessageList';
 import { useReadReceipts } from '../useReadReceipts';

@@ -1,3 +1,4 @@
+import { dotted, placeName } from '@tenant-housing/common/text/names';
 import { Fragment } from 'react';
 import { Button, Card, Divider, SectionHeader, Text, Timeline, useBusyAttempt } from '../../../components';
 import { downloadEvidence } from '../../../services/moveOuts';
@@ -21,7 +22,7 @@ function Round({ round }) {
       ...STATUS_LOOKS.submitted,
       title: round.round > 1 ? t('moveOut.history.resubmitted') : t('status.submitted'),
       time: format.recentTime(submittedAt),
-      detail: [round.submittedByName, leavesAt && leaving(leavesAt)].filter(Boolean).join(' · '),
+      detail: dotted([round.submittedByName, leavesAt && leaving(leavesAt)]),
     },
   ];
   return (
@@ -39,7 +40,7 @@ function ReportButton({ moveOut: { stayId, stay } }) {
   const [isBusy, attempt] = useBusyAttempt();
 
   function share() {
-    const name = `${t('moveOut.title')} ${stay.propertyName} ${stay.roomLabel} ${stay.end}.pdf`;
+    const name = `${t('moveOut.title')} ${placeName(stay)} ${stay.end}.pdf`;
     return attempt(downloadEvidence(stayId, name));
   }
 
@@ -64,7 +65,7 @@ export function Inspections({ moveOut: { inspections } }) {
         <Note
           key={id}
           icon="clipboard-search-outline"
-          title={[byName, format.dateAndTime(at)].filter(Boolean).join(' · ')}
+          title={dotted([byName, format.dateAndTime(at)])}
           {...{ comment, photoKeys, entry }}
         />
       ))}

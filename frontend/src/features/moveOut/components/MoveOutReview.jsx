@@ -1,3 +1,4 @@
+import { dotted, placeName } from '@tenant-housing/common/text/names';
 import { ScrollView, View } from 'react-native';
 import { Avatar, Banner, Button, Pill, QueryState, Row, Stack, Text } from '../../../components';
 import { hasContent, StaleNotice } from '../../../components/QueryState';
@@ -24,7 +25,7 @@ function Heading({ moveOut: { stay, status, rounds, leavesAt } }) {
   const isRoomy = useIsRoomy();
   const isSubmitted = status === 'submitted';
   const facts = [
-    `${stay.propertyName} ${stay.roomLabel}`,
+    placeName(stay),
     format.period(stay.start, stay.end),
     isSubmitted && leavesAt && leaving(leavesAt),
   ];
@@ -35,7 +36,7 @@ function Heading({ moveOut: { stay, status, rounds, leavesAt } }) {
         <Text variant={isRoomy ? 'title' : 'rowTitle'} heading={2}>
           {isRoomy ? `${t('moveOut.title')} · ${stay.userName}` : stay.userName}
         </Text>
-        <Text variant="secondary">{facts.filter(Boolean).join(' · ')}</Text>
+        <Text variant="secondary">{dotted(facts)}</Text>
       </Stack>
       {isSubmitted && <Pill icon="history" label={t('moveOut.history.round', { round: rounds.length })} />}
     </Row>

@@ -2,8 +2,8 @@
 import { IconButton, MenuChip, SearchBar, useBusyAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { useCompanyOptions } from '../../../services/companies';
 import { downloadFile } from '../../../services/downloads';
+import { useCompanyOptions } from '../../../services/options';
 import { useToday } from '../../../services/useToday';
 import { NO_FILTERS } from '../filters';
 

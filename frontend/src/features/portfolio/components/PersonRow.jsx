@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { dotted, placeName } from '@tenant-housing/common/text/names';
 import { Avatar, Checkbox, IconButton, ListRow, Pill, Row, Stack, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { InviteActions, InvitePill, placeName, StayPill } from '../../stays';
+import { InviteActions, InvitePill, StayPill } from '../../stays';
 
 const UNDER_THE_NAME = { paddingLeft: 64, paddingRight: 12, paddingBottom: 12 };
 
@@ -43,9 +44,7 @@ export function PersonRow({ person, today, isStaff, selection }) {
           onPress={stay && (() => navigation.navigate('Stay', { stayId: stay.id }))}
           style={{ flex: 1, paddingVertical: 10 }}
         >
-          <Text variant="caption">
-            {[person.email, isStaff && person.companyName].filter(Boolean).join(' · ')}
-          </Text>
+          <Text variant="caption">{dotted([person.email, isStaff && person.companyName])}</Text>
         </ListRow>
         {!stay && person.role === 'resident' && person.inviteState !== 'deactivated' && (
           <IconButton

@@ -1,4 +1,5 @@
 import { ARRIVALS_AHEAD_DAYS } from '@tenant-housing/common/rules/stays';
+import { placeName } from '@tenant-housing/common/text/names';
 import { View } from 'react-native';
 import {
   Avatar,
@@ -14,15 +15,7 @@ import {
 import { useText } from '../../../contexts/LanguageContext';
 import { useArrivals } from '../../../services/portfolio';
 import { useToday } from '../../../services/useToday';
-import {
-  isReady,
-  placeName,
-  Readiness,
-  SelectChip,
-  useSelectionBar,
-  StayPill,
-  useStaySelection,
-} from '../../stays';
+import { isReady, Readiness, SelectChip, useSelectionBar, StayPill, useStaySelection } from '../../stays';
 import { CompanyChip, ExportButton, noMatches, Search } from '../components/Controls';
 import { filtersOf } from '../filters';
 

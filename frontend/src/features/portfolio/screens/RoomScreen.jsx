@@ -1,4 +1,5 @@
 import { freePeriods } from '@tenant-housing/common/rules/timeline';
+import { nameOfRoom } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import {
   Button,
@@ -94,7 +95,7 @@ export function RoomScreen({ route, navigation }) {
 
   return (
     <Screen
-      title={known ? `${known.propertyName} ${known.label}` : t('portfolio.columns.room')}
+      title={known ? nameOfRoom(known) : t('portfolio.columns.room')}
       subtitle={known && (known.address || known.city)}
       onRefresh={() => Promise.all([query, stays, cases].map(({ refetch }) => refetch()))}
     >
@@ -110,7 +111,7 @@ export function RoomScreen({ route, navigation }) {
                 <ListRow
                   key={stay.id}
                   title={occupantName(t, stay)}
-                  subtitle={`${format.date(stay.start)} – ${format.date(stay.end)}`}
+                  subtitle={format.fullPeriod(stay.start, stay.end)}
                   trailing={<StayPill stay={stay} today={today} />}
                   onPress={() => navigation.navigate('Stay', { stayId: stay.id })}
                 />

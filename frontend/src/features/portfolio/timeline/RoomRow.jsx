@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { addDays, daysBetween } from '@tenant-housing/common/rules/dates';
 import { freePeriods } from '@tenant-housing/common/rules/timeline';
+import { nameOfRoom } from '@tenant-housing/common/text/names';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components';
@@ -106,7 +107,7 @@ export const RoomRow = memo(function RoomRow({ room, proposals, ...shared }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   const navigation = useNavigation();
-  const roomName = `${room.propertyName} ${room.label}`;
+  const roomName = nameOfRoom(room);
   const notes = [
     room.openReports > 0 && t('portfolio.openReports', { count: room.openReports }),
     ...room.decisions.map(({ type }) => t(`portfolio.decisions.${type}`)),

@@ -1,3 +1,4 @@
+import { dotted } from '@tenant-housing/common/text/names';
 import { Banner } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { reloadIntoNewRelease } from '../../../services/staySynced';
@@ -19,5 +20,5 @@ export function OfflineBanner() {
     );
   }
   const parts = [t('outbox.offline'), count > 0 && t('outbox.summary.waiting', { count })];
-  return <Banner strip tone="amber" icon="cloud-off-outline" message={parts.filter(Boolean).join(' · ')} />;
+  return <Banner strip tone="amber" icon="cloud-off-outline" message={dotted(parts)} />;
 }

@@ -1,3 +1,4 @@
+import { dotted } from '@tenant-housing/common/text/names';
 import { Linking } from 'react-native';
 import {
   Avatar,
@@ -33,7 +34,7 @@ function Profile({ user }) {
           <Text variant="secondary">{user.email}</Text>
           <Pill
             tone="green"
-            label={[t(`auth.roles.${user.role}`), user.companyName].filter(Boolean).join(' · ')}
+            label={dotted([t(`auth.roles.${user.role}`), user.companyName])}
             style={{ marginTop: 4 }}
           />
         </Stack>

@@ -1,12 +1,11 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { periodInput } from '@tenant-housing/common/rules/inputs/stays';
+import { USUAL_WEEKS } from '@tenant-housing/common/rules/stays';
 import { Chip, FormDialog, Row, submitAndClose, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useChangeDates } from '../../../services/stays';
 import { useForm } from '../../../services/useForm';
 import { OverlapNotice, PeriodFields } from '../../invites';
-
-export const USUAL_WEEKS = [1, 2, 4];
 
 export function DatesDialog({ title, stay, onClose }) {
   const { t } = useText();

@@ -1,4 +1,5 @@
 import { daysBetween } from '@tenant-housing/common/rules/dates';
+import { placeName } from '@tenant-housing/common/text/names';
 import {
   Avatar,
   Banner,
@@ -24,7 +25,6 @@ import { Readiness } from '../components/Readiness';
 import { StayActions } from '../components/StayActions';
 import { StayHistory } from '../components/StayHistory';
 import { StayPill } from '../components/StayPill';
-import { placeName } from '../looks';
 
 function Overview({ stay, today }) {
   const { t, format } = useText();
@@ -44,7 +44,7 @@ function Overview({ stay, today }) {
       />
       <Stack gap={6}>
         <Row justify="space-between" wrap>
-          <Text variant="section">{`${format.date(start)} – ${format.date(end)}`}</Text>
+          <Text variant="section">{format.fullPeriod(start, end)}</Text>
           <Text variant="secondary">
             {isUnderWay
               ? t('stays.daysLeft', { count: stay.daysRemaining })

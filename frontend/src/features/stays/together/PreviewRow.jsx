@@ -1,7 +1,8 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
+import { placeName } from '@tenant-housing/common/text/names';
 import { Card, Checkbox, Icon, Row, Stack, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { occupantName, placeName } from '../looks';
+import { occupantName } from '../looks';
 
 function useProblemText() {
   const { t, format, errorText } = useText();

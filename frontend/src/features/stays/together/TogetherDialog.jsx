@@ -1,4 +1,5 @@
 import { stayChangePlanInput } from '@tenant-housing/common/rules/inputs/stays';
+import { USUAL_WEEKS } from '@tenant-housing/common/rules/stays';
 import { useState } from 'react';
 import {
   Button,
@@ -17,7 +18,6 @@ import {
 import { useText } from '../../../contexts/LanguageContext';
 import { useChangePreview, useChangeTogether } from '../../../services/stays';
 import { checkForm } from '../../../utils/checkForm';
-import { USUAL_WEEKS } from '../dialogs/DatesDialog';
 import { PreviewRow } from './PreviewRow';
 
 // A phone's number pad has no minus, so the direction is part of the choice.
