@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { signInOn, startApp } from './support/app.js';
-import { button, revealCode, shown } from './support/home.js';
+import { button, shown } from './support/finding.js';
+import { revealCode } from './support/home.js';
 import { assertAccessible } from './support/looking.js';
 
 const app = await startApp();

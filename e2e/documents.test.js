@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import sharp from 'sharp';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
+import { button } from './support/finding.js';
 import { assertAccessible } from './support/looking.js';
 import { drawSignature } from './support/signing.js';
 
@@ -11,7 +12,6 @@ const { staff } = app;
 after(app.stop);
 
 const RULES = { title: 'House rules', language: 'en', bodyMarkdown: 'Quiet after **22:00**.\n\n'.repeat(40) };
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const shown = (page, text) =>
   page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();
 

@@ -5,7 +5,8 @@ import { addHousedCrew } from '../backend/tests/support/home.js';
 import { eventually } from '../backend/tests/support/waiting.js';
 import { signInOn, startApp } from './support/app.js';
 import { installed, storedOnDevice } from './support/device.js';
-import { button, DUTY_PHONE, revealCode, shown, storedKeys } from './support/home.js';
+import { button, shown } from './support/finding.js';
+import { DUTY_PHONE, revealCode, storedKeys } from './support/home.js';
 
 // The clocks in Copenhagen go forward at 02:00 on 28 March 2027. The devices' own clocks are nowhere near it.
 const EVE_OF_CLOCK_CHANGE = '2027-03-27T22:00:00+01:00';

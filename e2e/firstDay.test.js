@@ -6,7 +6,8 @@ import { emptyInstallation } from '../backend/tests/support/database.js';
 import { startMailbox } from '../backend/tests/support/mailbox.js';
 import { signInOn, startBrowser } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
-import { button, revealCode, shown } from './support/home.js';
+import { button, shown } from './support/finding.js';
+import { revealCode } from './support/home.js';
 
 const ROOM_LIST =
   'Property;City;Room;Door code;Company\nHavnehuset;Esbjerg;101;0471;Nordvind\nHavnehuset;Esbjerg;102;8826;Nordvind\n';

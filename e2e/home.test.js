@@ -6,7 +6,8 @@ import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
 import { assertNothingClips, doubleTextSize } from './support/clipping.js';
 import { choosePhotos } from './support/device.js';
-import { button, DUTY_PHONE, revealCode, shown } from './support/home.js';
+import { button, shown } from './support/finding.js';
+import { DUTY_PHONE, revealCode } from './support/home.js';
 import { assertAccessible } from './support/looking.js';
 
 const app = await startApp({ at: '2027-05-03T10:00:00Z', environment: { DUTY_PHONE } });

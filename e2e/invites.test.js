@@ -3,12 +3,11 @@ import { after, test } from 'node:test';
 import { sample } from '../backend/tests/support/lists.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
+import { buttonWith } from './support/finding.js';
 import { assertAccessible } from './support/looking.js';
 
 const app = await startApp({ at: '2030-03-01T10:00:00Z' });
 after(app.stop);
-
-const button = (page, name) => page.getByRole('button', { name });
 
 async function addCompany(name, roomCount) {
   const company = await app.addCompany();
@@ -44,7 +43,7 @@ test('acceptance check 9: an invited colleague shows in the portfolio, and overl
   const { contact, rooms, stays } = await addCompany('Birkely', 1);
   const page = await app.open(contact, '/portfolio');
 
-  await button(page, /^Invite/)
+  await buttonWith(page, /^Invite/)
     .last()
     .click();
   await fillInvite(page, 'Ana Popescu', 'ana@example.com');
@@ -52,20 +51,20 @@ test('acceptance check 9: an invited colleague shows in the portfolio, and overl
   await page.getByLabel('Last day').fill('2030-03-20');
   await page.getByRole('radio', { name: 'Birkely 1' }).click();
   await assertAccessible(page);
-  await button(page, 'Send invite').click();
+  await buttonWith(page, 'Send invite').click();
   await page.waitForURL('**/app/portfolio*');
-  await button(page, /Birkely/).click();
+  await buttonWith(page, /Birkely/).click();
   await page.getByRole('main').getByText('Ana Popescu').first().waitFor();
 
   await page.goto(`/app/invite?roomId=${rooms[0].id}&start=2030-03-10&end=2030-03-30`);
   await fillInvite(page, 'Jan Lis', 'jan@example.com');
-  await button(page, 'Send invite').click();
+  await buttonWith(page, 'Send invite').click();
   await page.getByText(/Ana Popescu has the room .* The first free day is 21 Mar 2030/).waitFor();
   assert.equal((await stays()).length, 1);
 
   await page.getByLabel('First day', { exact: true }).fill('2030-03-20');
-  await button(page, 'Send invite').click();
-  await button(page, 'End that stay on 19 Mar and invite').click();
+  await buttonWith(page, 'Send invite').click();
+  await buttonWith(page, 'End that stay on 19 Mar and invite').click();
   await page.getByText('Invite sent to Jan Lis').waitFor();
   assert.deepEqual(
     (await stays()).map(({ end }) => end),
@@ -78,7 +77,7 @@ test('30 pasted people are housed with one click', async () => {
   const page = await app.open(contact, '/invite-crew');
 
   await page.getByLabel('Pasted list').fill(thirtyPeople('clicks.example.com'));
-  await button(page, 'Send 30 invites').click();
+  await buttonWith(page, 'Send 30 invites').click();
 
   await page.getByText('30 stays confirmed').waitFor();
   assert.equal(new Set((await stays()).map(({ roomId }) => roomId)).size, 30);
@@ -99,11 +98,11 @@ test('30 pasted people are housed by keyboard alone, beside the timeline', async
     }
   }
 
-  await tabTo(button(page, 'Invite a crew'));
+  await tabTo(buttonWith(page, 'Invite a crew'));
   await page.keyboard.press('Enter');
   await page.locator('textarea:focus').waitFor();
   await page.keyboard.insertText(thirtyPeople('keys.example.com'));
-  await tabTo(button(page, 'Send 30 invites'));
+  await tabTo(buttonWith(page, 'Send 30 invites'));
   await assertAccessible(page);
   await page.keyboard.press('Enter');
 
@@ -124,11 +123,11 @@ test('a list’s dates are asked about, and its errors are fixed in place', asyn
   await page.getByRole('radio', { name: '3 Apr 2030' }).click();
   await page.getByText(/Jonas Weber has Egely 1/).waitFor();
   await assertAccessible(page);
-  await button(page, 'Use Egely 2 instead').click();
-  await button(page, 'Fix line 2').click();
+  await buttonWith(page, 'Use Egely 2 instead').click();
+  await buttonWith(page, 'Fix line 2').click();
   await page.getByRole('textbox', { name: 'E-mail' }).fill('ola@example.com');
-  await button(page, 'Save').click();
-  await button(page, 'Send 2 invites').click();
+  await buttonWith(page, 'Save').click();
+  await buttonWith(page, 'Send 2 invites').click();
 
   await page.getByText('2 stays confirmed').waitFor();
   assert.deepEqual(
@@ -144,11 +143,11 @@ test('staff import rooms from a file, and a code keeps its zero', async () => {
   const page = await app.open(app.staff, '/admin/import-rooms');
 
   const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a CSV or Excel file').click();
+  await buttonWith(page, 'Choose a CSV or Excel file').click();
   await (await chooser).setFiles({ name: 'rooms.csv', mimeType: 'text/csv', buffer: sample('rooms.csv') });
   await page.getByText('Has moved in: the invite is held back').waitFor();
   await assertAccessible(page);
-  await button(page, 'Import 4 rooms').click();
+  await buttonWith(page, 'Import 4 rooms').click();
 
   await page.getByText('4 rooms imported').waitFor();
   const room = await app.db

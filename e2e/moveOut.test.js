@@ -6,7 +6,8 @@ import { eventually } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
 import { choosePhotos, installed, storedOnDevice } from './support/device.js';
-import { button, revealCode, shown } from './support/home.js';
+import { button, shown } from './support/finding.js';
+import { revealCode } from './support/home.js';
 import { assertAccessible } from './support/looking.js';
 
 const app = await startApp();

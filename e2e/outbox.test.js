@@ -6,6 +6,7 @@ import { picture } from '../backend/tests/support/pictures.js';
 import { eventually } from '../backend/tests/support/waiting.js';
 import { signInOn, startApp } from './support/app.js';
 import { choosePhotos, installed, setDiskFull, storedOnDevice } from './support/device.js';
+import { button } from './support/finding.js';
 import { assertAccessible } from './support/looking.js';
 
 let app;
@@ -16,7 +17,6 @@ before(async () => {
 
 after(() => app.stop());
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const defectText = (page) => page.getByRole('textbox').first();
 const defectsOf = async (resident) => (await resident.get('/defects')).items;
 

@@ -4,6 +4,7 @@ import { after, before, test } from 'node:test';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
 import { installed } from './support/device.js';
+import { buttonWith } from './support/finding.js';
 import { pressByKeyboard, tabTo } from './support/keyboard.js';
 import { assertAccessible } from './support/looking.js';
 
@@ -28,45 +29,44 @@ async function havnehuset() {
   };
 }
 
-const button = (page, name) => page.getByRole('button', { name });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
 test('the vacant filter lives in the address, follows changes, and stays readable offline', async () => {
   const { contact, lukasz } = await havnehuset();
   const page = await app.open(contact, '/portfolio');
-  await button(page, /Havnehuset.*2 of 3 occupied/).waitFor();
-  await button(page, /^1 Vacant/i).click();
-  await button(page, /^103/).waitFor();
-  assert.equal(await button(page, /^10[12]/).count(), 0);
+  await buttonWith(page, /Havnehuset.*2 of 3 occupied/).waitFor();
+  await buttonWith(page, /^1 Vacant/i).click();
+  await buttonWith(page, /^103/).waitFor();
+  assert.equal(await buttonWith(page, /^10[12]/).count(), 0);
   await assertAccessible(page);
 
-  await button(page, /^103/).click();
+  await buttonWith(page, /^103/).click();
   await page.getByRole('heading', { name: 'Havnehuset 103' }).waitFor();
   await page.goBack();
   await page.waitForURL(/show=vacant/);
 
   await app.staff.post(`/stays/${lukasz.stayId}/left`, { lastNight: app.day(-1) });
-  await button(page, /^102/).waitFor();
+  await buttonWith(page, /^102/).waitFor();
 
   await installed(page);
   await page.reload();
-  await button(page, /^102/).waitFor();
+  await buttonWith(page, /^102/).waitFor();
   await page.context().setOffline(true);
   await page.reload();
   await shown(page, /^As of/).waitFor();
-  await button(page, /^103/).waitFor();
+  await buttonWith(page, /^103/).waitFor();
 });
 
 test('search finds Łukasz as Lukasz, and the export holds what is shown', async () => {
   const { contact } = await havnehuset();
   const page = await app.open(contact, '/portfolio', LAPTOP);
-  await button(page, /^Piotr Nowak/).waitFor();
+  await buttonWith(page, /^Piotr Nowak/).waitFor();
   await page.getByRole('searchbox').fill('lukasz');
-  await button(page, /^Piotr Nowak/).waitFor({ state: 'hidden' });
+  await buttonWith(page, /^Piotr Nowak/).waitFor({ state: 'hidden' });
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    button(page, 'Export as CSV').click(),
+    buttonWith(page, 'Export as CSV').click(),
   ]);
   const lines = (await readFile(await download.path(), 'utf8')).trim().split('\r\n');
   assert.deepEqual(lines.slice(1), ['Havnehuset,102,Łukasz Kamiński,2026-12-17,2027-01-16,Active,0,']);
@@ -78,47 +78,47 @@ test('by keyboard alone, a gap in the timeline starts an invite with its room an
   await shown(page, 'Week 53').waitFor();
   await assertAccessible(page);
 
-  await pressByKeyboard(button(page, /Havnehuset 101, 17 Jan – 24 Jan/));
+  await pressByKeyboard(buttonWith(page, /Havnehuset 101, 17 Jan – 24 Jan/));
   await tabTo(page.getByRole('textbox', { name: 'Name' }));
   await page.keyboard.type('Elena Dumitru');
   await page.keyboard.press('Tab');
   await page.keyboard.type('elena@example.com');
-  await pressByKeyboard(button(page, 'Send invite'));
-  await button(page, /^Elena Dumitru 17 Jan – 24 Jan, Havnehuset 101/).waitFor();
+  await pressByKeyboard(buttonWith(page, 'Send invite'));
+  await buttonWith(page, /^Elena Dumitru 17 Jan – 24 Jan, Havnehuset 101/).waitFor();
 });
 
 test('by keyboard alone, a bulk extension shows its one conflict before anything changes', async () => {
   const { contact, piotr } = await havnehuset();
   const page = await app.open(contact, '/portfolio', LAPTOP);
-  await pressByKeyboard(button(page, 'Select stays'));
+  await pressByKeyboard(buttonWith(page, 'Select stays'));
   await pressByKeyboard(page.getByRole('checkbox', { name: /^Piotr/ }), 'Space');
   await pressByKeyboard(page.getByRole('checkbox', { name: /^Łukasz/ }), 'Space');
-  await pressByKeyboard(button(page, 'Change dates'));
-  await pressByKeyboard(button(page, '2 weeks'));
+  await pressByKeyboard(buttonWith(page, 'Change dates'));
+  await pressByKeyboard(buttonWith(page, '2 weeks'));
 
   await shown(page, 'Tomasz Wójcik has the room 25 Jan – 20 Feb.').waitFor();
-  await button(page, 'Change 1 stay').waitFor();
+  await buttonWith(page, 'Change 1 stay').waitFor();
   await assertAccessible(page);
   assert.equal((await contact.get(`/stays/${piotr.stayId}`)).end, '2027-01-16');
 
   await pressByKeyboard(page.getByRole('checkbox', { name: 'End on 24 Jan instead' }), 'Space');
-  await pressByKeyboard(button(page, 'Change 2 stays'));
-  await button(page, /^Piotr Nowak 17 Dec – 24 Jan/).waitFor();
-  await button(page, /^Łukasz Kamiński 17 Dec – 30 Jan/).waitFor();
+  await pressByKeyboard(buttonWith(page, 'Change 2 stays'));
+  await buttonWith(page, /^Piotr Nowak 17 Dec – 24 Jan/).waitFor();
+  await buttonWith(page, /^Łukasz Kamiński 17 Dec – 30 Jan/).waitFor();
 });
 
 test('by keyboard alone, a resident moves to another room, and has both on the day', async () => {
   const { contact } = await havnehuset();
   const page = await app.open(contact, '/portfolio', LAPTOP);
-  await pressByKeyboard(button(page, /^Piotr Nowak/));
-  await pressByKeyboard(button(page, 'Move to another room'));
+  await pressByKeyboard(buttonWith(page, /^Piotr Nowak/));
+  await pressByKeyboard(buttonWith(page, 'Move to another room'));
   await pressByKeyboard(page.getByRole('radio', { name: 'Havnehuset 103' }), 'Space');
   assert.equal(await page.getByRole('radio').count(), 1);
-  await pressByKeyboard(button(page, /^Move$/));
+  await pressByKeyboard(buttonWith(page, /^Move$/));
 
-  await button(page, /Before this stay.*Havnehuset 101/).waitFor();
+  await buttonWith(page, /Before this stay.*Havnehuset 101/).waitFor();
   await assertAccessible(page);
-  await pressByKeyboard(button(page, /^Back$/));
-  await button(page, /^Piotr Nowak 17 Dec – 6 Jan, Havnehuset 101/).waitFor();
-  await button(page, /^Piotr Nowak 6 Jan – 16 Jan, Havnehuset 103/).waitFor();
+  await pressByKeyboard(buttonWith(page, /^Back$/));
+  await buttonWith(page, /^Piotr Nowak 17 Dec – 6 Jan, Havnehuset 101/).waitFor();
+  await buttonWith(page, /^Piotr Nowak 6 Jan – 16 Jan, Havnehuset 103/).waitFor();
 });

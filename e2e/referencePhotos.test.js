@@ -4,6 +4,7 @@ import { eventually } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
 import { installed } from './support/device.js';
+import { button } from './support/finding.js';
 import { assertAccessible } from './support/looking.js';
 
 let app;
@@ -14,7 +15,6 @@ before(async () => {
 
 after(() => app.stop());
 
-const button = (within, name) => within.getByRole('button', { name, exact: typeof name === 'string' });
 const itemsIn = async (room) => (await app.staff.get(`/rooms/${room.id}/checklist`)).items;
 
 test('staff photograph a room with no connection, skip and retake, and each photo keeps the time of its tap', async () => {

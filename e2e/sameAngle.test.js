@@ -6,6 +6,7 @@ import { eventually } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
 import { choosePhotos } from './support/device.js';
+import { button } from './support/finding.js';
 import { assertAccessible } from './support/looking.js';
 
 let app;
@@ -15,8 +16,6 @@ before(async () => {
 });
 
 after(() => app.stop());
-
-const button = (within, name) => within.getByRole('button', { name, exact: true });
 
 /** A resident on the oven's screen, with `photoCount` photos of it. `fullScreen` is what opens over it. */
 async function atOven({ photoCount = 0, ...device }) {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import { startApp } from './support/app.js';
+import { button } from './support/finding.js';
 import { assertAccessible } from './support/looking.js';
 
 const app = await startApp({ at: '2030-03-04T11:00:00Z' });
@@ -11,7 +12,6 @@ const [north] = [
   await app.addProperty({ name: 'South House' }),
 ];
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const entriesOf = async (worker) => (await worker.get(`/time-entries?staffId=${worker.id}`)).items.reverse();
 const stored = (page) => page.waitForResponse((reply) => reply.url().endsWith('/time-entries') && reply.ok());
 

@@ -1,8 +1,6 @@
+import { button } from './finding.js';
+
 export const DUTY_PHONE = '+44 20 7946 0123';
-
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
-
-export const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
 /** Taps the door card, and waits until it shows `code`. */
 export async function revealCode(page, code = '482916') {
