@@ -1,3 +1,4 @@
+import { forStaff } from '../../utils/routes';
 import { AccountsScreen } from './screens/AccountsScreen';
 import { CompaniesScreen, CompanyScreen } from './screens/CompanyScreens';
 import { FailedMailScreen } from './screens/FailedMailScreen';
@@ -5,8 +6,6 @@ import { MoreScreen } from './screens/MoreScreen';
 import { PersonScreen } from './screens/PersonScreen';
 import { PropertiesScreen, PropertyScreen } from './screens/PropertyScreens';
 import { RoomSettingsScreen } from './screens/RoomSettingsScreen';
-
-const forStaff = (name, path, getComponent) => ({ name, path, getComponent, roles: ['staff'] });
 
 export default [
   forStaff('More', 'more', () => MoreScreen),

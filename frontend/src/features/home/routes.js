@@ -1,21 +1,12 @@
+import { forResidents, forStaff } from '../../utils/routes';
 import { AskToExtendScreen } from './screens/AskToExtendScreen';
 import { CantGetInScreen } from './screens/CantGetInScreen';
 import { HomeScreen } from './screens/HomeScreen';
 import { PropertyFactsScreen } from './screens/PropertyFactsScreen';
 
 export default [
-  { name: 'Home', path: 'home', roles: ['resident'], getComponent: () => HomeScreen },
-  { name: 'CantGetIn', path: 'stays/:stayId/help', roles: ['resident'], getComponent: () => CantGetInScreen },
-  {
-    name: 'AskToExtend',
-    path: 'stays/:stayId/extend',
-    roles: ['resident'],
-    getComponent: () => AskToExtendScreen,
-  },
-  {
-    name: 'PropertyFacts',
-    path: 'properties/:propertyId/facts',
-    roles: ['staff'],
-    getComponent: () => PropertyFactsScreen,
-  },
+  forResidents('Home', 'home', () => HomeScreen),
+  forResidents('CantGetIn', 'stays/:stayId/help', () => CantGetInScreen),
+  forResidents('AskToExtend', 'stays/:stayId/extend', () => AskToExtendScreen),
+  forStaff('PropertyFacts', 'properties/:propertyId/facts', () => PropertyFactsScreen),
 ];

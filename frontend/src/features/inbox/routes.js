@@ -1,15 +1,9 @@
-import { ROLES } from '@tenant-housing/common/rules/limits';
 import { useUnreadInbox } from '../../services/inbox';
+import { forContactsAndStaff, forEveryone } from '../../utils/routes';
 import { CaseScreen } from './screens/CaseScreen';
 import { InboxScreen } from './screens/InboxScreen';
 
 export default [
-  {
-    name: 'Inbox',
-    path: 'inbox',
-    roles: ['company', 'staff'],
-    getComponent: () => InboxScreen,
-    useBadge: useUnreadInbox,
-  },
-  { name: 'Case', path: 'cases/:id', roles: ROLES, getComponent: () => CaseScreen },
+  forContactsAndStaff('Inbox', 'inbox', () => InboxScreen, { useBadge: useUnreadInbox }),
+  forEveryone('Case', 'cases/:id', () => CaseScreen),
 ];

@@ -1,21 +1,10 @@
 import { useUnreadMessages } from '../../services/messages';
+import { forResidents, forStaff } from '../../utils/routes';
 import { MessagesScreen, ThreadScreen } from './screens/ThreadScreens';
 import { ThreadsScreen } from './screens/ThreadsScreen';
 
 export default [
-  {
-    name: 'Messages',
-    path: 'messages',
-    roles: ['resident'],
-    getComponent: () => MessagesScreen,
-    useBadge: useUnreadMessages,
-  },
-  {
-    name: 'Threads',
-    path: 'threads',
-    roles: ['staff'],
-    getComponent: () => ThreadsScreen,
-    useBadge: useUnreadMessages,
-  },
-  { name: 'Thread', path: 'threads/:userId', roles: ['staff'], getComponent: () => ThreadScreen },
+  forResidents('Messages', 'messages', () => MessagesScreen, { useBadge: useUnreadMessages }),
+  forStaff('Threads', 'threads', () => ThreadsScreen, { useBadge: useUnreadMessages }),
+  forStaff('Thread', 'threads/:userId', () => ThreadScreen),
 ];

@@ -1,3 +1,4 @@
+import { forEveryone, forResidents, forRoles, forStaff } from '../../utils/routes';
 import { ChecklistScreen } from './screens/ChecklistScreen';
 import { InspectionScreen } from './screens/InspectionScreen';
 import { ItemScreen } from './screens/ItemScreen';
@@ -6,49 +7,14 @@ import { MoveInNoteScreen } from './screens/MoveInNoteScreen';
 import { MoveOutScreen } from './screens/MoveOutScreen';
 import { SummaryScreen } from './screens/SummaryScreen';
 
-const FILL_IN = ['resident', 'staff'];
+const forThoseWhoFillIn = forRoles('resident', 'staff');
 
 export default [
-  {
-    name: 'MoveOut',
-    path: 'stays/:stayId/move-out',
-    roles: [...FILL_IN, 'company'],
-    getComponent: () => MoveOutScreen,
-  },
-  {
-    name: 'MoveOutChecklist',
-    path: 'stays/:stayId/move-out/items',
-    roles: FILL_IN,
-    getComponent: () => ChecklistScreen,
-  },
-  {
-    name: 'MoveOutItem',
-    path: 'stays/:stayId/move-out/items/:itemId',
-    roles: FILL_IN,
-    getComponent: () => ItemScreen,
-  },
-  {
-    name: 'MoveOutSummary',
-    path: 'stays/:stayId/move-out/summary',
-    roles: FILL_IN,
-    getComponent: () => SummaryScreen,
-  },
-  {
-    name: 'Inspection',
-    path: 'stays/:stayId/move-out/inspection',
-    roles: ['staff'],
-    getComponent: () => InspectionScreen,
-  },
-  {
-    name: 'MoveInCheck',
-    path: 'stays/:stayId/move-in',
-    roles: ['resident'],
-    getComponent: () => MoveInCheckScreen,
-  },
-  {
-    name: 'MoveInNote',
-    path: 'stays/:stayId/move-in/:itemId',
-    roles: ['resident'],
-    getComponent: () => MoveInNoteScreen,
-  },
+  forEveryone('MoveOut', 'stays/:stayId/move-out', () => MoveOutScreen),
+  forThoseWhoFillIn('MoveOutChecklist', 'stays/:stayId/move-out/items', () => ChecklistScreen),
+  forThoseWhoFillIn('MoveOutItem', 'stays/:stayId/move-out/items/:itemId', () => ItemScreen),
+  forThoseWhoFillIn('MoveOutSummary', 'stays/:stayId/move-out/summary', () => SummaryScreen),
+  forStaff('Inspection', 'stays/:stayId/move-out/inspection', () => InspectionScreen),
+  forResidents('MoveInCheck', 'stays/:stayId/move-in', () => MoveInCheckScreen),
+  forResidents('MoveInNote', 'stays/:stayId/move-in/:itemId', () => MoveInNoteScreen),
 ];

@@ -1,10 +1,10 @@
-import { ROLES } from '@tenant-housing/common/rules/limits';
+import { forEveryone, forResidents } from '../../utils/routes';
 import { ReportDefectScreen } from './screens/ReportDefectScreen';
 import { ReportsScreen } from './screens/ReportsScreen';
 import { RequestServiceScreen } from './screens/RequestServiceScreen';
 
 export default [
-  { name: 'Reports', path: 'reports', roles: ['resident'], getComponent: () => ReportsScreen },
-  { name: 'ReportDefect', path: 'report', roles: ROLES, getComponent: () => ReportDefectScreen },
-  { name: 'RequestService', path: 'request', roles: ROLES, getComponent: () => RequestServiceScreen },
+  forResidents('Reports', 'reports', () => ReportsScreen),
+  forEveryone('ReportDefect', 'report', () => ReportDefectScreen),
+  forEveryone('RequestService', 'request', () => RequestServiceScreen),
 ];

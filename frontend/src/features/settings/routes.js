@@ -1,8 +1,8 @@
-import { ROLES } from '@tenant-housing/common/rules/limits';
+import { forEveryone } from '../../utils/routes';
 import { OutboxScreen } from './screens/OutboxScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
 
 export default [
-  { name: 'Settings', path: 'settings', roles: ROLES, getComponent: () => SettingsScreen },
-  { name: 'Outbox', path: 'outbox', roles: ROLES, getComponent: () => OutboxScreen },
+  forEveryone('Settings', 'settings', () => SettingsScreen),
+  forEveryone('Outbox', 'outbox', () => OutboxScreen),
 ];

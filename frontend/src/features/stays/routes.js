@@ -1,5 +1,4 @@
+import { forContactsAndStaff } from '../../utils/routes';
 import { StayScreen } from './screens/StayScreen';
 
-export default [
-  { name: 'Stay', path: 'stays/:stayId', roles: ['company', 'staff'], getComponent: () => StayScreen },
-];
+export default [forContactsAndStaff('Stay', 'stays/:stayId', () => StayScreen)];

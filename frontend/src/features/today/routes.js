@@ -1,18 +1,11 @@
 import { asDate } from '@tenant-housing/common/rules/inputs/fields';
+import { forStaff } from '../../utils/routes';
 import { ClockScreen } from './screens/ClockScreen';
 import { TimeEntriesScreen } from './screens/TimeEntriesScreen';
 import { TodayScreen } from './screens/TodayScreen';
 
-const roles = ['staff'];
-
 export default [
-  { name: 'Today', path: 'today', roles, getComponent: () => TodayScreen },
-  { name: 'Clock', path: 'clock', roles, getComponent: () => ClockScreen },
-  {
-    name: 'TimeEntries',
-    path: 'time',
-    roles,
-    getComponent: () => TimeEntriesScreen,
-    parse: { from: asDate, to: asDate },
-  },
+  forStaff('Today', 'today', () => TodayScreen),
+  forStaff('Clock', 'clock', () => ClockScreen),
+  forStaff('TimeEntries', 'time', () => TimeEntriesScreen, { parse: { from: asDate, to: asDate } }),
 ];

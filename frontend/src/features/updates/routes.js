@@ -1,4 +1,4 @@
-import { ROLES } from '@tenant-housing/common/rules/limits';
+import { forEveryone } from '../../utils/routes';
 import { UpdatesScreen } from './screens/UpdatesScreen';
 
-export default [{ name: 'Updates', path: 'updates', roles: ROLES, getComponent: () => UpdatesScreen }];
+export default [forEveryone('Updates', 'updates', () => UpdatesScreen)];
