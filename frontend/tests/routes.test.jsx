@@ -58,12 +58,12 @@ beforeAll(async () => {
 const countOf = (component) => screen.UNSAFE_queryAllByType(component).length;
 
 /** What is wrong with a route, opened by its link on a cold start, once its data has arrived. */
-async function faultsOf({ name, path, component }) {
+async function faultsOf({ name, path, getComponent }) {
   if (!paramsOf[name]) return ['this test does not know the route'];
   await restartApp(`/${path.replace(/:(\w+)/g, (_, param) => paramsOf[name][param])}`);
   await waitFor(
     () => {
-      if (!countOf(component) && !countOf(ErrorState)) throw new Error(`${name} is not drawn`);
+      if (!countOf(getComponent()) && !countOf(ErrorState)) throw new Error(`${name} is not drawn`);
       if (queryClient.isFetching() || countOf(SkeletonList)) throw new Error(`${name} is still loading`);
     },
     { interval: 20 },
