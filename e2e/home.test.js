@@ -180,6 +180,7 @@ for (const [index, [locale, texts]] of Object.entries(DAYS_LEFT).entries()) {
     await assertAccessible(page);
     await assertNothingClips(page);
     await doubleTextSize(page);
+    await page.getByText(Object.values(texts).at(-1), { exact: true }).first().waitFor();
     await assertNothingClips(page);
   });
 }

@@ -1,30 +1,64 @@
 import assert from 'node:assert/strict';
 
-/** Doubles every text but icons and the door code's tiles, as a phone's text setting does. A reload undoes it. */
-export const doubleTextSize = (page) =>
+/** Doubles the browser's font size setting, and reloads the page, which reads it as it starts. */
+export async function doubleTextSize(page) {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await page.reload();
+}
+
+/**
+ * The texts that run out of their own box, out of a box around them, or out of the window.
+ * What can be scrolled to, or ends in an ellipsis, is not clipped.
+ */
+export const clippedTexts = (page) =>
   page.evaluate(() => {
-    const sizes = [
-      ...document.querySelectorAll('[role="main"] [dir="auto"], [role="main"] [dir="auto"] span'),
-    ]
-      .filter((text) => !text.closest('[role="img"][tabindex="-1"]'))
-      .map((text) => [text, getComputedStyle(text)])
-      .filter(([, { fontFamily }]) => fontFamily.includes('Inter'))
-      .map(([text, { fontSize, lineHeight }]) => [text, parseFloat(fontSize), parseFloat(lineHeight)]);
-    for (const [text, fontSize, lineHeight] of sizes) {
-      Object.assign(text.style, { fontSize: `${2 * fontSize}px`, lineHeight: `${2 * lineHeight}px` });
+    const SLACK = 2;
+    function spills(text, overflow, start, end) {
+      const own = text.getBoundingClientRect();
+      for (let box = text.parentElement; box; box = box.parentElement) {
+        const style = getComputedStyle(box);
+        if (['auto', 'scroll'].includes(style[overflow])) return false;
+        const around = box.getBoundingClientRect();
+        if (style.display === 'contents') continue;
+        if (own[start] < around[start] - SLACK || own[end] > around[end] + SLACK) return true;
+        // A badge hangs over its control's edge on purpose.
+        if (style.position === 'absolute') return false;
+      }
+      return false;
     }
+    const overflows = (text) =>
+      text.scrollWidth > text.clientWidth + 1 && getComputedStyle(text).textOverflow !== 'ellipsis';
+
+    return [...document.querySelectorAll('[dir="auto"]')]
+      .filter((text) => text.checkVisibility({ visibilityProperty: true, opacityProperty: true }))
+      .filter((text) => /[\p{L}\d]/u.test(text.textContent))
+      .filter(
+        (text) =>
+          overflows(text) ||
+          spills(text, 'overflowX', 'left', 'right') ||
+          spills(text, 'overflowY', 'top', 'bottom'),
+      )
+      .map((text) => text.textContent);
   });
 
-/** Fails if a text on the screen runs out of its own box, or out of the window. */
+/** The words that are split over two lines, other than at a hyphen. Addresses and numbers may be. */
+export const brokenWords = (page) =>
+  page.evaluate(() => {
+    const broken = [];
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    for (let text = texts.nextNode(); text; text = texts.nextNode()) {
+      if (!text.parentElement.checkVisibility({ visibilityProperty: true }) || text.data.includes('@')) continue;
+      for (const { 0: word, index } of text.data.matchAll(/(?<![\p{L}\u00ad])\p{L}{2,}/gu)) {
+        const range = new Range();
+        range.setStart(text, index);
+        range.setEnd(text, index + word.length);
+        if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) broken.push(word);
+      }
+    }
+    return broken;
+  });
+
 export async function assertNothingClips(page) {
-  const clipped = await page.evaluate(() =>
-    [...document.querySelectorAll('[role="main"] [dir="auto"]')]
-      .filter((text) => text.checkVisibility({ visibilityProperty: true }))
-      .filter((text) => {
-        const { left, right } = text.getBoundingClientRect();
-        return left < 0 || right > innerWidth || text.scrollWidth > text.clientWidth + 1;
-      })
-      .map((text) => text.textContent),
-  );
-  assert.deepEqual(clipped, []);
+  assert.deepEqual(await clippedTexts(page), []);
 }

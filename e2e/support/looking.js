@@ -3,9 +3,11 @@ import { fileURLToPath } from 'node:url';
 import axe from 'axe-core';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const CONTROLS =
+  'a, button, input, select, textarea, [role="button"], [role="checkbox"], [role="link"], [role="radio"], [role="switch"], [role="tab"]';
 
 /** Waits until nothing on the screen is loading, and its fonts and pictures are drawn. */
-const settled = (page) =>
+export const settled = (page) =>
   page.waitForFunction(
     () =>
       document.fonts.status === 'loaded' &&
@@ -15,11 +17,29 @@ const settled = (page) =>
       [...document.images].every((image) => image.complete || image.loading === 'lazy'),
   );
 
+/** What axe holds against the screen. `runOnly` names its tags or rules. */
+export async function violations(page, runOnly = WCAG_22_AA) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  return page.evaluate(async (options) => {
+    const results = await window.axe.run(options);
+    return results.violations.flatMap(({ help, nodes }) => nodes.map(({ html }) => `${help}: ${html}`));
+  }, { runOnly, resultTypes: ['violations'] });
+}
+
+/** The controls that are smaller than a thumb. */
+export const smallTargets = (page) =>
+  page.evaluate((selector) =>
+    [...document.querySelectorAll(selector)]
+      .filter((control) => control.checkVisibility({ visibilityProperty: true }))
+      .filter((control) => getComputedStyle(control).display !== 'inline')
+      .map((control) => [control.ariaLabel ?? control.textContent, control.getBoundingClientRect()])
+      .filter(([, { width, height }]) => Math.round(Math.min(width, height)) < 44)
+      .map(([name, { width, height }]) => `${name} is ${Math.round(width)} by ${Math.round(height)}`),
+  CONTROLS);
+
 export async function assertAccessible(page) {
   await settled(page);
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate((runOnly) => window.axe.run({ runOnly }), WCAG_22_AA);
-  const found = violations.flatMap(({ help, nodes }) => nodes.map(({ html }) => `${help}: ${html}`));
+  const found = await violations(page);
   assert.deepEqual(found, [], `Not accessible at ${page.url()}:\n${found.join('\n')}`);
 }
 

@@ -1,12 +1,19 @@
 import { Text as NativeText } from 'react-native';
 import { useStyles, useTheme } from '../contexts/ThemeContext';
+import { TYPE_SCALE } from '../platform/textScale';
 import { weights } from '../styles/type';
 
 const QUIET_VARIANTS = ['secondary', 'caption', 'label'];
 
+/** Holds the app's own scaling to the limits that a phone takes from the same props. */
+function limited({ fontSize, lineHeight }, { allowFontScaling = true, maxFontSizeMultiplier = Infinity }) {
+  const share = (allowFontScaling ? maxFontSizeMultiplier : 1) / TYPE_SCALE;
+  return share < 1 && { fontSize: fontSize * share, lineHeight: lineHeight * share };
+}
+
 /** `color` is a name from `theme.colors` or a colour; `heading` is a level from 1 to 3. */
 export function Text({ variant = 'body', tone, color, weight, align, heading, style, ...props }) {
-  const { colors, tones } = useTheme();
+  const { colors, tones, type } = useTheme();
   const styles = useStyles(makeStyles);
   const usual = QUIET_VARIANTS.includes(variant) ? colors.secondary : colors.text;
   const ink = tone ? tones[tone].fg : (colors[color] ?? color ?? usual);
@@ -14,7 +21,7 @@ export function Text({ variant = 'body', tone, color, weight, align, heading, st
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...props}
-      style={[styles.base, styles[variant], styles[weight], { color: ink, textAlign: align }, style]}
+      style={[styles.base, styles[variant], styles[weight], { color: ink, textAlign: align }, limited(type[variant], props), style]}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { fontFamily } from '../platform/fonts';
+import { TYPE_SCALE } from '../platform/textScale';
 
 /** Each weight is a family of its own: Android cannot pick among the weights of a font loaded at run time. */
 export const weights = {
@@ -8,7 +9,8 @@ export const weights = {
   bold: { fontFamily: fontFamily('Inter-Bold') },
 };
 
-const step = (fontSize, lineHeight, weight) => ({ fontSize, lineHeight, ...weights[weight] });
+const step = (fontSize, lineHeight, weight) => ({
+ fontSize: fontSize * TYPE_SCALE, lineHeight: lineHeight * TYPE_SCALE, ...weights[weight] });
 
 export const type = {
   code: step(40, 48, 'bold'),

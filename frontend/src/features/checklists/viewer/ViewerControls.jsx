@@ -2,6 +2,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { IconButton, Row, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
+import { useTextScale } from '../../../platform/textScale';
 import { Thumbnail } from '../components/Thumbnail';
 
 const ROOM_FOR_HINT = 600;
@@ -10,10 +11,11 @@ const ROOM_FOR_HINT = 600;
 export function ViewerControls({ hint, photos, index, onChoose, zoom, children }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const textScale = useTextScale();
   return (
     <View style={styles.controls}>
-      {height / fontScale >= ROOM_FOR_HINT && (
+      {height / textScale >= ROOM_FOR_HINT && (
         <Text variant="secondary" align="center">
           {hint}
         </Text>

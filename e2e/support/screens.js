@@ -1,0 +1,102 @@
+// Every screen of the app, with the demo's records to fill it.
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import { ROLES } from '@tenant-housing/common/rules/limits';
+import { settled } from './looking.js';
+
+const FEATURES = new URL('../../frontend/src/features/', import.meta.url);
+
+/** Node cannot import a screen, so a routes file is run with its imports left empty. */
+function routesIn(file) {
+  const source = readFileSync(new URL(file, FEATURES), 'utf8')
+    .replace(/import (\{[^}]*\}) from '[^']*';/g, 'const $1 = imported;')
+    .replace('export default', 'return');
+  return new Function('imported', source)({ ROLES });
+}
+
+const ROUTES = readdirSync(FEATURES, { recursive: true })
+  .filter((file) => /^\w+.routes\.js$/.test(file))
+  .flatMap(routesIn);
+
+async function sampleParams(demo) {
+  const [staff, resident, leaving, newcomer, midway] = await Promise.all(
+    ['staff', 'resident', 'leaving', 'niccolo', 'stefan'].map(demo.signIn),
+  );
+  const first = async (person, path) => (await person.get(path)).items[0];
+  async function stayOf(person) {
+    const [{ id: stayId, roomId }] = (await person.get('/home')).stays;
+    const { items } = await staff.get(`/stays/${stayId}/move-out`);
+    return { stayId, roomId, itemId: items.find(({ label }) => label === 'Oven').id };
+  }
+  const [housed, returned, arrived, begun] = await Promise.all([resident, leaving, newcomer, midway].map(stayOf));
+  const { propertyId, contractCompanyId: companyId } = await staff.get(`/rooms/${housed.roomId}`);
+  const { id: documentId } = await first(resident, '/documents');
+  const { id: templateId } = await first(staff, '/checklist-templates');
+  const cases = await Promise.all(
+    ['defect', 'request', 'move_out', 'extension'].map((type) =>
+      first(staff, `/inbox?type=${type}&companyId=${companyId}`),
+    ),
+  );
+  const shared = { propertyId, companyId, userId: resident.id };
+  const document = [{ id: documentId }];
+  const template = [{ id: templateId }];
+  const managed = {
+    usual: { ...returned, ...shared },
+    Case: cases,
+    ...{ Template: template, ApplyTemplate: template },
+    ...{ DocumentOverview: document, NewVersion: document, NewTranslation: document },
+  };
+  return {
+    staff: managed,
+    company: managed,
+    resident: { usual: housed, Document: document, Case: [await first(resident, '/defects')] },
+    leaving: { usual: returned },
+    stefan: { usual: begun },
+    niccolo: { usual: arrived },
+    arriving: {},
+  };
+}
+
+const FILLING_IN = ['MoveOut', 'MoveOutChecklist', 'MoveOutItem', 'MoveOutSummary'];
+const MOVING_IN = ['MoveInCheck', 'MoveInNote'];
+const namesFor = (role) => ROUTES.filter(({ roles }) => roles.includes(role)).map(({ name }) => name);
+
+/** Who looks at what. Some of a resident's screens have something to show only early or late in a stay. */
+const TOURS = {
+  resident: namesFor('resident').filter((name) => ![...FILLING_IN.slice(1), ...MOVING_IN].includes(name)),
+  leaving: ['Home', ...FILLING_IN],
+  stefan: ['MoveOut'],
+  niccolo: MOVING_IN,
+  arriving: ['Home'],
+  company: namesFor('company'),
+  staff: namesFor('staff'),
+};
+
+/** For each person, the `{ name, address }` of the screens to visit. */
+export async function everyScreen(demo) {
+  const samples = await sampleParams(demo);
+  function visits(person, name) {
+    const { path } = ROUTES.find((route) => route.name === name);
+    return (samples[person][name] ?? [samples[person].usual]).map((params) => ({
+      name,
+      address: `/${path}`.replace(/:(\w+)/g, (_, param) => {
+        assert.ok(params?.[param], `Give the route ${name} a sample ${param} in e2e/support/screens.js`);
+        return params[param];
+      }),
+    }));
+  }
+  return Object.fromEntries(
+    Object.entries(TOURS).map(([person, names]) => [person, names.flatMap((name) => visits(person, name))]),
+  );
+}
+
+/** Goes to `address` as the browser's own arrows do, which is far quicker than loading the app again. */
+export async function goTo(page, address) {
+  await page.evaluate(async (path) => {
+    history.replaceState(null, '', path);
+    dispatchEvent(new PopStateEvent('popstate'));
+    // Lists and panes measure themselves before they draw.
+    for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+  }, `/app${address}`);
+  await settled(page);
+}
