@@ -48,7 +48,8 @@ export const brokenWords = (page) =>
     const broken = [];
     const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     for (let text = texts.nextNode(); text; text = texts.nextNode()) {
-      if (!text.parentElement.checkVisibility({ visibilityProperty: true }) || text.data.includes('@')) continue;
+      if (!text.parentElement.checkVisibility({ visibilityProperty: true }) || text.data.includes('@'))
+        continue;
       for (const { 0: word, index } of text.data.matchAll(/(?<![\p{L}\u00ad])\p{L}{2,}/gu)) {
         const range = new Range();
         range.setStart(text, index);

@@ -20,22 +20,27 @@ export const settled = (page) =>
 /** What axe holds against the screen. `runOnly` names its tags or rules. */
 export async function violations(page, runOnly = WCAG_22_AA) {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
-  return page.evaluate(async (options) => {
-    const results = await window.axe.run(options);
-    return results.violations.flatMap(({ help, nodes }) => nodes.map(({ html }) => `${help}: ${html}`));
-  }, { runOnly, resultTypes: ['violations'] });
+  return page.evaluate(
+    async (options) => {
+      const results = await window.axe.run(options);
+      return results.violations.flatMap(({ help, nodes }) => nodes.map(({ html }) => `${help}: ${html}`));
+    },
+    { runOnly, resultTypes: ['violations'] },
+  );
 }
 
 /** The controls that are smaller than a thumb. */
 export const smallTargets = (page) =>
-  page.evaluate((selector) =>
-    [...document.querySelectorAll(selector)]
-      .filter((control) => control.checkVisibility({ visibilityProperty: true }))
-      .filter((control) => getComputedStyle(control).display !== 'inline')
-      .map((control) => [control.ariaLabel ?? control.textContent, control.getBoundingClientRect()])
-      .filter(([, { width, height }]) => Math.round(Math.min(width, height)) < 44)
-      .map(([name, { width, height }]) => `${name} is ${Math.round(width)} by ${Math.round(height)}`),
-  CONTROLS);
+  page.evaluate(
+    (selector) =>
+      [...document.querySelectorAll(selector)]
+        .filter((control) => control.checkVisibility({ visibilityProperty: true }))
+        .filter((control) => getComputedStyle(control).display !== 'inline')
+        .map((control) => [control.ariaLabel ?? control.textContent, control.getBoundingClientRect()])
+        .filter(([, { width, height }]) => Math.round(Math.min(width, height)) < 44)
+        .map(([name, { width, height }]) => `${name} is ${Math.round(width)} by ${Math.round(height)}`),
+    CONTROLS,
+  );
 
 export async function assertAccessible(page) {
   await settled(page);

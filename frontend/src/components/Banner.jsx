@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useStyles, useTheme } from '../contexts/ThemeContext';
+import { useRoomForText } from '../styles/layout';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Stack } from './Layout';
@@ -13,12 +14,13 @@ export function Banner({ tone = 'blue', icon, title, message, action, strip, chi
   const styles = useStyles(makeStyles);
   const { tones } = useTheme();
   useAnnouncement(tone === 'red' && [title, message].filter(Boolean).join('. '));
+  const room = useRoomForText(180);
   return (
     <View
       role={tone === 'red' ? 'alert' : 'status'}
       style={[styles.banner, strip && styles.strip, { backgroundColor: tones[tone].bg }, style]}
     >
-      <View style={[styles.notice, !strip && styles.fill]}>
+      <View style={[styles.notice, !strip && room]}>
         <Icon name={icon ?? ICONS[tone] ?? 'information'} size={strip ? 16 : 20} tone={tone} />
         <Stack gap={2} style={styles.texts}>
           {Boolean(title) && (
@@ -51,6 +53,5 @@ const makeStyles = ({ radius }) => ({
   },
   strip: { justifyContent: 'center', paddingVertical: 6, borderRadius: 0 },
   notice: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  fill: { flexGrow: 1, flexBasis: 180 },
   texts: { flexShrink: 1 },
 });

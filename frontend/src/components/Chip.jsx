@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useStyles } from '../contexts/ThemeContext';
+import { useTextScale } from '../platform/textScale';
 import { TARGET, useIsWide } from '../styles/layout';
 import { Icon } from './Icon';
 import { Menu } from './Menu';
@@ -8,9 +9,10 @@ import { Text } from './Text';
 
 function ChipFrame({ label, icon, trailingIcon, isOn, ...props }) {
   const styles = useStyles(makeStyles);
+  const maxWidth = 260 * useTextScale();
   const tone = isOn ? 'green' : 'neutral';
   return (
-    <Pressable role="button" {...props} style={styles.target}>
+    <Pressable role="button" {...props} style={[styles.target, { maxWidth }]}>
       {({ pressed, hovered }) => (
         <View style={[styles.chip, hovered && styles.hovered, isOn && styles.on, pressed && styles.pressed]}>
           {icon && <Icon name={icon} size={16} tone={tone} />}
@@ -82,7 +84,7 @@ export function ChipRow({ children }) {
 }
 
 const makeStyles = ({ colors, tones, radius }) => ({
-  target: { minHeight: TARGET, maxWidth: 260, justifyContent: 'center', borderRadius: radius.round },
+  target: { minHeight: TARGET, justifyContent: 'center', borderRadius: radius.round },
   chip: {
     minHeight: 36,
     minWidth: TARGET,

@@ -1,8 +1,11 @@
 import { View } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
+import { useRoomForText } from '../styles/layout';
 
-export function Stack({ gap = 12, align, grow, style, ...props }) {
-  return <View {...props} style={[{ gap, alignItems: align }, grow && { flex: 1 }, style]} />;
+/** In a wrapping row, `needs` is the least width for its text at the usual size. */
+export function Stack({ gap = 12, align, grow, needs, style, ...props }) {
+  const room = useRoomForText(needs);
+  return <View {...props} style={[{ gap, alignItems: align }, grow && { flex: 1 }, needs && room, style]} />;
 }
 
 export function Row({ gap = 8, align = 'center', justify, wrap, grow, style, ...props }) {

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useText } from '../contexts/LanguageContext';
 import { useStyles } from '../contexts/ThemeContext';
+import { useIsTextLarge, useRoomForText } from '../styles/layout';
 import { Icon } from './Icon';
 import { RoundIcon } from './RoundIcon';
 import { Text } from './Text';
@@ -26,6 +27,9 @@ export function ListRow({
 }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
+  const isTextLarge = useIsTextLarge();
+  const roomForBody = useRoomForText(96);
+  const roomForTexts = useRoomForText(120);
   const Frame = onPress ? Touchable : View;
   return (
     <Frame
@@ -33,21 +37,23 @@ export function ListRow({
       {...props}
       style={[styles.row, selected && styles.selected, style]}
     >
-      {leading ?? (icon && <RoundIcon icon={icon} tone={tone} />)}
-      <View style={styles.body}>
-        <View style={styles.texts}>
-          {Boolean(overline) && <Text variant="caption">{overline}</Text>}
-          <Text variant="rowTitle" weight={unread ? 'bold' : undefined} numberOfLines={lines}>
-            {title}
-          </Text>
-          {Boolean(subtitle) && (
-            <Text variant="secondary" numberOfLines={lines}>
-              {subtitle}
+      <View style={[styles.wrapping, styles.content]}>
+        {leading ?? (icon && !isTextLarge && <RoundIcon icon={icon} tone={tone} />)}
+        <View style={[styles.wrapping, roomForBody]}>
+          <View style={[styles.texts, roomForTexts]}>
+            {Boolean(overline) && <Text variant="caption">{overline}</Text>}
+            <Text variant="rowTitle" weight={unread ? 'bold' : undefined} numberOfLines={lines}>
+              {title}
             </Text>
-          )}
-          {children}
+            {Boolean(subtitle) && (
+              <Text variant="secondary" numberOfLines={lines}>
+                {subtitle}
+              </Text>
+            )}
+            {children}
+          </View>
+          {trailing}
         </View>
-        {trailing}
       </View>
       {unread && <View role="img" aria-label={t('ui.unread')} style={styles.dot} />}
       {chevron && <Icon name="chevron-right" />}
@@ -65,8 +71,9 @@ const makeStyles = ({ colors, tones }) => ({
     paddingVertical: 8,
   },
   selected: { backgroundColor: tones.green.bg, boxShadow: `inset 4px 0 0 ${colors.link}` },
-  // What trails moves under the texts when they would otherwise be squeezed.
-  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: 1 },
+  // What leads moves over the texts, and what trails under them, when they would otherwise be squeezed.
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
+  content: { flex: 1, columnGap: 12 },
+  texts: { gap: 1 },
   dot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.link },
 });

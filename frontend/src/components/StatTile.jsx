@@ -1,5 +1,5 @@
 import { useStyles, useTheme } from '../contexts/ThemeContext';
-import { useIsWide } from '../styles/layout';
+import { useIsTextLarge, useIsWide } from '../styles/layout';
 import { Card } from './Card';
 import { Row, Stack } from './Layout';
 import { RoundIcon } from './RoundIcon';
@@ -9,6 +9,7 @@ import { Text } from './Text';
 export function StatTile({ icon, tone = 'green', value, label, detail, selected, ...props }) {
   const styles = useStyles(makeStyles);
   const { colors, tones } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const ring = selected && { boxShadow: `inset 0 0 0 2px ${tones[tone].fg}` };
   const frame = { tone, accessibilityState: { selected }, 'aria-pressed': selected, ...props };
   const disc = (
@@ -37,7 +38,7 @@ export function StatTile({ icon, tone = 'green', value, label, detail, selected,
     );
   }
   return (
-    <Card {...frame} style={[styles.tile, styles.narrow, ring]}>
+    <Card {...frame} style={[styles.tile, styles.narrow, isTextLarge && styles.half, ring]}>
       {disc}
       <Text variant="title">{value}</Text>
       {name}
@@ -49,4 +50,5 @@ const makeStyles = ({ radius }) => ({
   tile: { alignItems: 'center', alignSelf: 'stretch', borderRadius: radius.tile },
   wide: { flex: 1, flexDirection: 'row', padding: 12 },
   narrow: { flexGrow: 1, minWidth: 64, gap: 1, paddingHorizontal: 4, paddingVertical: 10 },
+  half: { minWidth: '40%' },
 });

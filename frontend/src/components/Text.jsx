@@ -4,6 +4,8 @@ import { TYPE_SCALE } from '../platform/textScale';
 import { weights } from '../styles/type';
 
 const QUIET_VARIANTS = ['secondary', 'caption', 'label'];
+// Type that is large already grows less, as it does in the phones' own apps.
+const HEADLINE_VARIANTS = ['display', 'title'];
 
 /** Holds the app's own scaling to the limits that a phone takes from the same props. */
 function limited({ fontSize, lineHeight }, { allowFontScaling = true, maxFontSizeMultiplier = Infinity }) {
@@ -17,11 +19,19 @@ export function Text({ variant = 'body', tone, color, weight, align, heading, st
   const styles = useStyles(makeStyles);
   const usual = QUIET_VARIANTS.includes(variant) ? colors.secondary : colors.text;
   const ink = tone ? tones[tone].fg : (colors[color] ?? color ?? usual);
+  const scaled = HEADLINE_VARIANTS.includes(variant) ? { maxFontSizeMultiplier: 1.5, ...props } : props;
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      {...props}
-      style={[styles.base, styles[variant], styles[weight], { color: ink, textAlign: align }, limited(type[variant], props), style]}
+      {...scaled}
+      style={[
+        styles.base,
+        styles[variant],
+        styles[weight],
+        { color: ink, textAlign: align },
+        limited(type[variant], scaled),
+        style,
+      ]}
     />
   );
 }

@@ -1,11 +1,19 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Badge, Icon, Text, Touchable } from '../components';
 import { useText } from '../contexts/LanguageContext';
 import { useStyles } from '../contexts/ThemeContext';
 import { CENTRE_BUTTON_RISE } from '../styles/layout';
 import { useTab } from './useTab';
 
-const LABEL = { variant: 'tab', numberOfLines: 1, maxFontSizeMultiplier: 1.2, adjustsFontSizeToFit: true };
+const NARROWEST = 320;
+
+/** The longest labels just fill the narrowest phone, so they grow only as far as the window allows. */
+function Label(props) {
+  const most = Math.min(1.2, Math.max(1, useWindowDimensions().width / NARROWEST));
+  return (
+    <Text variant="tab" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={most} {...props} />
+  );
+}
 
 function Tab({ tab, isCurrent, onPress }) {
   const styles = useStyles(makeStyles);
@@ -14,9 +22,9 @@ function Tab({ tab, isCurrent, onPress }) {
   return (
     <Touchable {...accessibility} onPress={onPress} style={styles.slot}>
       <Icon name={icon} size={24} color={color} />
-      <Text {...LABEL} color={color} weight={isCurrent ? 'bold' : 'medium'}>
+      <Label color={color} weight={isCurrent ? 'bold' : 'medium'}>
         {label}
-      </Text>
+      </Label>
       <Badge count={count} style={styles.badge} />
     </Touchable>
   );
@@ -37,9 +45,7 @@ function CentreButton({ action, onPress }) {
           <View style={[styles.disc, pressed && styles.pressed]}>
             <Icon name={action.icon} size={28} color="onBrand" />
           </View>
-          <Text {...LABEL} color="secondary">
-            {t(`navigation.tabs.${action.name}`)}
-          </Text>
+          <Label color="secondary">{t(`navigation.tabs.${action.name}`)}</Label>
         </>
       )}
     </Pressable>

@@ -10,7 +10,10 @@ export const weights = {
 };
 
 const step = (fontSize, lineHeight, weight) => ({
- fontSize: fontSize * TYPE_SCALE, lineHeight: lineHeight * TYPE_SCALE, ...weights[weight] });
+  fontSize: fontSize * TYPE_SCALE,
+  lineHeight: lineHeight * TYPE_SCALE,
+  ...weights[weight],
+});
 
 export const type = {
   code: step(40, 48, 'bold'),

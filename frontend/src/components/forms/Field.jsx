@@ -34,7 +34,7 @@ export function Field({ label, optional, hint, problem, error, noteId, style, ch
   return (
     <Stack gap={6} style={style}>
       {Boolean(label) && (
-        <Row justify="space-between" align="baseline">
+        <Row justify="space-between" align="baseline" wrap style={{ rowGap: 0 }}>
           <Text weight="semibold">{label}</Text>
           {optional && <Text variant="secondary">{t('ui.optional')}</Text>}
         </Row>

@@ -15,7 +15,7 @@ export function SelectField({ options, value, onChange, placeholder, ...field })
         arrow={
           <Icon
             name="chevron-down"
-            style={{ position: 'absolute', right: 12, top: 12, pointerEvents: 'none' }}
+            style={{ position: 'absolute', right: 12, top: '50%', marginTop: -10, pointerEvents: 'none' }}
           />
         }
         {...control}

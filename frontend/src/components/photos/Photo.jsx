@@ -17,6 +17,7 @@ export function Photo({ photo, size = 'thumb', fit = 'cover', label, style, onLo
     <View style={[styles.frame, style]}>
       <View
         {...(label ? { role: 'img', accessible: true, 'aria-label': label } : { 'aria-hidden': true })}
+        aria-busy={uri === undefined}
         style={styles.picture}
       >
         {uri === null && <Icon name="image-off-outline" />}

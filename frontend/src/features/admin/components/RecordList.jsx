@@ -36,6 +36,7 @@ export function RecordList({
       <Row wrap>
         {chips}
         <Chip
+          icon="filter-variant"
           label={t(`admin.show.${putAwayFlag}`)}
           selected={Boolean(putAway)}
           onPress={() => navigation.setParams({ putAway: putAway ? undefined : 'true' })}

@@ -44,7 +44,7 @@ export function SignInScreen({ route }) {
       <ScrollView ref={scroller} role="main" keyboardShouldPersistTaps="handled" style={styles.page}>
         <View style={styles.hero}>
           <Logo size={64} />
-          <Text variant="display" color="onBrand" align="center" heading={1} maxFontSizeMultiplier={1.5}>
+          <Text variant="display" color="onBrand" align="center" heading={1}>
             {t('navigation.appName')}
           </Text>
           <Text color="onBrand" align="center" style={styles.tagline}>

@@ -2,8 +2,7 @@ import { byArea } from '@tenant-housing/common/rules/checklists';
 import { Fragment } from 'react';
 import { Icon, IconButton, ListCard, ListRow, Row, SectionHeader } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-
-const ROW = { flex: 1, minHeight: 52 };
+import { useRoomForText } from '../../../styles/layout';
 
 function swapped(list, index, other) {
   const result = [...list];
@@ -34,6 +33,7 @@ function Arrows({ name, list, index, onChange }) {
 
 /** `items`, each with an `id`, by area. Areas move among areas, and items within theirs. */
 export function OrderEditor({ items, onChange, onPress }) {
+  const row = { ...useRoomForText(130), minHeight: 52 };
   const areas = byArea(items);
   const changeAreas = (next) => onChange(next.flatMap((group) => group.items));
   const changeItems = (group) => (next) =>
@@ -46,13 +46,13 @@ export function OrderEditor({ items, onChange, onPress }) {
       </SectionHeader>
       <ListCard>
         {group.items.map((item, index) => (
-          <Row key={item.id} gap={0} style={{ paddingRight: 4 }}>
+          <Row key={item.id} gap={0} wrap justify="flex-end" style={{ paddingRight: 4 }}>
             <ListRow
               title={item.label}
               chevron={false}
               onPress={onPress && (() => onPress(item))}
               trailing={onPress && <Icon name="pencil-outline" />}
-              style={ROW}
+              style={row}
             />
             <Arrows name={item.label} list={group.items} index={index} onChange={changeItems(group)} />
           </Row>

@@ -51,7 +51,7 @@ function makeStyles({ colors, tones, type }) {
   const shaded = { backgroundColor: tones.neutral.bg, borderColor: colors.divider };
   const headingType = (level) => [type.title, type.header][level - 1] ?? type.section;
   return {
-    body: { ...type.input, lineHeight: 24, color: colors.text },
+    body: { ...type.input, lineHeight: 1.5 * type.input.fontSize, color: colors.text },
     heading: { marginTop: 10, marginBottom: 2 },
     ...Object.fromEntries(HEADING_LEVELS.map((level) => [`heading${level}`, headingType(level)])),
     paragraph: { marginTop: 6, marginBottom: 6 },

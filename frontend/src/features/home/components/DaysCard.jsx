@@ -58,7 +58,12 @@ export function DaysCard({ stay }) {
 
   return (
     <Card style={{ gap: 6, paddingTop: 4, paddingBottom: 12 }}>
-      <Row wrap justify="space-between" gap={0} style={{ minHeight: 44, alignContent: 'center' }}>
+      <Row
+        wrap
+        justify="space-between"
+        gap={0}
+        style={{ minHeight: 44, columnGap: 12, alignContent: 'center' }}
+      >
         <Text color="secondary">
           {before}
           <Text variant="header">{bold}</Text>

@@ -37,7 +37,7 @@ export function Hero({ stay }) {
         <Icon name="home-city-outline" size={56} color="onBrand" style={styles.mark} />
       )}
       <View style={styles.texts}>
-        <Text variant="title" color="onBrand" heading={2} maxFontSizeMultiplier={1.5}>
+        <Text variant="title" color="onBrand" heading={2}>
           {t('home.room', { label: stay.roomLabel })}
         </Text>
         <Text variant="secondary" weight="semibold" color="onBrand">

@@ -38,7 +38,7 @@ function WayIn({ text, photo, startsLarge = false }) {
   return (
     <Row wrap gap={12} style={{ padding: 12 }}>
       <RoundIcon icon="door-open" />
-      <Stack gap={1} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 }}>
+      <Stack gap={1} needs={150}>
         <Text variant="caption">{t('home.house.wayIn')}</Text>
         {Boolean(text) && <Text>{text}</Text>}
       </Stack>

@@ -5,12 +5,14 @@ import { Photo, PickerProblem, usePhotoPicker } from '../../../components/photos
 import { useText } from '../../../contexts/LanguageContext';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { sendOnEnter } from '../../../platform/enterKey';
+import { useTextScale } from '../../../platform/textScale';
 import { useGrowingField } from '../../../platform/useGrowingField';
 import { enqueue } from '../../../services/outbox';
 import { useForm } from '../../../services/useForm';
 import { TARGET } from '../../../styles/layout';
 
 const TALLEST_FIELD = 132;
+const LINE = 22;
 
 export function Composer({ userId, outboxLabel, onQueued }) {
   const { t, errorText } = useText();
@@ -24,7 +26,8 @@ export function Composer({ userId, outboxLabel, onQueued }) {
   const picker = usePhotoPicker({ owner: draftKey, onPicked: ([photo]) => form.set({ photoKey: photo }) });
   const { text, photoKey } = form.values;
   const maySend = !picker.isBusy && Boolean(text.trim() || photoKey);
-  const growing = useGrowingField({ text, least: TARGET, most: TALLEST_FIELD });
+  const least = Math.max(TARGET, TARGET + LINE * (useTextScale() - 1));
+  const growing = useGrowingField({ text, least, most: TALLEST_FIELD });
 
   async function send() {
     if (!maySend) return;

@@ -26,7 +26,13 @@ function ColumnTitles() {
   return (
     <Row aria-hidden gap={4} style={{ paddingHorizontal: 8, paddingTop: 8, marginBottom: -4 }}>
       {[t('moveOut.checklist.before'), t('moveOut.checklist.now')].map((title) => (
-        <Text key={title} variant="caption" align="center" style={{ minWidth: THUMBNAIL.width }}>
+        <Text
+          key={title}
+          variant="caption"
+          align="center"
+          maxFontSizeMultiplier={1.3}
+          style={{ minWidth: THUMBNAIL.width }}
+        >
           {title}
         </Text>
       ))}

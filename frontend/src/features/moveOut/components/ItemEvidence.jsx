@@ -52,7 +52,7 @@ export function ItemEvidence({ row, photoDates, flag, action }) {
   const compare = () => setComparing(true);
 
   const heading = (
-    <Stack gap={4} style={{ flexGrow: 1, flexShrink: 1, flexBasis: isRoomy ? 'auto' : 130 }}>
+    <Stack gap={4} needs={isRoomy ? undefined : 130}>
       <Row wrap gap={6}>
         <Text variant="rowTitle" heading={3}>
           {item.label}

@@ -5,7 +5,7 @@ import { useText } from '../../../contexts/LanguageContext';
 import { ConditionPill } from './ConditionPill';
 import { Thumbnails } from './Thumbnails';
 
-const ROW = { flex: 1, gap: 8, paddingHorizontal: 8 };
+const ROW = { flex: 1, paddingHorizontal: 8 };
 
 function Line({ stayId, item, condition, photo, photoCount, detail, isFlagged, onOk }) {
   const { t } = useText();

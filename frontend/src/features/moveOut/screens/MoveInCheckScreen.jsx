@@ -31,7 +31,7 @@ function ItemCard({ item, notes, onNote }) {
   const picture = <Photo photo={item.referencePhotoKey} style={PICTURE} />;
   return (
     <Card dense role="group" aria-label={item.label}>
-      <Row gap={12}>
+      <Row gap={12} wrap>
         {item.referencePhotoKey ? (
           <Touchable
             aria-label={`${item.label}: ${t('moveOut.item.reference')}`}
@@ -42,7 +42,7 @@ function ItemCard({ item, notes, onNote }) {
         ) : (
           picture
         )}
-        <Stack gap={2} grow align="flex-start">
+        <Stack gap={2} needs={130} align="flex-start">
           <Text variant="rowTitle" heading={3}>
             {item.label}
           </Text>

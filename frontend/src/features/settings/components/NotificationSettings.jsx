@@ -20,7 +20,7 @@ function DevicePermission() {
 
   return (
     <Row wrap justify="flex-end">
-      <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 160 }}>
+      <Stack gap={0} needs={160}>
         <Text weight="medium">{t('settings.onDevice')}</Text>
         {permission && <Text variant="secondary">{t(`settings.permission.${permission}`)}</Text>}
       </Stack>

@@ -81,7 +81,7 @@ export function OutboxEntry({ entry, isHeldBack, onEdit }) {
     <Card dense role="listitem">
       <Row gap={12} wrap>
         <RoundIcon icon={ICONS[kind] ?? 'clipboard-check-outline'} tone="green" />
-        <Stack gap={1} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 120 }}>
+        <Stack gap={1} needs={120}>
           <Text variant="rowTitle">{t(`outbox.kinds.${kind}`)}</Text>
           <Text variant="secondary">
             {[label, format.recentTime(entry.createdAt)].filter(Boolean).join(' · ')}

@@ -1,5 +1,5 @@
 import { useLinkTo } from '@react-navigation/native';
-import { ListRow, Text } from '../../../components';
+import { ListRow } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { iconOf, STATUS_LOOKS } from '../../inbox';
 
@@ -25,7 +25,7 @@ export function UpdateRow({ update }) {
       {...describe(update, text)}
       unread={update.unread}
       chevron={false}
-      trailing={<Text variant="caption">{text.format.listTime(update.at)}</Text>}
+      overline={text.format.listTime(update.at)}
       onPress={update.link ? () => linkTo(update.link) : undefined}
     />
   );
