@@ -19,8 +19,8 @@ const ROUTES = readdirSync(FEATURES, { recursive: true })
   .flatMap(routesIn);
 
 async function sampleParams(demo) {
-  const [staff, resident, leaving, newcomer, midway] = await Promise.all(
-    ['staff', 'resident', 'leaving', 'niccolo', 'stefan'].map(demo.signIn),
+  const [staff, contact, resident, leaving, newcomer, midway] = await Promise.all(
+    ['staff', 'company', 'resident', 'leaving', 'niccolo', 'stefan'].map(demo.signIn),
   );
   const first = async (person, path) => (await person.get(path)).items[0];
   async function stayOf(person) {
@@ -28,13 +28,15 @@ async function sampleParams(demo) {
     const { items } = await staff.get(`/stays/${stayId}/move-out`);
     return { stayId, roomId, itemId: items.find(({ label }) => label === 'Oven').id };
   }
-  const [housed, returned, arrived, begun] = await Promise.all([resident, leaving, newcomer, midway].map(stayOf));
+  const [housed, returned, arrived, begun] = await Promise.all(
+    [resident, leaving, newcomer, midway].map(stayOf),
+  );
   const { propertyId, contractCompanyId: companyId } = await staff.get(`/rooms/${housed.roomId}`);
   const { id: documentId } = await first(resident, '/documents');
   const { id: templateId } = await first(staff, '/checklist-templates');
   const cases = await Promise.all(
-    ['defect', 'request', 'move_out', 'extension'].map((type) =>
-      first(staff, `/inbox?type=${type}&companyId=${companyId}`),
+    ['type=defect', 'type=request', 'type=move_out&needsDecision=true', 'type=extension'].map((filter) =>
+      first(contact, `/inbox?${filter}`),
     ),
   );
   const shared = { propertyId, companyId, userId: resident.id };
@@ -43,8 +45,11 @@ async function sampleParams(demo) {
   const managed = {
     usual: { ...returned, ...shared },
     Case: cases,
-    ...{ Template: template, ApplyTemplate: template },
-    ...{ DocumentOverview: document, NewVersion: document, NewTranslation: document },
+    Template: template,
+    ApplyTemplate: template,
+    DocumentOverview: document,
+    NewVersion: document,
+    NewTranslation: document,
   };
   return {
     staff: managed,
@@ -63,13 +68,13 @@ const namesFor = (role) => ROUTES.filter(({ roles }) => roles.includes(role)).ma
 
 /** Who looks at what. Some of a resident's screens have something to show only early or late in a stay. */
 const TOURS = {
+  staff: namesFor('staff'),
+  company: namesFor('company'),
   resident: namesFor('resident').filter((name) => ![...FILLING_IN.slice(1), ...MOVING_IN].includes(name)),
   leaving: ['Home', ...FILLING_IN],
   stefan: ['MoveOut'],
   niccolo: MOVING_IN,
   arriving: ['Home'],
-  company: namesFor('company'),
-  staff: namesFor('staff'),
 };
 
 /** For each person, the `{ name, address }` of the screens to visit. */
