@@ -5,6 +5,7 @@ import { checkInput } from '@tenant-housing/common/rules/inputs/problems';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import Fastify from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { Refusal } from '../errors.js';
 import { wordErasedNamesInReply } from '../erasedName.js';
 import { loadFolder } from '../loadFolder.js';
@@ -26,11 +27,11 @@ const validatorCompiler =
     return { error: new Refusal('invalid_input', undefined, named) };
   };
 
-// Parsing drops every field that the reply's schema does not list.
-const serializerCompiler =
-  ({ schema }) =>
-  (reply) =>
-    JSON.stringify(schema.parse(reply));
+// Parsing drops every field that the reply's schema does not list. Compiling waits, so that the start need not.
+function serializerCompiler({ schema }) {
+  let compiled;
+  return (reply) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
+}
 
 const openapi = {
   openapi: '3.1.0',
