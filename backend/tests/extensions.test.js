@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { refused } from './support/client.js';
+import { stayOf } from './support/home.js';
 import { startMailbox } from './support/mailbox.js';
 import { startServer } from './support/server.js';
 
@@ -11,7 +12,7 @@ after(() => server.stop().finally(mailbox.stop));
 
 const ask = (resident, days) =>
   resident.post(`/stays/${resident.stayId}/extensions`, { requestedEnd: day(days) });
-const stayOf = async (resident) => (await resident.get('/home')).stays[0];
+
 const toDecide = async (who) =>
   (await who.get('/inbox?type=extension&needsDecision=true')).items.map(({ id }) => id);
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 import { DAY, HOUR } from '@tenant-housing/common/rules/dates';
 import { refused } from './support/client.js';
-import { addHousedCrew, addHouseRules, FACTS } from './support/home.js';
+import { addHousedCrew, addHouseRules, FACTS, stayOf } from './support/home.js';
 import { startServer } from './support/server.js';
 
 // The clocks in Copenhagen go forward on 28 March 2027.
@@ -14,7 +14,7 @@ beforeEach(() => clock.set(NOON));
 after(server.stop);
 
 const SECRETS = /482916|7351#|blue-harbour/;
-const stayOf = async (resident) => (await resident.get('/home')).stays[0];
+
 const pendingOf = async (resident) => (await resident.get('/home')).pending.map(({ type }) => type);
 
 test('a resident with no stay gets an empty Home, and other roles none', async () => {

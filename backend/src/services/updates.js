@@ -1,4 +1,5 @@
 // The bell's list: a person's own notices, together with the latest activity on the cases that they may see.
+import { placeName } from '@tenant-housing/common/text/names';
 import { mergedPageOf } from '../database/paging.js';
 import { countRows, updateRow } from '../database/rows.js';
 import { publish } from '../events/hints.js';
@@ -9,13 +10,13 @@ const noticesOf = ({ db, user }) => db.selectFrom('notices').where('userId', '='
 
 const noticeUpdate = (notice) => ({ ...notice, unread: !notice.readAt });
 
-const caseUpdate = ({ id, at, unread, type, status, text, roomLabel, propertyName }) => ({
+const caseUpdate = ({ id, at, unread, type, status, text, ...record }) => ({
   id,
   at,
   unread,
   link: `/cases/${id}`,
   text: 'updates.case',
-  params: { type, status, summary: text, place: `${propertyName} ${roomLabel}` },
+  params: { type, status, summary: text, place: placeName(record) },
 });
 
 export async function listUpdates(call, page) {

@@ -25,3 +25,6 @@ export const addHouseRules = (server, { propertyId }) =>
     language: 'en',
     bodyMarkdown: 'Quiet after ten.',
   });
+
+/** The first stay on a resident's Home. */
+export const stayOf = async (resident) => (await resident.get('/home')).stays[0];

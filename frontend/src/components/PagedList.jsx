@@ -1,10 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
-import { useText } from '../contexts/LanguageContext';
-import { Button } from './Button';
 import { CardSlice } from './Card';
 import { EmptyState } from './EmptyState';
 import { Stack } from './Layout';
+import { LoadMore } from './LoadMore';
 import { hasContent, QueryPlaceholder, StaleNotice } from './QueryState';
 import { usePageInsets, useRefreshControl } from './scrolling';
 
@@ -31,7 +30,6 @@ export function PagedList({
   flush,
   ...props
 }) {
-  const { t } = useText();
   const insets = usePageInsets(fullWidth);
   const refreshControl = useRefreshControl(query.refetch);
   const isLoaded = hasContent(query);
@@ -75,14 +73,7 @@ export function PagedList({
         <View style={[insets.column, { paddingTop: rows.length > 0 ? 12 : 0, paddingBottom: insets.bottom }]}>
           {!isLoaded && <QueryPlaceholder query={query} skeleton={skeleton} />}
           {isLoaded && rows.length === 0 && !query.hasNextPage && <EmptyState {...empty} />}
-          {query.hasNextPage && (
-            <Button
-              variant="text"
-              label={t('ui.loadMore')}
-              busy={query.isFetchingNextPage}
-              onPress={query.loadMore}
-            />
-          )}
+          <LoadMore query={query} />
         </View>
       }
       {...props}

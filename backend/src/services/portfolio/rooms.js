@@ -1,3 +1,4 @@
+import { REPORT_TYPES } from '@tenant-housing/common/rules/cases';
 import { addDays, dateIn } from '@tenant-housing/common/rules/dates';
 import { SOON_DAYS, stayStatus } from '@tenant-housing/common/rules/stays';
 import { pageOf } from '../../database/paging.js';
@@ -86,7 +87,7 @@ async function withOccupancy(call, rooms, from) {
     return {
       ...room,
       stays: staysByRoom.get(room.id) ?? [],
-      openReports: cases.filter(({ type }) => type === 'defect' || type === 'request').length,
+      openReports: cases.filter(({ type }) => REPORT_TYPES.includes(type)).length,
       decisions: cases.filter(({ waitingSince }) => waitingSince),
     };
   });

@@ -1,3 +1,4 @@
+import { placeName } from '@tenant-housing/common/text/names';
 import { lockRows } from '../../database/rows.js';
 import { invalidField } from '../../errors.js';
 import { lockRoom } from '../places/rooms.js';
@@ -36,7 +37,7 @@ export async function moveStay(call, { id, roomId, date, endEarlierStay }) {
     call,
     { ...next, roomLabel: room.label, propertyName: room.propertyName },
     movesBeforeArrival ? 'stays.notices.rebooked' : 'stays.notices.moved',
-    { oldRoom: `${stay.propertyName} ${stay.roomLabel}` },
+    { oldRoom: placeName(stay) },
   );
   return next.id;
 }
