@@ -48,6 +48,23 @@ test("the sidebar stays beside an opened screen, and the browser's Back and Forw
   await page.waitForURL('/app/settings');
 });
 
+test('on a laptop staff reach the portfolio from the sidebar, and come back to it from a room', async () => {
+  const { room } = await app.addCrew();
+  const page = await app.open(app.staff, '/today', LAPTOP);
+  await button(tabs(page), 'Portfolio').click();
+  await page
+    .getByRole('button', { name: new RegExp(` ${room.label}$`) })
+    .first()
+    .click();
+  await page.waitForURL(/rooms/);
+  assert.equal(await button(tabs(page), 'Portfolio').getAttribute('aria-current'), 'page');
+
+  await button(tabs(page), 'Portfolio').click();
+  await heading(page, 'Portfolio').waitFor();
+  await button(page, 'Back').click();
+  await heading(page, 'Today').waitFor();
+});
+
 test('a dialog closes on Escape and hands the focus back; signing out forgets the screen', async () => {
   const page = await app.open(await app.addResident(), '/settings', { colorScheme: 'dark' });
   const dialog = page.getByRole('dialog', { name: 'Sign out?' });

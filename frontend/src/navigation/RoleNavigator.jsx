@@ -34,10 +34,12 @@ const reachingTabs = (tabs) => (router) => ({
 });
 
 function Shell({ routes, state, navigation, children }) {
-  const current = getFocusedRouteNameFromRoute(state.routes[0]) ?? routes.tabs[0].name;
+  const shortcut = state.routes.find((route) => routes.shortcuts.some(({ name }) => name === route.name));
+  const current = shortcut?.name ?? getFocusedRouteNameFromRoute(state.routes[0]) ?? routes.tabs[0].name;
+  const open = (name) => navigation.navigate(name, undefined, { pop: name === shortcut?.name, merge: true });
   return (
     <View style={styles.shell}>
-      {useIsWide() && <Sidebar {...routes} current={current} onOpen={(name) => navigation.navigate(name)} />}
+      {useIsWide() && <Sidebar {...routes} current={current} onOpen={open} />}
       <View style={styles.fill}>{children}</View>
     </View>
   );

@@ -22,7 +22,7 @@ function Entry({ tab, isCurrent, onPress }) {
   );
 }
 
-export function Sidebar({ tabs, action, current, onOpen }) {
+export function Sidebar({ tabs, shortcuts, action, current, onOpen }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   const { user } = useSession();
@@ -40,7 +40,7 @@ export function Sidebar({ tabs, action, current, onOpen }) {
           onPress={() => onOpen(action.name)}
           style={styles.action}
         />
-        {tabs.map((tab) => (
+        {[...tabs.slice(0, -1), ...shortcuts, tabs.at(-1)].map((tab) => (
           <Entry key={tab.name} tab={tab} isCurrent={tab.name === current} onPress={() => onOpen(tab.name)} />
         ))}
       </ScrollView>

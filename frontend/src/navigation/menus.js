@@ -2,6 +2,7 @@
 const tab = (name, icon, activeIcon) => ({ name, icon, activeIcon });
 
 const inbox = tab('Inbox', 'inbox-full-outline', 'inbox-full');
+const portfolio = tab('Portfolio', 'office-building-outline', 'office-building');
 const settings = tab('Settings', 'cog-outline', 'cog');
 
 export const MENUS = {
@@ -15,12 +16,7 @@ export const MENUS = {
     action: { name: 'ReportDefect', icon: 'camera' },
   },
   company: {
-    tabs: [
-      tab('Portfolio', 'office-building-outline', 'office-building'),
-      inbox,
-      tab('People', 'account-group-outline', 'account-group'),
-      settings,
-    ],
+    tabs: [portfolio, inbox, tab('People', 'account-group-outline', 'account-group'), settings],
     action: { name: 'Invite', icon: 'plus' },
   },
   staff: {
@@ -30,6 +26,8 @@ export const MENUS = {
       tab('Threads', 'message-text-outline', 'message-text'),
       tab('More', 'dots-horizontal-circle-outline', 'dots-horizontal-circle'),
     ],
+    // The sidebar has room for what a phone keeps under More.
+    shortcuts: [portfolio],
     action: { name: 'Clock', icon: 'timer-outline' },
   },
 };

@@ -41,6 +41,7 @@ export function routesOf(role) {
   const tabs = withRoutes(MENUS[role].tabs);
   return {
     tabs,
+    shortcuts: MENUS[role].shortcuts ?? [],
     action: withRoutes([MENUS[role].action])[0],
     pushed: allowed.filter((route) => !tabs.some((tab) => tab.name === route.name)),
   };

@@ -30,10 +30,24 @@ function Frame({ moveOut, query, footer, children }) {
 }
 
 /** What a resident sees while there is nothing to fill in. */
-export function Outcome({ moveOut, query }) {
+export function Outcome({ moveOut, query, navigation }) {
+  const { t } = useMoveOutText();
+  const { stayId, stay, status, waitingSubmit } = moveOut;
+  const isAhead = status === 'draft' && !stay.closedAt && !waitingSubmit;
   return (
     <Frame moveOut={moveOut} query={query}>
-      <Evidence moveOut={moveOut} />
+      {isAhead ? (
+        <Card flush>
+          <ListRow
+            icon="clipboard-search-outline"
+            tone="green"
+            title={t('moveOut.moveIn.title')}
+            onPress={() => navigation.navigate('MoveInCheck', { stayId })}
+          />
+        </Card>
+      ) : (
+        <Evidence moveOut={moveOut} />
+      )}
     </Frame>
   );
 }
