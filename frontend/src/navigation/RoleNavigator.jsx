@@ -22,6 +22,7 @@ enableScreens();
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 const NO_HEADER = { headerShown: false };
+const BACK_TO_IT = { pop: true, merge: true };
 
 /** Lets any screen go to a tab by its name, without knowing whether it is a tab for this role. */
 const reachingTabs = (tabs) => (router) => ({
@@ -36,7 +37,7 @@ const reachingTabs = (tabs) => (router) => ({
 function Shell({ routes, state, navigation, children }) {
   const shortcut = state.routes.find((route) => routes.shortcuts.some(({ name }) => name === route.name));
   const current = shortcut?.name ?? getFocusedRouteNameFromRoute(state.routes[0]) ?? routes.tabs[0].name;
-  const open = (name) => navigation.navigate(name, undefined, { pop: name === shortcut?.name, merge: true });
+  const open = (name) => navigation.navigate(name, undefined, name === shortcut?.name ? BACK_TO_IT : {});
   return (
     <View style={styles.shell}>
       {useIsWide() && <Sidebar {...routes} current={current} onOpen={open} />}
