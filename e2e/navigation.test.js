@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { signInOn, startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
+import { button } from './support/finding.js';
 import { assertAccessible } from './support/looking.js';
 
 let app;
@@ -9,7 +10,7 @@ before(async () => (app = await startApp()));
 after(() => app.stop());
 
 const heading = (page, name) => page.getByRole('heading', { level: 1, name, exact: true });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+
 const tabs = (page) => page.getByRole('navigation');
 
 test('a link opened while signed out survives a reload and the sign-in, and has a way back', async () => {

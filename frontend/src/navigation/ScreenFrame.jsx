@@ -1,6 +1,6 @@
 import { ErrorBoundary, Screen, ScreenChrome, Text, useIsWide } from '../components';
 import { useText } from '../contexts/LanguageContext';
-import { OfflineBanner, OutboxBadge } from '../features/settings';
+import { OfflineBanner, OutboxBadge } from '../features/outbox';
 import { Bell } from '../features/updates';
 import { serverNow } from '../services/serverClock';
 

@@ -6,6 +6,7 @@ import inbox from '../features/inbox/routes';
 import invites from '../features/invites/routes';
 import messages from '../features/messages/routes';
 import moveOut from '../features/moveOut/routes';
+import outbox from '../features/outbox/routes';
 import portfolio from '../features/portfolio/routes';
 import reports from '../features/reports/routes';
 import settings from '../features/settings/routes';
@@ -23,6 +24,7 @@ const ROUTES = [
   invites,
   messages,
   moveOut,
+  outbox,
   portfolio,
   reports,
   settings,

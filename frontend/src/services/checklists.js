@@ -1,3 +1,4 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { inLanguage } from '@tenant-housing/common/rules/checklists';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { useEffect, useMemo, useState } from 'react';
@@ -49,7 +50,7 @@ export const useReorderItems = (roomId) =>
 export const useCoverage = (filters) => usePagedList('/reference-coverage', filters);
 
 export const useCoverageFilters = (filters) =>
-  useResource('/reference-coverage/filters', filters, { placeholderData: (previous) => previous });
+  useResource('/reference-coverage/filters', filters, { placeholderData: keepPreviousData });
 
 export const fetchCoverageIds = async (params) => (await api.get('/reference-coverage/ids', { params })).ids;
 

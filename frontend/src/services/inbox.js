@@ -1,3 +1,4 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { api } from './api';
 import { downloadFile } from './downloads';
 import { usePagedList } from './usePagedList';
@@ -10,7 +11,7 @@ export const useInboxCounts = ({ type, propertyId, state }, isShown) =>
   useResource(
     '/inbox/counts',
     { type, propertyId, state },
-    { placeholderData: (last) => last, enabled: isShown },
+    { placeholderData: keepPreviousData, enabled: isShown },
   ).data;
 
 export const useUnreadInbox = () => useResource('/inbox/unread').data?.unread ?? 0;

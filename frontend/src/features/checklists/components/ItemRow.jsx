@@ -1,7 +1,7 @@
 import { ListRow, Pill } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
-import { EntryPill } from '../../settings';
+import { EntryPill } from '../../outbox';
 
 const THUMBNAIL = { width: 60, height: 52 };
 

@@ -1,6 +1,6 @@
 import { Pill } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { EntryPill } from '../../settings';
+import { EntryPill } from '../../outbox';
 
 export function DocumentPill({ document: { signature, waiting } }) {
   const { t } = useText();

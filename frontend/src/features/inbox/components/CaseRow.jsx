@@ -5,7 +5,7 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { outlineCase } from '../../../services/cases';
 import { useUnsent } from '../../../services/useOutbox';
-import { EntryPill } from '../../settings';
+import { EntryPill } from '../../outbox';
 import { headlineOf, iconOf } from '../caseLooks';
 import { withWaiting } from '../withWaiting';
 import { CasePills } from './CasePills';

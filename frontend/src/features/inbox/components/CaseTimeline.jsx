@@ -1,7 +1,7 @@
 import { Skeleton, Stack, Text, Timeline } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { EntryPill } from '../../settings';
+import { EntryPill } from '../../outbox';
 import { STATUS_LOOKS } from '../caseLooks';
 import { CasePhotos } from './CasePhotos';
 

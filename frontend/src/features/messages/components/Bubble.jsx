@@ -3,7 +3,7 @@ import { Icon, Row, Text, Touchable } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { EntryPill } from '../../settings';
+import { EntryPill } from '../../outbox';
 
 function Ticks({ isRead }) {
   const { t } = useText();

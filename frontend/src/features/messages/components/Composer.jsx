@@ -1,6 +1,6 @@
 import { messageInput } from '@tenant-housing/common/rules/inputs/messages';
 import { ActivityIndicator } from 'react-native';
-import { Banner, IconButton, Row, TextField } from '../../../components';
+import { ErrorBanner, IconButton, Row, TextField } from '../../../components';
 import { Photo, PickerProblem, usePhotoPicker } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useTheme } from '../../../contexts/ThemeContext';
@@ -15,7 +15,7 @@ const TALLEST_FIELD = 132;
 const LINE = 22;
 
 export function Composer({ userId, outboxLabel, onQueued }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const { colors } = useTheme();
   const draftKey = `message.${userId}`;
   const form = useForm({
@@ -37,7 +37,7 @@ export function Composer({ userId, outboxLabel, onQueued }) {
   return (
     <>
       <PickerProblem picker={picker} />
-      {form.error && <Banner tone="red" message={errorText(form.error)} />}
+      <ErrorBanner error={form.error} />
       {picker.isBusy && <ActivityIndicator aria-label={t('outbox.photos.saving')} color={colors.link} />}
       {Boolean(photoKey) && (
         <Row gap={4}>

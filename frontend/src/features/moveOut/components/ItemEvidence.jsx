@@ -1,3 +1,4 @@
+import { dotted } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import { Button, Card, Pill, Row, Stack, Text } from '../../../components';
 import { useIsRoomy } from '../useIsRoomy';
@@ -61,9 +62,7 @@ export function ItemEvidence({ row, photoDates, flag, action }) {
         {replaced && <Pill icon="swap-horizontal" tone="blue" label={t('moveOut.review.changed')} />}
       </Row>
       <Text variant="caption">
-        {[item.area, flaggedIn && t('moveOut.review.flaggedIn', { round: flaggedIn })]
-          .filter(Boolean)
-          .join(' · ')}
+        {dotted([item.area, flaggedIn && t('moveOut.review.flaggedIn', { round: flaggedIn })])}
       </Text>
     </Stack>
   );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Icon, Row, Stack, Text, Touchable } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext';
-import { EntryPill } from '../../settings';
+import { EntryPill } from '../../outbox';
 import { useMoveOutText } from '../useMoveOutText';
 import { ItemViewer } from './ItemViewer';
 import { THUMBNAIL } from './Thumbnails';

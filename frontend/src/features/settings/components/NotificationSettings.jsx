@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Button, Card, Divider, Pill, Row, showToast, Stack, Switch, Text } from '../../../components';
+import { Button, Card, Divider, Pill, Row, Stack, Switch, Text, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { onForeground } from '../../../platform/foreground';
@@ -40,13 +40,14 @@ function DevicePermission() {
 }
 
 export function NotificationSettings() {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const { user } = useSession();
+  const attempt = useAttempt();
   const [unconfirmed, setUnconfirmed] = useState(null);
 
   async function setWantsMail(wantsMail) {
     setUnconfirmed(wantsMail);
-    await updateProfile({ wantsMail }).catch((error) => showToast(errorText(error), { tone: 'red' }));
+    await attempt(updateProfile({ wantsMail }));
     setUnconfirmed(null);
   }
 

@@ -20,8 +20,8 @@ import { useSession } from '../../../contexts/SessionContext';
 import { signOut } from '../../../services/account';
 import { useUnsent } from '../../../services/useOutbox';
 import { telephoneLink } from '../../../utils/telephoneLink';
+import { STATE_LOOKS, summarise } from '../../outbox';
 import { NotificationSettings } from '../components/NotificationSettings';
-import { STATE_LOOKS, summarise } from '../entryStates';
 
 function Profile({ user }) {
   const { t } = useText();

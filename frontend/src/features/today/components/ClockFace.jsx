@@ -2,7 +2,7 @@ import { Button, Card, Row, Stack, Text, useAttempt } from '../../../components'
 import { useText } from '../../../contexts/LanguageContext';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { stopClock } from '../../../services/timeEntries';
-import { EntryPill } from '../../settings';
+import { EntryPill } from '../../outbox';
 import { stopwatchText } from '../durations';
 import { useNow } from '../useNow';
 

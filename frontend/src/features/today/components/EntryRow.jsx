@@ -1,7 +1,7 @@
 import { minutesOf } from '@tenant-housing/common/rules/timeClock';
 import { Avatar, ListRow, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { EntryPill } from '../../settings';
+import { EntryPill } from '../../outbox';
 import { durationText } from '../durations';
 import { RunningPill } from './RunningPill';
 

@@ -1,4 +1,5 @@
 import { useLinkTo } from '@react-navigation/native';
+import { dotted } from '@tenant-housing/common/text/names';
 import { ListRow } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { iconOf, STATUS_LOOKS } from '../../inbox';
@@ -13,7 +14,7 @@ function describe({ text, params }, { t, format }) {
     icon: iconOf(params),
     tone: STATUS_LOOKS[status].tone,
     title: `${t(`updates.types.${type}`)}: ${t(`status.${status}`)}`,
-    subtitle: [summary, place].filter(Boolean).join(' · '),
+    subtitle: dotted([summary, place]),
   };
 }
 

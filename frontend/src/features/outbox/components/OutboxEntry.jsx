@@ -1,12 +1,13 @@
+import { dotted } from '@tenant-housing/common/text/names';
 import {
   Banner,
   Button,
   Card,
   RoundIcon,
   Row,
-  showToast,
   Stack,
   Text,
+  useAttempt,
   useConfirm,
 } from '../../../components';
 import { Photo } from '../../../components/photos';
@@ -40,9 +41,9 @@ function Trouble({ entry, isHeldBack }) {
 }
 
 function Actions({ entry, onEdit }) {
-  const { t, errorText } = useText();
+  const { t } = useText();
   const confirm = useConfirm();
-  const report = (error) => showToast(errorText(error), { tone: 'red' });
+  const attempt = useAttempt();
   const isEditable = entry.wasRefused && (KINDS[entry.kind].texts || entry.payload.photoKeys);
 
   async function discard() {
@@ -52,7 +53,7 @@ function Actions({ entry, onEdit }) {
       confirmLabel: t('outbox.discard'),
       danger: true,
     });
-    if (isSure) await discardEntry(entry.clientId).catch(report);
+    if (isSure) await attempt(discardEntry(entry.clientId));
   }
 
   return (
@@ -61,7 +62,7 @@ function Actions({ entry, onEdit }) {
         grow
         variant="tonal"
         label={t('outbox.retry')}
-        onPress={() => retryEntries(entry.clientId).catch(report)}
+        onPress={() => attempt(retryEntries(entry.clientId))}
       />
       {Boolean(isEditable) && <Button grow variant="outline" label={t('outbox.edit')} onPress={onEdit} />}
       <Button grow variant="outline" label={t('outbox.discard')} onPress={discard} />
@@ -72,10 +73,7 @@ function Actions({ entry, onEdit }) {
 export function OutboxEntry({ entry, isHeldBack, onEdit }) {
   const { t, format } = useText();
   const { kind, payload, label, localPhotoPaths } = entry;
-  const text = (KINDS[kind].texts ?? [])
-    .map((field) => payload[field])
-    .filter(Boolean)
-    .join(' · ');
+  const text = dotted((KINDS[kind].texts ?? []).map((field) => payload[field]));
 
   return (
     <Card dense role="listitem">
@@ -83,9 +81,7 @@ export function OutboxEntry({ entry, isHeldBack, onEdit }) {
         <RoundIcon icon={ICONS[kind] ?? 'clipboard-check-outline'} tone="green" />
         <Stack gap={1} needs={120}>
           <Text variant="rowTitle">{t(`outbox.kinds.${kind}`)}</Text>
-          <Text variant="secondary">
-            {[label, format.recentTime(entry.createdAt)].filter(Boolean).join(' · ')}
-          </Text>
+          <Text variant="secondary">{dotted([label, format.recentTime(entry.createdAt)])}</Text>
         </Stack>
         <EntryPill entry={entry} />
       </Row>

@@ -1,0 +1,4 @@
+import { forEveryone } from '../../utils/routes';
+import { OutboxScreen } from './screens/OutboxScreen';
+
+export default [forEveryone('Outbox', 'outbox', () => OutboxScreen)];
