@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { fileURLToPath } from 'node:url';
 import axe from 'axe-core';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -46,10 +45,4 @@ export async function assertAccessible(page) {
   await settled(page);
   const found = await violations(page);
   assert.deepEqual(found, [], `Not accessible at ${page.url()}:\n${found.join('\n')}`);
-}
-
-/** Saves the screen as test-results/`name`.png. */
-export async function screenshot(page, name) {
-  await settled(page);
-  await page.screenshot({ path: fileURLToPath(new URL(`../../test-results/${name}.png`, import.meta.url)) });
 }
