@@ -22,8 +22,8 @@ export const clippedTexts = (page) =>
         const around = box.getBoundingClientRect();
         if (style.display === 'contents') continue;
         if (own[start] < around[start] - SLACK || own[end] > around[end] + SLACK) return true;
-        // A badge hangs over its control's edge on purpose.
-        if (style.position === 'absolute') return false;
+        // A badge or a dialog lies outside its parent on purpose.
+        if (['absolute', 'fixed'].includes(style.position)) return false;
       }
       return false;
     }

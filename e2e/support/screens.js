@@ -104,4 +104,6 @@ export async function goTo(page, address) {
     for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
   }, `/app${address}`);
   await settled(page);
+  // Some screens draw their lower part a moment after the top.
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve())));
 }

@@ -1,10 +1,12 @@
+import { useRoomForText } from '../styles/layout';
 import { Row } from './Layout';
 import { Text } from './Text';
 
 export function SectionHeader({ title, detail, children, style }) {
+  const room = useRoomForText(120);
   return (
-    <Row justify="space-between" wrap style={[{ marginTop: 4, rowGap: 0 }, style]}>
-      <Text variant="section" heading={2}>
+    <Row wrap style={[{ marginTop: 4, rowGap: 0 }, style]}>
+      <Text variant="section" heading={2} style={room}>
         {title}
       </Text>
       {Boolean(detail) && <Text variant="secondary">{detail}</Text>}

@@ -92,7 +92,7 @@ const makeStyles = ({ colors, radius, shadow }) => ({
     borderRadius: radius.control,
   },
   badge: { position: 'absolute', top: 4, left: '50%', marginLeft: 3 },
-  centre: { marginTop: -CENTRE_BUTTON_RISE, gap: 1 },
+  centre: { marginTop: -CENTRE_BUTTON_RISE, paddingHorizontal: 0, gap: 1 },
   disc: {
     width: 64,
     height: 64,

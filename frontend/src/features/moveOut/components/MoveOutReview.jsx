@@ -30,9 +30,9 @@ function Heading({ moveOut: { stay, status, rounds, leavesAt } }) {
     isSubmitted && leavesAt && leaving(leavesAt),
   ];
   return (
-    <Row gap={12}>
+    <Row gap={12} wrap>
       <Avatar name={stay.userName} />
-      <Stack gap={0} grow>
+      <Stack gap={0} needs={130}>
         <Text variant={isRoomy ? 'title' : 'rowTitle'} heading={2}>
           {isRoomy ? `${t('moveOut.title')} · ${stay.userName}` : stay.userName}
         </Text>
