@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
-import { Button, CardSlice, Divider, PagedList, useIsWide } from '../../../components';
+import { Button, CardSlice, Divider, LoadMore, PagedList, useIsWide } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { outlineCase } from '../../../services/cases';
@@ -77,10 +77,7 @@ export function InboxList({ filters, selectedId, onOpen, onClearFilters }) {
   function renderLine({ item: { kind, section, count, item, first, last }, index }) {
     if (kind === 'heading')
       return <SectionBand title={t(`inbox.sections.${section}`)} count={count} isFirst={index === 0} />;
-    if (kind === 'more') {
-      const { isFetchingNextPage, loadMore } = queries[section];
-      return <Button variant="text" label={t('ui.loadMore')} busy={isFetchingNextPage} onPress={loadMore} />;
-    }
+    if (kind === 'more') return <LoadMore query={queries[section]} />;
     const row = (
       <CaseRow
         ref={focusWhenAsked(item.id)}
