@@ -28,7 +28,10 @@ async function* entriesOf(db, store, totals) {
     let number = 0;
     for await (const rows of batchesOf(db.selectFrom(table).selectAll(), BATCH_ROWS)) {
       totals.rows += rows.length;
-      yield [`tables/${table}/${++number}.json.gz`, await promisify(gzip)(JSON.stringify(rows), { level: 1 })];
+      yield [
+        `tables/${table}/${++number}.json.gz`,
+        await promisify(gzip)(JSON.stringify(rows), { level: 1 }),
+      ];
     }
   }
 

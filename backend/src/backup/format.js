@@ -11,11 +11,16 @@ export const CHECKSUM = 'checksum';
 
 export function runningChecksum() {
   const hash = createHash('sha256');
-  return { add: (name, bytes) => hash.update(`${name}\n${bytes.length}\n`).update(bytes), value: () => hash.digest('hex') };
+  return {
+    add: (name, bytes) => hash.update(`${name}\n${bytes.length}\n`).update(bytes),
+    value: () => hash.digest('hex'),
+  };
 }
 
 /** The tables that hold data, as opposed to the schema's own record and events in passing. */
 export async function dataTables(db) {
   const tables = await db.introspection.getTables();
-  return tables.map(({ name }) => name).filter((name) => !['migrations', 'socket_io_attachments'].includes(name));
+  return tables
+    .map(({ name }) => name)
+    .filter((name) => !['migrations', 'socket_io_attachments'].includes(name));
 }

@@ -31,6 +31,7 @@ export async function verifyArchive(file) {
     if (error.syscall) throw error;
   });
   if (!manifest) throw new SetupError(`${file} is damaged, or is not a backup. Nothing was restored.`);
-  if (manifest.format !== FORMAT) throw new SetupError(`${file} was written by a newer release. Install that release.`);
+  if (manifest.format !== FORMAT)
+    throw new SetupError(`${file} was written by a newer release. Install that release.`);
   return manifest;
 }

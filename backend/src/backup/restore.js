@@ -10,7 +10,9 @@ const PICTURES_AT_ONCE = 16;
 
 /** A database that a server has only been started on counts as empty, if its format is the backup's. */
 async function refuseUnlessEmpty(db, migrations) {
-  const notEmpty = new SetupError('This place already holds an installation. Restore into an empty DATA_DIR or database.');
+  const notEmpty = new SetupError(
+    'This place already holds an installation. Restore into an empty DATA_DIR or database.',
+  );
   if ((await appliedMigrations(db)).length > migrations.length) throw notEmpty;
   await db.deleteFrom('installation').execute();
   for (const table of await dataTables(db)) {
@@ -23,11 +25,14 @@ export const restore = ({ database: { engine, transact }, store }, file, { migra
   transact(async (db) => {
     await migrate(db, engine, migrations);
     await refuseUnlessEmpty(db, migrations);
-    await sql.raw(engine === 'postgres' ? 'set constraints all deferred' : 'pragma defer_foreign_keys = on').execute(db);
+    await sql
+      .raw(engine === 'postgres' ? 'set constraints all deferred' : 'pragma defer_foreign_keys = on')
+      .execute(db);
 
     const totals = { rows: 0, pictures: 0 };
     const pictures = [];
-    const storePictures = () => Promise.all(pictures.splice(0).map(([name, bytes]) => store.put(basename(name), bytes)));
+    const storePictures = () =>
+      Promise.all(pictures.splice(0).map(([name, bytes]) => store.put(basename(name), bytes)));
 
     for await (const [name, bytes] of archiveEntries(file)) {
       const [folder, table] = name.split('/');

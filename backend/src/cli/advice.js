@@ -3,12 +3,19 @@ import { WEB_BUILD } from '../http/webApp.js';
 
 /** What a real installation still lacks, each with the way to add it. */
 export async function missingPieces(settings, db) {
-  const activeStaff = db?.selectFrom('users').select('id').where('role', '=', 'staff').where('deactivatedAt', 'is', null);
+  const activeStaff = db
+    ?.selectFrom('users')
+    .select('id')
+    .where('role', '=', 'staff')
+    .where('deactivatedAt', 'is', null);
   const hasStaff = await activeStaff?.limit(1).executeTakeFirst();
   return [
     !hasStaff && 'There is no staff member yet. Add one: tenant-housing invite-staff EMAIL --name NAME',
-    !settings.smtpUrl && 'SMTP_URL is not set, so invites and sign-in codes wait unsent. Set it to smtp://user:password@host:587.',
-    settings.smtpUrl && !settings.publicUrl && 'PUBLIC_URL is not set, so links in mail lead to this machine only.',
+    !settings.smtpUrl &&
+      'SMTP_URL is not set, so invites and sign-in codes wait unsent. Set it to smtp://user:password@host:587.',
+    settings.smtpUrl &&
+      !settings.publicUrl &&
+      'PUBLIC_URL is not set, so links in mail lead to this machine only.',
     !settings.dutyPhone && 'DUTY_PHONE is not set, so a resident at a locked door has no number to call.',
     !existsSync(WEB_BUILD) && 'The web app is not built. Run: npm run build',
   ].filter(Boolean);

@@ -22,7 +22,8 @@ function progressReporter() {
 }
 
 export async function backupCommand(file) {
-  if (existsSync(file)) throw new SetupError(`${file} exists, and a backup never replaces a file. Choose another name.`);
+  if (existsSync(file))
+    throw new SetupError(`${file} exists, and a backup never replaces a file. Choose another name.`);
   const settings = readSettings(process.env);
   const store = await openStore(settings);
   const database = await connectIfInstalled(settings);
@@ -32,7 +33,9 @@ export async function backupCommand(file) {
   console.log(`Wrote ${counted(totals)} to ${file}.`);
   if (totals.missing.length > 0) {
     const examples = totals.missing.slice(0, 5).join(', ');
-    throw new SetupError(`The backup lacks ${totals.missing.length} pictures that are not in the store, such as ${examples}.`);
+    throw new SetupError(
+      `The backup lacks ${totals.missing.length} pictures that are not in the store, such as ${examples}.`,
+    );
   }
 }
 
@@ -44,6 +47,8 @@ export async function restoreCommand(file) {
 
   const store = await openStore(settings);
   const database = await connectDatabase(settings);
-  const totals = await restore({ database, store }, file, manifest, progressReporter()).finally(database.close);
+  const totals = await restore({ database, store }, file, manifest, progressReporter()).finally(
+    database.close,
+  );
   console.log(`Restored ${counted(totals)}.`);
 }

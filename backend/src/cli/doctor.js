@@ -34,7 +34,8 @@ async function checkStore(settings, db) {
   if (readBack?.toString() !== name) throw new Error('a file did not read back as it was written');
 
   const photo = await db?.selectFrom('media').select('key').limit(1).executeTakeFirst();
-  if (photo && !(await store.get(pictureName(photo.key)))) throw new Error('it lacks the pictures that the database names');
+  if (photo && !(await store.get(pictureName(photo.key))))
+    throw new Error('it lacks the pictures that the database names');
   return 'a file was written, read and removed';
 }
 

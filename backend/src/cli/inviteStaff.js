@@ -12,15 +12,19 @@ async function checked(input) {
   const { value, fields } = checkInput(inviteInput, input);
   if (value) return value;
   const t = await translatorFor('en');
-  const problems = Object.entries(fields).map(([field, problem]) => `${field}: ${t(`problems.${problem.code}`, problem)}`);
+  const problems = Object.entries(fields).map(
+    ([field, problem]) => `${field}: ${t(`problems.${problem.code}`, problem)}`,
+  );
   throw new SetupError(problems.join('\n'));
 }
 
 async function inviteWithCode(call, input) {
   const byAddress = call.db.selectFrom('users').selectAll().where('email', '=', input.email);
   const known = await byAddress.executeTakeFirst();
-  if (known && known.role !== 'staff') throw new SetupError(`${input.email} belongs to someone who is not staff.`);
-  if (known?.deactivatedAt) throw new SetupError(`${input.email} is deactivated. Another staff member can reactivate them.`);
+  if (known && known.role !== 'staff')
+    throw new SetupError(`${input.email} belongs to someone who is not staff.`);
+  if (known?.deactivatedAt)
+    throw new SetupError(`${input.email} is deactivated. Another staff member can reactivate them.`);
 
   await invitePerson(call, input);
   return issueHandedCode(call, (await byAddress.executeTakeFirst()).id);
@@ -29,7 +33,9 @@ async function inviteWithCode(call, input) {
 export async function inviteStaff(email, { name, language }) {
   const input = await checked({ email, name, language, role: 'staff' });
   const runtime = await openRuntime(readSettings(process.env));
-  const { code } = await transact(runtime, null, (call) => inviteWithCode(call, input)).finally(runtime.database.close);
+  const { code } = await transact(runtime, null, (call) => inviteWithCode(call, input)).finally(
+    runtime.database.close,
+  );
   console.log(`Sign-in code: ${code}`);
   console.log(`It lets ${input.email} in once, within 72 hours.`);
 }

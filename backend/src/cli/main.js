@@ -32,7 +32,10 @@ const program = new Command('tenant-housing')
   .addHelpText('afterAll', SETTINGS_HELP);
 
 program.command('serve').description('run the server').action(from('serve', 'serve'));
-program.command('demo').description('run on sample data; everyone signs in with 000000').action(from('serve', 'demo'));
+program
+  .command('demo')
+  .description('run on sample data; everyone signs in with 000000')
+  .action(from('serve', 'demo'));
 program
   .command('invite-staff')
   .description('invite a staff member and print a first sign-in code')
@@ -50,7 +53,10 @@ program
   .description('load a backup into an empty DATA_DIR, or an empty database and store')
   .argument('<file>')
   .action(from('backups', 'restoreCommand'));
-program.command('doctor').description('check settings, database, store and mail').action(from('doctor', 'doctor'));
+program
+  .command('doctor')
+  .description('check settings, database, store and mail')
+  .action(from('doctor', 'doctor'));
 
 if (existsSync('.env')) process.loadEnvFile();
 

@@ -33,5 +33,7 @@ export async function demo() {
   const { seedOnce } = await import('../demo/seed.js');
   await seedOnce(runtime);
   console.log(`The Tenant Housing demo is ready at ${await listen(runtime)}`);
-  console.log('Sign in as resident@example.com, company@example.com or staff@example.com, with the code 000000.');
+  console.log(
+    'Sign in as resident@example.com, company@example.com or staff@example.com, with the code 000000.',
+  );
 }

@@ -26,7 +26,8 @@ export async function openDatabase(settings) {
 export async function connectIfInstalled(settings) {
   if (!settings.databaseUrl && !existsSync(sqliteFile(settings.dataDir))) return null;
   const database = await connectDatabase(settings);
-  if ((await database.db.introspection.getTables()).some(({ name }) => name === 'migrations')) return database;
+  if ((await database.db.introspection.getTables()).some(({ name }) => name === 'migrations'))
+    return database;
   await database.close();
   return null;
 }

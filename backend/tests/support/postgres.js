@@ -8,7 +8,8 @@ import { findProgram, freePort } from './programs.js';
 
 const DEBIAN_HOME = '/usr/lib/postgresql';
 
-const debianFolders = () => (existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME).map((version) => join(DEBIAN_HOME, version, 'bin')) : []);
+const debianFolders = () =>
+  existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME).map((version) => join(DEBIAN_HOME, version, 'bin')) : [];
 
 /** PostgreSQL refuses to run as root. */
 function account() {
@@ -19,11 +20,14 @@ function account() {
 
 /** A PostgreSQL server of its own, on loopback, in a temporary folder. Without `durable` it skips syncing to disk. */
 export async function startPostgres({ durable = false } = {}) {
-  const bin = dirname(findProgram('pg_ctl', 'Install PostgreSQL (on Debian: apt install postgresql).', debianFolders()));
+  const bin = dirname(
+    findProgram('pg_ctl', 'Install PostgreSQL (on Debian: apt install postgresql).', debianFolders()),
+  );
   const folder = await mkdtemp(join(tmpdir(), 'housing-postgres-'));
   const owner = account();
   if (owner.uid) await chown(folder, owner.uid, owner.gid);
-  const run = (program, ...args) => promisify(execFile)(join(bin, program), ['-D', folder, ...args], { ...owner, cwd: folder });
+  const run = (program, ...args) =>
+    promisify(execFile)(join(bin, program), ['-D', folder, ...args], { ...owner, cwd: folder });
 
   const port = await freePort();
   const options = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c max_connections=300 -c fsync=${durable}`;
