@@ -29,7 +29,7 @@ export default [
     summary: 'Try a mail again now',
     roles,
     status: 200,
-    reply: mailReply,
+    reply: z.object({ id: text }),
     run: retryMail,
     load: loadMail,
   }),
