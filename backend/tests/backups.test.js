@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { after, before, test } from 'node:test';
+import { connectDatabase } from '../src/database/open.js';
 import { clientFor } from './support/client.js';
 import { firstStaff, runCommand, startProcess } from './support/command.js';
 import { contentsOf } from './support/contents.js';
@@ -70,4 +71,19 @@ test('a damaged archive is refused before anything is written', async () => {
     assert.deepEqual([code, /damaged, or is not a backup/.test(output)], [1, true], output);
   }
   assert.match((await runCommand(['backup', `${file}.empty`], target)).output, /nothing to back up/);
+});
+
+test('a backup whose rows name a missing one is refused, and leaves nothing behind', async () => {
+  const broken = await emptyInstallation({ onPostgres: false });
+  installations.push(broken);
+  await runCommand(['invite-staff', 'sanne@example.com', '--name', 'Sanne Berg'], broken.environment);
+  const database = await connectDatabase({ dataDir: broken.environment.DATA_DIR });
+  database.stopCheckingReferences();
+  await database.transact((db) => db.deleteFrom('users').execute()).finally(database.close);
+  await runCommand(['backup', `${file}.broken`], broken.environment);
+
+  const target = await place();
+  const { code, output } = await runCommand(['restore', `${file}.broken`], target);
+  assert.deepEqual([code, /users that it lacks|violates foreign key/.test(output)], [1, true], output);
+  assert.match((await runCommand(['backup', `${file}.none`], target)).output, /nothing to back up/);
 });

@@ -20,14 +20,22 @@ async function refuseUnlessEmpty(db, migrations) {
   }
 }
 
+async function refuseBrokenReferences(db, engine) {
+  // This also lets migrations follow: PostgreSQL alters no table while checks on it are pending.
+  if (engine === 'postgres') return sql`set constraints all immediate`.execute(db);
+  const [broken] = (await sql`select * from pragma_foreign_key_check limit 1`.execute(db)).rows;
+  if (broken) throw new SetupError(`The backup's ${broken.table} name ${broken.parent} that it lacks.`);
+}
+
 /** Loads a verified archive in its own format, then migrates it. One transaction: all of it, or nothing. */
-export const restore = ({ database: { engine, transact }, store }, file, { migrations }, onProgress) =>
-  transact(async (db) => {
+export function restore({ database, store }, file, { migrations }, onProgress) {
+  const { engine, transact } = database;
+  // While a deferred check is open, SQLite searches the referring tables again for every row that it gets.
+  if (engine === 'sqlite') database.stopCheckingReferences();
+  return transact(async (db) => {
     await migrate(db, engine, migrations);
     await refuseUnlessEmpty(db, migrations);
-    await sql
-      .raw(engine === 'postgres' ? 'set constraints all deferred' : 'pragma defer_foreign_keys = on')
-      .execute(db);
+    if (engine === 'postgres') await sql`set constraints all deferred`.execute(db);
 
     const totals = { rows: 0, pictures: 0 };
     const pictures = [];
@@ -48,8 +56,8 @@ export const restore = ({ database: { engine, transact }, store }, file, { migra
     }
     await storePictures();
 
-    // PostgreSQL alters no table while checks on it are pending.
-    if (engine === 'postgres') await sql`set constraints all immediate`.execute(db);
+    await refuseBrokenReferences(db, engine);
     await migrate(db, engine);
     return totals;
   });
+}

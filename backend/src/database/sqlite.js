@@ -58,6 +58,8 @@ export function openSqlite(file) {
     engine: 'sqlite',
     db: reader.db,
     transact: commits.transact,
+    /** For a restore, which checks all references at its end. It has no effect inside a transaction. */
+    stopCheckingReferences: () => writer.connection.pragma('foreign_keys = OFF'),
     async close() {
       await commits.drained();
       reader.connection.close();
