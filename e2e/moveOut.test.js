@@ -195,6 +195,7 @@ test('a move-in note stands beside the reference for staff, who inspect and make
   await assertAccessible(phone);
   await button(phone, 'Done').click();
   await shown(phone, 'Nothing is waiting for you').waitFor();
+  await eventually(async () => (await resident.get('/home')).pending.length === 0, 'the finished check');
   await answer(items[0], { condition: 'damaged' });
   await submit();
 

@@ -51,6 +51,21 @@ test('accepting is refused when the room is taken, and the request goes on waiti
   assert.deepEqual([stay.end, stay.extension.status], [day(10), 'new']);
 });
 
+test('those who answer see the booking in a request’s way until it is gone, and the resident never does', async () => {
+  const { resident, contact, room } = await server.addCrew();
+  const next = await server.addResident(room, { start: day(15), end: day(30) });
+  const conflictFor = async (who, { id }) => (await who.get(`/extensions/${id}`)).conflict;
+  assert.equal(await conflictFor(contact, await ask(resident, 14)), null);
+
+  const request = await ask(resident, 15);
+
+  const booking = { stayId: next.stayId, name: next.name, start: day(15), end: day(30) };
+  assert.deepEqual(await conflictFor(contact, request), booking);
+  assert.deepEqual([request.conflict, await conflictFor(resident, request)], [null, null]);
+  await contact.post(`/stays/${next.stayId}/cancel`);
+  assert.equal(await conflictFor(contact, request), null);
+});
+
 test('a new request replaces the waiting one, and a resident can take it back but not answer it', async () => {
   const { resident, contact } = await server.addCrew();
   const stranger = await server.addCrew();

@@ -130,3 +130,29 @@ test('the move-in check runs for 48 hours from the first look during the stay, a
   clock.advance(2 * HOUR);
   assert.deepEqual(await pendingOf(resident), []);
 });
+
+test('each of a person’s devices is answered in the language that it shows', async () => {
+  const { resident, room } = await addHousedCrew(server);
+  const { id } = await addHouseRules(server, room);
+  const polish = { version: 1, language: 'pl', title: 'Regulamin', bodyMarkdown: 'Cisza.' };
+  await server.staff.post(`/documents/${id}/translations`, polish);
+  const titleOn = async (device) =>
+    (await device.get('/home')).pending.find(({ type }) => type === 'document').title;
+
+  assert.equal(await titleOn(resident.reading('pl')), 'Regulamin');
+  assert.equal(await titleOn(resident.reading('pl-PL,pl;q=0.9')), 'House rules');
+  assert.equal(await titleOn(resident), 'House rules');
+  assert.equal((await resident.reading('pl').get('/me')).language, 'en');
+});
+
+test('a finished move-in check is pending on no device, and cannot be finished before arrival', async () => {
+  const { resident } = await addHousedCrew(server, 1, 60);
+  const path = `/stays/${resident.stayId}/move-in-check`;
+  await refused(resident.send('POST', path), 409, 'status_not_allowed');
+  clock.advance(DAY);
+  assert.deepEqual(await pendingOf(resident), ['move_in']);
+
+  await resident.post(path);
+
+  assert.deepEqual(await pendingOf(await server.signIn(resident.email)), []);
+});

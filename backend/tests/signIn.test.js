@@ -64,6 +64,14 @@ test('the invite comes in the person’s language, with its link and the duty ph
   assert.deepEqual([headers.has('bcc'), mailbox.to('spy@example.com')], [false, []]);
 });
 
+test('a code is mailed in the language of the screen that asked for it, and the account keeps its own', async () => {
+  const { email } = await invite({ language: 'pl' });
+  await nobody.post('/auth/code', { email, language: 'en' });
+  const { text, headers } = await mailbox.take(email, /code is \d{6}/);
+  assert.equal(headers.get('content-language'), 'en');
+  assert.equal((await verify(email, text.match(/\d{6}/)[0])).body.user.language, 'pl');
+});
+
 test('an address is the same person in any case and with spaces around it', async () => {
   const { userId } = await invite({ email: 'Anna@Example.com' });
   const { body } = await verify('anna@example.com', await mailedCode(' ANNA@example.com '));

@@ -22,7 +22,7 @@ export function pendingItems(stays, others, { today, now }) {
   const moveIns = stays
     .filter(
       (stay) =>
-        !stay.isRoomChecked && !stay.moveOutStatus && today <= stay.end && isMoveInCheckOpen(stay, now),
+        !stay.roomCheckedAt && !stay.moveOutStatus && today <= stay.end && isMoveInCheckOpen(stay, now),
     )
     .map(({ id }) => ({ type: 'move_in', stayId: id }));
 

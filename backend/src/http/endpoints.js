@@ -2,6 +2,7 @@
 // signed in), and zod schemas `params`, `query`, `body` and `reply`. Services get the parsed parts as one input.
 import { clientId, id } from '@tenant-housing/common/rules/inputs/fields';
 import { checkInput } from '@tenant-housing/common/rules/inputs/problems';
+import { LANGUAGES } from '@tenant-housing/common/rules/limits';
 import { z } from 'zod';
 import { earlierWrite, startCall, transact, writeOnce } from '../database/write.js';
 import { Refusal } from '../errors.js';
@@ -26,7 +27,10 @@ function idParams(url) {
 
 function admit(runtime, roles, hidesExistence) {
   return async (request) => {
-    request.user = await authenticate(runtime, request.headers.authorization?.replace(/^Bearer /i, ''));
+    const { authorization, 'accept-language': language } = request.headers;
+    request.user = await authenticate(runtime, authorization?.replace(/^Bearer /i, ''));
+    // The app names the language on its screen, which may differ from that of the person's other device.
+    if (LANGUAGES.includes(language)) request.user.language = language;
     if (roles && !roles.includes(request.user.role))
       throw new Refusal(hidesExistence ? 'not_found' : 'forbidden');
   };

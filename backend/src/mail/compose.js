@@ -2,7 +2,8 @@ import { textsFor } from '../texts.js';
 
 /** A mail in plain text, which no mail program runs or restyles, whatever users wrote in it. */
 export async function composeMail(parts, reader, { timeZone, publicUrl, dutyPhone, mailFrom }) {
-  const { t, format } = await textsFor(reader.language, timeZone);
+  const language = parts[0].language ?? reader.language;
+  const { t, format } = await textsFor(language, timeZone);
   const sections = parts.map(({ text, params = {}, link }) => {
     const values = format.params(params);
     return {
@@ -16,7 +17,7 @@ export async function composeMail(parts, reader, { timeZone, publicUrl, dutyPhon
     from: mailFrom,
     to: { name: reader.name, address: reader.email },
     subject: several ? t('mail.several', { count: sections.length }) : sections[0].title,
-    headers: { 'Auto-Submitted': 'auto-generated', 'Content-Language': reader.language },
+    headers: { 'Auto-Submitted': 'auto-generated', 'Content-Language': language },
     text: [
       t('mail.greeting', { name: reader.name }),
       ...sections.map(({ title, body }) => (several ? `${title}\n${body}` : body)),

@@ -2,7 +2,8 @@ import { newId } from '../database/rows.js';
 
 /**
  * Stores a mail with the write that causes it, so that a dead mail server loses nothing and fails no request.
- * Each part is `{ text, params, link }`, worded in the reader's language when the mail is sent.
+ * Each part is `{ text, params, link }`, worded in the reader's language when the mail is sent. The first
+ * may name another `language` for the whole mail.
  */
 export async function queueMail(call, userId, parts, { secretUntil = null } = {}) {
   const id = newId();

@@ -12,7 +12,7 @@ const signInStep = { open: true, config: { rateLimit: { max: 3000, timeWindow: '
 
 export default [
   action('POST /auth/code', {
-    summary: 'Mail a sign-in code to an invited address',
+    summary: 'Mail a sign-in code to an invited address, in `language` or else in the account’s',
     ...signInStep,
     body: codeRequestInput,
     reply: z.object({ email: text }),

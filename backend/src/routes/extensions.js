@@ -8,9 +8,19 @@ import {
   loadExtension,
   takeBackExtension,
 } from '../services/extensions.js';
-import { text } from './replies/parts.js';
+import { maybeText, text } from './replies/parts.js';
 
-const reply = z.object({ id: text, stayId: text, status: text, end: text, requestedEnd: text, note: text });
+const conflict = z.object({ stayId: text.optional(), name: maybeText.optional(), start: text, end: text });
+
+const reply = z.object({
+  id: text,
+  stayId: text,
+  status: text,
+  end: text,
+  requestedEnd: text,
+  note: text,
+  conflict: conflict.nullable(),
+});
 
 const answer = { roles: ['company', 'staff'], reply, load: loadExtension, status: 200 };
 
@@ -24,7 +34,7 @@ export default [
     load: loadExtension,
   }),
   read('GET /extensions/:id', {
-    summary: 'A request to extend, with the day on which its stay ends now',
+    summary: 'A request to extend, with the day on which its stay ends now and any booking in its way',
     reply,
     load: (call, { id }) => loadExtension(call, id),
   }),

@@ -12,7 +12,12 @@ import { loadCase } from '../services/cases/reading.js';
 import { answerItem, startMoveOut, submitMoveOut } from '../services/moveOuts/answering.js';
 import { approveMoveOut, returnMoveOut } from '../services/moveOuts/deciding.js';
 import { loadEntry, loadEvidence } from '../services/moveOuts/evidence.js';
-import { addInspection, addMoveInNote, turnItemIntoDefect } from '../services/moveOuts/findings.js';
+import {
+  addInspection,
+  addMoveInNote,
+  finishMoveInCheck,
+  turnItemIntoDefect,
+} from '../services/moveOuts/findings.js';
 import { defectReply } from './replies/cases.js';
 import { answerReply, inspectionReply, moveInNoteReply, moveOutReply } from './replies/moveOuts.js';
 
@@ -69,6 +74,12 @@ export default [
     reply: moveInNoteReply,
     run: addMoveInNote,
     load: (call, id) => loadEntry(call, 'moveInNotes', id),
+  }),
+  write('POST /stays/:id/move-in-check', {
+    summary: 'Say that the move-in check is done, which takes it off Home',
+    roles: ['resident'],
+    status: 200,
+    run: finishMoveInCheck,
   }),
   write('POST /stays/:id/move-out/inspections', {
     summary: 'Add an inspection, also after approval',

@@ -1,4 +1,5 @@
 // A resident's request to stay longer: a case that the stay's company, or staff, accept or decline.
+import { addDays } from '@tenant-housing/common/rules/dates';
 import { invalidField, Refusal } from '../errors.js';
 import { queueMail } from '../mail/queue.js';
 import { moveCase, openCase } from './cases/lifecycle.js';
@@ -7,6 +8,7 @@ import { loadCase } from './cases/reading.js';
 import { changeStayDates } from './stays/changeDates.js';
 import { withdrawExtension } from './stays/closing.js';
 import { loadStay, lockStay } from './stays/records.js';
+import { conflictAmong, openStaysIn } from './stays/vacancy.js';
 
 /** A new request replaces one that is still waiting. */
 export async function askToExtend(call, { id, requestedEnd, note }) {
@@ -28,10 +30,17 @@ export async function askToExtend(call, { id, requestedEnd, note }) {
   return request.id;
 }
 
+/** The booking that stands in the way of a waiting request. It is for those who answer, never for the resident. */
+async function conflictOf(call, { isOpen, roomId, requestedEnd }, end) {
+  if (call.user.role === 'resident' || !isOpen || requestedEnd <= end) return null;
+  const start = addDays(end, 1);
+  return conflictAmong(await openStaysIn(call, [roomId], start), { start, end: requestedEnd });
+}
+
 export async function loadExtension(call, id) {
   const request = await loadCase(call, id, 'extension');
   const { end } = await loadStay(call, request.stayId);
-  return { ...request, note: request.text, end };
+  return { ...request, note: request.text, end, conflict: await conflictOf(call, request, end) };
 }
 
 /** The first answer wins. */

@@ -108,6 +108,7 @@ const ROWS = [
   onFresh('POST /stays/{id}/move-out/defects', STAFF, given.answeredMoveOut, (_, __, { itemId }) => ({ itemId, text: 'No lamp' })),
   ['POST /stays/{id}/move-in-notes', OWNER, stay(({ item }, me) => ({ itemId: item.id, photoKeys: [me.photo] }))],
 
+  onFresh('POST /stays/{id}/move-in-check', OWNER, given.runningStay),
   ['GET /extensions/{id}', CONCERNED, ({ extension }) => ({ id: extension.id })],
   onFresh('POST /stays/{id}/extensions', OWNER, given.runningStay, ({ day }) => ({ requestedEnd: day(9) })),
   onFresh('POST /extensions/{id}/accept', COMPANY_AND_STAFF, given.waitingExtension),

@@ -16,10 +16,10 @@ function encode(body) {
  * `patch` insist on success and give the body. A write gets a new `clientId` unless it brings one, and a body
  * with a `file` goes as a form.
  */
-export function clientFor(url, token) {
+export function clientFor(url, token, ownHeaders) {
   async function send(method, path, body = {}) {
     const encoded = method === 'GET' ? {} : encode({ clientId: randomUUID(), ...body });
-    const headers = { ...encoded.headers, ...(token && { authorization: `Bearer ${token}` }) };
+    const headers = { ...ownHeaders, ...encoded.headers, ...(token && { authorization: `Bearer ${token}` }) };
     const response = await fetch(url + path, { method, headers, body: encoded.body, redirect: 'manual' });
     const isJson = response.headers.get('content-type')?.includes('json');
     return {
@@ -38,6 +38,8 @@ export function clientFor(url, token) {
   return {
     token,
     send,
+    /** The same person, on a device that shows `language`. */
+    reading: (language) => clientFor(url, token, { 'accept-language': language }),
     get: succeeding('GET'),
     post: succeeding('POST'),
     put: succeeding('PUT'),

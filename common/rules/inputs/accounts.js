@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { email, id, language, line, name } from './fields.js';
 
-export const codeRequestInput = z.object({ email });
+export const codeRequestInput = z.object({ email, language: language.optional() });
 
 export const codeCheckInput = z.object({
   email,

@@ -4,6 +4,7 @@ import { LANGUAGE_PACKS } from '../config/languages';
 import { setPageLanguage } from '../platform/page';
 import { storage } from '../platform/storage';
 import { onOtherTab, tellOtherTabs } from '../platform/tabs';
+import { askInLanguage } from '../services/api';
 import { createWording } from '../services/wording';
 import { useSession } from './SessionContext';
 
@@ -32,6 +33,7 @@ export function LanguageProvider({ children }) {
     let isWanted = true;
     LANGUAGE_PACKS[wanted]?.load().then(({ default: texts }) => {
       if (!isWanted) return;
+      askInLanguage(wanted);
       setPack({ language: wanted, texts });
       setPageLanguage(wanted);
     });

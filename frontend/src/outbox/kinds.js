@@ -50,6 +50,11 @@ export const KINDS = {
     request: ({ stayId, ...note }) => post(`/stays/${stayId}/move-in-notes`, note),
     texts: ['comment'],
   },
+  moveInCheck: {
+    request: ({ stayId }) => post(`/stays/${stayId}/move-in-check`, {}),
+    subject: ({ stayId }) => `move-in-checks/${stayId}`,
+    replaces: true,
+  },
   inspection: {
     request: ({ stayId, ...inspection }) => post(`/stays/${stayId}/move-out/inspections`, inspection),
     texts: ['comment'],

@@ -76,7 +76,8 @@ export const restoreSession = () =>
     else await wipe();
   });
 
-export const requestCode = (email) => api.post('/auth/code', { email }, { isPublic: true });
+export const requestCode = (email, language) =>
+  api.post('/auth/code', { email, language }, { isPublic: true });
 
 /** `confirmDiscard(count)` is asked when another user's work waits on this device. Declining cancels. */
 export async function signIn({ email, code }, confirmDiscard) {

@@ -18,6 +18,11 @@ export const rejectedSession = createObservable(null);
 /** Resolves with the reply's body, and rejects with an AppError. */
 export const api = create({ timeout: TIMEOUT, validateStatus: null });
 
+/** The server words checklists, titles and files in this language. */
+export function askInLanguage(language) {
+  api.defaults.headers.common['Accept-Language'] = language;
+}
+
 api.interceptors.request.use(async (config) => {
   config.baseURL ??= serverAddress.get();
   const { id } = session.get();

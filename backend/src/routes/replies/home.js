@@ -20,6 +20,7 @@ const homeStay = stayReply.extend({
   companyName: maybeText,
   closedAt: maybeText,
   firstOpenedAt: maybeText,
+  roomCheckedAt: maybeText,
   previousStayId: maybeText,
   doorCode: maybeText,
   doorCodeChangedAt: maybeText,

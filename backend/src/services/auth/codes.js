@@ -37,14 +37,16 @@ const unexpiredCodes = ({ db, now }, userId) =>
     .where('expiresAt', '>', now)
     .execute();
 
-export async function mailCode(call, userId) {
+export async function mailCode(call, userId, language) {
   const mailed = (await unexpiredCodes(call, userId)).filter(({ handedOver }) => !handedOver);
   if (mailed.length >= LIVE_CODES_PER_ADDRESS) {
     if (call.settings.demo) return;
     throw new Refusal('too_many_codes');
   }
   const { code, expiresAt } = await issueCode(call, userId, { life: MAILED_CODE_LIFE, handedOver: false });
-  await queueMail(call, userId, [{ text: 'mail.code', params: { code } }], { secretUntil: expiresAt });
+  await queueMail(call, userId, [{ text: 'mail.code', params: { code }, language }], {
+    secretUntil: expiresAt,
+  });
 }
 
 /** A code that staff or the command line hand over: `{ code, expiresAt }`. */

@@ -45,10 +45,10 @@ function countWrongCode({ db, now }, person) {
   });
 }
 
-export async function requestCode(call, { email }) {
+export async function requestCode(call, { email, language }) {
   const person = await invitedPerson(call, email);
   // Locked out, a person still moves on to the code field, where a code from staff lets them in.
-  if (!isLockedOut(person, call.now)) await mailCode(call, person.id);
+  if (!isLockedOut(person, call.now)) await mailCode(call, person.id, language);
 }
 
 /** Gives `{ token, user }`, or `{ refusal }`: a wrong try must be committed, so it is not thrown. */

@@ -1,6 +1,6 @@
 // What joins the evidence from outside the rounds: move-in notes, inspections and defects.
 import { isMoveInCheckOpen } from '@tenant-housing/common/rules/moveOuts';
-import { newId } from '../../database/rows.js';
+import { newId, updateRow } from '../../database/rows.js';
 import { found, Refusal } from '../../errors.js';
 import { notify } from '../../events/notices.js';
 import { activeContacts } from '../../policies/decisions.js';
@@ -38,6 +38,15 @@ export async function addMoveInNote(call, { id, itemId, comment, photoKeys }) {
 
   const isLate = Number(Boolean(stay.firstOpenedAt) && !isMoveInCheckOpen(stay, call.now));
   return addFinding(call, 'moveInNotes', stay, { itemId, comment: comment || null, photoKeys, isLate });
+}
+
+/** The resident has looked the room over, so Home asks no more. Notes can still be added. */
+export async function finishMoveInCheck(call, { id }) {
+  const stay = await lockStay(call, id);
+  if (call.today < stay.start) throw new Refusal('status_not_allowed');
+  await updateRow(call.db, 'stays', id, { roomCheckedAt: stay.roomCheckedAt ?? call.now });
+  announceStay(call, stay);
+  return id;
 }
 
 export async function addInspection(call, { id, comment, photoKeys }) {

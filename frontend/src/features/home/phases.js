@@ -25,7 +25,7 @@ const CARDS = {
       label: t('home.phases.firstDay.action'),
       screen: 'MoveInCheck',
       stayId: stay.id,
-      isQuiet: stay.isRoomChecked,
+      isQuiet: Boolean(stay.roomCheckedAt),
     },
   }),
   moveOutOpen: (text, stay) => ({

@@ -1,6 +1,5 @@
 import { pendingItems, stayPhase } from '@tenant-housing/common/rules/home';
 import { isDoorCodeWindowOpen } from '@tenant-housing/common/rules/stays';
-import { useCheckedRooms } from '../../services/checkedRooms';
 import { serverNow } from '../../services/serverClock';
 import { useWaiting } from '../../services/useOutbox';
 import { useToday } from '../../services/useToday';
@@ -9,15 +8,16 @@ import { useToday } from '../../services/useToday';
 export function useHomeView(query) {
   // A clock that was set back must not undo an arrival day that the server has confirmed.
   const today = [useToday(), query.data.today].sort().at(-1);
-  const { isChecked } = useCheckedRooms();
-  const waiting = useWaiting(['signature', 'moveOutSubmit'], query).filter(
+  const waiting = useWaiting(['signature', 'moveOutSubmit', 'moveInCheck'], query).filter(
     ({ state }) => state !== 'attention',
   );
   const isSigned = ({ id, version }) =>
     waiting.some(({ payload }) => payload.documentId === id && payload.documentVersion === version);
 
   const stays = query.data.stays.map((stored) => {
-    const submit = waiting.find(({ payload }) => payload.stayId === stored.id);
+    const queued = (wanted) =>
+      waiting.find(({ kind, payload }) => kind === wanted && payload.stayId === stored.id);
+    const submit = queued('moveOutSubmit');
     const stay = submit ? { ...stored, moveOutStatus: 'submitted' } : stored;
     const movesOn = query.data.stays.some((next) => next.previousStayId === stay.id && !next.closedAt);
     const phase = stayPhase(stay, today);
@@ -26,7 +26,7 @@ export function useHomeView(query) {
       ...stay,
       today,
       movesOn,
-      isRoomChecked: isChecked(stay.id),
+      roomCheckedAt: stay.roomCheckedAt ?? queued('moveInCheck')?.createdAt,
       phase: isQueued ? 'queued' : phase,
       hasCode: isDoorCodeWindowOpen(stay, today),
     };

@@ -18,7 +18,7 @@ const DIGITS = 6;
 export function CodeStep({ email, wasMailed, onBack }) {
   const styles = useStyles(makeStyles);
   const { colors } = useTheme();
-  const { t, errorText } = useText();
+  const { t, language, errorText } = useText();
   const attempt = useAttempt();
   const { settings } = useSession();
   const signIn = useSignIn();
@@ -31,7 +31,7 @@ export function CodeStep({ email, wasMailed, onBack }) {
   }
 
   async function resend() {
-    if (await attempt(requestCode(email), t('auth.resent'))) input.current?.clear();
+    if (await attempt(requestCode(email, language), t('auth.resent'))) input.current?.clear();
   }
 
   return (

@@ -7,12 +7,12 @@ import { requestCode } from '../../../services/account';
 import { useForm } from '../../../services/useForm';
 
 export function EmailStep({ initialEmail, onDone }) {
-  const { t, errorText } = useText();
+  const { t, language, errorText } = useText();
   const form = useForm({ schema: codeRequestInput, initial: { email: initialEmail } });
 
   const sendCode = () =>
     form.submit(async ({ email }) => {
-      await requestCode(email);
+      await requestCode(email, language);
       onDone({ email, wasMailed: true });
     });
 

@@ -1,6 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { declineInput } from '@tenant-housing/common/rules/inputs/home';
+import { dotted } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import {
+  Banner,
   Button,
   Card,
   ErrorBanner,
@@ -29,6 +32,25 @@ function LastDay({ label, date, tone }) {
   );
 }
 
+/** The booking that must move before the request can be accepted. */
+function Conflict({ conflict: { stayId, name, start, end } }) {
+  const { t, format } = useText();
+  const navigation = useNavigation();
+  const open = {
+    label: t('home.extend.openBooking'),
+    onPress: () => navigation.navigate('Stay', { stayId }),
+  };
+  return (
+    <Banner
+      tone="amber"
+      icon="calendar-alert"
+      title={dotted([t('home.extend.booked', { period: format.period(start, end) }), name])}
+      message={t('home.extend.bookedHint')}
+      action={stayId && open}
+    />
+  );
+}
+
 function Answers({ request, onDecided }) {
   const { t } = useText();
   const isOwn = useSession().user.role === 'resident';
@@ -45,6 +67,7 @@ function Answers({ request, onDecided }) {
       grow
       variant={variant}
       label={label}
+      disabled={answer === 'accept' && Boolean(request.conflict)}
       busy={form.isSubmitting && chosen === answer}
       onPress={() => give(answer)}
     />
@@ -57,6 +80,7 @@ function Answers({ request, onDecided }) {
         <Icon name="arrow-right" />
         <LastDay label={t('home.extend.newEnd')} date={request.requestedEnd} tone="green" />
       </Row>
+      {request.conflict && <Conflict conflict={request.conflict} />}
       {!isOwn && <TextField label={t('home.extend.reason')} optional {...form.field('comment')} />}
       <ErrorBanner error={form.error} />
       <Row wrap>

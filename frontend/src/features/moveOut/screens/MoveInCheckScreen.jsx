@@ -12,10 +12,11 @@ import {
   Stack,
   Text,
   Touchable,
+  useAttempt,
 } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
-import { useCheckedRooms } from '../../../services/checkedRooms';
+import { enqueue } from '../../../services/outbox';
 import { serverNow } from '../../../services/serverClock';
 import { useToday } from '../../../services/useToday';
 import { ItemViewer } from '../components/ItemViewer';
@@ -73,10 +74,10 @@ function MoveInCheck({ moveOut: { stayId, stay, items, moveInNotes }, navigation
       { ...stay, firstOpenedAt: stay.firstOpenedAt ?? serverNow().toISOString() },
       serverNow(),
     );
-  const { markChecked } = useCheckedRooms();
+  const attempt = useAttempt();
 
-  function finish() {
-    if (isOpen) markChecked(stayId);
+  async function finish() {
+    if (isOpen && !(await attempt(enqueue('moveInCheck', { stayId }, { label: place(stay) })))) return;
     navigation.goBack();
   }
 

@@ -1,0 +1,1 @@
+export const roomCheck = ({ run }) => run('alter table stays add column "roomCheckedAt" text');
