@@ -6,7 +6,7 @@ import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
 import { choosePhotos, storedOnDevice } from './support/device.js';
 import { buttonWith, shown } from './support/finding.js';
-import { assertAccessible } from './support/looking.js';
+import { assertAccessible, rowsOutOfOrder } from './support/looking.js';
 
 const app = await startApp();
 after(app.stop);
@@ -160,6 +160,29 @@ test('news waits while the list is scrolled, and arrow keys and decisions lead t
   await buttonWith(page, /Request to extend · Ewa Nowak/).click();
   await buttonWith(page, /^Accept/).click();
   await heading(page, 'Request to extend · Luca Bianchi').waitFor();
+  assert.deepEqual(await rowsOutOfOrder(buttonWith(page, /^Job \d+/)), []);
+});
+
+test('Tab follows a long list in the order of the screen, also from a row that has scrolled away', async (t) => {
+  const { resident } = await app.addCrew();
+  for (let number = 10; number < 70; number++) await addRequest(resident, `Job ${number}`);
+  const page = await open(t, resident, '/reports');
+  const rows = buttonWith(page, /^Job \d+/);
+  const focusedJob = () => page.evaluate(() => document.activeElement.textContent.match(/Job (\d\d)/)?.[1]);
+
+  await buttonWith(page, /^Job 69/).focus();
+  await page.mouse.move(200, 400);
+  await eventually(async () => {
+    await page.mouse.wheel(0, 700);
+    return buttonWith(page, /^Job 10/).isVisible();
+  });
+  assert.deepEqual(await rowsOutOfOrder(rows), []);
+  assert.ok((await rows.count()) < 25);
+
+  for (let number = 69; number > 40; number--) {
+    assert.equal(await focusedJob(), String(number));
+    await page.keyboard.press('Tab');
+  }
 });
 
 test('filters live in the address, the export follows them, and a reconnect catches up', async (t) => {

@@ -41,6 +41,13 @@ export const smallTargets = (page) =>
     CONTROLS,
   );
 
+/** Those of `rows` that come later in the page than a row that is below them on the screen. */
+export const rowsOutOfOrder = (rows) =>
+  rows.evaluateAll((all) => {
+    const tops = all.map((row) => row.getBoundingClientRect().top);
+    return all.filter((_, index) => tops[index] < tops[index - 1]).map((row) => row.textContent);
+  });
+
 export async function assertAccessible(page) {
   await settled(page);
   const found = await violations(page);

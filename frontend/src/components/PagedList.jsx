@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
+import { LongList } from '../platform/LongList';
 import { CardSlice } from './Card';
 import { EmptyState } from './EmptyState';
 import { Stack } from './Layout';
@@ -8,14 +8,11 @@ import { hasContent, QueryPlaceholder, StaleNotice } from './QueryState';
 import { usePageInsets, useRefreshControl } from './scrolling';
 
 const keyById = (item) => item.id;
-const STAY_AT_TOP = { disabled: true };
-// As on phones. In a browser FlashList would draw twice as far beyond the screen's edge.
-const DRAW_DISTANCE = 250;
 
 /**
  * The rows of a `usePagedList` query, in a `<Screen scroll={false}>`.
  * `items` replaces those rows, to add headings or entries that still wait in the outbox.
- * `joined` draws them as one card. Other props go to FlashList.
+ * `joined` draws them as one card. Other props go to `LongList`.
  */
 export function PagedList({
   query,
@@ -52,17 +49,12 @@ export function PagedList({
   }
 
   return (
-    <FlashList
+    <LongList
       data={rows}
       renderItem={renderRow}
       keyExtractor={keyById}
-      drawDistance={DRAW_DISTANCE}
       onEndReached={query.isError ? undefined : query.loadMore}
-      onEndReachedThreshold={1}
-      maintainVisibleContentPosition={STAY_AT_TOP}
-      keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      tabIndex={0}
       ListHeaderComponent={
         <Stack style={[column, !flush && { paddingTop: insets.top, paddingBottom: header ? 12 : 0 }]}>
           {header}

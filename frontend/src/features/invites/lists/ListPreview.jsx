@@ -1,15 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { dotted } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, Checkbox, Chip, Row, SectionHeader, SkeletonList, Stack, Text } from '../../../components';
 import { usePageInsets } from '../../../components/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
+import { LongList } from '../../../platform/LongList';
 import { PreviewRow } from './PreviewRow';
 
 // A shorter list shows its faults without a filter.
 const LONG_LIST = 6;
-const STAY_AT_TOP = { disabled: true };
 
 const keyByLine = ({ line }) => String(line);
 const awaitsChangeover = ({ errors }) => errors.some(({ code }) => code === 'changeover');
@@ -69,7 +68,7 @@ export function ListPreview({ list, title, describe, Editor, children }) {
 
   return (
     <>
-      <FlashList
+      <LongList
         data={showsFaults ? list.faulty : list.rows}
         keyExtractor={keyByLine}
         renderItem={({ item, index }) => (
@@ -83,8 +82,6 @@ export function ListPreview({ list, title, describe, Editor, children }) {
             />
           </View>
         )}
-        maintainVisibleContentPosition={STAY_AT_TOP}
-        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <Stack style={[column, { paddingTop: 12, paddingBottom: 4 }]}>
             {children}
