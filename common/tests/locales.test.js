@@ -4,6 +4,8 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath, URL } from 'node:url';
 import { LANGUAGES } from '../rules/limits.js';
+import { createFormats } from '../text/formats.js';
+import { statusText } from '../text/statuses.js';
 import { createTranslator } from '../text/translator.js';
 
 const root = fileURLToPath(new URL('../..', import.meta.url));
@@ -106,4 +108,26 @@ test('a sentence that ends in an abbreviated date has one full stop', () => {
   const t = createTranslator('da', { line: 'Forlænget til %{date}.' });
   assert.equal(t('line', { date: '8. jan.' }), 'Forlænget til 8. jan.');
   assert.equal(t('line', { date: '8. maj' }), 'Forlænget til 8. maj.');
+});
+
+test('Italian elides the article before the 1st, the 8th and the 11th', () => {
+  const t = createTranslator('it', { line: 'Dal %{start} al %{end}, libera il %{date}.' });
+  const line = (start, end, date) => t('line', createFormats('it', 'UTC').params({ start, end, date }));
+  assert.equal(
+    line('2027-01-08', '2027-01-11', '2027-02-01'),
+    'Dall’8 gen 2027 all’11 gen 2027, libera l’1 feb 2027.',
+  );
+  assert.equal(
+    line('2027-01-10', '2027-01-18', '2027-01-28'),
+    'Dal 10 gen 2027 al 18 gen 2027, libera il 28 gen 2027.',
+  );
+});
+
+test('a status agrees with what it is said of', () => {
+  const said = (language, status, subjects) =>
+    subjects.map((subject) => statusText(createTranslator(language, locales[language]), subject, status));
+  assert.deepEqual(said('it', 'new', ['defect', 'request']), ['Nuovo', 'Nuova']);
+  assert.deepEqual(said('it', 'withdrawn', ['move_out', 'extension']), ['Ritirato', 'Ritirata']);
+  assert.deepEqual(said('pl', 'new', ['defect', 'request', 'extension']), ['Nowa', 'Nowe', 'Nowa']);
+  assert.deepEqual(said('pl', 'cancelled', ['request', 'stay']), ['Anulowane', 'Anulowany']);
 });

@@ -4,6 +4,12 @@ import { da, de, en, it, pl, ro } from 'make-plural/plurals';
 // Hermes has no Intl.PluralRules.
 const PLURAL_RULES = { da, de, en, it, pl, ro };
 
+// Italian joins an article to the days that are spoken with a vowel first: dal 7 gen, but dall’8 gen.
+const ELIDED = {
+  it: { 'il ': 'l’', 'Il ': 'L’', 'al ': 'all’', 'dal ': 'dall’', 'Dal ': 'Dall’', 'del ': 'dell’' },
+};
+const DAY_WITH_A_VOWEL = /^(1|8|11) /;
+
 /** An abbreviation such as the Danish "8. jan." also ends its sentence. */
 const withStop = (value, stop) => (value.endsWith('.') ? value : value + stop);
 
@@ -15,6 +21,10 @@ export function createTranslator(language, texts) {
   i18n.pluralization.register(language, withPluralRule({ pluralizer: PLURAL_RULES[language] }));
   // One pass, so that a user's text that looks like a placeholder stays text.
   i18n.interpolate = (_, text, params) =>
-    text.replace(/%\{(\w+)\}(\.?)/g, (__, param, stop) => withStop(`${params[param] ?? ''}`, stop));
+    text.replace(/(\b\w+ |)%\{(\w+)\}(\.?)/g, (__, wordBefore, param, stop) => {
+      const value = `${params[param] ?? ''}`;
+      const elided = DAY_WITH_A_VOWEL.test(value) && ELIDED[language]?.[wordBefore];
+      return (elided || wordBefore) + withStop(value, stop);
+    });
   return (key, params) => i18n.t(key, params);
 }

@@ -1,4 +1,5 @@
 import { dateIn } from '@tenant-housing/common/rules/dates';
+import { statusText } from '@tenant-housing/common/text/statuses';
 import { csvStream } from '../../exports/csv.js';
 import { textsFor } from '../../texts.js';
 import { listInboxInFull } from './list.js';
@@ -10,7 +11,7 @@ const COLUMNS = {
   property: (item) => item.propertyName,
   room: (item) => item.roomLabel,
   person: (item) => item.reporterName,
-  status: (item, { t }) => t(`status.${item.status}`),
+  status: (item, { t }) => statusText(t, item.type, item.status),
   assignee: (item) => item.assigneeName,
   scheduled: (item) => item.scheduledDate,
   created: (item, { dayOf }) => dayOf(item.createdAt),

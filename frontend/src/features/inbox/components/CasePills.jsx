@@ -1,5 +1,6 @@
 import { awaitsDecision, isOpenStatus, isStalled } from '@tenant-housing/common/rules/cases';
 import { DAY } from '@tenant-housing/common/rules/dates';
+import { statusText } from '@tenant-housing/common/text/statuses';
 import { Pill } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
@@ -25,7 +26,7 @@ function statusPill(record, { t, format }) {
     if (itemCount)
       return { icon: 'check-circle', tone: 'green', label: t('inbox.allOk', { number: itemCount }) };
   }
-  return { ...STATUS_LOOKS[status], label: t(`status.${status}`) };
+  return { ...STATUS_LOOKS[status], label: statusText(t, type, status) };
 }
 
 /** A case's status, and the marks that call for attention. */

@@ -1,3 +1,4 @@
+import { statusText } from '@tenant-housing/common/text/statuses';
 import { Skeleton, Stack, Text, Timeline } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
@@ -5,7 +6,11 @@ import { EntryPill } from '../../outbox';
 import { STATUS_LOOKS } from '../caseLooks';
 import { CasePhotos } from './CasePhotos';
 
-function happening({ from, to, assigns, assigneeName, scheduledDate, comment, photoKeys }, { t, format }) {
+function happening(
+  { from, to, assigns, assigneeName, scheduledDate, comment, photoKeys },
+  type,
+  { t, format },
+) {
   if (assigns && from === to) {
     const title = assigneeName
       ? t('inbox.events.assigned', { name: assigneeName })
@@ -16,7 +21,7 @@ function happening({ from, to, assigns, assigneeName, scheduledDate, comment, ph
     return { ...STATUS_LOOKS.scheduled, title: t('inbox.scheduledFor', { date: format.day(scheduledDate) }) };
   }
   if (from !== to) {
-    const title = from === 'resolved' ? t('inbox.events.reopened') : t(`status.${to}`);
+    const title = from === 'resolved' ? t('inbox.events.reopened') : statusText(t, type, to);
     return { ...STATUS_LOOKS[to], title };
   }
   if (comment) return { icon: 'comment-text-outline', title: t('outbox.fields.comment') };
@@ -41,7 +46,7 @@ export function CaseTimeline({ record, isLoading }) {
   const events = [...record.events, ...record.waiting.map((entry) => eventOf(entry, user))];
 
   const entries = events.map((event) => {
-    const look = happening(event, text);
+    const look = happening(event, record.type, text);
     return {
       ...look,
       key: event.id,

@@ -1,4 +1,5 @@
 import { daysBetween } from '@tenant-housing/common/rules/dates';
+import { statusText } from '@tenant-housing/common/text/statuses';
 import { Pill } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { STAY_LOOKS, stayState } from '../looks';
@@ -6,7 +7,8 @@ import { STAY_LOOKS, stayState } from '../looks';
 export function StayPill({ stay, today }) {
   const { t } = useText();
   const state = stayState(stay, today);
-  if (stay.closeReason === 'cancelled') return <Pill icon="close" label={t('status.cancelled')} />;
+  if (stay.closeReason === 'cancelled')
+    return <Pill icon="close" label={statusText(t, 'stay', 'cancelled')} />;
   if (state === 'past' && stay.userId && stay.status !== 'closed') {
     return <Pill icon="clipboard-check-outline" tone="amber" label={t('status.moving_out')} />;
   }

@@ -1,4 +1,5 @@
 import { useLinkTo } from '@react-navigation/native';
+import { statusText } from '@tenant-housing/common/text/statuses';
 import { useEffect, useEffectEvent } from 'react';
 import { showToast } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
@@ -10,7 +11,7 @@ onSessionEnd(notifications.dismissAll);
 
 function titleOf({ about, kind, status }, t) {
   if (about === 'case') return t(`updates.arrived.${kind}`);
-  if (about === 'status') return `${t(`updates.types.${kind}`)}: ${t(`status.${status}`)}`;
+  if (about === 'status') return `${t(`updates.types.${kind}`)}: ${statusText(t, kind, status)}`;
   return t(`updates.push.${about}`);
 }
 

@@ -1,5 +1,6 @@
 import { useLinkTo } from '@react-navigation/native';
 import { dotted } from '@tenant-housing/common/text/names';
+import { statusText } from '@tenant-housing/common/text/statuses';
 import { ListRow } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { iconOf, STATUS_LOOKS } from '../../inbox';
@@ -13,7 +14,7 @@ function describe({ text, params }, { t, format }) {
   return {
     icon: iconOf(params),
     tone: STATUS_LOOKS[status].tone,
-    title: `${t(`updates.types.${type}`)}: ${t(`status.${status}`)}`,
+    title: `${t(`updates.types.${type}`)}: ${statusText(t, type, status)}`,
     subtitle: dotted([summary, place]),
   };
 }
