@@ -87,12 +87,14 @@ export default defineConfig([
   {
     files: ['frontend/**/*.{js,jsx}'],
     extends: [expo],
+    // The search for cycles would otherwise parse every imported package.
+    settings: { 'import/ignore': ['node_modules'] },
     rules: {
       ...hermesRules,
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'import/no-restricted-paths': ['error', { zones: appLayers }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      // These parse every imported package, and the bundler already fails on what they would find.
+      // The bundler already fails on what these would find.
       'import/namespace': 'off',
       'import/default': 'off',
       'import/no-named-as-default': 'off',

@@ -3,21 +3,33 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../contexts/LanguageContext';
 import { useStyles } from '../contexts/ThemeContext';
+import { submitOnEnter } from '../platform/enterKey';
+import { useDialogFocus } from '../platform/focus';
 import { useFieldInView } from '../platform/useFieldInView';
-import { ANY_WAY_UP, useIsWide } from '../styles/layout';
+import { ANY_WAY_UP, useIsTextLarge, useIsWide } from '../styles/layout';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-/** A sheet from the bottom on a phone, and a centred box when wide. Escape, Back and a tap outside close it. */
-export function Dialog({ visible, title, onClose, footer, children }) {
+/**
+ * A sheet from the bottom on a phone, and a centred box when wide. Escape, Back and a tap outside close it.
+ * In a browser, Enter in one of its fields calls `onSubmit`.
+ */
+export function Dialog({ visible, ...props }) {
+  return visible ? <OpenDialog {...props} /> : null;
+}
+
+function OpenDialog({ title, onClose, onSubmit, footer, children }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   const isWide = useIsWide();
   const safeArea = useSafeAreaInsets();
   const scroller = useRef(null);
+  const panel = useRef(null);
+  // With large text, pinned buttons would leave no room for what they are about.
+  const isFooterPinned = !useIsTextLarge();
   useFieldInView(scroller);
-  if (!visible) return null;
+  useDialogFocus(panel);
 
   return (
     <Modal
@@ -35,14 +47,16 @@ export function Dialog({ visible, title, onClose, footer, children }) {
           onResponderRelease={onClose}
         />
         <View
+          ref={panel}
           onAccessibilityEscape={onClose}
+          {...submitOnEnter(onSubmit)}
           style={[
             styles.panel,
             isWide ? styles.box : { marginTop: safeArea.top + 24, paddingBottom: safeArea.bottom + 12 },
           ]}
         >
           <Row justify="space-between" style={styles.heading}>
-            <Text variant="header" heading={2}>
+            <Text variant="header" heading={2} maxFontSizeMultiplier={1.5}>
               {title}
             </Text>
             <IconButton icon="close" label={t('ui.close')} onPress={onClose} />
@@ -53,8 +67,9 @@ export function Dialog({ visible, title, onClose, footer, children }) {
             contentContainerStyle={styles.content}
           >
             {children}
+            {footer && !isFooterPinned && <View style={styles.footer}>{footer}</View>}
           </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && isFooterPinned && <View style={[styles.footer, styles.pinned]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -75,5 +90,6 @@ const makeStyles = ({ colors }) => ({
   box: { marginVertical: 40, paddingBottom: 16, borderBottomLeftRadius: 20, borderBottomRightRadius: 20 },
   heading: { paddingTop: 10, paddingLeft: 20, paddingRight: 10 },
   content: { gap: 12, paddingHorizontal: 20, paddingVertical: 4 },
-  footer: { gap: 8, paddingHorizontal: 20, paddingTop: 16, paddingBottom: 4 },
+  footer: { gap: 8, paddingVertical: 4 },
+  pinned: { paddingHorizontal: 20, paddingTop: 16 },
 });

@@ -15,11 +15,13 @@ export async function submitAndClose({ form, send, done, onClose }, extra) {
 export function FormDialog({ title, submitLabel, danger, explainsError, children, ...submission }) {
   const { t } = useText();
   const { form, onClose } = submission;
+  const submit = () => submitAndClose(submission);
   return (
     <Dialog
       visible
       title={title}
       onClose={onClose}
+      onSubmit={submit}
       footer={
         <>
           {!explainsError && <ErrorBanner error={form.error} />}
@@ -28,7 +30,7 @@ export function FormDialog({ title, submitLabel, danger, explainsError, children
             variant={danger ? 'danger' : 'primary'}
             label={submitLabel ?? t('ui.save')}
             busy={form.isSubmitting}
-            onPress={() => submitAndClose(submission)}
+            onPress={submit}
           />
         </>
       }

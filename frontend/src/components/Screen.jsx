@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../contexts/LanguageContext';
 import { useStyles } from '../contexts/ThemeContext';
+import { useScreenFocus } from '../platform/focus';
 import { useFieldInView } from '../platform/useFieldInView';
 import { useIsWide } from '../styles/layout';
 import { Header } from './Header';
@@ -45,9 +46,10 @@ export function Screen({
 
   useFieldInView(scroller);
   usePageTitle(title);
+  const focusProps = useScreenFocus();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen} {...focusProps}>
       <Header
         title={title}
         subtitle={subtitle}

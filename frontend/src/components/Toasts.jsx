@@ -2,11 +2,13 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useStyles } from '../contexts/ThemeContext';
-import { SIDEBAR_WIDTH, useIsWide } from '../styles/layout';
+import { HEADER_HEIGHT, useIsWide } from '../styles/layout';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useReducedMotion } from './useReducedMotion';
 
 const ICONS = { green: 'check-circle', red: 'alert-circle', amber: 'alert' };
+const AT_ONCE = { type: 'timing', duration: 0 };
 
 /** A brief notice that needs no answer. A refusal belongs in the page, where it stays. */
 export function showToast(message, { tone = 'green', icon = ICONS[tone] ?? 'information' } = {}) {
@@ -19,7 +21,7 @@ function Notice({ isVisible, text1, props }) {
   const isWide = useIsWide();
   if (!isVisible) return null;
   return (
-    <View role="alert" style={[styles.notice, isWide && styles.besideSidebar]}>
+    <View role="alert" style={[styles.notice, isWide && styles.inTheCorner]}>
       <Icon name={props.icon} tone={props.tone} />
       <Text weight="semibold">{text1}</Text>
     </View>
@@ -28,13 +30,25 @@ function Notice({ isVisible, text1, props }) {
 
 const config = { notice: (toast) => <Notice {...toast} /> };
 
-/** Over the header's title, where a notice hides no control. */
+/** On a phone a notice lies over the header's title, where it hides no control. When wide it lies under the header, and clicks go through it. */
 export function Toasts() {
-  return <Toast config={config} type="notice" topOffset={useSafeAreaInsets().top + 6} />;
+  return (
+    <Toast
+      config={config}
+      type="notice"
+      topOffset={useSafeAreaInsets().top + 6}
+      animationConfig={useReducedMotion() ? AT_ONCE : undefined}
+    />
+  );
 }
 
 const makeStyles = ({ colors, radius }) => ({
-  besideSidebar: { marginLeft: SIDEBAR_WIDTH + 56 },
+  inTheCorner: {
+    alignSelf: 'flex-end',
+    marginTop: HEADER_HEIGHT,
+    marginHorizontal: 20,
+    pointerEvents: 'none',
+  },
   notice: {
     maxWidth: 480,
     minHeight: 44,

@@ -1,0 +1,3 @@
+// A phone's screen reader follows a new screen or dialog by itself.
+export const useScreenFocus = () => ({});
+export const useDialogFocus = () => {};
