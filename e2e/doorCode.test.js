@@ -45,6 +45,27 @@ test('a cold start in flight mode reveals the code, which is in clear nowhere on
   assert.doesNotMatch(await storedOnDevice(page), /482916|7351#|blue-harbour/);
 });
 
+test('reports, their timelines and messages read offline without ever having been opened', async (t) => {
+  const { resident } = await addHousedCrew(app);
+  const { id } = await app.addDefect(resident);
+  await app.staff.post(`/defects/${id}/events`, { to: 'in_progress', comment: 'A plumber is on the way' });
+  await app.staff.post('/messages', { threadUserId: resident.id, text: 'The key is in the box' });
+  const page = await openHome(t, resident);
+  await eventually(
+    async () => (await storedKeys(page, /query:\["\/(cases|threads)\//)).length === 2,
+    'the fetch ahead',
+  );
+
+  await restartOffline(page);
+
+  await button(page.getByRole('navigation'), /Messages/).click();
+  await page.getByRole('textbox', { name: 'Message' }).waitFor();
+  await shown(page, 'The key is in the box').waitFor();
+  await button(page, 'Reports').click();
+  await button(page, /The tap drips/).click();
+  await shown(page, 'A plumber is on the way').waitFor();
+});
+
 test('a network that never answers holds nothing up', async (t) => {
   const page = await openHome(t, (await addHousedCrew(app)).resident);
   await page.addInitScript(() => (XMLHttpRequest.prototype.send = () => {}));

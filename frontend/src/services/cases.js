@@ -1,3 +1,5 @@
+import { useQueries } from '@tanstack/react-query';
+import { isOpenStatus } from '@tenant-housing/common/rules/cases';
 import { placeName } from '@tenant-housing/common/text/names';
 import { newId } from '../platform/ids';
 import { api } from './api';
@@ -7,9 +9,17 @@ import { usePagedList } from './usePagedList';
 import { resource, useResource } from './useResource';
 import { useWrite } from './useWrite';
 
+const CASES_KEPT = 3;
+
 export const useOwnReports = () => usePagedList('/reports');
 
 export const useCase = (id) => useResource(`/cases/${id}`);
+
+/** Keeps the timelines of the latest open `rows` on the device. Not for staff, whose look marks a defect as seen. */
+export function useOpenCasesOffline(rows) {
+  const open = rows.filter(({ status }) => isOpenStatus(status)).slice(0, CASES_KEPT);
+  useQueries({ queries: open.map(({ id }) => resource(`/cases/${id}`)), combine: () => null });
+}
 
 /**
  * Lets a list's row stand in until its case is loaded, so that a job opens at once and can be worked on in a

@@ -1,27 +1,20 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { isMoveInCheckOpen } from '@tenant-housing/common/rules/moveOuts';
 import { moveOutOpensOn } from '@tenant-housing/common/rules/stays';
-import { useEffect } from 'react';
 import { useStoredMoveOut } from '../../services/moveOuts';
-import { prefetchPhotos } from '../../services/photoCache';
 import { serverNow } from '../../services/serverClock';
-import { useIsOnline } from '../../services/useConnection';
+import { usePhotosAhead } from '../../services/usePhotosAhead';
 import { useToday } from '../../services/useToday';
 
 const DAYS_AHEAD = 7;
 
 /** Keeps on the device every picture that filling in `moveOut` shows. */
 export function usePhotosOffline(moveOut) {
-  const isOnline = useIsOnline();
   const { items = [], moveInNotes = [], answers = [] } = moveOut ?? {};
-  const keys = [
+  usePhotosAhead([
     ...items.map((item) => item.referencePhotoKey),
     ...[...moveInNotes, ...answers].flatMap((entry) => entry.photoKeys),
-  ].join();
-
-  useEffect(() => {
-    if (isOnline) prefetchPhotos(keys.split(','));
-  }, [keys, isOnline]);
+  ]);
 }
 
 const isNeededSoon = (stay, today) =>

@@ -1,5 +1,4 @@
 import { Row } from '../../../components';
-import { usePrefetchMoveOut } from '../../moveOut';
 import { ArrivalCard } from './ArrivalCard';
 import { AskToExtendButton, DaysCard, ExtensionNews } from './DaysCard';
 import { CantGetInButton, DoorCodeCard } from './DoorCodeCard';
@@ -33,7 +32,6 @@ function WithTheCode({ stay }) {
 }
 
 export function StayCards({ stay }) {
-  usePrefetchMoveOut(stay);
   const whenNoCode = stay.phase === 'upcoming' ? ArrivalCard : AfterTheCode;
   const Cards = stay.hasCode ? WithTheCode : whenNoCode;
   return (

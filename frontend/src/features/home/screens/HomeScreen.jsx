@@ -11,9 +11,9 @@ import {
 } from '../../../components';
 import { hasContent, QueryPlaceholder, StaleNotice } from '../../../components/QueryState';
 import { useText } from '../../../contexts/LanguageContext';
-import { useDocuments } from '../../../services/documents';
 import { useHome } from '../../../services/home';
 import { useIsOnline } from '../../../services/useConnection';
+import { FetchAhead } from '../components/FetchAhead';
 import { HouseFacts } from '../components/HouseFacts';
 import { PendingList } from '../components/PendingList';
 import { QuickActions } from '../components/QuickActions';
@@ -116,8 +116,6 @@ export function HomeScreen({ navigation }) {
   const { t } = useText();
   const query = useHome();
   const isOnline = useIsOnline();
-  // Puts the texts on the device, so that a pending document can be signed without a connection.
-  useDocuments();
   return (
     <Screen title={t('home.title')} onRefresh={query.refetch} fullWidth={query.data?.stays.length !== 0}>
       {/* Offline, the door card tells its own age. */}
@@ -127,6 +125,7 @@ export function HomeScreen({ navigation }) {
       ) : (
         <QueryPlaceholder query={query} skeleton={<HomeSkeleton />} />
       )}
+      <FetchAhead />
     </Screen>
   );
 }
