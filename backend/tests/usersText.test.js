@@ -70,3 +70,16 @@ test('in a PDF, its own syntax prints as typed, and a name breaks no download he
   assert.ok(!body.includes('/JavaScript'));
   assert.match(headers.get('content-disposition'), /^attachment; filename="[\w.-]+\.pdf"$/);
 });
+
+test('a PDF spells what its font cannot draw, and says so', async () => {
+  const { items, path, answer, contact } = await addLeavingCrew(server, { labels: ['Oven'] });
+  const printed = async (comment) => {
+    await answer(items[0], { condition: 'damaged', comment });
+    return readPdf(await contact.get(`${path}/report.pdf`)).text;
+  };
+
+  const plain = await printed('Духовка\tφούρνος');
+  assert.match(plain, /Духовка φούρνος/);
+  assert.doesNotMatch(plain, /brackets/);
+  assert.match(await printed('烤箱 is hot ⚠️'), /\[KaoXiang\] is hot \[:warning:\].*square brackets/);
+});

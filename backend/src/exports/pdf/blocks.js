@@ -5,7 +5,7 @@ const LABEL_WIDTH = 130;
 const ROW_HEIGHT = 28;
 const SUBHEADING_HEIGHT = 34;
 const MOST_KEPT = 340;
-const PICTURE = { height: 132, minWidth: 99, maxWidth: 240, gap: 8, captionHeight: 34 };
+const PICTURE = { height: 120, minWidth: 99, maxWidth: 240, gap: 8, captionHeight: 34 };
 const PILL = { height: 17, padding: 8 };
 
 function makeRoom(pdf, height) {
@@ -85,6 +85,12 @@ export const BLOCKS = {
   paragraph(pdf, { text }) {
     write(inStyle(pdf, 'body'), text);
     pdf.y += 6;
+  },
+
+  /** `{ text }` */
+  footnote(pdf, { text }) {
+    pdf.y += 12;
+    write(inStyle(pdf, 'caption'), text);
   },
 
   /** `{ rows: [{ label, text, note?, tone? }] }`: labels in one column, and beside each its text over a small note. */

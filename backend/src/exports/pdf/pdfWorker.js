@@ -2,13 +2,23 @@ import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import { parentPort } from 'node:worker_threads';
+import { openSync } from 'fontkit';
 import PDFDocument from 'pdfkit';
+import { textsFor } from '../../texts.js';
 import { BLOCKS } from './blocks.js';
 import { MARGIN, inStyle, WIDTH } from './look.js';
+import { createSpeller } from './spelling.js';
 
-const [{ title, language, footer, blocks }] = await once(parentPort, 'message');
+const [{ title, language, ...content }] = await once(parentPort, 'message');
 const fontFile = (weight) =>
   fileURLToPath(new URL(`../../../assets/fonts/Inter-${weight}.otf`, import.meta.url));
+
+const speller = createSpeller(openSync(fontFile('Regular')));
+const { footer, blocks } = speller.spell(content);
+if (speller.wasNeeded) {
+  const { t } = await textsFor(language, 'UTC');
+  blocks.push({ kind: 'footnote', text: t('checklists.report.spelledOut') });
+}
 
 const pdf = new PDFDocument({
   size: 'A4',
