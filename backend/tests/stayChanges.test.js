@@ -227,6 +227,18 @@ test('stays that follow each other in a room shift together, and one under way k
   assert.deepEqual(stays.map(datesOf), [period(-20, 17), period(18, 27)]);
 });
 
+test('changing many never leaves someone who moves with two rooms', async () => {
+  const { company, contact, resident } = await server.addCrew();
+  const { id: roomId } = await server.addRoom({ company });
+  const moved = await contact.post(`/stays/${resident.stayId}/move`, { roomId, date: day(4) });
+  const problems = async (stayIds, mode) =>
+    (await contact.post('/stay-changes/preview', { stayIds, mode, days: 7 })).rows.map((row) => row.problem);
+
+  assert.deepEqual(await problems([resident.stayId, moved.id], 'extend'), ['stay_continues', null]);
+  assert.deepEqual(await problems([resident.stayId], 'shift'), ['stay_continues']);
+  assert.deepEqual(await problems([resident.stayId, moved.id], 'shift'), [null, null]);
+});
+
 test('a shift onto another stay’s last day offers a changeover', async () => {
   const { room, contact } = await server.addCrew();
   const next = await server.addResident(room, period(13, 20));

@@ -26,9 +26,22 @@ function wantedDates(stay, { mode, days, end }, today) {
   return { start: movesStart ? addDays(stay.start, days) : stay.start, end: addDays(stay.end, days) };
 }
 
-function problemOf(user, stay, { start, end }) {
+/** The stays that end with a move which this change leaves in place. A later end would hold two rooms. */
+async function endingInAMove({ db, today }, ids, { mode }) {
+  const following = await db
+    .selectFrom('stays')
+    .select(['id', 'previousStayId', 'start'])
+    .where('previousStayId', 'in', ids)
+    .where((eb) => eb.or([eb('closeReason', 'is', null), eb('closeReason', '!=', 'cancelled')]))
+    .execute();
+  const staysPut = ({ id, start }) => !(mode === 'shift' && start >= today && ids.includes(id));
+  return new Set(following.filter(staysPut).map(({ previousStayId }) => previousStayId));
+}
+
+function problemOf(user, stay, { start, end }, movedOn) {
   if (stay.closedAt) return 'stay_closed';
   if (!mayChange(user, stay)) return 'forbidden';
+  if (movedOn.has(stay.id)) return 'stay_continues';
   return end < start ? 'end_before_start' : null;
 }
 
@@ -58,9 +71,11 @@ function markConflicts(rows, stays) {
 
 /** Each stay's new dates, or what stands in their way. It writes nothing. */
 export async function previewChanges(call, { stayIds, ...change }) {
-  const rows = (await loadChosen(call, stayIds)).map((stay) => {
+  const chosen = await loadChosen(call, stayIds);
+  const movedOn = await endingInAMove(call, stayIds, change);
+  const rows = chosen.map((stay) => {
     const dates = wantedDates(stay, change, call.today);
-    const outcome = { problem: problemOf(call.user, stay, dates), conflict: null, remedy: null };
+    const outcome = { problem: problemOf(call.user, stay, dates, movedOn), conflict: null, remedy: null };
     return { ...stay, oldStart: stay.start, oldEnd: stay.end, ...dates, ...outcome };
   });
   const byRoom = (items) => groupBy(items, ({ roomId }) => roomId);
