@@ -1,13 +1,20 @@
 import { LIMITS } from '@tenant-housing/common/rules/limits';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { AppError } from '../utils/AppError';
 import { api, postFile } from './api';
 import { useWrite } from './useWrite';
 
 const PATHS = { crew: '/crew-imports', rooms: '/room-imports' };
 
-// A list can hold door codes, and is of no use once its screen is closed.
-const FLEETING = { gcTime: 0, meta: { persist: false }, placeholderData: keepPreviousData };
+/**
+ * A list can hold door codes, and is of no use once its screen is closed. Its last rows stay in sight while it
+ * is edited, but never under the name of another file.
+ */
+const fleeting = (file) => ({
+  gcTime: 0,
+  meta: { persist: false, fileId: file?.id },
+  placeholderData: (data, query) => (query?.meta.fileId === file?.id ? data : undefined),
+});
 
 function read(path, { file, text, dateOrder }) {
   if (!file) return api.post(`${path}/paste`, { text }, { params: { dateOrder } });
@@ -20,7 +27,7 @@ function read(path, { file, text, dateOrder }) {
 /** The rows in a picked `file` or pasted `text`. They depend on nothing else, so they are never fetched again. */
 export const useListReading = (kind, source) =>
   useQuery({
-    ...FLEETING,
+    ...fleeting(source.file),
     queryKey: [PATHS[kind], 'reading', source.file?.id ?? source.text, source.dateOrder],
     queryFn: () => read(PATHS[kind], source),
     enabled: Boolean(source.file || source.text),
@@ -28,9 +35,9 @@ export const useListReading = (kind, source) =>
   });
 
 /** What importing these rows would do now. */
-export const useListCheck = (kind, list) =>
+export const useListCheck = (kind, list, file) =>
   useQuery({
-    ...FLEETING,
+    ...fleeting(file),
     queryKey: [PATHS[kind], 'check', list],
     queryFn: () => api.post(`${PATHS[kind]}/check`, list),
     enabled: list.rows.length > 0,

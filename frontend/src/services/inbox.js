@@ -6,6 +6,8 @@ import { useResource } from './useResource';
 
 export const useInbox = (filters, options) => usePagedList('/inbox', filters, options);
 
+export const useInboxDecisions = (filters) => useInbox({ ...filters, needsDecision: true, limit: 20 });
+
 /** The last counts stay while the next load. They pass over every open item, so they are kept fresh only when shown. */
 export const useInboxCounts = ({ type, propertyId, state }, isShown) =>
   useResource(

@@ -1,13 +1,13 @@
 import { useMemo, useState } from 'react';
 import { useSession } from '../../contexts/SessionContext';
-import { useInbox } from '../../services/inbox';
+import { useInbox, useInboxDecisions } from '../../services/inbox';
 import { arrangeRows, NO_ROWS } from './arrangeRows';
 
 /** The inbox's three sections as one steady list of `rows`, with the `queries` behind it. */
 export function useInboxRows(filters, { isHeld, selectedId }) {
   const isStaff = useSession().user.role === 'staff';
   const urgent = useInbox({ ...filters, urgent: true }, { enabled: isStaff });
-  const decisions = useInbox({ ...filters, needsDecision: true, limit: 20 });
+  const decisions = useInboxDecisions(filters);
   const updates = useInbox({ ...filters, needsDecision: false });
   const asked = isStaff ? [urgent, decisions, updates] : [decisions, updates];
   // The first rows wait for all sections, so that none is pushed down by a slower one.

@@ -4,3 +4,4 @@ export { OverlapNotice } from './components/OverlapNotice';
 export { PeriodFields } from './components/PeriodFields';
 export { PersonFields } from './components/PersonFields';
 export { RoomPicker } from './components/RoomPicker';
+export { WeekChips } from './components/WeekChips';

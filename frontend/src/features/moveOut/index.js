@@ -1,2 +1,2 @@
-export { MoveOutReview } from './components/MoveOutReview';
+export { MoveOutReview, useReviewColumn } from './components/MoveOutReview';
 export { usePrefetchMoveOut } from './usePrefetchMoveOut';

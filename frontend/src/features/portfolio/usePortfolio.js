@@ -23,7 +23,7 @@ function viewOf({ view, propertyId }, { isWide, needsRooms }) {
 }
 
 /** What the address asks for, and its data. While a crew is being placed, a free period marks rooms but hides none. */
-export function usePortfolio(route, { isSelecting, isPlacingCrew }) {
+export function usePortfolio(route, { isSelecting, isPlacingCrew, proposals }) {
   const today = useToday();
   const isWide = useIsWide();
   const filters = filtersOf(route);
@@ -31,7 +31,7 @@ export function usePortfolio(route, { isSelecting, isPlacingCrew }) {
   const period = freePeriodOf(filters);
   const isFiltered = Boolean(show || q || period);
   const view = viewOf(filters, { isWide, needsRooms: isFiltered || isSelecting });
-  const firstDay = firstDayShown({ week, period, today });
+  const firstDay = firstDayShown({ week, period: period ?? proposals[0], today });
 
   const scope = { companyId, propertyId };
   const free = period && { freeFrom, freeTo };

@@ -60,7 +60,7 @@ function Answers({ request, onDecided }) {
 
   async function give(answer) {
     setChosen(answer);
-    if (await form.submit((reason) => run({ answer, ...reason }))) onDecided?.();
+    if (await form.submit((reason) => run({ answer, ...reason }))) onDecided?.(answer);
   }
   const button = (answer, variant, label) => (
     <Button

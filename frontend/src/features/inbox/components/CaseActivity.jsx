@@ -2,7 +2,17 @@ import { isOpenStatus } from '@tenant-housing/common/rules/cases';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView } from 'react-native';
-import { Button, Card, Divider, ListCard, Row, SectionHeader, Stack, Text } from '../../../components';
+import {
+  Button,
+  Card,
+  Divider,
+  ListCard,
+  Row,
+  SectionHeader,
+  showToast,
+  Stack,
+  Text,
+} from '../../../components';
 import { StaleNotice } from '../../../components/QueryState';
 import { usePageInsets, useRefreshControl } from '../../../components/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
@@ -10,7 +20,6 @@ import { useSession } from '../../../contexts/SessionContext';
 import { DoorCodeForm, ExtensionDecision } from '../../home';
 import { headlineOf } from '../caseLooks';
 import { CaseFacts } from './CaseFacts';
-import { CaseLinks } from './CaseLinks';
 import { CasePhotos } from './CasePhotos';
 import { CasePills } from './CasePills';
 import { CaseRow } from './CaseRow';
@@ -29,8 +38,13 @@ function Task({ record, onDecided }) {
   const { role } = useSession().user;
   const { id, type, status, stayId, roomId } = record;
 
+  function answered(answer) {
+    showToast(t(`inbox.answered.${answer}`));
+    onDecided?.();
+  }
+
   if (type === 'extension' && isOpenStatus(status)) {
-    return <ExtensionDecision caseId={id} onDecided={role === 'resident' ? undefined : onDecided} />;
+    return <ExtensionDecision caseId={id} onDecided={role === 'resident' ? undefined : answered} />;
   }
   if (type === 'door_code' && isOpenStatus(status)) {
     return <DoorCodeForm roomId={roomId} onSaved={() => navigation.goBack()} />;
@@ -44,7 +58,7 @@ function Task({ record, onDecided }) {
 }
 
 /** What was reported, who is on it, what has happened since, and what came before it in that room. */
-export function CaseActivity({ query, record, onOpen, onDecided }) {
+export function CaseActivity({ query, record, column, onOpen, onDecided }) {
   const { t } = useText();
   const insets = usePageInsets();
   const refreshControl = useRefreshControl(query.refetch);
@@ -59,10 +73,7 @@ export function CaseActivity({ query, record, onOpen, onDecided }) {
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        contentContainerStyle={[
-          insets.column,
-          { gap: 12, paddingTop: insets.top, paddingBottom: insets.bottom },
-        ]}
+        contentContainerStyle={[column, { gap: 12, paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
         <StaleNotice query={query} />
         <Stack gap={4}>
@@ -88,7 +99,6 @@ export function CaseActivity({ query, record, onOpen, onDecided }) {
         ) : (
           <CaseFacts record={record} />
         )}
-        <CaseLinks record={record} />
 
         <SectionHeader title={t('inbox.timeline')} />
         <Card>

@@ -10,7 +10,7 @@ import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { useCase } from '../../../services/cases';
 import { useWaiting } from '../../../services/useOutbox';
-import { MoveOutReview } from '../../moveOut';
+import { MoveOutReview, useReviewColumn } from '../../moveOut';
 import { useMarkRead } from '../useMarkRead';
 import { withWaiting } from '../withWaiting';
 import { AssignDialog } from './AssignDialog';
@@ -22,7 +22,8 @@ export function CaseDetail({ id, onOpen, onDecided }) {
   const { t } = useText();
   const navigation = useNavigation();
   const { role } = useSession().user;
-  const { column, top } = usePageInsets(true);
+  const { top } = usePageInsets();
+  const column = useReviewColumn();
   const query = useCase(id);
   const entries = useWaiting('caseEvent', query, query.data?.events);
   const [showsReview, setShowsReview] = useState(true);
@@ -38,41 +39,43 @@ export function CaseDetail({ id, onOpen, onDecided }) {
   }
 
   const record = withWaiting(query.data, entries);
-  const activity = <CaseActivity query={query} record={record} onOpen={onOpen} onDecided={onDecided} />;
+  const activity = <CaseActivity {...{ query, record, column, onOpen, onDecided }} />;
   if (record.type !== 'move_out' || role === 'resident') return activity;
 
   const comments = record.events.filter(({ from, to, comment }) => comment && from === to).length;
   return (
     <>
-      <View style={[column, styles.views]}>
-        <ChipRow>
-          <Chip
-            label={t('inbox.review')}
-            icon="clipboard-check-outline"
-            selected={showsReview}
-            onPress={() => setShowsReview(true)}
-          />
-          <Chip
-            label={comments > 0 ? `${t('inbox.activity')} ${comments}` : t('inbox.activity')}
-            icon="comment-text-outline"
-            selected={!showsReview}
-            onPress={() => setShowsReview(false)}
-          />
-          {role === 'staff' && isOpenStatus(record.status) && (
+      <View style={styles.views}>
+        <View style={column}>
+          <ChipRow>
             <Chip
-              label={record.assigneeName ?? t('inbox.assign')}
-              icon="account-hard-hat-outline"
-              aria-haspopup="dialog"
-              onPress={() => setAssigning(true)}
+              label={t('inbox.review')}
+              icon="clipboard-check-outline"
+              selected={showsReview}
+              onPress={() => setShowsReview(true)}
             />
-          )}
-          <Chip
-            label={t('stays.title')}
-            icon="bed-outline"
-            onPress={() => navigation.navigate('Stay', { stayId: record.stayId })}
-          />
-        </ChipRow>
-        {isAssigning && <AssignDialog record={record} onClose={() => setAssigning(false)} />}
+            <Chip
+              label={comments > 0 ? `${t('inbox.activity')} ${comments}` : t('inbox.activity')}
+              icon="comment-text-outline"
+              selected={!showsReview}
+              onPress={() => setShowsReview(false)}
+            />
+            {role === 'staff' && isOpenStatus(record.status) && (
+              <Chip
+                label={record.assigneeName ?? t('inbox.assign')}
+                icon="account-hard-hat-outline"
+                aria-haspopup="dialog"
+                onPress={() => setAssigning(true)}
+              />
+            )}
+            <Chip
+              label={t('stays.title')}
+              icon="bed-outline"
+              onPress={() => navigation.navigate('Stay', { stayId: record.stayId })}
+            />
+          </ChipRow>
+          {isAssigning && <AssignDialog record={record} onClose={() => setAssigning(false)} />}
+        </View>
       </View>
       {showsReview ? <MoveOutReview stayId={record.stayId} onDecided={onDecided} /> : activity}
     </>

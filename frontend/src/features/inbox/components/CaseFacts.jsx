@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { isOpenStatus, REPORT_TYPES } from '@tenant-housing/common/rules/cases';
+import { placeName } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import { Button, Icon, ListCard, ListRow } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
@@ -6,14 +8,52 @@ import { useSession } from '../../../contexts/SessionContext';
 import { AssignDialog } from './AssignDialog';
 import { StepDialog } from './StepDialog';
 
-const Fact = ({ icon, label, value, action }) => (
+const Fact = ({ icon, label, value, action, onPress }) => (
   <ListRow
     leading={<Icon name={icon} />}
     overline={label}
     title={value}
+    onPress={onPress}
     trailing={action && <Button variant="text" {...action} />}
   />
 );
+
+/** The ways from a case to where it is often settled: its stay, its room, and the resident's thread. */
+function useLinks(record) {
+  const { t } = useText();
+  const navigation = useNavigation();
+  const { role } = useSession().user;
+  if (role === 'resident') return [];
+
+  const { type, stayId, roomId, reporterId, reporterName, events } = record;
+  const isStaff = role === 'staff';
+  const isByResident = events.some(
+    ({ byUserId, byRole }) => byUserId === reporterId && byRole === 'resident',
+  );
+  const to = (screen, params) => () => navigation.navigate(screen, params);
+  return [
+    // A move-out has this link above its review.
+    stayId &&
+      type !== 'move_out' && {
+        icon: 'bed-outline',
+        label: reporterName && t('stays.title'),
+        value: reporterName ?? t('stays.title'),
+        onPress: to('Stay', { stayId }),
+      },
+    (isStaff || !stayId) && {
+      icon: 'door',
+      label: t('portfolio.columns.room'),
+      value: placeName(record),
+      onPress: to('Room', { roomId }),
+    },
+    isStaff &&
+      isByResident && {
+        icon: 'message-text-outline',
+        value: t('inbox.writeTo', { name: reporterName }),
+        onPress: to('Thread', { userId: reporterId }),
+      },
+  ];
+}
 
 export function CaseFacts({ record }) {
   const { t, format } = useText();
@@ -22,6 +62,7 @@ export function CaseFacts({ record }) {
   const isOpen = isOpenStatus(record.status);
   const mayPlan = useSession().user.role === 'staff' && isOpen;
   const isReport = REPORT_TYPES.includes(type);
+  const links = useLinks(record);
   const close = () => setDialog(null);
 
   const facts = [
@@ -49,6 +90,7 @@ export function CaseFacts({ record }) {
       value: scheduledDate ? format.fullDate(scheduledDate) : t('inbox.noDateYet'),
       action: mayPlan && { label: t('inbox.steps.schedule'), onPress: () => setDialog('schedule') },
     },
+    ...links,
   ].filter(Boolean);
   if (facts.length === 0) return null;
 

@@ -43,7 +43,7 @@ export function CasePills({ record }) {
     <>
       {isOpen && record.urgent && <Pill icon="alarm-light" tone="red" label={t('inbox.urgent')} />}
       {isOverdue && <Pill icon="clock-alert-outline" tone="red" label={t('status.overdue')} />}
-      <Pill {...statusPill(record, text)} />
+      {!(isOverdue && record.status === 'draft') && <Pill {...statusPill(record, text)} />}
       {!isResident && !isOverdue && isStalled(record, now) && (
         <Pill icon="timer-sand" tone="amber" label={t('inbox.stalled', { count: quietDays })} />
       )}

@@ -20,6 +20,10 @@ function happening(
   if (scheduledDate) {
     return { ...STATUS_LOOKS.scheduled, title: t('inbox.scheduledFor', { date: format.day(scheduledDate) }) };
   }
+  if (!from && to === 'new' && type !== 'door_code') {
+    const title = type === 'defect' ? t('inbox.events.reported') : t('inbox.events.requested');
+    return { ...STATUS_LOOKS.new, title };
+  }
   if (from !== to) {
     const title = from === 'resolved' ? t('inbox.events.reopened') : statusText(t, type, to);
     return { ...STATUS_LOOKS[to], title };

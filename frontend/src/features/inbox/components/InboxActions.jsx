@@ -14,24 +14,21 @@ export function InboxActions({ filters }) {
   const markAllRead = useMarkUpdatesRead();
   const [isOpen, setOpen] = useState(false);
 
+  const actions = {
+    read: () => attempt(markAllRead.run(), t('inbox.allRead')),
+    defect: () => navigation.navigate('ReportDefect'),
+    request: () => navigation.navigate('RequestService'),
+    export: () => attempt(exportInbox(filters, `${t('navigation.tabs.Inbox')} ${today}.csv`)),
+  };
   const options = [
-    { value: 'ReportDefect', icon: 'wrench-outline', label: t('reports.defect.title') },
-    { value: 'RequestService', icon: 'broom', label: t('reports.request.title') },
-    { value: 'export', icon: 'download', label: t('inbox.export') },
+    { value: 'read', icon: 'check-all', label: t('updates.markRead') },
+    { value: 'defect', icon: 'wrench-outline', label: t('reports.defect.title') },
+    { value: 'request', icon: 'broom', label: t('reports.request.title') },
+    { value: 'export', icon: 'tray-arrow-down', label: t('inbox.export') },
   ];
-  const choose = (value) =>
-    value === 'export'
-      ? attempt(exportInbox(filters, `${t('navigation.tabs.Inbox')} ${today}.csv`))
-      : navigation.navigate(value);
 
   return (
     <>
-      <IconButton
-        icon="check-all"
-        label={t('updates.markRead')}
-        onPress={() => attempt(markAllRead.run(), t('inbox.allRead'))}
-        style={{ marginLeft: 4 }}
-      />
       <IconButton
         icon="dots-vertical"
         label={t('inbox.actions')}
@@ -42,7 +39,7 @@ export function InboxActions({ filters }) {
         visible={isOpen}
         title={t('inbox.actions')}
         options={options}
-        onChange={choose}
+        onChange={(chosen) => actions[chosen]()}
         onClose={() => setOpen(false)}
       />
     </>

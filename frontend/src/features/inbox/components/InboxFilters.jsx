@@ -1,6 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { INBOX_TYPES, MOST_COUNTED } from '@tenant-housing/common/rules/cases';
-import { Chip, ChipRow, MenuChip, Row, SearchBar, Stack, useIsWide } from '../../../components';
+import { useState } from 'react';
+import {
+  Chip,
+  ChipRow,
+  IconButton,
+  Menu,
+  MenuChip,
+  Row,
+  SearchBar,
+  Stack,
+  useIsWide,
+} from '../../../components';
 import { usePageInsets } from '../../../components/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
@@ -18,6 +29,7 @@ export function InboxFilters({ filters, onChange }) {
   const { t } = useText();
   const isStaff = useSession().user.role === 'staff';
   const isWide = useIsWide();
+  const [isChoosingState, setChoosingState] = useState(false);
   const { column } = usePageInsets();
 
   const menu = (name, options) => ({
@@ -56,6 +68,19 @@ export function InboxFilters({ filters, onChange }) {
           onChange={(q) => onChange({ q })}
           style={styles.search}
         />
+        <IconButton
+          icon="filter-variant"
+          label={t('inbox.columns.status')}
+          aria-haspopup="dialog"
+          onPress={() => setChoosingState(true)}
+          style={styles.afterSearch}
+        />
+        <Menu
+          visible={isChoosingState}
+          title={t('inbox.columns.status')}
+          {...menu('state', [{ label: t('inbox.allStates') }, ...states])}
+          onClose={() => setChoosingState(false)}
+        />
         <InboxActions filters={filters} />
       </Row>
       <ChipRow>
@@ -68,10 +93,12 @@ export function InboxFilters({ filters, onChange }) {
           {...menu('propertyId', [{ label: t('inbox.allProperties') }, ...properties])}
         />
         <Chip label={counted(t('ui.unread'), capped(counts?.unread))} {...toggle('unread', 'true')} />
-        <MenuChip
-          label={t('inbox.columns.status')}
-          {...menu('state', [{ label: t('inbox.allStates') }, ...states])}
-        />
+        {filters.state && (
+          <Chip
+            label={states.find(({ value }) => value === filters.state).label}
+            {...toggle('state', filters.state)}
+          />
+        )}
         {isStaff && (
           <Chip label={counted(t('inbox.mine'), capped(counts?.mine))} {...toggle('assignee', 'me')} />
         )}
@@ -90,4 +117,5 @@ const makeStyles = ({ colors }) => ({
   wide: { padding: 12, borderBottomWidth: 1, borderColor: colors.divider },
   narrow: { paddingTop: 12, paddingBottom: 4 },
   search: { flex: 1 },
+  afterSearch: { marginLeft: 4 },
 });

@@ -17,7 +17,9 @@ export function StepDialog({ record, step, to, onClose }) {
     schema: SCHEMAS[step] ?? caseEventInput,
     initial: {
       photoKeys: [],
-      ...(isScheduling && { scheduledDate: record.scheduledDate ?? record.preferredDate ?? undefined }),
+      ...(isScheduling && {
+        scheduledDate: record.scheduledDate ?? (record.preferredDate > today ? record.preferredDate : today),
+      }),
     },
     draftKey: `case:${record.id}:${step}`,
   });

@@ -1,12 +1,13 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
-import { EmptyState, Screen, useIsWide } from '../../../components';
+import { Screen, useIsWide } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { nextDecision } from '../../../services/inbox';
 import { CaseDetail } from '../components/CaseDetail';
 import { InboxFilters } from '../components/InboxFilters';
 import { InboxList } from '../components/InboxList';
+import { NothingChosen } from '../components/NothingChosen';
 import { useInboxFilters } from '../useInboxFilters';
 
 export function InboxScreen({ route, navigation }) {
@@ -18,7 +19,17 @@ export function InboxScreen({ route, navigation }) {
 
   const select = (id) => navigation.setParams({ selected: id });
   const open = isWide ? select : (id) => navigation.navigate('Case', { id });
-  const selectNext = async () => select((await nextDecision(selected, filters))?.id ?? selected);
+
+  const latestSelected = useRef();
+  useEffect(() => {
+    latestSelected.current = selected;
+  }, [selected]);
+
+  /** A reader who has gone on to another item meanwhile stays there. */
+  async function selectNext() {
+    const next = await nextDecision(selected, filters);
+    if (next && latestSelected.current === selected) select(next.id);
+  }
 
   // A link that was copied on a laptop opens its item on a phone too.
   useEffect(() => {
@@ -45,13 +56,7 @@ export function InboxScreen({ route, navigation }) {
             {selected ? (
               <CaseDetail key={selected} id={selected} onOpen={select} onDecided={selectNext} />
             ) : (
-              <View style={styles.unchosen}>
-                <EmptyState
-                  icon="inbox-outline"
-                  title={t('inbox.chooseTitle')}
-                  message={t('inbox.chooseMessage')}
-                />
-              </View>
+              <NothingChosen filters={filters} onOpen={select} />
             )}
           </View>
         )}
@@ -64,5 +69,4 @@ const makeStyles = ({ colors }) => ({
   panes: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   listPane: { width: 372, backgroundColor: colors.card, borderRightWidth: 1, borderColor: colors.divider },
-  unchosen: { flex: 1, justifyContent: 'center' },
 });

@@ -57,6 +57,7 @@ function SoundRow({ row, title, place, details, onEdit }) {
           </Row>
         ))}
       </Stack>
+      <Icon name="pencil-outline" size={18} />
     </Touchable>
   );
 }

@@ -33,7 +33,7 @@ export function RowEditor({ row, onFinish, onClose, children }) {
       onClose={onClose}
       footer={
         <>
-          <Button label={t('ui.save')} onPress={() => onFinish(changes)} />
+          <Button size="large" label={t('ui.save')} onPress={() => onFinish(changes)} />
           <Button variant="text" label={t('crew.list.leaveOut')} onPress={() => onFinish(null)} />
         </>
       }

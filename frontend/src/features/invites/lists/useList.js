@@ -44,7 +44,7 @@ export function useList(kind, { draftKey, initial } = {}) {
     companyId: values.companyId ?? undefined,
     endEarlierStays: values.endEarlierStays,
   };
-  const check = useListCheck(kind, { ...options, rows: given });
+  const check = useListCheck(kind, { ...options, rows: given }, file);
   const importing = useListImport(kind);
 
   const rows = (given.length > 0 && check.data?.rows) || NO_ROWS;

@@ -24,6 +24,7 @@ import { OverlapNotice } from '../components/OverlapNotice';
 import { PeriodFields } from '../components/PeriodFields';
 import { PersonFields } from '../components/PersonFields';
 import { RoomPicker } from '../components/RoomPicker';
+import { WeekChips } from '../components/WeekChips';
 import { ADDRESS_REFUSALS, inviteFormInput } from '../inviteForm';
 
 // They come from an address, which anyone can mistype.
@@ -131,6 +132,7 @@ export function InviteScreen({ route, navigation }) {
           <SectionHeader title={t('crew.invite.stay')} />
           <Card>
             <PeriodFields start={form.field('start')} end={form.field('end')} />
+            <WeekChips from={values.start} {...form.field('end')} />
             {canHoldBack && (
               <Checkbox
                 label={t('crew.invite.holdBack')}

@@ -45,10 +45,17 @@ export function DecisionFooter({ decision, name }) {
           <Text variant="caption">{t('moveOut.review.approveEffect')}</Text>
         </Row>
         <Row align="flex-start">
-          <TextField {...note} hideLabel style={{ flex: 1 }} inputStyle={{ minHeight: 54, height: 54 }} />
+          <TextField
+            {...note}
+            hint={undefined}
+            hideLabel
+            style={{ flex: 1 }}
+            inputStyle={{ minHeight: 54, height: 54 }}
+          />
           <Button variant="outline" {...giveBack} />
           <Button {...approve} />
         </Row>
+        <Text variant="caption">{note.hint}</Text>
       </>
     );
   }

@@ -20,6 +20,9 @@ import { WaitingCard } from './WaitingCard';
 
 const WIDEST = 1040;
 
+/** Wider than a column of reading, so that two photos and their remarks fit side by side. */
+export const useReviewColumn = () => ({ ...usePageInsets().column, maxWidth: WIDEST });
+
 function Heading({ moveOut: { stay, status, rounds, leavesAt } }) {
   const { t, format, leaving } = useMoveOutText();
   const isRoomy = useIsRoomy();
@@ -124,7 +127,7 @@ function Review({ moveOut, query, column, onDecided }) {
 /** A contact's or staff member's view of a move-out. It fills its parent, and scrolls above its own footer. */
 export function MoveOutReview({ stayId, onDecided }) {
   const styles = useStyles(makeStyles);
-  const column = { ...usePageInsets().column, maxWidth: WIDEST };
+  const column = useReviewColumn();
   const { query, moveOut } = useMoveOut(stayId);
   if (hasContent(query)) return <Review key={stayId} {...{ moveOut, query, column, onDecided }} />;
   return (

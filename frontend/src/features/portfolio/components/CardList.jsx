@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { PagedList } from '../../../components';
-import { hasContent } from '../../../components/QueryState';
+import { CardGrid } from './CardGrid';
 import { PropertyCard } from './PropertyCard';
 import { RoomCard } from './RoomCard';
 
@@ -9,11 +8,11 @@ export function CardList({ showsRooms, rooms, summary, companyId, header, empty,
   const navigation = useNavigation();
   const openProperty = ({ id }) => navigation.navigate('PortfolioProperty', { propertyId: id, companyId });
   const list = showsRooms
-    ? { query: rooms, renderItem: ({ item }) => <RoomCard key={item.id} room={item} {...roomProps} /> }
+    ? { query: rooms, renderCard: (room) => <RoomCard room={room} {...roomProps} /> }
     : {
         query: summary,
-        items: hasContent(summary) ? summary.data.properties : [],
-        renderItem: ({ item }) => <PropertyCard property={item} onPress={() => openProperty(item)} />,
+        items: summary.data?.properties ?? [],
+        renderCard: (item) => <PropertyCard property={item} onPress={() => openProperty(item)} />,
       };
-  return <PagedList {...list} {...{ header, empty }} gap={10} />;
+  return <CardGrid {...list} {...{ header, empty }} />;
 }

@@ -4,7 +4,7 @@ import { Button, Chip, Dialog, IconButton, Row, useIsWide } from '../../../compo
 import { useText } from '../../../contexts/LanguageContext';
 import { useForm } from '../../../services/useForm';
 import { useToday } from '../../../services/useToday';
-import { PeriodFields } from '../../invites';
+import { PeriodFields, WeekChips } from '../../invites';
 
 function PeriodDialog({ period, onChoose, onClose }) {
   const { t } = useText();
@@ -20,6 +20,7 @@ function PeriodDialog({ period, onChoose, onClose }) {
       }
     >
       <PeriodFields start={form.field('start')} end={form.field('end')} />
+      <WeekChips from={form.values.start} {...form.field('end')} />
     </Dialog>
   );
 }

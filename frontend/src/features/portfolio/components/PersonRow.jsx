@@ -1,7 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { dotted, placeName } from '@tenant-housing/common/text/names';
-import { Avatar, Checkbox, IconButton, ListRow, Pill, Row, Stack, Text } from '../../../components';
+import { View } from 'react-native';
+import {
+  Avatar,
+  Checkbox,
+  IconButton,
+  ListRow,
+  Pill,
+  Row,
+  Stack,
+  Text,
+  useIsWide,
+} from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
+import { TARGET } from '../../../styles/layout';
 import { InviteActions, InvitePill, StayPill } from '../../stays';
 
 const UNDER_THE_NAME = { paddingLeft: 64, paddingRight: 12, paddingBottom: 12 };
@@ -13,9 +25,32 @@ function Standing({ person, stay, today }) {
   return <Pill label={t(`portfolio.people.without.${person.role}`)} />;
 }
 
+/** When wide, the rows line up as a table: room, dates, and then `children`. */
+function Columns({ stays, children }) {
+  const { format } = useText();
+  return (
+    <Row gap={12} style={{ width: '66%' }}>
+      <Stack gap={2} style={{ flex: 7 }}>
+        {stays.map((stay) => (
+          <Row key={stay.id} gap={12}>
+            <Text weight="medium" style={{ flex: 3 }}>
+              {placeName(stay)}
+            </Text>
+            <Text color="secondary" style={{ flex: 4 }}>
+              {format.fullPeriod(stay.start, stay.end)}
+            </Text>
+          </Row>
+        ))}
+      </Stack>
+      <View style={{ flex: 3 }}>{children}</View>
+    </Row>
+  );
+}
+
 export function PersonRow({ person, today, isStaff, selection }) {
   const { t, format } = useText();
   const navigation = useNavigation();
+  const isWide = useIsWide();
   const { name, stays } = person;
   const stay = stays.find(({ end }) => end >= today) ?? stays.at(-1);
   const describe = (each) => `${placeName(each)} · ${format.period(each.start, each.end)}`;
@@ -32,32 +67,38 @@ export function PersonRow({ person, today, isStaff, selection }) {
       />
     ));
   }
+
+  const openAccount = isStaff ? () => navigation.navigate('AdminPerson', { userId: person.id }) : undefined;
+  const standing = <Standing {...{ person, stay, today }} />;
+  const canBook = !stay && person.role === 'resident' && person.inviteState !== 'deactivated';
   return (
     <Stack gap={0}>
       <Row gap={0}>
         <ListRow
           leading={<Avatar name={name} />}
           title={name}
-          subtitle={stays.map(describe).join('\n')}
-          trailing={<Standing {...{ person, stay, today }} />}
+          subtitle={!isWide && stays.map(describe).join('\n')}
+          trailing={isWide ? <Columns stays={stays}>{standing}</Columns> : standing}
           chevron={false}
-          onPress={stay && (() => navigation.navigate('Stay', { stayId: stay.id }))}
+          onPress={stay ? () => navigation.navigate('Stay', { stayId: stay.id }) : openAccount}
           style={{ flex: 1, paddingVertical: 10 }}
         >
           <Text variant="caption">{dotted([person.email, isStaff && person.companyName])}</Text>
         </ListRow>
-        {!stay && person.role === 'resident' && person.inviteState !== 'deactivated' && (
-          <IconButton
-            icon="calendar-plus"
-            label={t('portfolio.people.book', { name })}
-            onPress={() => navigation.navigate('Invite', { name, email: person.email })}
-          />
-        )}
-        {isStaff && (
+        <View style={isWide && { width: TARGET, marginRight: 8 }}>
+          {canBook && (
+            <IconButton
+              icon="calendar-plus"
+              label={t('portfolio.people.book', { name })}
+              onPress={() => navigation.navigate('Invite', { name, email: person.email })}
+            />
+          )}
+        </View>
+        {isStaff && isWide && (
           <IconButton
             icon="account-cog-outline"
             label={`${t('stays.account')}: ${name}`}
-            onPress={() => navigation.navigate('AdminPerson', { userId: person.id })}
+            onPress={openAccount}
           />
         )}
       </Row>

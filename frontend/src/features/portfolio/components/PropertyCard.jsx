@@ -48,7 +48,7 @@ export function PropertyCard({ property, onPress }) {
 }
 
 const makeStyles = ({ radius, tones }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.feature },
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', borderRadius: radius.feature },
   picture: { width: 80, height: 80, borderRadius: radius.control },
   placeholder: { alignItems: 'center', justifyContent: 'center', backgroundColor: tones.green.bg },
   names: { rowGap: 2 },

@@ -36,7 +36,7 @@ function Decision({ decision }) {
   );
 }
 
-function Details({ room, current, next, today, period }) {
+function Details({ room, current, today, period }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   const navigation = useNavigation();
@@ -53,7 +53,8 @@ function Details({ room, current, next, today, period }) {
         <Readiness
           readiness={arrival.readiness}
           name={arrival.userName}
-          title={!current && arrival === next ? t('portfolio.vacantUntilArrival') : arrival.userName}
+          roomId={room.id}
+          title={current ? arrival !== current && arrival.userName : t('portfolio.vacantUntilArrival')}
         />
       )}
       {offered && (
@@ -95,7 +96,7 @@ export function RoomCard({ room, today, period, showsProperty, selection }) {
   ].filter(Boolean);
 
   return (
-    <Card flush>
+    <Card flush style={styles.card}>
       <ListRow
         leading={<RoomLabel label={room.label} />}
         overline={showsProperty && room.propertyName}
@@ -103,7 +104,7 @@ export function RoomCard({ room, today, period, showsProperty, selection }) {
         subtitle={lead ? datesOf(lead) : vacancy}
         trailing={
           lead ? (
-            <StayPill stay={lead} today={today} />
+            <StayPill ofRoom stay={lead} today={today} />
           ) : (
             <Pill {...STAY_LOOKS.vacant} label={t('portfolio.states.vacant')} />
           )
@@ -137,13 +138,14 @@ export function RoomCard({ room, today, period, showsProperty, selection }) {
             />
           ))
       ) : (
-        <Details {...{ room, current, next, today, period }} />
+        <Details {...{ room, current, today, period }} />
       )}
     </Card>
   );
 }
 
 const makeStyles = ({ tones, radius, colors }) => ({
+  card: { flexGrow: 1 },
   head: { paddingVertical: 12 },
   label: {
     minWidth: 44,

@@ -8,14 +8,15 @@ import {
   ChipRow,
   Divider,
   ListRow,
-  PagedList,
   Pill,
   Screen,
+  useIsWide,
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useArrivals } from '../../../services/portfolio';
 import { useToday } from '../../../services/useToday';
 import { isReady, Readiness, SelectChip, useSelectionBar, StayPill, useStaySelection } from '../../stays';
+import { CardGrid } from '../components/CardGrid';
 import { CompanyChip, ExportButton, noMatches, Search } from '../components/Controls';
 import { filtersOf } from '../filters';
 
@@ -37,7 +38,7 @@ function ArrivalCard({ stay, today, selection, onOpen }) {
     );
   }
   return (
-    <Card flush>
+    <Card flush style={{ flexGrow: 1 }}>
       <ListRow
         leading={<Avatar name={userName} />}
         title={userName}
@@ -56,7 +57,7 @@ function ArrivalCard({ stay, today, selection, onOpen }) {
       {needsWork && <Divider />}
       {needsWork && (
         <View style={{ padding: 12 }}>
-          <Readiness readiness={readiness} name={userName} />
+          <Readiness readiness={readiness} name={userName} roomId={stay.roomId} />
         </View>
       )}
     </Card>
@@ -66,6 +67,7 @@ function ArrivalCard({ stay, today, selection, onOpen }) {
 export function ArrivalsScreen({ route, navigation }) {
   const { t } = useText();
   const today = useToday();
+  const isWide = useIsWide();
   const selection = useStaySelection();
   const filters = filtersOf(route);
   const params = { companyId: filters.companyId, propertyId: filters.propertyId, q: filters.q };
@@ -82,14 +84,14 @@ export function ArrivalsScreen({ route, navigation }) {
   return (
     <Screen
       scroll={false}
+      fullWidth={isWide}
       title={t('portfolio.lists.arrivals')}
       subtitle={t('portfolio.tiles.soon', { count: ARRIVALS_AHEAD_DAYS })}
       right={<ExportButton list="arrivals" params={params} />}
       {...selectionBar}
     >
-      <PagedList
+      <CardGrid
         query={query}
-        gap={10}
         empty={filters.q ? noMatches(t, onChange) : nobody}
         header={
           <>
@@ -100,9 +102,8 @@ export function ArrivalsScreen({ route, navigation }) {
             </ChipRow>
           </>
         }
-        renderItem={({ item }) => (
+        renderCard={(item) => (
           <ArrivalCard
-            key={item.id}
             stay={item}
             {...{ today, selection }}
             onOpen={() => navigation.navigate('Stay', { stayId: item.id })}

@@ -1,4 +1,4 @@
-import { Chip, ChipRow, PagedList, Screen } from '../../../components';
+import { Chip, ChipRow, PagedList, Screen, useIsWide } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { usePortfolioPeople } from '../../../services/portfolio';
@@ -14,6 +14,7 @@ export function PeopleScreen({ route, navigation }) {
   const { user } = useSession();
   const isStaff = user.role === 'staff';
   const today = useToday();
+  const isWide = useIsWide();
   const selection = useStaySelection();
   const filters = filtersOf(route);
   const notAccepted = filters.show === 'notAccepted';
@@ -21,13 +22,14 @@ export function PeopleScreen({ route, navigation }) {
   const query = usePortfolioPeople(params);
   const selectionBar = useSelectionBar(
     selection,
-    query.items.flatMap(({ stays }) => stays),
+    query.items.flatMap(({ stays }) => stays).filter(({ end }) => end >= today),
   );
   const onChange = (changed) => navigation.setParams(changed);
 
   return (
     <Screen
       scroll={false}
+      fullWidth={isWide}
       title={t('portfolio.lists.people')}
       subtitle={user.companyName}
       right={<ExportButton list="people" params={params} />}
@@ -35,6 +37,7 @@ export function PeopleScreen({ route, navigation }) {
     >
       <PagedList
         joined
+        fullWidth={isWide}
         query={query}
         items={selection.isOn ? query.items.filter(({ stays }) => stays.length > 0) : undefined}
         empty={noMatches(t, (cleared) => onChange({ ...cleared, companyId: undefined }))}

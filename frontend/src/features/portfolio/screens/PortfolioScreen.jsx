@@ -46,7 +46,7 @@ function PhoneControls({ portfolio, selection, onChange }) {
   );
 }
 
-function WideControls({ portfolio, selection, onChange, crewButton, children }) {
+function WideControls({ portfolio, selection, onChange, crewButton, isPlacingCrew, children }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   const { filters, scope, period, summary, view, firstDay, today } = portfolio;
@@ -65,7 +65,10 @@ function WideControls({ portfolio, selection, onChange, crewButton, children }) 
         <Search label={t('portfolio.search')} {...{ filters, onChange }} style={styles.search} />
         <FreePeriod {...{ period, onChange }} />
         {view === 'timeline' && (
-          <WeekButtons {...{ firstDay, onChange }} todaysWeek={period && firstDayShown({ today })} />
+          <WeekButtons
+            {...{ firstDay, onChange }}
+            todaysWeek={period || isPlacingCrew ? firstDayShown({ today }) : undefined}
+          />
         )}
         <Button icon="account-group" label={t('crew.crew.title')} {...crewButton} />
       </Row>
@@ -94,7 +97,7 @@ export function PortfolioScreen({ route, navigation }) {
   const [proposals, setProposals] = useState([]);
   const panelOpener = useRef(null);
   const isPlacingCrew = wantsPanel && panelFits;
-  const portfolio = usePortfolio(route, { isSelecting: selection.isOn, isPlacingCrew });
+  const portfolio = usePortfolio(route, { isSelecting: selection.isOn, isPlacingCrew, proposals });
   const { view, scope, summary, rooms, today, period, firstDay } = portfolio;
 
   const selectionBar = useSelectionBar(selection, portfolio.selectable);
@@ -115,6 +118,10 @@ export function PortfolioScreen({ route, navigation }) {
     icon: 'office-building-outline',
     title: t('portfolio.empty.noRooms'),
     message: user.role === 'staff' ? t('portfolio.empty.addRooms') : t('portfolio.empty.askOperator'),
+    action: user.role === 'staff' && {
+      label: t('admin.menu.AdminProperties'),
+      onPress: () => navigation.navigate('AdminProperties'),
+    },
   };
   const list = {
     rooms,
@@ -136,7 +143,7 @@ export function PortfolioScreen({ route, navigation }) {
       <Row gap={0} align="stretch" grow>
         <View style={styles.fill}>
           {isWide && (
-            <WideControls {...controls} crewButton={crewButton}>
+            <WideControls {...controls} {...{ crewButton, isPlacingCrew }}>
               {selectionBar.top}
             </WideControls>
           )}

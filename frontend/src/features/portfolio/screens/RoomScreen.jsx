@@ -42,8 +42,9 @@ function Overview({ room, today, isStaff, navigation }) {
         title={current ? occupantName(t, current) : t('portfolio.noOccupant')}
         subtitle={current ? format.period(current.start, current.end) : vacancy}
         overline={isStaff && (room.companyName ?? t('portfolio.noCompany'))}
-        trailing={current ? <StayPill stay={current} today={today} /> : vacant}
-        style={{ paddingHorizontal: 0, paddingVertical: 0 }}
+        trailing={current ? <StayPill ofRoom stay={current} today={today} /> : vacant}
+        onPress={current?.id ? () => navigation.navigate('Stay', { stayId: current.id }) : undefined}
+        style={{ margin: -8, paddingHorizontal: 8, borderRadius: 12 }}
       />
       {current && <Pill {...STAY_LOOKS.vacant} label={vacancy} />}
       <Row wrap>

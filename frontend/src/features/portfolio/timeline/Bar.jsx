@@ -3,7 +3,8 @@ import { Icon, Text, Touchable } from '../../../components';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext';
 import { ROW_HEIGHT } from './scale';
 
-const ROOM_FOR_TEXT = 44;
+const ROOM_FOR_ICON_ALONE = 24;
+const ROOM_FOR_TEXT = { stay: 60, proposal: 60, gap: 44 };
 const ROOM_FOR_ICON = 76;
 const ROOM_FOR_DETAIL = 230;
 
@@ -14,8 +15,9 @@ export function Bar({ place, kind, tone, icon, text, detail, label, ...props }) 
   const { left, width, isCutBefore, isCutAfter } = place;
   const isChecked = props['aria-checked'];
   const [Frame, role] = props.onPress ? [Touchable, props.role] : [View, 'img'];
-  const hasText = width >= ROOM_FOR_TEXT;
-  const hasIcon = !hasText || props.role === 'checkbox' || (kind !== 'gap' && width >= ROOM_FOR_ICON);
+  const hasText = width >= ROOM_FOR_TEXT[kind];
+  const hasIcon =
+    icon && (hasText ? props.role === 'checkbox' || width >= ROOM_FOR_ICON : width >= ROOM_FOR_ICON_ALONE);
   const colours = {
     stay: { backgroundColor: tones[tone].bg, borderColor: isChecked ? tones[tone].fg : tones[tone].border },
     gap: { backgroundColor: tones[tone].bg, borderColor: tones[tone].bg },

@@ -1,11 +1,17 @@
 // What surrounds the timeline's rows: the weeks above, the grid behind and the legend below.
 import { isoWeek } from '@tenant-housing/common/rules/timeline';
 import { StyleSheet, View } from 'react-native';
-import { Pill, Row, Text } from '../../../components';
+import { Icon, Pill, Row, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { STAY_LOOKS } from '../../stays';
 import { LABEL_WIDTH } from './scale';
+
+export const MARKS = {
+  report: { name: 'wrench-outline', tone: 'red' },
+  decision: { name: 'clipboard-check-outline', tone: 'amber' },
+  notReady: { name: 'alert-circle-outline', tone: 'blue' },
+};
 
 const spanOf = ({ left, width }) => ({ left, width });
 
@@ -51,11 +57,23 @@ export function Legend({ hasProposals, children }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   const states = ['occupied', 'leaving', 'arriving', ...(hasProposals ? ['proposed'] : []), 'vacant'];
+  const marks = {
+    notReady: t('portfolio.arrivals.isNotReady'),
+    report: t('portfolio.columns.openReports'),
+    decision: t('inbox.sections.decisions'),
+  };
   return (
     <Row wrap style={styles.legend}>
       {states.map((state) => (
         <Pill key={state} {...STAY_LOOKS[state]} label={t(`portfolio.states.${state}`)} />
       ))}
+      {!hasProposals &&
+        Object.entries(marks).map(([mark, meaning]) => (
+          <Row key={mark} gap={4}>
+            <Icon {...MARKS[mark]} size={15} />
+            <Text variant="caption">{meaning}</Text>
+          </Row>
+        ))}
       <Text variant="caption" role="status" style={styles.remark}>
         {children}
       </Text>

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { addDays, daysBetween } from '@tenant-housing/common/rules/dates';
-import { freePeriods } from '@tenant-housing/common/rules/timeline';
+import { daysBetween } from '@tenant-housing/common/rules/dates';
 import { nameOfRoom } from '@tenant-housing/common/text/names';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -9,16 +8,13 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { canSelect, isReady, occupantName, STAY_LOOKS, stayState } from '../../stays';
 import { Bar } from './Bar';
+import { barsOf, isPressable } from './bars';
+import { MARKS } from './Frame';
 import { LABEL_WIDTH, ROW_HEIGHT } from './scale';
 
-const SMALLEST_GAP = 24;
 const ROOM_FOR_GAP_LENGTH = 104;
-
-/** A stay that closed early gave its remaining days back. */
-function daysHeld(stay) {
-  const lastDay = stay.closedOn && addDays(stay.closedOn, -1);
-  return lastDay && lastDay < stay.end ? { start: stay.start, end: lastDay } : stay;
-}
+// Beyond this, a date says more than a number of days.
+const MOST_DAYS_COUNTED = 60;
 
 function StayBar({ stay, place, roomName, today, selection }) {
   const { t, format } = useText();
@@ -35,7 +31,7 @@ function StayBar({ stay, place, roomName, today, selection }) {
   const bar = { ...STAY_LOOKS[state], place, kind: 'stay', text: name, detail: dates };
   const label = words.filter(Boolean).join(', ');
 
-  if (selection.isOn && canSelect(stay)) {
+  if (selection.isOn && canSelect(stay) && isPressable(place)) {
     const isChecked = selection.has(stay.id);
     return (
       <Bar
@@ -53,10 +49,18 @@ function StayBar({ stay, place, roomName, today, selection }) {
     <Bar
       {...bar}
       label={label}
-      icon={isLate ? 'alert-circle-outline' : bar.icon}
-      onPress={stay.id && !selection.isOn ? open : undefined}
+      icon={isLate ? MARKS.notReady.name : bar.icon}
+      onPress={stay.id && !selection.isOn && isPressable(place) ? open : undefined}
     />
   );
+}
+
+function lengthOf({ start, end }, { t, format }) {
+  if (!end) return t('portfolio.free.from', { date: format.day(start) });
+  const count = daysBetween(start, end) + 1;
+  return count > MOST_DAYS_COUNTED
+    ? t('portfolio.free.until', { date: format.date(end) })
+    : t('portfolio.free.days', { count });
 }
 
 function GapBar({ gap, place, room, roomName, period, scale, selection }) {
@@ -67,20 +71,16 @@ function GapBar({ gap, place, room, roomName, period, scale, selection }) {
   const dates = holdsPeriod
     ? period
     : { ...gap, ...(!gap.end && place.isCutBefore && { start: scale.start }) };
-  const length = gap.end
-    ? t('portfolio.free.days', { count: daysBetween(gap.start, gap.end) + 1 })
-    : t('portfolio.free.from', { date: format.day(gap.start) });
-  const text = place.width < ROOM_FOR_GAP_LENGTH ? t('portfolio.free.short') : length;
+  const text = place.width < ROOM_FOR_GAP_LENGTH ? t('portfolio.free.short') : lengthOf(gap, { t, format });
   const days = `${format.day(dates.start)} – ${dates.end ? format.day(dates.end) : '…'}`;
   const invite = () => navigation.navigate('Invite', { roomId: room.id, ...dates });
+  const bar = { place, text, kind: 'gap', tone: 'purple' };
+  if (selection.isOn || !isPressable(place)) return <Bar {...bar} label={`${text}: ${roomName}, ${days}`} />;
   return (
     <Bar
-      {...{ place, text }}
-      kind="gap"
-      tone="purple"
-      icon="plus"
+      {...bar}
       label={`${text}: ${t('portfolio.inviteTo', { room: roomName })}, ${days}`}
-      onPress={selection.isOn ? undefined : invite}
+      onPress={invite}
     />
   );
 }
@@ -91,17 +91,7 @@ function ProposalBar({ proposal: { name }, place, roomName }) {
   return <Bar {...STAY_LOOKS.proposed} kind="proposal" text={name} detail={proposed} {...{ place, label }} />;
 }
 
-/** The room's stays, proposals and free gaps in order of date, which is also the keyboard's order. */
-function barsOf(room, proposals, { scale, today }) {
-  const taken = [...room.stays.filter(({ status }) => status !== 'closed'), ...proposals];
-  return [
-    ...room.stays.map((stay) => ({ Kind: StayBar, stay, place: scale.place(daysHeld(stay)) })),
-    ...freePeriods(taken, today).map((gap) => ({ Kind: GapBar, gap, place: scale.place(gap) })),
-    ...proposals.map((proposal) => ({ Kind: ProposalBar, proposal, place: scale.place(proposal) })),
-  ]
-    .filter(({ place, gap }) => place?.width > (gap ? SMALLEST_GAP : 1))
-    .sort((one, other) => one.place.left - other.place.left);
-}
+const kindOf = ({ stay, gap }) => (stay ? StayBar : gap ? GapBar : ProposalBar);
 
 export const RoomRow = memo(function RoomRow({ room, proposals, ...shared }) {
   const styles = useStyles(makeStyles);
@@ -124,12 +114,13 @@ export const RoomRow = memo(function RoomRow({ room, proposals, ...shared }) {
         <Text variant="rowTitle" numberOfLines={1}>
           {room.label}
         </Text>
-        {room.openReports > 0 && <Icon name="wrench-outline" size={15} tone="red" />}
-        {room.decisions.length > 0 && <Icon name="clipboard-check-outline" size={15} tone="amber" />}
+        {room.openReports > 0 && <Icon {...MARKS.report} size={15} />}
+        {room.decisions.length > 0 && <Icon {...MARKS.decision} size={15} />}
       </Touchable>
-      {barsOf(room, own, shared).map(({ Kind, ...bar }, index) => (
-        <Kind key={index} {...{ room, roomName }} {...shared} {...bar} />
-      ))}
+      {barsOf(room.stays, own, shared).map((bar, index) => {
+        const Kind = kindOf(bar);
+        return <Kind key={index} {...{ room, roomName }} {...shared} {...bar} />;
+      })}
     </View>
   );
 });

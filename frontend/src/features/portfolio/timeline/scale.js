@@ -4,7 +4,8 @@ import { mondayOf } from '@tenant-housing/common/rules/timeline';
 export const ROW_HEIGHT = 44;
 export const LABEL_WIDTH = 104;
 
-const LEAST_WEEK_WIDTH = 88;
+// Three days are then wide enough to press.
+const LEAST_WEEK_WIDTH = 103;
 
 /** The week asked for, or else the one before what matters: a period searched for, or today. */
 export function firstDayShown({ week, period, today }) {
@@ -28,5 +29,11 @@ export function createScale(start, width) {
     return { left, width: xOf(isCutAfter ? end : period.end) + dayWidth - left, isCutBefore, isCutAfter };
   }
 
-  return { start, mondays: Array.from({ length: weeks }, (_, week) => addDays(start, 7 * week)), xOf, place };
+  return {
+    start,
+    width,
+    mondays: Array.from({ length: weeks }, (_, week) => addDays(start, 7 * week)),
+    xOf,
+    place,
+  };
 }

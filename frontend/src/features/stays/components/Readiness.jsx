@@ -1,44 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
 import { READINESS_CHECKS } from '@tenant-housing/common/rules/stays';
-import { Icon, Row, Stack, Text } from '../../../components';
+import { Button, Icon, Row, Stack, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
+import { useSession } from '../../../contexts/SessionContext';
+import { isReady } from '../looks';
 import { InviteActions } from './InviteState';
+
+const Done = ({ children }) => (
+  <Row gap={6}>
+    <Icon name="check-circle" size={18} color="link" />
+    <Text variant="secondary">{children}</Text>
+  </Row>
+);
 
 function Check({ check, readiness }) {
   const { t } = useText();
-  const isDone = readiness[check];
+  if (readiness[check]) return <Done>{t(`portfolio.columns.${check}`)}</Done>;
   const isInvite = check === 'inviteAccepted';
-  const problemTone = isInvite && readiness.inviteState === 'mail_failed' ? 'red' : 'amber';
-  const problem = isInvite ? t(`stays.invite.${readiness.inviteState}`) : t(`stays.notReady.${check}`);
+  const tone = isInvite && readiness.inviteState === 'mail_failed' ? 'red' : 'amber';
   return (
     <Row gap={6}>
-      {isDone ? (
-        <Icon name="check-circle" size={18} color="link" />
-      ) : (
-        <Icon name="alert-circle" size={18} tone={problemTone} />
-      )}
-      <Text variant="secondary" {...(!isDone && { weight: 'semibold', tone: problemTone })}>
-        {isDone ? t(`portfolio.columns.${check}`) : problem}
+      <Icon name="alert-circle" size={18} tone={tone} />
+      <Text variant="secondary" weight="semibold" tone={tone}>
+        {isInvite ? t(`stays.invite.${readiness.inviteState}`) : t(`stays.notReady.${check}`)}
       </Text>
     </Row>
   );
 }
 
-/** The four things that make an arrival go well, and what can be done about the invite. */
-export function Readiness({ readiness, name, title }) {
+/** The four things that make an arrival go well, and what this reader can do about them. */
+export function Readiness({ readiness, name, roomId, title }) {
   const { t } = useText();
+  const navigation = useNavigation();
+  const isStaff = useSession().user.role === 'staff';
   const done = READINESS_CHECKS.filter((check) => readiness[check]).length;
   return (
     <Stack gap={6}>
       <Row justify="space-between" wrap>
         <Text variant="secondary" weight="semibold" color="text">
-          {title ?? t('stays.beforeArrival')}
+          {title || t('stays.beforeArrival')}
         </Text>
         <Text variant="secondary">{t('stays.readyCount', { done, total: READINESS_CHECKS.length })}</Text>
       </Row>
-      {READINESS_CHECKS.map((check) => (
-        <Check key={check} check={check} readiness={readiness} />
-      ))}
+      {isReady(readiness) ? (
+        <Done>{t('stays.allReady')}</Done>
+      ) : (
+        READINESS_CHECKS.map((check) => <Check key={check} check={check} readiness={readiness} />)
+      )}
       <InviteActions invite={readiness} name={name} style={{ marginTop: 4 }} />
+      {isStaff && !readiness.photosTaken && (
+        <Button
+          variant="outline"
+          icon="camera-outline"
+          label={t('portfolio.room.links.ReferenceCapture')}
+          onPress={() => navigation.navigate('ReferenceCapture', { roomId })}
+        />
+      )}
     </Stack>
   );
 }

@@ -7,7 +7,7 @@ import { MoveDialog } from '../dialogs/MoveDialog';
 import { NoteDialog } from '../dialogs/NoteDialog';
 import { ReplaceDialog } from '../dialogs/ReplaceDialog';
 
-function actionsFor({ userId, status, end }, { isStaff, today }) {
+function actionsFor({ userId, status, end, note }, { isStaff, today }) {
   const isUpcoming = status === 'upcoming';
   return [
     { name: 'dates', icon: 'calendar-edit', tone: 'blue', Form: DatesDialog },
@@ -15,7 +15,7 @@ function actionsFor({ userId, status, end }, { isStaff, today }) {
     userId &&
       isUpcoming && { name: 'replace', icon: 'account-switch-outline', tone: 'purple', Form: ReplaceDialog },
     userId && !isUpcoming && { name: 'left', icon: 'logout', tone: 'amber', Form: DepartureDialog },
-    { name: 'note', icon: 'note-text-outline', tone: 'neutral', Form: NoteDialog },
+    { name: note ? 'note' : 'addNote', icon: 'note-text-outline', tone: 'neutral', Form: NoteDialog },
     isUpcoming && { name: 'cancel', icon: 'calendar-remove', tone: 'red', Form: CancelDialog },
     isStaff && !isUpcoming && { name: 'close', icon: 'lock-outline', tone: 'red', Form: CloseDialog },
   ].filter(Boolean);

@@ -4,7 +4,8 @@ import { Pill } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { STAY_LOOKS, stayState } from '../looks';
 
-export function StayPill({ stay, today }) {
+/** How a stay stands, as said of its resident or, with `ofRoom`, of its room. */
+export function StayPill({ stay, today, ofRoom }) {
   const { t } = useText();
   const state = stayState(stay, today);
   if (stay.closeReason === 'cancelled')
@@ -13,8 +14,9 @@ export function StayPill({ stay, today }) {
     return <Pill icon="clipboard-check-outline" tone="amber" label={t('status.moving_out')} />;
   }
   if (state === 'occupied' && stay.start === today) {
-    return <Pill {...STAY_LOOKS.arriving} label={t('portfolio.timeline.today')} />;
+    return <Pill {...STAY_LOOKS.arriving} label={t('stays.arrivesToday')} />;
   }
+  if (state === 'occupied' && !ofRoom) return <Pill {...STAY_LOOKS.occupied} label={t('stays.staying')} />;
   const label =
     state === 'arriving'
       ? t('stays.inDays', { count: daysBetween(today, stay.start) })

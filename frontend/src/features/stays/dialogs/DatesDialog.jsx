@@ -1,11 +1,9 @@
-import { addDays } from '@tenant-housing/common/rules/dates';
 import { periodInput } from '@tenant-housing/common/rules/inputs/stays';
-import { USUAL_WEEKS } from '@tenant-housing/common/rules/stays';
-import { Chip, FormDialog, Row, submitAndClose, Text } from '../../../components';
+import { FormDialog, submitAndClose, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useChangeDates } from '../../../services/stays';
 import { useForm } from '../../../services/useForm';
-import { OverlapNotice, PeriodFields } from '../../invites';
+import { OverlapNotice, PeriodFields, WeekChips } from '../../invites';
 
 export function DatesDialog({ title, stay, onClose }) {
   const { t } = useText();
@@ -16,20 +14,7 @@ export function DatesDialog({ title, stay, onClose }) {
   return (
     <FormDialog title={title} explainsError={isOverlap} {...submission}>
       <PeriodFields start={form.field('start')} end={form.field('end')} />
-      <Row wrap style={{ rowGap: 0 }}>
-        {USUAL_WEEKS.map((count) => {
-          const end = addDays(stay.end, 7 * count);
-          const label = `+ ${t('stays.weeks', { count })}`;
-          return (
-            <Chip
-              key={count}
-              label={label}
-              selected={form.values.end === end}
-              onPress={() => form.set({ end })}
-            />
-          );
-        })}
-      </Row>
+      <WeekChips after={stay.end} {...form.field('end')} />
       {Boolean(stay.userId) && (
         <Text variant="secondary">{t('stays.dates.hint', { name: stay.userName })}</Text>
       )}

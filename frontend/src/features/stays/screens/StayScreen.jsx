@@ -33,15 +33,20 @@ function Overview({ stay, today }) {
   const isUnderWay = stay.status !== 'closed' && start <= today && today <= end;
   return (
     <Card>
-      <ListRow
-        leading={
-          userName ? <Avatar name={userName} size={48} /> : <RoundIcon icon="lock-outline" tone="neutral" />
-        }
-        title={userName ?? t('portfolio.states.blocked')}
-        subtitle={person?.email}
-        trailing={<StayPill stay={stay} today={today} />}
-        style={{ paddingHorizontal: 0, paddingVertical: 0 }}
-      />
+      <Row gap={12} wrap>
+        {userName ? <Avatar name={userName} size={48} /> : <RoundIcon icon="lock-outline" tone="neutral" />}
+        <Stack gap={2} needs={180}>
+          <Row justify="space-between" wrap style={{ rowGap: 2 }}>
+            <Text variant="section">{userName ?? t('portfolio.states.blocked')}</Text>
+            <StayPill stay={stay} today={today} />
+          </Row>
+          {person && (
+            <Text variant="secondary" selectable>
+              {person.email}
+            </Text>
+          )}
+        </Stack>
+      </Row>
       <Stack gap={6}>
         <Row justify="space-between" wrap>
           <Text variant="section">{format.fullPeriod(start, end)}</Text>
@@ -55,8 +60,8 @@ function Overview({ stay, today }) {
       </Stack>
       {Boolean(stay.note) && <Banner tone="neutral" icon="note-text-outline" message={stay.note} />}
       {readiness && <Divider />}
-      {readiness && <Readiness readiness={readiness} name={userName} />}
-      {!readiness && person && person.inviteState !== 'accepted' && (
+      {readiness && <Readiness readiness={readiness} name={userName} roomId={stay.roomId} />}
+      {!readiness && stay.status !== 'closed' && person && person.inviteState !== 'accepted' && (
         <>
           <Divider />
           <InvitePill state={person.inviteState} />

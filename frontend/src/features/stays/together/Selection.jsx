@@ -2,6 +2,7 @@ import { MOST_STAYS_TOGETHER } from '@tenant-housing/common/rules/inputs/stays';
 import { useMemo, useState } from 'react';
 import { Button, Chip, Row, Text, useIsWide } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
+import { useRoomForText } from '../../../styles/layout';
 import { TogetherDialog } from './TogetherDialog';
 
 /** The stays picked to be changed together. `ids` is null until picking starts. */
@@ -34,23 +35,30 @@ export function SelectChip({ selection }) {
 function SelectionBar({ selection, shown }) {
   const { t } = useText();
   const [isChanging, setChanging] = useState(false);
+  const isWide = useIsWide();
+  const roomForSummary = useRoomForText(300);
   const count = selection.ids.length;
   const isTooMany = count > MOST_STAYS_TOGETHER;
+  const withShown = [...new Set([...selection.ids, ...shown.map(({ id }) => id)])];
+  const hasAll = count > 0 && count === withShown.length;
   const summary = count === 0 ? t('stays.select.hint') : t('stays.select.count', { count });
 
   return (
-    <Row wrap justify="flex-end">
-      <Text role="status" weight="semibold" tone={isTooMany ? 'red' : undefined} style={{ flexGrow: 1 }}>
-        {isTooMany ? t('stays.select.tooMany', { most: MOST_STAYS_TOGETHER }) : summary}
-      </Text>
-      <Button
-        variant="text"
-        label={t('stays.select.all', { total: shown.length })}
-        onPress={() => selection.set([...new Set([...selection.ids, ...shown.map(({ id }) => id)])])}
-      />
-      <Row wrap justify="flex-end" style={{ flexShrink: 1 }}>
-        <Button variant="outline" label={t('ui.cancel')} onPress={() => selection.set(null)} />
+    <Row wrap style={{ rowGap: 4 }}>
+      <Row wrap justify="space-between" style={roomForSummary}>
+        <Text role="status" weight="semibold" tone={isTooMany ? 'red' : undefined}>
+          {isTooMany ? t('stays.select.tooMany', { most: MOST_STAYS_TOGETHER }) : summary}
+        </Text>
         <Button
+          variant="text"
+          label={hasAll ? t('stays.select.none') : t('stays.select.all', { total: shown.length })}
+          onPress={() => selection.set(hasAll ? [] : withShown)}
+        />
+      </Row>
+      <Row wrap style={!isWide && { width: '100%' }}>
+        <Button grow={!isWide} variant="outline" label={t('ui.cancel')} onPress={() => selection.set(null)} />
+        <Button
+          grow={!isWide}
           icon="calendar-edit"
           label={t('stays.together.title')}
           disabled={count === 0 || isTooMany}

@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+import { EmptyState } from '../../../components';
+import { useText } from '../../../contexts/LanguageContext';
+import { useInboxDecisions } from '../../../services/inbox';
+
+/** The pane beside the list until an item is chosen. Opening one by itself would mark it as read. */
+export function NothingChosen({ filters, onOpen }) {
+  const { t } = useText();
+  const [first] = useInboxDecisions(filters).items;
+  return (
+    <View style={{ flex: 1, justifyContent: 'center' }}>
+      <EmptyState
+        icon="inbox-outline"
+        title={t('inbox.chooseTitle')}
+        message={t('inbox.chooseMessage')}
+        action={first && { label: t('inbox.firstDecision'), onPress: () => onOpen(first.id) }}
+      />
+    </View>
+  );
+}
