@@ -53,18 +53,24 @@ test('from an empty database to a resident’s door code, with real mail', async
     ['invite-staff', 'sanne@example.com', '--name', 'Sanne Berg'],
     environment,
   );
-  const staff = await browser.visit('/more', LAPTOP);
+  const staff = await browser.visit('/', LAPTOP);
   await signInOn(staff, 'sanne@example.com', output.match(/\d{6}/)[0]);
 
-  await row(staff, 'Companies').click();
+  await row(staff, 'Choose a checklist').click();
+  await button(staff, 'Use the built-in template').click();
+  await button(staff, 'Apply to rooms').waitFor();
+  await button(staff, 'Back').click();
+  await button(staff, /^Choose a checklist.*Done/).waitFor();
+
+  await row(staff, 'Invite a company’s contact').click();
   await addRecord(staff, 'Add company', { Name: 'Nordvind' });
-  await row(staff, 'Nordvind').click();
   await button(staff, 'Invite a contact').click();
   await invite(staff, 'Mette Lund', 'mette@example.com');
 
-  await staff.goto('/app/more');
-  await button(staff, 'Begin').click();
+  await button(staff, 'Today').click();
+  await row(staff, 'Add your rooms').click();
   await addRecord(staff, 'Add property', { Name: 'Havnehuset', City: 'Esbjerg' });
+  await staff.getByRole('heading', { name: 'Havnehuset' }).waitFor();
   await row(staff, 'Import rooms from a spreadsheet').click();
   const chooser = staff.waitForEvent('filechooser');
   await button(staff, 'Choose a CSV or Excel file').click();

@@ -69,3 +69,20 @@ test('door codes are on everyone’s Today until assigned, next arrival first, a
   const groupFor = async (worker) => (await jobsOf(worker)).find(({ id }) => id === soon.id)?.group;
   assert.deepEqual([await groupFor(staff), await groupFor(colleague)], ['mine', undefined]);
 });
+
+test('the first steps of an installation are ticked off as they are taken', async (t) => {
+  const { staff, addCrew } = await serverFor(t);
+  const left = async () =>
+    Object.entries((await staff.get('/setup')).taken).flatMap(([step, isTaken]) => (isTaken ? [] : step));
+  assert.deepEqual(await left(), ['template', 'rooms', 'facts', 'document', 'contact', 'resident']);
+
+  await addCrew();
+  const { propertyId } = await staff.get('/setup');
+  await staff.patch(`/properties/${propertyId}/facts`, { address: '', wifiName: 'Havn' });
+  assert.deepEqual(await left(), ['template', 'facts', 'document']);
+
+  await staff.post('/checklist-templates/furnished-room');
+  await staff.patch(`/properties/${propertyId}/facts`, { address: 'Havnegade 1' });
+  await staff.post('/documents', { propertyId, title: 'Rules', language: 'en', bodyMarkdown: 'Be kind' });
+  assert.deepEqual(await left(), []);
+});

@@ -9,8 +9,8 @@ jest.mock('expo-camera', () => require('./support/camera'));
 
 beforeEach(() => Object.assign(camera, { isAllowed: true, isBroken: false }));
 
-async function roomWith(labels) {
-  const room = await server.addRoom();
+async function roomWith(labels, place = {}) {
+  const room = await server.addRoom(place);
   for (const label of labels)
     await server.staff.post(`/rooms/${room.id}/checklist-items`, { area: 'Kitchen', label });
   return room;
@@ -28,17 +28,53 @@ async function shoot() {
 test('staff go from the coverage list through a room, item after item, in flight mode', async () => {
   const room = await roomWith(['Oven', 'Sink', 'Hob']);
   await openApp(server.staff, '/reference');
-  await press(new RegExp(`Room ${room.label}`));
+  await press(new RegExp(` ${room.label}`));
   await press('Take 3 photos');
   network.isDown = true;
 
   await shoot();
   await screen.findByText('Kitchen · 2 of 3');
+  await screen.findByText('Then: Hob');
   await press('Skip');
   await shoot();
 
   await screen.findByText('2 of 3 photographed');
   await screen.findByText('Waiting to send: 2');
+});
+
+test('Today leads to a room that is due, whose photo is checked and retaken before the next in that building', async () => {
+  const { id: propertyId } = await server.addProperty({ name: 'Zinkhuset' });
+  const room = await roomWith(['Oven'], { propertyId, label: '1' });
+  await roomWith(['Sink'], { propertyId, label: '2' });
+  const stay = { roomId: room.id, start: await server.day(2), end: await server.day(9) };
+  await server.staff.post('/invites', { name: 'Ion Pop', email: 'ion@example.com', language: 'ro', ...stay });
+  await openApp(server.staff, '/today');
+  await press(/Zinkhuset 1/);
+  await press('Take 1 photo');
+  await shoot();
+  await screen.findByText('Every item has its photo');
+
+  await press(/Oven/);
+  await press('Retake this photo');
+  await screen.findByText('Kitchen · 1 of 1');
+  await shoot();
+  await press('Next: Zinkhuset 2');
+  await screen.findByRole('button', { name: /Sink/ });
+});
+
+test('a room takes the built-in template where there is no other, and Templates tells of the rooms left', async () => {
+  const room = await server.addRoom();
+  await server.addRoom();
+  await openApp(server.staff, `/rooms/${room.id}/checklist`);
+  fireEvent.press(await screen.findByRole('button', { name: 'Use a template', disabled: false }));
+  await press('Use the built-in template');
+  await press(/Oven/);
+  await screen.findByRole('button', { name: 'Retire this item' });
+
+  await openApp(null, '/templates');
+  await screen.findByText('1 room has no checklist.');
+  await press(/Furnished room/);
+  await screen.findByRole('button', { name: 'Move Oven up' });
 });
 
 test("when the live view fails, the shutter opens the phone's own camera", async () => {
@@ -64,18 +100,6 @@ test('a denied camera offers the settings and the library', async () => {
 
   expect(openSettings).toHaveBeenCalled();
   await waitFor(async () => expect(await photosIn(room)).toEqual([true]));
-});
-
-test('staff choose the built-in template, and find it in the editor and in a new room', async () => {
-  await openApp(server.staff, '/templates');
-  await press('Use the built-in template');
-  await press(/Furnished room/);
-  await screen.findByRole('button', { name: 'Move Oven up' });
-
-  const room = await server.addRoom();
-  await openApp(null, `/rooms/${room.id}/checklist`);
-  await press(/Oven/);
-  await screen.findByRole('button', { name: 'Retire this item' });
 });
 
 test("a screen reader moves the comparison's divider", async () => {

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import Svg from 'react-native-svg';
 import sharp from 'sharp';
+import { usualPeriods } from '../src/features/today/periods';
 import { signOut } from '../src/services/account';
 import { hurryOutbox } from '../src/services/outbox';
 import { network, openApp, press, restartApp, server } from './support/app';
@@ -82,6 +83,16 @@ test('a half-written message outlives a restart, and staff read it once it is se
   await press(/Ion Popescu/);
   await screen.findByLabelText('Message');
   await waitFor(async () => expect(await server.staff.get('/messages/unread')).toEqual({ count: 0 }));
+});
+
+test('the usual periods are whole weeks from Monday and whole months, also over New Year and a leap day', () => {
+  expect(usualPeriods('2027-01-03')).toEqual({
+    thisWeek: { from: '2026-12-28', to: '2027-01-03' },
+    lastWeek: { from: '2026-12-21', to: '2026-12-27' },
+    thisMonth: { from: '2027-01-01', to: '2027-01-31' },
+    lastMonth: { from: '2026-12-01', to: '2026-12-31' },
+  });
+  expect(usualPeriods('2028-03-31').lastMonth).toEqual({ from: '2028-02-01', to: '2028-02-29' });
 });
 
 test('Today shows one’s job, and the clock follows taps made offline', async () => {

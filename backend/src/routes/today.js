@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { read } from '../http/endpoints.js';
+import { describeSetup } from '../services/setup.js';
 import { JOB_GROUPS, listJobs } from '../services/today.js';
 import { caseRowReply } from './replies/cases.js';
-import { listOf, maybeText, pageQuery } from './replies/parts.js';
+import { flag, listOf, maybeText, pageQuery } from './replies/parts.js';
 
 export default [
   read('GET /today', {
@@ -12,5 +13,21 @@ export default [
     query: pageQuery,
     reply: listOf(caseRowReply.extend({ group: z.enum(JOB_GROUPS), nextArrival: maybeText })),
     load: listJobs,
+  }),
+  read('GET /setup', {
+    summary: 'Which of a new installation’s first steps have been taken',
+    roles: ['staff'],
+    reply: z.object({
+      taken: z.object({
+        template: flag,
+        rooms: flag,
+        facts: flag,
+        document: flag,
+        contact: flag,
+        resident: flag,
+      }),
+      propertyId: maybeText,
+    }),
+    load: describeSetup,
   }),
 ];

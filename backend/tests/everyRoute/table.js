@@ -78,7 +78,7 @@ const ROWS = [
   ['PUT /cases/{id}/assignee', STAFF, defect(({ staff }) => ({ assigneeId: staff.id }))],
   ...plain(MANAGERS, 'GET /inbox', 'GET /inbox/counts', 'GET /inbox/unread', 'GET /inbox/export.csv'),
   ['GET /inbox', MANAGERS, () => ({ query: { q: 'wrona' } })],
-  ...plain(STAFF, 'GET /assignees', 'GET /today'),
+  ...plain(STAFF, 'GET /assignees', 'GET /today', 'GET /setup'),
 
   ['POST /messages', OWNER_AND_STAFF, sending(({ owner }) => ({ text: 'Hello', threadUserId: owner.id }))],
   ['GET /messages/unread', RESIDENTS_AND_STAFF],

@@ -12,13 +12,14 @@ const keyById = (item) => item.id;
 /**
  * The rows of a `usePagedList` query, in a `<Screen scroll={false}>`.
  * `items` replaces those rows, to add headings or entries that still wait in the outbox.
- * `joined` draws them as one card. Other props go to `LongList`.
+ * `joined` draws them as one card, and `after` follows the last of them. Other props go to `LongList`.
  */
 export function PagedList({
   query,
   items,
   renderItem,
   header,
+  after,
   empty,
   skeleton,
   joined,
@@ -66,6 +67,7 @@ export function PagedList({
           {!isLoaded && <QueryPlaceholder query={query} skeleton={skeleton} />}
           {isLoaded && rows.length === 0 && !query.hasNextPage && <EmptyState {...empty} />}
           <LoadMore query={query} />
+          {isLoaded && !query.hasNextPage && after}
         </View>
       }
       {...props}

@@ -35,9 +35,10 @@ const reachingTabs = (tabs) => (router) => ({
 });
 
 function Shell({ routes, state, navigation, children }) {
-  const shortcut = state.routes.find((route) => routes.shortcuts.some(({ name }) => name === route.name));
+  const isShortcut = (name) => routes.shortcuts.some((shortcut) => shortcut.name === name);
+  const shortcut = state.routes.findLast(({ name }) => isShortcut(name));
   const current = shortcut?.name ?? getFocusedRouteNameFromRoute(state.routes[0]) ?? routes.tabs[0].name;
-  const open = (name) => navigation.navigate(name, undefined, name === shortcut?.name ? BACK_TO_IT : {});
+  const open = (name) => navigation.navigate(name, undefined, isShortcut(name) ? BACK_TO_IT : {});
   return (
     <View style={styles.shell}>
       {useIsWide() && <Sidebar {...routes} current={current} onOpen={open} />}

@@ -3,6 +3,7 @@ const tab = (name, icon, activeIcon) => ({ name, icon, activeIcon });
 
 const inbox = tab('Inbox', 'inbox-full-outline', 'inbox-full');
 const portfolio = tab('Portfolio', 'office-building-outline', 'office-building');
+const people = tab('People', 'account-group-outline', 'account-group');
 const settings = tab('Settings', 'cog-outline', 'cog');
 
 export const MENUS = {
@@ -16,7 +17,7 @@ export const MENUS = {
     action: { name: 'ReportDefect', icon: 'camera' },
   },
   company: {
-    tabs: [portfolio, inbox, tab('People', 'account-group-outline', 'account-group'), settings],
+    tabs: [portfolio, inbox, people, settings],
     action: { name: 'Invite', icon: 'plus' },
   },
   staff: {
@@ -27,7 +28,7 @@ export const MENUS = {
       tab('More', 'dots-horizontal-circle-outline', 'dots-horizontal-circle'),
     ],
     // The sidebar has room for what a phone keeps under More.
-    shortcuts: [portfolio],
+    shortcuts: [portfolio, people, tab('ReferenceCoverage', 'camera-outline', 'camera')],
     action: { name: 'Clock', icon: 'timer-outline' },
   },
 };

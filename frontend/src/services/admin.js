@@ -22,4 +22,6 @@ export const useIssueCode = (userId) => useWrite(() => ({ url: `/users/${userId}
 export const useErasePerson = (userId) => useWrite(() => ({ url: `/users/${userId}/erase` }));
 
 export const useFailedMails = () => usePagedList('/failed-mails', {}, { ...notKept, refetchInterval: 5000 });
+export const useHasFailedMail = () =>
+  useResource('/failed-mails', { limit: 1 }, notKept).data?.items.length > 0;
 export const useRetryMail = (id) => useWrite(() => ({ url: `/failed-mails/${id}/retry` }));

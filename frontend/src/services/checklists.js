@@ -49,6 +49,9 @@ export const useReorderItems = (roomId) =>
 
 export const useCoverage = (filters) => usePagedList('/reference-coverage', filters);
 
+/** The first page of the rooms that lack something, next arrival first. */
+export const useRoomsInNeed = () => useCoverage({ need: 'any' }).items;
+
 export const useCoverageFilters = (filters) =>
   useResource('/reference-coverage/filters', filters, { placeholderData: keepPreviousData });
 

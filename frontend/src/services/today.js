@@ -1,3 +1,18 @@
+import { useDraft } from './useDraft';
 import { usePagedList } from './usePagedList';
+import { useResource } from './useResource';
 
 export const useJobs = () => usePagedList('/today');
+
+const isComplete = (setup) => Boolean(setup) && Object.values(setup.taken).every(Boolean);
+
+/** The `setup` while it has steps left and is not hidden. After that it is not asked for again. */
+export function useSetup() {
+  const [isHidden, setHidden] = useDraft('setupHidden', false);
+  const { data } = useResource(
+    '/setup',
+    {},
+    { enabled: ({ state }) => !isHidden && !isComplete(state.data) },
+  );
+  return { setup: isHidden || isComplete(data) ? undefined : data, hide: () => setHidden(true) };
+}

@@ -3,12 +3,17 @@ import { ListRow } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 
 /** A row that opens `dialog`, with the other props. */
-export function EditRow({ dialog: RecordDialog, ...record }) {
+export function EditRow({ dialog: RecordDialog, subtitle, ...record }) {
   const { t } = useText();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <ListRow icon="pencil-outline" title={t('admin.edit')} onPress={() => setOpen(true)} />
+      <ListRow
+        icon="pencil-outline"
+        title={t('admin.edit')}
+        subtitle={subtitle}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && <RecordDialog {...record} onClose={() => setOpen(false)} />}
     </>
   );

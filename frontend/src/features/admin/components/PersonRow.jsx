@@ -9,14 +9,14 @@ export const accountState = ({ deactivatedAt, inviteStatus }) =>
 
 export const roleAndCompany = ({ role, companyName }, t) => dotted([t(`auth.roles.${role}`), companyName]);
 
-export function PersonRow({ person }) {
+export function PersonRow({ person, subtitle }) {
   const { t } = useText();
   const navigation = useNavigation();
   return (
     <ListRow
       leading={<Avatar name={person.name} />}
       title={person.name}
-      subtitle={`${roleAndCompany(person, t)}\n${person.email}`}
+      subtitle={subtitle ?? `${roleAndCompany(person, t)}\n${person.email}`}
       onPress={() => navigation.navigate('AdminPerson', { userId: person.id })}
     >
       {accountState(person) !== 'accepted' && (

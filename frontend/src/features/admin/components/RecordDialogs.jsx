@@ -17,30 +17,32 @@ import { CompanyField } from '../../invites';
 const roomEditInput = roomChangeInput.required({ label: true });
 const personEditInput = personChangeInput.required({ name: true });
 
-/** Adds a record or, with `id`, changes it. `children` is a function of the form. */
-function RecordDialog({ resource, id, schema, initial, title, onClose, children }) {
+/** Adds a record and gives it to `onAdded` or, with `id`, changes it. `children` is a function of the form. */
+function RecordDialog({ resource, id, schema, initial, title, onAdded, onClose, children }) {
   const { t } = useText();
   // A draft is stored in clear, so a form with a door code keeps none.
   const draftKey = 'doorCode' in initial ? undefined : `admin:${resource}:${id ?? 'new'}`;
   const form = useForm({ schema, initial, draftKey });
+  const { run } = useSaveRecord(resource, id);
+  const send = (values) => run(values).then(onAdded);
   return (
-    <FormDialog {...{ title, form, onClose }} send={useSaveRecord(resource, id).run} done={t('admin.saved')}>
+    <FormDialog {...{ title, form, send, onClose }} done={t('admin.saved')}>
       {children(form)}
     </FormDialog>
   );
 }
 
-export function CompanyDialog({ company: { id, name = '' } = {}, onClose }) {
+export function CompanyDialog({ company: { id, name = '' } = {}, ...dialog }) {
   const { t } = useText();
   const title = id ? t('admin.edit') : t('admin.company.add');
   return (
-    <RecordDialog resource="companies" schema={companyInput} initial={{ name }} {...{ id, title, onClose }}>
+    <RecordDialog resource="companies" schema={companyInput} initial={{ name }} {...{ id, title, ...dialog }}>
       {(form) => <TextField label={t('admin.name')} {...form.field('name')} />}
     </RecordDialog>
   );
 }
 
-export function PropertyDialog({ property: { id, name = '', city = '' } = {}, onClose }) {
+export function PropertyDialog({ property: { id, name = '', city = '' } = {}, ...dialog }) {
   const { t } = useText();
   const title = id ? t('admin.edit') : t('admin.property.add');
   return (
@@ -48,7 +50,7 @@ export function PropertyDialog({ property: { id, name = '', city = '' } = {}, on
       resource="properties"
       schema={propertyInput}
       initial={{ name, city }}
-      {...{ id, title, onClose }}
+      {...{ id, title, ...dialog }}
     >
       {(form) => (
         <>
@@ -61,7 +63,7 @@ export function PropertyDialog({ property: { id, name = '', city = '' } = {}, on
 }
 
 /** A new room takes its first door code here. A change of code has its own form, which tells the resident. */
-export function RoomDialog({ room: { id, propertyId, label = '', contractCompanyId = null }, onClose }) {
+export function RoomDialog({ room: { id, propertyId, label = '', contractCompanyId = null }, ...dialog }) {
   const { t } = useText();
   const initial = { label, contractCompanyId, ...(!id && { propertyId, doorCode: '' }) };
   const title = id ? t('admin.edit') : t('admin.room.add');
@@ -69,7 +71,7 @@ export function RoomDialog({ room: { id, propertyId, label = '', contractCompany
     <RecordDialog
       resource="rooms"
       schema={id ? roomEditInput : roomInput}
-      {...{ id, initial, title, onClose }}
+      {...{ id, initial, title, ...dialog }}
     >
       {(form) => (
         <>

@@ -1,11 +1,14 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { Button, Chip, PagedList, Row, Screen, SearchBar, Stack } from '../../../components';
+import { useState } from 'react';
+import { Button, Chip, PagedList, Row, Screen, SearchBar, SectionHeader, Stack } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useRecords } from '../../../services/admin';
 
+const SEARCH_FROM = 8;
+
 /**
  * A screen that lists records under a search field, with its search and its switch to the records put away
- * in the address. `add` is the footer button's props, and `header` stands above the search.
+ * in the address. `add` is the footer button's props, if any, and `header` and `listTitle` stand above the search.
  */
 export function RecordList({
   resource,
@@ -13,6 +16,7 @@ export function RecordList({
   title,
   subtitle,
   header,
+  listTitle,
   chips,
   renderRow,
   empty,
@@ -25,23 +29,33 @@ export function RecordList({
   const putAwayFlag = resource === 'users' ? 'deactivated' : 'archived';
   const query = useRecords(resource, { ...filters, q, [putAwayFlag]: putAway ? true : undefined });
 
-  const controls = (
-    <Stack>
-      {header}
-      <SearchBar
-        label={t('admin.search')}
-        value={q}
-        onChange={(text) => navigation.setParams({ q: text || undefined })}
+  const filterChips = (
+    <Row wrap>
+      {chips}
+      <Chip
+        icon="filter-variant"
+        label={t(`admin.show.${putAwayFlag}`)}
+        selected={Boolean(putAway)}
+        onPress={() => navigation.setParams({ putAway: putAway ? undefined : 'true' })}
       />
-      <Row wrap>
-        {chips}
-        <Chip
-          icon="filter-variant"
-          label={t(`admin.show.${putAwayFlag}`)}
-          selected={Boolean(putAway)}
-          onPress={() => navigation.setParams({ putAway: putAway ? undefined : 'true' })}
+    </Row>
+  );
+  // Once offered, the search stays: clearing it must not take the field from under the cursor.
+  const [hasSearch, setHasSearch] = useState(Boolean(q));
+  if (!hasSearch && query.items.length >= SEARCH_FROM) setHasSearch(true);
+
+  const controls = (
+    <Stack gap={8}>
+      {header}
+      {listTitle && <SectionHeader title={listTitle}>{filterChips}</SectionHeader>}
+      {hasSearch && (
+        <SearchBar
+          label={t('admin.search')}
+          value={q}
+          onChange={(text) => navigation.setParams({ q: text || undefined })}
         />
-      </Row>
+      )}
+      {!listTitle && filterChips}
     </Stack>
   );
 
@@ -50,7 +64,7 @@ export function RecordList({
       title={title}
       subtitle={subtitle}
       scroll={false}
-      footer={<Button size="large" icon="plus" {...add} />}
+      footer={add && <Button size="large" icon="plus" {...add} />}
     >
       <PagedList
         joined

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { ListCard, ListRow, QueryState, SectionHeader } from '../../../components';
+import { ListCard, ListRow, QueryState } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useRecord } from '../../../services/admin';
-import { ArchiveRow } from '../components/ActionRow';
+import { ArchivedNotice, ArchiveRow } from '../components/ActionRow';
 import { EditRow } from '../components/EditRow';
 import { PersonRow } from '../components/PersonRow';
 import { CompanyDialog } from '../components/RecordDialogs';
@@ -11,22 +11,18 @@ import { RecordList } from '../components/RecordList';
 export function CompaniesScreen({ navigation }) {
   const { t } = useText();
   const [isAdding, setAdding] = useState(false);
+  const open = (companyId) => navigation.navigate('AdminCompany', { companyId });
   return (
     <RecordList
       resource="companies"
       title={t('admin.menu.AdminCompanies')}
       renderRow={({ id, name }) => (
-        <ListRow
-          icon="domain"
-          tone="blue"
-          title={name}
-          onPress={() => navigation.navigate('AdminCompany', { companyId: id })}
-        />
+        <ListRow icon="domain" tone="blue" title={name} onPress={() => open(id)} />
       )}
       empty={{ icon: 'domain', title: t('admin.company.none'), message: t('admin.company.noneHint') }}
       add={{ label: t('admin.company.add'), onPress: () => setAdding(true) }}
     >
-      {isAdding && <CompanyDialog onClose={() => setAdding(false)} />}
+      {isAdding && <CompanyDialog onAdded={({ id }) => open(id)} onClose={() => setAdding(false)} />}
     </RecordList>
   );
 }
@@ -37,9 +33,10 @@ export function CompanyScreen({ route, navigation }) {
   const query = useRecord('companies', companyId);
 
   const header = (
-    <>
-      <QueryState query={query}>
-        {(company) => (
+    <QueryState query={query}>
+      {(company) => (
+        <>
+          <ArchivedNotice record={company} />
           <ListCard>
             <EditRow dialog={CompanyDialog} company={company} />
             <ListRow
@@ -49,10 +46,9 @@ export function CompanyScreen({ route, navigation }) {
             />
             <ArchiveRow resource="companies" record={company} />
           </ListCard>
-        )}
-      </QueryState>
-      <SectionHeader title={t('admin.company.contacts')} />
-    </>
+        </>
+      )}
+    </QueryState>
   );
 
   return (
@@ -61,16 +57,19 @@ export function CompanyScreen({ route, navigation }) {
       filters={{ companyId, role: 'company' }}
       title={query.data?.name ?? t('admin.menu.AdminCompanies')}
       header={header}
-      renderRow={(person) => <PersonRow person={person} />}
+      listTitle={t('admin.company.contacts')}
+      renderRow={(person) => <PersonRow person={person} subtitle={person.email} />}
       empty={{
         icon: 'account-tie-outline',
         title: t('admin.company.noContact'),
         message: t('admin.company.noContactHint'),
       }}
-      add={{
-        label: t('admin.company.inviteContact'),
-        onPress: () => navigation.navigate('Invite', { role: 'company', companyId }),
-      }}
+      add={
+        query.data?.archivedAt === null && {
+          label: t('admin.company.inviteContact'),
+          onPress: () => navigation.navigate('Invite', { role: 'company', companyId }),
+        }
+      }
     />
   );
 }

@@ -1,31 +1,50 @@
 import { dotted } from '@tenant-housing/common/text/names';
-import { Banner, Button, Card, PagedList, Pill, Row, Screen, Text, useAttempt } from '../../../components';
+import {
+  Banner,
+  Button,
+  ListRow,
+  PagedList,
+  Pill,
+  Row,
+  Screen,
+  Stack,
+  Text,
+  useAttempt,
+} from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useFailedMails, useRetryMail } from '../../../services/admin';
 
-function MailCard({ mail, onOpenPerson }) {
+function MailRow({ mail, onOpenPerson }) {
   const { t, format } = useText();
   const attempt = useAttempt();
   const retry = useRetryMail(mail.id);
   const [{ text, params = {} }] = mail.parts;
   const tryAgain = () => attempt(retry.run(), t('admin.mail.retrying'));
 
+  const state =
+    mail.status === 'failed' ? (
+      <Pill tone="red" icon="alert-circle" label={t('admin.mail.refused')} />
+    ) : (
+      <Pill tone="amber" icon="clock-outline" label={t('admin.mail.waiting')} />
+    );
+
   return (
-    <Card>
-      <Row wrap justify="space-between">
-        <Text variant="rowTitle">{mail.name}</Text>
-        {mail.status === 'failed' ? (
-          <Pill tone="red" icon="alert-circle" label={t('admin.mail.refused')} />
-        ) : (
-          <Pill tone="amber" icon="clock-outline" label={t('admin.mail.waiting')} />
-        )}
-      </Row>
-      <Text>{t(`${text}.title`, format.params(params))}</Text>
-      <Text variant="secondary">
-        {dotted([mail.email, format.dayAndTime(mail.createdAt), mail.lastError])}
-      </Text>
-      <Row wrap>
-        {Boolean(mail.lastError) && (
+    <>
+      <ListRow
+        title={mail.name}
+        subtitle={t(`${text}.title`, format.params(params))}
+        trailing={state}
+        onPress={onOpenPerson}
+      >
+        <Text variant="caption">{dotted([mail.email, format.dayAndTime(mail.createdAt)])}</Text>
+      </ListRow>
+      {Boolean(mail.lastError) && (
+        <Row wrap style={{ paddingHorizontal: 12, paddingBottom: 12 }}>
+          <Stack needs={180}>
+            <Text variant="secondary" tone="red">
+              {mail.lastError}
+            </Text>
+          </Stack>
           <Button
             variant="tonal"
             icon="refresh"
@@ -33,15 +52,9 @@ function MailCard({ mail, onOpenPerson }) {
             busy={retry.isPending}
             onPress={tryAgain}
           />
-        )}
-        <Button
-          variant="text"
-          label={t('admin.person.title')}
-          aria-label={`${t('admin.person.title')}: ${mail.name}`}
-          onPress={onOpenPerson}
-        />
-      </Row>
-    </Card>
+        </Row>
+      )}
+    </>
   );
 }
 
@@ -52,17 +65,22 @@ export function FailedMailScreen({ navigation }) {
   return (
     <Screen title={t('admin.menu.FailedMail')} scroll={false}>
       <PagedList
+        joined
         query={query}
         header={
           lacksServer && <Banner tone="amber" icon="email-off-outline" message={t('admin.mail.noServer')} />
         }
         renderItem={({ item }) => (
-          <MailCard
+          <MailRow
             mail={item}
             onOpenPerson={() => navigation.navigate('AdminPerson', { userId: item.userId })}
           />
         )}
-        empty={{ icon: 'email-check-outline', title: t('admin.mail.none') }}
+        empty={{
+          icon: 'email-check-outline',
+          title: t('admin.mail.none'),
+          message: t('admin.mail.noneHint'),
+        }}
       />
     </Screen>
   );

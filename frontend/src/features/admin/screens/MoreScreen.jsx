@@ -1,7 +1,6 @@
-import { Fragment } from 'react';
-import { Banner, ListCard, ListRow, Screen, SectionHeader } from '../../../components';
+import { ListCard, ListRow, Pill, Row, Screen, SectionHeader, Stack } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { useRecords } from '../../../services/admin';
+import { useHasFailedMail } from '../../../services/admin';
 
 const SECTIONS = {
   housing: {
@@ -10,6 +9,7 @@ const SECTIONS = {
       Portfolio: 'office-building-outline',
       People: 'account-group-outline',
       Invite: 'account-plus-outline',
+      ReportDefect: 'wrench-outline',
       ReferenceCoverage: 'camera-outline',
       TimeEntries: 'timer-outline',
     },
@@ -30,34 +30,32 @@ const SECTIONS = {
 
 export function MoreScreen({ navigation }) {
   const { t } = useText();
-  const properties = useRecords('properties', { limit: 1 });
+  const marks = {
+    FailedMail: useHasFailedMail() && <Pill tone="amber" icon="alert" label={t('admin.mail.stuck')} />,
+  };
 
   return (
     <Screen title={t('navigation.tabs.More')}>
-      {properties.isSuccess && properties.items.length === 0 && (
-        <Banner
-          tone="blue"
-          icon="flag-outline"
-          message={t('admin.firstStep')}
-          action={{ label: t('admin.begin'), onPress: () => navigation.navigate('AdminProperties') }}
-        />
-      )}
-      {Object.entries(SECTIONS).map(([section, { tone, icons }]) => (
-        <Fragment key={section}>
-          <SectionHeader title={t(`admin.sections.${section}`)} />
-          <ListCard>
-            {Object.entries(icons).map(([route, icon]) => (
-              <ListRow
-                key={route}
-                icon={icon}
-                tone={tone}
-                title={t(`admin.menu.${route}`)}
-                onPress={() => navigation.navigate(route)}
-              />
-            ))}
-          </ListCard>
-        </Fragment>
-      ))}
+      <Row wrap gap={12} align="flex-start">
+        {Object.entries(SECTIONS).map(([section, { tone, icons }]) => (
+          <Stack key={section} needs={320}>
+            <SectionHeader title={t(`admin.sections.${section}`)} />
+            <ListCard>
+              {Object.entries(icons).map(([route, icon]) => (
+                <ListRow
+                  key={route}
+                  icon={icon}
+                  tone={tone}
+                  title={t(`admin.menu.${route}`)}
+                  subtitle={t(`admin.menuHints.${route}`)}
+                  trailing={marks[route]}
+                  onPress={() => navigation.navigate(route)}
+                />
+              ))}
+            </ListCard>
+          </Stack>
+        ))}
+      </Row>
     </Screen>
   );
 }

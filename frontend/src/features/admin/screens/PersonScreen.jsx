@@ -2,8 +2,8 @@ import { placeName } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import {
   Avatar,
-  Banner,
   Card,
+  EmptyState,
   ListCard,
   ListRow,
   QueryState,
@@ -26,7 +26,10 @@ import { PersonDialog } from '../components/RecordDialogs';
 function HandedCode({ code, expiresAt }) {
   const { t, format } = useText();
   return (
-    <Card tone="green">
+    <Card tone="green" style={{ gap: 4 }}>
+      <Text variant="label" tone="green" align="center">
+        {t('admin.person.code')}
+      </Text>
       <Text variant="code" align="center" selectable role="status">
         {code}
       </Text>
@@ -35,13 +38,13 @@ function HandedCode({ code, expiresAt }) {
   );
 }
 
-function Stays({ userId, navigation }) {
+function Stays({ query, navigation }) {
   const { t, format } = useText();
   const today = useToday();
   return (
     <ShortList
       title={t('portfolio.room.stays')}
-      query={usePersonStays(userId)}
+      query={query}
       none={t('portfolio.people.without.resident')}
       renderItem={(stay) => (
         <ListRow
@@ -62,6 +65,9 @@ function Account({ person, navigation }) {
   const save = useSaveRecord('users', id);
   const issueCode = useIssueCode(id);
   const erase = useErasePerson(id);
+  const stays = usePersonStays(id);
+  const hasOpenStay = stays.items.some(({ status }) => status !== 'closed');
+  const erasing = { icon: 'delete-forever-outline', title: t('admin.person.erase') };
   const [handedCode, setHandedCode] = useState(null);
 
   return (
@@ -77,8 +83,7 @@ function Account({ person, navigation }) {
           </Row>
         </ListRow>
       </ListCard>
-      {handedCode && !deactivatedAt && <HandedCode {...handedCode} />}
-      {person.role === 'resident' && <Stays userId={id} navigation={navigation} />}
+      {person.role === 'resident' && <Stays query={stays} navigation={navigation} />}
       <ListCard>
         <EditRow dialog={PersonDialog} person={person} />
         {person.role === 'resident' && (
@@ -88,6 +93,11 @@ function Account({ person, navigation }) {
             onPress={() => navigation.navigate('Thread', { userId: id })}
           />
         )}
+        <ActionRow
+          icon="download-outline"
+          title={t('admin.person.export')}
+          run={() => downloadFile(`/users/${id}/export.zip`, { name: `${name}.zip` })}
+        />
         {!deactivatedAt && (
           <ActionRow
             icon="form-textbox-password"
@@ -96,12 +106,8 @@ function Account({ person, navigation }) {
             run={async () => setHandedCode(await issueCode.run())}
           />
         )}
-        <ActionRow
-          icon="download-outline"
-          title={t('admin.person.export')}
-          run={() => downloadFile(`/users/${id}/export.zip`, { name: `${name}.zip` })}
-        />
       </ListCard>
+      {handedCode && !deactivatedAt && <HandedCode {...handedCode} />}
       <ListCard>
         <ActionRow
           icon={deactivatedAt ? 'account-check-outline' : 'account-off-outline'}
@@ -109,15 +115,20 @@ function Account({ person, navigation }) {
           question={!deactivatedAt && t('admin.person.deactivateQuestion', { name })}
           danger={!deactivatedAt}
           run={() => save.run({ deactivated: !deactivatedAt })}
-          done={t('admin.saved')}
+          done={
+            deactivatedAt ? t('admin.person.reactivated', { name }) : t('admin.person.deactivated', { name })
+          }
         />
-        <ActionRow
-          danger
-          icon="delete-forever-outline"
-          title={t('admin.person.erase')}
-          question={t('admin.person.eraseQuestion', { name })}
-          run={erase.run}
-        />
+        {hasOpenStay ? (
+          <ListRow {...erasing} subtitle={t('errors.stay_open')} />
+        ) : (
+          <ActionRow
+            danger
+            {...erasing}
+            question={t('admin.person.eraseQuestion', { name })}
+            run={erase.run}
+          />
+        )}
       </ListCard>
     </>
   );
@@ -131,7 +142,12 @@ export function PersonScreen({ route, navigation }) {
       <QueryState query={query}>
         {(person) =>
           person.erasedAt ? (
-            <Banner tone="neutral" icon="account-off-outline" message={t('errors.person_erased')} />
+            <EmptyState
+              tone="neutral"
+              icon="account-off-outline"
+              title={t('errors.person_erased')}
+              action={{ label: t('ui.back'), variant: 'outline', onPress: navigation.goBack }}
+            />
           ) : (
             <Account key={person.id} person={person} navigation={navigation} />
           )

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { ListCard, ListRow, QueryState, SectionHeader } from '../../../components';
+import { ListCard, ListRow, QueryState } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useRecord } from '../../../services/admin';
-import { ArchiveRow } from '../components/ActionRow';
+import { ArchivedNotice, ArchiveRow } from '../components/ActionRow';
 import { EditRow } from '../components/EditRow';
 import { PropertyDialog, RoomDialog } from '../components/RecordDialogs';
 import { RecordList } from '../components/RecordList';
@@ -21,10 +21,12 @@ function ImportRow({ navigation }) {
 export function PropertiesScreen({ navigation }) {
   const { t } = useText();
   const [isAdding, setAdding] = useState(false);
+  const open = (propertyId) => navigation.navigate('AdminProperty', { propertyId });
   return (
     <RecordList
       resource="properties"
       title={t('admin.menu.AdminProperties')}
+      listTitle={t('today.clock.properties')}
       header={
         <ListCard>
           <ImportRow navigation={navigation} />
@@ -36,13 +38,13 @@ export function PropertiesScreen({ navigation }) {
           tone="green"
           title={name}
           subtitle={city}
-          onPress={() => navigation.navigate('AdminProperty', { propertyId: id })}
+          onPress={() => open(id)}
         />
       )}
       empty={{ icon: 'home-city-outline', title: t('admin.property.none'), message: t('admin.addOrImport') }}
       add={{ label: t('admin.property.add'), onPress: () => setAdding(true) }}
     >
-      {isAdding && <PropertyDialog onClose={() => setAdding(false)} />}
+      {isAdding && <PropertyDialog onAdded={({ id }) => open(id)} onClose={() => setAdding(false)} />}
     </RecordList>
   );
 }
@@ -52,11 +54,14 @@ export function PropertyScreen({ route, navigation }) {
   const { propertyId } = route.params;
   const query = useRecord('properties', propertyId);
   const [isAdding, setAdding] = useState(false);
+  // Rooms are mostly added one after another for the same company.
+  const [lastAdded, setLastAdded] = useState(null);
 
   const header = (
-    <>
-      <QueryState query={query}>
-        {(property) => (
+    <QueryState query={query}>
+      {(property) => (
+        <>
+          <ArchivedNotice record={property} />
           <ListCard>
             <EditRow dialog={PropertyDialog} property={property} />
             <ListRow
@@ -67,10 +72,9 @@ export function PropertyScreen({ route, navigation }) {
             <ImportRow navigation={navigation} />
             <ArchiveRow resource="properties" record={property} />
           </ListCard>
-        )}
-      </QueryState>
-      <SectionHeader title={t('admin.property.rooms')} />
-    </>
+        </>
+      )}
+    </QueryState>
   );
 
   return (
@@ -80,6 +84,7 @@ export function PropertyScreen({ route, navigation }) {
       title={query.data?.name ?? t('admin.menu.AdminProperties')}
       subtitle={query.data?.city}
       header={header}
+      listTitle={t('admin.property.rooms')}
       renderRow={({ id, label, companyName }) => (
         <ListRow
           icon="bed-outline"
@@ -90,9 +95,15 @@ export function PropertyScreen({ route, navigation }) {
         />
       )}
       empty={{ icon: 'bed-outline', title: t('admin.room.none'), message: t('admin.addOrImport') }}
-      add={{ label: t('admin.room.add'), onPress: () => setAdding(true) }}
+      add={query.data?.archivedAt === null && { label: t('admin.room.add'), onPress: () => setAdding(true) }}
     >
-      {isAdding && <RoomDialog room={{ propertyId }} onClose={() => setAdding(false)} />}
+      {isAdding && (
+        <RoomDialog
+          room={{ propertyId, contractCompanyId: lastAdded?.contractCompanyId }}
+          onAdded={setLastAdded}
+          onClose={() => setAdding(false)}
+        />
+      )}
     </RecordList>
   );
 }

@@ -1,3 +1,4 @@
+import { nameOfRoom } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import { ListCard, ListRow, QueryState, Screen } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
@@ -5,12 +6,12 @@ import { useRecord } from '../../../services/admin';
 import { useToday } from '../../../services/useToday';
 import { DoorCodeForm } from '../../home';
 import { BlockDialog } from '../../stays';
-import { ArchiveRow } from '../components/ActionRow';
+import { ArchivedNotice, ArchiveRow } from '../components/ActionRow';
 import { EditRow } from '../components/EditRow';
 import { RoomDialog } from '../components/RecordDialogs';
 
 export function RoomSettingsScreen({ route, navigation }) {
-  const { t, format } = useText();
+  const { t } = useText();
   const today = useToday();
   const { roomId } = route.params;
   const query = useRecord('rooms', roomId);
@@ -19,42 +20,40 @@ export function RoomSettingsScreen({ route, navigation }) {
 
   return (
     <Screen
-      title={t('admin.room.title', { label: query.data?.label })}
+      title={
+        query.data ? t('admin.room.title', { label: query.data.label }) : t('admin.menu.AdminProperties')
+      }
       subtitle={query.data?.propertyName}
       onRefresh={query.refetch}
     >
       <QueryState query={query}>
         {(room) => (
           <>
-            <ListCard>
-              <ListRow
-                icon="key-variant"
-                tone="green"
-                overline={t('admin.room.doorCode')}
-                title={room.doorCode}
-                subtitle={
-                  room.doorCodeChangedAt &&
-                  t('admin.room.changed', { time: format.dateAndTime(room.doorCodeChangedAt) })
-                }
-              />
-              <ListRow
-                icon="domain"
-                tone="blue"
-                overline={t('admin.room.contract')}
-                title={room.companyName ?? t('admin.noCompany')}
-              />
-            </ListCard>
+            <ArchivedNotice record={room} />
             <DoorCodeForm roomId={roomId} />
             <ListCard>
-              <EditRow dialog={RoomDialog} room={room} />
+              <EditRow
+                dialog={RoomDialog}
+                room={room}
+                subtitle={
+                  room.companyName
+                    ? t('admin.room.contractWith', { name: room.companyName })
+                    : t('admin.noCompany')
+                }
+              />
               <ListRow icon="calendar-month-outline" title={t('admin.room.stays')} onPress={open('Room')} />
               <ListRow
                 icon="clipboard-check-outline"
                 title={t('admin.room.checklist')}
                 onPress={open('RoomChecklist')}
               />
+              <ListRow
+                icon="camera-outline"
+                title={t('checklists.capture.title')}
+                onPress={open('ReferenceCapture')}
+              />
               <ListRow icon="cancel" title={t('stays.block.title')} onPress={() => setBlocking(true)} />
-              <ArchiveRow resource="rooms" record={room} />
+              <ArchiveRow resource="rooms" record={room} name={nameOfRoom(room)} />
             </ListCard>
           </>
         )}

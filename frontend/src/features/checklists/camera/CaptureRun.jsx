@@ -12,7 +12,7 @@ export function CaptureRun({ items, itemIds, place, onClose }) {
   const [aheadIds, setAheadIds] = useState(itemIds);
   // A colleague may retire an item meanwhile.
   const ahead = aheadIds.map((id) => items.find((item) => item.id === id)).filter(Boolean);
-  const [current] = ahead;
+  const [current, next] = ahead;
 
   function pass() {
     if (ahead.length > 1) setAheadIds((ids) => ids.filter((id) => id !== current.id));
@@ -32,6 +32,7 @@ export function CaptureRun({ items, itemIds, place, onClose }) {
   const turnTo = ({ id }) => setAheadIds((ids) => [id, ...ids.filter((other) => other !== id)]);
   if (!current) return null;
 
+  const outlook = next ? t('checklists.capture.then', { name: next.label }) : t('checklists.capture.last');
   const position = t('checklists.partOf', { part: items.indexOf(current) + 1, total: items.length });
   return (
     <Darkroom title={current.label} subtitle={`${current.area} · ${position}`} onClose={onClose}>
@@ -41,7 +42,12 @@ export function CaptureRun({ items, itemIds, place, onClose }) {
         onPhoto={keep}
         trailing={<SideButton icon="skip-next-outline" label={t('checklists.capture.skip')} onPress={pass} />}
       >
-        <ItemStrip items={items} current={current} onChoose={turnTo} />
+        <ItemStrip
+          items={items}
+          current={current}
+          hint={itemIds.length > 1 ? outlook : place}
+          onChoose={turnTo}
+        />
       </Viewfinder>
     </Darkroom>
   );

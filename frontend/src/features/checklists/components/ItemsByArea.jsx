@@ -1,23 +1,24 @@
-import { byArea, needsPhoto } from '@tenant-housing/common/rules/checklists';
+import { byArea } from '@tenant-housing/common/rules/checklists';
 import { Fragment } from 'react';
-import { ListCard, SectionHeader } from '../../../components';
+import { ListCard, ListRow, SectionHeader } from '../../../components';
+import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
-import { ItemRow } from './ItemRow';
+
+const THUMBNAIL = { width: 48, height: 40 };
 
 export function ItemsByArea({ items: all, onPress }) {
   const { t } = useText();
   return byArea(all).map(({ area, items }) => (
     <Fragment key={area}>
-      <SectionHeader
-        title={area}
-        detail={t('checklists.partOf', {
-          part: items.filter((item) => !needsPhoto(item)).length,
-          total: items.length,
-        })}
-      />
+      <SectionHeader title={area} detail={t('checklists.itemCount', { count: items.length })} />
       <ListCard>
         {items.map((item) => (
-          <ItemRow key={item.id} item={item} onPress={() => onPress(item)} />
+          <ListRow
+            key={item.id}
+            leading={<Photo photo={item.referencePhotoKey} style={THUMBNAIL} />}
+            title={item.label}
+            onPress={() => onPress(item)}
+          />
         ))}
       </ListCard>
     </Fragment>

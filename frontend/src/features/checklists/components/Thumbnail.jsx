@@ -1,8 +1,28 @@
+import { useEffect, useRef } from 'react';
+import { ScrollView } from 'react-native';
 import { Touchable } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useStyles } from '../../../contexts/ThemeContext';
 
-export const THUMBNAIL_SIZE = 52;
+const THUMBNAIL_SIZE = 52;
+const GAP = 8;
+
+/** Thumbnails that scroll sideways, and keep the one at `index` in view with the two before it. */
+export function ThumbnailRow({ index, contentStyle, ...props }) {
+  const row = useRef(null);
+  useEffect(() => {
+    row.current.scrollTo({ x: Math.max(0, index - 2) * (THUMBNAIL_SIZE + GAP) });
+  }, [index]);
+  return (
+    <ScrollView
+      ref={row}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={[{ gap: GAP }, contentStyle]}
+      {...props}
+    />
+  );
+}
 
 /** One of a row of pictures to choose from. */
 export function Thumbnail({ photo, label, isChosen, onPress, children }) {

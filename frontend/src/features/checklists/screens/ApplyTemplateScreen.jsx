@@ -22,10 +22,10 @@ import { placeOf } from '../placeOf';
 const NEEDS = ['checklist'];
 const ROW = { paddingHorizontal: 12, paddingVertical: 4 };
 
-function RoomChoice({ template, onDone }) {
+function RoomChoice({ template, need, onDone }) {
   const { t } = useText();
   const attempt = useAttempt();
-  const [filters, setFilters] = useState({});
+  const [filters, setFilters] = useState({ need });
   const [chosen, setChosen] = useState([]);
   const query = useCoverage(filters);
   const apply = useApplyTemplate();
@@ -117,7 +117,13 @@ export function ApplyTemplateScreen({ route, navigation }) {
   const { t } = useText();
   return (
     <WithTemplate id={route.params.id} title={t('checklists.apply.title')}>
-      {(template) => <RoomChoice template={template} onDone={() => navigation.popTo('Templates')} />}
+      {(template) => (
+        <RoomChoice
+          template={template}
+          need={NEEDS.find((name) => name === route.params.need)}
+          onDone={() => navigation.popTo('Templates')}
+        />
+      )}
     </WithTemplate>
   );
 }

@@ -5,21 +5,30 @@ import { Banner, Button, EmptyState, IconButton, QueryState, Screen } from '../.
 import { useText } from '../../../contexts/LanguageContext';
 import { useRoomChecklist } from '../../../services/checklists';
 import { CaptureRun } from '../camera/CaptureRun';
-import { ItemsByArea } from '../components/ItemsByArea';
+import { NextRoomButton } from '../components/NextRoomButton';
+import { PhotoGrid } from '../components/PhotoGrid';
 import { PhotoProgress } from '../components/PhotoProgress';
 import { placeOf } from '../placeOf';
+import { PhotoViewer } from '../viewer/PhotoViewer';
 
 /** A room's reference photos, from where the camera runs through those that are lacking, all, or one. */
 export function ReferenceCaptureScreen({ route, navigation }) {
-  const { t } = useText();
+  const { t, format } = useText();
   const { roomId } = route.params;
   const { query, items } = useRoomChecklist(roomId);
   const [runIds, setRunIds] = useState(null);
+  const [viewedId, setViewedId] = useState(null);
   const isFocused = useIsFocused();
   const place = placeOf(t, query.data);
   const lacking = items.filter(needsPhoto);
-  const photograph = (chosen) => setRunIds(chosen.map(({ id }) => id));
+  const photographed = items.filter((item) => item.referencePhotoKey);
+  const open = (item) => (needsPhoto(item) ? photograph([item]) : setViewedId(item.id));
   const editChecklist = () => navigation.navigate('RoomChecklist', { roomId });
+
+  function photograph(chosen) {
+    setViewedId(null);
+    setRunIds(chosen.map(({ id }) => id));
+  }
 
   const footer =
     lacking.length > 0 ? (
@@ -30,13 +39,7 @@ export function ReferenceCaptureScreen({ route, navigation }) {
         onPress={() => photograph(lacking)}
       />
     ) : (
-      <Button
-        size="large"
-        variant="outline"
-        icon="camera-retake-outline"
-        label={t('checklists.capture.retakeAll')}
-        onPress={() => photograph(items)}
-      />
+      <NextRoomButton roomId={roomId} propertyName={query.data?.propertyName} />
     );
 
   return (
@@ -73,11 +76,34 @@ export function ReferenceCaptureScreen({ route, navigation }) {
                   message={t('checklists.capture.completeHint')}
                 />
               )}
-              <ItemsByArea items={items} onPress={(item) => photograph([item])} />
+              <PhotoGrid items={items} onPress={open} />
+              {photographed.length > 0 && (
+                <Button
+                  variant="outline"
+                  icon="camera-retake-outline"
+                  label={t('checklists.capture.retakeAll')}
+                  onPress={() => photograph(items)}
+                />
+              )}
             </>
           )
         }
       </QueryState>
+      <PhotoViewer
+        visible={viewedId !== null && isFocused}
+        photos={photographed.map((item) => ({
+          photo: item.referencePhotoKey,
+          title: item.label,
+          caption: format.date(item.referenceTakenAt),
+        }))}
+        initialIndex={photographed.findIndex(({ id }) => id === viewedId)}
+        action={(index) => ({
+          icon: 'camera-retake-outline',
+          label: t('checklists.capture.retake'),
+          onPress: () => photograph([photographed[index]]),
+        })}
+        onClose={() => setViewedId(null)}
+      />
       {runIds && isFocused && (
         <CaptureRun items={items} itemIds={runIds} place={place} onClose={() => setRunIds(null)} />
       )}

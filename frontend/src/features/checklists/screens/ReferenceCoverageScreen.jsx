@@ -1,58 +1,20 @@
-import { dotted } from '@tenant-housing/common/text/names';
-import { Banner, IconButton, ListRow, PagedList, Pill, Screen, Stack } from '../../../components';
+import { Banner, IconButton, PagedList, Screen, Stack } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useChecklistsAhead, useCoverage, useTemplates } from '../../../services/checklists';
-import { useToday } from '../../../services/useToday';
+import { CoverageRow } from '../components/CoverageRow';
 import { RoomFilters } from '../components/RoomFilters';
 
 const NEEDS = ['photos', 'retakes', 'checklist'];
 
-function lookOf({ itemCount, retakeCount }) {
-  if (itemCount === 0) return { icon: 'format-list-checks', tone: 'neutral' };
-  return retakeCount > 0 ? { icon: 'camera-retake', tone: 'amber' } : { icon: 'camera-plus', tone: 'purple' };
-}
-
-function CoverageRow({ room, onPress }) {
-  const { t, format } = useText();
-  const arrivesToday = room.nextArrival === useToday();
-  const needs = [
-    room.itemCount === 0 && t('checklists.needs.checklist'),
-    room.missingCount > 0 && t('checklists.coverage.lacking', { count: room.missingCount }),
-    room.retakeCount > 0 && t('checklists.coverage.retakes', { count: room.retakeCount }),
-  ];
-  const arrival = room.nextArrival && (
-    <Pill
-      icon="login"
-      tone={arrivesToday ? 'red' : 'blue'}
-      label={
-        arrivesToday
-          ? t('checklists.coverage.arrivalToday')
-          : t('checklists.coverage.arrival', { date: format.day(room.nextArrival) })
-      }
-    />
-  );
-  return (
-    <ListRow
-      {...lookOf(room)}
-      overline={room.propertyName}
-      title={t('checklists.roomLabel', { room: room.label })}
-      subtitle={dotted(needs)}
-      trailing={arrival}
-      onPress={onPress}
-    />
-  );
-}
-
 export function ReferenceCoverageScreen({ route, navigation }) {
   const { t } = useText();
   const { q, propertyId, need } = route.params ?? {};
-  const query = useCoverage({ q, propertyId, need: need ?? 'any' });
+  // A search also finds rooms that lack nothing, for a retake.
+  const query = useCoverage({ q, propertyId, need: need ?? (q ? undefined : 'any') });
   const hasNoTemplate = useTemplates().data?.items.length === 0;
   useChecklistsAhead(query.items);
 
   const openTemplates = () => navigation.navigate('Templates');
-  const openRoom = ({ id: roomId, itemCount }) =>
-    navigation.navigate(itemCount > 0 ? 'ReferenceCapture' : 'RoomChecklist', { roomId });
 
   const header = (
     <Stack>
@@ -97,7 +59,7 @@ export function ReferenceCoverageScreen({ route, navigation }) {
         query={query}
         header={header}
         empty={empty}
-        renderItem={({ item }) => <CoverageRow room={item} onPress={() => openRoom(item)} />}
+        renderItem={({ item }) => <CoverageRow room={item} />}
       />
     </Screen>
   );

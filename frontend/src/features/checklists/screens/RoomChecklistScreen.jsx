@@ -1,63 +1,13 @@
 import { useState } from 'react';
-import {
-  Button,
-  EmptyState,
-  Menu,
-  QueryState,
-  Row,
-  Screen,
-  showToast,
-  useAttempt,
-} from '../../../components';
+import { Button, EmptyState, QueryState, Row, Screen, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import {
-  useAddItem,
-  useApplyTemplate,
-  useReorderItems,
-  useRoomChecklist,
-  useTemplates,
-} from '../../../services/checklists';
+import { useAddItem, useReorderItems, useRoomChecklist } from '../../../services/checklists';
 import { ItemDialog } from '../components/ItemDialog';
 import { ItemsByArea } from '../components/ItemsByArea';
 import { ItemSheet } from '../components/ItemSheet';
 import { OrderEditor } from '../components/OrderEditor';
+import { UseTemplateButton } from '../components/UseTemplateButton';
 import { placeOf } from '../placeOf';
-
-function UseTemplateButton({ roomId, onNoTemplates }) {
-  const { t } = useText();
-  const attempt = useAttempt();
-  const templates = useTemplates().data?.items ?? [];
-  const apply = useApplyTemplate();
-  const [isChoosing, setChoosing] = useState(false);
-
-  async function choose(id) {
-    if (await attempt(apply.run(id, [roomId]))) showToast(t('checklists.apply.done', { count: 1 }));
-  }
-
-  return (
-    <>
-      <Button
-        grow
-        variant="outline"
-        icon="playlist-plus"
-        label={t('checklists.room.useTemplate')}
-        busy={apply.isPending}
-        onPress={templates.length > 0 ? () => setChoosing(true) : onNoTemplates}
-      />
-      <Menu
-        visible={isChoosing}
-        title={t('checklists.room.useTemplate')}
-        options={templates.map(({ id, name, items }) => ({
-          value: id,
-          label: name,
-          detail: t('checklists.itemCount', { count: items.length }),
-        }))}
-        onChange={choose}
-        onClose={() => setChoosing(false)}
-      />
-    </>
-  );
-}
 
 function OrderFooter({ roomId, order, onDone }) {
   const { t } = useText();
@@ -90,23 +40,32 @@ export function RoomChecklistScreen({ route, navigation }) {
   // The items in their new order, until that is saved.
   const [order, setOrder] = useState(null);
 
+  const isEmpty = items.length === 0;
   const footer = order ? (
     <OrderFooter roomId={roomId} order={order} onDone={() => setOrder(null)} />
   ) : (
-    <Button size="large" icon="plus" label={t('checklists.item.add')} onPress={() => setAdding(true)} />
+    <>
+      {isEmpty && <UseTemplateButton size="large" roomId={roomId} />}
+      <Button
+        size="large"
+        variant={isEmpty ? 'outline' : 'primary'}
+        icon="plus"
+        label={t('checklists.item.add')}
+        onPress={() => setAdding(true)}
+      />
+    </>
   );
 
-  const overview = (
+  const overview = isEmpty ? (
+    <EmptyState
+      icon="format-list-checks"
+      title={t('checklists.room.empty')}
+      message={t('checklists.room.emptyHint')}
+    />
+  ) : (
     <>
-      {items.length === 0 && (
-        <EmptyState
-          icon="format-list-checks"
-          title={t('checklists.room.empty')}
-          message={t('checklists.room.emptyHint')}
-        />
-      )}
       <Row wrap>
-        <UseTemplateButton roomId={roomId} onNoTemplates={() => navigation.navigate('Templates')} />
+        <UseTemplateButton grow variant="outline" roomId={roomId} />
         {items.length > 1 && (
           <Button
             grow
@@ -116,15 +75,13 @@ export function RoomChecklistScreen({ route, navigation }) {
             onPress={() => setOrder(items)}
           />
         )}
-        {items.length > 0 && (
-          <Button
-            grow
-            variant="tonal"
-            icon="camera-outline"
-            label={t('checklists.capture.title')}
-            onPress={() => navigation.navigate('ReferenceCapture', { roomId }, { pop: true })}
-          />
-        )}
+        <Button
+          grow
+          variant="tonal"
+          icon="camera-outline"
+          label={t('checklists.capture.title')}
+          onPress={() => navigation.navigate('ReferenceCapture', { roomId }, { pop: true })}
+        />
       </Row>
       <ItemsByArea items={items} onPress={setOpened} />
     </>

@@ -1,5 +1,6 @@
 import { byArea, inLanguage } from '@tenant-housing/common/rules/checklists';
 import {
+  Banner,
   Button,
   Card,
   EmptyState,
@@ -11,7 +12,12 @@ import {
   useAttempt,
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { useAddFurnishedRoom, useSaveTemplate, useTemplates } from '../../../services/checklists';
+import {
+  useAddFurnishedRoom,
+  useCoverageFilters,
+  useSaveTemplate,
+  useTemplates,
+} from '../../../services/checklists';
 
 function TemplateCard({ template, onEdit, onApply }) {
   const { t, language } = useText();
@@ -73,6 +79,19 @@ function FurnishedRoomOffer() {
   );
 }
 
+/** A template reaches only new rooms by itself, so this points out the older ones that have no checklist. */
+function BareRooms({ templates, navigation }) {
+  const { t } = useText();
+  const count = useCoverageFilters({}).data?.counts.checklist;
+  if (!count) return null;
+  const { id } = templates.find(({ isDefault }) => isDefault) ?? templates[0];
+  const action = {
+    label: t('checklists.apply.choose'),
+    onPress: () => navigation.navigate('ApplyTemplate', { id, need: 'checklist' }),
+  };
+  return <Banner tone="amber" message={t('checklists.templates.bareRooms', { count })} action={action} />;
+}
+
 export function TemplatesScreen({ navigation }) {
   const { t } = useText();
   const query = useTemplates();
@@ -93,14 +112,17 @@ export function TemplatesScreen({ navigation }) {
           items.length === 0 ? (
             <FurnishedRoomOffer />
           ) : (
-            items.map((template) => (
-              <TemplateCard
-                key={template.id}
-                template={template}
-                onEdit={() => navigation.navigate('Template', { id: template.id })}
-                onApply={() => navigation.navigate('ApplyTemplate', { id: template.id })}
-              />
-            ))
+            <>
+              <BareRooms templates={items} navigation={navigation} />
+              {items.map((template) => (
+                <TemplateCard
+                  key={template.id}
+                  template={template}
+                  onEdit={() => navigation.navigate('Template', { id: template.id })}
+                  onApply={() => navigation.navigate('ApplyTemplate', { id: template.id })}
+                />
+              ))}
+            </>
           )
         }
       </QueryState>

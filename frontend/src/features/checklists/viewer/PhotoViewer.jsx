@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useIsWide } from '../../../components';
+import { Button, useIsWide } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { Caption } from '../components/Caption';
 import { Darkroom } from '../components/Darkroom';
@@ -8,7 +8,7 @@ import { ViewerControls } from './ViewerControls';
 import { within } from './zoom';
 import { ZoomedPhoto, ZoomPane } from './ZoomPane';
 
-function OpenViewer({ title, photos, initialIndex = 0, onClose }) {
+function OpenViewer({ title, photos, initialIndex = 0, action, onClose }) {
   const { t } = useText();
   const [chosen, setChosen] = useState(initialIndex);
   const index = within(chosen, 0, photos.length - 1);
@@ -24,7 +24,7 @@ function OpenViewer({ title, photos, initialIndex = 0, onClose }) {
 
   return (
     <Darkroom
-      title={title}
+      title={photos[index].title ?? title}
       subtitle={photos.length > 1 && place}
       onClose={onClose}
       onKeyDown={zoom.onKeyDown}
@@ -38,12 +38,17 @@ function OpenViewer({ title, photos, initialIndex = 0, onClose }) {
         index={index}
         onChoose={choose}
         zoom={zoom}
-      />
+      >
+        {action && <Button grow {...action(index)} />}
+      </ViewerControls>
     </Darkroom>
   );
 }
 
-/** `photos`, a list of `{ photo, caption }`, one at a time on the whole screen, with zoom. */
+/**
+ * `photos`, a list of `{ photo, caption, title }`, one at a time on the whole screen, with zoom.
+ * `action(index)` gives the props of a button for the one on show.
+ */
 export function PhotoViewer({ visible, ...props }) {
   return visible && props.photos.length > 0 ? <OpenViewer {...props} /> : null;
 }

@@ -1,9 +1,9 @@
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconButton, Row, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { useTextScale } from '../../../platform/textScale';
-import { Thumbnail } from '../components/Thumbnail';
+import { Thumbnail, ThumbnailRow } from '../components/Thumbnail';
 
 const ROOM_FOR_HINT = 600;
 
@@ -22,7 +22,7 @@ export function ViewerControls({ hint, photos, index, onChoose, zoom, children }
       )}
       <Row wrap gap={12}>
         <Row style={styles.choices}>
-          <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
+          <ThumbnailRow index={index}>
             {photos.length > 1 &&
               photos.map(({ photo }, place) => (
                 <Thumbnail
@@ -33,7 +33,7 @@ export function ViewerControls({ hint, photos, index, onChoose, zoom, children }
                   onPress={() => onChoose(place)}
                 />
               ))}
-          </ScrollView>
+          </ThumbnailRow>
           <Row gap={0} style={styles.zoom}>
             <IconButton
               icon="minus"
@@ -61,7 +61,6 @@ export function ViewerControls({ hint, photos, index, onChoose, zoom, children }
 const makeStyles = ({ colors, radius }) => ({
   controls: { width: '100%', maxWidth: 860, alignSelf: 'center', gap: 14, padding: 16 },
   choices: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
-  strip: { gap: 8 },
   zoom: {
     padding: 3,
     borderRadius: radius.tile,

@@ -1,9 +1,30 @@
 import { doorCodeInput } from '@tenant-housing/common/rules/inputs/home';
-import { Button, Card, ErrorBanner, showToast, TextField } from '../../../components';
+import { Button, Card, ErrorBanner, showToast, Stack, Text, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useChangeDoorCode } from '../../../services/access';
+import { useRecord } from '../../../services/admin';
 import { useForm } from '../../../services/useForm';
 import { CODE_INPUT } from '../codeInput';
+
+/** Whoever changes a lock needs the code that opens it now. */
+function PresentCode({ roomId }) {
+  const { t, format } = useText();
+  const room = useRecord('rooms', roomId).data;
+  if (!room) return null;
+  const { doorCode, doorCodeChangedAt: changedAt } = room;
+  return (
+    <Stack gap={0}>
+      <Text variant="caption">
+        {changedAt
+          ? t('admin.room.changed', { time: format.dateAndTime(changedAt) })
+          : t('admin.room.doorCode')}
+      </Text>
+      <Text variant="title" selectable>
+        {doorCode}
+      </Text>
+    </Stack>
+  );
+}
 
 /** For staff. Saving also closes the room's "change the door code" job. */
 export function DoorCodeForm({ roomId, onSaved }) {
@@ -19,6 +40,7 @@ export function DoorCodeForm({ roomId, onSaved }) {
 
   return (
     <Card>
+      <PresentCode roomId={roomId} />
       <TextField
         label={t('home.lock.label')}
         hint={t('home.lock.hint')}

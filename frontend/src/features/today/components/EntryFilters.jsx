@@ -1,19 +1,30 @@
 import { useState } from 'react';
-import { Button, Chip, ChipRow, DateField, Dialog, MenuChip } from '../../../components';
+import { Button, Chip, ChipRow, DateField, Dialog, MenuChip, Row } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { usePropertyOptions, useStaffOptions } from '../../../services/options';
+import { useToday } from '../../../services/useToday';
+import { usualPeriods } from '../periods';
 
 function PeriodChip({ from, to, onChange }) {
   const { t, format } = useText();
   const [isOpen, setOpen] = useState(false);
   const isSet = Boolean(from || to);
   const period = [from, to].map((date) => (date ? format.day(date) : '…')).join(' – ');
+  const usual = Object.entries(usualPeriods(useToday()));
+  const [chosen] = usual.find(([, one]) => one.from === from && one.to === to) ?? [];
+  const name = chosen ? t(`today.periods.${chosen}`) : period;
   const close = () => setOpen(false);
+
+  function choose(dates) {
+    onChange(dates);
+    close();
+  }
+
   return (
     <>
       <Chip
         icon="calendar-outline"
-        label={isSet ? period : t('today.entries.period')}
+        label={isSet ? name : t('today.entries.period')}
         selected={isSet}
         onPress={() => setOpen(true)}
       />
@@ -23,6 +34,21 @@ function PeriodChip({ from, to, onChange }) {
         onClose={close}
         footer={<Button size="large" label={t('today.entries.show')} onPress={close} />}
       >
+        <Row wrap style={{ rowGap: 0 }}>
+          {usual.map(([key, dates]) => (
+            <Chip
+              key={key}
+              label={t(`today.periods.${key}`)}
+              selected={key === chosen}
+              onPress={() => choose(dates)}
+            />
+          ))}
+          <Chip
+            label={t('today.entries.anyTime')}
+            selected={!isSet}
+            onPress={() => choose({ from: undefined, to: undefined })}
+          />
+        </Row>
         <DateField
           optional
           label={t('today.entries.from')}

@@ -3,13 +3,14 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useTotalTime } from '../../../services/timeEntries';
 import { useToday } from '../../../services/useToday';
 import { durationText } from '../durations';
+import { usualPeriods } from '../periods';
 
 /** The sum for the chosen period, or with none for this month. */
 export function TotalTime({ filters }) {
   const { t } = useText();
-  const firstOfMonth = `${useToday().slice(0, 7)}-01`;
+  const { thisMonth } = usualPeriods(useToday());
   const hasPeriod = Boolean(filters.from || filters.to);
-  const { data } = useTotalTime(hasPeriod ? filters : { ...filters, from: firstOfMonth });
+  const { data } = useTotalTime(hasPeriod ? filters : { ...filters, ...thisMonth });
   return (
     <Row justify="space-between" wrap>
       <Text variant="secondary">

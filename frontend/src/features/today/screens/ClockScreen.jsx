@@ -1,11 +1,13 @@
 import { dateIn } from '@tenant-housing/common/rules/dates';
 import { minutesOf } from '@tenant-housing/common/rules/timeClock';
+import { useState } from 'react';
 import { Button, ListCard, QueryState, Screen, SectionHeader } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useClock } from '../../../services/timeEntries';
 import { useToday } from '../../../services/useToday';
 import { ClockFace } from '../components/ClockFace';
+import { CorrectionDialog } from '../components/CorrectionDialog';
 import { EntryRow } from '../components/EntryRow';
 import { PropertyStarts } from '../components/PropertyStarts';
 import { durationText } from '../durations';
@@ -14,15 +16,22 @@ import { useNow } from '../useNow';
 function TodaysEntries({ entries }) {
   const { t } = useText();
   const now = useNow();
+  const [corrected, setCorrected] = useState(null);
   const total = entries.reduce((sum, entry) => sum + minutesOf(entry, now), 0);
   return (
     <>
       <SectionHeader title={t('today.title')} detail={durationText(t, total)} />
       <ListCard>
         {entries.map((entry) => (
-          <EntryRow key={entry.id} entry={entry} />
+          // One whose tap still waits in the outbox is not on the server to be corrected.
+          <EntryRow
+            key={entry.id}
+            entry={entry}
+            onPress={entry.tap ? undefined : () => setCorrected(entry)}
+          />
         ))}
       </ListCard>
+      {corrected && <CorrectionDialog entry={corrected} onClose={() => setCorrected(null)} />}
     </>
   );
 }

@@ -1,20 +1,12 @@
-import { Card, ListRow, Pill, Screen } from '../../../components';
+import { Card, ListRow, Screen } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useClock } from '../../../services/timeEntries';
 import { useJobs } from '../../../services/today';
-import { useToday } from '../../../services/useToday';
+import { ArrivalPill, PhotosDue } from '../../checklists';
 import { CaseRow } from '../../inbox';
 import { ClockFace } from '../components/ClockFace';
 import { GroupedList } from '../components/GroupedList';
-
-function Arrival({ date }) {
-  const { t, format } = useText();
-  const today = useToday();
-  if (!date) return <Pill label={t('today.arrival.none')} />;
-  if (date < today) return <Pill tone="red" icon="alert" label={t('today.arrival.past')} />;
-  if (date === today) return <Pill tone="red" icon="login" label={t('today.arrival.today')} />;
-  return <Pill tone="blue" icon="login" label={t('today.arrival.on', { date: format.day(date) })} />;
-}
+import { SetupGuide } from '../components/SetupGuide';
 
 function Clock({ clock, onOpen }) {
   const { t } = useText();
@@ -31,6 +23,7 @@ export function TodayScreen({ navigation }) {
   const { t } = useText();
   const jobs = useJobs();
   const clock = useClock();
+  const hasProperties = !clock.properties.isSuccess || clock.properties.items.length > 0;
   const inbox = {
     label: t('today.openInbox'),
     variant: 'outline',
@@ -41,11 +34,17 @@ export function TodayScreen({ navigation }) {
     <Screen title={t('today.title')} scroll={false}>
       <GroupedList
         query={jobs}
-        header={<Clock clock={clock} onOpen={() => navigation.navigate('Clock')} />}
+        header={
+          <>
+            <SetupGuide />
+            {hasProperties && <Clock clock={clock} onOpen={() => navigation.navigate('Clock')} />}
+          </>
+        }
+        after={<PhotosDue />}
         headingOf={({ group }) => t(`today.groups.${group}`)}
         renderRow={(job) => (
           <CaseRow item={job} onPress={() => navigation.navigate('Case', { id: job.id })}>
-            {job.type === 'door_code' && <Arrival date={job.nextArrival} />}
+            {job.type === 'door_code' && <ArrivalPill date={job.nextArrival} />}
           </CaseRow>
         )}
         empty={{
