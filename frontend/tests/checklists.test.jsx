@@ -62,21 +62,6 @@ test('Today leads to a room that is due, whose photo is checked and retaken befo
   await screen.findByRole('button', { name: /Sink/ });
 });
 
-test('a room takes the built-in template where there is no other, and Templates tells of the rooms left', async () => {
-  const room = await server.addRoom();
-  await server.addRoom();
-  await openApp(server.staff, `/rooms/${room.id}/checklist`);
-  fireEvent.press(await screen.findByRole('button', { name: 'Use a template', disabled: false }));
-  await press('Use the built-in template');
-  await press(/Oven/);
-  await screen.findByRole('button', { name: 'Retire this item' });
-
-  await openApp(null, '/templates');
-  await screen.findByText('1 room has no checklist.');
-  await press(/Furnished room/);
-  await screen.findByRole('button', { name: 'Move Oven up' });
-});
-
 test("when the live view fails, the shutter opens the phone's own camera", async () => {
   camera.isBroken = true;
   const room = await roomWith(['Oven']);
@@ -100,6 +85,22 @@ test('a denied camera offers the settings and the library', async () => {
 
   expect(openSettings).toHaveBeenCalled();
   await waitFor(async () => expect(await photosIn(room)).toEqual([true]));
+});
+
+// From here on, new rooms start with the template's items.
+test('a room takes the built-in template where there is no other, and Templates tells of the rooms left', async () => {
+  const room = await server.addRoom();
+  await server.addRoom();
+  await openApp(server.staff, `/rooms/${room.id}/checklist`);
+  fireEvent.press(await screen.findByRole('button', { name: 'Use a template', disabled: false }));
+  await press('Use the built-in template');
+  await press(/Oven/);
+  await screen.findByRole('button', { name: 'Retire this item' });
+
+  await openApp(null, '/templates');
+  await screen.findByText('1 room has no checklist.');
+  await press(/Furnished room/);
+  await screen.findByRole('button', { name: 'Move Oven up' });
 });
 
 test("a screen reader moves the comparison's divider", async () => {
