@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { unzipSync } from 'fflate';
+import { dataTables } from '../src/backup/format.js';
 import { pictureName } from '../src/media/store.js';
 import { refused } from './support/client.js';
 import { startServer } from './support/server.js';
@@ -147,7 +148,7 @@ test('erasing waits for the stay to close, then leaves the name and address in n
   await closeStay(resident.stayId);
   await staff.post(`/users/${resident.id}/erase`);
 
-  for (const { name } of await server.db.introspection.getTables()) {
+  for (const name of await dataTables(server.db)) {
     const rows = await server.db.selectFrom(name).selectAll().execute();
     assert.doesNotMatch(JSON.stringify(rows), /zygmunt|quaile/i, name);
   }

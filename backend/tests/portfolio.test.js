@@ -154,6 +154,13 @@ test('an arrival is ready after four steps, and those not ready come first', asy
   await staff.put(`/rooms/${rooms[1].id}/door-code`, { doorCode: '905511' });
   assert.equal((await done()).length, 4);
   assert.deepEqual(await order(), ['mihai', 'ioana']);
+
+  const first = await contact.get('/portfolio/arrivals?limit=1');
+  const second = await contact.get(`/portfolio/arrivals?limit=1&after=${first.next}`);
+  assert.deepEqual(
+    [first.items[0].userName, second.items[0].userName, second.next],
+    ['mihai', 'ioana', null],
+  );
 });
 
 test('an export holds the filtered view, in the form that Excel reads in that language, with formulas as text', async () => {

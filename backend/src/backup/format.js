@@ -17,10 +17,12 @@ export function runningChecksum() {
   };
 }
 
-/** The tables that hold data, as opposed to the schema's own record and events in passing. */
+/** The tables that hold data, as opposed to the schema's own record, events in passing, and what search makes again. */
 export async function dataTables(db) {
   const tables = await db.introspection.getTables();
   return tables
     .map(({ name }) => name)
-    .filter((name) => !['migrations', 'socket_io_attachments'].includes(name));
+    .filter(
+      (name) => !['migrations', 'socket_io_attachments'].includes(name) && !name.startsWith('wordIndex'),
+    );
 }

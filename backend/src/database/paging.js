@@ -8,15 +8,18 @@ const cursorValues = z.array(z.string().regex(/^[^\u0000]*$/));
 
 const encodeCursor = (values) => Buffer.from(JSON.stringify(values)).toString('base64url');
 
-function decodeCursor(cursor, length) {
+/** `lengthOf(values)` says how many values such a cursor must have. */
+function decodeCursor(cursor, lengthOf) {
   try {
-    return cursorValues.length(length).parse(JSON.parse(Buffer.from(cursor, 'base64url')));
+    const values = JSON.parse(Buffer.from(cursor, 'base64url'));
+    return cursorValues.length(lengthOf(values)).parse(values);
   } catch {
     throw invalidField('after', 'invalid');
   }
 }
 
-const startOf = (after, order) => (after ? decodeCursor(after, Object.keys(order).length) : undefined);
+const fieldCount = (order) => Object.keys(order).length;
+const startOf = (after, order) => (after ? decodeCursor(after, () => fieldCount(order)) : undefined);
 
 function rowsBeyond(query, start, limit, order, direction) {
   const columns = Object.values(order);
@@ -60,6 +63,26 @@ export function preparedPages(queryOf, orderOf) {
     const { rows } = await read(call, { start: startOf(after, order) }, { filters, limit });
     return asPage(rows, limit, order);
   };
+}
+
+/**
+ * One page of several queries as one list, each after the one before, so that a page need not rank them all.
+ * Their rows have an `id`. A cursor names its query by number.
+ */
+export async function chainedPageOf(sources, { limit, after }) {
+  const [first, ...start] = after
+    ? decodeCursor(after, ([source]) => 1 + fieldCount(sources[source].order))
+    : ['0'];
+  const found = new Map();
+  for (const [source, { query, order }] of Object.entries(sources)) {
+    if (source < first || found.size > limit) continue;
+    const beyond = rowsBeyond(query, after && source === first ? start : undefined, limit, order, 'asc');
+    // A row may have moved on between two of the queries.
+    for (const row of await beyond.execute()) if (!found.has(row.id)) found.set(row.id, { ...row, source });
+  }
+  const rows = [...found.values()];
+  const source = rows[limit - 1]?.source;
+  return asPage(rows, limit, { source, ...sources[source]?.order });
 }
 
 /** One page of several queries as one list, newest first. Their `order`s name the same fields. */

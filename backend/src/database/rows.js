@@ -1,7 +1,9 @@
-import { sql } from 'kysely';
+import { sql, SqliteAdapter } from 'kysely';
 
 // Version 7 ids sort by age, which keeps indexes compact and events in order.
 export { v7 as newId } from 'uuid';
+
+export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
 
 /**
  * Holds the rows until the transaction ends, so that a check and the write that rests on it are one step.

@@ -8,7 +8,10 @@ export const visibleRooms = byRole({
   resident: (eb, user) => eb('rooms.id', 'in', openStaysOf(eb, user).select('own.roomId')),
 });
 
-const withVisibleRoom = (eb, user) =>
-  eb('properties.id', 'in', eb.selectFrom('rooms').select('rooms.propertyId').where(visibleRooms(user)));
+const roomsSeenBy = (eb, user) => eb.selectFrom('rooms').select('rooms.propertyId').where(visibleRooms(user));
 
-export const visibleProperties = byRole({ company: withVisibleRoom, resident: withVisibleRoom });
+// A company can have thousands of rooms, so each property looks for one of them.
+export const visibleProperties = byRole({
+  company: (eb, user) => eb.exists(roomsSeenBy(eb, user).whereRef('rooms.propertyId', '=', 'properties.id')),
+  resident: (eb, user) => eb('properties.id', 'in', roomsSeenBy(eb, user)),
+});

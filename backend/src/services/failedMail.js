@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { pageOf } from '../database/paging.js';
 import { updateRow } from '../database/rows.js';
 import { found } from '../errors.js';
@@ -15,7 +16,8 @@ const shownMails = (db) =>
 /** Mails that were refused or are being tried again. Without a mail server, that is every waiting one. */
 export async function listFailedMails({ db, settings }, page) {
   const unsent = shownMails(db)
-    .where('status', 'in', ['waiting', 'failed'])
+    // Spelled as in the partial index, which SQLite otherwise passes over.
+    .where(sql`status <> 'sent'`)
     .$if(Boolean(settings.smtpUrl), (all) => all.where('lastError', 'is not', null));
   return {
     hasMailServer: Boolean(settings.smtpUrl),

@@ -26,14 +26,27 @@ const dueAt = (today) => sql`case when cases.type = 'door_code'
   then coalesce(${nextArrival(today)}, '9999')
   else coalesce(cases."scheduledDate", cases."preferredDate", cases."createdAt") end`;
 
+// Two queries, spelled as in their partial indexes, which SQLite otherwise passes over.
+function rankedJobs({ db, user, today }) {
+  const open = db
+    .selectFrom('cases')
+    .select(['id', RANK.as('rank'), dueAt(today).as('dueAt')])
+    .where(sql`cases."isOpen" = 1`);
+  return db.selectFrom(open.where('assigneeId', '=', user.id).unionAll(open.where(FOR_ANYONE)).as('jobs'));
+}
+
+/** Every job has to be ranked, but only the page's need their place and people. */
 export async function listJobs(call, page) {
-  const { db, user, today } = call;
-  const jobs = caseRows(call)
-    .select([RANK.as('rank'), dueAt(today).as('dueAt'), nextArrival(today).as('nextArrival')])
-    // Spelled as in the partial index, which SQLite otherwise passes over.
-    .where(sql`cases."isOpen" = 1`)
-    .where(sql`(cases."assigneeId" = ${user.id} or ${FOR_ANYONE})`);
   const order = { rank: 'rank', dueAt: 'dueAt', id: 'id' };
-  const { items, next } = await pageOf(db.selectFrom(jobs.as('jobs')).selectAll(), page, order);
-  return { items: items.map((job) => ({ ...job, group: JOB_GROUPS[job.rank[0]] })), next };
+  const { items, next } = await pageOf(rankedJobs(call).selectAll(), page, order);
+  const rows = await caseRows(call)
+    .select(nextArrival(call.today).as('nextArrival'))
+    .where(
+      'cases.id',
+      'in',
+      items.map(({ id }) => id),
+    )
+    .execute();
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return { items: items.map(({ id, rank }) => ({ ...byId.get(id), group: JOB_GROUPS[rank[0]] })), next };
 }

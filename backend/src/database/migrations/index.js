@@ -1,5 +1,12 @@
 import { firstRelease } from './firstRelease/index.js';
+import { listIndexes } from './listIndexes.js';
 import { roomCheck } from './roomCheck.js';
+import { wordIndex } from './wordIndex.js';
 
 /** In order. A released migration never changes: add the next one. */
-export const MIGRATIONS = { '001-first-release': firstRelease, '002-room-check': roomCheck };
+export const MIGRATIONS = {
+  '001-first-release': firstRelease,
+  '002-room-check': roomCheck,
+  '003-word-index': wordIndex,
+  '004-list-indexes': listIndexes,
+};

@@ -7,9 +7,9 @@ import { isUnreadBy } from './unread.js';
 
 export const NEWEST_ACTIVITY = { activityAt: 'cases.activityAt', id: 'cases.id' };
 
-const joinedCases = ({ db, user }) =>
+const joinedCases = ({ db, user }, cases = 'cases') =>
   db
-    .selectFrom('cases')
+    .selectFrom(cases)
     .innerJoin('rooms', 'rooms.id', 'cases.roomId')
     .innerJoin('properties', 'properties.id', 'cases.propertyId')
     .leftJoin('users as reporter', 'reporter.id', 'cases.reporterId')
@@ -18,8 +18,8 @@ const joinedCases = ({ db, user }) =>
     .select(['reporter.name as reporterName', 'assignee.name as assigneeName'])
     .where(visibleCases(user));
 
-/** The cases that the user may see, with their place and people. */
-export const casesWithNames = (call) => joinedCases(call).selectAll('cases');
+/** The cases that the user may see, with their place and people. `cases` may stand for a part of the table. */
+export const casesWithNames = (call, cases) => joinedCases(call, cases).selectAll('cases');
 
 // Each column costs time in every row of a page, so a list takes only what it shows.
 const ROW_COLUMNS = [
@@ -29,8 +29,8 @@ const ROW_COLUMNS = [
 ].map((column) => `cases.${column}`);
 
 /** The same cases as rows of a list: what `caseRowReply` takes. */
-export const caseRows = (call) =>
-  joinedCases(call).select(ROW_COLUMNS).select(isUnreadBy(call.user).as('unread'));
+export const caseRows = (call, cases) =>
+  joinedCases(call, cases).select(ROW_COLUMNS).select(isUnreadBy(call.user).as('unread'));
 
 const findCase = prepared((call, { id }) => casesWithNames(call).where('cases.id', '=', id));
 

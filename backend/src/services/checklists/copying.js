@@ -30,8 +30,7 @@ export async function giveDefaultChecklist(call, roomId) {
     .select('wordingIds')
     .where('isDefault', '=', 1)
     .executeTakeFirst();
-  if (!template) return;
-  await appendItems(call, roomId, JSON.parse(template.wordingIds), 0);
+  if (template) await appendItems(call, roomId, JSON.parse(template.wordingIds), 0);
   await recount(call, [roomId]);
 }
 

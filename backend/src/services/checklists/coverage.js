@@ -1,7 +1,10 @@
 import { fold } from '@tenant-housing/common/text/fold';
 import { sql } from 'kysely';
-import { pageOf } from '../../database/paging.js';
-import { contains } from '../../database/rows.js';
+import { chainedPageOf } from '../../database/paging.js';
+import { contains, unindexed } from '../../database/rows.js';
+import { rowidsWhere, shortlistedIfFew } from '../../database/shortlists.js';
+import { isIndexed } from '../../database/wordIndex.js';
+import { roomsNamed } from '../portfolio/shortlists.js';
 
 /** A filter for a query on `rooms`: the room has a checklist, and a photo of each item that needs no retake. */
 export const hasCompleteReferences = (eb) =>
@@ -15,8 +18,8 @@ export const hasCompleteReferences = (eb) =>
       .where('complete.retakeCount', '=', 0),
   );
 
-const counted = (column) => sql`coalesce(${sql.ref(`counts.${column}`)}, 0)`;
-const lacksChecklist = sql`${counted('itemCount')} = 0`;
+// Spelled as in the index `checklistCounts_needs`.
+const lacksChecklist = sql`counts."itemCount" = 0`;
 const lacksPhotos = sql`counts."missingCount" > 0`;
 const needsRetakes = sql`counts."retakeCount" > 0`;
 
@@ -28,16 +31,18 @@ export const NEEDS = {
   retakes: needsRetakes,
 };
 
-function roomsMatching({ db }, { need, propertyId, q = '' }) {
+const wordsOf = (q = '') => fold(q).split(' ').filter(Boolean);
+
+function roomsMatching({ db }, { need, propertyId, q }, source = 'rooms') {
   let rooms = db
-    .selectFrom('rooms')
+    .selectFrom(source)
     .innerJoin('properties', 'properties.id', 'rooms.propertyId')
-    .leftJoin('checklistCounts as counts', 'counts.roomId', 'rooms.id')
+    .innerJoin('checklistCounts as counts', 'counts.roomId', 'rooms.id')
     .where('rooms.archivedAt', 'is', null)
     .where('properties.archivedAt', 'is', null);
   if (need) rooms = rooms.where(NEEDS[need]);
   if (propertyId) rooms = rooms.where('rooms.propertyId', '=', propertyId);
-  for (const word of fold(q).split(' ').filter(Boolean)) {
+  for (const word of wordsOf(q)) {
     rooms = rooms.where((eb) =>
       eb.or([contains('rooms.searchText', word), contains('properties.searchText', word)]),
     );
@@ -45,27 +50,44 @@ function roomsMatching({ db }, { need, propertyId, q = '' }) {
   return rooms;
 }
 
+const BY_PLACE = { propertyKey: 'properties.sortKey', sortKey: 'rooms.sortKey', id: 'rooms.id' };
+
+// Tied to `counts`, so that it is worked out only for a room that has the need.
+const nextArrival = (today) => sql`(
+  select min(coming.start) from stays as coming
+  where coming."roomId" = counts."roomId" and coming."closedAt" is null and coming."userId" is not null
+    and coming."end" >= ${today} and coming.start >= ${today}
+)`;
+
 /** Rooms with the state of their checklists: next arrival first, then by place. */
-export function listCoverage(call, input) {
-  const arrivals = call.db
-    .selectFrom('stays')
-    .select((eb) => ['roomId', eb.fn.min('start').as('start')])
-    .where('closedAt', 'is', null)
-    .where('end', '>=', call.today)
-    .where('start', '>=', call.today)
-    .where('userId', 'is not', null)
-    .groupBy('roomId');
+export async function listCoverage(call, input) {
+  const { db, today } = call;
+  const inNeed = db.selectFrom('checklistCounts as counts').select('roomId as id');
+  const shortlists = [
+    ...wordsOf(input.q)
+      .filter((word) => isIndexed(db, word))
+      .map((word) => roomsNamed(db, word)),
+    ...(input.need ? [rowidsWhere('rooms', 'id', inNeed.where(NEEDS[input.need]))] : []),
+  ];
+  const rooms = roomsMatching(call, input, await shortlistedIfFew(db, 'rooms', shortlists))
+    .select(['rooms.id', 'rooms.label', 'rooms.sortKey', 'itemCount', 'missingCount', 'retakeCount'])
+    .select(['properties.name as propertyName', 'properties.sortKey as propertyKey']);
 
-  const rooms = roomsMatching(call, input)
-    .leftJoin(arrivals.as('arrivals'), 'arrivals.roomId', 'rooms.id')
-    .select(['rooms.id', 'rooms.label', 'rooms.sortKey', 'arrivals.start as nextArrival'])
-    .select(['properties.name as propertyName', 'properties.sortKey as propertyKey'])
-    // Sorts after every date.
-    .select(sql`coalesce(arrivals.start, 'none')`.as('due'))
-    .select(['itemCount', 'missingCount', 'retakeCount'].map((column) => counted(column).as(column)));
+  const awaited = rooms
+    .innerJoin('stays', 'stays.roomId', 'rooms.id')
+    .select('stays.start as nextArrival')
+    .where('stays.closedAt', 'is', null)
+    .where('stays.start', '>=', today)
+    .where(unindexed(() => sql`stays.start = ${nextArrival(today)}`));
+  const others = rooms.select(sql`null`.as('nextArrival')).where(nextArrival(today), 'is', null);
 
-  const order = { due: 'due', propertyKey: 'propertyKey', sortKey: 'sortKey', id: 'id' };
-  return pageOf(call.db.selectFrom(rooms.as('coverage')).selectAll(), input, order);
+  return chainedPageOf(
+    [
+      { query: awaited, order: { nextArrival: 'stays.start', ...BY_PLACE } },
+      { query: others, order: BY_PLACE },
+    ],
+    input,
+  );
 }
 
 export const listCoverageIds = async (call, input) => ({
@@ -76,7 +98,7 @@ export const listCoverageIds = async (call, input) => ({
 export async function coverageFilters(call, { propertyId, q }) {
   const countOf = ([need, filter]) => sql`cast(count(*) filter (where ${filter}) as integer)`.as(need);
   return {
-    counts: await roomsMatching(call, { propertyId, q })
+    counts: await roomsMatching(call, { need: 'any', propertyId, q })
       .select(Object.entries(NEEDS).map(countOf))
       .executeTakeFirst(),
     properties: await call.db

@@ -1,16 +1,21 @@
 import { INBOX_TYPES } from '@tenant-housing/common/rules/cases';
 import { sql } from 'kysely';
+import { unindexed } from '../../database/rows.js';
+import { visibleCases } from '../../policies/cases.js';
 import { visibleProperties } from '../../policies/places.js';
-import { countCases, inboxCases } from '../cases/unread.js';
+import { countCases, IN_INBOX, inboxCases } from '../cases/unread.js';
 import { filtered } from './filters.js';
 
 /** Written to match the index `cases_tally`, so that it is one pass with no sort, however long the history. */
-const tallyOfOpen = (call) =>
-  inboxCases(call)
+const tallyOfOpen = ({ db, user }) =>
+  db
+    .selectFrom('cases')
     .select(['type', 'propertyId'])
     .select((eb) => eb.fn.countAll().as('count'))
+    .where(unindexed(visibleCases(user)))
+    .where(IN_INBOX)
     .where(sql`cases."isOpen" = 1`)
-    .groupBy(['companyId', 'overdue', 'type', 'propertyId'])
+    .groupBy(['overdue', 'propertyId', 'type'])
     .execute();
 
 /** For each value of one filter, how many open items choosing it would give, with the other as it is. */
@@ -28,11 +33,12 @@ function countsBy(field, groups, otherFilter) {
 async function propertiesWith({ db, user }, counts) {
   const properties = await db
     .selectFrom('properties')
-    .select(['id', 'name'])
-    .where((eb) => eb.or([eb('id', 'in', Object.keys(counts)), visibleProperties(user)(eb)]))
+    .select((eb) => ['id', 'name', sql`(${visibleProperties(user)(eb)})`.as('isVisible')])
     .orderBy('sortKey')
     .execute();
-  return properties.map((property) => ({ ...property, count: counts[property.id] ?? 0 }));
+  return properties
+    .filter(({ id, isVisible }) => isVisible || id in counts)
+    .map(({ id, name }) => ({ id, name, count: counts[id] ?? 0 }));
 }
 
 export async function countInbox(call, { type, propertyId, state }) {

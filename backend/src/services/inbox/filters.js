@@ -1,5 +1,6 @@
 import { REPORT_TYPES } from '@tenant-housing/common/rules/cases';
 import { sql } from 'kysely';
+import { unindexed } from '../../database/rows.js';
 import { decidableCases } from '../../policies/decisions.js';
 import { isUnreadBy } from '../cases/unread.js';
 
@@ -20,7 +21,9 @@ export function filtered(query, user, filters) {
   if (type) query = query.where('cases.type', '=', type);
   if (type && !REPORT_TYPES.includes(type)) query = query.where(IS_DECISION);
   if (propertyId) query = query.where('cases.propertyId', '=', propertyId);
-  if (state) query = query.where('cases.isOpen', '=', Number(state === 'open'));
+  const isInState = (eb) => eb('cases.isOpen', '=', Number(state === 'open'));
+  // Far fewer wait for a decision than are open.
+  if (state) query = query.where(needsDecision ? unindexed(isInState) : isInState);
   if (unread) query = query.where(isUnreadBy(user));
   if (urgent) query = query.where(IS_URGENT);
   if (assignee === 'me') query = query.where('cases.assigneeId', '=', user.id);

@@ -1,37 +1,61 @@
 import { INBOX_TYPES, SERVICE_TYPES } from '@tenant-housing/common/rules/cases';
 import { fold } from '@tenant-housing/common/text/fold';
+import { prepared } from '../../database/prepared.js';
 import { contains } from '../../database/rows.js';
+import { anyOf, ifShort, rowidsWhere, shortlisted } from '../../database/shortlists.js';
+import { idsWith, isIndexed, rowidsWith } from '../../database/wordIndex.js';
 import { translatorFor } from '../../texts.js';
 
 const MOST_WORDS = 6;
+const NAMED_BY = { reporterId: 'users', roomId: 'rooms', propertyId: 'properties' };
 
-const idsWith = (eb, table, word) =>
-  eb.selectFrom(`${table} as named`).select('named.id').where(contains('named.searchText', word));
-
-/**
- * A filter for the cases in which each word is found: in the text, the person, the place, or what the reader's
- * language calls the type.
- */
-export async function matchingSearch(user, search) {
+/** Each word with the types and services that the reader's language calls by it. */
+async function wordsOf(user, search) {
   const t = await translatorFor(user.language);
   // The longest word is the likeliest to rule a case out, so it is tried first.
-  const words = fold(search)
+  return fold(search)
     .split(' ')
     .sort((one, other) => other.length - one.length)
-    .slice(0, MOST_WORDS);
+    .slice(0, MOST_WORDS)
+    .map((word) => ({
+      word,
+      types: INBOX_TYPES.filter((type) => fold(t(`updates.types.${type}`)).includes(word)),
+      services: SERVICE_TYPES.filter((type) => fold(t(`reports.services.${type}`)).includes(word)),
+    }));
+}
 
-  function matches(eb, word) {
-    const types = INBOX_TYPES.filter((type) => fold(t(`updates.types.${type}`)).includes(word));
-    const services = SERVICE_TYPES.filter((type) => fold(t(`reports.services.${type}`)).includes(word));
-    return eb.or([
+const namesWith = (db, word) =>
+  Object.entries(NAMED_BY).map(([column, table]) => [column, idsWith(db, table, word)]);
+
+/** A filter for the cases in which each word is found: in the text, the person, the place or the type. */
+export async function matchingSearch({ db, user }, search) {
+  const words = await wordsOf(user, search);
+  const matches = (eb, { word, types, services }) =>
+    eb.or([
       contains('cases.searchText', word),
       eb('cases.type', 'in', types),
       eb('cases.serviceType', 'in', services),
-      eb('cases.reporterId', 'in', idsWith(eb, 'users', word)),
-      eb('cases.roomId', 'in', idsWith(eb, 'rooms', word)),
-      eb('cases.propertyId', 'in', idsWith(eb, 'properties', word)),
+      ...namesWith(db, word).map(([column, ids]) => eb(`cases.${column}`, 'in', ids)),
     ]);
-  }
-
   return (eb) => eb.and(words.map((word) => matches(eb, word)));
 }
+
+/** A case that has all the words has them in its text, or has one of them in a name. */
+const shortlistFor = (db, words) =>
+  anyOf(
+    rowidsWith('cases', words),
+    ...words.flatMap((word) => namesWith(db, word)).map(([column, ids]) => rowidsWhere('cases', column, ids)),
+  );
+
+const ifRare = prepared(({ db }, values, words) => ifShort(db, 'cases', shortlistFor(db, words)));
+
+/** Words of the search that few cases have, alone or together, if the index knows of any. */
+export async function rareWordsOf({ db, user }, search) {
+  const indexed = (await wordsOf(user, search))
+    .filter(({ word, types, services }) => isIndexed(db, word) && types.length + services.length === 0)
+    .map(({ word }) => word);
+  const choices = [...(indexed.length > 1 ? [indexed] : []), ...indexed.map((word) => [word])];
+  for (const words of choices) if ((await ifRare({ db }, {}, words)).rows.length > 0) return words;
+}
+
+export const casesWith = (db, rareWords) => shortlisted('cases', shortlistFor(db, rareWords));

@@ -2,9 +2,12 @@ import { addDays } from '@tenant-housing/common/rules/dates';
 import { SOON_DAYS } from '@tenant-housing/common/rules/stays';
 import { fold } from '@tenant-housing/common/text/fold';
 import { contains, unindexed } from '../../database/rows.js';
+import { anyOf, shortlistedIfFew } from '../../database/shortlists.js';
+import { idsWith, isIndexed } from '../../database/wordIndex.js';
 import { invalidField } from '../../errors.js';
 import { visibleRooms } from '../../policies/places.js';
 import { visibleStays } from '../../policies/stays.js';
+import { roomsNamed, roomsOfOpen, roomsOfPeopleNamed } from './shortlists.js';
 
 const MOST_WORDS = 6;
 
@@ -21,36 +24,35 @@ const openStays = (eb) =>
     .whereRef('stays.roomId', '=', 'rooms.id')
     .where('stays.closedAt', 'is', null);
 
-const isTaken = (eb, start, end) =>
-  eb.exists(openStays(eb).where('stays.end', '>=', start).where('stays.start', '<=', end));
+export const takes = (eb, { start, end }) =>
+  eb.and([eb('stays.end', '>=', start), eb('stays.start', '<=', end)]);
 
-const hasSoon = (eb, column, { today, user }) =>
-  eb.exists(
-    openStays(eb)
-      .where('stays.end', '>=', today)
-      .where(eb.between(column, today, addDays(today, SOON_DAYS)))
-      .where('stays.userId', 'is not', null)
-      .where(unindexed(visibleStays(user))),
-  );
+const isSoon = (eb, column, today) => eb.between(column, today, addDays(today, SOON_DAYS));
 
-/** What each tile counts, and filters by. */
-export const ROOM_STATES = {
-  occupied: (eb, { today }) => isTaken(eb, today, today),
-  vacant: (eb, { today }) => eb.not(isTaken(eb, today, today)),
-  arriving: (eb, call) => hasSoon(eb, 'stays.start', call),
-  leaving: (eb, call) => hasSoon(eb, 'stays.end', call),
+const movesSoon = (eb, column, { today, user }) =>
+  eb.and([
+    eb('stays.end', '>=', today),
+    isSoon(eb, column, today),
+    eb('stays.userId', 'is not', null),
+    unindexed(visibleStays(user))(eb),
+  ]);
+
+/** What each tile counts, and filters by: the rooms that have such an open stay. The vacant are those left over. */
+export const STAY_STATES = {
+  occupied: (eb, { today }) => takes(eb, { start: today, end: today }),
+  arriving: (eb, call) => movesSoon(eb, 'stays.start', call),
+  leaving: (eb, call) => movesSoon(eb, 'stays.end', call),
 };
 
-/** With only one of the two dates, the period is that day, or runs from today. */
-export function isFree(eb, { today }, { freeFrom = today, freeTo = freeFrom }) {
-  if (freeTo < freeFrom) throw invalidField('freeTo', 'end_before_start');
-  return eb.not(isTaken(eb, freeFrom, freeTo));
+/** The period in which rooms should be free, if any. With only one date, it is that day, or runs from today. */
+export function periodOf({ today }, { freeFrom, freeTo }) {
+  if (!freeFrom && !freeTo) return null;
+  const period = { start: freeFrom ?? today, end: freeTo ?? freeFrom };
+  if (period.end < period.start) throw invalidField('freeTo', 'end_before_start');
+  return period;
 }
 
-const peopleNamed = (eb, word) =>
-  eb.selectFrom('users').select('users.id').where(contains('users.searchText', word));
-
-const matchesWord = (eb, { today, user }, word) =>
+const matchesWord = (eb, { db, today, user }, word) =>
   eb.or([
     contains('rooms.searchText', word),
     contains('properties.searchText', word),
@@ -58,7 +60,7 @@ const matchesWord = (eb, { today, user }, word) =>
       openStays(eb)
         .where('stays.end', '>=', today)
         .where(unindexed(visibleStays(user)))
-        .where(unindexed(() => eb('stays.userId', 'in', peopleNamed(eb, word)))),
+        .where(unindexed(() => eb('stays.userId', 'in', idsWith(db, 'users', word)))),
     ),
   ]);
 
@@ -70,17 +72,35 @@ export const roomsInScope = ({ db, user }, { propertyId, companyId }, rooms = db
     .$if(Boolean(propertyId), (query) => query.where('rooms.propertyId', '=', propertyId))
     .$if(Boolean(companyId), (query) => query.where(ofCompany('rooms.contractCompanyId', companyId)));
 
-// SQLite keeps the order of a cross join, so it goes property by property and stops at the end of the page.
-const roomsByProperty = ({ db }) =>
-  db.selectFrom('properties').crossJoin('rooms').whereRef('rooms.propertyId', '=', 'properties.id');
+/** Each of these holds every room that the filters can match. */
+function shortlistsFor({ db, today }, { arriving, q }) {
+  const words = searchWords(q).filter((word) => isIndexed(db, word));
+  const shortlists = words.map((word) => anyOf(roomsNamed(db, word), roomsOfPeopleNamed(db, word)));
+  if (arriving)
+    shortlists.push(roomsOfOpen(db.selectFrom('stays').where((eb) => isSoon(eb, 'stays.start', today))));
+  return shortlists;
+}
 
-export const roomsMatching = (call, filters) =>
-  roomsInScope(call, filters, roomsByProperty(call))
+// SQLite keeps the order of a cross join. Going property by property, it stops at the end of the page.
+async function roomsWithProperty(call, filters) {
+  const fewRooms = await shortlistedIfFew(call.db, 'rooms', shortlistsFor(call, filters));
+  const [first, second] = fewRooms ? [fewRooms, 'properties'] : ['properties', 'rooms'];
+  return call.db.selectFrom(first).crossJoin(second).whereRef('rooms.propertyId', '=', 'properties.id');
+}
+
+export async function roomsMatching(call, filters) {
+  const period = periodOf(call, filters);
+  return roomsInScope(call, filters, await roomsWithProperty(call, filters))
     .where('properties.archivedAt', 'is', null)
-    .where((eb) =>
-      eb.and([
-        ...Object.entries(ROOM_STATES).flatMap(([state, holds]) => (filters[state] ? holds(eb, call) : [])),
-        ...(filters.freeFrom || filters.freeTo ? [isFree(eb, call, filters)] : []),
+    .where((eb) => {
+      const hasStay = (condition) => eb.exists(openStays(eb).where(condition));
+      return eb.and([
+        ...Object.entries(STAY_STATES).flatMap(([state, holds]) =>
+          filters[state] ? hasStay(holds(eb, call)) : [],
+        ),
+        ...(filters.vacant ? [eb.not(hasStay(STAY_STATES.occupied(eb, call)))] : []),
+        ...(period ? [eb.not(hasStay(takes(eb, period)))] : []),
         ...searchWords(filters.q).map((word) => matchesWord(eb, call, word)),
-      ]),
-    );
+      ]);
+    });
+}

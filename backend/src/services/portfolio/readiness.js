@@ -1,7 +1,7 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { ARRIVALS_AHEAD_DAYS } from '@tenant-housing/common/rules/stays';
 import { sql } from 'kysely';
-import { pageOf } from '../../database/paging.js';
+import { chainedPageOf } from '../../database/paging.js';
 import { contains, unindexed } from '../../database/rows.js';
 import { visibleStays } from '../../policies/stays.js';
 import { hasCompleteReferences } from '../checklists/coverage.js';
@@ -53,7 +53,6 @@ export async function listArrivals(call, { propertyId, companyId, q, ...page }) 
     .innerJoin('properties', 'properties.id', 'rooms.propertyId')
     .select(['stays.id', 'stays.roomId', 'stays.userId', 'stays.start', 'stays.end'])
     .select(['users.name as userName', 'rooms.label as roomLabel', 'properties.name as propertyName'])
-    .select(sql`case when ${isReady} then 'ready' else 'not ready' end`.as('rank'))
     .where('stays.start', '<=', addDays(call.today, ARRIVALS_AHEAD_DAYS))
     .$if(Boolean(propertyId), (all) => all.where('rooms.propertyId', '=', propertyId))
     .$if(Boolean(companyId), (all) => all.where(unindexed(ofCompany('stays.companyId', companyId))))
@@ -61,11 +60,14 @@ export async function listArrivals(call, { propertyId, companyId, q, ...page }) 
       eb.and(searchWords(q).map((word) => eb.or(searched.map((column) => contains(column, word))))),
     );
 
-  const { items, next } = await pageOf(call.db.selectFrom(arrivals.as('arrivals')).selectAll(), page, {
-    rank: 'rank',
-    start: 'start',
-    id: 'id',
-  });
+  const order = { start: 'stays.start', id: 'stays.id' };
+  const { items, next } = await chainedPageOf(
+    [sql`not (${isReady})`, sql`(${isReady}) is true`].map((rank) => ({
+      query: arrivals.where(rank),
+      order,
+    })),
+    page,
+  );
   const readiness = await readinessOf(
     call,
     items.map(({ id }) => id),

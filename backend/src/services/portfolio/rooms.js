@@ -95,7 +95,7 @@ async function withOccupancy(call, rooms, from) {
 
 export async function listRooms(call, { from, ...filters }) {
   const { items, next } = await pageOf(
-    roomsMatching(call, filters).select(ROOM_COLUMNS),
+    (await roomsMatching(call, filters)).select(ROOM_COLUMNS),
     filters,
     NATURAL_ORDER,
   );

@@ -1,19 +1,27 @@
 import { sql } from 'kysely';
-import { isFree, ROOM_STATES, roomsInScope } from './filters.js';
+import { periodOf, roomsInScope, STAY_STATES, takes } from './filters.js';
 
 const COUNTS = ['rooms', 'occupied', 'vacant', 'arriving', 'leaving', 'free'];
 
-const countOf = (condition) => sql`count(*) filter (where ${condition})`;
+const roomsWhere = (condition) => sql`count(distinct rooms.id) filter (where ${condition})`;
 
 /** The tiles' counts, in all and for each property. `free` counts the rooms that are free in the asked period. */
 export async function summarize(call, filters) {
-  const hasPeriod = filters.freeFrom || filters.freeTo;
+  const period = periodOf(call, filters);
+  const earliest = period?.start < call.today ? period.start : call.today;
+  // One join reads each room's stays once, for all the counts.
   const counts = roomsInScope(call, filters)
+    .leftJoin('stays', (join) =>
+      join
+        .onRef('stays.roomId', '=', 'rooms.id')
+        .on('stays.closedAt', 'is', null)
+        .on('stays.end', '>=', earliest),
+    )
     .select((eb) => [
       'rooms.propertyId',
-      eb.fn.countAll().as('rooms'),
-      ...['occupied', 'arriving', 'leaving'].map((state) => countOf(ROOM_STATES[state](eb, call)).as(state)),
-      (hasPeriod ? countOf(isFree(eb, call, filters)) : eb.lit(0)).as('free'),
+      sql`count(distinct rooms.id)`.as('rooms'),
+      ...Object.entries(STAY_STATES).map(([state, holds]) => roomsWhere(holds(eb, call)).as(state)),
+      ...(period ? [roomsWhere(takes(eb, period)).as('taken')] : []),
     ])
     .groupBy('rooms.propertyId');
   const rows = await call.db
@@ -26,7 +34,11 @@ export async function summarize(call, filters) {
     .orderBy('id')
     .execute();
 
-  const properties = rows.map((row) => ({ ...row, vacant: row.rooms - row.occupied }));
+  const properties = rows.map((row) => ({
+    ...row,
+    vacant: row.rooms - row.occupied,
+    free: period ? row.rooms - row.taken : 0,
+  }));
   const total = (count) => properties.reduce((sum, property) => sum + property[count], 0);
   return { ...Object.fromEntries(COUNTS.map((count) => [count, total(count)])), properties };
 }

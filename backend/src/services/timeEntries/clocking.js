@@ -1,5 +1,6 @@
 // Entries carry the time of the tap, so they can arrive late and out of order. One person's entries never overlap.
 import { DAY, later, MINUTE } from '@tenant-housing/common/rules/dates';
+import { minutesOf } from '@tenant-housing/common/rules/timeClock';
 import { lockRows, newId, updateRow } from '../../database/rows.js';
 import { invalidField, Refusal } from '../../errors.js';
 import { publish } from '../../events/hints.js';
@@ -9,6 +10,13 @@ import { loadEntry } from './reading.js';
 const ownEntries = ({ db, user }) => db.selectFrom('timeEntries').selectAll().where('staffId', '=', user.id);
 
 const endsAfter = (instant) => (eb) => eb.or([eb('endedAt', 'is', null), eb('endedAt', '>', instant)]);
+
+/** An entry's columns of time. Its minutes are stored so that the database can add them up. */
+const timesOf = (startedAt, endedAt) => ({
+  startedAt,
+  endedAt,
+  minutes: endedAt ? minutesOf({ startedAt, endedAt }) : 0,
+});
 
 async function lockClock(call, instants) {
   for (const [field, instant] of Object.entries(instants)) {
@@ -27,7 +35,7 @@ async function endRunningEntry(call, instant) {
     .limit(1)
     .executeTakeFirst();
   if (!latest || (latest.endedAt && latest.endedAt <= instant)) return null;
-  await updateRow(call.db, 'timeEntries', latest.id, { endedAt: instant });
+  await updateRow(call.db, 'timeEntries', latest.id, timesOf(latest.startedAt, instant));
   return latest;
 }
 
@@ -49,8 +57,7 @@ export async function startClock(call, { propertyId, startedAt = call.now }) {
       clientId: call.clientId,
       staffId: call.user.id,
       propertyId,
-      startedAt,
-      endedAt: interrupted?.endedAt ?? next?.startedAt,
+      ...timesOf(startedAt, interrupted?.endedAt ?? next?.startedAt),
       createdAt: call.now,
     })
     .execute();
@@ -94,8 +101,7 @@ export async function correctEntry(call, { id, ...changes }) {
   const asClocked = { propertyId: entry.propertyId, startedAt: entry.startedAt, endedAt: entry.endedAt };
   await updateRow(call.db, 'timeEntries', id, {
     propertyId,
-    startedAt,
-    endedAt,
+    ...timesOf(startedAt, endedAt),
     original: entry.original ?? JSON.stringify(asClocked),
     correctedAt: call.now,
   });

@@ -1,5 +1,6 @@
 import { dateIn, endOfDay, startOfDay } from '@tenant-housing/common/rules/dates';
-import { minutesOf, timeIn } from '@tenant-housing/common/rules/timeClock';
+import { timeIn } from '@tenant-housing/common/rules/timeClock';
+import { sql } from 'kysely';
 import { pageOf } from '../../database/paging.js';
 import { found } from '../../errors.js';
 import { csvStream } from '../../exports/csv.js';
@@ -36,13 +37,9 @@ export function listEntries({ db, settings }, { limit, after, ...filters }) {
 }
 
 /** Like the export, it leaves out what is still running. */
-export async function totalTime({ db, settings }, filters) {
-  const ended = db
-    .selectFrom('timeEntries')
-    .select(['startedAt', 'endedAt'])
-    .where('endedAt', 'is not', null);
-  const entries = await narrowed(ended, settings.timeZone, filters).execute();
-  return { minutes: entries.reduce((sum, entry) => sum + minutesOf(entry), 0) };
+export function totalTime({ db, settings }, filters) {
+  const total = db.selectFrom('timeEntries').select(sql`coalesce(sum(minutes), 0)`.as('minutes'));
+  return narrowed(total, settings.timeZone, filters).executeTakeFirst();
 }
 
 const CSV_COLUMNS = ['person', 'property', 'start', 'end', 'minutes', 'correctedAt'];
@@ -61,7 +58,7 @@ export async function exportEntries(call, { language = call.user.language, ...fi
         entry.propertyName,
         local(entry.startedAt),
         local(entry.endedAt),
-        entry.endedAt && minutesOf(entry),
+        entry.endedAt && entry.minutes,
         local(entry.correctedAt),
       ],
     ],

@@ -1,0 +1,3 @@
+import { indexNewRows } from '../../database/wordIndex.js';
+
+export default ({ database }) => indexNewRows(database);
