@@ -37,6 +37,7 @@ test('the app’s own JPEG is kept as it is, but not with a comment or a tail hi
   assert.ok(bare.equals(await storedAs(bare)));
   for (const parts of [
     [bare.subarray(0, 2), comment, bare.subarray(2)],
+    [bare.subarray(0, -2), comment, bare.subarray(-2)],
     [bare, comment, bare],
   ]) {
     assert.ok(!(await storedAs(Buffer.concat(parts))).includes('55.47N'));
@@ -71,6 +72,23 @@ test('bytes decide, not names: HEIC, SVG, text, nothing and half a JPEG are refu
     await refused(upload(file), 400, 'bad_picture');
   }
   await refused(staff.send('POST', '/media'), 400, 'invalid_input');
+});
+
+test('a damaged JPEG is either refused, or can be shown as a thumbnail', async () => {
+  const noise = { type: 'gaussian', mean: 128, sigma: 30 };
+  const whole = await sharp({ create: { width: 64, height: 900, channels: 3, noise } })
+    .jpeg()
+    .toBuffer();
+  const withByte = (at, byte) => Buffer.from(whole).fill(byte, at, at + 1);
+  const huffmanTable = whole.indexOf(Buffer.from([0xff, 0xc4]));
+  for (const file of [whole.subarray(0, -2), withByte(huffmanTable + 5, 200)])
+    await refused(upload(file), 400, 'bad_picture');
+
+  for (let at = 2; at < whole.length; at = Math.ceil(at * 1.3)) {
+    const { status, body } = await upload(withByte(at, 0xff));
+    if (status === 201) await staff.get(`/media/${body.key}?size=thumb`);
+    else assert.match(body.error, /^(bad_picture|picture_too_large)$/);
+  }
 });
 
 test('a photo is its uploader’s alone until it is attached, and only they can attach it', async () => {

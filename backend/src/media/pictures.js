@@ -9,6 +9,7 @@ import { isBareJpeg } from './bareJpeg.js';
 import { openPicture, shrink } from './shrinking.js';
 
 const THUMBNAIL_EDGE = 320;
+const FIRST_PIXEL = { left: 0, top: 0, width: 1, height: 1 };
 const SMALL_PIXELS = LIMITS.photoEdge ** 2;
 // JPEG, PNG and WebP. Nothing else reaches a decoder, least of all SVG.
 // eslint-disable-next-line no-control-regex
@@ -44,8 +45,9 @@ async function clean(upload) {
   if (width * height > LIMITS.picturePixels) throw new Refusal('picture_too_large');
 
   if (Math.max(width, height) <= LIMITS.photoEdge && isBareJpeg(upload)) {
-    // The app's own photos stay as they are; a decode at the smallest scale proves that they are whole.
-    await decoding(async () => (await openPicture(upload)).resize(16).raw().toBuffer());
+    // The app's own photos stay as they are. The first pixel proves that their tables can be decoded; in a file
+    // that runs to its end marker, the decoder finds no later fault fatal.
+    await decoding(async () => (await openPicture(upload)).extract(FIRST_PIXEL).raw().toBuffer());
     return { bytes: upload, width, height };
   }
   const bytes = await (width * height > SMALL_PIXELS
