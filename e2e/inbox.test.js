@@ -27,7 +27,7 @@ test('acceptance check 6: staff start on a defect, and its resident gets a push 
   const { id } = await app.addDefect(resident);
   const home = await open(t, resident, '/reports');
   await buttonWith(home, /The tap drips/).click();
-  await home.getByRole('listitem').filter({ hasText: 'New' }).waitFor();
+  await home.getByRole('listitem').filter({ hasText: 'Reported' }).waitFor();
 
   const job = await open(t, app.staff, `/cases/${id}`);
   await home.getByRole('listitem').filter({ hasText: 'Seen' }).waitFor();

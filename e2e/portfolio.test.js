@@ -6,7 +6,7 @@ import { LAPTOP } from './support/browser.js';
 import { installed } from './support/device.js';
 import { buttonWith } from './support/finding.js';
 import { pressByKeyboard, tabTo } from './support/keyboard.js';
-import { assertAccessible } from './support/looking.js';
+import { assertAccessible, smallTargets } from './support/looking.js';
 
 let app;
 before(async () => {
@@ -73,10 +73,15 @@ test('search finds Łukasz as Lukasz, and the export holds what is shown', async
 });
 
 test('by keyboard alone, a gap in the timeline starts an invite with its room and dates', async () => {
-  const { contact } = await havnehuset();
+  const { contact, rooms } = await havnehuset();
+  for (const night of ['2027-01-07', '2027-01-08', '2027-01-11']) {
+    await app.addResident(rooms[103], { name: 'One Night', start: night, end: night });
+  }
   const page = await app.open(contact, '/portfolio', LAPTOP);
   await shown(page, 'Week 53').waitFor();
   await assertAccessible(page);
+  assert.equal(await buttonWith(page, /^One Night/).count(), 3);
+  assert.deepEqual(await smallTargets(page), []);
 
   await pressByKeyboard(buttonWith(page, /Havnehuset 101, 17 Jan – 24 Jan/));
   await tabTo(page.getByRole('textbox', { name: 'Name' }));

@@ -16,9 +16,11 @@ test('a contact goes from a property to a stay, and extends it', async () => {
   expect((await contact.get(`/stays/${resident.stayId}`)).end).toBe(await server.day(24));
 });
 
-test('a contact sees what an arrival lacks, and shifts it from People', async () => {
+test('a contact sees what an arrival lacks, and shifts it from People, but not someone who has left', async () => {
   const stay = { name: 'Elena Dumitru', start: await server.day(3), end: await server.day(30) };
-  const { contact, resident } = await server.addCrew(stay);
+  const { company, contact, resident } = await server.addCrew(stay);
+  const gone = await server.addResident(await server.addRoom({ company }));
+  await contact.post(`/stays/${gone.stayId}/left`, { lastNight: await server.day(-1) });
   await openApp(contact, '/arrivals');
   await screen.findByText('Reference photos missing');
 

@@ -33,8 +33,10 @@ export const STATUS_LOOKS = {
 export const iconOf = ({ type, serviceType }) => SERVICE_ICONS[serviceType] ?? TYPE_ICONS[type];
 
 /** A case's `title`, and a `subtitle` with what the title leaves out of its type, place and person. */
-export function headlineOf(record, t) {
-  const { type, status, serviceType, text, reporterName, round } = record;
+export function headlineOf(record, t, reader) {
+  const { type, status, serviceType, text, round } = record;
+  // Residents see only their own cases.
+  const reporterName = reader.role === 'resident' ? undefined : record.reporterName;
   const kind = t(`updates.types.${type}`);
   const place = placeName(record);
   // A line breaks before the name rather than inside it.

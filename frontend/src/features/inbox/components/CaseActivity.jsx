@@ -60,12 +60,13 @@ function Task({ record, onDecided }) {
 /** What was reported, who is on it, what has happened since, and what came before it in that room. */
 export function CaseActivity({ query, record, column, onOpen, onDecided }) {
   const { t } = useText();
+  const { user } = useSession();
   const insets = usePageInsets();
   const refreshControl = useRefreshControl(query.refetch);
   // A move-out's photo is only the thumbnail of its row.
   const hasPhotos = record.type !== 'move_out' && record.photoKeys.length > 0;
   const isLong = record.text.length > LONGEST_HEADING;
-  const { title, subtitle } = headlineOf(isLong ? { ...record, text: '' } : record, t);
+  const { title, subtitle } = headlineOf(isLong ? { ...record, text: '' } : record, t, user);
 
   return (
     <>
@@ -107,7 +108,7 @@ export function CaseActivity({ query, record, column, onOpen, onDecided }) {
           <CommentForm record={record} />
         </Card>
 
-        {record.earlier.length > 0 && (
+        {user.role !== 'resident' && record.earlier.length > 0 && (
           <>
             <SectionHeader title={t('inbox.earlier')} />
             <ListCard>

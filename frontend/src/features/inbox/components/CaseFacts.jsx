@@ -36,8 +36,8 @@ function useLinks(record) {
     stayId &&
       type !== 'move_out' && {
         icon: 'bed-outline',
-        label: reporterName && t('stays.title'),
-        value: reporterName ?? t('stays.title'),
+        label: isByResident && t('stays.title'),
+        value: isByResident ? reporterName : t('stays.title'),
         onPress: to('Stay', { stayId }),
       },
     (isStaff || !stayId) && {

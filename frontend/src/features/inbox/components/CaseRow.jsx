@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Icon, Row, Stack, Text, Touchable } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
+import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { outlineCase } from '../../../services/cases';
 import { useUnsent } from '../../../services/useOutbox';
@@ -16,7 +17,7 @@ export function CaseRow({ item, entry, selected, onPress, ref, children }) {
   const { t, format } = useText();
   const record = withWaiting(item, useUnsent());
   const unsent = entry ?? record.waiting.at(-1);
-  const { title, subtitle } = headlineOf(item, t);
+  const { title, subtitle } = headlineOf(item, t, useSession().user);
 
   function open() {
     if (!entry) outlineCase(item);

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Button, ErrorBanner, Row, Stack, TextField } from '../../../components';
 import { PhotoField } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
+import { useSession } from '../../../contexts/SessionContext';
 import { queueCaseEvent } from '../../../services/cases';
 import { useForm } from '../../../services/useForm';
 
@@ -14,6 +15,9 @@ export function CommentForm({ record }) {
   const [wantsPhotos, setWantsPhotos] = useState(false);
   const showsPhotos = wantsPhotos || form.values.photoKeys.length > 0;
 
+  const isResident = useSession().user.role === 'resident';
+  const hint = isResident ? t('inbox.ownCommentHint') : t('inbox.commentHint');
+
   async function send() {
     if (await form.submit((event) => queueCaseEvent(record, event))) setWantsPhotos(false);
   }
@@ -23,7 +27,7 @@ export function CommentForm({ record }) {
       <TextField
         multiline
         label={t('inbox.addComment')}
-        hint={record.type === 'door_code' ? undefined : t('inbox.commentHint')}
+        hint={record.type === 'door_code' ? undefined : hint}
         inputStyle={{ minHeight: 68 }}
         {...form.field('comment')}
       />

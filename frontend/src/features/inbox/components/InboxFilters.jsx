@@ -84,6 +84,12 @@ export function InboxFilters({ filters, onChange }) {
         <InboxActions filters={filters} />
       </Row>
       <ChipRow>
+        {filters.state && (
+          <Chip
+            label={states.find(({ value }) => value === filters.state).label}
+            {...toggle('state', filters.state)}
+          />
+        )}
         <MenuChip
           label={t('inbox.columns.type')}
           {...menu('type', [{ label: t('inbox.allTypes'), icon: 'inbox-outline' }, ...types])}
@@ -93,12 +99,6 @@ export function InboxFilters({ filters, onChange }) {
           {...menu('propertyId', [{ label: t('inbox.allProperties') }, ...properties])}
         />
         <Chip label={counted(t('ui.unread'), capped(counts?.unread))} {...toggle('unread', 'true')} />
-        {filters.state && (
-          <Chip
-            label={states.find(({ value }) => value === filters.state).label}
-            {...toggle('state', filters.state)}
-          />
-        )}
         {isStaff && (
           <Chip label={counted(t('inbox.mine'), capped(counts?.mine))} {...toggle('assignee', 'me')} />
         )}

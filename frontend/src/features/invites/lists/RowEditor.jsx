@@ -31,6 +31,7 @@ export function RowEditor({ row, onFinish, onClose, children }) {
       visible
       title={t('crew.list.line', { line: row.line })}
       onClose={onClose}
+      onSubmit={() => onFinish(changes)}
       footer={
         <>
           <Button size="large" label={t('ui.save')} onPress={() => onFinish(changes)} />

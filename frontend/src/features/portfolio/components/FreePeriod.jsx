@@ -10,14 +10,14 @@ function PeriodDialog({ period, onChoose, onClose }) {
   const { t } = useText();
   const today = useToday();
   const form = useForm({ schema: periodInput, initial: period ?? { start: today } });
+  const submit = () => form.submit(onChoose);
   return (
     <Dialog
       visible
       title={t('portfolio.free.title')}
       onClose={onClose}
-      footer={
-        <Button size="large" label={t('portfolio.free.submit')} onPress={() => form.submit(onChoose)} />
-      }
+      onSubmit={submit}
+      footer={<Button size="large" label={t('portfolio.free.submit')} onPress={submit} />}
     >
       <PeriodFields start={form.field('start')} end={form.field('end')} />
       <WeekChips from={form.values.start} {...form.field('end')} />

@@ -1,10 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { freePeriods } from '@tenant-housing/common/rules/timeline';
+import { nameOfRoom } from '@tenant-housing/common/text/names';
 import { View } from 'react-native';
-import { Button, Card, Checkbox, Divider, Icon, ListRow, Pill, Row, Stack, Text } from '../../../components';
+import {
+  Button,
+  Card,
+  Checkbox,
+  Divider,
+  Icon,
+  ListRow,
+  Pill,
+  Row,
+  Stack,
+  Text,
+  useIsWide,
+} from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { canSelect, occupantName, Readiness, STAY_LOOKS, StayPill } from '../../stays';
+import { canSelect, isReady, occupantName, Readiness, STAY_LOOKS, StayPill } from '../../stays';
 
 export function RoomLabel({ label }) {
   const styles = useStyles(makeStyles);
@@ -36,20 +49,22 @@ function Decision({ decision }) {
   );
 }
 
-function Details({ room, current, today, period }) {
+function Details({ room, current, today, period, showsProperty }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   const navigation = useNavigation();
   const arrival = room.stays.find(({ readiness }) => readiness);
+  // In a grid, one tall card would leave its neighbours half empty, so there it is a line among the facts.
+  const checked = !useIsWide() && arrival;
   const offered = period ?? (!current && !arrival && freePeriods(room.stays, today)[0]);
-  if (!arrival && !offered && room.decisions.length === 0) return null;
+  if (!checked && !offered && room.decisions.length === 0) return null;
   return (
     <Stack gap={8} style={styles.details}>
       {room.decisions.map((decision) => (
         <Decision key={decision.id} decision={decision} />
       ))}
-      {arrival && <Divider />}
-      {arrival && (
+      {checked && <Divider />}
+      {checked && (
         <Readiness
           readiness={arrival.readiness}
           name={arrival.userName}
@@ -61,7 +76,7 @@ function Details({ room, current, today, period }) {
         <Button
           variant="tonal"
           icon="account-plus-outline"
-          label={t('portfolio.inviteTo', { room: room.label })}
+          label={t('portfolio.inviteTo', { room: showsProperty ? nameOfRoom(room) : room.label })}
           onPress={() => navigation.navigate('Invite', { roomId: room.id, ...offered })}
         />
       )}
@@ -82,12 +97,15 @@ export function RoomCard({ room, today, period, showsProperty, selection }) {
   const vacancy = freeUntil
     ? t('portfolio.free.until', { date: format.day(freeUntil) })
     : t('portfolio.free.unbooked');
+  const isWide = useIsWide();
+  const isLate = room.stays.some(({ readiness }) => readiness && !isReady(readiness));
   const facts = [
     next &&
       next !== lead && {
         icon: 'arrow-right-bottom',
         text: t('portfolio.next', { name: occupantName(t, next), period: datesOf(next) }),
       },
+    isWide && isLate && { icon: 'alert-circle', tone: 'amber', text: t('portfolio.arrivals.needsWork') },
     room.openReports > 0 && {
       icon: 'wrench-outline',
       tone: 'red',
@@ -138,7 +156,7 @@ export function RoomCard({ room, today, period, showsProperty, selection }) {
             />
           ))
       ) : (
-        <Details {...{ room, current, today, period }} />
+        <Details {...{ room, current, today, period, showsProperty }} />
       )}
     </Card>
   );
