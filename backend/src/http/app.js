@@ -1,10 +1,8 @@
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
-import swagger from '@fastify/swagger';
 import { checkInput } from '@tenant-housing/common/rules/inputs/problems';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import Fastify from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { Refusal } from '../errors.js';
 import { wordErasedNamesInReply } from '../erasedName.js';
@@ -33,10 +31,9 @@ function serializerCompiler({ schema }) {
   return (reply) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
 }
 
-const openapi = {
-  openapi: '3.1.0',
-  info: { title: 'Tenant Housing', version: '1' },
-  components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+// Given these from the start, Fastify does not load compilers of its own.
+const schemaController = {
+  compilersFactory: { buildValidator: () => validatorCompiler, buildSerializer: () => serializerCompiler },
 };
 
 export async function buildApp(runtime, { logStream }) {
@@ -46,9 +43,8 @@ export async function buildApp(runtime, { logStream }) {
     requestTimeout: 5 * 60_000,
     trustProxy: runtime.settings.trustProxy,
     frameworkErrors: replyWithError,
+    schemaController,
   });
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((request, reply) => replyWithError(new Refusal('not_found'), request, reply));
   app.decorateRequest('user', null);
@@ -67,14 +63,16 @@ export async function buildApp(runtime, { logStream }) {
     global: false,
     errorResponseBuilder: () => new Refusal('too_many_requests'),
   });
-  await app.register(swagger, { openapi, transform: jsonSchemaTransform });
 
-  for (const endpoint of (await loadFolder(new URL('../routes/', import.meta.url))).flat())
-    app.route(endpoint(runtime));
+  const endpoints = (await loadFolder(new URL('../routes/', import.meta.url))).flat();
+  const routes = () => endpoints.map((endpoint) => endpoint(runtime));
+  for (const route of routes()) app.route(route);
 
-  const unlisted = { schema: { hide: true } };
-  app.get('/openapi.json', unlisted, () => app.swagger());
-  app.get('/', unlisted, (request, reply) => reply.redirect('/app/'));
+  let description;
+  const describe = async () =>
+    (await import('./openApi.js')).describeApi(Fastify({ schemaController }), routes());
+  app.get('/openapi.json', () => (description ??= describe()));
+  app.get('/', (request, reply) => reply.redirect('/app/'));
   await app.register(webApp, { prefix: '/app' });
   return app;
 }

@@ -35,7 +35,6 @@ export async function webApp(app) {
       root: WEB_BUILD,
       preCompressed: true,
       cacheControl: false,
-      schemaHide: true,
     });
   }
 
