@@ -86,3 +86,17 @@ test('the first steps of an installation are ticked off as they are taken', asyn
   await staff.post('/documents', { propertyId, title: 'Rules', language: 'en', bodyMarkdown: 'Be kind' });
   assert.deepEqual(await left(), []);
 });
+
+test('a resident whose invite is held back is not yet invited, in the first steps and on their account', async (t) => {
+  const { staff, addRoom, day } = await serverFor(t);
+  const stay = { roomId: (await addRoom()).id, start: day(-10), end: day(9), holdBack: true };
+  await staff.post('/invites', { name: 'Ewa Lis', email: 'ewa@example.com', language: 'pl', ...stay });
+  const before = await staff.get('/setup');
+  assert.deepEqual([before.taken.resident, before.hasResidents], [false, true]);
+  const [ewa] = (await staff.get('/users?role=resident')).items;
+  assert.equal(ewa.inviteState, 'held_back');
+
+  await staff.post(`/invites/${ewa.inviteId}/resend`);
+  assert.equal((await staff.get('/setup')).taken.resident, true);
+  assert.equal((await staff.get(`/users/${ewa.id}`)).inviteState, 'pending');
+});

@@ -4,18 +4,19 @@ import { ROLES } from '@tenant-housing/common/rules/limits';
 import { z } from 'zod';
 import { action, download, read, write } from '../http/endpoints.js';
 import { changePerson } from '../services/people/changes.js';
-import { listPeople, loadPerson } from '../services/people/directory.js';
+import { describePerson, listPeople } from '../services/people/directory.js';
 import { erasePerson } from '../services/people/erasing.js';
 import { exportPerson } from '../services/people/exporting.js';
 import { handOverCode } from '../services/people/handedCode.js';
 import { profileReply } from './replies/accounts.js';
 import { listOf, maybeText, queryFlag, searchQuery, text } from './replies/parts.js';
+import { inviteStateReply } from './replies/stays.js';
 
 const roles = ['staff'];
 
 const personReply = profileReply
   .omit({ authId: true, pushToken: true })
-  .extend({ inviteStatus: text, deactivatedAt: maybeText, erasedAt: maybeText });
+  .extend({ ...inviteStateReply.shape, inviteStatus: text, deactivatedAt: maybeText, erasedAt: maybeText });
 
 export default [
   read('GET /users', {
@@ -33,7 +34,7 @@ export default [
     summary: 'A person',
     roles,
     reply: personReply,
-    load: (call, params) => loadPerson(call, params.id),
+    load: (call, params) => describePerson(call, params.id),
   }),
   write('PATCH /users/:id', {
     summary: 'Correct, deactivate or reactivate a person, or move a resident to another company',
@@ -41,7 +42,7 @@ export default [
     body: personChangeInput,
     reply: personReply,
     run: changePerson,
-    load: loadPerson,
+    load: describePerson,
   }),
   action('POST /users/:id/sign-in-code', {
     summary: 'Issue a sign-in code to hand over; it is shown this once',
@@ -61,6 +62,6 @@ export default [
     status: 200,
     reply: personReply,
     run: erasePerson,
-    load: loadPerson,
+    load: describePerson,
   }),
 ];

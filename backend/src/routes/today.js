@@ -26,6 +26,7 @@ export default [
         contact: flag,
         resident: flag,
       }),
+      hasResidents: flag,
       propertyId: maybeText,
     }),
     load: describeSetup,

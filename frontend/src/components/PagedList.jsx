@@ -65,7 +65,7 @@ export function PagedList({
       ListFooterComponent={
         <View style={[insets.column, { paddingTop: rows.length > 0 ? 12 : 0, paddingBottom: insets.bottom }]}>
           {!isLoaded && <QueryPlaceholder query={query} skeleton={skeleton} />}
-          {isLoaded && rows.length === 0 && !query.hasNextPage && <EmptyState {...empty} />}
+          {isLoaded && rows.length === 0 && !query.hasNextPage && empty && <EmptyState {...empty} />}
           <LoadMore query={query} />
           {isLoaded && !query.hasNextPage && after}
         </View>

@@ -26,7 +26,7 @@ export { Menu } from './Menu';
 export { PagedList } from './PagedList';
 export { Pill } from './Pill';
 export { ProgressBar } from './ProgressBar';
-export { ErrorState, QueryState } from './QueryState';
+export { ErrorState, hasContent, QueryState } from './QueryState';
 export { Avatar, RoundIcon } from './RoundIcon';
 export { Screen } from './Screen';
 export { ScreenChrome } from './ScreenChrome';

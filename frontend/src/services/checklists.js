@@ -1,5 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { inLanguage } from '@tenant-housing/common/rules/checklists';
+import { addDays } from '@tenant-housing/common/rules/dates';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { useEffect, useMemo, useState } from 'react';
 import { useText } from '../contexts/LanguageContext';
@@ -10,10 +11,13 @@ import { serverNow } from './serverClock';
 import { useWaiting } from './useOutbox';
 import { usePagedList } from './usePagedList';
 import { resource, useResource } from './useResource';
+import { useToday } from './useToday';
 import { useWrite } from './useWrite';
 
 const TEMPLATES = '/checklist-templates';
 const ROOMS_FETCHED_AHEAD = 12;
+const DUE_WITHIN_DAYS = 7;
+const DUE_SHOWN = 3;
 
 const checklistUrl = (roomId) => `/rooms/${roomId}/checklist`;
 
@@ -51,6 +55,16 @@ export const useCoverage = (filters) => usePagedList('/reference-coverage', filt
 
 /** The first page of the rooms that lack something, next arrival first. */
 export const useRoomsInNeed = () => useCoverage({ need: 'any' }).items;
+
+/** The first of those that someone moves into within a week, fetched ahead. */
+export function useRoomsDue() {
+  const lastDay = addDays(useToday(), DUE_WITHIN_DAYS);
+  const rooms = useRoomsInNeed()
+    .filter(({ nextArrival }) => nextArrival && nextArrival <= lastDay)
+    .slice(0, DUE_SHOWN);
+  useChecklistsAhead(rooms);
+  return rooms;
+}
 
 export const useCoverageFilters = (filters) =>
   useResource('/reference-coverage/filters', filters, { placeholderData: keepPreviousData });

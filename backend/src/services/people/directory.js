@@ -4,6 +4,7 @@ import { contains } from '../../database/rows.js';
 import { found } from '../../errors.js';
 import { visiblePeople } from '../../policies/people.js';
 import { inviteStatus } from '../invites/inviting.js';
+import { withInvites } from '../invites/states.js';
 
 const peopleOf = ({ db, user }) =>
   db
@@ -25,6 +26,9 @@ const withInviteStatus = (person, now) => ({ ...person, inviteStatus: inviteStat
 export const loadPerson = async (call, id) =>
   withInviteStatus(found(await peopleOf(call).where('users.id', '=', id).executeTakeFirst()), call.now);
 
+/** A person with how their invite stands, as their account shows them. */
+export const describePerson = async (call, id) => (await withInvites(call, [await loadPerson(call, id)]))[0];
+
 export async function listPeople(call, { role, companyId, q, deactivated, ...page }) {
   let people = peopleOf(call)
     .where('erasedAt', 'is', null)
@@ -37,5 +41,11 @@ export async function listPeople(call, { role, companyId, q, deactivated, ...pag
     );
 
   const { items, next } = await pageOf(people, page, { searchText: 'users.searchText', id: 'users.id' });
-  return { items: items.map((person) => withInviteStatus(person, call.now)), next };
+  return {
+    items: await withInvites(
+      call,
+      items.map((person) => withInviteStatus(person, call.now)),
+    ),
+    next,
+  };
 }

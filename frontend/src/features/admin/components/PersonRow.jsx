@@ -4,9 +4,6 @@ import { Avatar, ListRow, Row } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { InvitePill } from '../../stays';
 
-export const accountState = ({ deactivatedAt, inviteStatus }) =>
-  deactivatedAt ? 'deactivated' : inviteStatus;
-
 export const roleAndCompany = ({ role, companyName }, t) => dotted([t(`auth.roles.${role}`), companyName]);
 
 export function PersonRow({ person, subtitle }) {
@@ -19,9 +16,9 @@ export function PersonRow({ person, subtitle }) {
       subtitle={subtitle ?? `${roleAndCompany(person, t)}\n${person.email}`}
       onPress={() => navigation.navigate('AdminPerson', { userId: person.id })}
     >
-      {accountState(person) !== 'accepted' && (
+      {person.inviteState !== 'accepted' && (
         <Row>
-          <InvitePill state={accountState(person)} />
+          <InvitePill state={person.inviteState} />
         </Row>
       )}
     </ListRow>

@@ -1,6 +1,17 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button, Chip, PagedList, Row, Screen, SearchBar, SectionHeader, Stack } from '../../../components';
+import {
+  Button,
+  Chip,
+  hasContent,
+  PagedList,
+  QueryState,
+  Row,
+  Screen,
+  SearchBar,
+  SectionHeader,
+  Stack,
+} from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useRecords } from '../../../services/admin';
 
@@ -9,9 +20,11 @@ const SEARCH_FROM = 8;
 /**
  * A screen that lists records under a search field, with its search and its switch to the records put away
  * in the address. `add` is the footer button's props, if any, and `header` and `listTitle` stand above the search.
+ * `parent` is the query of the record that the list belongs to, without which there is no list to show.
  */
 export function RecordList({
   resource,
+  parent,
   filters,
   title,
   subtitle,
@@ -43,6 +56,13 @@ export function RecordList({
   // Once offered, the search stays: clearing it must not take the field from under the cursor.
   const [hasSearch, setHasSearch] = useState(Boolean(q));
   if (!hasSearch && query.items.length >= SEARCH_FROM) setHasSearch(true);
+
+  if (parent && !hasContent(parent))
+    return (
+      <Screen title={title}>
+        <QueryState query={parent} />
+      </Screen>
+    );
 
   const controls = (
     <Stack gap={8}>

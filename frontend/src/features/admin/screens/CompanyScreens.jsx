@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ListCard, ListRow, QueryState } from '../../../components';
+import { ListCard, ListRow } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useRecord } from '../../../services/admin';
 import { ArchivedNotice, ArchiveRow } from '../components/ActionRow';
@@ -32,30 +32,28 @@ export function CompanyScreen({ route, navigation }) {
   const { companyId } = route.params;
   const query = useRecord('companies', companyId);
 
-  const header = (
-    <QueryState query={query}>
-      {(company) => (
-        <>
-          <ArchivedNotice record={company} />
-          <ListCard>
-            <EditRow dialog={CompanyDialog} company={company} />
-            <ListRow
-              icon="bed-outline"
-              title={t('admin.company.rooms')}
-              onPress={() => navigation.navigate('Portfolio', { companyId })}
-            />
-            <ArchiveRow resource="companies" record={company} />
-          </ListCard>
-        </>
-      )}
-    </QueryState>
+  const company = query.data;
+  const header = company && (
+    <>
+      <ArchivedNotice record={company} />
+      <ListCard>
+        <EditRow dialog={CompanyDialog} company={company} />
+        <ListRow
+          icon="bed-outline"
+          title={t('admin.company.rooms')}
+          onPress={() => navigation.navigate('Portfolio', { companyId })}
+        />
+        <ArchiveRow resource="companies" record={company} />
+      </ListCard>
+    </>
   );
 
   return (
     <RecordList
       resource="users"
       filters={{ companyId, role: 'company' }}
-      title={query.data?.name ?? t('admin.menu.AdminCompanies')}
+      title={company?.name ?? t('admin.menu.AdminCompanies')}
+      parent={query}
       header={header}
       listTitle={t('admin.company.contacts')}
       renderRow={(person) => <PersonRow person={person} subtitle={person.email} />}
@@ -65,7 +63,7 @@ export function CompanyScreen({ route, navigation }) {
         message: t('admin.company.noContactHint'),
       }}
       add={
-        query.data?.archivedAt === null && {
+        !company?.archivedAt && {
           label: t('admin.company.inviteContact'),
           onPress: () => navigation.navigate('Invite', { role: 'company', companyId }),
         }

@@ -17,10 +17,10 @@ import { useErasePerson, useIssueCode, useRecord, useSaveRecord } from '../../..
 import { downloadFile } from '../../../services/downloads';
 import { usePersonStays } from '../../../services/portfolio';
 import { useToday } from '../../../services/useToday';
-import { InvitePill, StayPill } from '../../stays';
+import { InviteActions, InvitePill, StayPill } from '../../stays';
 import { ActionRow } from '../components/ActionRow';
 import { EditRow } from '../components/EditRow';
-import { accountState, roleAndCompany } from '../components/PersonRow';
+import { roleAndCompany } from '../components/PersonRow';
 import { PersonDialog } from '../components/RecordDialogs';
 
 function HandedCode({ code, expiresAt }) {
@@ -79,8 +79,9 @@ function Account({ person, navigation }) {
           subtitle={`${roleAndCompany(person, t)}\n${person.email}`}
         >
           <Row>
-            <InvitePill state={accountState(person)} />
+            <InvitePill state={person.inviteState} />
           </Row>
+          <InviteActions invite={person} name={name} style={{ marginTop: 8 }} />
         </ListRow>
       </ListCard>
       {person.role === 'resident' && <Stays query={stays} navigation={navigation} />}
@@ -112,7 +113,7 @@ function Account({ person, navigation }) {
         <ActionRow
           icon={deactivatedAt ? 'account-check-outline' : 'account-off-outline'}
           title={deactivatedAt ? t('admin.person.reactivate') : t('admin.person.deactivate')}
-          question={!deactivatedAt && t('admin.person.deactivateQuestion', { name })}
+          question={!deactivatedAt && t(`admin.person.deactivateQuestions.${person.role}`, { name })}
           danger={!deactivatedAt}
           run={() => save.run({ deactivated: !deactivatedAt })}
           done={

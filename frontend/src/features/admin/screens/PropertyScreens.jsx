@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ListCard, ListRow, QueryState } from '../../../components';
+import { ListCard, ListRow } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useRecord } from '../../../services/admin';
 import { ArchivedNotice, ArchiveRow } from '../components/ActionRow';
@@ -57,32 +57,30 @@ export function PropertyScreen({ route, navigation }) {
   // Rooms are mostly added one after another for the same company.
   const [lastAdded, setLastAdded] = useState(null);
 
-  const header = (
-    <QueryState query={query}>
-      {(property) => (
-        <>
-          <ArchivedNotice record={property} />
-          <ListCard>
-            <EditRow dialog={PropertyDialog} property={property} />
-            <ListRow
-              icon="door-open"
-              title={t('admin.property.facts')}
-              onPress={() => navigation.navigate('PropertyFacts', { propertyId })}
-            />
-            <ImportRow navigation={navigation} />
-            <ArchiveRow resource="properties" record={property} />
-          </ListCard>
-        </>
-      )}
-    </QueryState>
+  const property = query.data;
+  const header = property && (
+    <>
+      <ArchivedNotice record={property} />
+      <ListCard>
+        <EditRow dialog={PropertyDialog} property={property} />
+        <ListRow
+          icon="door-open"
+          title={t('admin.property.facts')}
+          onPress={() => navigation.navigate('PropertyFacts', { propertyId })}
+        />
+        <ImportRow navigation={navigation} />
+        <ArchiveRow resource="properties" record={property} />
+      </ListCard>
+    </>
   );
 
   return (
     <RecordList
       resource="rooms"
       filters={{ propertyId }}
-      title={query.data?.name ?? t('admin.menu.AdminProperties')}
-      subtitle={query.data?.city}
+      title={property?.name ?? t('admin.menu.AdminProperties')}
+      subtitle={property?.city}
+      parent={query}
       header={header}
       listTitle={t('admin.property.rooms')}
       renderRow={({ id, label, companyName }) => (
@@ -95,7 +93,7 @@ export function PropertyScreen({ route, navigation }) {
         />
       )}
       empty={{ icon: 'bed-outline', title: t('admin.room.none'), message: t('admin.addOrImport') }}
-      add={query.data?.archivedAt === null && { label: t('admin.room.add'), onPress: () => setAdding(true) }}
+      add={!property?.archivedAt && { label: t('admin.room.add'), onPress: () => setAdding(true) }}
     >
       {isAdding && (
         <RoomDialog

@@ -66,8 +66,14 @@ export function ItemDialog({ item, others, draftKey, onSave, onRemove, onClose }
   );
 
   return (
-    <Dialog visible title={item ? item.label : t('checklists.item.add')} onClose={onClose} footer={footer}>
-      <TextField label={t('checklists.item.label')} {...form.field('label')} onSubmitEditing={save} />
+    <Dialog
+      visible
+      title={item ? item.label : t('checklists.item.add')}
+      onClose={onClose}
+      onSubmit={save}
+      footer={footer}
+    >
+      <TextField label={t('checklists.item.label')} {...form.field('label')} />
       <TextField label={t('checklists.item.area')} {...form.field('area')} onChange={changeArea} />
       {areas.length > 0 && (
         <Row wrap style={{ rowGap: 0, marginTop: -6 }}>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Banner, Button, EmptyState, IconButton, QueryState, Screen } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useRoomChecklist } from '../../../services/checklists';
+import { usePhotosAhead } from '../../../services/usePhotosAhead';
 import { CaptureRun } from '../camera/CaptureRun';
 import { NextRoomButton } from '../components/NextRoomButton';
 import { PhotoGrid } from '../components/PhotoGrid';
@@ -21,6 +22,8 @@ export function ReferenceCaptureScreen({ route, navigation }) {
   const isFocused = useIsFocused();
   const place = placeOf(t, query.data);
   const lacking = items.filter(needsPhoto);
+  // The camera lays these over its view, also where there is no signal.
+  usePhotosAhead(lacking.map((item) => item.referencePhotoKey));
   const photographed = items.filter((item) => item.referencePhotoKey);
   const open = (item) => (needsPhoto(item) ? photograph([item]) : setViewedId(item.id));
   const editChecklist = () => navigation.navigate('RoomChecklist', { roomId });

@@ -59,7 +59,13 @@ export function CorrectionDialog({ entry, onClose }) {
     </>
   );
   return (
-    <Dialog visible title={t('today.correction.title')} onClose={onClose} footer={footer}>
+    <Dialog
+      visible
+      title={t('today.correction.title')}
+      onClose={onClose}
+      onSubmit={form.isChanged ? save : undefined}
+      footer={footer}
+    >
       <SelectField
         label={t('today.columns.property')}
         options={[{ value: entry.propertyId, label: entry.propertyName }, ...others]}

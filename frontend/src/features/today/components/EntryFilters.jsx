@@ -32,6 +32,7 @@ function PeriodChip({ from, to, onChange }) {
         visible={isOpen}
         title={t('today.entries.period')}
         onClose={close}
+        onSubmit={close}
         footer={<Button size="large" label={t('today.entries.show')} onPress={close} />}
       >
         <Row wrap style={{ rowGap: 0 }}>

@@ -13,7 +13,10 @@ const STEPS = {
   },
   document: { icon: 'file-sign', route: () => ['ManageDocuments'] },
   contact: { icon: 'domain', route: () => ['AdminCompanies'] },
-  resident: { icon: 'account-plus-outline', route: () => ['Invite'] },
+  resident: {
+    icon: 'account-plus-outline',
+    route: ({ hasResidents }) => [hasResidents ? 'People' : 'Invite'],
+  },
 };
 
 /** The way from an empty installation to its first resident, until every step is taken or it is hidden. */
@@ -31,13 +34,15 @@ export function SetupGuide() {
       <ListCard>
         {Object.entries(STEPS).map(([step, { icon, route }]) => {
           const isTaken = setup.taken[step];
+          // An import enters those who live there already, and holds their invites back.
+          const hint = step === 'resident' && setup.hasResidents ? 'heldBack' : step;
           return (
             <ListRow
               key={step}
               icon={icon}
               tone={isTaken ? 'neutral' : 'blue'}
               title={t(`today.setup.steps.${step}`)}
-              subtitle={!isTaken && t(`today.setup.hints.${step}`)}
+              subtitle={!isTaken && t(`today.setup.hints.${hint}`)}
               trailing={isTaken && <Pill tone="green" icon="check" label={t('today.setup.taken')} />}
               onPress={() => navigation.navigate(...route(setup))}
             />

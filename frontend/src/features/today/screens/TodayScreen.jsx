@@ -1,5 +1,6 @@
 import { Card, ListRow, Screen } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
+import { useRoomsDue } from '../../../services/checklists';
 import { useClock } from '../../../services/timeEntries';
 import { useJobs } from '../../../services/today';
 import { ArrivalPill, PhotosDue } from '../../checklists';
@@ -23,6 +24,8 @@ export function TodayScreen({ navigation }) {
   const { t } = useText();
   const jobs = useJobs();
   const clock = useClock();
+  const roomsDue = useRoomsDue();
+  const hasRoomsDue = roomsDue.length > 0;
   const hasProperties = !clock.properties.isSuccess || clock.properties.items.length > 0;
   const inbox = {
     label: t('today.openInbox'),
@@ -40,19 +43,21 @@ export function TodayScreen({ navigation }) {
             {hasProperties && <Clock clock={clock} onOpen={() => navigation.navigate('Clock')} />}
           </>
         }
-        after={<PhotosDue />}
+        after={hasRoomsDue && <PhotosDue rooms={roomsDue} />}
         headingOf={({ group }) => t(`today.groups.${group}`)}
         renderRow={(job) => (
           <CaseRow item={job} onPress={() => navigation.navigate('Case', { id: job.id })}>
             {job.type === 'door_code' && <ArrivalPill date={job.nextArrival} />}
           </CaseRow>
         )}
-        empty={{
-          icon: 'check-all',
-          title: t('today.emptyTitle'),
-          message: t('today.emptyMessage'),
-          action: inbox,
-        }}
+        empty={
+          !hasRoomsDue && {
+            icon: 'check-all',
+            title: t('today.emptyTitle'),
+            message: t('today.emptyMessage'),
+            action: inbox,
+          }
+        }
       />
     </Screen>
   );
