@@ -60,6 +60,8 @@ test('each state of a stay has its card and its next step', async (t) => {
 
   await daysLater(6);
   await sees('First day', 'Check the room', { code: true });
+  const { y } = await shown(page, FACTS.address).boundingBox();
+  assert.ok(y < page.viewportSize().height - 120, 'the address needs no scrolling on the day of travel');
   await button(page, 'Copy the Wi-Fi password').click();
   assert.equal(await clipboard(), FACTS.wifiPassword);
   await daysLater(5);
@@ -81,6 +83,9 @@ test('each state of a stay has its card and its next step', async (t) => {
   await resident.post(`${path}/submit`);
   await contact.post(`${path}/approve`, { round: 2 });
   await sees('Move-out approved', 'I can’t get in', { code: false });
+
+  await page.goto('/app/report');
+  await sees('Your stay has ended', 'Message the operator', { code: false });
 });
 
 test('during a room change each room has its own code', async (t) => {

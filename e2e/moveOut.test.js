@@ -154,6 +154,7 @@ test('30 items with 30 photos are done offline across a reload, returned, resubm
     await button(phone, 'Save and next').click();
   }
   await button(phone, 'Resubmit').click();
+  await button(review, 'Item 4: Resident: 2 of 2').waitFor();
   await approveOn(review);
   await shown(phone, 'Approved · Round 2').waitFor();
 

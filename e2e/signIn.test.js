@@ -42,7 +42,8 @@ test('an invite link fills in the address, a wrong code is refused, and the mail
   await page.getByLabel('Code').fill('000000');
   await page.getByText('That code is wrong or has expired.').waitFor();
   await assertAccessible(page);
-  await page.getByLabel('Code').fill(code);
+  // The wrong digits have made way, and the field still has the keyboard.
+  await page.keyboard.type(code);
   await page.getByRole('button', { name: 'Updates' }).waitFor();
 });
 

@@ -42,7 +42,7 @@ test('a resident is reminded once when the window opens and once on the last day
 });
 
 test('a stay that ends unsubmitted or returned is overdue for company and staff, until it is submitted', async () => {
-  const { contact, path, submit } = await addLeavingCrew(server);
+  const { resident, contact, path, submit } = await addLeavingCrew(server);
   await wait(5);
   assert.equal((await contact.get(path)).overdue, false);
   await wait(1);
@@ -52,6 +52,8 @@ test('a stay that ends unsubmitted or returned is overdue for company and staff,
   for (const reader of [contact, staff]) {
     assert.ok((await reader.get('/updates')).items.some(({ link }) => link === `/cases/${id}`));
   }
+  const own = (await resident.get('/updates')).items.find((update) => update.id === id);
+  assert.deepEqual([own.link, own.params.overdue], [path, true]);
   const submitted = await submit();
   assert.deepEqual([submitted.id, submitted.overdue], [id, false]);
   assert.equal((await contact.post(`${path}/return`, { round: 1, note: 'Keys are missing' })).overdue, true);

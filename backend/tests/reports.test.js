@@ -44,6 +44,15 @@ test('a defect becomes seen when staff open it, and not when they list it or a c
   );
   assert.deepEqual(await resident.get('/updates/count'), { unread: 1 });
   assert.equal((await resident.get('/updates')).items[0].params.status, 'in_progress');
+
+  await staff.put(`/rooms/${resident.roomId}/door-code`, { doorCode: '135790' });
+  assert.deepEqual(await resident.get('/updates/count'), { unread: 2 });
+  await resident.post('/updates/read', { only: 'notices' });
+  const unread = (await resident.get('/updates')).items.filter((update) => update.unread);
+  assert.deepEqual(
+    unread.map((update) => update.id),
+    [id],
+  );
 });
 
 test('staff skip forward, close with a photo, and reopen only with a comment', async () => {

@@ -47,6 +47,11 @@ test('a resident reads and signs offline, and the signature outlives a restart',
   expect((await resident.get('/signatures')).items).toMatchObject([
     { documentId: id, documentVersion: 1, language: 'en' },
   ]);
+
+  await server.staff.post('/documents', { propertyId: room.propertyId, ...RULES, title: 'Contract' });
+  await restartApp(`/documents/${id}`);
+  await press('Sign: Contract');
+  await screen.findByText('Not signed');
 });
 
 test('staff translate a document, publish a new version and see who has to sign it', async () => {

@@ -40,6 +40,23 @@ test('a resident fills in a move-out in flight mode, and a kill loses neither a 
   ]);
 });
 
+test('the bell leads a resident to a returned move-out with its comments, and is quiet once all is seen', async () => {
+  const { resident, contact, items, path } = await addLeavingCrew();
+  for (const { id } of items) await resident.put(`${path}/answers/${id}`, { condition: 'ok' });
+  const { id } = await resident.post(`${path}/submit`);
+  await contact.post(`${path}/return`, { round: 1, note: 'Oven not cleaned' });
+  await contact.post(`/cases/${id}/events`, { comment: 'Spray is under the sink' });
+  await server.staff.put(`/rooms/${resident.roomId}/door-code`, { doorCode: '135790' });
+  await openApp(resident, '/updates');
+  await screen.findByText('2 unread');
+
+  await press(/Move-out: Returned/);
+
+  await screen.findByText('Returned · Round 1');
+  await screen.findByText(`${contact.name}: Spray is under the sink`);
+  await waitFor(async () => expect(await resident.get('/updates/count')).toEqual({ unread: 0 }));
+});
+
 test('a contact flags an item and returns the move-out', async () => {
   const { resident, contact, items, path } = await addLeavingCrew();
   await resident.put(`${path}/answers/${items[0].id}`, { condition: 'missing' });

@@ -25,7 +25,8 @@ export default [
     load: countUpdates,
   }),
   write('POST /updates/read', {
-    summary: 'Mark all updates, and the inbox, as read',
+    summary: 'Mark all updates, and the inbox, as read, or only the notices',
+    body: z.object({ only: z.enum(['notices']).optional() }),
     status: 200,
     run: markAllRead,
   }),

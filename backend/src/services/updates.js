@@ -10,13 +10,13 @@ const noticesOf = ({ db, user }) => db.selectFrom('notices').where('userId', '='
 
 const noticeUpdate = (notice) => ({ ...notice, unread: !notice.readAt });
 
-const caseUpdate = ({ id, at, unread, type, status, text, ...record }) => ({
+const caseUpdate = (user, { id, at, unread, type, status, overdue, text, ...record }) => ({
   id,
   at,
   unread,
-  link: `/cases/${id}`,
+  link: type === 'move_out' && user.role === 'resident' ? `/stays/${record.stayId}/move-out` : `/cases/${id}`,
   text: 'updates.case',
-  params: { type, status, summary: text, place: placeName(record) },
+  params: { type, status, overdue: Boolean(overdue), summary: text, place: placeName(record) },
 });
 
 export async function listUpdates(call, page) {
@@ -32,7 +32,7 @@ export async function listUpdates(call, page) {
     ],
     page,
   );
-  return { items: items.map((row) => (row.link ? noticeUpdate(row) : caseUpdate(row))), next };
+  return { items: items.map((row) => (row.link ? noticeUpdate(row) : caseUpdate(call.user, row))), next };
 }
 
 export async function countUpdates(call) {
@@ -40,9 +40,9 @@ export async function countUpdates(call) {
   return { unread: (await countUnread(call)) + notices };
 }
 
-export async function markAllRead(call) {
+export async function markAllRead(call, { only }) {
   const { db, user, now } = call;
-  await updateRow(db, 'users', user.id, { inboxReadAt: now });
+  if (only !== 'notices') await updateRow(db, 'users', user.id, { inboxReadAt: now });
   await db
     .updateTable('notices')
     .set({ readAt: now })

@@ -7,7 +7,7 @@ import { RoundIcon } from './RoundIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** `leading` replaces the round icon, and `children` go under the subtitle. */
+/** `leading` replaces the round icon, and `children` go under the subtitle. `trailing` leaves the texts a width of `needs`. */
 export function ListRow({
   icon,
   tone,
@@ -21,6 +21,7 @@ export function ListRow({
   onPress,
   chevron = Boolean(onPress),
   lines,
+  needs = 120,
   children,
   style,
   ...props
@@ -29,7 +30,7 @@ export function ListRow({
   const { t } = useText();
   const isTextLarge = useIsTextLarge();
   const roomForBody = useRoomForText(96);
-  const roomForTexts = useRoomForText(120);
+  const roomForTexts = useRoomForText(needs);
   const Frame = onPress ? Touchable : View;
   return (
     <Frame

@@ -2,15 +2,16 @@ import { ErrorBoundary, Screen, ScreenChrome, Text, useIsWide } from '../compone
 import { useText } from '../contexts/LanguageContext';
 import { OfflineBanner, OutboxBadge } from '../features/outbox';
 import { Bell } from '../features/updates';
-import { serverNow } from '../services/serverClock';
+import { useToday } from '../services/useToday';
 
 function TabStatus() {
   const { format } = useText();
+  const today = useToday();
   return (
     <>
       {useIsWide() && (
         <Text variant="secondary" color="onBrand" style={{ marginHorizontal: 12 }}>
-          {format.fullDate(serverNow())}
+          {format.fullDate(today)}
         </Text>
       )}
       <OutboxBadge />

@@ -23,6 +23,8 @@ export function useOwnDocuments() {
   return { ...query, items };
 }
 
+export const isSigned = ({ signature, waiting }) => Boolean(signature || waiting);
+
 export const useDocumentOverview = (id) => useResource(`/documents/${id}/overview`);
 export const useSignatures = (documentId) => usePagedList('/signatures', { documentId });
 export const useAwaitedSigners = (id) => usePagedList(`/documents/${id}/unsigned`);

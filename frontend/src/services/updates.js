@@ -6,4 +6,6 @@ export const useUpdates = () => usePagedList('/updates');
 
 export const useUnreadUpdates = () => useResource('/updates/count').data?.unread ?? 0;
 
-export const useMarkUpdatesRead = () => useWrite(() => ({ url: '/updates/read' }));
+export const useMarkUpdatesRead = () => useWrite((data) => ({ url: '/updates/read', data }));
+
+export const isAboutCase = (update) => update.text === 'updates.case';

@@ -1,5 +1,5 @@
 import { useStyles, useTheme } from '../../contexts/ThemeContext';
-import { TARGET } from '../../styles/layout';
+import { TARGET, useRoomForText } from '../../styles/layout';
 import { Icon } from '../Icon';
 import { Row, Stack } from '../Layout';
 import { Text } from '../Text';
@@ -9,10 +9,12 @@ import { Field } from './Field';
 function Tile({ label, icon, tone = 'green', isChosen, ...props }) {
   const styles = useStyles(makeStyles);
   const { fg, bg } = useTheme().tones[tone];
+  // Several words take two lines, sooner than the tile takes a row of its own.
+  const room = useRoomForText(104);
   const ink = isChosen ? fg : 'text';
   const chosen = { backgroundColor: bg, borderColor: fg, boxShadow: `inset 0 0 0 1px ${fg}` };
   return (
-    <Touchable {...props} style={[styles.tile, isChosen && chosen]}>
+    <Touchable {...props} style={[styles.tile, label.includes(' ') && room, isChosen && chosen]}>
       {icon && <Icon name={icon} size={24} color={ink} />}
       <Text variant="button" color={ink} align="center">
         {label}

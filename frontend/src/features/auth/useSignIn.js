@@ -3,7 +3,7 @@ import { useConfirm } from '../../components/Confirm';
 import { useText } from '../../contexts/LanguageContext';
 import { signIn } from '../../services/account';
 
-/** `run({ email, code })` gives true, false when the user cancelled, or undefined when `error` says why not. */
+/** `run({ email, code })` gives `{ isCancelled }`, or the `error` that says why not. */
 export function useSignIn() {
   const { t } = useText();
   const confirm = useConfirm();
@@ -22,10 +22,10 @@ export function useSignIn() {
     try {
       const isSignedIn = await signIn(credentials, confirmDiscard);
       setState({ isBusy: false, error: null });
-      return isSignedIn;
+      return { isCancelled: !isSignedIn };
     } catch (failure) {
       setState({ isBusy: false, error: failure });
-      return undefined;
+      return { error: failure };
     }
   }
 

@@ -20,9 +20,9 @@ const CARDS = {
   firstDay: ({ t }, stay) => ({
     tone: 'green',
     icon: 'hand-wave-outline',
-    detail: t('home.phases.firstDay.detail'),
+    detail: stay.roomCheckedAt ? t('home.phases.firstDay.checked') : t('home.phases.firstDay.detail'),
     step: {
-      label: t('home.phases.firstDay.action'),
+      label: stay.roomCheckedAt ? t('home.phases.firstDay.lookAgain') : t('home.phases.firstDay.action'),
       screen: 'MoveInCheck',
       stayId: stay.id,
       isQuiet: Boolean(stay.roomCheckedAt),

@@ -25,5 +25,6 @@ export function usePlaces(roomId) {
   const stays = home.data?.stays.filter((stay) => stay.status !== 'closed') ?? [];
   const stay =
     stays.find((one) => one.roomId === roomId) ?? stays.find((one) => one.status !== 'upcoming') ?? stays[0];
-  return { query: home, own: stays.map(placeOfStay), suggested: stay && placeOfStay(stay) };
+  const hasLeft = stays.length === 0 && home.data?.stays.length > 0;
+  return { query: home, hasLeft, own: stays.map(placeOfStay), suggested: stay && placeOfStay(stay) };
 }

@@ -26,12 +26,20 @@ export function CodeStep({ email, wasMailed, onBack }) {
   const [code, setCode] = useState('');
   useBackButton(onBack);
 
+  function startOver() {
+    setCode('');
+    input.current?.clear();
+    input.current?.focus();
+  }
+
   async function check(digits) {
-    if ((await signIn.run({ email, code: digits })) === false) onBack();
+    const { isCancelled, error } = await signIn.run({ email, code: digits });
+    if (isCancelled) onBack();
+    if (error?.code === 'wrong_code') startOver();
   }
 
   async function resend() {
-    if (await attempt(requestCode(email, language), t('auth.resent'))) input.current?.clear();
+    if (await attempt(requestCode(email, language), t('auth.resent'))) startOver();
   }
 
   return (

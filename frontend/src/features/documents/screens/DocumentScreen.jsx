@@ -1,6 +1,6 @@
-import { Card, ErrorState, QueryState, Row, Screen, SkeletonList, Text } from '../../../components';
+import { Button, Card, ErrorState, QueryState, Row, Screen, SkeletonList, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { useOwnDocuments } from '../../../services/documents';
+import { isSigned, useOwnDocuments } from '../../../services/documents';
 import { DocumentPill } from '../components/DocumentPill';
 import { DocumentText } from '../components/DocumentText';
 import { SignatureCard } from '../components/SignatureCard';
@@ -18,7 +18,7 @@ function Reader({ document }) {
       <Card>
         <DocumentText markdown={document.bodyMarkdown} language={language} />
       </Card>
-      {document.signature || document.waiting ? (
+      {isSigned(document) ? (
         <SignatureCard document={document} />
       ) : (
         // Strokes drawn under one text must not be sent for another.
@@ -28,10 +28,18 @@ function Reader({ document }) {
   );
 }
 
-export function DocumentScreen({ route }) {
+export function DocumentScreen({ route, navigation }) {
   const { t } = useText();
   const query = useOwnDocuments();
   const document = query.items.find(({ id }) => id === route.params.id);
+  const next = document && isSigned(document) && query.items.find((other) => !isSigned(other));
+  const onward = next && (
+    <Button
+      size="large"
+      label={t('home.pending.sign', { title: next.title })}
+      onPress={() => navigation.replace('Document', { id: next.id })}
+    />
+  );
 
   function content() {
     if (document) return <Reader document={document} />;
@@ -40,7 +48,7 @@ export function DocumentScreen({ route }) {
   }
 
   return (
-    <Screen title={document?.title ?? t('documents.title')}>
+    <Screen title={document?.title ?? t('documents.title')} footer={onward}>
       <QueryState query={query}>{content}</QueryState>
     </Screen>
   );

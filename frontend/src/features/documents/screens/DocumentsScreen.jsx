@@ -1,10 +1,8 @@
 import { View } from 'react-native';
 import { ListRow, PagedList, Screen } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { useOwnDocuments } from '../../../services/documents';
+import { isSigned, useOwnDocuments } from '../../../services/documents';
 import { DocumentPill } from '../components/DocumentPill';
-
-const isSigned = ({ signature, waiting }) => Boolean(signature || waiting);
 
 export function DocumentsScreen({ navigation }) {
   const { t } = useText();

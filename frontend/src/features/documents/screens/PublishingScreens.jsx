@@ -1,6 +1,6 @@
 import { documentInput, translationInput, versionInput } from '@tenant-housing/common/rules/inputs/documents';
 import { LANGUAGES } from '@tenant-housing/common/rules/limits';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import {
   Banner,
   Button,
@@ -29,13 +29,15 @@ import { VersionEditor } from '../components/VersionEditor';
 function PublishingScreen({ title, subtitle, form, write, isReady = true, children }) {
   const { t } = useText();
   const navigation = useNavigation();
+  const id = useRoute().params?.id;
   const confirm = useConfirm();
   const failure = form.error ?? (Object.keys(form.problems).length > 0 && { code: 'invalid_input' });
 
   async function publish() {
     if (!(await form.submit(write.run))) return;
     showToast(t('documents.editor.published'));
-    navigation.goBack();
+    if (id) navigation.popTo('DocumentOverview', { id });
+    else navigation.popTo('ManageDocuments', undefined, { merge: true });
   }
 
   async function discard() {

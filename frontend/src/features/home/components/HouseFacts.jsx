@@ -47,7 +47,7 @@ function WayIn({ text, photo, startsLarge = false }) {
           aria-label={t('home.house.entrancePhoto')}
           aria-expanded={isLarge}
           onPress={() => setLarge(!isLarge)}
-          style={{ width: isLarge ? '100%' : 64 }}
+          style={{ width: isLarge ? '100%' : 64, maxWidth: 420 }}
         >
           <Photo photo={photo} size="full" style={{ aspectRatio: isLarge ? 4 / 3 : 1 }} />
         </Touchable>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card, RoundIcon, Row, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
+import { useRoomForText } from '../../../styles/layout';
 
 const TILE = {
   flexGrow: 1,
@@ -14,15 +15,16 @@ const TILE = {
 export function QuickActions({ stay }) {
   const { t } = useText();
   const navigation = useNavigation();
+  const livesThere = !stay.closedAt && stay.phase !== 'upcoming';
+  const half = useRoomForText(136);
   const tile = (icon, tone, label, ...destination) => (
-    <Card dense onPress={() => navigation.navigate(...destination)} style={TILE}>
+    <Card dense onPress={() => navigation.navigate(...destination)} style={[TILE, !livesThere && half]}>
       <RoundIcon icon={icon} tone={tone} size={34} />
       <Text variant="pill" align="center">
         {label}
       </Text>
     </Card>
   );
-  const livesThere = !stay.closedAt && stay.phase !== 'upcoming';
 
   return (
     <Row wrap align="stretch">

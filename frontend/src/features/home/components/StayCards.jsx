@@ -19,25 +19,27 @@ function AfterTheCode({ stay }) {
 }
 
 /** The door code comes first, unless a move-out has come back. */
-function WithTheCode({ stay }) {
+function WithTheCode({ stay, children }) {
   const isReturned = stay.phase === 'returned';
   return (
     <>
       {isReturned && <PhaseCard stay={stay} />}
       <DoorCodeCard stay={stay} />
+      {children}
       {!isReturned && <PhaseCard stay={stay} />}
       <DaysCard stay={stay} />
     </>
   );
 }
 
-export function StayCards({ stay }) {
+/** `children` go right under the door code. */
+export function StayCards({ stay, children }) {
   const whenNoCode = stay.phase === 'upcoming' ? ArrivalCard : AfterTheCode;
   const Cards = stay.hasCode ? WithTheCode : whenNoCode;
   return (
     <>
       <Hero stay={stay} />
-      <Cards stay={stay} />
+      <Cards stay={stay}>{children}</Cards>
     </>
   );
 }

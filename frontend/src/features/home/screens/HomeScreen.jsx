@@ -76,17 +76,22 @@ function Dashboard({ query, navigation }) {
   const { stays, leading, others, pending } = useHomeView(query);
   // The door code is drawn first, and the rest a moment after it.
   const isCodeDrawn = useDeferredValue(true, false);
+  const isWide = useIsWide();
   const [stay] = leading;
   if (!stay) return <NoStay pending={pending} navigation={navigation} />;
 
   const isUpcoming = stay.phase === 'upcoming';
+  // Someone who is still on the way needs the address without scrolling.
+  const isOnTheWay = !isWide && (isUpcoming || (stay.phase === 'firstDay' && !stay.roomCheckedAt));
   const first = (
     <>
       {leading.length > 1 && <Banner icon="swap-horizontal" message={t('home.twoRooms')} />}
       {leading.map((current) => (
-        <StayCards key={current.id} stay={current} />
+        <StayCards key={current.id} stay={current}>
+          {isOnTheWay && current === stay && <HouseFacts stay={stay} />}
+        </StayCards>
       ))}
-      {isUpcoming && <HouseFacts stay={stay} />}
+      {isOnTheWay && isUpcoming && <HouseFacts stay={stay} />}
     </>
   );
   const second = (
@@ -97,7 +102,7 @@ function Dashboard({ query, navigation }) {
         stays={stays}
       />
       <QuickActions stay={stay} />
-      {!isUpcoming && (
+      {!isOnTheWay && (
         <HouseFacts stay={stay} heading={!stay.closedAt && <SectionHeader title={t('home.house.title')} />} />
       )}
       {others.length > 0 && <SectionHeader title={t('home.otherStays')} />}

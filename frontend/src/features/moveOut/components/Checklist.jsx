@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { byArea } from '@tenant-housing/common/rules/checklists';
-import { Fragment, memo, useCallback, useDeferredValue, useEffect, useRef } from 'react';
+import { Fragment, memo, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import {
   Button,
   Card,
@@ -46,6 +46,8 @@ function List({ moveOut, answers, query, navigation }) {
   const { answerOf, save, unanswered } = answers;
   const answered = items.length - unanswered.length;
   const progress = t('moveOut.checklist.progress', { answered, total: items.length });
+  // It stays after the first answer, or the rows would move under the thumb.
+  const [isFirstVisit] = useState(answered === 0 && items.length > 0);
   const areas = byArea(items);
   // What fills the screen is drawn first, and the rest a moment after it.
   const drawn = new Set(
@@ -90,6 +92,7 @@ function List({ moveOut, answers, query, navigation }) {
       onRefresh={query.refetch}
     >
       <StuckNotice moveOut={moveOut} />
+      {isFirstVisit && <Text color="secondary">{t('moveOut.checklist.intro')}</Text>}
       {items.length === 0 && (
         <EmptyState
           icon="clipboard-text-off-outline"

@@ -35,7 +35,7 @@ function Round({ round }) {
   );
 }
 
-function ReportButton({ moveOut: { stayId, stay } }) {
+export function ReportButton({ moveOut: { stayId, stay }, ...props }) {
   const { t } = useMoveOutText();
   const [isBusy, attempt] = useBusyAttempt();
 
@@ -51,6 +51,7 @@ function ReportButton({ moveOut: { stayId, stay } }) {
       label={t('moveOut.history.report')}
       busy={isBusy}
       onPress={share}
+      {...props}
     />
   );
 }
@@ -73,8 +74,8 @@ export function Inspections({ moveOut: { inspections } }) {
   );
 }
 
-/** Every round, newest first, and the PDF that holds it all. */
-export function History({ moveOut }) {
+/** Every round, newest first, and the PDF that holds it all, unless the screen `hasReport` elsewhere. */
+export function History({ moveOut, hasReport }) {
   const { t } = useMoveOutText();
   const { rounds, inspections, moveInNotes } = moveOut;
   return (
@@ -92,7 +93,9 @@ export function History({ moveOut }) {
           </Card>
         </>
       )}
-      {rounds.length + inspections.length + moveInNotes.length > 0 && <ReportButton moveOut={moveOut} />}
+      {!hasReport && rounds.length + inspections.length + moveInNotes.length > 0 && (
+        <ReportButton moveOut={moveOut} />
+      )}
     </>
   );
 }

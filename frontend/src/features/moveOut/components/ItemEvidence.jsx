@@ -1,6 +1,7 @@
 import { dotted } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import { Button, Card, Pill, Row, Stack, Text } from '../../../components';
+import { useSession } from '../../../contexts/SessionContext';
 import { useIsRoomy } from '../useIsRoomy';
 import { useMoveOutText } from '../useMoveOutText';
 import { ConditionPill } from './ConditionPill';
@@ -47,9 +48,11 @@ export function ItemEvidence({ row, photoDates, flag, action }) {
   const { t, photoDate } = useMoveOutText();
   const isRoomy = useIsRoomy();
   const [isComparing, setComparing] = useState(false);
-  const { item, answer, replaced, flaggedIn } = row;
+  const { item, answer, replaced, flaggedIn, photoIndex: index } = row;
   const photos = answer?.photoKeys ?? [];
-  const author = answer?.byRole === 'staff' ? t('moveOut.review.byStaff') : t('moveOut.review.byResident');
+  const byResident =
+    useSession().user.role === 'resident' ? t('moveOut.item.yourPhotos') : t('moveOut.review.byResident');
+  const author = answer?.byRole === 'staff' ? t('moveOut.review.byStaff') : byResident;
   const compare = () => setComparing(true);
 
   const heading = (
@@ -68,9 +71,9 @@ export function ItemEvidence({ row, photoDates, flag, action }) {
   );
   const pair = (
     <PhotoPair
-      {...{ item, photos }}
+      {...{ item, photos, index }}
       title={author}
-      date={photoDate(photoDates, photos[0])}
+      date={photoDate(photoDates, photos[index])}
       aspectRatio={4 / 3}
       size={row.standsOut ? 'full' : 'thumb'}
       onOpen={compare}
@@ -117,6 +120,7 @@ export function ItemEvidence({ row, photoDates, flag, action }) {
         <ItemViewer
           item={item}
           photos={photos.map((photo) => ({ photo, caption: `${author} · ${photoDate(photoDates, photo)}` }))}
+          index={index}
           onClose={() => setComparing(false)}
         />
       )}

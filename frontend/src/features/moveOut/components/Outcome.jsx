@@ -3,8 +3,9 @@ import { Button, Card, ListCard, ListRow, Screen, SectionHeader } from '../../..
 import { StaleNotice } from '../../../components/QueryState';
 import { useAnswers } from '../useAnswers';
 import { useMoveOutText } from '../useMoveOutText';
+import { CommentsRow } from './CommentsRow';
 import { Evidence } from './Evidence';
-import { History, Inspections } from './History';
+import { History, Inspections, ReportButton } from './History';
 import { ItemRow } from './ItemRow';
 import { StuckNotice } from './SendingState';
 import { StatusCard } from './StatusCard';
@@ -12,11 +13,12 @@ import { WaitingCard } from './WaitingCard';
 
 function Frame({ moveOut, query, footer, children }) {
   const { t, place } = useMoveOutText();
+  const isApproved = moveOut.status === 'approved';
   return (
     <Screen
       title={t('moveOut.title')}
       subtitle={place(moveOut.stay)}
-      footer={footer}
+      footer={isApproved ? <ReportButton moveOut={moveOut} size="large" variant="primary" /> : footer}
       onRefresh={query.refetch}
     >
       <StaleNotice query={query} />
@@ -24,7 +26,8 @@ function Frame({ moveOut, query, footer, children }) {
       {moveOut.waitingSubmit ? <WaitingCard moveOut={moveOut} /> : <StatusCard moveOut={moveOut} />}
       <Inspections moveOut={moveOut} />
       {children}
-      <History moveOut={moveOut} />
+      {moveOut.rounds.length > 0 && <CommentsRow caseId={moveOut.id} />}
+      <History moveOut={moveOut} hasReport={isApproved} />
     </Screen>
   );
 }
@@ -37,14 +40,21 @@ export function Outcome({ moveOut, query, navigation }) {
   return (
     <Frame moveOut={moveOut} query={query}>
       {isAhead ? (
-        <Card flush>
+        <ListCard>
           <ListRow
             icon="clipboard-search-outline"
             tone="green"
             title={t('moveOut.moveIn.title')}
+            subtitle={t('moveOut.status.seePhotos')}
             onPress={() => navigation.navigate('MoveInCheck', { stayId })}
           />
-        </Card>
+          <ListRow
+            icon="message-text-outline"
+            tone="blue"
+            title={t('home.writeToOperator')}
+            onPress={() => navigation.navigate('Messages')}
+          />
+        </ListCard>
       ) : (
         <Evidence moveOut={moveOut} />
       )}

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Button, Card, Icon, IconButton, Row, Touchable, useIsWide } from '../../../components';
 import { Photo, PickerProblem, usePhotoPicker } from '../../../components/photos';
+import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { TARGET } from '../../../styles/layout';
 import { SameAngleCamera } from '../../checklists';
@@ -18,7 +19,8 @@ export function PhotoEditor({ item, photos, photoDates, owner, onChange, onBusyC
   const [overlay, setOverlay] = useState(null);
   const index = Math.max(0, Math.min(chosen, photos.length - 1));
   const room = LIMITS.photos - photos.length;
-  const title = t('moveOut.item.yourPhotos');
+  const title =
+    useSession().user.role === 'resident' ? t('moveOut.item.yourPhotos') : t('outbox.photos.title');
 
   function add(added) {
     setOverlay(null);

@@ -1,10 +1,11 @@
 import { answerInput } from '@tenant-housing/common/rules/inputs/moveOuts';
 import { CONDITIONS } from '@tenant-housing/common/rules/moveOuts';
 import { useRef, useState } from 'react';
-import { Banner, Button, ChoiceGroup, IconButton, Row, Screen, TextField } from '../../../components';
+import { Button, ChoiceGroup, IconButton, Row, Screen, TextField } from '../../../components';
 import { checkForm } from '../../../utils/checkForm';
 import { MoveInNotes } from '../components/Note';
 import { PhotoEditor } from '../components/PhotoEditor';
+import { ReturnNote } from '../components/ReturnNote';
 import { WithMoveOut } from '../components/WithMoveOut';
 import { CONDITION_LOOKS } from '../looks';
 import { useAnswers } from '../useAnswers';
@@ -16,32 +17,8 @@ function itemAfter(item, { items, flaggedItemIds }, unanswered) {
   return items.slice(items.indexOf(item) + 1).find(needsWork) ?? unanswered.find((other) => other !== item);
 }
 
-function Dispute({ value, ...field }) {
-  const { t } = useMoveOutText();
-  const [isOpen, setOpen] = useState(Boolean(value));
-  if (!isOpen) {
-    return (
-      <Button
-        variant="outline"
-        icon="comment-alert-outline"
-        label={t('moveOut.item.disagree')}
-        onPress={() => setOpen(true)}
-      />
-    );
-  }
-  return (
-    <TextField
-      multiline
-      label={t('moveOut.item.dispute')}
-      hint={t('moveOut.item.disputeHint')}
-      value={value}
-      {...field}
-    />
-  );
-}
-
 function Item({ moveOut, item, navigation }) {
-  const { t, quote } = useMoveOutText();
+  const { t } = useMoveOutText();
   const { stayId, items, status, returnNote, flaggedItemIds } = moveOut;
   const { answerOf, edit, save, unanswered } = useAnswers(moveOut);
   const [isAddingPhoto, setAddingPhoto] = useState(false);
@@ -97,8 +74,13 @@ function Item({ moveOut, item, navigation }) {
       footer={footer}
       scrollRef={scroll}
     >
-      {flaggedItemIds.includes(item.id) && (
-        <Banner tone="amber" icon="flag" title={t('moveOut.review.flagged')} message={quote(returnNote)} />
+      {status === 'returned' && (
+        <ReturnNote
+          key={`note:${item.id}`}
+          note={returnNote}
+          isFlagged={flaggedItemIds.includes(item.id)}
+          dispute={textField('dispute')}
+        />
       )}
       <PhotoEditor
         key={item.id}
@@ -123,7 +105,6 @@ function Item({ moveOut, item, navigation }) {
         hint={isUnexplained && t('moveOut.item.pleaseExplain')}
       />
       <TextField multiline optional label={t('moveOut.item.comment')} {...textField('comment')} />
-      {status === 'returned' && <Dispute key={`dispute:${item.id}`} {...textField('dispute')} />}
     </Screen>
   );
 }

@@ -2,7 +2,6 @@ import { byArea } from '@tenant-housing/common/rules/checklists';
 import { isMoveInCheckOpen } from '@tenant-housing/common/rules/moveOuts';
 import { Fragment, useState } from 'react';
 import {
-  Banner,
   Button,
   Card,
   EmptyState,
@@ -13,6 +12,7 @@ import {
   Text,
   Touchable,
   useAttempt,
+  useIsWide,
 } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
@@ -25,11 +25,12 @@ import { WithMoveOut } from '../components/WithMoveOut';
 import { useMoveOutText } from '../useMoveOutText';
 
 const PICTURE = { width: 120, height: 104 };
+const WIDE_PICTURE = { width: 240, height: 180 };
 
 function ItemCard({ item, notes, onNote }) {
   const { t, referenceDate } = useMoveOutText();
   const [isViewing, setViewing] = useState(false);
-  const picture = <Photo photo={item.referencePhotoKey} style={PICTURE} />;
+  const picture = <Photo photo={item.referencePhotoKey} style={useIsWide() ? WIDE_PICTURE : PICTURE} />;
   return (
     <Card dense role="group" aria-label={item.label}>
       <Row gap={12} wrap>
@@ -47,7 +48,11 @@ function ItemCard({ item, notes, onNote }) {
           <Text variant="rowTitle" heading={3}>
             {item.label}
           </Text>
-          <Text variant="secondary">{referenceDate(item) || t('moveOut.item.noReference')}</Text>
+          <Text variant="secondary">
+            {item.referencePhotoKey
+              ? t('moveOut.moveIn.photoFrom', { date: referenceDate(item) })
+              : t('moveOut.item.noReference')}
+          </Text>
           {onNote && (
             <Button
               variant="tonal"
@@ -90,7 +95,7 @@ function MoveInCheck({ moveOut: { stayId, stay, items, moveInNotes }, navigation
       {items.length === 0 ? (
         <EmptyState icon="clipboard-text-off-outline" title={t('moveOut.checklist.empty')} />
       ) : (
-        <Banner message={isOpen ? t('moveOut.moveIn.intro') : t('moveOut.moveIn.shut')} />
+        <Text color="secondary">{isOpen ? t('moveOut.moveIn.intro') : t('moveOut.moveIn.shut')}</Text>
       )}
       {byArea(items).map((group) => (
         <Fragment key={group.area}>

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
@@ -15,7 +15,8 @@ export function OutboxBadge() {
   const { t } = useText();
   const navigation = useNavigation();
   const entries = useUnsent();
-  if (entries.length === 0) return null;
+  const isThere = useRoute().name === 'Outbox';
+  if (entries.length === 0 || isThere) return null;
 
   const { state, count } = summarise(entries);
   return (

@@ -58,13 +58,13 @@ function Actions({ entry, onEdit }) {
 
   return (
     <Row wrap>
+      {Boolean(isEditable) && <Button grow variant="tonal" label={t('outbox.edit')} onPress={onEdit} />}
       <Button
         grow
-        variant="tonal"
+        variant={isEditable ? 'outline' : 'tonal'}
         label={t('outbox.retry')}
         onPress={() => attempt(retryEntries(entry.clientId))}
       />
-      {Boolean(isEditable) && <Button grow variant="outline" label={t('outbox.edit')} onPress={onEdit} />}
       <Button grow variant="outline" label={t('outbox.discard')} onPress={discard} />
     </Row>
   );
@@ -73,17 +73,20 @@ function Actions({ entry, onEdit }) {
 export function OutboxEntry({ entry, isHeldBack, onEdit }) {
   const { t, format } = useText();
   const { kind, payload, label, localPhotoPaths } = entry;
-  const text = dotted((KINDS[kind].texts ?? []).map((field) => payload[field]));
+  const service = kind === 'request' && t(`reports.services.${payload.type}`);
+  const text = dotted([service, ...(KINDS[kind].texts ?? []).map((field) => payload[field])]);
 
   return (
     <Card dense role="listitem">
       <Row gap={12} wrap>
         <RoundIcon icon={ICONS[kind] ?? 'clipboard-check-outline'} tone="green" />
         <Stack gap={1} needs={120}>
-          <Text variant="rowTitle">{t(`outbox.kinds.${kind}`)}</Text>
+          <Row wrap gap={4} justify="space-between">
+            <Text variant="rowTitle">{t(`outbox.kinds.${kind}`)}</Text>
+            <EntryPill entry={entry} />
+          </Row>
           <Text variant="secondary">{dotted([label, format.recentTime(entry.createdAt)])}</Text>
         </Stack>
-        <EntryPill entry={entry} />
       </Row>
       {Boolean(text) && <Text numberOfLines={entry.state === 'attention' ? undefined : 3}>{text}</Text>}
       {localPhotoPaths.length > 0 && (

@@ -10,7 +10,7 @@ export function ReportForm({ title, form, children }) {
   const { t } = useText();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { query, own } = form.places;
+  const { query, own, hasLeft } = form.places;
 
   async function send() {
     const label = form.values.placeName;
@@ -20,11 +20,21 @@ export function ReportForm({ title, form, children }) {
   }
 
   if (own?.length === 0) {
+    const write = {
+      label: t('home.writeToOperator'),
+      icon: 'message-text-outline',
+      onPress: () => navigation.navigate('Messages'),
+    };
     return (
       <Screen title={title}>
         <QueryState query={query}>
           {() => (
-            <EmptyState icon="bed-outline" title={t('reports.noRoom')} message={t('reports.noRoomHint')} />
+            <EmptyState
+              icon="bed-outline"
+              title={hasLeft ? t('reports.stayEnded') : t('reports.noRoom')}
+              message={t('reports.needsRoom')}
+              action={write}
+            />
           )}
         </QueryState>
       </Screen>

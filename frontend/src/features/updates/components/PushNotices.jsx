@@ -1,6 +1,7 @@
-import { useLinkTo } from '@react-navigation/native';
+import { useLinkTo, useNavigation } from '@react-navigation/native';
 import { statusText } from '@tenant-housing/common/text/statuses';
 import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
 import { showToast } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { notifications } from '../../../platform/notifications';
@@ -15,12 +16,18 @@ function titleOf({ about, kind, status }, t) {
   return t(`updates.push.${about}`);
 }
 
-/** Shows each push as a system notification, or inside the app where those are not allowed. */
+const isInSight = ({ link }, { name, params }) =>
+  AppState.currentState === 'active' &&
+  link === { Messages: '/messages', Thread: `/threads/${params?.userId}` }[name];
+
+/** Shows each push as a system notification, or inside the app where those are not allowed. An open conversation needs none. */
 export function PushNotices() {
   const { t } = useText();
   const linkTo = useLinkTo();
+  const container = useNavigation();
 
   const show = useEffectEvent(async (push) => {
+    if (isInSight(push, container.getCurrentRoute())) return;
     const title = titleOf(push, t);
     if ((await notifications.permission()) === 'granted')
       await notifications.show({ title, link: push.link, channelName: t('updates.title') });

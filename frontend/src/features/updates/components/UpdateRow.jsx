@@ -3,18 +3,21 @@ import { dotted } from '@tenant-housing/common/text/names';
 import { statusText } from '@tenant-housing/common/text/statuses';
 import { ListRow } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
+import { isAboutCase } from '../../../services/updates';
 import { iconOf, STATUS_LOOKS } from '../../inbox';
 
-function describe({ text, params }, { t, format }) {
-  if (text !== 'updates.case') {
+function describe(update, { t, format }) {
+  const { text, params } = update;
+  if (!isAboutCase(update)) {
     const worded = (part) => t(`${text}.${part}`, format.params(params));
     return { icon: 'bell-outline', tone: 'green', title: worded('title'), subtitle: worded('body') };
   }
-  const { type, status, summary, place } = params;
+  const { type, status, overdue, summary, place } = params;
+  const isOverdue = overdue && status === 'draft';
   return {
     icon: iconOf(params),
-    tone: STATUS_LOOKS[status].tone,
-    title: `${t(`updates.types.${type}`)}: ${statusText(t, type, status)}`,
+    tone: isOverdue ? 'red' : STATUS_LOOKS[status].tone,
+    title: `${t(`updates.types.${type}`)}: ${statusText(t, type, isOverdue ? 'overdue' : status)}`,
     subtitle: dotted([summary, place]),
   };
 }

@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { Button, PagedList, Row, Screen, Text, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { useMarkUpdatesRead, useUnreadUpdates, useUpdates } from '../../../services/updates';
+import { isAboutCase, useMarkUpdatesRead, useUnreadUpdates, useUpdates } from '../../../services/updates';
 import { UpdateRow } from '../components/UpdateRow';
 
 export function UpdatesScreen() {
@@ -9,6 +11,14 @@ export function UpdatesScreen() {
   const query = useUpdates();
   const unread = useUnreadUpdates();
   const markRead = useMarkUpdatesRead();
+
+  // A notice shows in full, so leaving the list has read it. A case stays unread until it is opened.
+  const readNotices = useEffectEvent(() => {
+    if (query.items.some((update) => update.unread && !isAboutCase(update)))
+      markRead.run({ only: 'notices' }).catch(() => {});
+  });
+  const isFocused = useIsFocused();
+  useEffect(() => (isFocused ? () => readNotices() : undefined), [isFocused]);
 
   const header = unread > 0 && (
     <Row wrap justify="space-between">

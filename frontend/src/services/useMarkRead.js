@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { markCaseRead } from '../../services/cases';
+import { markCaseRead } from './cases';
 
 /** Marks the case of `query` as read while it is in sight. A covered screen or a hidden tab still refetches. */
 export function useMarkRead({ data, dataUpdatedAt }) {
