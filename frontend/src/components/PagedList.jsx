@@ -59,7 +59,12 @@ export function PagedList({
       ListHeaderComponent={
         <Stack style={[column, !flush && { paddingTop: insets.top, paddingBottom: header ? 12 : 0 }]}>
           {header}
-          {isLoaded && <StaleNotice query={query} />}
+          {isLoaded && (
+            <StaleNotice
+              query={query}
+              style={flush ? { marginVertical: 6 } : { marginBottom: header ? 0 : 8 }}
+            />
+          )}
         </Stack>
       }
       ListFooterComponent={

@@ -37,12 +37,12 @@ export function QueryPlaceholder({ query, skeleton = <SkeletonList /> }) {
 }
 
 /** Says that what follows is the last known state. The header tells of a missing connection, so then its age is enough. */
-export function StaleNotice({ query }) {
+export function StaleNotice({ query, style }) {
   const { t } = useText();
   const age = useDataAge(query);
   if (age)
     return (
-      <Text variant="caption" align="center">
+      <Text variant="caption" align="center" style={style}>
         {age}
       </Text>
     );

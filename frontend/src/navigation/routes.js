@@ -1,4 +1,5 @@
 import admin from '../features/admin/routes';
+import cases from '../features/cases/routes';
 import checklists from '../features/checklists/routes';
 import documents from '../features/documents/routes';
 import home from '../features/home/routes';
@@ -17,6 +18,7 @@ import { MENUS } from './menus';
 
 const ROUTES = [
   admin,
+  cases,
   checklists,
   documents,
   home,

@@ -8,6 +8,8 @@ export const useInbox = (filters, options) => usePagedList('/inbox', filters, op
 
 export const useInboxDecisions = (filters) => useInbox({ ...filters, needsDecision: true, limit: 20 });
 
+export const useInboxUpdates = (filters) => useInbox({ ...filters, needsDecision: false });
+
 /** The last counts stay while the next load. They pass over every open item, so they are kept fresh only when shown. */
 export const useInboxCounts = ({ type, propertyId, state }, isShown) =>
   useResource(

@@ -1,3 +1,2 @@
 export { DoorCodeForm } from './components/DoorCodeForm';
-export { ExtensionDecision } from './components/ExtensionDecision';
 export { CODE_INPUT } from './codeInput';

@@ -1,9 +1,5 @@
 import { useUnreadInbox } from '../../services/inbox';
-import { forContactsAndStaff, forEveryone } from '../../utils/routes';
-import { CaseScreen } from './screens/CaseScreen';
+import { forContactsAndStaff } from '../../utils/routes';
 import { InboxScreen } from './screens/InboxScreen';
 
-export default [
-  forContactsAndStaff('Inbox', 'inbox', () => InboxScreen, { useBadge: useUnreadInbox }),
-  forEveryone('Case', 'cases/:id', () => CaseScreen),
-];
+export default [forContactsAndStaff('Inbox', 'inbox', () => InboxScreen, { useBadge: useUnreadInbox })];

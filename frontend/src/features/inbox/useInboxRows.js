@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useSession } from '../../contexts/SessionContext';
-import { useInbox, useInboxDecisions } from '../../services/inbox';
+import { useInbox, useInboxDecisions, useInboxUpdates } from '../../services/inbox';
 import { arrangeRows, NO_ROWS } from './arrangeRows';
 
 /** The inbox's three sections as one steady list of `rows`, with the `queries` behind it. */
@@ -8,7 +8,7 @@ export function useInboxRows(filters, { isHeld, selectedId }) {
   const isStaff = useSession().user.role === 'staff';
   const urgent = useInbox({ ...filters, urgent: true }, { enabled: isStaff });
   const decisions = useInboxDecisions(filters);
-  const updates = useInbox({ ...filters, needsDecision: false });
+  const updates = useInboxUpdates(filters);
   const asked = isStaff ? [urgent, decisions, updates] : [decisions, updates];
   // The first rows wait for all sections, so that none is pushed down by a slower one.
   const missing = asked.find((query) => query.data === undefined);

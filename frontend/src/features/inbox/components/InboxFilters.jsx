@@ -17,7 +17,7 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { useInboxCounts } from '../../../services/inbox';
-import { TYPE_ICONS } from '../caseLooks';
+import { TYPE_ICONS } from '../../cases';
 import { InboxActions } from './InboxActions';
 
 const counted = (label, count) => (count === undefined ? label : `${label} ${count}`);

@@ -1,14 +1,22 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
-import { Button, CardSlice, Divider, LoadMore, PagedList, useIsWide } from '../../../components';
+import {
+  Button,
+  CardSlice,
+  Divider,
+  LoadMore,
+  PagedList,
+  SkeletonList,
+  useIsWide,
+} from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { outlineCase } from '../../../services/cases';
 import { useInboxCounts } from '../../../services/inbox';
+import { CaseRow } from '../../cases';
 import { SECTIONS } from '../arrangeRows';
 import { useHold } from '../useHold';
 import { useInboxRows } from '../useInboxRows';
-import { CaseRow } from './CaseRow';
 import { SectionBand } from './SectionBand';
 
 const STEPS = { ArrowDown: 1, ArrowUp: -1 };
@@ -121,6 +129,11 @@ export function InboxList({ filters, selectedId, onOpen, onClearFilters }) {
         onScroll={hold.onScroll}
         gap={0}
         flush={isWide}
+        skeleton={
+          <View style={isWide && styles.belowTheLine}>
+            <SkeletonList />
+          </View>
+        }
         empty={empty}
       />
       <View role="status" style={styles.news}>
@@ -139,6 +152,7 @@ export function InboxList({ filters, selectedId, onOpen, onClearFilters }) {
 
 const makeStyles = ({ radius, shadow }) => ({
   fill: { flex: 1 },
+  belowTheLine: { paddingTop: 12 },
   news: { position: 'absolute', top: 8, alignSelf: 'center' },
   newsButton: { paddingHorizontal: 16, borderRadius: radius.round, ...shadow },
 });

@@ -4,7 +4,7 @@ import { Screen, useIsWide } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { nextDecision } from '../../../services/inbox';
-import { CaseDetail } from '../components/CaseDetail';
+import { CaseDetail } from '../../cases';
 import { InboxFilters } from '../components/InboxFilters';
 import { InboxList } from '../components/InboxList';
 import { NothingChosen } from '../components/NothingChosen';

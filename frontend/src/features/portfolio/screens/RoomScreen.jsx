@@ -16,7 +16,7 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { usePortfolioRoom, useRoomCases, useRoomStays } from '../../../services/portfolio';
 import { useToday } from '../../../services/useToday';
-import { CaseRow } from '../../inbox';
+import { CaseRow } from '../../cases';
 import { BlockDialog, occupantName, STAY_LOOKS, StayPill } from '../../stays';
 import { RoomLabel } from '../components/RoomCard';
 

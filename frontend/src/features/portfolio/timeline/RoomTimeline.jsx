@@ -6,6 +6,7 @@ import { useStyles } from '../../../contexts/ThemeContext';
 import { Grid, Legend, Weeks } from './Frame';
 import { RoomRow } from './RoomRow';
 import { createScale } from './scale';
+import { TimelineSkeleton } from './TimelineSkeleton';
 
 const typeOf = (row) => (row.isHeading ? 'heading' : 'room');
 
@@ -70,6 +71,8 @@ export function RoomTimeline({ rooms, summary, firstDay, today, period, proposal
               {rows.length > 0 && <Grid {...{ scale, period, todayAt }} />}
               <PagedList
                 flush
+                fullWidth
+                skeleton={<TimelineSkeleton />}
                 gap={0}
                 query={rooms}
                 items={rows}

@@ -3,7 +3,7 @@ import { Button, PagedList, Row, Screen } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useOwnReports } from '../../../services/cases';
 import { useWaiting } from '../../../services/useOutbox';
-import { CaseRow } from '../../inbox';
+import { CaseRow } from '../../cases';
 
 const rowOfEntry = (entry) => ({
   id: entry.clientId,

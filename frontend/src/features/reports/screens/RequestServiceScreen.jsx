@@ -4,7 +4,7 @@ import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { ChoiceGroup, DateField, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useToday } from '../../../services/useToday';
-import { SERVICE_ICONS } from '../../inbox';
+import { SERVICE_ICONS } from '../../cases';
 import { ReportForm } from '../components/ReportForm';
 import { useReportForm } from '../useReportForm';
 

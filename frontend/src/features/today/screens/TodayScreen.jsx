@@ -4,7 +4,7 @@ import { useRoomsDue } from '../../../services/checklists';
 import { useClock } from '../../../services/timeEntries';
 import { useJobs } from '../../../services/today';
 import { ArrivalPill, PhotosDue } from '../../checklists';
-import { CaseRow } from '../../inbox';
+import { CaseRow } from '../../cases';
 import { ClockFace } from '../components/ClockFace';
 import { GroupedList } from '../components/GroupedList';
 import { SetupGuide } from '../components/SetupGuide';

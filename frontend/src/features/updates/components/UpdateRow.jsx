@@ -4,7 +4,7 @@ import { statusText } from '@tenant-housing/common/text/statuses';
 import { ListRow } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { isAboutCase } from '../../../services/updates';
-import { iconOf, STATUS_LOOKS } from '../../inbox';
+import { iconOf, STATUS_LOOKS } from '../../cases';
 
 function describe(update, { t, format }) {
   const { text, params } = update;

@@ -10,6 +10,7 @@ import {
   Icon,
   QueryState,
   Row,
+  showToast,
   Skeleton,
   Stack,
   Text,
@@ -60,7 +61,9 @@ function Answers({ request, onDecided }) {
 
   async function give(answer) {
     setChosen(answer);
-    if (await form.submit((reason) => run({ answer, ...reason }))) onDecided?.(answer);
+    if (!(await form.submit((reason) => run({ answer, ...reason }))) || isOwn) return;
+    showToast(t(`inbox.answered.${answer}`));
+    onDecided();
   }
   const button = (answer, variant, label) => (
     <Button

@@ -2,22 +2,12 @@ import { isOpenStatus } from '@tenant-housing/common/rules/cases';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView } from 'react-native';
-import {
-  Button,
-  Card,
-  Divider,
-  ListCard,
-  Row,
-  SectionHeader,
-  showToast,
-  Stack,
-  Text,
-} from '../../../components';
+import { Button, Card, Divider, ListCard, Row, SectionHeader, Stack, Text } from '../../../components';
 import { StaleNotice } from '../../../components/QueryState';
 import { usePageInsets, useRefreshControl } from '../../../components/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { DoorCodeForm, ExtensionDecision } from '../../home';
+import { DoorCodeForm } from '../../home';
 import { headlineOf } from '../caseLooks';
 import { CaseFacts } from './CaseFacts';
 import { CasePhotos } from './CasePhotos';
@@ -25,26 +15,22 @@ import { CasePills } from './CasePills';
 import { CaseRow } from './CaseRow';
 import { CaseTimeline } from './CaseTimeline';
 import { CommentForm } from './CommentForm';
+import { ExtensionDecision } from './ExtensionDecision';
 import { JobSteps } from './JobSteps';
 
 // A request's note can run to 500 characters, which is a paragraph and no longer a heading.
 const LONGEST_HEADING = LIMITS.defectText.max;
 const BESIDE_WHEN_WIDE = { flexGrow: 1, flexShrink: 1, flexBasis: 300 };
 
-/** The one thing that a case of its type asks of this reader, where another feature has the form for it. */
+/** The one thing that a case of its type asks of this reader. */
 function Task({ record, onDecided }) {
   const { t } = useText();
   const navigation = useNavigation();
   const { role } = useSession().user;
   const { id, type, status, stayId, roomId } = record;
 
-  function answered(answer) {
-    showToast(t(`inbox.answered.${answer}`));
-    onDecided?.();
-  }
-
   if (type === 'extension' && isOpenStatus(status)) {
-    return <ExtensionDecision caseId={id} onDecided={role === 'resident' ? undefined : answered} />;
+    return <ExtensionDecision caseId={id} onDecided={onDecided} />;
   }
   if (type === 'door_code' && isOpenStatus(status)) {
     return <DoorCodeForm roomId={roomId} onSaved={() => navigation.goBack()} />;

@@ -1,2 +1,0 @@
-export { iconOf, SERVICE_ICONS, STATUS_LOOKS } from './caseLooks';
-export { CaseRow } from './components/CaseRow';
