@@ -1,3 +1,4 @@
+import { insertRow } from '../database/prepared.js';
 import { newId } from '../database/rows.js';
 
 /**
@@ -7,18 +8,15 @@ import { newId } from '../database/rows.js';
  */
 export async function queueMail(call, userId, parts, { secretUntil = null } = {}) {
   const id = newId();
-  await call.db
-    .insertInto('mails')
-    .values({
-      id,
-      userId,
-      parts: JSON.stringify(parts),
-      status: 'waiting',
-      nextAttemptAt: call.now,
-      secretUntil,
-      createdAt: call.now,
-    })
-    .execute();
+  await insertRow(call, 'mails', {
+    id,
+    userId,
+    parts: JSON.stringify(parts),
+    status: 'waiting',
+    nextAttemptAt: call.now,
+    secretUntil,
+    createdAt: call.now,
+  });
   call.afterCommit.push(({ mailer }) => mailer?.deliver());
   return id;
 }

@@ -1,6 +1,7 @@
 import { inLanguage } from '@tenant-housing/common/rules/checklists';
 import { LANGUAGES, LIMITS } from '@tenant-housing/common/rules/limits';
 import { fold } from '@tenant-housing/common/text/fold';
+import { prepared } from '../../database/prepared.js';
 import { lockRows, newId } from '../../database/rows.js';
 import { found, Refusal } from '../../errors.js';
 import { announceChecklists, recount } from './counts.js';
@@ -11,16 +12,19 @@ const nameOf = ({ area, label }) => fold(`${area}\n${label}`);
 // Two wordings are the same item when they read the same in any language.
 const namesOf = (wording) => LANGUAGES.map((language) => nameOf(inLanguage(wording, language)));
 
+const insertItems = prepared(({ db }, { ids, wordingIds, positions, ...shared }) =>
+  db
+    .insertInto('checklistItems')
+    .values(
+      ids.map((id, index) => ({ id, wordingId: wordingIds[index], position: positions[index], ...shared })),
+    ),
+);
+
 async function appendItems({ db, now }, roomId, wordingIds, firstPosition) {
   if (wordingIds.length === 0) return;
-  const rows = wordingIds.map((wordingId, index) => ({
-    id: newId(),
-    roomId,
-    wordingId,
-    position: firstPosition + index,
-    createdAt: now,
-  }));
-  await db.insertInto('checklistItems').values(rows).execute();
+  const ids = wordingIds.map(() => newId());
+  const positions = wordingIds.map((_, index) => firstPosition + index);
+  await insertItems({ db }, { ids, wordingIds, positions, roomId, createdAt: now });
 }
 
 /** A new room starts with a copy of the default template, when there is one. */

@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
+import { prepared } from '../../database/prepared.js';
 import { publish } from '../../events/hints.js';
 
 const newestPhoto = sql`(select max("takenAt") from "referencePhotos" where "itemId" = items.id)`;
 const itemsWhere = (condition) => sql`count(items.id) filter (where ${condition})`;
 
-/** Follows every change to the rooms' checklists. The caller holds the rooms' locks. */
-export async function recount(call, roomIds) {
-  const counts = call.db
+const storeCounts = prepared(({ db }, { roomIds }) => {
+  const counts = db
     .selectFrom('rooms')
     .leftJoin('checklistItems as items', (join) =>
       join.onRef('items.roomId', '=', 'rooms.id').on('items.retiredAt', 'is', null),
@@ -19,7 +19,7 @@ export async function recount(call, roomIds) {
     .where('rooms.id', 'in', roomIds)
     .groupBy('rooms.id');
 
-  await call.db
+  return db
     .insertInto('checklistCounts')
     .columns(['roomId', 'itemCount', 'missingCount', 'retakeCount'])
     .expression(counts)
@@ -29,9 +29,11 @@ export async function recount(call, roomIds) {
         missingCount: ref('excluded.missingCount'),
         retakeCount: ref('excluded.retakeCount'),
       })),
-    )
-    .execute();
-}
+    );
+});
+
+/** Follows every change to the rooms' checklists. The caller holds the rooms' locks. */
+export const recount = ({ db }, roomIds) => storeCounts({ db }, { roomIds });
 
 export const announceChecklists = (call, id) =>
   publish(call, 'status:changed', { staff: true }, { kind: 'checklist', id });

@@ -1,5 +1,6 @@
 import { DAY, later } from '@tenant-housing/common/rules/dates';
 import { INVITE_DAYS } from '@tenant-housing/common/rules/limits';
+import { insertRow } from '../../database/prepared.js';
 import { newId } from '../../database/rows.js';
 import { found, invalidField, Refusal } from '../../errors.js';
 import { notify } from '../../events/notices.js';
@@ -57,18 +58,15 @@ export async function invitePerson(call, input) {
     });
   }
   const id = newId();
-  await call.db
-    .insertInto('invites')
-    .values({
-      id,
-      userId: person.id,
-      stayId: stay?.id,
-      invitedBy: call.user?.id,
-      mailId: holdBack || isWelcomed ? null : await mailInvite(call, person, booking),
-      expiresAt: inviteExpiry(call.now),
-      createdAt: call.now,
-    })
-    .execute();
+  await insertRow(call, 'invites', {
+    id,
+    userId: person.id,
+    stayId: stay?.id,
+    invitedBy: call.user?.id,
+    mailId: holdBack || isWelcomed ? null : await mailInvite(call, person, booking),
+    expiresAt: inviteExpiry(call.now),
+    createdAt: call.now,
+  });
   announcePerson(call, person);
   return id;
 }

@@ -1,5 +1,6 @@
 import { naturalSortKey } from '@tenant-housing/common/text/fold';
 import { pageOf } from '../../database/paging.js';
+import { prepared } from '../../database/prepared.js';
 import { contains, lockRows, newId, updateRow } from '../../database/rows.js';
 import { found, Refusal } from '../../errors.js';
 import { archiveChange, isArchived } from './archiving.js';
@@ -13,8 +14,9 @@ export async function createCompany({ db, now }, { name }) {
   return id;
 }
 
-export const loadCompany = async ({ db }, id) =>
-  found(await db.selectFrom('companies').selectAll().where('id', '=', id).executeTakeFirst());
+const findCompany = prepared(({ db }, { id }) => db.selectFrom('companies').selectAll().where('id', '=', id));
+
+export const loadCompany = async ({ db }, id) => found((await findCompany({ db }, { id })).rows[0]);
 
 export const listCompanies = ({ db }, { q, archived, ...page }) =>
   pageOf(

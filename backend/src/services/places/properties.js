@@ -1,5 +1,6 @@
 import { fold, naturalSortKey } from '@tenant-housing/common/text/fold';
 import { pageOf } from '../../database/paging.js';
+import { prepared } from '../../database/prepared.js';
 import { contains, lockRows, newId, updateRow } from '../../database/rows.js';
 import { found } from '../../errors.js';
 import { visibleProperties } from '../../policies/places.js';
@@ -23,8 +24,9 @@ export async function createProperty({ db, now }, input) {
   return id;
 }
 
-export const loadProperty = async (call, id) =>
-  found(await propertiesOf(call).where('id', '=', id).executeTakeFirst());
+const findProperty = prepared((call, { id }) => propertiesOf(call).where('id', '=', id));
+
+export const loadProperty = async (call, id) => found((await findProperty(call, { id })).rows[0]);
 
 export const listProperties = (call, { q, archived, ...page }) =>
   pageOf(

@@ -1,6 +1,7 @@
 import { fold, naturalSortKey } from '@tenant-housing/common/text/fold';
 import { sql } from 'kysely';
 import { pageOf } from '../../database/paging.js';
+import { prepared } from '../../database/prepared.js';
 import { contains, lockRows, newId, updateRow } from '../../database/rows.js';
 import { found, Refusal } from '../../errors.js';
 import { publish } from '../../events/hints.js';
@@ -50,8 +51,9 @@ const roomsOf = ({ db, user }) =>
     .select(sql`coalesce(rooms."archivedAt", properties."archivedAt") is null`.as('isBookable'))
     .where(visibleRooms(user));
 
-export const loadRoom = async (call, id) =>
-  found(await roomsOf(call).where('rooms.id', '=', id).executeTakeFirst());
+const findRoom = prepared((call, { id }) => roomsOf(call).where('rooms.id', '=', id));
+
+export const loadRoom = async (call, id) => found((await findRoom(call, { id })).rows[0]);
 
 export async function lockRoom(call, roomId) {
   await lockRows(call.db, 'rooms', [roomId]);

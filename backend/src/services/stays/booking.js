@@ -1,3 +1,4 @@
+import { insertRow } from '../../database/prepared.js';
 import { newId } from '../../database/rows.js';
 import { invalidField, Refusal } from '../../errors.js';
 import { lockRoom } from '../places/rooms.js';
@@ -16,10 +17,13 @@ export async function bookStay(
   const stay = { id: newId(), roomId: room.id, userId, companyId: room.contractCompanyId, start, end };
   if (endEarlierStay) await endStayBefore(call, stay);
   await refuseOverlap(call, stay);
-  await call.db
-    .insertInto('stays')
-    .values({ ...stay, note, previousStayId, bookedOn: call.today, createdAt: call.now })
-    .execute();
+  await insertRow(call, 'stays', {
+    ...stay,
+    note,
+    previousStayId,
+    bookedOn: call.today,
+    createdAt: call.now,
+  });
   await recordStayChange(call, stay, 'booked', { start, end });
   return stay;
 }

@@ -1,4 +1,5 @@
 import { daysRemaining, stayStatus } from '@tenant-housing/common/rules/stays';
+import { insertRow } from '../../database/prepared.js';
 import { lockRows, newId } from '../../database/rows.js';
 import { found, Refusal } from '../../errors.js';
 import { publish } from '../../events/hints.js';
@@ -52,16 +53,13 @@ export const announceStay = (call, stay) =>
   publish(call, 'status:changed', stayAudience(stay), { kind: 'stay', id: stay.id });
 
 export async function recordStayChange(call, stay, kind, details = {}) {
-  await call.db
-    .insertInto('stayChanges')
-    .values({
-      id: newId(),
-      stayId: stay.id,
-      kind,
-      details: JSON.stringify(details),
-      byUserId: call.user?.id,
-      at: call.now,
-    })
-    .execute();
+  await insertRow(call, 'stayChanges', {
+    id: newId(),
+    stayId: stay.id,
+    kind,
+    details: JSON.stringify(details),
+    byUserId: call.user?.id,
+    at: call.now,
+  });
   announceStay(call, stay);
 }

@@ -1,5 +1,6 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { overlaps } from '@tenant-housing/common/rules/stays';
+import { prepared } from '../../database/prepared.js';
 import { Refusal } from '../../errors.js';
 import { stayVisibility } from './records.js';
 
@@ -29,17 +30,20 @@ export function conflictAmong(stays, period) {
   };
 }
 
-/** The rooms' open stays that reach `from`, in order of start. One that the user may not see is only its dates. */
-export async function openStaysIn({ db, user }, roomIds, from) {
-  const stays = await db
+const findOpenStays = prepared(({ db, user }, { roomIds, from }) =>
+  db
     .selectFrom('stays')
     .leftJoin('users', 'users.id', 'stays.userId')
     .select(['stays.id', 'roomId', 'start', 'end', 'users.name as userName', stayVisibility(user)])
     .where('roomId', 'in', roomIds)
     .where('end', '>=', from)
     .where('closedAt', 'is', null)
-    .orderBy('start')
-    .execute();
+    .orderBy('start'),
+);
+
+/** The rooms' open stays that reach `from`, in order of start. One that the user may not see is only its dates. */
+export async function openStaysIn(call, roomIds, from) {
+  const { rows: stays } = await findOpenStays(call, { roomIds, from });
   return stays.map((stay) =>
     stay.isVisible ? stay : { roomId: stay.roomId, start: stay.start, end: stay.end },
   );
