@@ -53,7 +53,16 @@ test('a search finds just what holds each word, before, while and after its rows
     .tuple(fc.constantFrom(...words), fc.nat(3), fc.integer({ min: 1, max: 12 }))
     .map(([word, start, length]) => [...word].slice(start, start + length).join('') || word);
   const pieces = fc.array(piece, { minLength: 1, maxLength: 3 }).map((all) => all.join(' '));
-  const searches = [...words, 'tap oven', 'nowhere', '"""', ...fc.sample(pieces, { seed: 1, numRuns: 40 })];
+  const searches = [
+    ...words,
+    'tap oven',
+    'nowhere',
+    '"""',
+    'ks',
+    '7',
+    '💡',
+    ...fc.sample(pieces, { seed: 1, numRuns: 40 }),
+  ];
 
   async function assertSameAsReading(list, records) {
     for (const q of searches) {

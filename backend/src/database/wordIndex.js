@@ -5,31 +5,39 @@ import { sql } from 'kysely';
 import { contains, isSqlite } from './rows.js';
 
 const TABLES = ['cases', 'rooms', 'users'];
-const SHORTEST_WORD = 3;
 const BATCH_ROWS = 500;
+const LAST_CHARACTER = '\u{10ffff}';
 
 const indexOf = (table) => sql.table(`wordIndex_${table}`);
 const lastIndexed = (table) =>
   sql`(select "lastRowid" from "wordIndexProgress" where source = ${sql.lit(table)})`;
 
-export const isIndexed = (db, word) => isSqlite(db) && [...word].length >= SHORTEST_WORD;
+export const fillsTrigram = (word) => [...word].length >= 3;
 
 // In quotes, FTS5 takes its own operators as text.
 const asPhrase = (word) => `"${word.replaceAll('"', '""')}"`;
 
-/** A query for the `rowid`s of the rows that hold all the words, each of which `isIndexed`. */
+const matching = (table, words) =>
+  sql`select rowid from ${indexOf(table)} where ${indexOf(table)} match ${words.map(asPhrase).join(' ')}`;
+
+const startingTrigrams = (table, word) => sql`
+  select doc as rowid from ${sql.table(`wordIndex_${table}_trigrams`)}
+  where term between ${word} and ${word + LAST_CHARACTER.repeat(2)}`;
+
+/** A query for the `rowid`s of the rows that hold all the words. One that fills no trigram must come alone. */
 export function rowidsWith(table, words) {
   const holdsEach = words.map((word) => contains('searchText', word));
   return sql`
-    select rowid from ${indexOf(table)} where ${indexOf(table)} match ${words.map(asPhrase).join(' ')}
+    ${words.every(fillsTrigram) ? matching(table, words) : startingTrigrams(table, words[0])}
     union all
-    select rowid from ${sql.table(table)} where rowid > ${lastIndexed(table)} and ${sql.join(holdsEach, sql` and `)}`;
+    select rowid from ${sql.table(table)}
+    where rowid > ${lastIndexed(table)} and ${sql.join(holdsEach, sql` and `)}`;
 }
 
-/** A query for the ids of the rows that hold `word`, through the index where there is one. */
+/** A query for the ids of the rows that hold `word`, on either engine. Most hold a given letter, so those are read. */
 export function idsWith(db, table, word) {
   const named = `${table} as named`;
-  if (!TABLES.includes(table) || !isIndexed(db, word))
+  if (!isSqlite(db) || !TABLES.includes(table) || word.length < 2)
     return db.selectFrom(named).select('named.id').where(contains('named.searchText', word));
   return db
     .selectFrom(sql`(${rowidsWith(table, [word])})`.as('found'))
@@ -43,7 +51,10 @@ async function indexBatch(db, table) {
     select rowid, "searchText" from ${sql.table(table)} where rowid > ${lastIndexed(table)}
     order by rowid limit ${sql.lit(BATCH_ROWS)}
   )`;
-  await sql`insert into ${indexOf(table)} (rowid, text) select * ${batch}`.execute(db);
+  // With two spaces after it, each of a text's characters starts a trigram.
+  await sql`insert into ${indexOf(table)} (rowid, text) select rowid, "searchText" || '  ' ${batch}`.execute(
+    db,
+  );
   await db
     .updateTable('wordIndexProgress')
     .set({ lastRowid: sql`coalesce((select max(rowid) ${batch}), "lastRowid")` })

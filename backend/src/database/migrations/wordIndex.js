@@ -9,6 +9,7 @@ export async function wordIndex({ engine, table, run }) {
     await run(
       `create virtual table ${index} using fts5 (text, content = '', columnsize = 0, tokenize = 'trigram case_sensitive 1')`,
     );
+    await run(`create virtual table ${index}_trigrams using fts5vocab (${index}, instance)`);
     // Otherwise an erased text would only be marked as gone.
     await run(`insert into ${index} (${index}, rank) values ('secure-delete', 1)`);
     await run(`insert into "wordIndexProgress" values ('${source}', 0)`);
@@ -17,8 +18,8 @@ export async function wordIndex({ engine, table, run }) {
       when new."searchText" <> old."searchText"
         and old.rowid <= (select "lastRowid" from "wordIndexProgress" where source = '${source}')
       begin
-        insert into ${index} (${index}, rowid, text) values ('delete', old.rowid, old."searchText");
-        insert into ${index} (rowid, text) values (new.rowid, new."searchText");
+        insert into ${index} (${index}, rowid, text) values ('delete', old.rowid, old."searchText" || '  ');
+        insert into ${index} (rowid, text) values (new.rowid, new."searchText" || '  ');
       end`);
   }
 }

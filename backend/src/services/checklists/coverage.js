@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import { chainedPageOf } from '../../database/paging.js';
 import { contains, unindexed } from '../../database/rows.js';
 import { rowidsWhere, shortlistedIfFew } from '../../database/shortlists.js';
-import { isIndexed } from '../../database/wordIndex.js';
 import { roomsNamed } from '../portfolio/shortlists.js';
 
 /** A filter for a query on `rooms`: the room has a checklist, and a photo of each item that needs no retake. */
@@ -64,9 +63,7 @@ export async function listCoverage(call, input) {
   const { db, today } = call;
   const inNeed = db.selectFrom('checklistCounts as counts').select('roomId as id');
   const shortlists = [
-    ...wordsOf(input.q)
-      .filter((word) => isIndexed(db, word))
-      .map((word) => roomsNamed(db, word)),
+    ...wordsOf(input.q).map((word) => roomsNamed(db, word)),
     ...(input.need ? [rowidsWhere('rooms', 'id', inNeed.where(NEEDS[input.need]))] : []),
   ];
   const rooms = roomsMatching(call, input, await shortlistedIfFew(db, 'rooms', shortlists))

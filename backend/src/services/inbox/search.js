@@ -1,9 +1,9 @@
 import { INBOX_TYPES, SERVICE_TYPES } from '@tenant-housing/common/rules/cases';
 import { fold } from '@tenant-housing/common/text/fold';
 import { prepared } from '../../database/prepared.js';
-import { contains } from '../../database/rows.js';
+import { contains, isSqlite } from '../../database/rows.js';
 import { anyOf, ifShort, rowidsWhere, shortlisted } from '../../database/shortlists.js';
-import { idsWith, isIndexed, rowidsWith } from '../../database/wordIndex.js';
+import { fillsTrigram, idsWith, rowidsWith } from '../../database/wordIndex.js';
 import { translatorFor } from '../../texts.js';
 
 const MOST_WORDS = 6;
@@ -51,10 +51,12 @@ const ifRare = prepared(({ db }, values, words) => ifShort(db, 'cases', shortlis
 
 /** Words of the search that few cases have, alone or together, if the index knows of any. */
 export async function rareWordsOf({ db, user }, search) {
+  if (!isSqlite(db)) return;
   const indexed = (await wordsOf(user, search))
-    .filter(({ word, types, services }) => isIndexed(db, word) && types.length + services.length === 0)
+    .filter(({ types, services }) => types.length + services.length === 0)
     .map(({ word }) => word);
-  const choices = [...(indexed.length > 1 ? [indexed] : []), ...indexed.map((word) => [word])];
+  const long = indexed.filter(fillsTrigram);
+  const choices = [...(long.length > 1 ? [long] : []), ...indexed.map((word) => [word])];
   for (const words of choices) if ((await ifRare({ db }, {}, words)).rows.length > 0) return words;
 }
 

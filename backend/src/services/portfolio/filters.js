@@ -3,7 +3,7 @@ import { SOON_DAYS } from '@tenant-housing/common/rules/stays';
 import { fold } from '@tenant-housing/common/text/fold';
 import { contains, unindexed } from '../../database/rows.js';
 import { anyOf, shortlistedIfFew } from '../../database/shortlists.js';
-import { idsWith, isIndexed } from '../../database/wordIndex.js';
+import { idsWith } from '../../database/wordIndex.js';
 import { invalidField } from '../../errors.js';
 import { visibleRooms } from '../../policies/places.js';
 import { visibleStays } from '../../policies/stays.js';
@@ -74,8 +74,7 @@ export const roomsInScope = ({ db, user }, { propertyId, companyId }, rooms = db
 
 /** Each of these holds every room that the filters can match. */
 function shortlistsFor({ db, today }, { arriving, q }) {
-  const words = searchWords(q).filter((word) => isIndexed(db, word));
-  const shortlists = words.map((word) => anyOf(roomsNamed(db, word), roomsOfPeopleNamed(db, word)));
+  const shortlists = searchWords(q).map((word) => anyOf(roomsNamed(db, word), roomsOfPeopleNamed(db, word)));
   if (arriving)
     shortlists.push(roomsOfOpen(db.selectFrom('stays').where((eb) => isSoon(eb, 'stays.start', today))));
   return shortlists;
