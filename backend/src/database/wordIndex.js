@@ -2,7 +2,7 @@
 // as it is written would slow the write, so a duty does it in batches, and a search reads the newer rows itself.
 // This rests on rows of these tables never being deleted: their `rowid`s only grow.
 import { sql } from 'kysely';
-import { contains, isSqlite } from './rows.js';
+import { contains, countRows, isSqlite } from './rows.js';
 
 const TABLES = ['cases', 'rooms', 'users'];
 const BATCH_ROWS = 500;
@@ -52,9 +52,8 @@ async function indexBatch(db, table) {
     order by rowid limit ${sql.lit(BATCH_ROWS)}
   )`;
   // With two spaces after it, each of a text's characters starts a trigram.
-  await sql`insert into ${indexOf(table)} (rowid, text) select rowid, "searchText" || '  ' ${batch}`.execute(
-    db,
-  );
+  const texts = sql`select rowid, "searchText" || '  ' ${batch}`;
+  await sql`insert into ${indexOf(table)} (rowid, text) ${texts}`.execute(db);
   await db
     .updateTable('wordIndexProgress')
     .set({ lastRowid: sql`coalesce((select max(rowid) ${batch}), "lastRowid")` })
@@ -62,11 +61,12 @@ async function indexBatch(db, table) {
     .execute();
 }
 
-/** Each batch is a write of its own, so that requests are served between them. */
+/** Each batch is a write of its own, so that requests are served between them. Rows that come meanwhile can wait. */
 export async function indexNewRows({ db, transact }) {
   if (!isSqlite(db)) return;
   for (const table of TABLES) {
-    const newRow = db.selectFrom(table).select('rowid').where('rowid', '>', lastIndexed(table)).limit(1);
-    while (await newRow.executeTakeFirst()) await transact((writing) => indexBatch(writing, table));
+    const newRows = db.selectFrom(table).select('rowid').where('rowid', '>', lastIndexed(table));
+    for (let left = await countRows(db, newRows); left > 0; left -= BATCH_ROWS)
+      await transact((writing) => indexBatch(writing, table));
   }
 }
