@@ -26,5 +26,7 @@ export function createTranslator(language, texts) {
       const elided = DAY_WITH_A_VOWEL.test(value) && ELIDED[language]?.[wordBefore];
       return (elided || wordBefore) + withStop(value, stop);
     });
-  return (key, params) => i18n.t(key, params);
+  // Most texts have no params, and a screen asks for the same ones at every draw.
+  const fixed = {};
+  return (key, params) => (params ? i18n.t(key, params) : (fixed[key] ??= i18n.t(key)));
 }

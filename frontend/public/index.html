@@ -24,6 +24,55 @@
       #root {
         display: flex;
       }
+      /* The plain elements of platform/elements.web.jsx. With :where(), any style of their own outranks these. */
+      :where(.view, .text) {
+        position: relative;
+        box-sizing: border-box;
+        margin: 0;
+        padding: 0;
+        border: 0 solid black;
+        background: none;
+      }
+      :where(.view) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        min-width: 0;
+        min-height: 0;
+        z-index: 0;
+      }
+      :where(.button) {
+        align-items: stretch;
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      :where(.button:disabled) {
+        cursor: default;
+      }
+      :where(.text) {
+        font-weight: normal;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(.line) {
+        max-width: 100%;
+        overflow: hidden;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+      }
+      :where(.lines) {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+        max-width: 100%;
+        overflow: clip;
+      }
+      :where(.glyph) {
+        font: 1em MaterialDesignIcons;
+        -webkit-user-select: none;
+        user-select: none;
+      }
       * {
         scrollbar-width: thin;
       }
@@ -31,10 +80,23 @@
       :focus-visible {
         outline-offset: -1px;
       }
-      /* The navigators take covered screens out of the layout, which would send their lists back to the top. */
-      [style*='display: none']:has([role='banner']) {
-        display: flex !important;
-        visibility: hidden;
+      /* The screens of platform/navigators.web.jsx. A covered one keeps its place in its lists, and costs no layout. */
+      .scenes {
+        flex: 1;
+      }
+      .scene {
+        position: absolute;
+        inset: 0;
+        contain: strict;
+      }
+      .scene[aria-hidden='true'] {
+        content-visibility: hidden;
+        z-index: -1;
+      }
+      @supports not (content-visibility: hidden) {
+        .scene[aria-hidden='true'] {
+          visibility: hidden;
+        }
       }
       @media (prefers-color-scheme: dark) {
         body {

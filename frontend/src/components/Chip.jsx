@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useStyles } from '../contexts/ThemeContext';
+import { Pressable, View } from '../platform/elements';
 import { useTextScale } from '../platform/textScale';
 import { TARGET, useIsWide } from '../styles/layout';
 import { Icon } from './Icon';

@@ -1,8 +1,9 @@
 import { useRef } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../contexts/LanguageContext';
 import { useStyles } from '../contexts/ThemeContext';
+import { View } from '../platform/elements';
 import { submitOnEnter } from '../platform/enterKey';
 import { useDialogFocus } from '../platform/focus';
 import { useFieldInView } from '../platform/useFieldInView';

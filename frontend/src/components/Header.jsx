@@ -1,7 +1,7 @@
-import { useState } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../contexts/ThemeContext';
+import { View } from '../platform/elements';
+import { useContentWidth } from '../platform/useContentWidth';
 import { HEADER_HEIGHT, TARGET } from '../styles/layout';
 import { Text } from './Text';
 
@@ -10,10 +10,10 @@ const TITLE = { color: 'onBrand', align: 'center', maxFontSizeMultiplier: 1.5 };
 /** Equal sides centre the title, until one of them needs more room than its half. */
 function Side({ justifyContent, children }) {
   const styles = useStyles(makeStyles);
-  const [minWidth, setMinWidth] = useState(TARGET);
+  const [minWidth, measuring] = useContentWidth();
   return (
     <View style={[styles.side, { minWidth, justifyContent }]}>
-      <View style={styles.controls} onLayout={({ nativeEvent }) => setMinWidth(nativeEvent.layout.width)}>
+      <View {...measuring} style={[styles.controls, { justifyContent }]}>
         {children}
       </View>
     </View>
@@ -45,6 +45,6 @@ export function Header({ title, subtitle, left, right, style }) {
 const makeStyles = ({ colors }) => ({
   header: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.brand },
   side: { flex: 1, flexDirection: 'row' },
-  controls: { flexDirection: 'row', alignItems: 'center' },
+  controls: { minWidth: TARGET, flexDirection: 'row', alignItems: 'center' },
   titles: { flexShrink: 1, padding: 4 },
 });

@@ -1,5 +1,5 @@
 import { useTheme } from '../contexts/ThemeContext';
-import { MaterialDesignIcons } from '../platform/fonts';
+import { Glyph } from '../platform/elements';
 
 /**
  * Decoration: the text beside it carries the meaning.
@@ -8,7 +8,7 @@ import { MaterialDesignIcons } from '../platform/fonts';
 export function Icon({ name, size = 20, tone, color = 'secondary', style }) {
   const { colors, tones } = useTheme();
   return (
-    <MaterialDesignIcons
+    <Glyph
       aria-hidden
       name={name}
       size={size}

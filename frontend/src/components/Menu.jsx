@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View } from '../platform/elements';
 import { Dialog } from './Dialog';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';

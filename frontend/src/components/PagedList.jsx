@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { LongList } from '../platform/LongList';
+import { View } from '../platform/elements';
 import { CardSlice } from './Card';
 import { EmptyState } from './EmptyState';
 import { Stack } from './Layout';

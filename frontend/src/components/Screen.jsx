@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useContext, useRef } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../contexts/LanguageContext';
 import { useStyles } from '../contexts/ThemeContext';
+import { KeyboardAvoidingView, View } from '../platform/elements';
 import { useScreenFocus } from '../platform/focus';
 import { useFieldInView } from '../platform/useFieldInView';
 import { useIsWide } from '../styles/layout';

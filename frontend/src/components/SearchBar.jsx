@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import { useText } from '../contexts/LanguageContext';
 import { useStyles, useTheme } from '../contexts/ThemeContext';
+import { View } from '../platform/elements';
 import { useControl } from './forms/Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';

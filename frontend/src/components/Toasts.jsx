@@ -1,7 +1,8 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useStyles } from '../contexts/ThemeContext';
+import { View } from '../platform/elements';
 import { HEADER_HEIGHT, useIsWide } from '../styles/layout';
 import { Icon } from './Icon';
 import { Text } from './Text';

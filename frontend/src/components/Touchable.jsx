@@ -1,17 +1,21 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
+import { Pressable, View } from '../platform/elements';
 
 const TOGGLES = ['checkbox', 'radio', 'switch', 'tab'];
 
+function Veil({ over, opacity }) {
+  const veil = {
+    backgroundColor: useTheme().colors.text,
+    borderRadius: StyleSheet.flatten(over)?.borderRadius,
+    pointerEvents: 'none',
+    opacity,
+  };
+  return <View style={[StyleSheet.absoluteFill, veil]} />;
+}
+
 /** Anything that can be pressed. A veil in its own shape shows hover and press. */
 export function Touchable({ role = 'button', disabled, onPress, style, children, ...props }) {
-  const { colors } = useTheme();
-  const veil = {
-    backgroundColor: colors.text,
-    borderRadius: StyleSheet.flatten(style)?.borderRadius,
-    pointerEvents: 'none',
-  };
-
   // react-native-web presses only buttons with the space bar.
   function pressWithSpace(event) {
     if (event.key !== ' ' || disabled) return;
@@ -31,9 +35,7 @@ export function Touchable({ role = 'button', disabled, onPress, style, children,
       {({ pressed, hovered }) => (
         <>
           {children}
-          {(pressed || hovered) && !disabled && (
-            <View style={[StyleSheet.absoluteFill, veil, { opacity: pressed ? 0.12 : 0.04 }]} />
-          )}
+          {(pressed || hovered) && !disabled && <Veil over={style} opacity={pressed ? 0.12 : 0.04} />}
         </>
       )}
     </Pressable>

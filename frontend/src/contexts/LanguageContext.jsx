@@ -1,6 +1,6 @@
-import { useLocales } from 'expo-localization';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { LANGUAGE_PACKS } from '../config/languages';
+import { useDeviceLanguages } from '../platform/deviceLanguages';
 import { setPageLanguage } from '../platform/page';
 import { storage } from '../platform/storage';
 import { onOtherTab, tellOtherTabs } from '../platform/tabs';
@@ -19,7 +19,7 @@ export function LanguageProvider({ children }) {
   const { user, settings } = useSession();
   const [choice, setChoice] = useState();
   const [pack, setPack] = useState(null);
-  const ofDevice = useLocales().find(({ languageCode }) => LANGUAGE_PACKS[languageCode])?.languageCode;
+  const ofDevice = useDeviceLanguages().find((language) => LANGUAGE_PACKS[language]);
   const wanted = choice === undefined ? null : (choice ?? ofDevice ?? user?.language ?? 'en');
 
   useEffect(() => {

@@ -1,13 +1,12 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { clearInitialURL } from 'expo-linking';
 import { memo, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { enableScreens } from 'react-native-screens';
+import { StyleSheet } from 'react-native';
 import { useIsWide } from '../components';
 import { PushNotices } from '../features/updates';
 import { GestureRoot } from '../platform/GestureRoot';
+import { View } from '../platform/elements';
+import { Stack, Tabs } from '../platform/navigators';
 import { refreshOnScreenFocus } from '../services/staySynced';
 import { Container } from './Container';
 import { signedInLinking, TABS } from './links';
@@ -16,11 +15,6 @@ import { pushedScreenLayout, tabScreenLayout } from './ScreenFrame';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
 
-// Off by default on the web, where the controls of hidden tabs would then stay within the keyboard's reach.
-enableScreens();
-
-const Stack = createNativeStackNavigator();
-const Tabs = createBottomTabNavigator();
 const NO_HEADER = { headerShown: false };
 const BACK_TO_IT = { pop: true, merge: true };
 

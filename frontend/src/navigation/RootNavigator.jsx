@@ -1,16 +1,14 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { Header } from '../components/Header';
 import { ErrorState } from '../components/QueryState';
 import { useSession } from '../contexts/SessionContext';
 import { useTheme } from '../contexts/ThemeContext';
 import authRoutes from '../features/auth/routes';
+import { View } from '../platform/elements';
+import { Stack } from '../platform/navigators';
 import { session } from '../services/session';
 import { Container } from './Container';
 import { signedOutLinking } from './links';
-
-const Stack = createNativeStackNavigator();
 
 const loadSignedIn = () => import('./RoleNavigator');
 

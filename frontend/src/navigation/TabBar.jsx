@@ -1,7 +1,9 @@
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge, Icon, Text, Touchable } from '../components';
 import { useText } from '../contexts/LanguageContext';
 import { useStyles } from '../contexts/ThemeContext';
+import { Pressable, View } from '../platform/elements';
 import { CENTRE_BUTTON_RISE } from '../styles/layout';
 import { useTab } from './useTab';
 
@@ -52,8 +54,9 @@ function CentreButton({ action, onPress }) {
   );
 }
 
-export function TabBar({ tabs, action, state, navigation, insets }) {
+export function TabBar({ tabs, action, state, navigation }) {
   const styles = useStyles(makeStyles);
+  const insets = useSafeAreaInsets();
   const slots = tabs.map((tab, index) => (
     <Tab
       key={tab.name}

@@ -6,17 +6,18 @@ import { serverAddress } from '../platform/serverAddress';
 export const TABS = 'Tabs';
 
 const BASE = '/app';
-const SIGN_IN = { screens: { SignIn: 'sign-in' } };
+const SIGN_IN = { path: BASE, screens: { SignIn: 'sign-in' } };
 
 const withoutBase = (path) => `/${path.replace(/^\/*(app\b\/*)?/, '')}`;
 const screensOf = (routes) =>
   Object.fromEntries(routes.map(({ name, path, parse }) => [name, { path, parse }]));
-const resolve = (path, config) => getStateFromPath(BASE + withoutBase(path), { path: BASE, ...config });
+// The library compiles a config once for each object, so the same one is passed every time.
+const resolve = (path, config) => getStateFromPath(BASE + withoutBase(path), config);
 
 const linking = (config, stateOf) => ({
   // The links in mail lead to the server's own address.
   prefixes: [createURL('/'), serverAddress.get()].filter(Boolean),
-  config: { path: BASE, ...config },
+  config,
   // The latest link rather than the first, so that one opened while signed out is still there after sign-in.
   getInitialURL: getLinkingURL,
   getStateFromPath: stateOf,
@@ -33,6 +34,7 @@ export const signedOutLinking = ({ keepsDestination }) =>
 /** The tabs always lie under a linked screen, so there is a way back. An unknown address opens the first tab. */
 export function signedInLinking({ tabs, pushed }) {
   const config = {
+    path: BASE,
     initialRouteName: TABS,
     screens: { [TABS]: { screens: screensOf(tabs) }, ...screensOf(pushed) },
   };

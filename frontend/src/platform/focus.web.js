@@ -6,7 +6,7 @@ import { hasMouse } from './pointer.web';
 const FIELDS = 'input, textarea, select';
 
 const isShown = (element) =>
-  element?.isConnected && element !== document.body && getComputedStyle(element).visibility === 'visible';
+  element?.isConnected && element !== document.body && !element.closest('[aria-hidden="true"]');
 
 function focusTitle() {
   const title = [...document.querySelectorAll('h1')].findLast(isShown);

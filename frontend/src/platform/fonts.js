@@ -1,7 +1,5 @@
 import { useFonts } from 'expo-font';
 
-export { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
-
 export const fontFamily = (name) => name;
 
 /** A phone does not redraw text when its font arrives, so the app waits for them. */

@@ -1,8 +1,5 @@
 import { useEffect } from 'react';
 
-// Without the library's own loading, which would check for the font and draw again in every single icon.
-export { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-
 export const fontFamily = (name) => `${name}, system-ui, sans-serif`;
 
 function addFont(family, url, display = 'swap') {

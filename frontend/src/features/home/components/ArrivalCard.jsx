@@ -1,9 +1,9 @@
 import { daysBetween } from '@tenant-housing/common/rules/dates';
-import { View } from 'react-native';
 import { Banner, Row, Stack, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 
+import { View } from '../../../platform/elements';
 import { FeatureCard } from './FeatureCard';
 
 function CalendarLeaf({ date }) {

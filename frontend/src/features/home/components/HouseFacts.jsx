@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Linking, View } from 'react-native';
+import { Linking } from 'react-native';
 import {
   Button,
   IconButton,
@@ -16,6 +16,7 @@ import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { copyText } from '../../../platform/clipboard';
+import { View } from '../../../platform/elements';
 import { useCodes } from '../../../services/home';
 import { telephoneLink } from '../../../utils/telephoneLink';
 import { MASK, spoken } from '../spelling';

@@ -1,0 +1,51 @@
+// In a browser the libraries' navigators bring headers, animation and measuring that the app has no use for,
+// and take covered screens out of the layout, which sends their lists back to the top.
+import {
+  createNavigatorFactory,
+  StackRouter,
+  TabRouter,
+  useNavigationBuilder,
+} from '@react-navigation/native';
+import { useState } from 'react';
+
+/** The styles in index.html hide all scenes but the current one. */
+function Scenes({ state, descriptors, isLoaded = () => true }) {
+  return (
+    <div className="view scenes">
+      {state.routes.map(
+        ({ key }, index) =>
+          isLoaded(key) && (
+            <div key={key} className="view scene" aria-hidden={index !== state.index}>
+              {descriptors[key].render()}
+            </div>
+          ),
+      )}
+    </div>
+  );
+}
+
+function StackNavigator(options) {
+  const { state, descriptors, render } = useNavigationBuilder(StackRouter, options);
+  return render(<Scenes state={state} descriptors={descriptors} />);
+}
+
+/** A tab is first drawn when it is first opened. */
+function TabScenes({ state, descriptors }) {
+  const current = state.routes[state.index].key;
+  const [visited, setVisited] = useState([current]);
+  if (!visited.includes(current)) setVisited([...visited, current]);
+  return <Scenes state={state} descriptors={descriptors} isLoaded={(key) => visited.includes(key)} />;
+}
+
+function TabNavigator({ tabBar, ...options }) {
+  const { state, descriptors, navigation, render } = useNavigationBuilder(TabRouter, options);
+  return render(
+    <>
+      <TabScenes state={state} descriptors={descriptors} />
+      {tabBar({ state, navigation })}
+    </>,
+  );
+}
+
+export const Stack = createNavigatorFactory(StackNavigator)();
+export const Tabs = createNavigatorFactory(TabNavigator)();
