@@ -63,7 +63,7 @@ export function CrewList({ list, autoFocus }) {
         hint={t('crew.crew.hint')}
         example={t('crew.crew.example')}
       />
-      {(list.rows.length === 0 || list.rows.some(lacksDates)) && (
+      {((list.rows.length === 0 && !list.file) || list.rows.some(lacksDates)) && (
         <>
           <PeriodFields start={setting('start')} end={setting('end')} />
           <Text variant="secondary" style={{ marginTop: -6 }}>

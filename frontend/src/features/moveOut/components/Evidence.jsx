@@ -8,9 +8,9 @@ import { Thumbnails } from './Thumbnails';
 
 const PREVIEWED = 3;
 
-function Fold({ rows, title, icon, tone, children }) {
-  const [isOpen, setOpen] = useState(false);
+function Fold({ rows, title, icon, tone, isAllThereIs = false, children }) {
   const isRoomy = useIsRoomy();
+  const [isOpen, setOpen] = useState(isRoomy && isAllThereIs);
   if (rows.length === 0) return null;
   const preview = isRoomy && !isOpen && (
     <Row gap={16}>
@@ -66,6 +66,7 @@ export function Evidence({ moveOut, flags = [], controlsFor }) {
       {exceptions.map(card)}
       <Fold
         rows={fine}
+        isAllThereIs={fine.length === rows.length}
         icon="check-circle"
         tone="green"
         title={t('moveOut.review.markedOk', { count: fine.length })}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { dotted, placeName } from '@tenant-housing/common/text/names';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   Avatar,
   Checkbox,
@@ -13,9 +13,11 @@ import {
   useIsWide,
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
+import { useTextScale } from '../../../platform/textScale';
 import { TARGET } from '../../../styles/layout';
 import { InviteActions, InvitePill, StayPill } from '../../stays';
 
+const TABLE_FITS_FROM = 1240;
 const UNDER_THE_NAME = { paddingLeft: 64, paddingRight: 12, paddingBottom: 12 };
 
 function Standing({ person, stay, today }) {
@@ -25,7 +27,7 @@ function Standing({ person, stay, today }) {
   return <Pill label={t(`portfolio.people.without.${person.role}`)} />;
 }
 
-/** When wide, the rows line up as a table: room, dates, and then `children`. */
+/** Where they fit, the rows line up as a table: room, dates, and then `children`. */
 function Columns({ stays, children }) {
   const { format } = useText();
   return (
@@ -51,9 +53,12 @@ export function PersonRow({ person, today, isStaff, selection }) {
   const { t, format } = useText();
   const navigation = useNavigation();
   const isWide = useIsWide();
+  const isTable = useWindowDimensions().width >= TABLE_FITS_FROM * useTextScale();
   const { name, stays } = person;
   const stay = stays.find(({ end }) => end >= today) ?? stays.at(-1);
-  const describe = (each) => `${placeName(each)} · ${format.period(each.start, each.end)}`;
+  // A line breaks before the dates rather than inside them.
+  const describe = (each) =>
+    `${placeName(each)} · ${format.period(each.start, each.end).replaceAll(' ', '\u00a0')}`;
 
   if (selection.isOn) {
     return stays.map((each) => (
@@ -77,8 +82,8 @@ export function PersonRow({ person, today, isStaff, selection }) {
         <ListRow
           leading={<Avatar name={name} />}
           title={name}
-          subtitle={!isWide && stays.map(describe).join('\n')}
-          trailing={isWide ? <Columns stays={stays}>{standing}</Columns> : standing}
+          subtitle={!isTable && stays.map(describe).join('\n')}
+          trailing={isTable ? <Columns stays={stays}>{standing}</Columns> : standing}
           chevron={false}
           onPress={stay ? () => navigation.navigate('Stay', { stayId: stay.id }) : openAccount}
           style={{ flex: 1, paddingVertical: 10 }}

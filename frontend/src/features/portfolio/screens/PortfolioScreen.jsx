@@ -180,7 +180,7 @@ export function PortfolioScreen({ route, navigation }) {
 const makeStyles = ({ colors }) => ({
   fill: { flex: 1 },
   controls: { paddingTop: 16, paddingHorizontal: 20 },
-  search: { flexGrow: 1, flexBasis: 220 },
+  search: { flexGrow: 1, flexBasis: 160 },
   timeline: { flex: 1, paddingTop: 12, paddingHorizontal: 20, paddingBottom: 16 },
   panel: { width: PANEL_WIDTH, borderLeftWidth: 1, borderColor: colors.divider },
 });

@@ -11,7 +11,7 @@ const ROOM_FOR_DETAIL = 230;
 /** A period on a room's row, at the `place` that the scale gives. `kind` is `stay`, `gap` or `proposal`. */
 export function Bar({ place, kind, tone, icon, text, detail, label, ...props }) {
   const styles = useStyles(makeStyles);
-  const { tones } = useTheme();
+  const { colors, tones, dark } = useTheme();
   const { left, width, isCutBefore, isCutAfter } = place;
   const isChecked = props['aria-checked'];
   const [Frame, role] = props.onPress ? [Touchable, props.role] : [View, 'img'];
@@ -20,7 +20,8 @@ export function Bar({ place, kind, tone, icon, text, detail, label, ...props }) 
     icon && (hasText ? props.role === 'checkbox' || width >= ROOM_FOR_ICON : width >= ROOM_FOR_ICON_ALONE);
   const colours = {
     stay: { backgroundColor: tones[tone].bg, borderColor: isChecked ? tones[tone].fg : tones[tone].border },
-    gap: { backgroundColor: tones[tone].bg, borderColor: tones[tone].bg },
+    // Filled at night, what is empty would outshine what is booked.
+    gap: { backgroundColor: dark ? colors.card : tones[tone].bg, borderColor: tones[tone].bg },
     proposal: { borderColor: tones[tone].fg },
   };
 

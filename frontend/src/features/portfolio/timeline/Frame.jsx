@@ -15,14 +15,15 @@ export const MARKS = {
 
 const spanOf = ({ left, width }) => ({ left, width });
 
-export function Weeks({ scale, period }) {
+export function Weeks({ scale, period, today }) {
   const styles = useStyles(makeStyles);
   const { t, format } = useText();
   const band = period && scale.place(period);
+  const year = scale.mondays[1].slice(0, 4);
   return (
     <Row gap={0} align="stretch" style={styles.weeks}>
       <Text variant="label" style={styles.corner}>
-        {t('portfolio.columns.room')}
+        {today.startsWith(year) ? t('portfolio.columns.room') : year}
       </Text>
       {scale.mondays.map((monday) => (
         <View key={monday} style={styles.week}>

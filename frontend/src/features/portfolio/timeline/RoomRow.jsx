@@ -13,6 +13,7 @@ import { MARKS } from './Frame';
 import { LABEL_WIDTH, ROW_HEIGHT } from './scale';
 
 const ROOM_FOR_GAP_LENGTH = 104;
+const ROOM_FOR_FULL_DATE = 170;
 // Beyond this, a date says more than a number of days.
 const MOST_DAYS_COUNTED = 60;
 
@@ -55,12 +56,14 @@ function StayBar({ stay, place, roomName, today, selection }) {
   );
 }
 
-function lengthOf({ start, end }, { t, format }) {
-  if (!end) return t('portfolio.free.from', { date: format.day(start) });
-  const count = daysBetween(start, end) + 1;
-  return count > MOST_DAYS_COUNTED
-    ? t('portfolio.free.until', { date: format.date(end) })
-    : t('portfolio.free.days', { count });
+/** As much of the gap's length as its bar has room for. */
+function gapText({ start, end }, { width, isCutBefore }, { t, format }) {
+  const count = end && daysBetween(start, end) + 1;
+  if (count > MOST_DAYS_COUNTED && width >= ROOM_FOR_FULL_DATE)
+    return t('portfolio.free.until', { date: format.date(end) });
+  if (width < ROOM_FOR_GAP_LENGTH || isCutBefore || count > MOST_DAYS_COUNTED)
+    return t('portfolio.free.short');
+  return end ? t('portfolio.free.days', { count }) : t('portfolio.free.from', { date: format.day(start) });
 }
 
 function GapBar({ gap, place, room, roomName, period, scale, selection }) {
@@ -71,7 +74,7 @@ function GapBar({ gap, place, room, roomName, period, scale, selection }) {
   const dates = holdsPeriod
     ? period
     : { ...gap, ...(!gap.end && place.isCutBefore && { start: scale.start }) };
-  const text = place.width < ROOM_FOR_GAP_LENGTH ? t('portfolio.free.short') : lengthOf(gap, { t, format });
+  const text = gapText(gap, place, { t, format });
   const days = `${format.day(dates.start)} – ${dates.end ? format.day(dates.end) : '…'}`;
   const invite = () => navigation.navigate('Invite', { roomId: room.id, ...dates });
   const bar = { place, text, kind: 'gap', tone: 'purple' };

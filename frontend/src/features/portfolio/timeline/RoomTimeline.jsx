@@ -66,7 +66,7 @@ export function RoomTimeline({ rooms, summary, firstDay, today, period, proposal
       <View style={styles.fill} onLayout={measure}>
         {width > 0 && (
           <>
-            <Weeks scale={scale} period={period} />
+            <Weeks {...{ scale, period, today }} />
             <View style={styles.fill}>
               {rows.length > 0 && <Grid {...{ scale, period, todayAt }} />}
               <PagedList
