@@ -43,6 +43,12 @@ test('a cold start in flight mode reveals the code, which is in clear nowhere on
   await page.getByRole('img', { name: 'Entrance code: 7, 3, 5, 1, hash' }).waitFor();
   await shown(page, /Last checked 22:0\d/).waitFor();
   assert.doesNotMatch(await storedOnDevice(page), /482916|7351#|blue-harbour/);
+
+  // With nothing of Home on the device, the duty phone is still there.
+  await storedKeys(page, /query:/, { remove: true });
+  await page.reload();
+  await shown(page, 'You are offline').waitFor();
+  await shown(page, DUTY_PHONE).waitFor();
 });
 
 test('reports, their timelines and messages read offline without ever having been opened', async (t) => {
@@ -59,8 +65,13 @@ test('reports, their timelines and messages read offline without ever having bee
   await restartOffline(page);
 
   await button(page.getByRole('navigation'), /Messages/).click();
-  await page.getByRole('textbox', { name: 'Message' }).waitFor();
+  await page.getByRole('textbox', { name: 'Message' }).fill('Thanks');
   await shown(page, 'The key is in the box').waitFor();
+  // What waits is dated by the server's clock, like all else.
+  await button(page, 'Send').click();
+  await button(page, /^Outbox/).click();
+  await shown(page.getByRole('listitem'), /^22:0\d$/).waitFor();
+  await button(page, 'Back').click();
   await button(page, 'Reports').click();
   await button(page, /The tap drips/).click();
   await shown(page, 'A plumber is on the way').waitFor();

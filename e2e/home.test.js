@@ -123,22 +123,27 @@ test('an urgent request says that it has not gone while offline, and arrives onc
 });
 
 test('a resident asks to extend, and sees the company decline and then accept', async (t) => {
-  const { resident, contact } = await app.addCrew();
+  const { resident, contact, room } = await app.addCrew();
+  const next = await app.addResident(room, { start: day(20), end: day(30) });
   const page = await open(t, resident, '/home');
   const office = await open(t, contact, '/', LAPTOP);
-  async function askAndHear(answer) {
+  async function ask() {
     await button(page, 'Ask to extend').click();
     await page.getByRole('button', { name: '+2 weeks' }).click();
     await button(page, 'Send request').click();
     await shown(page, 'No answer yet').waitFor();
     const [{ extension }] = (await resident.get('/home')).stays;
     await office.goto(`/app/cases/${extension.id}`);
-    await button(office, answer).click();
   }
 
-  await askAndHear('Decline');
+  await ask();
+  await shown(office, new RegExp(`The room is booked .*${next.name}`)).waitFor();
+  assert.ok(await button(office, 'Accept').isDisabled());
+  await button(office, 'Decline').click();
   await shown(page, 'was declined').waitFor();
-  await askAndHear('Accept');
+  await contact.post(`/stays/${next.stayId}/cancel`);
+  await ask();
+  await button(office, 'Accept').click();
   await shown(page, '24 days left').waitFor();
 });
 

@@ -81,6 +81,6 @@ test('a language chosen offline lasts through a cold start, and reaches the serv
 
   const saved = page.waitForResponse((reply) => reply.request().method() === 'PATCH');
   await page.context().setOffline(false);
-  await saved;
+  assert.equal(await (await saved).request().headerValue('accept-language'), 'ro');
   assert.equal((await resident.get('/me')).language, 'ro');
 });

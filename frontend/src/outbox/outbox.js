@@ -23,7 +23,7 @@ function photosOf(payload, entries) {
  * One user's outbox. It is given all that touches the world:
  *   storage   get, set, remove, entries
  *   link      send(request), upload(photo), isReachable()
- *   clock     now(), after(delay, work) → cancel
+ *   clock     now(), after(delay, work) → cancel, and serverNow() for the time that screens show
  */
 export function createOutbox({ userId, storage, link, clock, withLock, newId, onWrite, onSent }) {
   const store = createStore({ userId, storage, withLock, onWrite });
@@ -60,7 +60,7 @@ export function createOutbox({ userId, storage, link, clock, withLock, newId, on
         label,
         // Not the time, which the user can turn back.
         position: (entries.at(-1)?.position ?? 0) + 1,
-        createdAt: new Date(clock.now()).toISOString(),
+        createdAt: clock.serverNow().toISOString(),
       };
       const replaced = replacedBy(entry, entries);
       await put(entry);

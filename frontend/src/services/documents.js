@@ -1,4 +1,3 @@
-import { useText } from '../contexts/LanguageContext';
 import { downloadFile } from './downloads';
 import { useWaiting } from './useOutbox';
 import { usePagedList } from './usePagedList';
@@ -6,10 +5,7 @@ import { useResource } from './useResource';
 import { useWrite } from './useWrite';
 
 /** The list holds each document's text, so once it has loaded all of them can be read offline. */
-export function useDocuments(filters) {
-  const { language } = useText();
-  return usePagedList('/documents', { ...filters, language });
-}
+export const useDocuments = (filters) => usePagedList('/documents', filters);
 
 /** The resident's documents. One whose signature is still in the outbox has that entry as `waiting`. */
 export function useOwnDocuments() {

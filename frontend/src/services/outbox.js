@@ -9,12 +9,14 @@ import { createObservable } from '../utils/observable';
 import { api, isServerReachable } from './api';
 import { uploadPhoto } from './photos';
 import { refreshQueriesSoon } from './queryClient';
+import { serverNow } from './serverClock';
 import { onSessionEnd } from './session';
 
 const link = { send: (request) => api.request(request), upload: uploadPhoto, isReachable: isServerReachable };
 
 const clock = {
   now: () => Date.now(),
+  serverNow,
   after(delay, work) {
     const timer = setTimeout(work, delay);
     return () => clearTimeout(timer);

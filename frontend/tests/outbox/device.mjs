@@ -69,7 +69,7 @@ export function createDevice() {
       userId,
       storage,
       link: { send: whileAlive(link.send), upload: whileAlive(link.upload), isReachable: link.isReachable },
-      clock: { now: device.now, after },
+      clock: { now: device.now, serverNow: () => new Date(time), after },
       withLock: own.withLock,
       newId: randomUUID,
       onWrite() {},

@@ -3,12 +3,15 @@ import { hasContent, QueryPlaceholder } from '../../../components/QueryState';
 import { useText } from '../../../contexts/LanguageContext';
 import { useHome } from '../../../services/home';
 
-/** Calls `children(stay)` with one of the stays on Home, which the device has offline too. */
+/** One of the stays on Home, which the device has offline too. */
+export const useOwnStay = (id) => useHome().data?.stays.find((own) => own.id === id);
+
+/** Calls `children(stay)` with it, or says why it is not there. */
 export function OwnStay({ id, children }) {
   const { t } = useText();
   const query = useHome();
+  const stay = useOwnStay(id);
   if (!hasContent(query)) return <QueryPlaceholder query={query} />;
-  const stay = query.data.stays.find((own) => own.id === id);
   return stay ? (
     children(stay)
   ) : (

@@ -18,7 +18,7 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useAskToExtend } from '../../../services/extensions';
 import { useForm } from '../../../services/useForm';
 import { useToday } from '../../../services/useToday';
-import { OwnStay } from '../components/OwnStay';
+import { OwnStay, useOwnStay } from '../components/OwnStay';
 
 function Fields({ stay, form }) {
   const { t, format } = useText();
@@ -75,7 +75,7 @@ export function AskToExtendScreen({ route, navigation }) {
     navigation.goBack();
   }
 
-  const footer = (
+  const footer = useOwnStay(stayId) && (
     <Button size="large" label={t('home.extend.send')} busy={form.isSubmitting} onPress={send} />
   );
   return (

@@ -122,13 +122,21 @@ export function HomeScreen({ navigation }) {
   const query = useHome();
   const isOnline = useIsOnline();
   return (
-    <Screen title={t('home.title')} onRefresh={query.refetch} fullWidth={query.data?.stays.length !== 0}>
+    <Screen
+      title={t('home.title')}
+      onRefresh={query.refetch}
+      fullWidth={query.data ? query.data.stays.length > 0 : !query.isError}
+    >
       {/* Offline, the door card tells its own age. */}
       {hasContent(query) && isOnline && <StaleNotice query={query} />}
       {hasContent(query) ? (
         <Dashboard query={query} navigation={navigation} />
       ) : (
-        <QueryPlaceholder query={query} skeleton={<HomeSkeleton />} />
+        <>
+          <QueryPlaceholder query={query} skeleton={<HomeSkeleton />} />
+          {/* Without their code, someone at the door still has the duty phone. */}
+          {query.isError && <HouseFacts />}
+        </>
       )}
       <FetchAhead />
     </Screen>
