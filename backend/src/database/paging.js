@@ -51,16 +51,16 @@ export async function pageOf(query, { limit, after }, order, direction = 'asc') 
 }
 
 /**
- * `pageOf` as a `prepared` query, for a busy list. `queryOf(call, filters)` gives the query, and `orderOf(filters)`
- * its `[order, direction]`.
+ * `pageOf` as a `prepared` query, for a busy list. `queryOf(call, filters, values)` gives the query, which may only
+ * bind the `values`, and `orderOf(filters)` its `[order, direction]`.
  */
 export function preparedPages(queryOf, orderOf) {
-  const read = prepared(async (call, { start }, { filters, limit }) =>
-    rowsBeyond(await queryOf(call, filters), start, limit, ...orderOf(filters)),
+  const read = prepared(async (call, { start, ...values }, { filters, limit }) =>
+    rowsBeyond(await queryOf(call, filters, values), start, limit, ...orderOf(filters)),
   );
-  return async (call, { limit, after, ...filters }) => {
+  return async (call, { limit, after, ...filters }, values) => {
     const [order] = orderOf(filters);
-    const { rows } = await read(call, { start: startOf(after, order) }, { filters, limit });
+    const { rows } = await read(call, { start: startOf(after, order), ...values }, { filters, limit });
     return asPage(rows, limit, order);
   };
 }

@@ -7,25 +7,31 @@ export const anyOf = (...shortlists) => sql.join(shortlists, sql` union all `);
 
 /** The rows whose `column` is among the `id`s that a query gives. Unlike `in`, a join can stop part of the way. */
 export const rowidsWhere = (table, column, ids) => sql`
-  select listed.rowid from ${ids} as given
+  select listed.rowid as rowid from ${ids} as given
   cross join ${sql.table(table)} as listed on listed.${sql.ref(column)} = given.id`;
 
 /**
- * A query that gives a row if the shortlist is worth using. With n of a table's t rows on it, a page takes
- * sorting n or reading 50 t / n, and sorting a row costs about five times as much.
+ * A query that gives the shortlist's `rowids` as JSON, or no row if it is too long to be worth using. With n of a
+ * table's t rows on it, a page takes sorting n or reading 50 t / n, and sorting a row costs five times as much.
  */
 export function ifShort(db, table, shortlist) {
-  const most = sql`(select cast(sqrt(10 * coalesce(max(rowid), 0)) as integer) from ${sql.table(table)})`;
-  return db.selectNoFrom(sql`1`.as('isShort')).where(sql`not exists (${shortlist} limit 1 offset ${most})`);
+  const tooMany = sql`(select 1 + cast(sqrt(10 * coalesce(max(rowid), 0)) as integer) from ${sql.table(table)})`;
+  return db
+    .selectFrom(sql`(${shortlist} limit ${tooMany})`.as('shortlist'))
+    .select(sql`json_group_array(rowid)`.as('rowids'))
+    .having(sql`count(*) < ${tooMany}`);
 }
 
-/** Stands for `table` in a query that should start from the shortlist. */
-export const shortlisted = (table, shortlist) =>
-  sql`(select * from ${sql.table(table)} not indexed where rowid in (${shortlist}))`.as(table);
+/** Stands for `table` in a query that should start from these rows. */
+export const shortlisted = (table, rowids) =>
+  sql`(select * from ${sql.table(table)} not indexed where rowid in (select value from json_each(${rowids})))`.as(
+    table,
+  );
 
 /** `shortlisted` with the first of `shortlists` that is worth using, if any is. */
 export async function shortlistedIfFew(db, table, shortlists) {
   for (const shortlist of isSqlite(db) ? shortlists : []) {
-    if (await ifShort(db, table, shortlist).executeTakeFirst()) return shortlisted(table, shortlist);
+    const short = await ifShort(db, table, shortlist).executeTakeFirst();
+    if (short) return shortlisted(table, short.rowids);
   }
 }

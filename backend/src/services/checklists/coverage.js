@@ -34,9 +34,9 @@ const wordsOf = (q = '') => fold(q).split(' ').filter(Boolean);
 
 function roomsMatching({ db }, { need, propertyId, q }, source = 'rooms') {
   let rooms = db
-    .selectFrom(source)
+    .selectFrom('checklistCounts as counts')
+    .innerJoin(source, 'rooms.id', 'counts.roomId')
     .innerJoin('properties', 'properties.id', 'rooms.propertyId')
-    .innerJoin('checklistCounts as counts', 'counts.roomId', 'rooms.id')
     .where('rooms.archivedAt', 'is', null)
     .where('properties.archivedAt', 'is', null);
   if (need) rooms = rooms.where(NEEDS[need]);
@@ -71,7 +71,7 @@ export async function listCoverage(call, input) {
     .select(['properties.name as propertyName', 'properties.sortKey as propertyKey']);
 
   const awaited = rooms
-    .innerJoin('stays', 'stays.roomId', 'rooms.id')
+    .innerJoin('stays', 'stays.roomId', 'counts.roomId')
     .select('stays.start as nextArrival')
     .where('stays.closedAt', 'is', null)
     .where('stays.start', '>=', today)

@@ -2,7 +2,7 @@ import { INBOX_TYPES, SERVICE_TYPES } from '@tenant-housing/common/rules/cases';
 import { fold } from '@tenant-housing/common/text/fold';
 import { prepared } from '../../database/prepared.js';
 import { contains, isSqlite } from '../../database/rows.js';
-import { anyOf, ifShort, rowidsWhere, shortlisted } from '../../database/shortlists.js';
+import { anyOf, ifShort, rowidsWhere } from '../../database/shortlists.js';
 import { fillsTrigram, idsWith, rowidsWith } from '../../database/wordIndex.js';
 import { translatorFor } from '../../texts.js';
 
@@ -49,15 +49,16 @@ const shortlistFor = (db, words) =>
 
 const ifRare = prepared(({ db }, values, words) => ifShort(db, 'cases', shortlistFor(db, words)));
 
-/** Words of the search that few cases have, alone or together, if the index knows of any. */
-export async function rareWordsOf({ db, user }, search) {
+/** The `rowids` of all the cases that can match, if one of the words is rare, or all are together. */
+export async function fewCandidates({ db, user }, search) {
   if (!isSqlite(db)) return;
   const indexed = (await wordsOf(user, search))
     .filter(({ types, services }) => types.length + services.length === 0)
     .map(({ word }) => word);
   const long = indexed.filter(fillsTrigram);
   const choices = [...(long.length > 1 ? [long] : []), ...indexed.map((word) => [word])];
-  for (const words of choices) if ((await ifRare({ db }, {}, words)).rows.length > 0) return words;
+  for (const words of choices) {
+    const [short] = (await ifRare({ db }, {}, words)).rows;
+    if (short) return short.rowids;
+  }
 }
-
-export const casesWith = (db, rareWords) => shortlisted('cases', shortlistFor(db, rareWords));
