@@ -93,6 +93,15 @@ test('a rare word shows nobody another company’s report or room', async () => 
   assert.deepEqual(await find(other.contact, '/portfolio/rooms', 'quill'), []);
 });
 
+test('a request to extend is found by what the reader calls it', async () => {
+  const { resident, contact } = await server.addCrew();
+  await resident.post(`/stays/${resident.stayId}/extensions`, { requestedEnd: server.day(20) });
+  await server.sweep();
+  const all = await find(contact, '/inbox', '');
+  assert.equal(all.length, 1);
+  assert.deepEqual(await find(contact, '/inbox', 'exten'), all);
+});
+
 test('a new name or label is found at once, and the old one no longer', async () => {
   const { resident } = await addHome({ property: 'Strandhus', label: 'Cellar', name: 'Ilinca Vulpe' });
   const { id } = await server.addDefect(resident);

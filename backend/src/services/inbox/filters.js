@@ -7,7 +7,7 @@ import { isUnreadBy } from '../cases/unread.js';
 // Spelled as in the partial indexes, which SQLite otherwise passes over.
 const IS_WAITING = sql`cases."waitingSince" is not null`;
 const IS_URGENT = sql`cases.urgent = 1 and cases."isOpen" = 1`;
-const IS_DECISION = sql`cases.type in ('move_out', 'extension')`;
+export const IS_DECISION = sql`cases.type in ('move_out', 'extension')`;
 const NEEDS_SOMEONE = sql`cases."assigneeId" is null and cases."isOpen" = 1`;
 
 const awaitsDecisionBy = (user) => (eb) => eb.and([IS_WAITING, decidableCases(user)(eb)]);

@@ -1,10 +1,12 @@
-import { INBOX_TYPES, SERVICE_TYPES } from '@tenant-housing/common/rules/cases';
+import { INBOX_TYPES, REPORT_TYPES, SERVICE_TYPES } from '@tenant-housing/common/rules/cases';
 import { fold } from '@tenant-housing/common/text/fold';
+import { sql } from 'kysely';
 import { prepared } from '../../database/prepared.js';
 import { contains, isSqlite } from '../../database/rows.js';
 import { anyOf, ifShort, rowidsWhere } from '../../database/shortlists.js';
 import { fillsTrigram, idsWith, rowidsWith } from '../../database/wordIndex.js';
 import { translatorFor } from '../../texts.js';
+import { IS_DECISION } from './filters.js';
 
 const MOST_WORDS = 6;
 const NAMED_BY = { reporterId: 'users', roomId: 'rooms', propertyId: 'properties' };
@@ -40,24 +42,36 @@ export async function matchingSearch({ db, user }, search) {
   return (eb) => eb.and(words.map((word) => matches(eb, word)));
 }
 
-/** A case that has all the words has them in its text, or has one of them in a name. */
-const shortlistFor = (db, words) =>
-  anyOf(
-    rowidsWith('cases', words),
-    ...words.flatMap((word) => namesWith(db, word)).map(([column, ids]) => rowidsWhere('cases', column, ids)),
+const rowidsOfTypes = (types) =>
+  sql`select rowid from cases where ${IS_DECISION} and type in (${sql.join(types)})`;
+
+/** A case that has all the words has them in its text, or has one of them in a name or its type. */
+function shortlistFor(db, words) {
+  const types = words.flatMap((one) => one.types);
+  return anyOf(
+    rowidsWith(
+      'cases',
+      words.map(({ word }) => word),
+    ),
+    ...words
+      .flatMap(({ word }) => namesWith(db, word))
+      .map(([column, ids]) => rowidsWhere('cases', column, ids)),
+    ...(types.length > 0 ? [rowidsOfTypes(types)] : []),
   );
+}
 
 const ifRare = prepared(({ db }, values, words) => ifShort(db, 'cases', shortlistFor(db, words)));
+
+// No index finds the reports of a type or a service, and there are usually many.
+const namesReports = ({ types, services }) =>
+  services.length > 0 || types.some((type) => REPORT_TYPES.includes(type));
 
 /** The `rowids` of all the cases that can match, if one of the words is rare, or all are together. */
 export async function fewCandidates({ db, user }, search) {
   if (!isSqlite(db)) return;
-  const indexed = (await wordsOf(user, search))
-    .filter(({ types, services }) => types.length + services.length === 0)
-    .map(({ word }) => word);
-  const long = indexed.filter(fillsTrigram);
-  const choices = [...(long.length > 1 ? [long] : []), ...indexed.map((word) => [word])];
-  for (const words of choices) {
+  const indexed = (await wordsOf(user, search)).filter((one) => !namesReports(one));
+  const long = indexed.filter(({ word }) => fillsTrigram(word));
+  for (const words of [...(long.length > 1 ? [long] : []), ...indexed.map((one) => [one])]) {
     const [short] = (await ifRare({ db }, {}, words)).rows;
     if (short) return short.rowids;
   }
