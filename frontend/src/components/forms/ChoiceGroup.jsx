@@ -10,11 +10,14 @@ function Tile({ label, icon, tone = 'green', isChosen, ...props }) {
   const styles = useStyles(makeStyles);
   const { fg, bg } = useTheme().tones[tone];
   // Several words take two lines, sooner than the tile takes a row of its own.
-  const room = useRoomForText(104);
+  const room = useRoomForText(88);
   const ink = isChosen ? fg : 'text';
   const chosen = { backgroundColor: bg, borderColor: fg, boxShadow: `inset 0 0 0 1px ${fg}` };
   return (
-    <Touchable {...props} style={[styles.tile, label.includes(' ') && room, isChosen && chosen]}>
+    <Touchable
+      {...props}
+      style={[styles.tile, icon && styles.underIcon, label.includes(' ') && room, isChosen && chosen]}
+    >
       {icon && <Icon name={icon} size={24} color={ink} />}
       <Text variant="button" color={ink} align="center">
         {label}
@@ -84,6 +87,7 @@ const makeStyles = ({ colors, radius }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  underIcon: { justifyContent: 'flex-start' },
   tick: { position: 'absolute', top: 4, right: 4 },
   line: {
     minHeight: TARGET,

@@ -12,6 +12,7 @@ import {
   SectionHeader,
   Text,
 } from '../../../components';
+import { useSession } from '../../../contexts/SessionContext';
 import { useAnswers } from '../useAnswers';
 import { useMoveOutText } from '../useMoveOutText';
 import { Inspections } from './History';
@@ -46,7 +47,8 @@ function List({ moveOut, answers, query, navigation }) {
   const { answerOf, save, unanswered } = answers;
   const answered = items.length - unanswered.length;
   const progress = t('moveOut.checklist.progress', { answered, total: items.length });
-  // It stays after the first answer, or the rows would move under the thumb.
+  const isResident = useSession().user.role === 'resident';
+  // The introduction stays after the first answer, or the rows would move under the thumb.
   const [isFirstVisit] = useState(answered === 0 && items.length > 0);
   const areas = byArea(items);
   // What fills the screen is drawn first, and the rest a moment after it.
@@ -92,7 +94,7 @@ function List({ moveOut, answers, query, navigation }) {
       onRefresh={query.refetch}
     >
       <StuckNotice moveOut={moveOut} />
-      {isFirstVisit && <Text color="secondary">{t('moveOut.checklist.intro')}</Text>}
+      {isResident && isFirstVisit && <Text color="secondary">{t('moveOut.checklist.intro')}</Text>}
       {items.length === 0 && (
         <EmptyState
           icon="clipboard-text-off-outline"

@@ -26,7 +26,7 @@ function Line({ stayId, item, condition, photo, photoCount, detail, isFlagged, o
         title={item.label}
         subtitle={detail || noReference || photos || (offersOk && t('moveOut.checklist.notAnswered'))}
         trailing={!offersOk && pill}
-        needs={96}
+        needs={detail ? 120 : 96}
         chevron={false}
         onPress={() => navigation.navigate('MoveOutItem', { stayId, itemId: item.id })}
         style={ROW}

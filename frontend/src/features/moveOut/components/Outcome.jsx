@@ -26,7 +26,6 @@ function Frame({ moveOut, query, footer, children }) {
       {moveOut.waitingSubmit ? <WaitingCard moveOut={moveOut} /> : <StatusCard moveOut={moveOut} />}
       <Inspections moveOut={moveOut} />
       {children}
-      {moveOut.rounds.length > 0 && <CommentsRow caseId={moveOut.id} />}
       <History moveOut={moveOut} hasReport={isApproved} />
     </Screen>
   );
@@ -39,6 +38,7 @@ export function Outcome({ moveOut, query, navigation }) {
   const isAhead = status === 'draft' && !stay.closedAt && !waitingSubmit;
   return (
     <Frame moveOut={moveOut} query={query}>
+      {moveOut.rounds.length > 0 && <CommentsRow caseId={moveOut.id} />}
       {isAhead ? (
         <ListCard>
           <ListRow
@@ -114,6 +114,7 @@ export function Returned({ moveOut, query, navigation }) {
           onPress={() => navigation.navigate('MoveOutChecklist', { stayId })}
         />
       </Card>
+      <CommentsRow caseId={moveOut.id} />
     </Frame>
   );
 }
