@@ -117,13 +117,14 @@ test('a resident, two contacts and staff work together, and another company sees
   const held = await returning;
   await buttonWith(mette, /^Approve/).click();
   await buttonWith(mette.getByRole('dialog'), /^Approve/).click();
+  // The push shows for only a moment.
+  await shown(phone, 'Move-out: Approved').waitFor();
   await heading(mette, 'Needs my decision').waitFor({ state: 'detached' });
   await held.continue();
 
   await shown(henrik, /approved.*Mette Lund|Mette Lund.*approved/i).waitFor();
   await shown(henrik, 'Oven not cleaned').waitFor();
   await buttonWith(staff, /Move-out · Andrei Popescu.*Approved/).waitFor();
-  await shown(phone, 'Move-out: Approved').waitFor();
 
   await stranger.goto(`/app/cases/${(await resident.get('/defects')).items[0].id}`);
   await shown(stranger, 'This could not be loaded').waitFor();

@@ -21,7 +21,9 @@ export function Bar({ place, kind, tone, icon, text, detail, label, ...props }) 
   const colours = {
     stay: { backgroundColor: tones[tone].bg, borderColor: isChecked ? tones[tone].fg : tones[tone].border },
     // Filled at night, what is empty would outshine what is booked.
-    gap: { backgroundColor: dark ? colors.card : tones[tone].bg, borderColor: tones[tone].bg },
+    gap: dark
+      ? { backgroundColor: colors.card, borderColor: tones[tone].border }
+      : { backgroundColor: tones[tone].bg, borderColor: tones[tone].bg },
     proposal: { borderColor: tones[tone].fg },
   };
 
