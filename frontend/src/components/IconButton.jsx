@@ -1,4 +1,5 @@
 import { useStyles } from '../contexts/ThemeContext';
+import { tooltip } from '../platform/tooltip';
 import { TARGET } from '../styles/layout';
 import { Badge } from './Badge';
 import { Icon } from './Icon';
@@ -8,7 +9,12 @@ import { Touchable } from './Touchable';
 export function IconButton({ icon, label, color = 'secondary', badge, outlined, style, ...props }) {
   const styles = useStyles(makeStyles);
   return (
-    <Touchable aria-label={label} {...props} style={[styles.button, outlined && styles.outlined, style]}>
+    <Touchable
+      aria-label={label}
+      {...tooltip(label)}
+      {...props}
+      style={[styles.button, outlined && styles.outlined, style]}
+    >
       <Icon name={icon} size={24} color={color} />
       <Badge count={badge} ring="onBrand" style={styles.badge} />
     </Touchable>

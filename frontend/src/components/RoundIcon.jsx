@@ -1,5 +1,6 @@
 import { useTheme } from '../contexts/ThemeContext';
 import { View } from '../platform/elements';
+import { useIsTextLarge } from '../styles/layout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -26,7 +27,9 @@ function initials(name) {
   return (letters.length > 1 ? letters[0] + letters.at(-1) : letters.join('')).toUpperCase();
 }
 
+/** It repeats the name beside it, so large text gets its room. */
 export function Avatar({ name, tone = 'blue', size = 40 }) {
+  if (useIsTextLarge()) return null;
   return (
     <Disc tone={tone} size={size}>
       <Text

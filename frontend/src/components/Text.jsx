@@ -1,7 +1,9 @@
 import { useStyles, useTheme } from '../contexts/ThemeContext';
 import { Text as NativeText } from '../platform/elements';
 import { TYPE_SCALE } from '../platform/textScale';
+import { useIsTextLarge } from '../styles/layout';
 import { weights } from '../styles/type';
+import { withLineBreaks } from './lineBreaks';
 
 const QUIET_VARIANTS = ['secondary', 'caption', 'label'];
 // Type that is large already grows less, as it does in the phones' own apps.
@@ -14,12 +16,14 @@ function limited({ fontSize, lineHeight }, { allowFontScaling = true, maxFontSiz
 }
 
 /** `color` is a name from `theme.colors` or a colour; `heading` is a level from 1 to 3. */
-export function Text({ variant = 'body', tone, color, weight, align, heading, style, ...props }) {
+export function Text({ variant = 'body', tone, color, weight, align, heading, style, children, ...props }) {
   const { colors, tones, type } = useTheme();
   const styles = useStyles(makeStyles);
   const usual = QUIET_VARIANTS.includes(variant) ? colors.secondary : colors.text;
   const ink = tone ? tones[tone].fg : (colors[color] ?? color ?? usual);
   const scaled = HEADLINE_VARIANTS.includes(variant) ? { maxFontSizeMultiplier: 1.5, ...props } : props;
+  const isLarge = useIsTextLarge();
+  const mayBreak = typeof children === 'string' && props.numberOfLines !== 1;
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
@@ -32,7 +36,9 @@ export function Text({ variant = 'body', tone, color, weight, align, heading, st
         limited(type[variant], scaled),
         style,
       ]}
-    />
+    >
+      {mayBreak ? withLineBreaks(children, isLarge) : children}
+    </NativeText>
   );
 }
 

@@ -1,4 +1,5 @@
 import { unstable_createElement as createElement } from 'react-native-web';
+import { TYPE_SCALE } from './textScale';
 
 export function DateInput({ value, onChange, min, max, label, style, textStyle, inputProps }) {
   return createElement('input', {
@@ -10,6 +11,10 @@ export function DateInput({ value, onChange, min, max, label, style, textStyle, 
     // Without a maximum, browsers take six digits for the year.
     max: max ?? '9999-12-31',
     onChange: (event) => onChange(event.target.value || undefined),
-    style: [{ boxSizing: 'border-box', width: '100%', height: 44, borderStyle: 'solid' }, style, textStyle],
+    style: [
+      { boxSizing: 'border-box', width: '100%', height: 20 + 24 * TYPE_SCALE, borderStyle: 'solid' },
+      style,
+      textStyle,
+    ],
   });
 }

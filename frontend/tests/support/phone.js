@@ -1,8 +1,15 @@
 // Stand-ins for what only a phone has. Where a library ships its own, that one is used.
+import { Dimensions } from 'react-native';
 import { XMLHttpRequest } from './networking';
 
 global.XMLHttpRequest = XMLHttpRequest;
 global.FormData = require('react-native/Libraries/Network/FormData').default;
+
+export const setFontScale = (fontScale) =>
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+
+// React Native's own stand-in has text at 200%.
+setFontScale(1);
 
 // What Hermes lacks is missing here too, for the libraries as well as for our own code.
 ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames'].forEach(

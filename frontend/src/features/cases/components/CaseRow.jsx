@@ -38,7 +38,7 @@ export function CaseRow({ item, entry, selected, onPress, ref, children }) {
           <Icon name={iconOf(item)} size={26} />
         </View>
       )}
-      <Stack gap={1} grow>
+      <Stack gap={1} needs={100}>
         <Row justify="space-between" align="flex-start">
           <Text variant="rowTitle" weight={item.unread ? 'bold' : 'medium'} numberOfLines={2}>
             {title}
@@ -62,7 +62,14 @@ export function CaseRow({ item, entry, selected, onPress, ref, children }) {
 }
 
 const makeStyles = ({ colors, tones, radius }) => ({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 12, padding: 12, outlineOffset: -2 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: 12,
+    padding: 12,
+    outlineOffset: -2,
+  },
   selected: { backgroundColor: tones.green.bg, boxShadow: `inset 4px 0 0 ${colors.link}` },
   thumbnail: { width: 64, height: 64 },
   symbol: {

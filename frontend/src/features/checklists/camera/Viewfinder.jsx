@@ -24,7 +24,7 @@ export function SideButton({ icon, label, ...props }) {
   return (
     <Touchable {...props} style={styles.side}>
       <Icon name={icon} size={26} color="text" />
-      <Text variant="pill" align="center" maxFontSizeMultiplier={1.5}>
+      <Text variant="pill" align="center" maxFontSizeMultiplier={1.25}>
         {label}
       </Text>
     </Touchable>

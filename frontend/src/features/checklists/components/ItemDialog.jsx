@@ -56,7 +56,7 @@ export function ItemDialog({ item, others, draftKey, onSave, onRemove, onClose }
   const footer = (
     <>
       <ErrorBanner error={form.error} />
-      <Row>
+      <Row wrap>
         {onRemove && (
           <Button size="large" variant="danger" label={t('checklists.remove')} onPress={onRemove} />
         )}

@@ -3,6 +3,7 @@ import { Card, Icon, Pill, ProgressBar, Row, Stack, Text } from '../../../compon
 import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
+import { useIsTextLarge } from '../../../styles/layout';
 import { STAY_LOOKS } from '../../stays';
 
 export function PropertyCard({ property, onPress }) {
@@ -10,7 +11,7 @@ export function PropertyCard({ property, onPress }) {
   const { t } = useText();
   const { name, city, photoKey, rooms, occupied } = property;
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={onPress} style={[styles.card, useIsTextLarge() && styles.stacked]}>
       {photoKey ? (
         <Photo photo={photoKey} style={styles.picture} />
       ) : (
@@ -18,7 +19,7 @@ export function PropertyCard({ property, onPress }) {
           <Icon name="office-building" size={36} tone="green" />
         </View>
       )}
-      <Stack gap={8} grow>
+      <Stack gap={8} style={styles.facts}>
         <Row>
           <Row grow wrap gap={6} align="baseline" style={styles.names}>
             <Text variant="section">{name}</Text>
@@ -49,8 +50,10 @@ export function PropertyCard({ property, onPress }) {
 
 const makeStyles = ({ radius, tones }) => ({
   card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', borderRadius: radius.feature },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   picture: { width: 80, height: 80, borderRadius: radius.control },
   placeholder: { alignItems: 'center', justifyContent: 'center', backgroundColor: tones.green.bg },
+  facts: { flexGrow: 1, flexShrink: 1 },
   names: { rowGap: 2 },
   bar: { flexGrow: 1, minWidth: 48 },
 });

@@ -14,19 +14,14 @@ import { useSession } from '../../../contexts/SessionContext';
 import { usePropertyOptions } from '../../../services/options';
 import { useCorrectEntry } from '../../../services/timeEntries';
 import { useForm } from '../../../services/useForm';
+import { useRoomForText } from '../../../styles/layout';
 import { changesOf, correctionSchema, formOf } from '../correction';
 
 function Moment({ date, time }) {
   return (
     <Row wrap align="flex-start">
-      <DateField {...date} style={{ flexGrow: 1, flexBasis: 160 }} />
-      <TextField
-        {...time}
-        inputMode="decimal"
-        maxLength={5}
-        selectTextOnFocus
-        style={{ flexGrow: 1, flexBasis: 110 }}
-      />
+      <DateField {...date} style={useRoomForText(160)} />
+      <TextField {...time} inputMode="decimal" maxLength={5} selectTextOnFocus style={useRoomForText(110)} />
     </Row>
   );
 }

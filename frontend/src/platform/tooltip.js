@@ -1,0 +1,2 @@
+// A phone has nothing to hover with.
+export const tooltip = () => ({});

@@ -1,0 +1,19 @@
+import { render, screen } from '@testing-library/react-native';
+import { Text } from '../src/components';
+import { ThemeProvider } from '../src/contexts/ThemeContext';
+import { setFontScale } from './support/phone';
+
+/** What the phone is given to draw, with ~ for a soft hyphen and | for a place to break. */
+function drawn(text, fontScale) {
+  setFontScale(fontScale);
+  render(<Text>{text}</Text>, { wrapper: ThemeProvider });
+  const marked = screen.toJSON().children.join('').replaceAll('\u00ad', '~').replaceAll('\u200b', '|');
+  screen.unmount();
+  return marked;
+}
+
+test('a line can end between the parts of an address, and with large text of a long word', () => {
+  const text = 'Bereitschaftstelefon, Zimmer: anna.nowak@mail.example.com.';
+  expect(drawn(text, 2)).toBe('Bereitschafts~telefon, Zimmer: anna|.nowak|@mail|.example.com.');
+  expect(drawn(text, 1)).toBe('Bereitschaftstelefon, Zimmer: anna|.nowak|@mail|.example.com.');
+});
