@@ -1,12 +1,18 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
+import { eventually } from '../backend/tests/support/waiting.js';
+import german from '../common/locales/de/index.js';
 import { LAPTOP, PHONE } from './support/browser.js';
 import { brokenWords, clippedTexts, doubleTextSize } from './support/clipping.js';
 import { startDemo } from './support/demo.js';
+import { buttonOf, dialogsOf, focusFaults, whileOpen } from './support/dialogs.js';
+import { button } from './support/finding.js';
 import { smallTargets, violations } from './support/looking.js';
+import { motion, watchForMotion } from './support/motion.js';
 import { everyScreen, goTo } from './support/screens.js';
 
-const SMALL_GERMAN_PHONE = { viewport: { width: 320, height: 640 }, locale: 'de-DE' };
+const SMALL_PHONE = { viewport: { width: 320, height: 640 } };
+const EVERY_DEVICE = { locale: 'de-DE', reducedMotion: 'reduce', permissions: ['camera'] };
 
 const demo = await startDemo();
 after(demo.stop);
@@ -15,21 +21,19 @@ const tours = await everyScreen(demo).catch(async (error) => {
   throw error;
 });
 
-async function turn(page, colorScheme) {
-  await page.emulateMedia({ colorScheme });
+/**
+ * Only colours differ between light and dark, so only their rules run again.
+ * The page stays as it is turned, which spares drawing each screen a third time.
+ */
+async function violationsWhenTurned(page) {
+  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  await page.emulateMedia({ colorScheme: isDark ? 'light' : 'dark' });
   await page.waitForFunction(() => {
     const ground = (element) => getComputedStyle(element).backgroundColor;
     const main = document.querySelector('[role="main"]');
     return [main, main.parentElement].map(ground).includes(ground(document.body));
   });
-}
-
-/** Only colours differ between light and dark, so only their rules run again. */
-async function violationsInTheDark(page) {
-  await turn(page, 'dark');
-  const found = await violations(page, ['color-contrast', 'link-in-text-block']);
-  await turn(page, 'light');
-  return found;
+  return violations(page, ['color-contrast', 'link-in-text-block']);
 }
 
 const missingTexts = async (page) => (await page.content()).match(/\[missing [^\]]*\]|%\{\w+\}/g) ?? [];
@@ -42,58 +46,89 @@ const failures = (page) =>
     .filter({ has: page.getByRole('button') })
     .allTextContents();
 
-const ALL_CHECKS = [
-  failures,
-  violations,
-  smallTargets,
-  missingTexts,
-  clippedTexts,
-  brokenWords,
-  violationsInTheDark,
-];
+const FITTING = [clippedTexts, brokenWords];
+const IN_ONE_SCHEME = [violations, smallTargets, missingTexts, motion, ...FITTING];
+const IN_BOTH_SCHEMES = [...IN_ONE_SCHEME, violationsWhenTurned];
 
-/** Gives what the checks find, over all the screens. */
-async function tour(page, screens, checks) {
+async function faultsOf(page, place, checks) {
   const faults = [];
-  await page.getByRole('main').waitFor();
-  for (const { name, address } of screens) {
-    await goTo(page, address);
-    assert.equal(new URL(page.url()).pathname, `/app${address}`, `${name} did not open`);
-    for (const check of checks) {
-      faults.push(...(await check(page)).map((fault) => `${name}, ${check.name}: ${fault}`));
-    }
+  for (const check of checks) {
+    faults.push(...(await check(page)).map((fault) => `${place}, ${check.name}: ${fault}`));
   }
   return faults;
 }
 
+/** Gives what the checks find on the `screens`, and in each of the `dialogs` at the first screen that offers it. */
+async function tour(page, { screens, checks, dialogs = [], dialogChecks = checks }) {
+  const faults = [];
+  const unopened = new Set(dialogs);
+  const opener = (key) => buttonOf(page, german, key);
+  await page.getByRole('main').waitFor();
+  await watchForMotion(page);
+
+  for (const { name, address } of screens) {
+    await goTo(page, address);
+    assert.equal(new URL(page.url()).pathname, `/app${address}`, `${name} did not open`);
+    faults.push(...(await faultsOf(page, name, [failures, ...checks])));
+
+    for (const dialog of unopened) {
+      const { screen, keys } = dialog;
+      if (screen !== name || (await opener(keys[0]).count()) === 0) continue;
+      unopened.delete(dialog);
+      for (const key of keys.slice(0, -1)) await opener(key).click();
+      const inspect = () => faultsOf(page, `${name} > ${keys.at(-1)}`, dialogChecks);
+      faults.push(...(await whileOpen(opener(keys.at(-1)), inspect)));
+    }
+  }
+  return [...faults, ...[...unopened].map(({ screen, keys }) => `${screen} has no button ${keys[0]}`)];
+}
+
 async function open(t, person, device) {
-  const page = await demo.open(person, '/', device);
+  const page = await demo.open(person, '/', { ...EVERY_DEVICE, ...device });
   t.after(() => page.context().close());
   return page;
 }
 
-describe('every screen is accessible in light and dark', { concurrency: 2 }, () => {
-  const visitor = [null, [{ name: 'SignIn', address: '/sign-in' }]];
+describe(
+  'every screen and dialog is accessible, in German and with reduced motion',
+  { concurrency: 2 },
+  () => {
+    const visitor = [null, [{ name: 'SignIn', address: '/sign-in' }]];
 
-  for (const [person, screens] of [...Object.entries(tours), visitor]) {
-    test(`for ${person ?? 'a visitor'}, and fits 320 px in German and a phone at 200% text`, async (t) => {
-      const page = await open(t, person, SMALL_GERMAN_PHONE);
-      const whenSmall = await tour(page, screens, ALL_CHECKS);
-      await page.setViewportSize(PHONE.viewport);
-      await doubleTextSize(page);
-      const withLargeText = await tour(page, screens, [failures, clippedTexts]);
-      assert.deepEqual({ whenSmall, withLargeText }, { whenSmall: [], withLargeText: [] });
+    for (const [person, screens] of [...Object.entries(tours), visitor]) {
+      test(`for ${person ?? 'a visitor'}: at 320 px in light and dark, and on a phone at 200% text`, async (t) => {
+        const page = await open(t, person, SMALL_PHONE);
+        const dialogs = dialogsOf(person);
+        const dialogChecks = [...IN_BOTH_SCHEMES, focusFaults];
+        const whenSmall = await tour(page, { screens, checks: IN_BOTH_SCHEMES, dialogs, dialogChecks });
+        await page.setViewportSize(PHONE.viewport);
+        await doubleTextSize(page);
+        const withLargeText = await tour(page, { screens, checks: FITTING, dialogs });
+        assert.deepEqual({ whenSmall, withLargeText }, { whenSmall: [], withLargeText: [] });
+      });
+    }
+
+    // Staff and contacts share the screens that have a layout of their own when wide, so those are seen in both schemes.
+    for (const [person, colorScheme] of Object.entries({ staff: 'dark', company: 'light' })) {
+      test(`for ${person}: on a laptop in ${colorScheme}`, async (t) => {
+        const page = await open(t, person, { ...LAPTOP, colorScheme });
+        assert.deepEqual(await tour(page, { screens: tours[person], checks: IN_ONE_SCHEME }), []);
+      });
+    }
+
+    test('a toast slides in only for those who have not asked for less motion', async (t) => {
+      const page = await open(t, 'resident', { permissions: ['clipboard-write'] });
+      const { copyAddress, copied } = german.home.house;
+      const toast = page.getByRole('alert').filter({ hasText: copied });
+      await watchForMotion(page);
+      await button(page, copyAddress).click();
+      await toast.waitFor();
+      await toast.waitFor({ state: 'detached' });
+      assert.deepEqual(await motion(page), []);
+
+      await page.emulateMedia({ reducedMotion: 'no-preference' });
+      await button(page, copyAddress).click();
+      await eventually(async () => (await motion(page)).length > 0);
     });
-  }
-
-  test('for company on a laptop', async (t) => {
-    const page = await open(t, 'company', LAPTOP);
-    // A bar on the timeline is as wide as its days, so there a target is held only to its height.
-    const isShortBar = (fault) => /^Portfolio\w*, smallTargets: .* \d+ \w+ – .* by 44$/.test(fault);
-    const faults = await tour(page, tours.company, ALL_CHECKS);
-    assert.deepEqual(
-      faults.filter((fault) => !isShortBar(fault)),
-      [],
-    );
-  });
-});
+  },
+);

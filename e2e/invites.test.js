@@ -125,6 +125,8 @@ test('a list’s dates are asked about, and its errors are fixed in place', asyn
   await assertAccessible(page);
   await buttonWith(page, 'Use Egely 2 instead').click();
   await buttonWith(page, 'Fix line 2').click();
+  await page.getByRole('dialog').waitFor();
+  await assertAccessible(page);
   await page.getByRole('textbox', { name: 'E-mail' }).fill('ola@example.com');
   await buttonWith(page, 'Save').click();
   await buttonWith(page, 'Send 2 invites').click();

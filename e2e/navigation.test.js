@@ -3,6 +3,7 @@ import { after, before, test } from 'node:test';
 import { signInOn, startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
 import { button } from './support/finding.js';
+import { focused } from './support/keyboard.js';
 import { assertAccessible } from './support/looking.js';
 
 let app;
@@ -34,14 +35,16 @@ test('an unknown address opens the first tab', async () => {
   assert.doesNotMatch(page.url(), /such/);
 });
 
-test("the sidebar stays beside an opened screen, and the browser's Back and Forward work", async () => {
+test("the sidebar stays beside an opened screen, the browser's Back and Forward work, and the focus follows", async () => {
   const page = await app.open(await app.addResident(), '/settings', LAPTOP);
-  await page.getByRole('button', { name: /^Outbox/ }).click();
+  const outbox = page.getByRole('button', { name: /^Outbox/ });
+  await outbox.press('Enter');
   await page.waitForURL('/app/outbox');
+  await focused(heading(page, 'Outbox')).waitFor();
   await assertAccessible(page);
 
   await page.goBack();
-  await heading(page, 'Settings').waitFor();
+  await focused(outbox).waitFor();
   await page.goForward();
   await heading(page, 'Outbox').waitFor();
 
@@ -64,6 +67,16 @@ test('on a laptop staff reach the portfolio from the sidebar, and come back to i
   await heading(page, 'Portfolio').waitFor();
   await button(page, 'Back').click();
   await heading(page, 'Today').waitFor();
+});
+
+test('on a laptop a form in a dialog opens on its first field, and Enter sends it', async () => {
+  const page = await app.open(app.staff, '/admin/companies', LAPTOP);
+  await button(page, 'Add company').press('Enter');
+  await focused(page.getByRole('dialog').getByLabel('Name')).waitFor();
+  await page.keyboard.type('Fjord Stål');
+  await page.keyboard.press('Enter');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  assert.equal((await app.staff.get('/companies?q=fjord')).items[0].name, 'Fjord Stål');
 });
 
 test('a dialog closes on Escape and hands the focus back; signing out forgets the screen', async () => {

@@ -168,6 +168,7 @@ test('a refused entry can be edited and sent, or discarded after a question', as
     .getByText(/at least 3/i)
     .waitFor();
   await page.getByRole('dialog').getByLabel('Text').fill('The door squeaks');
+  await assertAccessible(page);
   await button(page, 'Send again').click();
   await page.getByRole('listitem').nth(1).waitFor({ state: 'detached' });
   await button(page, 'Discard').click();

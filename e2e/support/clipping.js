@@ -42,14 +42,13 @@ export const clippedTexts = (page) =>
       .map((text) => text.textContent);
   });
 
-/** The words that are split over two lines, other than at a hyphen. Addresses and numbers may be. */
+/** The words that are split over two lines, other than at a hyphen or another place made for it. */
 export const brokenWords = (page) =>
   page.evaluate(() => {
     const broken = [];
     const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     for (let text = texts.nextNode(); text; text = texts.nextNode()) {
-      if (!text.parentElement.checkVisibility({ visibilityProperty: true }) || text.data.includes('@'))
-        continue;
+      if (!text.parentElement.checkVisibility({ visibilityProperty: true })) continue;
       for (const { 0: word, index } of text.data.matchAll(/(?<![\p{L}\u00ad])\p{L}{2,}/gu)) {
         const range = new Range();
         range.setStart(text, index);

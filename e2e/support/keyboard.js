@@ -22,3 +22,6 @@ export async function pressByKeyboard(control, key = 'Enter') {
   await tabTo(control);
   await control.page().keyboard.press(key);
 }
+
+/** Finds `control` only while it has the focus. */
+export const focused = (control) => control.and(control.page().locator(':focus'));

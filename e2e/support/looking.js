@@ -16,12 +16,12 @@ export const settled = (page) =>
       [...document.images].every((image) => image.complete || image.loading === 'lazy'),
   );
 
-/** What axe holds against the screen. `runOnly` names its tags or rules. */
+/** What axe holds against the screen, or against the dialog that covers it. `runOnly` names its tags or rules. */
 export async function violations(page, runOnly = WCAG_22_AA) {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   return page.evaluate(
     async (options) => {
-      const results = await window.axe.run(options);
+      const results = await window.axe.run(document.querySelector('[role="dialog"]') ?? document, options);
       return results.violations.flatMap(({ help, nodes }) => nodes.map(({ html }) => `${help}: ${html}`));
     },
     { runOnly, resultTypes: ['violations'] },

@@ -19,8 +19,8 @@ const ROUTES = readdirSync(FEATURES, { recursive: true })
   .flatMap(routesIn);
 
 async function sampleParams(demo) {
-  const [staff, contact, resident, leaving, newcomer, midway] = await Promise.all(
-    ['staff', 'company', 'resident', 'leaving', 'niccolo', 'stefan'].map(demo.signIn),
+  const [staff, contact, resident, leaving, newcomer, midway, arriving] = await Promise.all(
+    ['staff', 'company', 'resident', 'leaving', 'niccolo', 'stefan', 'arriving'].map(demo.signIn),
   );
   const first = async (person, path) => (await person.get(path)).items[0];
   async function stayOf(person) {
@@ -31,6 +31,7 @@ async function sampleParams(demo) {
   const [housed, returned, arrived, begun] = await Promise.all(
     [resident, leaving, newcomer, midway].map(stayOf),
   );
+  const [{ id: upcomingId }] = (await arriving.get('/home')).stays;
   const { propertyId, contractCompanyId: companyId } = await staff.get(`/rooms/${housed.roomId}`);
   const { id: documentId } = await first(resident, '/documents');
   const { id: templateId } = await first(staff, '/checklist-templates');
@@ -53,7 +54,7 @@ async function sampleParams(demo) {
   };
   return {
     staff: managed,
-    company: managed,
+    company: { ...managed, Stay: [housed, { stayId: upcomingId }] },
     resident: { usual: housed, Document: document, Case: [await first(resident, '/defects')] },
     leaving: { usual: returned },
     stefan: { usual: begun },
