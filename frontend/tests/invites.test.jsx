@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { openApp, press, restartApp, server } from './support/app';
+import { AS_READ, openApp, press, restartApp, server } from './support/app';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
@@ -31,7 +31,7 @@ test('a pasted crew and its corrections survive a kill, and are then sent', asyn
   await press('Fix line 1');
   await type('E-mail', 'jan@example.com');
   await press('Save');
-  await screen.findByText('jan@example.com · Polish');
+  await screen.findByText('jan@example.com · Polish', AS_READ);
   await restartApp('/invite-crew');
   await press('Send 1 invite');
 

@@ -4,9 +4,9 @@ import { ThemeProvider } from '../src/contexts/ThemeContext';
 import { setFontScale } from './support/phone';
 
 /** What the phone is given to draw, with ~ for a soft hyphen and | for a place to break. */
-function drawn(text, fontScale) {
+function drawn(text, fontScale, props) {
   setFontScale(fontScale);
-  render(<Text>{text}</Text>, { wrapper: ThemeProvider });
+  render(<Text {...props}>{text}</Text>, { wrapper: ThemeProvider });
   const marked = screen.toJSON().children.join('').replaceAll('\u00ad', '~').replaceAll('\u200b', '|');
   screen.unmount();
   return marked;
@@ -16,4 +16,5 @@ test('a line can end between the parts of an address, and with large text of a l
   const text = 'Bereitschaftstelefon, Zimmer: anna.nowak@mail.example.com.';
   expect(drawn(text, 2)).toBe('Bereitschafts~telefon, Zimmer: anna|.nowak|@mail|.example.com.');
   expect(drawn(text, 1)).toBe('Bereitschaftstelefon, Zimmer: anna|.nowak|@mail|.example.com.');
+  expect(drawn(text, 2, { selectable: true })).toBe(text);
 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openApp, press, server } from './support/app';
+import { AS_READ, openApp, press, server } from './support/app';
 
 test('a contact goes from a property to a stay, and extends it', async () => {
   const { contact, resident, room } = await server.addCrew({ name: 'Łukasz Nowak' });
@@ -26,7 +26,7 @@ test('a contact sees what an arrival lacks, and shifts it from People, but not s
 
   await press('Back');
   await press('People');
-  await screen.findByText(resident.email);
+  await screen.findByText(resident.email, AS_READ);
   await press('Select stays');
   await press('Select 1 shown');
   await press('Change dates');

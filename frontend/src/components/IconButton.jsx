@@ -1,17 +1,16 @@
 import { useStyles } from '../contexts/ThemeContext';
-import { tooltip } from '../platform/tooltip';
 import { TARGET } from '../styles/layout';
 import { Badge } from './Badge';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** `label` is its only name for a screen reader, so it should also tell the `badge` count. */
+/** `label` is its only name for a screen reader, so it should also tell the `badge` count. A browser shows it under the mouse. */
 export function IconButton({ icon, label, color = 'secondary', badge, outlined, style, ...props }) {
   const styles = useStyles(makeStyles);
   return (
     <Touchable
       aria-label={label}
-      {...tooltip(label)}
+      title={label}
       {...props}
       style={[styles.button, outlined && styles.outlined, style]}
     >

@@ -22,7 +22,7 @@ export function Text({ variant = 'body', tone, color, weight, align, heading, st
   const usual = QUIET_VARIANTS.includes(variant) ? colors.secondary : colors.text;
   const ink = tone ? tones[tone].fg : (colors[color] ?? color ?? usual);
   const scaled = HEADLINE_VARIANTS.includes(variant) ? { maxFontSizeMultiplier: 1.5, ...props } : props;
-  const isLarge = useIsTextLarge();
+  const breaking = { isLarge: useIsTextLarge(), isCopyable: props.selectable };
   const mayBreak = typeof children === 'string' && props.numberOfLines !== 1;
   return (
     <NativeText
@@ -37,7 +37,7 @@ export function Text({ variant = 'body', tone, color, weight, align, heading, st
         style,
       ]}
     >
-      {mayBreak ? withLineBreaks(children, isLarge) : children}
+      {mayBreak ? withLineBreaks(children, breaking) : children}
     </NativeText>
   );
 }

@@ -26,8 +26,8 @@ function hyphenated(word) {
 }
 
 /** `text` as the children of a Text, with places to break its e-mail addresses and, if `isLarge`, its long words. */
-export function withLineBreaks(text, isLarge) {
-  const prose = (piece) => (isLarge ? piece.replace(LONG_WORD, hyphenated) : piece);
+export function withLineBreaks(text, { isLarge, isCopyable }) {
+  const prose = (piece) => (isLarge && !isCopyable ? piece.replace(LONG_WORD, hyphenated) : piece);
   if (!text.includes('@')) return prose(text);
   return text
     .split(ADDRESS)
@@ -35,7 +35,10 @@ export function withLineBreaks(text, isLarge) {
       ADDRESS.test(piece)
         ? piece
             .split(ADDRESS_JOINT)
-            .flatMap((part, joint) => [joint > 0 && addressBreak(`${place}.${joint}`), part])
+            .flatMap((part, joint) => [
+              joint > 0 && addressBreak({ key: `${place}.${joint}`, isCopyable }),
+              part,
+            ])
         : prose(piece),
     );
 }

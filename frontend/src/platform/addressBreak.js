@@ -1,2 +1,2 @@
-/** A place where a line may end with no hyphen. */
-export const addressBreak = () => '\u200b';
+/** A place where a line may end with no hyphen. It would be copied along with the address, and spoil it. */
+export const addressBreak = ({ isCopyable }) => (isCopyable ? '' : '\u200b');

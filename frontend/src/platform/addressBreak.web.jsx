@@ -1,2 +1,2 @@
-/** An invisible character would be copied along with the address, and spoil it. */
-export const addressBreak = (key) => <wbr key={key} />;
+/** Any text of a page can be copied, and this break is not copied with it. */
+export const addressBreak = ({ key }) => <wbr key={key} />;

@@ -71,3 +71,6 @@ export async function openApp(person, path) {
   if (person) await signInAs(person);
   await restartApp(path);
 }
+
+/** Options to find a text with an e-mail address, which holds invisible places to break. */
+export const AS_READ = { normalizer: (text) => text.replaceAll('\u200b', '') };

@@ -1,2 +1,0 @@
-// A phone has nothing to hover with.
-export const tooltip = () => ({});
