@@ -1,9 +1,12 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useStyles } from '../contexts/ThemeContext';
 import { View } from '../platform/elements';
 import { HEADER_HEIGHT, useIsWide } from '../styles/layout';
+import { createObservable } from '../utils/observable';
+import { useObservable } from '../utils/useObservable';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useReducedMotion } from './useReducedMotion';
@@ -11,9 +14,11 @@ import { useReducedMotion } from './useReducedMotion';
 const ICONS = { green: 'check-circle', red: 'alert-circle', amber: 'alert' };
 const AT_ONCE = { type: 'timing', duration: 0 };
 
+const latest = createObservable(null);
+
 /** A brief notice that needs no answer. A refusal belongs in the page, where it stays. */
 export function showToast(message, { tone = 'green', icon = ICONS[tone] ?? 'information' } = {}) {
-  Toast.show({ type: 'notice', text1: message, props: { tone, icon } });
+  latest.set({ type: 'notice', text1: message, props: { tone, icon } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -32,7 +37,10 @@ function Notice({ isVisible, text1, props }) {
 const config = { notice: (toast) => <Notice {...toast} /> };
 
 /** On a phone a notice lies over the header's title, where it hides no control. When wide it lies under the header, and clicks go through it. */
-export function Toasts() {
+function Toaster({ notice }) {
+  useEffect(() => {
+    Toast.show(notice);
+  }, [notice]);
   return (
     <Toast
       config={config}
@@ -41,6 +49,12 @@ export function Toasts() {
       animationConfig={useReducedMotion() ? AT_ONCE : undefined}
     />
   );
+}
+
+/** The library and its animation load with the first notice, and not at the start. */
+export function Toasts() {
+  const notice = useObservable(latest);
+  return notice && <Toaster notice={notice} />;
 }
 
 const makeStyles = ({ colors, radius }) => ({

@@ -1,10 +1,12 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { IsRestoringProvider, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { updateProfile } from '../services/account';
+import { isFirstScreenDrawn } from '../services/firstScreen';
 import { HomeUpkeep } from '../services/homeUpkeep';
 import { queryClient, refreshQueriesSoon } from '../services/queryClient';
-import { watchConnection, watchServer } from '../services/staySynced';
+import { watchConnection, watchInstallation, watchServer } from '../services/staySynced';
 import { useIsOnline } from '../services/useConnection';
+import { useObservable } from '../utils/useObservable';
 import { LanguageProvider, useText } from './LanguageContext';
 import { SessionProvider, useSession } from './SessionContext';
 
@@ -12,11 +14,10 @@ function ServerLink() {
   const { status, id, user } = useSession();
   const { language } = useText();
   const isOnline = useIsOnline();
-  const isRestored = status !== 'loading';
   const sessionId = status === 'signedIn' ? id : null;
   const isLanguageUnknown = Boolean(sessionId) && user.language !== language;
 
-  useEffect(() => (isRestored ? watchConnection() : undefined), [isRestored]);
+  useEffect(() => watchInstallation(), []);
   useEffect(() => (sessionId ? watchServer(sessionId) : undefined), [sessionId]);
 
   // The server writes mail, documents and checklists in the reader's language.
@@ -27,14 +28,26 @@ function ServerLink() {
   return sessionId && user.role === 'resident' ? <HomeUpkeep key={sessionId} /> : null;
 }
 
+/** Until the first screen is drawn, queries give what the device holds and ask for nothing. */
+function AfterFirstScreen({ children }) {
+  const isRestored = useSession().status !== 'loading';
+  const isDrawn = useObservable(isFirstScreenDrawn);
+  useEffect(() => (isRestored ? watchConnection() : undefined), [isRestored]);
+  return (
+    <IsRestoringProvider value={!isDrawn}>
+      {isDrawn && <ServerLink />}
+      {children}
+    </IsRestoringProvider>
+  );
+}
+
 /** Server data, the session, the language and the outbox, for all that is inside. */
 export function DataProviders({ children }) {
   return (
     <QueryClientProvider client={queryClient}>
       <SessionProvider>
         <LanguageProvider>
-          <ServerLink />
-          {children}
+          <AfterFirstScreen>{children}</AfterFirstScreen>
         </LanguageProvider>
       </SessionProvider>
     </QueryClientProvider>

@@ -5,6 +5,7 @@ const NEEDS_HTTPS = 'Tenant Housing runs only over HTTPS, or on localhost. Open 
 
 /** Elsewhere a browser offers neither the encryption nor the offline start that the app is built on. */
 export function launch(App) {
+  if (!__DEV__) new Worker('/app/warm-intl.js');
   // Not from the script's top level: a stack trace that reaches it makes V8 parse the whole script once more.
   if (isSecureContext) queueMicrotask(() => registerRootComponent(App));
   else document.getElementById('root').textContent = NEEDS_HTTPS;

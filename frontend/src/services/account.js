@@ -9,7 +9,7 @@ import { onOtherTab } from '../platform/tabs';
 import { AppError } from '../utils/AppError';
 import { localPhotosMentionedIn } from '../utils/localPhotos';
 import { createLocks } from '../utils/locks';
-import { api, rejectedSession } from './api';
+import { api } from './api';
 import { removeAllDrafts, removeDraftsOfOthers, restoreDrafts, storedDrafts } from './drafts';
 import { restoreInstallation } from './installation';
 import { entriesOfOthers, openOutbox, removeSentEntries, storedEntries } from './outbox';
@@ -18,6 +18,7 @@ import { removeUnusedPhotos } from './photos';
 import { wipePrivateStorage } from './privateStorage';
 import { restoreQueries } from './queryStorage';
 import { restoreServerClock } from './serverClock';
+import { rejectedSession } from './serverStatus';
 import {
   readStoredSession,
   removeStoredSession,

@@ -1,19 +1,13 @@
 import { create } from 'axios';
 import { serverAddress } from '../platform/serverAddress';
 import { AppError } from '../utils/AppError';
-import { createObservable } from '../utils/observable';
 import { isJson, readReply } from '../utils/readReply';
 import { noteServerTime } from './serverClock';
+import { isOnline, rejectedSession } from './serverStatus';
 import { session, tokenOf } from './session';
 
 const TIMEOUT = 20_000;
 const FILE_TIMEOUT = 120_000;
-
-/** Whether the server answered the last time that it was asked. */
-export const isOnline = createObservable(true);
-
-/** The id of the last session whose token the server turned down. */
-export const rejectedSession = createObservable(null);
 
 /** Resolves with the reply's body, and rejects with an AppError. */
 export const api = create({ timeout: TIMEOUT, validateStatus: null });

@@ -20,6 +20,9 @@ const backgroundFetch = defineBackgroundWork('fetch-door-code', async () => {
   await queryClient.fetchQuery({ ...homeQuery({ background: true }), staleTime: 0 });
 });
 
+// The codes are read beside the rest of the user's data, so that Home's first draw has them.
+session.subscribe(({ user }) => user?.role === 'resident' && tendCodes());
+
 /** For as long as a resident is signed in. */
 export function HomeUpkeep() {
   const today = useToday();

@@ -12,7 +12,11 @@ import { refreshQueriesSoon } from './queryClient';
 import { serverNow } from './serverClock';
 import { onSessionEnd } from './session';
 
-const link = { send: (request) => api.request(request), upload: uploadPhoto, isReachable: isServerReachable };
+const link = {
+  send: (request) => api.request(request),
+  upload: uploadPhoto,
+  isReachable: () => isServerReachable(),
+};
 
 const clock = {
   now: () => Date.now(),

@@ -5,11 +5,12 @@ import { pushChannel } from '../platform/pushChannel';
 import { watchReleases } from '../platform/releases';
 import { createObservable } from '../utils/observable';
 import { refreshUser, updateProfile } from './account';
-import { isOnline, isServerReachable } from './api';
+import { isServerReachable } from './api';
 import { refreshInstallation } from './installation';
 import { hurryOutbox } from './outbox';
 import { pushFor } from './pushes';
 import { refreshQueriesSoon } from './queryClient';
+import { isOnline } from './serverStatus';
 import { session } from './session';
 import { openSocket } from './socket';
 
@@ -36,9 +37,14 @@ function catchUp() {
   refreshQueriesSoon();
 }
 
+/** Asks for the operator's settings, and looks out for a new release. Gives a function that stops it. */
+export function watchInstallation() {
+  quietly(refreshInstallation());
+  return watchReleases(reloadIntoNewRelease.set);
+}
+
 /** Runs for as long as the app does. Gives a function that stops it. */
 export function watchConnection() {
-  quietly(refreshInstallation());
   let wasOutage = false;
 
   async function probe() {
@@ -62,12 +68,7 @@ export function watchConnection() {
 
   // The system's flag can stay false after the network is back, so the server is asked on a timer too.
   const timer = setInterval(probe, PROBE_INTERVAL);
-  const stops = [
-    () => clearInterval(timer),
-    onConnectivityHint(heedHint),
-    onForeground(catchUp),
-    watchReleases(reloadIntoNewRelease.set),
-  ];
+  const stops = [() => clearInterval(timer), onConnectivityHint(heedHint), onForeground(catchUp)];
   return () => stops.forEach((stop) => stop());
 }
 

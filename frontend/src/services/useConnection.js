@@ -1,7 +1,7 @@
 import { useText } from '../contexts/LanguageContext';
 import { useObservable } from '../utils/useObservable';
-import { isOnline } from './api';
 import { clockOffset } from './serverClock';
+import { isOnline } from './serverStatus';
 
 /** For telling the user, never for deciding whether to try. */
 export const useIsOnline = () => useObservable(isOnline);

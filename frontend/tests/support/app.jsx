@@ -7,7 +7,7 @@ import App from '../../App';
 import '../../src/navigation/RoleNavigator';
 import { serverAddress } from '../../src/platform/serverAddress';
 import { signIn, signOut } from '../../src/services/account';
-import { isOnline } from '../../src/services/api';
+import { isOnline } from '../../src/services/serverStatus';
 import { queryClient } from '../../src/services/queryClient';
 import { runSessionEndHandlers, session } from '../../src/services/session';
 import { nativeFaults } from './nativeRules';

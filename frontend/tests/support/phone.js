@@ -4,6 +4,8 @@ import { XMLHttpRequest } from './networking';
 
 global.XMLHttpRequest = XMLHttpRequest;
 global.FormData = require('react-native/Libraries/Network/FormData').default;
+global.requestIdleCallback = (work) => setTimeout(work);
+global.cancelIdleCallback = (request) => clearTimeout(request);
 
 export const setFontScale = (fontScale) =>
   Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
@@ -31,10 +33,6 @@ jest.mock(
 );
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-jest.mock('react-native-screens', () => ({
-  ...jest.requireActual('react-native-screens'),
-  enableScreens() {},
-}));
 
 jest.mock('expo-crypto', () => require('./crypto'));
 jest.mock('expo-image-manipulator', () => require('./pictures').manipulator);
