@@ -54,6 +54,8 @@ function Toaster({ notice }) {
 /** The library and its animation load with the first notice, and not at the start. */
 export function Toasts() {
   const notice = useObservable(latest);
+  // Android can close the app's window and keep its memory. The next window must not repeat the notice.
+  useEffect(() => () => latest.set(null), []);
   return notice && <Toaster notice={notice} />;
 }
 
