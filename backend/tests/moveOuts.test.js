@@ -248,7 +248,7 @@ test('an inspection after approval reaches contact and resident, and leaves the 
     assert.equal((await reader.send('GET', `/media/${photoKeys[0]}`)).status, 200);
     assert.ok(
       (await reader.get('/updates')).items.some(
-        ({ unread, link }) => unread && link === `/cases/${approved.id}`,
+        ({ unread, link }) => unread && link === (reader === resident ? path : `/cases/${approved.id}`),
       ),
     );
   }
