@@ -6,6 +6,7 @@ import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
 import { choosePhotos, storedOnDevice } from './support/device.js';
 import { buttonWith, shown } from './support/finding.js';
+import { focused } from './support/keyboard.js';
 import { assertAccessible, rowsOutOfOrder } from './support/looking.js';
 
 const app = await startApp();
@@ -143,6 +144,10 @@ test('news waits while the list is scrolled, and arrow keys and decisions lead t
     await page.keyboard.press('ArrowDown');
     await heading(page, `Job ${number}`).waitFor();
   }
+  await page.keyboard.press('Tab');
+  await heading(page.locator(':focus'), 'Job 17').waitFor();
+  await page.keyboard.press('Shift+Tab');
+  await focused(buttonWith(page, /^Job 17/)).waitFor();
   const place = await buttonWith(page, /^Job 17/)
     .first()
     .boundingBox();

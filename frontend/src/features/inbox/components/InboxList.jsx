@@ -47,7 +47,7 @@ function linesOf(rows, queries, allDecisions) {
   });
 }
 
-export function InboxList({ filters, selectedId, onOpen, onClearFilters }) {
+export function InboxList({ filters, selectedId, selectedRef, onOpen, onClearFilters }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   const isWide = useIsWide();
@@ -71,8 +71,9 @@ export function InboxList({ filters, selectedId, onOpen, onClearFilters }) {
   }
 
   // Focus also scrolls the row into sight.
-  const focusWhenAsked = (id) => (row) => {
-    if (!row || idToFocus.current !== id) return;
+  const attachSelected = (row) => {
+    selectedRef.current = row;
+    if (!row || idToFocus.current !== selectedId) return;
     idToFocus.current = undefined;
     row.focus();
   };
@@ -88,7 +89,7 @@ export function InboxList({ filters, selectedId, onOpen, onClearFilters }) {
     if (kind === 'more') return <LoadMore query={queries[section]} />;
     const row = (
       <CaseRow
-        ref={focusWhenAsked(item.id)}
+        ref={item.id === selectedId ? attachSelected : undefined}
         item={item}
         selected={item.id === selectedId}
         onPress={() => onOpen(item.id)}

@@ -9,12 +9,14 @@ import { InboxFilters } from '../components/InboxFilters';
 import { InboxList } from '../components/InboxList';
 import { NothingChosen } from '../components/NothingChosen';
 import { useInboxFilters } from '../useInboxFilters';
+import { usePaneKeys } from '../usePaneKeys';
 
 export function InboxScreen({ route, navigation }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   const isWide = useIsWide();
   const [filters, changeFilters, clearFilters] = useInboxFilters();
+  const { chosenRow, pane, onKeyDown } = usePaneKeys();
   const selected = route.params?.selected;
 
   const select = (id) => navigation.setParams({ selected: id });
@@ -28,7 +30,9 @@ export function InboxScreen({ route, navigation }) {
   /** A reader who has gone on to another item meanwhile stays there. */
   async function selectNext() {
     const next = await nextDecision(selected, filters);
-    if (next && latestSelected.current === selected) select(next.id);
+    if (!next || latestSelected.current !== selected) return;
+    select(next.id);
+    pane.current?.focus();
   }
 
   // A link that was copied on a laptop opens its item on a phone too.
@@ -40,19 +44,20 @@ export function InboxScreen({ route, navigation }) {
 
   return (
     <Screen title={t('navigation.tabs.Inbox')} scroll={false}>
-      <View style={styles.panes}>
+      <View style={styles.panes} onKeyDown={onKeyDown}>
         <View style={isWide ? styles.listPane : styles.fill}>
           <InboxFilters filters={filters} onChange={changeFilters} />
           <InboxList
             key={JSON.stringify(filters)}
             filters={filters}
             selectedId={selected}
+            selectedRef={chosenRow}
             onOpen={open}
             onClearFilters={clearFilters}
           />
         </View>
         {isWide && (
-          <View style={styles.fill}>
+          <View ref={pane} tabIndex={selected ? 0 : undefined} style={styles.fill}>
             {selected ? (
               <CaseDetail key={selected} id={selected} onOpen={select} onDecided={selectNext} />
             ) : (
