@@ -65,12 +65,13 @@ async function sampleParams(demo) {
 
 const FILLING_IN = ['MoveOut', 'MoveOutChecklist', 'MoveOutItem', 'MoveOutSummary'];
 const MOVING_IN = ['MoveInCheck', 'MoveInNote'];
+const AS_FOR_STAFF = ['RequestService', 'Settings', 'Outbox', 'Updates'];
 const namesFor = (role) => ROUTES.filter(({ roles }) => roles.includes(role)).map(({ name }) => name);
 
 /** Who looks at what. Some of a resident's screens have something to show only early or late in a stay. */
 const TOURS = {
   staff: namesFor('staff'),
-  company: namesFor('company'),
+  company: namesFor('company').filter((name) => !AS_FOR_STAFF.includes(name)),
   resident: namesFor('resident').filter((name) => ![...FILLING_IN.slice(1), ...MOVING_IN].includes(name)),
   leaving: ['Home', ...FILLING_IN],
   stefan: ['MoveOut'],

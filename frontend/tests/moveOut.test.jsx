@@ -64,7 +64,7 @@ test('a contact flags an item and returns the move-out', async () => {
   await resident.post(`${path}/submit`);
   await openApp(contact, path);
 
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Flag' }));
+  fireEvent.press(await screen.findByRole('checkbox', { name: /^Flag: / }));
   await press('Return');
   fireEvent.changeText(await screen.findByLabelText('Return note'), 'Where is the oven?');
   await press('Return with 1 flag');

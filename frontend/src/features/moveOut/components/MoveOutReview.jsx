@@ -73,6 +73,7 @@ function Standing({ moveOut, decision }) {
 function FlagButton({ item, decision }) {
   const { t } = useMoveOutText();
   const isFlagged = decision.flags.includes(item.id);
+  const label = isFlagged ? t('moveOut.review.flagged') : t('moveOut.review.flag');
   return (
     <Button
       role="checkbox"
@@ -80,7 +81,8 @@ function FlagButton({ item, decision }) {
       grow={useIsRoomy()}
       variant={isFlagged ? 'danger' : 'outline'}
       icon={isFlagged ? 'flag' : 'flag-outline'}
-      label={isFlagged ? t('moveOut.review.flagged') : t('moveOut.review.flag')}
+      label={label}
+      aria-label={`${label}: ${item.label}`}
       onPress={() => decision.toggleFlag(item.id)}
     />
   );
