@@ -37,7 +37,7 @@ function Notice({ isVisible, text1, props }) {
 const config = { notice: (toast) => <Notice {...toast} /> };
 
 /** On a phone a notice lies over the header's title, where it hides no control. When wide it lies under the header, and clicks go through it. */
-function Toaster({ notice }) {
+function Toaster({ notice, isStill }) {
   useEffect(() => {
     Toast.show(notice);
   }, [notice]);
@@ -46,7 +46,7 @@ function Toaster({ notice }) {
       config={config}
       type="notice"
       topOffset={useSafeAreaInsets().top + 6}
-      animationConfig={useReducedMotion() ? AT_ONCE : undefined}
+      animationConfig={isStill ? AT_ONCE : undefined}
     />
   );
 }
@@ -54,9 +54,11 @@ function Toaster({ notice }) {
 /** The library and its animation load with the first notice, and not at the start. */
 export function Toasts() {
   const notice = useObservable(latest);
+  // Asked here, since the answer would come too late for the first notice.
+  const isStill = useReducedMotion();
   // Android can close the app's window and keep its memory. The next window must not repeat the notice.
   useEffect(() => () => latest.set(null), []);
-  return notice && <Toaster notice={notice} />;
+  return notice && <Toaster notice={notice} isStill={isStill} />;
 }
 
 const makeStyles = ({ colors, radius }) => ({
