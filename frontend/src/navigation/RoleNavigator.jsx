@@ -10,6 +10,7 @@ import { Stack, Tabs } from '../platform/navigators';
 import { refreshOnScreenFocus } from '../services/staySynced';
 import { Container } from './Container';
 import { signedInLinking, TABS } from './links';
+import { PrepareScreens } from './PrepareScreens';
 import { routesOf } from './routes';
 import { pushedScreenLayout, tabScreenLayout } from './ScreenFrame';
 import { Sidebar } from './Sidebar';
@@ -48,6 +49,7 @@ const RoleTabs = memo(function RoleTabs({ routes }) {
     <Tabs.Navigator
       backBehavior="history"
       screenOptions={NO_HEADER}
+      layout={(tabs) => <PrepareScreens routes={routes} {...tabs} />}
       screenLayout={tabScreenLayout}
       tabBar={(bar) => !isWide && <TabBar {...routes} {...bar} />}
     >

@@ -6,7 +6,7 @@ import {
   TabRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 /** The styles in index.html hide all scenes but the current one. */
 function Scenes({ state, descriptors, isLoaded = () => true }) {
@@ -29,12 +29,13 @@ function StackNavigator(options) {
   return render(<Scenes state={state} descriptors={descriptors} />);
 }
 
-/** A tab is first drawn when it is first opened. */
+/** A tab is drawn once it is opened or preloaded. The latter gives way to whatever the user does. */
 function TabScenes({ state, descriptors }) {
   const current = state.routes[state.index].key;
   const [visited, setVisited] = useState([current]);
   if (!visited.includes(current)) setVisited([...visited, current]);
-  return <Scenes state={state} descriptors={descriptors} isLoaded={(key) => visited.includes(key)} />;
+  const loaded = [...visited, ...useDeferredValue(state.preloadedRouteKeys)];
+  return <Scenes state={state} descriptors={descriptors} isLoaded={(key) => loaded.includes(key)} />;
 }
 
 function TabNavigator({ tabBar, ...options }) {

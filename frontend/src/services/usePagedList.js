@@ -37,7 +37,8 @@ export function usePagedList(url, params = {}, options = {}) {
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
     notifyOnChangeProps() {
-      if (putOff()) return [];
+      // The first rows are drawn even so, for a tab that is prepared out of sight.
+      if (query.data && putOff()) return [];
       return query.isError ? 'all' : SHOWN;
     },
     ...options,
