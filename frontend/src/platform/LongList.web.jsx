@@ -1,12 +1,24 @@
 // FlashList reuses a row's elements for another row. In a page that would shuffle the order of Tab and of
 // screen readers, so here each row keeps its own elements, in the order of the screen.
-import { defaultRangeExtractor, useVirtualizer } from '@tanstack/react-virtual';
-import { memo, useCallback, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { defaultRangeExtractor, measureElement, useVirtualizer } from '@tanstack/react-virtual';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { ScrollView } from 'react-native';
 
 // The header is line 0, so that its height counts towards each row's place.
 const HEADER = Symbol('header');
-const guessHeight = () => 90;
+// The first row is often a heading, so the second stands for those not yet measured.
+const SAMPLE_LINE = 2;
+// Tall, since it is cheaper to add rows after measuring than to draw too many.
+const FIRST_GUESS = 200;
 const LINES_BEYOND_THE_EDGE = 3;
 const AROUND_THE_FOCUS = [-2, -1, 0, 1, 2];
 
@@ -30,6 +42,9 @@ export function LongList({
   ListFooterComponent,
 }) {
   const scroller = useRef(null);
+  const usualHeight = useRef(FIRST_GUESS);
+  // What is in sight is drawn first.
+  const hasRows = useDeferredValue(data.length > 0, false);
   const [focusedKey, setFocusedKey] = useState();
   const focusedLine = data.findIndex((item) => keyExtractor(item) === focusedKey) + 1;
   const keyOfLine = useCallback(
@@ -54,9 +69,14 @@ export function LongList({
     getItemKey: keyOfLine,
     rangeExtractor: linesToDraw,
     getScrollElement: () => scroller.current,
-    estimateSize: guessHeight,
-    overscan: LINES_BEYOND_THE_EDGE,
-    // With this, the first screenful is drawn before anything is measured.
+    estimateSize: () => usualHeight.current,
+    measureElement(element, entry, list) {
+      const measured = measureElement(element, entry, list);
+      if (list.indexFromElement(element) === SAMPLE_LINE && measured) usualHeight.current = measured;
+      return measured;
+    },
+    overscan: hasRows ? LINES_BEYOND_THE_EDGE : 0,
+    // With this, the first rows are drawn before anything is measured.
     initialRect: { width: window.innerWidth, height: window.innerHeight },
   });
   const lines = virtualizer.getVirtualItems();
