@@ -185,12 +185,16 @@ for (const [index, [locale, texts]] of Object.entries(DAYS_LEFT).entries()) {
     });
     for (const [days, text] of Object.entries(texts)) {
       await staff.patch(`/stays/${resident.stayId}`, { end: day(Number(days)) });
-      await page.getByText(text, { exact: true }).first().waitFor();
+      await page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();
     }
     await assertAccessible(page);
     await assertNothingClips(page);
     await doubleTextSize(page);
-    await page.getByText(Object.values(texts).at(-1), { exact: true }).first().waitFor();
+    await page
+      .getByText(Object.values(texts).at(-1), { exact: true })
+      .filter({ visible: true })
+      .first()
+      .waitFor();
     await assertNothingClips(page);
   });
 }

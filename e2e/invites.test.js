@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { sample } from '../backend/tests/support/lists.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
-import { buttonWith } from './support/finding.js';
+import { buttonWith, shown } from './support/finding.js';
 import { assertAccessible } from './support/looking.js';
 
 const app = await startApp({ at: '2030-03-01T10:00:00Z' });
@@ -59,13 +59,13 @@ test('acceptance check 9: an invited colleague shows in the portfolio, and overl
   await page.goto(`/app/invite?roomId=${rooms[0].id}&start=2030-03-10&end=2030-03-30`);
   await fillInvite(page, 'Jan Lis', 'jan@example.com');
   await buttonWith(page, 'Send invite').click();
-  await page.getByText(/Ana Popescu has the room .* The first free day is 21 Mar 2030/).waitFor();
+  await shown(page, /Ana Popescu has the room .* The first free day is 21 Mar 2030/).waitFor();
   assert.equal((await stays()).length, 1);
 
   await page.getByLabel('First day', { exact: true }).fill('2030-03-20');
   await buttonWith(page, 'Send invite').click();
   await buttonWith(page, 'End that stay on 19 Mar and invite').click();
-  await page.getByText('Invite sent to Jan Lis').waitFor();
+  await shown(page, 'Invite sent to Jan Lis').waitFor();
   assert.deepEqual(
     (await stays()).map(({ end }) => end),
     ['2030-03-19', '2030-03-30'],
@@ -79,7 +79,7 @@ test('30 pasted people are housed with one click', async () => {
   await page.getByLabel('Pasted list').fill(thirtyPeople('clicks.example.com'));
   await buttonWith(page, 'Send 30 invites').click();
 
-  await page.getByText('30 stays confirmed').waitFor();
+  await shown(page, '30 stays confirmed').waitFor();
   assert.equal(new Set((await stays()).map(({ roomId }) => roomId)).size, 30);
 });
 
@@ -106,7 +106,7 @@ test('30 pasted people are housed by keyboard alone, beside the timeline', async
   await assertAccessible(page);
   await page.keyboard.press('Enter');
 
-  await page.getByText('30 stays confirmed').waitFor();
+  await shown(page, '30 stays confirmed').waitFor();
   assert.equal((await stays()).length, 30);
 });
 
@@ -121,7 +121,7 @@ test('a list’s dates are asked about, and its errors are fixed in place', asyn
       'Marco Ricci;marco@example.com;it;03/04/2030;05/06/2030;1\nOla Lis;ola.example.com;pl;03/04/2030;05/06/2030',
     );
   await page.getByRole('radio', { name: '3 Apr 2030' }).click();
-  await page.getByText(/Jonas Weber has Egely 1/).waitFor();
+  await shown(page, /Jonas Weber has Egely 1/).waitFor();
   await assertAccessible(page);
   await buttonWith(page, 'Use Egely 2 instead').click();
   await buttonWith(page, 'Fix line 2').click();
@@ -131,7 +131,7 @@ test('a list’s dates are asked about, and its errors are fixed in place', asyn
   await buttonWith(page, 'Save').click();
   await buttonWith(page, 'Send 2 invites').click();
 
-  await page.getByText('2 stays confirmed').waitFor();
+  await shown(page, '2 stays confirmed').waitFor();
   assert.deepEqual(
     (await stays()).slice(1).map(({ name, roomId, start }) => [name, roomId, start]),
     [
@@ -147,11 +147,11 @@ test('staff import rooms from a file, and a code keeps its zero', async () => {
   const chooser = page.waitForEvent('filechooser');
   await buttonWith(page, 'Choose a CSV or Excel file').click();
   await (await chooser).setFiles({ name: 'rooms.csv', mimeType: 'text/csv', buffer: sample('rooms.csv') });
-  await page.getByText('Has moved in: the invite is held back').waitFor();
+  await shown(page, 'Has moved in: the invite is held back').waitFor();
   await assertAccessible(page);
   await buttonWith(page, 'Import 4 rooms').click();
 
-  await page.getByText('4 rooms imported').waitFor();
+  await shown(page, '4 rooms imported').waitFor();
   const room = await app.db
     .selectFrom('rooms')
     .select('doorCode')

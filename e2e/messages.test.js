@@ -34,7 +34,7 @@ test('staff write first, and the resident’s answer waits offline with its phot
   await phone.getByRole('button', { name: 'Remove photo' }).waitFor();
   await phone.context().setOffline(true);
   await send(phone);
-  await phone.getByText('Waiting to send', { exact: true }).waitFor();
+  await phone.getByText('Waiting to send', { exact: true }).filter({ visible: true }).waitFor();
   await phone.context().setOffline(false);
   await ticks(phone, 'Sent').waitFor();
 

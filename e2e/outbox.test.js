@@ -6,7 +6,7 @@ import { picture } from '../backend/tests/support/pictures.js';
 import { eventually } from '../backend/tests/support/waiting.js';
 import { signInOn, startApp } from './support/app.js';
 import { choosePhotos, installed, setDiskFull, storedOnDevice } from './support/device.js';
-import { button } from './support/finding.js';
+import { button, shown } from './support/finding.js';
 import { assertAccessible } from './support/looking.js';
 
 let app;
@@ -45,7 +45,7 @@ async function signOutOn(page) {
   await page.goto('/app/settings');
   await button(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-  await page.getByLabel('E-mail').waitFor();
+  await page.getByRole('textbox', { name: 'E-mail' }).waitFor();
 }
 
 test('acceptance check 4: a defect with two photos waits offline, then arrives, and staff get a push', async () => {
@@ -64,7 +64,7 @@ test('acceptance check 4: a defect with two photos waits offline, then arrives, 
 
   const pushed = staffPage.getByRole('alert').getByText('New defect reported').waitFor();
   await page.context().setOffline(false);
-  await Promise.all([pushed, page.getByText('Everything is sent').waitFor()]);
+  await Promise.all([pushed, shown(page, 'Everything is sent').waitFor()]);
   const [{ photoKeys }] = await defectsOf(resident);
   const photos = await Promise.all(
     photoKeys.map(async (key) => sharp(await resident.get(`/media/${key}`)).metadata()),
@@ -90,10 +90,10 @@ test('acceptance check 5: two retries after the server has stored a defect leave
 
   await button(page, /^Outbox/).click();
   for (const failures of [/1 try has/, /2 tries have/]) {
-    await page.getByText(failures).waitFor();
+    await shown(page, failures).waitFor();
     await button(page, 'Retry now').click();
   }
-  await page.getByText('Everything is sent').waitFor();
+  await shown(page, 'Everything is sent').waitFor();
   assert.deepEqual(statuses, [201, 200, 200]);
   assert.equal((await defectsOf(resident)).length, 1);
 });
@@ -109,7 +109,7 @@ test('a draft outlives a kill, and a full disk keeps the form open until there i
 
   await setDiskFull(page, true);
   await button(page, /^Send/).click();
-  await page.getByText('This device could not store it').waitFor();
+  await shown(page, 'This device could not store it').waitFor();
   assert.equal(await defectText(page).inputValue(), 'The window will not shut');
 
   await setDiskFull(page, false);
@@ -133,7 +133,7 @@ test('two tabs share one outbox, send each entry once, and sign out together', a
     .context()
     .on('response', (reply) => reply.request().method() === 'POST' && stored.push(reply.status()));
   await page.context().setOffline(false);
-  await page.getByText('Everything is sent').waitFor();
+  await shown(page, 'Everything is sent').waitFor();
   assert.deepEqual(
     (await defectsOf(resident)).map(({ text }) => text),
     ['From the second tab', 'From the first tab'],
@@ -141,7 +141,7 @@ test('two tabs share one outbox, send each entry once, and sign out together', a
   assert.deepEqual(stored, [201, 201, 201, 201]);
 
   await signOutOn(page);
-  await other.getByLabel('E-mail').waitFor();
+  await other.getByRole('textbox', { name: 'E-mail' }).waitFor();
 });
 
 test('a refused entry can be edited and sent, or discarded after a question', async () => {
@@ -174,7 +174,7 @@ test('a refused entry can be edited and sent, or discarded after a question', as
   await button(page, 'Discard').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
 
-  await page.getByText('Everything is sent').waitFor();
+  await shown(page, 'Everything is sent').waitFor();
   assert.deepEqual(
     (await defectsOf(resident)).map(({ text }) => text),
     ['The door squeaks'],
@@ -190,12 +190,12 @@ test('a session that ends offline keeps its outbox, which a declined sign-in by 
     db.deleteFrom('sessions').where('userId', '=', resident.id).execute(),
   );
   await page.context().setOffline(false);
-  await page.getByText('Your session has ended').waitFor();
+  await shown(page, 'Your session has ended').waitFor();
 
-  await page.getByLabel('E-mail').fill(neighbour.email);
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(neighbour.email);
   await button(page, 'I already have a code').click();
   await page.getByLabel('Code').fill(await app.codeFor(neighbour.email));
-  await page.getByText('Another person has 1 unsent item').waitFor();
+  await shown(page, 'Another person has 1 unsent item').waitFor();
   await button(page, 'Cancel').click();
 
   await signInOn(page, resident.email, await app.codeFor(resident.email));
@@ -212,7 +212,7 @@ test('the next user of a browser finds nothing of the last', async () => {
   const page = await app.open(resident, '/report');
   await defectText(page).waitFor();
   await page.goto('/app/reports');
-  await page.getByText('Private stored').waitFor();
+  await shown(page, 'Private stored').waitFor();
   await installed(page);
   await page.context().setOffline(true);
   await page.goto('/app/report');

@@ -4,7 +4,7 @@ import { eventually } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
 import { installed } from './support/device.js';
-import { button } from './support/finding.js';
+import { button, shown } from './support/finding.js';
 import { assertAccessible } from './support/looking.js';
 
 let app;
@@ -43,8 +43,8 @@ test('staff photograph a room with no connection, skip and retake, and each phot
   await button(page, 'Take 1 photo').waitFor();
 
   await page.reload();
-  await page.getByText('3 of 4 photographed').waitFor();
-  await page.getByText('Waiting to send: 3').waitFor();
+  await shown(page, '3 of 4 photographed').waitFor();
+  await shown(page, 'Waiting to send: 3').waitFor();
   await assertAccessible(page);
   app.clock.advance(60_000);
   const reconnectedAt = app.clock.now().toISOString();
@@ -85,7 +85,7 @@ test('staff take the built-in template, change it, apply it to their rooms and a
   await button(page, 'No checklist 2').click();
   await button(page, 'Select all listed').click();
   await button(page, 'Apply to 2 rooms').click();
-  await page.getByText('Applied to 2 rooms').waitFor();
+  await shown(page, 'Applied to 2 rooms').waitFor();
 
   await page.goto(`/app/rooms/${rooms[0].id}/checklist`);
   await addItem('Coat hook');

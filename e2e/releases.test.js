@@ -12,6 +12,7 @@ import { writeServiceWorker } from '../frontend/scripts/service-worker.js';
 import { signInOn } from './support/app.js';
 import { launchBrowser, PHONE } from './support/browser.js';
 import { installed, storedOnDevice } from './support/device.js';
+import { shown } from './support/finding.js';
 
 /** The files that differ in a release whose page carries a mark. */
 async function nextRelease(t) {
@@ -63,7 +64,7 @@ test('the app refetches on focus without a socket, takes up a new release, and s
   await page.getByRole('button', { name: /^Outbox/ }).click();
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: /^Updates, \d+ unread/ }).click();
-  await page.getByText('Defect: Resolved').waitFor();
+  await shown(page, 'Defect: Resolved').waitFor();
 
   gateway.files = await nextRelease(t);
   await page.reload();
@@ -72,7 +73,7 @@ test('the app refetches on focus without a socket, takes up a new release, and s
 
   gateway.isHanging = true;
   await page.reload();
-  await page.getByText('Defect: Resolved').waitFor();
+  await shown(page, 'Defect: Resolved').waitFor();
   const cachedAddresses = (await storedOnDevice(page)).match(/http:\/\/127[^"]*/g);
   assert.deepEqual(
     cachedAddresses.filter((url) => !url.startsWith(`${gateway.url}/app/`)),

@@ -6,7 +6,7 @@ import { eventually } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
 import { choosePhotos } from './support/device.js';
-import { button } from './support/finding.js';
+import { button, shown } from './support/finding.js';
 import { assertAccessible } from './support/looking.js';
 
 let app;
@@ -100,7 +100,7 @@ test('the comparison answers to mouse and keyboard', async () => {
   await page.keyboard.press('0');
   assert.equal(await zoomOf(fullScreen), 100);
   await button(fullScreen, 'Photo 2 of 2').click();
-  await fullScreen.getByText('Photo 2 of 2').waitFor();
+  await shown(fullScreen, 'Photo 2 of 2').waitFor();
   await page.keyboard.press('Escape');
   await fullScreen.waitFor({ state: 'detached' });
 });

@@ -3,6 +3,7 @@ import { after, before, test } from 'node:test';
 import { startMailbox } from '../backend/tests/support/mailbox.js';
 import { startApp } from './support/app.js';
 import { installed } from './support/device.js';
+import { shown } from './support/finding.js';
 import { assertAccessible } from './support/looking.js';
 
 let app;
@@ -22,8 +23,8 @@ test('acceptance check 1: an uninvited address is turned away, and no account is
   await page.getByLabel('E-mail').fill('stranger@example.com');
   await page.getByRole('button', { name: 'Send code' }).click();
 
-  await page.getByText('No invitation found – ask your employer or the operator').waitFor();
-  await page.getByText('+45 00 00 00 00').waitFor();
+  await shown(page, 'No invitation found – ask your employer or the operator').waitFor();
+  await shown(page, '+45 00 00 00 00').waitFor();
   await assertAccessible(page);
   assert.deepEqual(
     await app.db.selectFrom('users').select('id').where('email', '=', 'stranger@example.com').execute(),
@@ -40,7 +41,7 @@ test('an invite link fills in the address, a wrong code is refused, and the mail
   const [code] = (await mailbox.take(email, /\b\d{6}\b/)).text.match(/\b\d{6}\b/);
 
   await page.getByLabel('Code').fill('000000');
-  await page.getByText('That code is wrong or has expired.').waitFor();
+  await shown(page, 'That code is wrong or has expired.').waitFor();
   await assertAccessible(page);
   // The wrong digits have made way, and the field still has the keyboard.
   await page.keyboard.type(code);
@@ -50,7 +51,7 @@ test('an invite link fills in the address, a wrong code is refused, and the mail
 test('acceptance check 11: a device set to Polish and dark shows Polish text on a dark page', async () => {
   const { resident } = await app.addCrew();
   const page = await app.open(resident, '/settings', { locale: 'pl-PL', colorScheme: 'dark' });
-  const name = page.getByText(resident.name, { exact: true }).last();
+  const name = page.getByText(resident.name, { exact: true }).filter({ visible: true }).last();
   const inkIs = async (colour) =>
     page.waitForFunction(
       ([text, wanted]) => getComputedStyle(text).color === wanted,

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import { startApp } from './support/app.js';
-import { button } from './support/finding.js';
+import { button, shown } from './support/finding.js';
 import { assertAccessible } from './support/looking.js';
 
 const app = await startApp({ at: '2030-03-04T11:00:00Z' });
@@ -24,7 +24,7 @@ async function workerAtNorth() {
 test('acceptance check 10: starting property B closes the entry at A and opens one at B', async () => {
   const worker = await workerAtNorth();
   const page = await app.open(worker, '/today');
-  await page.getByText('Running since 08:00').waitFor();
+  await shown(page, 'Running since 08:00').waitFor();
   await assertAccessible(page);
   await button(page, 'Time clock').click();
   await Promise.all([stored(page), button(page, 'Start at South House').click()]);
@@ -42,7 +42,7 @@ test('a stop in the basement keeps the time of the tap, and the entry is correct
   await button(page, 'Start at South House').waitFor();
   await page.context().setOffline(true);
   await button(page, 'Stop').click();
-  await page.getByText('The clock is stopped').filter({ visible: true }).waitFor();
+  await shown(page, 'The clock is stopped').waitFor();
   app.clock.set('2030-03-04T15:00:00Z');
   await page.context().setOffline(false);
 
@@ -50,7 +50,7 @@ test('a stop in the basement keeps the time of the tap, and the entry is correct
   await button(page, /North House.*08:00 – 12:/).click();
   await page.getByRole('textbox', { name: 'Start time' }).fill('7.75');
   await button(page, 'Save').click();
-  await page.getByText('Enter a time, such as 07:30.').waitFor();
+  await shown(page, 'Enter a time, such as 07:30.').waitFor();
   await page.getByRole('textbox', { name: 'Start time' }).fill('745');
   await button(page, 'Save').click();
   await button(page, /07:45 – 12:.*Corrected. Was 08:00 – 12:/).waitFor();
@@ -59,5 +59,5 @@ test('a stop in the basement keeps the time of the tap, and the entry is correct
   assert.match(await readFile(await file.path(), 'utf8'), /North House,2030-03-04 07:45,2030-03-04 12:/);
 
   await page.goto(`/app/time?staffId=${worker.id}&from=nonsense&to=2030-03-03`);
-  await page.getByText('No time entries').waitFor();
+  await shown(page, 'No time entries').waitFor();
 });
