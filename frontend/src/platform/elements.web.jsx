@@ -51,7 +51,7 @@ export function Text({ style, numberOfLines: lines, allowFontScaling, maxFontSiz
 export function Glyph({ name, size, color, style }) {
   return (
     <span aria-hidden {...lookOf('text glyph', [{ fontSize: size, color }, style])}>
-      {String.fromCodePoint(glyphs[name])}
+      {name in glyphs ? String.fromCodePoint(glyphs[name]) : '?'}
     </span>
   );
 }

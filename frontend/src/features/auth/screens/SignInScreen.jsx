@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { KeyboardAvoidingView, Linking, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Linking, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
@@ -12,6 +12,7 @@ import { usePageTitle } from '../../../components/usePageTitle';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
+import { View } from '../../../platform/elements';
 import { serverAddress } from '../../../platform/serverAddress';
 import { useFieldInView } from '../../../platform/useFieldInView';
 import { telephoneLink } from '../../../utils/telephoneLink';

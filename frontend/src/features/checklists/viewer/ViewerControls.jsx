@@ -1,7 +1,8 @@
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { IconButton, Row, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
+import { View } from '../../../platform/elements';
 import { useTextScale } from '../../../platform/textScale';
 import { Thumbnail, ThumbnailRow } from '../components/Thumbnail';
 

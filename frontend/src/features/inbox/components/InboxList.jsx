@@ -1,5 +1,4 @@
 import { useRef } from 'react';
-import { View } from 'react-native';
 import {
   Button,
   CardSlice,
@@ -11,6 +10,7 @@ import {
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
+import { View } from '../../../platform/elements';
 import { outlineCase } from '../../../services/cases';
 import { useInboxCounts } from '../../../services/inbox';
 import { CaseRow } from '../../cases';

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { FlatList, ScrollView, View } from 'react-native';
+import { FlatList, ScrollView } from 'react-native';
 import { EmptyState, SkeletonList, Text } from '../../../components';
 import { hasContent, QueryPlaceholder, StaleNotice } from '../../../components/QueryState';
 import { usePageInsets } from '../../../components/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
+import { View } from '../../../platform/elements';
 import { PhotoViewer } from '../../checklists';
 import { Bubble } from './Bubble';
 

@@ -1,10 +1,11 @@
 import { dotted, placeName } from '@tenant-housing/common/text/names';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Avatar, Banner, Button, Pill, QueryState, Row, Stack, Text } from '../../../components';
 import { hasContent, StaleNotice } from '../../../components/QueryState';
 import { usePageInsets } from '../../../components/scrolling';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
+import { View } from '../../../platform/elements';
 import { useDecision } from '../useDecision';
 import { useIsRoomy } from '../useIsRoomy';
 import { useMoveOut } from '../useMoveOut';

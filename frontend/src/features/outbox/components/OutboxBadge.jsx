@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
+import { View } from '../../../platform/elements';
 import { useUnsent } from '../../../services/useOutbox';
 import { TARGET } from '../../../styles/layout';
 import { summarise } from '../entryStates';
