@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { useDeferredValue, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Icon, Text, useIsWide } from '../../../components';
@@ -28,15 +28,16 @@ function Shade() {
 export function Hero({ stay }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
+  // The photo's libraries load after the door code is drawn.
+  const photoKey = useDeferredValue(stay.photoKey, null);
   return (
     <View style={[styles.hero, useIsWide() && styles.tall]}>
-      {stay.photoKey ? (
-        <Photo photo={stay.photoKey} size="full" style={styles.photo}>
+      {Boolean(photoKey) && (
+        <Photo photo={photoKey} size="full" style={styles.photo}>
           <Shade />
         </Photo>
-      ) : (
-        <Icon name="home-city-outline" size={56} color="onBrand" style={styles.mark} />
       )}
+      {!stay.photoKey && <Icon name="home-city-outline" size={56} color="onBrand" style={styles.mark} />}
       <View style={styles.texts}>
         <Text variant="title" color="onBrand" heading={2}>
           {t('home.room', { label: stay.roomLabel })}
