@@ -4,7 +4,7 @@ import { useDeviceLanguages } from '../platform/deviceLanguages';
 import { setPageLanguage } from '../platform/page';
 import { storage } from '../platform/storage';
 import { onOtherTab, tellOtherTabs } from '../platform/tabs';
-import { askInLanguage } from '../services/api';
+import { replyLanguage } from '../services/serverStatus';
 import { createWording } from '../services/wording';
 import { useSession } from './SessionContext';
 
@@ -33,7 +33,7 @@ export function LanguageProvider({ children }) {
     let isWanted = true;
     LANGUAGE_PACKS[wanted]?.load().then(({ default: texts }) => {
       if (!isWanted) return;
-      askInLanguage(wanted);
+      replyLanguage.set(wanted);
       setPack({ language: wanted, texts });
       setPageLanguage(wanted);
     });

@@ -14,10 +14,20 @@ export function ThemeProvider({ scheme, children }) {
 
 export const useTheme = () => useContext(ThemeContext);
 
+/** A browser compiles each style to CSS, and a screen uses only some of a component's, so each waits for its first use. */
+function createSheet(styles) {
+  const sheet = {};
+  for (const [name, style] of Object.entries(styles)) {
+    let made;
+    Object.defineProperty(sheet, name, { enumerable: true, get: () => (made ??= StyleSheet.create({ style }).style) });
+  }
+  return sheet;
+}
+
 /** The styles that `makeStyles(theme)` describes, made once per theme. */
 export function useStyles(makeStyles) {
   const theme = useTheme();
   const made = sheets.get(theme);
-  if (!made.has(makeStyles)) made.set(makeStyles, StyleSheet.create(makeStyles(theme)));
+  if (!made.has(makeStyles)) made.set(makeStyles, createSheet(makeStyles(theme)));
   return made.get(makeStyles);
 }

@@ -3,7 +3,7 @@ import { serverAddress } from '../platform/serverAddress';
 import { AppError } from '../utils/AppError';
 import { isJson, readReply } from '../utils/readReply';
 import { noteServerTime } from './serverClock';
-import { isOnline, rejectedSession } from './serverStatus';
+import { isOnline, rejectedSession, replyLanguage } from './serverStatus';
 import { session, tokenOf } from './session';
 
 const TIMEOUT = 20_000;
@@ -12,13 +12,9 @@ const FILE_TIMEOUT = 120_000;
 /** Resolves with the reply's body, and rejects with an AppError. */
 export const api = create({ timeout: TIMEOUT, validateStatus: null });
 
-/** The server words checklists, titles and files in this language. */
-export function askInLanguage(language) {
-  api.defaults.headers.common['Accept-Language'] = language;
-}
-
 api.interceptors.request.use(async (config) => {
   config.baseURL ??= serverAddress.get();
+  config.headers['Accept-Language'] = replyLanguage.get();
   const { id } = session.get();
   if (id && !config.isPublic) {
     config.sessionId = id;

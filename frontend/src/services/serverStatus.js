@@ -1,5 +1,8 @@
-// What the last requests found out. It stands apart from api.js, so that the first screen can be drawn without axios.
+// What the app and its requests tell each other. It stands apart from api.js, so that the first screen can be drawn without axios.
 import { createObservable } from '../utils/observable';
+
+/** The server words checklists, titles and files in this language. */
+export const replyLanguage = createObservable(null);
 
 /** Whether the server answered the last time that it was asked. */
 export const isOnline = createObservable(true);

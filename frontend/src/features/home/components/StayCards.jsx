@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { Row } from '../../../components';
 import { ArrivalCard } from './ArrivalCard';
 import { AskToExtendButton, DaysCard, ExtensionNews } from './DaysCard';
@@ -21,13 +22,18 @@ function AfterTheCode({ stay }) {
 /** The door code comes first, unless a move-out has come back. */
 function WithTheCode({ stay, children }) {
   const isReturned = stay.phase === 'returned';
+  const isCodeDrawn = useDeferredValue(true, false);
   return (
     <>
       {isReturned && <PhaseCard stay={stay} />}
       <DoorCodeCard stay={stay} />
-      {children}
-      {!isReturned && <PhaseCard stay={stay} />}
-      <DaysCard stay={stay} />
+      {isCodeDrawn && (
+        <>
+          {children}
+          {!isReturned && <PhaseCard stay={stay} />}
+          <DaysCard stay={stay} />
+        </>
+      )}
     </>
   );
 }
