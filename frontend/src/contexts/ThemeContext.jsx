@@ -19,7 +19,10 @@ function createSheet(styles) {
   const sheet = {};
   for (const [name, style] of Object.entries(styles)) {
     let made;
-    Object.defineProperty(sheet, name, { enumerable: true, get: () => (made ??= StyleSheet.create({ style }).style) });
+    Object.defineProperty(sheet, name, {
+      enumerable: true,
+      get: () => (made ??= StyleSheet.create({ style }).style),
+    });
   }
   return sheet;
 }
