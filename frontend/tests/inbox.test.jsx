@@ -1,5 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { network, openApp, press, restartApp, server } from './support/app';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '../src/services/queryClient';
+import { usePagedList } from '../src/services/usePagedList';
+import { network, openApp, press, restartApp, server, signInAs } from './support/app';
 
 test('a request written offline shows among a resident’s reports until it is sent', async () => {
   const { resident, room } = await server.addCrew();
@@ -61,4 +64,18 @@ test('staff open and close a job with no connection, and it arrives in order', a
       ['resolved', 'New fuse fitted'],
     ]);
   });
+});
+
+test('reaching a list’s end during a refresh still brings the next page', async () => {
+  const { resident } = await server.addCrew();
+  for (const text of ['First', 'Second', 'Third']) await server.addDefect(resident, { text });
+  await signInAs(resident);
+  const { result } = renderHook(() => usePagedList('/reports', { limit: 1 }), {
+    wrapper: (props) => <QueryClientProvider client={queryClient} {...props} />,
+  });
+  await waitFor(() => expect(result.current.items).toHaveLength(1));
+
+  await Promise.all([result.current.refetch(), result.current.loadMore()]);
+
+  await waitFor(() => expect(result.current.items).toHaveLength(2), { timeout: 3000 });
 });

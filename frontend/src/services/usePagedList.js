@@ -28,6 +28,13 @@ function usePutOff() {
   };
 }
 
+async function loadNextPage({ data, hasNextPage, fetchNextPage }) {
+  if (!hasNextPage) return;
+  const after = await fetchNextPage({ cancelRefetch: false });
+  // While a refresh is under way, the library only waits for that.
+  if (after.isSuccess && after.data.pages.length === data.pages.length) await loadNextPage(after);
+}
+
 /** An infinite query over a `{ items, next }` route, with the `items` of all its pages in one list, and `loadMore`. */
 export function usePagedList(url, params = {}, options = {}) {
   const putOff = usePutOff();
@@ -44,6 +51,5 @@ export function usePagedList(url, params = {}, options = {}) {
     ...options,
   });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
-  const loadMore = () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false });
-  return { ...query, items, loadMore };
+  return { ...query, items, loadMore: () => loadNextPage(query) };
 }
