@@ -3,11 +3,13 @@ import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 import { Client } from 'minio';
 import { findProgram, freePort } from './programs.js';
 import { eventually } from './waiting.js';
 
 const KEYS = { accessKey: 'housing', secretKey: 'test/secret+key' };
+const SETTLING = 15_000;
 const LISTENERS = ['master', 'volume', 'filer', 's3'].flatMap((part) => [
   `${part}.port`,
   `${part}.port.grpc`,
@@ -52,6 +54,8 @@ export async function startS3() {
     await stop();
     throw error;
   });
+  // A new server makes no volumes for its first ten seconds, and writes that come together then stall for minutes.
+  await pause(SETTLING);
   return {
     url: `http://${KEYS.accessKey}:${encodeURIComponent(KEYS.secretKey)}@127.0.0.1:${port}/pictures`,
     stop,
