@@ -122,7 +122,11 @@ export default defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { name: 'react-native', importNames: ['View', 'Text'], message: 'Take it from platform/elements.' },
+        {
+          name: 'react-native',
+          importNames: ['ActivityIndicator', 'Pressable', 'RefreshControl', 'StyleSheet', 'Text', 'View'],
+          message: 'Take it from platform/elements.',
+        },
       ],
     },
   },

@@ -1,11 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './src/components/Confirm';
 import { Toasts } from './src/components/Toasts';
 import { DataProviders } from './src/contexts/DataProviders';
 import { ThemeProvider } from './src/contexts/ThemeContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { useFontsReady } from './src/platform/fonts';
+import { SafeAreaProvider } from './src/platform/safeArea';
 
 export default function App() {
   if (!useFontsReady()) return null;

@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta
       name="viewport"
-      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+      content="width=device-width, initial-scale=1, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#15803d" />
@@ -15,6 +15,10 @@
       #root {
         height: 100%;
       }
+      html {
+        -webkit-text-size-adjust: 100%;
+        -webkit-tap-highlight-color: transparent;
+      }
       body {
         margin: 0;
         overflow: hidden;
@@ -23,6 +27,7 @@
       }
       #root {
         display: flex;
+        flex-direction: column;
       }
       /* The plain elements of platform/elements.web.jsx. With :where(), any style of their own outranks these. */
       :where(.view, .text) {
@@ -70,8 +75,14 @@
       }
       :where(.glyph) {
         font: 1em MaterialDesignIcons;
+      }
+      :where(.unselectable) {
         -webkit-user-select: none;
         user-select: none;
+      }
+      .page {
+        flex: 1 1 auto;
+        overflow: hidden auto;
       }
       * {
         scrollbar-width: thin;

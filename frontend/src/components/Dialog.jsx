@@ -1,11 +1,11 @@
 import { useRef } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { useText } from '../contexts/LanguageContext';
 import { useStyles } from '../contexts/ThemeContext';
-import { View } from '../platform/elements';
+import { StyleSheet, View } from '../platform/elements';
 import { submitOnEnter } from '../platform/enterKey';
 import { useDialogFocus } from '../platform/focus';
+import { useSafeAreaInsets } from '../platform/safeArea';
 import { useFieldInView } from '../platform/useFieldInView';
 import { ANY_WAY_UP, useIsTextLarge, useIsWide } from '../styles/layout';
 import { IconButton } from './IconButton';

@@ -1,6 +1,6 @@
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../contexts/ThemeContext';
 import { View } from '../platform/elements';
+import { useSafeAreaInsets } from '../platform/safeArea';
 import { useContentWidth } from '../platform/useContentWidth';
 import { HEADER_HEIGHT, TARGET } from '../styles/layout';
 import { Text } from './Text';

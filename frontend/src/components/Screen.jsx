@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useContext, useRef } from 'react';
-import { ScrollView } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../contexts/LanguageContext';
 import { useStyles } from '../contexts/ThemeContext';
-import { KeyboardAvoidingView, View } from '../platform/elements';
+import { KeyboardAvoidingView, PageScroll, View } from '../platform/elements';
 import { useScreenFocus } from '../platform/focus';
+import { useSafeAreaInsets } from '../platform/safeArea';
 import { useFieldInView } from '../platform/useFieldInView';
 import { useIsWide } from '../styles/layout';
 import { Header } from './Header';
@@ -75,10 +74,8 @@ export function Screen({
           </View>
         )}
         {scroll ? (
-          <ScrollView
+          <PageScroll
             ref={scroller}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[
               insets.column,
@@ -87,7 +84,7 @@ export function Screen({
             ]}
           >
             {children}
-          </ScrollView>
+          </PageScroll>
         ) : (
           <View style={[styles.fill, !footer && { paddingBottom: homeBar }]}>{children}</View>
         )}

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useStyles } from '../contexts/ThemeContext';
 import { View } from '../platform/elements';
+import { useSafeAreaInsets } from '../platform/safeArea';
 import { HEADER_HEIGHT, useIsWide } from '../styles/layout';
 import { createObservable } from '../utils/observable';
 import { useObservable } from '../utils/useObservable';

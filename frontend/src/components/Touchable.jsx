@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
-import { Pressable, View } from '../platform/elements';
+import { Pressable, StyleSheet, View } from '../platform/elements';
 
 const TOGGLES = ['checkbox', 'radio', 'switch', 'tab'];
 

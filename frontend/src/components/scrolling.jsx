@@ -1,6 +1,6 @@
 import { useContext, useState } from 'react';
-import { RefreshControl } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
+import { RefreshControl } from '../platform/elements';
 import { CENTRE_BUTTON_RISE, READABLE_WIDTH, useIsWide } from '../styles/layout';
 import { ScreenChrome } from './ScreenChrome';
 

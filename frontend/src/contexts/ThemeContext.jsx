@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { themes } from '../styles/themes';
 
 const ThemeContext = createContext(themes.light);
@@ -14,23 +14,10 @@ export function ThemeProvider({ scheme, children }) {
 
 export const useTheme = () => useContext(ThemeContext);
 
-/** A browser compiles each style to CSS, and a screen uses only some of a component's, so each waits for its first use. */
-function createSheet(styles) {
-  const sheet = {};
-  for (const [name, style] of Object.entries(styles)) {
-    let made;
-    Object.defineProperty(sheet, name, {
-      enumerable: true,
-      get: () => (made ??= StyleSheet.create({ style }).style),
-    });
-  }
-  return sheet;
-}
-
 /** The styles that `makeStyles(theme)` describes, made once per theme. */
 export function useStyles(makeStyles) {
   const theme = useTheme();
   const made = sheets.get(theme);
-  if (!made.has(makeStyles)) made.set(makeStyles, createSheet(makeStyles(theme)));
+  if (!made.has(makeStyles)) made.set(makeStyles, makeStyles(theme));
   return made.get(makeStyles);
 }

@@ -1,7 +1,6 @@
 import { getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/native';
 import { clearInitialURL } from 'expo-linking';
 import { memo, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 import { useIsWide } from '../components';
 import { PushNotices } from '../features/updates';
 import { GestureRoot } from '../platform/GestureRoot';
@@ -89,7 +88,7 @@ export function RoleNavigator({ role }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = {
   shell: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-});
+};

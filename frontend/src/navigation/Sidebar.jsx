@@ -1,10 +1,10 @@
 import { ScrollView } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar, Badge, Button, Icon, Logo, Row, Stack, Text, Touchable } from '../components';
 import { useText } from '../contexts/LanguageContext';
 import { useSession } from '../contexts/SessionContext';
 import { useStyles } from '../contexts/ThemeContext';
 import { View } from '../platform/elements';
+import { useSafeAreaInsets } from '../platform/safeArea';
 import { HEADER_HEIGHT, SIDEBAR_WIDTH, TARGET } from '../styles/layout';
 import { useTab } from './useTab';
 

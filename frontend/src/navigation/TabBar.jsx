@@ -1,9 +1,9 @@
 import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge, Icon, Text, Touchable } from '../components';
 import { useText } from '../contexts/LanguageContext';
 import { useStyles } from '../contexts/ThemeContext';
 import { Pressable, View } from '../platform/elements';
+import { useSafeAreaInsets } from '../platform/safeArea';
 import { CENTRE_BUTTON_RISE } from '../styles/layout';
 import { useTab } from './useTab';
 

@@ -1,29 +1,13 @@
 // react-native-web gives each element a dozen hooks for touch and layout, and works out its CSS at every draw.
 // Most have only a look and a name. Those are plain elements here, with their base styles in index.html.
 import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
-import { useState } from 'react';
-import {
-  Pressable as FullPressable,
-  Text as FullText,
-  View as FullView,
-  unstable_createElement as createElement,
-} from 'react-native';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { FullPressable, FullText, FullView } from './fullElements.web';
+import { lookOf } from './look.web';
 
-const MOST_LOOKS = 2000;
+export { ActivityIndicator, StyleSheet } from './fullElements.web';
+
 const PLAIN_PROP = /^(children|role|id|aria-\w+|onFocus)$/;
-
-const looks = new Map();
-
-/** The `className` and `style` that react-native-web makes of a style, worked out once. */
-function lookOf(base, style) {
-  const key = base + JSON.stringify(style);
-  if (!looks.has(key)) {
-    if (looks.size === MOST_LOOKS) looks.clear();
-    const { className = '', style: inline } = createElement('div', { style }).props;
-    looks.set(key, { className: `${base} ${className}`, style: inline });
-  }
-  return looks.get(key);
-}
 
 const arePlain = (props) => Object.keys(props).every((name) => PLAIN_PROP.test(name));
 
@@ -38,19 +22,28 @@ export function View({ style, accessible, ...props }) {
 /** The browser itself makes room for the keyboard. */
 export const KeyboardAvoidingView = ({ behavior, ...props }) => <View {...props} />;
 
-export function Text({ style, numberOfLines: lines, allowFontScaling, maxFontSizeMultiplier, ...props }) {
+export function Text({
+  style,
+  numberOfLines: lines,
+  selectable = true,
+  allowFontScaling,
+  adjustsFontSizeToFit,
+  maxFontSizeMultiplier,
+  ...props
+}) {
   if (!arePlain(props)) return <FullText {...props} numberOfLines={lines} style={style} />;
   const Tag = props.role === 'heading' ? `h${props['aria-level']}` : 'span';
+  const base = selectable ? 'text' : 'text unselectable';
   const look =
     lines > 1
-      ? lookOf('text lines', [{ WebkitLineClamp: lines }, style])
-      : lookOf(lines ? 'text line' : 'text', style);
+      ? lookOf(`${base} lines`, [{ WebkitLineClamp: lines }, style])
+      : lookOf(lines ? `${base} line` : base, style);
   return <Tag dir="auto" {...props} {...look} />;
 }
 
 export function Glyph({ name, size, color, style }) {
   return (
-    <span aria-hidden {...lookOf('text glyph', [{ fontSize: size, color }, style])}>
+    <span aria-hidden {...lookOf('text glyph unselectable', [{ fontSize: size, color }, style])}>
       {name in glyphs ? String.fromCodePoint(glyphs[name]) : '?'}
     </span>
   );
@@ -77,5 +70,30 @@ function Button({ style, onPress, children, accessibilityState, ...props }) {
   );
 }
 
-export const Pressable = (props) =>
-  props.role === 'button' ? <Button {...props} /> : <FullPressable {...props} />;
+/** For the pointer alone: the keyboard and screen readers need a button beside it. */
+const Picture = ({ style, onPress, ...props }) => (
+  <div {...props} {...lookOf('view button', style)} onClick={onPress} />
+);
+
+export function Pressable(props) {
+  const Element = { button: Button, img: Picture }[props.role] ?? FullPressable;
+  return <Element {...props} />;
+}
+
+/** A browser has no pull to refresh inside a page. */
+export const RefreshControl = () => null;
+
+/** A screen's scrolling part. */
+export function PageScroll({ ref, contentContainerStyle, children }) {
+  const page = useRef(null);
+  useImperativeHandle(ref, () => {
+    const scrollTo = ({ y, animated = true }) =>
+      page.current.scroll({ top: y, behavior: animated ? 'smooth' : 'auto' });
+    return { scrollTo, scrollToEnd: () => scrollTo({ y: page.current.scrollHeight }) };
+  }, []);
+  return (
+    <div ref={page} tabIndex={0} className="view page">
+      <div {...lookOf('view', contentContainerStyle)}>{children}</div>
+    </div>
+  );
+}

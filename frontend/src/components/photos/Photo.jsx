@@ -1,8 +1,7 @@
 import { Image } from 'expo-image';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStyles } from '../../contexts/ThemeContext';
-import { View } from '../../platform/elements';
+import { StyleSheet, View } from '../../platform/elements';
 import { Icon } from '../Icon';
 import { usePhotoUri } from './usePhotoUri';
 

@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
 import { KeyboardAvoidingView, Linking, ScrollView } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { Stack } from '../../../components/Layout';
@@ -13,6 +12,7 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { View } from '../../../platform/elements';
+import { useSafeAreaInsets } from '../../../platform/safeArea';
 import { serverAddress } from '../../../platform/serverAddress';
 import { useFieldInView } from '../../../platform/useFieldInView';
 import { telephoneLink } from '../../../utils/telephoneLink';

@@ -1,11 +1,11 @@
 import { CameraView } from 'expo-camera';
 import { useState } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Banner, Icon, IconButton, Text, Touchable } from '../../../components';
 import { Photo, PickerProblem } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
+import { ActivityIndicator, StyleSheet, View } from '../../../platform/elements';
 import { Caption } from '../components/Caption';
 import { useLiveCamera } from './useLiveCamera';
 

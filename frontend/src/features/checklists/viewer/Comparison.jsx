@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Button, useIsWide } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useTheme } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
+import { StyleSheet, View } from '../../../platform/elements';
 import { Caption } from '../components/Caption';
 import { Darkroom } from '../components/Darkroom';
 import { DividerHandle } from './DividerHandle';

@@ -1,8 +1,7 @@
 import { useRef } from 'react';
-import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Photo } from '../../../components/photos';
-import { View } from '../../../platform/elements';
+import { StyleSheet, View } from '../../../platform/elements';
 import { useWheel } from '../../../platform/useWheel';
 
 const WHEEL_SPEED = 0.002;

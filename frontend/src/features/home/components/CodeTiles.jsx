@@ -1,7 +1,7 @@
-import { Pressable, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Text } from '../../../components';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
+import { Pressable, View } from '../../../platform/elements';
 
 const MOST_IN_A_ROW = 6;
 const NARROW_BELOW = 360;

@@ -1,11 +1,10 @@
 import { useDeferredValue, useId } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 import { Icon, Text, useIsWide } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
+import { StyleSheet, View } from '../../../platform/elements';
 
 /** Dark behind the text, and clear over the house. */
 function Shade() {
