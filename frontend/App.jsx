@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import { ConfirmProvider } from './src/components/Confirm';
-import { Toasts } from './src/components/Toasts';
 import { DataProviders } from './src/contexts/DataProviders';
 import { ThemeProvider } from './src/contexts/ThemeContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -17,7 +16,6 @@ export default function App() {
           <ConfirmProvider>
             <RootNavigator />
           </ConfirmProvider>
-          <Toasts />
         </DataProviders>
       </ThemeProvider>
     </SafeAreaProvider>

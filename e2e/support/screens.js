@@ -1,22 +1,7 @@
 // Every screen of the app, with the demo's records to fill it.
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync } from 'node:fs';
-import * as routeMakers from '../../frontend/src/utils/routes.js';
+import { ROUTES } from '../../frontend/src/navigation/routes.js';
 import { settled } from './looking.js';
-
-const FEATURES = new URL('../../frontend/src/features/', import.meta.url);
-
-/** Node cannot import a screen, so a routes file is run with its screens and hooks left out. */
-function routesIn(file) {
-  const source = readFileSync(new URL(file, FEATURES), 'utf8')
-    .replace(/import (\{[^}]*\}) from '[^']*';/g, 'const $1 = imported;')
-    .replace('export default', 'return');
-  return new Function('imported', source)(routeMakers);
-}
-
-const ROUTES = readdirSync(FEATURES, { recursive: true })
-  .filter((file) => /^\w+.routes\.js$/.test(file))
-  .flatMap(routesIn);
 
 async function sampleParams(demo) {
   const [staff, contact, resident, leaving, newcomer, midway, arriving] = await Promise.all(

@@ -29,6 +29,10 @@
         display: flex;
         flex-direction: column;
       }
+      /* The header's place, until the app draws it. */
+      #root:empty {
+        border-top: 56px solid #15803d;
+      }
       /* The plain elements of platform/elements.web.jsx. With :where(), any style of their own outranks these. */
       :where(.view, .text) {
         position: relative;

@@ -2,10 +2,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { ROLES } from '@tenant-housing/common/rules/limits';
 import { SkeletonList } from '../src/components';
 import { ErrorState } from '../src/components/QueryState';
-import { routesOf } from '../src/navigation/routes';
+import { HomeScreen } from '../src/features/home/screens/HomeScreen';
+import { routesOf } from '../src/navigation/menus';
+import * as laterScreens from '../src/navigation/screens';
 import { queryClient } from '../src/services/queryClient';
 import { restartApp, server, signInAs } from './support/app';
 import { nativeFaults } from './support/nativeRules';
+
+const SCREENS = { ...laterScreens, Home: HomeScreen };
 
 let people;
 let paramsOf;
@@ -58,12 +62,12 @@ beforeAll(async () => {
 const countOf = (component) => screen.UNSAFE_queryAllByType(component).length;
 
 /** What is wrong with a route, opened by its link on a cold start, once its data has arrived. */
-async function faultsOf({ name, path, getComponent }) {
+async function faultsOf({ name, path }) {
   if (!paramsOf[name]) return ['this test does not know the route'];
   await restartApp(`/${path.replace(/:(\w+)/g, (_, param) => paramsOf[name][param])}`);
   await waitFor(
     () => {
-      if (!countOf(getComponent()) && !countOf(ErrorState)) throw new Error(`${name} is not drawn`);
+      if (!countOf(SCREENS[name]) && !countOf(ErrorState)) throw new Error(`${name} is not drawn`);
       if (queryClient.isFetching() || countOf(SkeletonList)) throw new Error(`${name} is still loading`);
     },
     { interval: 20 },

@@ -2,7 +2,7 @@ import { useText } from '../contexts/LanguageContext';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { ErrorBanner } from './ErrorBanner';
-import { showToast } from './Toasts';
+import { showToast } from './showToast';
 
 /** Sends `form` with `send`, says any `done`, and closes. `extra` is added to what the form holds. */
 export async function submitAndClose({ form, send, done, onClose }, extra) {

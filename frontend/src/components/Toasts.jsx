@@ -1,26 +1,16 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { useStyles } from '../contexts/ThemeContext';
 import { View } from '../platform/elements';
 import { useSafeAreaInsets } from '../platform/safeArea';
 import { HEADER_HEIGHT, useIsWide } from '../styles/layout';
-import { createObservable } from '../utils/observable';
 import { useObservable } from '../utils/useObservable';
 import { Icon } from './Icon';
+import { latestToast } from './showToast';
 import { Text } from './Text';
 import { useReducedMotion } from './useReducedMotion';
 
-const ICONS = { green: 'check-circle', red: 'alert-circle', amber: 'alert' };
 const AT_ONCE = { type: 'timing', duration: 0 };
-
-const latest = createObservable(null);
-
-/** A brief notice that needs no answer. A refusal belongs in the page, where it stays. */
-export function showToast(message, { tone = 'green', icon = ICONS[tone] ?? 'information' } = {}) {
-  latest.set({ type: 'notice', text1: message, props: { tone, icon } });
-  AccessibilityInfo.announceForAccessibility(message);
-}
 
 function Notice({ isVisible, text1, props }) {
   const styles = useStyles(makeStyles);
@@ -51,13 +41,13 @@ function Toaster({ notice, isStill }) {
   );
 }
 
-/** The library and its animation load with the first notice, and not at the start. */
+/** The library and its animation are drawn from the first notice on. */
 export function Toasts() {
-  const notice = useObservable(latest);
+  const notice = useObservable(latestToast);
   // Asked here, since the answer would come too late for the first notice.
   const isStill = useReducedMotion();
   // Android can close the app's window and keep its memory. The next window must not repeat the notice.
-  useEffect(() => () => latest.set(null), []);
+  useEffect(() => () => latestToast.set(null), []);
   return notice && <Toaster notice={notice} isStill={isStill} />;
 }
 

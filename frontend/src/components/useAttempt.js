@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useText } from '../contexts/LanguageContext';
-import { showToast } from './Toasts';
+import { showToast } from './showToast';
 
 /**
  * `attempt(promise, done)`, for an action with no form to show its failure in. It says `done`, if given, or why it

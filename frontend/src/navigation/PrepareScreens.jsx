@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { whenIdle } from '../platform/idle';
 import { isFirstScreenDrawn } from '../services/firstScreen';
 import { useObservable } from '../utils/useObservable';
+import { screensPart, usePart } from './parts';
 
 // So that a weak connection carries the first screen's own data first.
 const LEFT_ALONE_FOR = 1000;
@@ -12,15 +13,15 @@ function drawTab(navigation, name) {
   if (!history.some((visit) => visit.key === key)) navigation.preload(name, params);
 }
 
-/** In idle moments, draws the other tabs out of sight and runs the other screens' modules, so that each opens at once. */
-export function PrepareScreens({ routes, navigation, children }) {
-  const isDrawn = useObservable(isFirstScreenDrawn);
+function Preparations({ routes, navigation }) {
+  const screens = usePart(screensPart).exported;
 
   useEffect(() => {
-    if (!isDrawn) return undefined;
+    if (!screens) return undefined;
     const steps = [
       ...routes.tabs.map((tab) => () => drawTab(navigation, tab.name)),
-      ...routes.pushed.map((route) => route.getComponent),
+      // A screen's module runs when it is first asked for.
+      ...routes.pushed.map((route) => () => screens[route.name]),
     ];
     const timer = setTimeout(takeNext, LEFT_ALONE_FOR);
     let cancel = () => clearTimeout(timer);
@@ -31,7 +32,17 @@ export function PrepareScreens({ routes, navigation, children }) {
       });
     }
     return () => cancel();
-  }, [isDrawn, routes, navigation]);
+  }, [screens, routes, navigation]);
 
-  return children;
+  return screens && routes.tabs[0].name === 'Home' && <screens.FetchAhead />;
+}
+
+/** After the first screen, loads the others and in idle moments draws the tabs out of sight, so that each opens at once. */
+export function PrepareScreens({ routes, navigation, children }) {
+  return (
+    <>
+      {children}
+      {useObservable(isFirstScreenDrawn) && <Preparations routes={routes} navigation={navigation} />}
+    </>
+  );
 }

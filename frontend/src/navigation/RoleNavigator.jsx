@@ -1,16 +1,17 @@
 import { getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/native';
 import { clearInitialURL } from 'expo-linking';
 import { memo, useMemo } from 'react';
-import { useIsWide } from '../components';
 import { PushNotices } from '../features/updates';
 import { GestureRoot } from '../platform/GestureRoot';
 import { View } from '../platform/elements';
 import { Stack, Tabs } from '../platform/navigators';
 import { refreshOnScreenFocus } from '../services/staySynced';
+import { useIsWide } from '../styles/layout';
 import { Container } from './Container';
 import { signedInLinking, TABS } from './links';
+import { routesOf } from './menus';
 import { PrepareScreens } from './PrepareScreens';
-import { routesOf } from './routes';
+import { RouteScreen } from './RouteScreen';
 import { pushedScreenLayout, tabScreenLayout } from './ScreenFrame';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
@@ -52,8 +53,8 @@ const RoleTabs = memo(function RoleTabs({ routes }) {
       screenLayout={tabScreenLayout}
       tabBar={(bar) => !isWide && <TabBar {...routes} {...bar} />}
     >
-      {routes.tabs.map(({ name, getComponent }) => (
-        <Tabs.Screen key={name} name={name} getComponent={getComponent} />
+      {routes.tabs.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} component={RouteScreen} />
       ))}
     </Tabs.Navigator>
   );
@@ -71,11 +72,11 @@ export function RoleNavigator({ role }) {
           layout={(stack) => <Shell routes={routes} {...stack} />}
         >
           <Stack.Screen name={TABS}>{() => <RoleTabs routes={routes} />}</Stack.Screen>
-          {routes.pushed.map(({ name, getComponent, options }) => (
+          {routes.pushed.map(({ name, options }) => (
             <Stack.Screen
               key={name}
               name={name}
-              getComponent={getComponent}
+              component={RouteScreen}
               options={options}
               layout={pushedScreenLayout}
             />

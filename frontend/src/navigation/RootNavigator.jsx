@@ -1,19 +1,22 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Header } from '../components/Header';
 import { ErrorState } from '../components/QueryState';
 import { useSession } from '../contexts/SessionContext';
 import { useTheme } from '../contexts/ThemeContext';
-import authRoutes from '../features/auth/routes';
 import { View } from '../platform/elements';
 import { Stack } from '../platform/navigators';
 import { session } from '../services/session';
+import { useObservable } from '../utils/useObservable';
 import { Container } from './Container';
 import { signedOutLinking } from './links';
+import { screensPart, signInPart, usePart } from './parts';
+import { RoleNavigator } from './RoleNavigator';
 
-const loadSignedIn = () => import('./RoleNavigator');
-
-// A head start, while the user's data and language are still being read. `SignedIn` reports a failure.
-session.subscribe(() => session.get().user && loadSignedIn().catch(() => {}));
+// A head start for the first screen's part, while the user's data and language are still being read.
+session.subscribe(({ user }) => {
+  if (!user) signInPart.load();
+  else if (user.role !== 'resident') screensPart.load();
+});
 
 function Starting({ children }) {
   return (
@@ -25,33 +28,20 @@ function Starting({ children }) {
 }
 
 function SignedOut({ keepsDestination }) {
+  const { exported, error } = usePart(signInPart);
   const linking = useMemo(() => signedOutLinking({ keepsDestination }), [keepsDestination]);
+  if (!exported)
+    return <Starting>{error && <ErrorState error={error} onRetry={signInPart.load} />}</Starting>;
   return (
     <Container linking={linking}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {authRoutes.map(({ name, getComponent }) => (
-          <Stack.Screen key={name} name={name} getComponent={getComponent} />
-        ))}
+        <Stack.Screen name="SignIn" component={exported.SignIn} />
       </Stack.Navigator>
     </Container>
   );
 }
 
-/**
- * On the web, all that lies behind sign-in is a second script. It is not loaded with React's lazy(),
- * which holds its fallback on screen for 300 ms however fast the script arrives.
- */
-function SignedIn({ role }) {
-  const [{ RoleNavigator, error }, setLoaded] = useState({});
-  useEffect(() => {
-    if (!error) loadSignedIn().then(setLoaded, (failure) => setLoaded({ error: failure }));
-  }, [error]);
-
-  if (RoleNavigator) return <RoleNavigator role={role} />;
-  return <Starting>{error && <ErrorState error={error} onRetry={() => setLoaded({})} />}</Starting>;
-}
-
-export function RootNavigator() {
+function Screens() {
   const { status, user } = useSession();
   // The screen on which one person signs out is not where the next one wants to go.
   const [wasSignedIn, setWasSignedIn] = useState(false);
@@ -59,5 +49,15 @@ export function RootNavigator() {
 
   if (status === 'loading') return <Starting />;
   if (status === 'signedOut') return <SignedOut keepsDestination={!wasSignedIn} />;
-  return <SignedIn key={`${user.id} ${user.role}`} role={user.role} />;
+  return <RoleNavigator key={`${user.id} ${user.role}`} role={user.role} />;
+}
+
+export function RootNavigator() {
+  const Toasts = useObservable(signInPart.state).exported?.Toasts;
+  return (
+    <>
+      <Screens />
+      {Toasts && <Toasts />}
+    </>
+  );
 }

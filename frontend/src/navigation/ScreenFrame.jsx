@@ -1,8 +1,12 @@
-import { ErrorBoundary, Screen, ScreenChrome, Text, useIsWide } from '../components';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { Screen } from '../components/Screen';
+import { ScreenChrome } from '../components/ScreenChrome';
+import { Text } from '../components/Text';
 import { useText } from '../contexts/LanguageContext';
 import { OfflineBanner, OutboxBadge } from '../features/outbox';
 import { Bell } from '../features/updates';
 import { useToday } from '../services/useToday';
+import { useIsWide } from '../styles/layout';
 
 function TabStatus() {
   const { format } = useText();

@@ -1,5 +1,12 @@
 import { ScrollView } from 'react-native';
-import { Avatar, Badge, Button, Icon, Logo, Row, Stack, Text, Touchable } from '../components';
+import { Badge } from '../components/Badge';
+import { Button } from '../components/Button';
+import { Icon } from '../components/Icon';
+import { Row, Stack } from '../components/Layout';
+import { Logo } from '../components/Logo';
+import { Avatar } from '../components/RoundIcon';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
 import { useText } from '../contexts/LanguageContext';
 import { useSession } from '../contexts/SessionContext';
 import { useStyles } from '../contexts/ThemeContext';

@@ -1,5 +1,8 @@
 import { useWindowDimensions } from 'react-native';
-import { Badge, Icon, Text, Touchable } from '../components';
+import { Badge } from '../components/Badge';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
 import { useText } from '../contexts/LanguageContext';
 import { useStyles } from '../contexts/ThemeContext';
 import { Pressable, View } from '../platform/elements';

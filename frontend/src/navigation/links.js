@@ -9,8 +9,7 @@ const BASE = '/app';
 const SIGN_IN = { path: BASE, screens: { SignIn: 'sign-in' } };
 
 const withoutBase = (path) => `/${path.replace(/^\/*(app\b\/*)?/, '')}`;
-const screensOf = (routes) =>
-  Object.fromEntries(routes.map(({ name, path, parse }) => [name, { path, parse }]));
+const screensOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 // The library compiles a config once for each object, so the same one is passed every time.
 const resolve = (path, config) => getStateFromPath(BASE + withoutBase(path), config);
 
@@ -38,7 +37,11 @@ export function signedInLinking({ tabs, pushed }) {
     initialRouteName: TABS,
     screens: { [TABS]: { screens: screensOf(tabs) }, ...screensOf(pushed) },
   };
+  const [first] = tabs;
   return linking(config, (path) => {
+    // Most starts are here, and need not wait for every address to be compiled.
+    if (['/', `/${first.path}`].includes(withoutBase(path)))
+      return { routes: [{ name: TABS, state: { routes: [{ name: first.name }] } }] };
     const next = resolve(path, SIGN_IN)?.routes[0].params?.next;
     return resolve(String(next ?? path), config) ?? { routes: [{ name: TABS }] };
   });

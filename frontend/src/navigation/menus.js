@@ -1,17 +1,21 @@
 // What each role finds in the tab bar or the sidebar. A tab's label is `navigation.tabs.<name>`.
-const tab = (name, icon, activeIcon) => ({ name, icon, activeIcon });
+import { useUnreadInbox } from '../services/inbox';
+import { useUnreadMessages } from '../services/messages';
+import { ROUTES } from './routes';
 
-const inbox = tab('Inbox', 'inbox-full-outline', 'inbox-full');
+const tab = (name, icon, activeIcon, useBadge) => ({ name, icon, activeIcon, useBadge });
+
+const inbox = tab('Inbox', 'inbox-full-outline', 'inbox-full', useUnreadInbox);
 const portfolio = tab('Portfolio', 'office-building-outline', 'office-building');
 const people = tab('People', 'account-group-outline', 'account-group');
 const settings = tab('Settings', 'cog-outline', 'cog');
 
-export const MENUS = {
+const MENUS = {
   resident: {
     tabs: [
       tab('Home', 'home-outline', 'home'),
       tab('Reports', 'clipboard-text-outline', 'clipboard-text'),
-      tab('Messages', 'message-text-outline', 'message-text'),
+      tab('Messages', 'message-text-outline', 'message-text', useUnreadMessages),
       settings,
     ],
     action: { name: 'ReportDefect', icon: 'camera' },
@@ -24,7 +28,7 @@ export const MENUS = {
     tabs: [
       tab('Today', 'calendar-check-outline', 'calendar-check'),
       inbox,
-      tab('Threads', 'message-text-outline', 'message-text'),
+      tab('Threads', 'message-text-outline', 'message-text', useUnreadMessages),
       tab('More', 'dots-horizontal-circle-outline', 'dots-horizontal-circle'),
     ],
     // The sidebar has room for what a phone keeps under More.
@@ -32,3 +36,15 @@ export const MENUS = {
     action: { name: 'Clock', icon: 'timer-outline' },
   },
 };
+
+/** A role's screens: its `tabs` (home first), the `action` of its centre button, and those `pushed` over them. */
+export function routesOf(role) {
+  const { tabs, shortcuts = [], action } = MENUS[role];
+  const allowed = ROUTES.filter((route) => route.roles.includes(role));
+  return {
+    tabs: tabs.map((entry) => ({ ...allowed.find((route) => route.name === entry.name), ...entry })),
+    shortcuts,
+    action,
+    pushed: allowed.filter((route) => !tabs.some(({ name }) => name === route.name)),
+  };
+}

@@ -1,52 +1,88 @@
-import admin from '../features/admin/routes';
-import cases from '../features/cases/routes';
-import checklists from '../features/checklists/routes';
-import documents from '../features/documents/routes';
-import home from '../features/home/routes';
-import inbox from '../features/inbox/routes';
-import invites from '../features/invites/routes';
-import messages from '../features/messages/routes';
-import moveOut from '../features/moveOut/routes';
-import outbox from '../features/outbox/routes';
-import portfolio from '../features/portfolio/routes';
-import reports from '../features/reports/routes';
-import settings from '../features/settings/routes';
-import stays from '../features/stays/routes';
-import today from '../features/today/routes';
-import updates from '../features/updates/routes';
-import { MENUS } from './menus';
+// Every screen behind sign-in: who may open it, its name and its address. screens.js has what each one draws.
+import { ROLES } from '@tenant-housing/common/rules/limits';
 
-const ROUTES = [
-  admin,
-  cases,
-  checklists,
-  documents,
-  home,
-  inbox,
-  invites,
-  messages,
-  moveOut,
-  outbox,
-  portfolio,
-  reports,
-  settings,
-  stays,
-  today,
-  updates,
-].flat();
+const forRoles =
+  (...roles) =>
+  (name, path, options) => ({ name, path, roles, options });
 
-/** A role's screens: its `tabs` (home first), the `action` of its centre button, and those `pushed` over them. */
-export function routesOf(role) {
-  const allowed = ROUTES.filter((route) => route.roles.includes(role));
-  const withRoutes = (entries) =>
-    entries.flatMap((entry) =>
-      allowed.filter((route) => route.name === entry.name).map((route) => ({ ...route, ...entry })),
-    );
-  const tabs = withRoutes(MENUS[role].tabs);
-  return {
-    tabs,
-    shortcuts: MENUS[role].shortcuts ?? [],
-    action: withRoutes([MENUS[role].action])[0],
-    pushed: allowed.filter((route) => !tabs.some((tab) => tab.name === route.name)),
-  };
-}
+const forEveryone = forRoles(...ROLES);
+const forResidents = forRoles('resident');
+const forContactsAndStaff = forRoles('company', 'staff');
+const forStaff = forRoles('staff');
+const forThoseWhoFillIn = forRoles('resident', 'staff');
+
+export const ROUTES = [
+  forStaff('More', 'more'),
+  forStaff('AdminProperties', 'admin/properties'),
+  forStaff('AdminProperty', 'admin/properties/:propertyId'),
+  forStaff('AdminRoom', 'admin/rooms/:roomId'),
+  forStaff('AdminCompanies', 'admin/companies'),
+  forStaff('AdminCompany', 'admin/companies/:companyId'),
+  forStaff('AdminAccounts', 'admin/people'),
+  forStaff('AdminPerson', 'admin/people/:userId'),
+  forStaff('FailedMail', 'admin/mail'),
+
+  forEveryone('Case', 'cases/:id'),
+
+  forStaff('ReferenceCoverage', 'reference'),
+  forStaff('ReferenceCapture', 'rooms/:roomId/reference'),
+  forStaff('RoomChecklist', 'rooms/:roomId/checklist'),
+  forStaff('Templates', 'templates'),
+  forStaff('NewTemplate', 'templates/new'),
+  forStaff('Template', 'templates/:id'),
+  forStaff('ApplyTemplate', 'templates/:id/apply'),
+
+  forResidents('Documents', 'documents'),
+  // From iOS 26 a swipe anywhere goes back, and a signature is such a swipe.
+  forResidents('Document', 'documents/:id', { fullScreenGestureEnabled: false }),
+  forStaff('ManageDocuments', 'admin/documents'),
+  forStaff('NewDocument', 'admin/documents/new'),
+  forStaff('DocumentOverview', 'admin/documents/:id'),
+  forStaff('NewVersion', 'admin/documents/:id/version'),
+  forStaff('NewTranslation', 'admin/documents/:id/translation'),
+
+  forResidents('Home', 'home'),
+  forResidents('CantGetIn', 'stays/:stayId/help'),
+  forResidents('AskToExtend', 'stays/:stayId/extend'),
+  forStaff('PropertyFacts', 'properties/:propertyId/facts'),
+
+  forContactsAndStaff('Inbox', 'inbox'),
+
+  forContactsAndStaff('Invite', 'invite'),
+  forContactsAndStaff('InviteCrew', 'invite-crew'),
+  forStaff('ImportRooms', 'admin/import-rooms'),
+
+  forResidents('Messages', 'messages'),
+  forStaff('Threads', 'threads'),
+  forStaff('Thread', 'threads/:userId'),
+
+  forEveryone('MoveOut', 'stays/:stayId/move-out'),
+  forThoseWhoFillIn('MoveOutChecklist', 'stays/:stayId/move-out/items'),
+  forThoseWhoFillIn('MoveOutItem', 'stays/:stayId/move-out/items/:itemId'),
+  forThoseWhoFillIn('MoveOutSummary', 'stays/:stayId/move-out/summary'),
+  forStaff('Inspection', 'stays/:stayId/move-out/inspection'),
+  forResidents('MoveInCheck', 'stays/:stayId/move-in'),
+  forResidents('MoveInNote', 'stays/:stayId/move-in/:itemId'),
+
+  forEveryone('Outbox', 'outbox'),
+
+  forContactsAndStaff('Portfolio', 'portfolio'),
+  forContactsAndStaff('PortfolioProperty', 'portfolio/:propertyId'),
+  forContactsAndStaff('Arrivals', 'arrivals'),
+  forContactsAndStaff('Room', 'rooms/:roomId'),
+  forContactsAndStaff('People', 'people'),
+
+  forResidents('Reports', 'reports'),
+  forEveryone('ReportDefect', 'report'),
+  forEveryone('RequestService', 'request'),
+
+  forEveryone('Settings', 'settings'),
+
+  forContactsAndStaff('Stay', 'stays/:stayId'),
+
+  forStaff('Today', 'today'),
+  forStaff('Clock', 'clock'),
+  forStaff('TimeEntries', 'time'),
+
+  forEveryone('Updates', 'updates'),
+];

@@ -80,8 +80,8 @@ export function Pressable(props) {
   return <Element {...props} />;
 }
 
-/** A browser has no pull to refresh inside a page. */
-export const RefreshControl = () => null;
+/** A browser has no pull to refresh inside a page. A `ScrollView` draws itself as this one's child. */
+export const RefreshControl = ({ children }) => children;
 
 /** A screen's scrolling part. */
 export function PageScroll({ ref, contentContainerStyle, children }) {

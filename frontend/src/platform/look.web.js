@@ -1,11 +1,12 @@
 // Turns a React Native style into CSS, with the part of react-native-web that knows how.
 // Its own StyleSheet makes a rule for each property, which took an eighth of the app's start.
 import createReactDOMStyle from 'react-native-web/dist/exports/StyleSheet/compiler/createReactDOMStyle';
+import hyphenate from 'react-native-web/dist/exports/StyleSheet/compiler/hyphenateStyleName';
 import { preprocess } from 'react-native-web/dist/exports/StyleSheet/preprocess';
 
 const MOST_LOOKS = 2000;
 // These may be worked out from data, and take any value. In a rule, each value would stay for good.
-const INLINE = /^((min|max)?(width|height)|top|right|bottom|left|transform|opacity|flex\b|flexGrow)$/i;
+const INLINE = /^((min|max)?(width|height)|top|right|bottom|left|transform|opacity|flex|flexGrow)$/i;
 
 const { sheet } = document.head.appendChild(document.createElement('style'));
 const classNames = new Map();
@@ -20,22 +21,24 @@ function flatten(style) {
   return flat;
 }
 
-function classOf(css) {
-  const key = JSON.stringify(css);
-  if (!classNames.has(key)) {
+function classOf(declarations) {
+  if (!classNames.has(declarations)) {
     const name = `look${classNames.size}`;
-    const index = sheet.insertRule(`.${name} {}`, classNames.size);
-    Object.assign(sheet.cssRules[index].style, css);
-    classNames.set(key, name);
+    sheet.insertRule(`.${name} {${declarations}}`, classNames.size);
+    classNames.set(declarations, name);
   }
-  return classNames.get(key);
+  return classNames.get(declarations);
 }
 
 function compile(base, style) {
   const css = createReactDOMStyle(preprocess(flatten(style)), true);
-  const [inline, rule] = [{}, {}];
-  for (const name in css) (INLINE.test(name) ? inline : rule)[name] = css[name];
-  return { className: `${base} ${classOf(rule)}`, style: inline };
+  const inline = {};
+  let declarations = '';
+  for (const name in css) {
+    if (INLINE.test(name)) inline[name] = css[name];
+    else declarations += `${hyphenate(name)}: ${css[name]};`;
+  }
+  return { className: `${base} ${classOf(declarations)}`, style: inline };
 }
 
 /** The `className` and `style` of an element. `base` names its classes in index.html. */

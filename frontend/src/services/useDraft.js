@@ -1,6 +1,6 @@
 import { useState, useSyncExternalStore } from 'react';
 import { useText } from '../contexts/LanguageContext';
-import { showToast } from '../components/Toasts';
+import { showToast } from '../components/showToast';
 import { drafts, saveDraft } from './drafts';
 
 /**

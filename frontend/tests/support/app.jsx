@@ -4,7 +4,7 @@ import { cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-libra
 import { getLinkingURL } from 'expo-linking';
 import App from '../../App';
 // The app loads this on sign-in. Compiling it here keeps that time out of the first test's wait.
-import '../../src/navigation/RoleNavigator';
+import '../../src/navigation/screens';
 import { serverAddress } from '../../src/platform/serverAddress';
 import { signIn, signOut } from '../../src/services/account';
 import { isOnline } from '../../src/services/serverStatus';
@@ -56,6 +56,7 @@ export async function signInAs({ email }) {
 /** Ends the app as the system would, leaving only what is on disk. */
 export async function killApp() {
   await cleanupAsync();
+  network.loseRepliesUnderWay();
   session.set({ status: 'loading', user: null });
   await runSessionEndHandlers();
 }

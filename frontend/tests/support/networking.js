@@ -5,6 +5,7 @@ import { buffer } from 'node:stream/consumers';
 const BOUNDARY = 'phone-form-boundary';
 
 let hold = null;
+let life = 0;
 
 /** Set `isDown` for flight mode. `underWay` counts the requests that have no answer yet. */
 export const network = {
@@ -12,6 +13,10 @@ export const network = {
   losesReplies: false,
   underWay: 0,
   held: 0,
+  /** An app that is killed never hears the answers to what it had asked. */
+  loseRepliesUnderWay() {
+    life += 1;
+  },
   /** Keeps back the replies to GETs, counting them in `held`, until the function that it gives is called. */
   holdReplies() {
     let release;
@@ -61,6 +66,7 @@ export class XMLHttpRequest {
   async exchange(body) {
     if (network.isDown) throw new Error('Network request failed');
     const { url, method, headers } = this;
+    const askedIn = life;
     const bytes = await encode(body, headers);
     const reply = await new Promise((resolve, reject) =>
       request(url, { method, headers, agent: false }, resolve).on('error', reject).end(bytes),
@@ -71,6 +77,7 @@ export class XMLHttpRequest {
       network.held += 1;
       await hold;
     }
+    if (askedIn !== life) throw new Error('Network request failed');
     this.status = reply.statusCode;
     this.replyHeaders = reply.headers;
     this.responseText = content.toString();

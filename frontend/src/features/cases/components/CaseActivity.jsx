@@ -1,12 +1,12 @@
 import { isOpenStatus } from '@tenant-housing/common/rules/cases';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView } from 'react-native';
 import { Button, Card, Divider, ListCard, Row, SectionHeader, Stack, Text } from '../../../components';
 import { StaleNotice } from '../../../components/QueryState';
 import { usePageInsets, useRefreshControl } from '../../../components/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
+import { PageScroll } from '../../../platform/elements';
 import { DoorCodeForm } from '../../home';
 import { headlineOf } from '../caseLooks';
 import { CaseFacts } from './CaseFacts';
@@ -56,9 +56,7 @@ export function CaseActivity({ query, record, column, onOpen, onDecided }) {
 
   return (
     <>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
+      <PageScroll
         refreshControl={refreshControl}
         contentContainerStyle={[column, { gap: 12, paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
@@ -104,7 +102,7 @@ export function CaseActivity({ query, record, column, onOpen, onDecided }) {
             </ListCard>
           </>
         )}
-      </ScrollView>
+      </PageScroll>
       <JobSteps record={record} />
     </>
   );

@@ -1,5 +1,7 @@
 import { daysBetween } from '@tenant-housing/common/rules/dates';
-import { Banner, Row, Stack, Text } from '../../../components';
+import { Banner } from '../../../components/Banner';
+import { Row, Stack } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { Text } from '../../../components';
+import { Text } from '../../../components/Text';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { Pressable, View } from '../../../platform/elements';
 

@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { DAY, daysBetween } from '@tenant-housing/common/rules/dates';
 import { daysRemaining } from '@tenant-housing/common/rules/stays';
-import { Banner, Button, Card, ProgressBar, Row, Text } from '../../../components';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Row } from '../../../components/Layout';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';
 import { serverNow } from '../../../services/serverClock';
 

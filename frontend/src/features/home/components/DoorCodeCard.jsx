@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { dateIn } from '@tenant-housing/common/rules/dates';
 import { AccessibilityInfo } from 'react-native';
-import { Banner, Button, Icon, Pill, Row, Skeleton, Text } from '../../../components';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Layout';
+import { Pill } from '../../../components/Pill';
+import { Skeleton } from '../../../components/Skeleton';
+import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useCodes, useHome } from '../../../services/home';

@@ -1,4 +1,4 @@
-import { Card } from '../../../components';
+import { Card } from '../../../components/Card';
 import { useStyles } from '../../../contexts/ThemeContext';
 
 /** The outlined card that holds what matters most: the door code, or the day on which it comes. */

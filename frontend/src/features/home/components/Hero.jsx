@@ -1,10 +1,12 @@
 import { useDeferredValue, useId } from 'react';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
-import { Icon, Text, useIsWide } from '../../../components';
-import { Photo } from '../../../components/photos';
+import { Icon } from '../../../components/Icon';
+import { Photo } from '../../../components/photos/Photo';
+import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext';
 import { StyleSheet, View } from '../../../platform/elements';
+import { useIsWide } from '../../../styles/layout';
 
 /** Dark behind the text, and clear over the house. */
 function Shade() {

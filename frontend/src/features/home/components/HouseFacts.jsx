@@ -1,18 +1,15 @@
 import { useState } from 'react';
 import { Linking } from 'react-native';
-import {
-  Button,
-  IconButton,
-  ListCard,
-  ListRow,
-  RoundIcon,
-  Row,
-  showToast,
-  Stack,
-  Text,
-  Touchable,
-} from '../../../components';
-import { Photo } from '../../../components/photos';
+import { Button } from '../../../components/Button';
+import { ListCard } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { Row, Stack } from '../../../components/Layout';
+import { ListRow } from '../../../components/ListRow';
+import { Photo } from '../../../components/photos/Photo';
+import { RoundIcon } from '../../../components/RoundIcon';
+import { showToast } from '../../../components/showToast';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { copyText } from '../../../platform/clipboard';

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { moveInCheckEndsAt } from '@tenant-housing/common/rules/moveOuts';
-import { ListCard, ListRow, SectionHeader, Text } from '../../../components';
+import { ListCard } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';
 
 const MOVE_OUT_TONES = { overdue: 'red', returned: 'amber', lastDay: 'amber', moveOutOpen: 'blue' };

@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button, Card, Icon, Row, Stack, Text } from '../../../components';
-import { Photo } from '../../../components/photos';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Row, Stack } from '../../../components/Layout';
+import { Photo } from '../../../components/photos/Photo';
+import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';
 import { describePhase } from '../phases';
 

@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Card, RoundIcon, Row, Text } from '../../../components';
+import { Card } from '../../../components/Card';
+import { Row } from '../../../components/Layout';
+import { RoundIcon } from '../../../components/RoundIcon';
+import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';
 import { useRoomForText } from '../../../styles/layout';
 

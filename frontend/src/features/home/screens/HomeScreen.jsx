@@ -1,19 +1,15 @@
 import { useDeferredValue } from 'react';
-import {
-  Banner,
-  EmptyState,
-  Row,
-  Screen,
-  SectionHeader,
-  Skeleton,
-  Stack,
-  useIsWide,
-} from '../../../components';
+import { Banner } from '../../../components/Banner';
+import { EmptyState } from '../../../components/EmptyState';
+import { Row, Stack } from '../../../components/Layout';
 import { hasContent, QueryPlaceholder, StaleNotice } from '../../../components/QueryState';
+import { Screen } from '../../../components/Screen';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Skeleton } from '../../../components/Skeleton';
 import { useText } from '../../../contexts/LanguageContext';
 import { useHome } from '../../../services/home';
 import { useIsOnline } from '../../../services/useConnection';
-import { FetchAhead } from '../components/FetchAhead';
+import { useIsWide } from '../../../styles/layout';
 import { HouseFacts } from '../components/HouseFacts';
 import { PendingList } from '../components/PendingList';
 import { QuickActions } from '../components/QuickActions';
@@ -138,7 +134,6 @@ export function HomeScreen({ navigation }) {
           {query.isError && <HouseFacts />}
         </>
       )}
-      <FetchAhead />
     </Screen>
   );
 }

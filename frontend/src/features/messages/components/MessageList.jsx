@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { FlatList, ScrollView } from 'react-native';
+import { FlatList } from 'react-native';
 import { EmptyState, SkeletonList, Text } from '../../../components';
 import { hasContent, QueryPlaceholder, StaleNotice } from '../../../components/QueryState';
 import { usePageInsets } from '../../../components/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { View } from '../../../platform/elements';
+import { PageScroll, View } from '../../../platform/elements';
 import { PhotoViewer } from '../../checklists';
 import { Bubble } from './Bubble';
 
@@ -18,13 +18,13 @@ export function MessageList({ ref, query, messages, userId, isOurs, emptyMessage
 
   if (messages.length === 0) {
     return (
-      <ScrollView tabIndex={0} contentContainerStyle={[column, { paddingVertical: 12 }]}>
+      <PageScroll contentContainerStyle={[column, { paddingVertical: 12 }]}>
         {hasContent(query) ? (
           <EmptyState icon="message-text-outline" title={t('messages.emptyTitle')} message={emptyMessage} />
         ) : (
           <QueryPlaceholder query={query} />
         )}
-      </ScrollView>
+      </PageScroll>
     );
   }
 

@@ -1,11 +1,10 @@
 import { dotted, placeName } from '@tenant-housing/common/text/names';
-import { ScrollView } from 'react-native';
 import { Avatar, Banner, Button, Pill, QueryState, Row, Stack, Text } from '../../../components';
 import { hasContent, StaleNotice } from '../../../components/QueryState';
 import { usePageInsets } from '../../../components/scrolling';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
+import { PageScroll, View } from '../../../platform/elements';
 import { useDecision } from '../useDecision';
 import { useIsRoomy } from '../useIsRoomy';
 import { useMoveOut } from '../useMoveOut';
@@ -102,11 +101,7 @@ function Review({ moveOut, query, column, onDecided }) {
 
   return (
     <View style={styles.pane}>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[column, styles.content]}
-      >
+      <PageScroll contentContainerStyle={[column, styles.content]}>
         <StaleNotice query={query} />
         <Heading moveOut={moveOut} />
         <StuckNotice moveOut={moveOut} />
@@ -115,7 +110,7 @@ function Review({ moveOut, query, column, onDecided }) {
         <Inspections moveOut={moveOut} />
         <Evidence moveOut={moveOut} flags={decision.isOpen ? decision.flags : []} controlsFor={controlsFor} />
         <History moveOut={moveOut} />
-      </ScrollView>
+      </PageScroll>
       {decision.isOpen && (
         <View style={styles.footer}>
           <Stack gap={6} style={column}>

@@ -1,4 +1,4 @@
-import { Pill } from '../../../components';
+import { Pill } from '../../../components/Pill';
 import { useText } from '../../../contexts/LanguageContext';
 import { STATE_LOOKS } from '../entryStates';
 

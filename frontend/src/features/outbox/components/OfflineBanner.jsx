@@ -1,5 +1,5 @@
 import { dotted } from '@tenant-housing/common/text/names';
-import { Banner } from '../../../components';
+import { Banner } from '../../../components/Banner';
 import { useText } from '../../../contexts/LanguageContext';
 import { reloadIntoNewRelease } from '../../../services/staySynced';
 import { useIsOnline } from '../../../services/useConnection';

@@ -1,3 +1,4 @@
+import { asDate } from '@tenant-housing/common/rules/inputs/fields';
 import { useState } from 'react';
 import { Button, Screen, useBusyAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
@@ -13,7 +14,7 @@ export function TimeEntriesScreen({ route, navigation }) {
   const { t, format, language } = useText();
   const { user } = useSession();
   const { staffId, propertyId, from, to } = route.params ?? {};
-  const filters = { staffId, propertyId, from, to };
+  const filters = { staffId, propertyId, from: asDate(from), to: asDate(to) };
   const query = useTimeEntries(filters);
   const [corrected, setCorrected] = useState(null);
   const [isExporting, attempt] = useBusyAttempt();

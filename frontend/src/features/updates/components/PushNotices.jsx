@@ -2,7 +2,7 @@ import { useLinkTo, useNavigation } from '@react-navigation/native';
 import { statusText } from '@tenant-housing/common/text/statuses';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
-import { showToast } from '../../../components';
+import { showToast } from '../../../components/showToast';
 import { useText } from '../../../contexts/LanguageContext';
 import { notifications } from '../../../platform/notifications';
 import { pushChannel } from '../../../platform/pushChannel';

@@ -1,0 +1,18 @@
+import { ErrorState } from '../components/QueryState';
+import { Screen } from '../components/Screen';
+import { SkeletonList } from '../components/Skeleton';
+import { HomeScreen } from '../features/home/screens/HomeScreen';
+import { screensPart, usePart } from './parts';
+
+function LaterScreen(props) {
+  const { exported, error } = usePart(screensPart);
+  const Loaded = exported?.[props.route.name];
+  if (Loaded) return <Loaded {...props} />;
+  return (
+    <Screen>{error ? <ErrorState error={error} onRetry={screensPart.load} /> : <SkeletonList />}</Screen>
+  );
+}
+
+/** Draws the screen of its route. */
+export const RouteScreen = (props) =>
+  props.route.name === 'Home' ? <HomeScreen {...props} /> : <LaterScreen {...props} />;
