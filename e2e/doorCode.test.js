@@ -1,9 +1,13 @@
 import assert from 'node:assert/strict';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { after, beforeEach, test } from 'node:test';
 import { HOUR, MINUTE } from '@tenant-housing/common/rules/dates';
-import { addHousedCrew } from '../backend/tests/support/home.js';
+import { addHousedCrew, FACTS } from '../backend/tests/support/home.js';
 import { eventually } from '../backend/tests/support/waiting.js';
 import { signInOn, startApp } from './support/app.js';
+import { launchWithProfile, PHONE } from './support/browser.js';
 import { installed, storedOnDevice } from './support/device.js';
 import { button, shown } from './support/finding.js';
 import { DUTY_PHONE, revealCode, storedKeys } from './support/home.js';
@@ -49,6 +53,36 @@ test('a cold start in flight mode reveals the code, which is in clear nowhere on
   await page.reload();
   await shown(page, 'You are offline').waitFor();
   await shown(page, DUTY_PHONE).waitFor();
+});
+
+test('a browser that is started again offline has the code and the way in, at the bare address too', async (t) => {
+  const { resident, room } = await addHousedCrew(app);
+  await app.staff.patch(`/properties/${room.propertyId}/facts`, {
+    entrancePhotoKey: await app.staff.upload(),
+  });
+  const profile = await mkdtemp(join(tmpdir(), 'profile-'));
+  let browser;
+  t.after(() => browser?.close().then(() => rm(profile, { recursive: true })));
+  async function start(device) {
+    browser = await launchWithProfile(profile, { ...PHONE, locale: 'en-GB', ...device });
+    const [page] = browser.pages();
+    await page.goto(app.url);
+    return page;
+  }
+  const before = await start();
+  await signInOn(before, resident.email, await app.codeFor(resident.email));
+  await installed(before);
+  await button(before, 'The entrance').locator('img').waitFor();
+  await browser.close();
+
+  const page = await start({ offline: true });
+
+  await revealCode(page);
+  await button(page, 'I can’t get in').click();
+  await button(page, `Call ${DUTY_PHONE}`).waitFor();
+  await shown(page, 'No connection').waitFor();
+  await shown(page, FACTS.wayIn).waitFor();
+  await button(page, 'The entrance').locator('img').waitFor();
 });
 
 test('reports, their timelines and messages read offline without ever having been opened', async (t) => {
@@ -152,12 +186,17 @@ test('the code is wiped after 23:59 on a 23-hour last day, offline in Tokyo, and
   await shown(page, 'Connect once to get your code').waitFor();
 });
 
-test('a changed code arrives at once, says so, and is the one kept for offline', async (t) => {
+test('a changed code arrives at once, says so, and is the one kept for offline and for other tabs', async (t) => {
   const { resident, room } = await addHousedCrew(app);
-  const page = await openHome(t, resident);
+  const cutOff = await openHome(t, resident);
+  await cutOff.evaluate(() => (XMLHttpRequest.prototype.send = () => {}));
+  const page = await cutOff.context().newPage();
+  await page.goto('/app/home');
+  await masked(page);
 
   await app.staff.put(`/rooms/${room.id}/door-code`, { doorCode: '00A7#*19b' });
   await shown(page, 'Changed today').waitFor();
+  await revealCode(cutOff, '00A7#*19b');
   await restartOffline(page);
 
   await revealCode(page, '00A7#*19b');

@@ -23,6 +23,10 @@ const SWITCHES = ['--disable-gpu', '--disable-quic', '--use-fake-device-for-medi
 
 export const launchBrowser = () => chromium.launch({ executablePath: findChromium(), args: SWITCHES });
 
+/** A browser process that keeps its profile in `folder`, so that it can be closed and started again. */
+export const launchWithProfile = (folder, device) =>
+  chromium.launchPersistentContext(folder, { executablePath: findChromium(), args: SWITCHES, ...device });
+
 /** Calls `onFault(text)` for each error in a page, each breach of its policy and each request beyond `origin`. */
 export async function watchForFaults(context, origin, onFault) {
   context.on('weberror', (event) => onFault(event.error().stack || event.error().message));

@@ -5,6 +5,7 @@ import { getItemAsync, items as keychain } from 'expo-secure-store';
 import { tasks } from 'expo-task-manager';
 import { AppState } from 'react-native';
 import { keepCodesOf, heldCodes, tendCodes } from '../src/services/doorCodes';
+import { sealedStorage } from '../src/services/privateStorage';
 import { serverNow } from '../src/services/serverClock';
 import { killApp, network, openApp, press, restartApp, server, signInAs } from './support/app';
 
@@ -120,6 +121,24 @@ test('turning the clock back while the app runs does not put off the end of the 
 
   expect(heldCodes.get().codes).toEqual([]);
   expect(await storedKeys(/:codes$/)).toEqual([]);
+});
+
+test('a code that lapses in one tab does not wipe the later one that another tab has stored', async () => {
+  await signInAs((await server.addCrew()).resident);
+  const inSeconds = (count) => new Date(serverNow().getTime() + count * 1000).toISOString();
+  await keepCodesOf([{ id: 'stay', doorCode: '482916', doorCodeLapsesAt: inSeconds(60) }]);
+  const codes = [{ stayId: 'stay', doorCode: '482916', lapsesAt: inSeconds(3600) }];
+  await sealedStorage.set('codes', { checkedAt: inSeconds(30), codes });
+
+  const { now: stopwatch } = performance;
+  const aMinuteOn = performance.now() + 61_000;
+  performance.now = () => aMinuteOn;
+  const tending = tendCodes();
+  performance.now = stopwatch;
+  await tending;
+
+  expect(heldCodes.get().codes).toEqual(codes);
+  expect((await sealedStorage.get('codes')).codes).toEqual(codes);
 });
 
 test('a resident who cannot get in sends an urgent request with one tap', async () => {

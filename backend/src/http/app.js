@@ -72,7 +72,10 @@ export async function buildApp(runtime, { logStream }) {
   const describe = async () =>
     (await import('./openApi.js')).describeApi(Fastify({ schemaController }), routes());
   app.get('/openapi.json', () => (description ??= describe()));
-  app.get('/', (request, reply) => reply.redirect('/app/'));
+  // These lie outside the service worker's scope, so only a remembered redirect leads to the app offline.
+  for (const url of ['/', '/app']) {
+    app.get(url, (request, reply) => reply.header('cache-control', 'max-age=31536000').redirect('/app/'));
+  }
   await app.register(webApp, { prefix: '/app' });
   return app;
 }

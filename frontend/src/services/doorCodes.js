@@ -1,6 +1,7 @@
 // The codes on this device. They are in memory and in one encrypted record, and nowhere else.
 import { MINUTE } from '@tenant-housing/common/rules/dates';
 import { onForeground } from '../platform/foreground';
+import { onOtherTab, tellOtherTabs } from '../platform/tabs';
 import { createLocks } from '../utils/locks';
 import { createObservable } from '../utils/observable';
 import { sealedStorage } from './privateStorage';
@@ -41,7 +42,7 @@ function hold(checkedAt, codes) {
 }
 
 /** Replaces all that the device holds with what a Home reply holds, which may be nothing. */
-export function keepCodesOf(stays) {
+export async function keepCodesOf(stays) {
   const codes = stays
     .filter((stay) => stay.doorCode)
     .map(({ id, doorCodeLapsesAt, doorCode, entranceCode, wifiPassword }) => ({
@@ -52,15 +53,18 @@ export function keepCodesOf(stays) {
       wifiPassword,
     }));
   hold(serverNow().toISOString(), codes);
-  return store();
+  await store();
+  if (heldCodes.get().isStored) tellOtherTabs(NAME);
 }
 
+/** Takes up the stored record, which another tab may have replaced, and clears it of what has lapsed. */
 async function read() {
   const sessionId = session.get().id;
-  const { checkedAt = null, codes = [] } = (await sealedStorage.get(NAME)) ?? {};
+  const held = heldCodes.get();
+  const { checkedAt = null, codes = [] } = (await withLock(NAME, () => sealedStorage.get(NAME))) ?? {};
   // A reply that came meanwhile is newer.
-  if (heldCodes.get().isRead || session.get().id !== sessionId) return;
-  hold(checkedAt, codes);
+  if (heldCodes.get() !== held || session.get().id !== sessionId) return;
+  if (!held.isRead || checkedAt !== held.checkedAt) hold(checkedAt, codes);
   if (heldCodes.get().codes.length < codes.length) await store();
 }
 
@@ -72,7 +76,9 @@ export async function tendCodes() {
   const codes = held.codes.filter(isCurrent);
   const hasLapsed = codes.length < held.codes.length;
   if (hasLapsed) heldCodes.set({ ...held, codes });
-  if (hasLapsed || !held.isStored) await store();
+  if (!held.isStored) await store();
+  // A tab that has slept must not wipe a later code that another tab has stored.
+  else if (hasLapsed) await read().catch(store);
 }
 
 /** Tends the codes now, when one lapses, and whenever the time may have jumped. Gives a function that stops it. */
@@ -87,7 +93,12 @@ export function watchCodes() {
     tendCodes();
     wait();
   }
-  const stops = [heldCodes.subscribe(wait), onForeground(tend), clockOffset.subscribe(tend)];
+  const stops = [
+    heldCodes.subscribe(wait),
+    onForeground(tend),
+    clockOffset.subscribe(tend),
+    onOtherTab(NAME, () => read().catch(() => {})),
+  ];
   tend();
   return () => {
     stops.forEach((stop) => stop());
