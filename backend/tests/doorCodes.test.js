@@ -55,6 +55,18 @@ test('a changed code reaches the resident through Home alone, and the next resid
   assert.equal(await noticesTo(resident, 'codeChanged'), 1);
 });
 
+test('new dates and a new room are mailed, without a code', async () => {
+  const { resident, company } = await server.addCrew();
+  const other = await server.addRoom({ company, doorCode: '700700' });
+
+  await staff.patch(`/stays/${resident.stayId}`, { end: day(5) });
+  await staff.post(`/stays/${resident.stayId}/move`, { roomId: other.id, date: day(0) });
+
+  for (const subject of [/New dates/, /You move to room/]) {
+    assert.doesNotMatch((await mailbox.take(resident.email, subject)).text, /482916|700700/);
+  }
+});
+
 test('only staff change a code, and not to nothing', async () => {
   const { resident, contact, room } = await server.addCrew();
   const put = (who, doorCode) => who.send('PUT', `/rooms/${room.id}/door-code`, { doorCode });
