@@ -4,11 +4,11 @@ import { DAY } from '@tenant-housing/common/rules/dates';
 import { addHousedCrew, addHouseRules, FACTS } from '../backend/tests/support/home.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
-import { assertNothingClips, doubleTextSize } from './support/clipping.js';
+import { assertNothingClips, brokenWords, doubleTextSize, shortenedTexts } from './support/clipping.js';
 import { choosePhotos } from './support/device.js';
 import { button, shown } from './support/finding.js';
 import { DUTY_PHONE, revealCode } from './support/home.js';
-import { assertAccessible } from './support/looking.js';
+import { assertAccessible, settled } from './support/looking.js';
 
 const app = await startApp({ at: '2027-05-03T10:00:00Z', environment: { DUTY_PHONE } });
 const { staff, day } = app;
@@ -178,6 +178,7 @@ for (const [index, [locale, texts]] of Object.entries(DAYS_LEFT).entries()) {
   test(`Home counts days in ${locale}, and fits 320 px in ${colorScheme}, at 200% text too`, async (t) => {
     const { resident, room } = await addHousedCrew(app);
     await addHouseRules(app, room);
+    await staff.patch(`/properties/${room.propertyId}`, { city: 'Frederikshavn' });
     const page = await open(t, resident, '/home', {
       locale,
       colorScheme,
@@ -196,5 +197,19 @@ for (const [index, [locale, texts]] of Object.entries(DAYS_LEFT).entries()) {
       .first()
       .waitFor();
     await assertNothingClips(page);
+    assert.deepEqual(await brokenWords(page), []);
+
+    await staff.patch(`/stays/${resident.stayId}`, { end: day(-2) });
+    await page.getByRole('main').getByRole('img').first().waitFor({ state: 'detached' });
+    assert.deepEqual(await shortenedTexts(page), [], 'an ended stay gives its whole date');
   });
 }
+
+test('the arrival card splits no word at 320 px and 200% text', async (t) => {
+  const { resident } = await app.addCrew({ start: day(3) });
+  const page = await open(t, resident, '/home', { locale: 'pl-PL', viewport: { width: 320, height: 640 } });
+  await doubleTextSize(page);
+  await shown(page, 'za 3 dni').waitFor();
+  await settled(page);
+  assert.deepEqual(await brokenWords(page), []);
+});

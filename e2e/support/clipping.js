@@ -59,6 +59,15 @@ export const brokenWords = (page) =>
     return broken;
   });
 
+/** The texts that end in an ellipsis because they have more lines than they may show. */
+export const shortenedTexts = (page) =>
+  page.evaluate(() =>
+    [...document.querySelectorAll('[dir="auto"]')]
+      .filter((text) => getComputedStyle(text).webkitLineClamp !== 'none')
+      .filter((text) => text.scrollHeight > text.clientHeight + 2)
+      .map((text) => text.textContent),
+  );
+
 export async function assertNothingClips(page) {
   assert.deepEqual(await clippedTexts(page), []);
 }

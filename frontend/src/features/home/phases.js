@@ -50,6 +50,8 @@ const CARDS = {
     return {
       tone: 'amber',
       icon: 'undo',
+      // The title is the reviewer's note, which may be long.
+      titleLines: 3,
       detail: decidedBy(text, stay),
       photo: flaggedPhotoKey,
       step: inMoveOut(stay, label),

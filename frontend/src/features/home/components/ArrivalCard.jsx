@@ -4,8 +4,8 @@ import { Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-
 import { View } from '../../../platform/elements';
+import { useIsTextLarge } from '../../../styles/layout';
 import { FeatureCard } from './FeatureCard';
 
 function CalendarLeaf({ date }) {
@@ -28,6 +28,7 @@ function CalendarLeaf({ date }) {
 
 export function ArrivalCard({ stay }) {
   const { t, format } = useText();
+  const isTextLarge = useIsTextLarge();
   const count = daysBetween(stay.today, stay.start);
   return (
     <FeatureCard>
@@ -39,7 +40,7 @@ export function ArrivalCard({ stay }) {
           </Text>
           <Text variant="secondary">{format.period(stay.start, stay.end)}</Text>
         </Stack>
-        <CalendarLeaf date={stay.start} />
+        {!isTextLarge && <CalendarLeaf date={stay.start} />}
       </Row>
       <Banner
         tone="green"

@@ -63,13 +63,8 @@ export function DaysCard({ stay }) {
 
   return (
     <Card style={{ gap: 6, paddingTop: 4, paddingBottom: 12 }}>
-      <Row
-        wrap
-        justify="space-between"
-        gap={0}
-        style={{ minHeight: 44, columnGap: 12, alignContent: 'center' }}
-      >
-        <Text color="secondary">
+      <Row wrap justify="space-between" gap={0} style={{ columnGap: 12 }}>
+        <Text color="secondary" style={{ paddingVertical: 10 }}>
           {before}
           <Text variant="header">{bold}</Text>
           {after}

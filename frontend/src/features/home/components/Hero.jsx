@@ -6,7 +6,7 @@ import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext';
 import { StyleSheet, View } from '../../../platform/elements';
-import { useIsWide } from '../../../styles/layout';
+import { useIsTextLarge, useIsWide } from '../../../styles/layout';
 
 /** Dark behind the text, and clear over the house. */
 function Shade() {
@@ -31,15 +31,20 @@ export function Hero({ stay }) {
   const { t } = useText();
   // The photo's libraries load after the door code is drawn.
   const photoKey = useDeferredValue(stay.photoKey, null);
+  const isWide = useIsWide();
+  // On a phone, large text needs the picture's room too.
+  const hasPicture = !useIsTextLarge() || isWide;
   return (
-    <View style={[styles.hero, useIsWide() && styles.tall]}>
-      {Boolean(photoKey) && (
+    <View style={[styles.hero, isWide && styles.tall]}>
+      {hasPicture && Boolean(photoKey) && (
         <Photo photo={photoKey} size="full" style={styles.photo}>
           <Shade />
         </Photo>
       )}
-      {!stay.photoKey && <Icon name="home-city-outline" size={56} color="onBrand" style={styles.mark} />}
-      <View style={styles.texts}>
+      {hasPicture && !stay.photoKey && (
+        <Icon name="home-city-outline" size={56} color="onBrand" style={styles.mark} />
+      )}
+      <View style={[styles.texts, hasPicture && styles.besidePicture]}>
         <Text variant="title" color="onBrand" heading={2}>
           {t('home.room', { label: stay.roomLabel })}
         </Text>
@@ -72,5 +77,6 @@ const makeStyles = ({ colors, radius, dark }) => ({
     backgroundColor: colors.hero,
   },
   mark: { position: 'absolute', right: 20, opacity: 0.3 },
-  texts: { maxWidth: '60%', gap: 2, paddingVertical: 12, paddingLeft: 16 },
+  texts: { gap: 2, paddingVertical: 12, paddingHorizontal: 16 },
+  besidePicture: { maxWidth: '60%', paddingRight: 0 },
 });

@@ -13,7 +13,7 @@ export function PhaseCard({ stay }) {
   const navigation = useNavigation();
   const card = describePhase(text, stay);
   if (!card) return null;
-  const { tone, icon, label, title, detail, photo, step } = card;
+  const { tone, icon, label, title, titleLines, detail, photo, step } = card;
 
   return (
     <Card tone={tone} style={{ gap: 4 }}>
@@ -25,7 +25,7 @@ export function PhaseCard({ stay }) {
       </Row>
       <Row gap={12} align="flex-start" style={{ marginBottom: 8 }}>
         <Stack gap={4} grow>
-          <Text variant="header" numberOfLines={3}>
+          <Text variant="header" numberOfLines={titleLines}>
             {title}
           </Text>
           {Boolean(detail) && (
