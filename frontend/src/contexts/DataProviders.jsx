@@ -1,6 +1,6 @@
 import { IsRestoringProvider, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { updateProfile } from '../services/account';
+import { sweepOldPhotos, updateProfile } from '../services/account';
 import { isFirstScreenDrawn } from '../services/firstScreen';
 import { HomeUpkeep } from '../services/homeUpkeep';
 import { queryClient, refreshQueriesSoon } from '../services/queryClient';
@@ -19,6 +19,9 @@ function ServerLink() {
 
   useEffect(() => watchInstallation(), []);
   useEffect(() => (sessionId ? watchServer(sessionId) : undefined), [sessionId]);
+  useEffect(() => {
+    if (sessionId) sweepOldPhotos();
+  }, [sessionId]);
 
   // The server writes mail, documents and checklists in the reader's language.
   useEffect(() => {

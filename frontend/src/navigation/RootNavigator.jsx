@@ -5,6 +5,7 @@ import { useSession } from '../contexts/SessionContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { View } from '../platform/elements';
 import { Stack } from '../platform/navigators';
+import { isFirstScreenDrawn } from '../services/firstScreen';
 import { session } from '../services/session';
 import { useObservable } from '../utils/useObservable';
 import { Container } from './Container';
@@ -47,7 +48,8 @@ function Screens() {
   const [wasSignedIn, setWasSignedIn] = useState(false);
   if (status === 'signedIn' && !wasSignedIn) setWasSignedIn(true);
 
-  if (status === 'loading') return <Starting />;
+  // At the start, the splash screen or the page's own header stands in.
+  if (status === 'loading') return isFirstScreenDrawn.get() && <Starting />;
   if (status === 'signedOut') return <SignedOut keepsDestination={!wasSignedIn} />;
   return <RoleNavigator key={`${user.id} ${user.role}`} role={user.role} />;
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Badge } from '../components/Badge';
 import { Icon } from '../components/Icon';
@@ -60,6 +61,8 @@ function CentreButton({ action, onPress }) {
 export function TabBar({ tabs, action, state, navigation }) {
   const styles = useStyles(makeStyles);
   const insets = useSafeAreaInsets();
+  // The screen is drawn first, and its tabs a moment after it.
+  const isScreenDrawn = useDeferredValue(true, false);
   const slots = tabs.map((tab, index) => (
     <Tab
       key={tab.name}
@@ -76,9 +79,15 @@ export function TabBar({ tabs, action, state, navigation }) {
         { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      {slots.slice(0, 2)}
-      <CentreButton action={action} onPress={() => navigation.navigate(action.name)} />
-      {slots.slice(2)}
+      {isScreenDrawn ? (
+        <>
+          {slots.slice(0, 2)}
+          <CentreButton action={action} onPress={() => navigation.navigate(action.name)} />
+          {slots.slice(2)}
+        </>
+      ) : (
+        <View style={styles.slot} />
+      )}
     </View>
   );
 }

@@ -1,3 +1,6 @@
+/** Known before the first screen, which then need not be drawn twice. */
+export const startsConnected = navigator.onLine;
+
 export function onConnectivityHint(handler) {
   const report = () => handler(navigator.onLine);
   const events = ['online', 'offline'];

@@ -38,6 +38,9 @@ async function sweepPhotos(savedBefore) {
   await removeUnusedPhotos(localPhotosMentionedIn(owners), savedBefore);
 }
 
+/** With a day's grace, for a photo that another tab has only just taken. */
+export const sweepOldPhotos = () => sweepPhotos(Date.now() - DAY).catch(() => {});
+
 async function open(state) {
   if (!state.user) return session.set(state);
   session.set({ ...state, status: 'loading' });
@@ -71,10 +74,8 @@ export const restoreSession = () =>
       restoreServerClock(),
     ]);
     await open(stored);
-    // A day's grace, for a photo that another tab has only just taken.
-    if (stored.user) sweepPhotos(Date.now() - DAY).catch(() => {});
     // The app may have been killed halfway through a sign-out.
-    else await wipe();
+    if (!stored.user) await wipe();
   });
 
 export const requestCode = (email, language) =>
