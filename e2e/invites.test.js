@@ -141,12 +141,29 @@ test('a list’s dates are asked about, and its errors are fixed in place', asyn
   );
 });
 
+async function chooseList(page, name, buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await buttonWith(page, 'Choose a CSV or Excel file').click();
+  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer });
+}
+
+test('a newly chosen file never shows the rows of the one before', async () => {
+  const page = await app.open(app.staff, '/admin/import-rooms', { serviceWorkers: 'block' });
+  await chooseList(page, 'wrong.csv', Buffer.from('Property,City,Room,Door code\nOld Mill,Ribe,7,1234\n'));
+  await shown(page, 'Old Mill 7').waitFor();
+  await buttonWith(page, /^Remove/).click();
+
+  await page.route('**/room-imports/preview', () => {});
+  await chooseList(page, 'rooms.csv', sample('rooms.csv'));
+
+  await shown(page, 'rooms.csv').waitFor();
+  assert.equal(await shown(page, 'Old Mill 7').count(), 0);
+});
+
 test('staff import rooms from a file, and a code keeps its zero', async () => {
   const page = await app.open(app.staff, '/admin/import-rooms');
 
-  const chooser = page.waitForEvent('filechooser');
-  await buttonWith(page, 'Choose a CSV or Excel file').click();
-  await (await chooser).setFiles({ name: 'rooms.csv', mimeType: 'text/csv', buffer: sample('rooms.csv') });
+  await chooseList(page, 'rooms.csv', sample('rooms.csv'));
   await shown(page, 'Has moved in: the invite is held back').waitFor();
   await assertAccessible(page);
   await buttonWith(page, 'Import 4 rooms').click();
