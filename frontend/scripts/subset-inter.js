@@ -36,7 +36,7 @@ async function subsetInter(folder) {
     for (const [extension, targetFormat] of Object.entries(FORMATS)) {
       await write(`../assets/fonts/Inter-${weight}.${extension}`, RANGES, {
         targetFormat,
-        keepFeatures: ['kern', 'tnum'],
+        keepFeatures: ['kern', 'tnum', 'ss02'],
       });
     }
     if (PDF_WEIGHTS.includes(weight)) {

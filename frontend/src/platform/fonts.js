@@ -2,6 +2,9 @@ import { useFonts } from 'expo-font';
 
 export const fontFamily = (name) => name;
 
+/** Inter's second set of shapes, which tells I from l and O from 0. */
+export const DISTINCT_SHAPES = { fontVariant: ['stylistic-two'] };
+
 /** A phone does not redraw text when its font arrives, so the app waits for them. */
 export function useFontsReady() {
   const [loaded, error] = useFonts({

@@ -2,6 +2,8 @@ import { useEffect } from 'react';
 
 export const fontFamily = (name) => `${name}, system-ui, sans-serif`;
 
+export const DISTINCT_SHAPES = { fontFeatureSettings: '"ss02"' };
+
 function addFont(family, url, display = 'swap') {
   const font = new FontFace(family, `url("${url}")`, { display });
   document.fonts.add(font);

@@ -1,3 +1,5 @@
+import { DISTINCT_SHAPES } from '../../platform/fonts';
+
 export const MASK = '••••••';
 
 /** What a screen reader says for a secret: character by character, and only while it is shown. */
@@ -6,3 +8,6 @@ export function spoken(t, name, secret, isShown) {
   const words = { '#': t('home.code.hash'), '*': t('home.code.star'), ' ': t('home.code.space') };
   return `${name}: ${Array.from(secret, (character) => words[character] ?? character).join(', ')}`;
 }
+
+/** The style of a code's text. Among digits alone, a plain zero reads better. */
+export const letteringOf = (code) => /[a-z]/i.test(code) && DISTINCT_SHAPES;

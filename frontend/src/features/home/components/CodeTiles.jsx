@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { Text } from '../../../components/Text';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { Pressable, View } from '../../../platform/elements';
+import { letteringOf } from '../spelling';
 
 const MOST_IN_A_ROW = 6;
 const NARROW_BELOW = 360;
@@ -35,7 +36,12 @@ export function CodeTiles({ code, isShown, label, onPress }) {
               {character && !isShown && <View style={styles.dot} />}
               {character && isShown && (
                 // Already nearly three times the size of other text, and a tile has no room for more.
-                <Text variant={isNarrow ? 'display' : 'code'} allowFontScaling={false} selectable={false}>
+                <Text
+                  variant={isNarrow ? 'display' : 'code'}
+                  allowFontScaling={false}
+                  selectable={false}
+                  style={letteringOf(code)}
+                >
                   {character}
                 </Text>
               )}

@@ -10,10 +10,11 @@ import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
+import { View } from '../../../platform/elements';
 import { useCodes, useHome } from '../../../services/home';
 import { useIsOnline } from '../../../services/useConnection';
 
-import { MASK, spoken } from '../spelling';
+import { letteringOf, MASK, spoken } from '../spelling';
 import { useReveal } from '../useReveal';
 import { CodeTiles } from './CodeTiles';
 import { FeatureCard } from './FeatureCard';
@@ -44,7 +45,10 @@ function Codes({ stay, held: { doorCode, entranceCode, isStored } }) {
 
   return (
     <>
-      <CodeTiles code={doorCode} isShown={isShown} label={spellDoorCode(isShown)} onPress={toggleAloud} />
+      {/* A browser has no way to announce, but tells a screen reader when a status changes. */}
+      <View role="status">
+        <CodeTiles code={doorCode} isShown={isShown} label={spellDoorCode(isShown)} onPress={toggleAloud} />
+      </View>
       {Boolean(entranceCode) && (
         <Row
           wrap
@@ -54,7 +58,7 @@ function Codes({ stay, held: { doorCode, entranceCode, isStored } }) {
           justify="space-between"
         >
           <Text color="secondary">{t('home.code.entrance')}</Text>
-          <Text variant="title" style={{ letterSpacing: 2 }}>
+          <Text variant="title" style={[{ letterSpacing: 2 }, letteringOf(entranceCode)]}>
             {isShown ? entranceCode : MASK}
           </Text>
         </Row>

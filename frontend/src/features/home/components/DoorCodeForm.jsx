@@ -5,6 +5,7 @@ import { useChangeDoorCode } from '../../../services/access';
 import { useRecord } from '../../../services/admin';
 import { useForm } from '../../../services/useForm';
 import { CODE_INPUT } from '../codeInput';
+import { letteringOf } from '../spelling';
 
 /** Whoever changes a lock needs the code that opens it now. */
 function PresentCode({ roomId }) {
@@ -19,7 +20,7 @@ function PresentCode({ roomId }) {
           ? t('admin.room.changed', { time: format.dateAndTime(changedAt) })
           : t('admin.room.doorCode')}
       </Text>
-      <Text variant="title" selectable>
+      <Text variant="title" selectable style={letteringOf(doorCode)}>
         {doorCode}
       </Text>
     </Stack>

@@ -16,7 +16,7 @@ import { copyText } from '../../../platform/clipboard';
 import { View } from '../../../platform/elements';
 import { useCodes } from '../../../services/home';
 import { telephoneLink } from '../../../utils/telephoneLink';
-import { MASK, spoken } from '../spelling';
+import { letteringOf, MASK, spoken } from '../spelling';
 import { useReveal } from '../useReveal';
 
 function CopyButton({ label, text }) {
@@ -77,7 +77,7 @@ function Wifi({ name, password }) {
     >
       {Boolean(password) && (
         <View accessible role="img" aria-label={spoken(t, t('home.house.wifiPassword'), password, isShown)}>
-          <Text>{isShown ? password : MASK}</Text>
+          <Text style={letteringOf(password)}>{isShown ? password : MASK}</Text>
         </View>
       )}
     </ListRow>
