@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { Banner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { Row, Stack } from '../../../components/Layout';
@@ -67,9 +67,10 @@ function NoStay({ pending, navigation }) {
   );
 }
 
-function Dashboard({ query, navigation }) {
+// Memoised, since a request that begins or fails changes nothing here, and would hold up a tap on the code.
+const Dashboard = memo(function Dashboard({ data, dataUpdatedAt, navigation }) {
   const { t } = useText();
-  const { stays, leading, others, pending } = useHomeView(query);
+  const { stays, leading, others, pending } = useHomeView({ data, dataUpdatedAt });
   // The door code is drawn first, and the rest a moment after it.
   const isCodeDrawn = useDeferredValue(true, false);
   const isWide = useIsWide();
@@ -111,7 +112,7 @@ function Dashboard({ query, navigation }) {
     </>
   );
   return <Columns first={first} second={isCodeDrawn && second} />;
-}
+});
 
 export function HomeScreen({ navigation }) {
   const { t } = useText();
@@ -126,7 +127,7 @@ export function HomeScreen({ navigation }) {
       {/* Offline, the door card tells its own age. */}
       {hasContent(query) && isOnline && <StaleNotice query={query} />}
       {hasContent(query) ? (
-        <Dashboard query={query} navigation={navigation} />
+        <Dashboard data={query.data} dataUpdatedAt={query.dataUpdatedAt} navigation={navigation} />
       ) : (
         <>
           <QueryPlaceholder query={query} skeleton={<HomeSkeleton />} />
