@@ -63,19 +63,19 @@ test('a browser that is started again offline has the code and the way in, at th
   const profile = await mkdtemp(join(tmpdir(), 'profile-'));
   let browser;
   t.after(() => browser?.close().then(() => rm(profile, { recursive: true })));
-  async function start(device) {
+  async function start(address, device) {
     browser = await launchWithProfile(profile, { ...PHONE, locale: 'en-GB', ...device });
     const [page] = browser.pages();
-    await page.goto(app.url);
+    await page.goto(address);
     return page;
   }
-  const before = await start();
+  const before = await start(`${app.url}/app/home`);
   await signInOn(before, resident.email, await app.codeFor(resident.email));
   await installed(before);
   await button(before, 'The entrance').locator('img').waitFor();
   await browser.close();
 
-  const page = await start({ offline: true });
+  const page = await start(app.url, { offline: true });
 
   await revealCode(page);
   await button(page, 'I can’t get in').click();
@@ -197,9 +197,23 @@ test('a changed code arrives at once, says so, and is the one kept for offline a
   await app.staff.put(`/rooms/${room.id}/door-code`, { doorCode: '00A7#*19b' });
   await shown(page, 'Changed today').waitFor();
   await revealCode(cutOff, '00A7#*19b');
+  await eventually(async () => {
+    await cutOff.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    return shown(cutOff, 'Changed today').isVisible();
+  }, 'the other tab’s Home, on return to this one');
   await restartOffline(page);
 
   await revealCode(page, '00A7#*19b');
+});
+
+test('a code with letters tells I from l', async (t) => {
+  const { resident, room } = await addHousedCrew(app);
+  await app.staff.put(`/rooms/${room.id}/door-code`, { doorCode: 'Il' });
+  const page = await openHome(t, resident);
+  await revealCode(page, 'Il');
+
+  const widthOf = async (letter) => (await page.getByText(letter, { exact: true }).boundingBox()).width;
+  assert.ok((await widthOf('I')) > 1.25 * (await widthOf('l')), 'the capital has serifs');
 });
 
 test('an approval wipes the code as soon as the phone hears of it, on whichever screen', async (t) => {

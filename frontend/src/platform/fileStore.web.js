@@ -1,4 +1,5 @@
 import { createStore, del, get, set, values } from 'idb-keyval';
+import { askToKeepStorage } from './storage.web';
 
 export function createFileStore(folderName, { durable }) {
   const files = createStore(`tenant-housing-${folderName}`, 'files');
@@ -12,8 +13,7 @@ export function createFileStore(folderName, { durable }) {
     },
     async write(name, bytes) {
       await set(name, new File([bytes], `${name}.jpg`, { type: 'image/jpeg' }), files);
-      // Asks the browser not to evict this site's data when the disk runs low.
-      if (durable) navigator.storage.persist();
+      if (durable) askToKeepStorage();
     },
     read: async (name) => new Uint8Array(await (await get(name, files)).arrayBuffer()),
     formPart: async (name) => (await get(name, files)) ?? null,

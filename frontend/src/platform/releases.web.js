@@ -16,5 +16,7 @@ export function watchReleases(onReady) {
       .then((registration) => registration?.update())
       .catch(() => {});
   check();
+  // The bare address lies outside the worker's scope, and offline leads here only by a remembered redirect.
+  fetch('/', { redirect: 'manual' }).catch(() => {});
   return onForeground(check);
 }

@@ -17,3 +17,6 @@ export const storage = {
     if (keys.length) await AsyncStorage.multiRemove(keys);
   },
 };
+
+/** A phone keeps an app's data without being asked. */
+export function askToKeepStorage() {}

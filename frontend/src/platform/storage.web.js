@@ -17,3 +17,8 @@ export const storage = {
     }),
   removeAll: (prefix) => del(under(prefix), values),
 };
+
+/** A browser otherwise evicts a site's data when the disk runs low. */
+export function askToKeepStorage() {
+  navigator.storage.persist();
+}

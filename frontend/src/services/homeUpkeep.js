@@ -1,10 +1,13 @@
 // Keeps a resident's codes right whichever screen is open, and while none is.
 import { useEffect } from 'react';
 import { defineBackgroundWork } from '../platform/backgroundWork';
+import { onForeground } from '../platform/foreground';
+import { askToKeepStorage } from '../platform/storage';
 import { restoreSession } from './account';
 import { tendCodes, watchCodes } from './doorCodes';
 import { homeQuery, useHome } from './home';
 import { queryClient } from './queryClient';
+import { restoreIfNewer } from './queryStorage';
 import { session } from './session';
 import { useIsOnline } from './useConnection';
 import { useToday } from './useToday';
@@ -34,6 +37,9 @@ export function HomeUpkeep() {
   const needsNewDay = isOfEarlierDay(data);
 
   useEffect(() => watchCodes(), []);
+  // At the door, offline, the tab that is opened may have slept through an extension.
+  useEffect(() => onForeground(() => restoreIfNewer(homeQuery()).catch(() => {})), []);
+  useEffect(() => askToKeepStorage(), []);
   useEffect(() => backgroundFetch.schedule(), []);
   useEffect(() => {
     if (needsNewDay) refetch({ cancelRefetch: false });

@@ -1,4 +1,5 @@
 // Keeps each query's last data on the device, within a budget that leaves room for the outbox.
+import { hashKey } from '@tanstack/react-query';
 import { MINUTE } from '@tenant-housing/common/rules/dates';
 import { isRefusal } from '../utils/AppError';
 import { toJsonWithoutSecrets } from '../utils/withoutSecrets';
@@ -51,14 +52,22 @@ queryClient.getQueryCache().subscribe(({ query, action }) => {
   if (action?.type === 'error' && isRefusal(action.error)) forget(query.queryHash).catch(() => {});
 });
 
+function restore({ hash, updatedAt, json }) {
+  const { queryKey, data } = JSON.parse(json);
+  saved.set(hash, { size: json.length, data, updatedAt });
+  queryClient.setQueryData(queryKey, data, { updatedAt });
+}
+
 export async function restoreQueries() {
   const records = await privateStorage.values(PREFIX);
-  for (const { hash, updatedAt, json } of records.sort((one, other) => one.updatedAt - other.updatedAt)) {
-    const { queryKey, data } = JSON.parse(json);
-    saved.set(hash, { size: json.length, data, updatedAt });
-    queryClient.setQueryData(queryKey, data, { updatedAt });
-  }
+  records.sort((one, other) => one.updatedAt - other.updatedAt).forEach(restore);
   await queryClient.invalidateQueries({ refetchType: 'none' });
+}
+
+/** Takes up a later reply that another tab has stored. */
+export async function restoreIfNewer({ queryKey }) {
+  const record = await privateStorage.get(PREFIX + hashKey(queryKey));
+  if (record?.updatedAt > queryClient.getQueryState(queryKey)?.dataUpdatedAt) restore(record);
 }
 
 onSessionEnd(() => saved.clear());
