@@ -17,7 +17,9 @@ import {
 import { LanguageField } from '../../../components/forms/LanguageField';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
+import { isUnsent } from '../../../outbox/order';
 import { signOut } from '../../../services/account';
+import { outboxEntries } from '../../../services/outbox';
 import { useUnsent } from '../../../services/useOutbox';
 import { telephoneLink } from '../../../utils/telephoneLink';
 import { STATE_LOOKS, summarise } from '../../outbox';
@@ -43,15 +45,30 @@ function Profile({ user }) {
   );
 }
 
+function OutboxRow({ onPress }) {
+  const { t } = useText();
+  const { state, count } = summarise(useUnsent());
+  return (
+    <ListRow
+      icon="tray-arrow-up"
+      tone={count > 0 ? STATE_LOOKS[state].tone : 'green'}
+      title={t('outbox.title')}
+      subtitle={count > 0 ? t(`outbox.summary.${state}`, { count }) : t('outbox.emptyTitle')}
+      onPress={onPress}
+    />
+  );
+}
+
 export function SettingsScreen({ navigation }) {
   const { t } = useText();
   const { user, settings } = useSession();
   const confirm = useConfirm();
-  const unsent = useUnsent();
-  const { state, count } = summarise(unsent);
 
   async function leave() {
-    const notes = [t('settings.signOutMessage'), count > 0 && t('settings.signOutKeeps')];
+    const notes = [
+      t('settings.signOutMessage'),
+      outboxEntries.get().some(isUnsent) && t('settings.signOutKeeps'),
+    ];
     const isSure = await confirm({
       title: t('settings.signOutTitle'),
       message: notes.filter(Boolean).join(' '),
@@ -64,13 +81,7 @@ export function SettingsScreen({ navigation }) {
     <Screen title={t('settings.title')}>
       <Profile user={user} />
       <ListCard>
-        <ListRow
-          icon="tray-arrow-up"
-          tone={count > 0 ? STATE_LOOKS[state].tone : 'green'}
-          title={t('outbox.title')}
-          subtitle={count > 0 ? t(`outbox.summary.${state}`, { count }) : t('outbox.emptyTitle')}
-          onPress={() => navigation.navigate('Outbox')}
-        />
+        <OutboxRow onPress={() => navigation.navigate('Outbox')} />
         {Boolean(settings.dutyPhone) && (
           <ListRow
             icon="phone-outline"
