@@ -59,6 +59,8 @@ const browserOnly = [
 
 const writtenText = 'Texts belong in common/locales, in all six languages.';
 const textProps = '/^(title|subtitle|label|hint|message|placeholder|aria-label|accessibilityLabel)$/';
+const pageReads =
+  '/^(count|isVisible|isDisabled|inputValue|getAttribute|textContent|allTextContents|title)$/';
 
 export default defineConfig([
   globalIgnores([
@@ -83,6 +85,18 @@ export default defineConfig([
   },
   { ignores: ['frontend/**', 'common/**'], languageOptions: { globals: globals.node } },
   { files: ['e2e/**', 'bench/**', 'scripts/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['e2e/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `CallExpression[callee.object.name='assert'] CallExpression[callee.property.name=${pageReads}]`,
+          message: 'A page draws a moment after it acts. Wait for the value with `becomes`.',
+        },
+      ],
+    },
+  },
   { files: ['common/**'], rules: hermesRules },
   {
     files: ['frontend/**/*.{js,jsx}'],

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { becomes } from '../backend/tests/support/waiting.js';
 import { signInOn, startApp } from './support/app.js';
 import { button, shown } from './support/finding.js';
 import { revealCode } from './support/home.js';
@@ -43,7 +44,7 @@ test('staff export a person, and can erase them only once their stay is closed',
   assert.equal((await download).suggestedFilename(), 'Jan Lis.zip');
 
   await shown(page, /This person has an open stay/).waitFor();
-  assert.equal(await button(page, /Erase for good/).count(), 0);
+  await becomes(() => button(page, /Erase for good/).count(), 0);
   await app.staff.post(`/stays/${resident.stayId}/close`, { reason: 'Left' });
   await confirmed(page, 'Erase for good');
   await shown(page, 'This person has been erased.').waitFor();

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
+import { becomes } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
 import { button } from './support/finding.js';
@@ -12,7 +13,7 @@ const { staff } = app;
 after(app.stop);
 
 const RULES = { title: 'House rules', language: 'en', bodyMarkdown: 'Quiet after **22:00**.\n\n'.repeat(40) };
-const shown = (page, text) =>
+const sees = (page, text) =>
   page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();
 
 test('acceptance check 3: a document signed with a finger shows as signed, for the right version', async () => {
@@ -24,7 +25,7 @@ test('acceptance check 3: a document signed with a finger shows as signed, for t
 
   await drawSignature(page, 5);
   await button(page, 'Sign').click();
-  await shown(page, 'Write your whole signature in the box.');
+  await sees(page, 'Write your whole signature in the box.');
   await button(page, 'Clear').click();
   await assertAccessible(page);
 
@@ -34,7 +35,7 @@ test('acceptance check 3: a document signed with a finger shows as signed, for t
   assert.deepEqual(await pad.boundingBox(), place, 'the page scrolled under the finger');
   await button(page, 'Sign').click();
   await button(page, 'Download signed copy').waitFor();
-  assert.equal(await pad.count(), 0);
+  await becomes(() => pad.count(), 0);
   await button(page, 'Back').click();
   await button(page, /House rules.*Signed/).waitFor();
 
@@ -67,11 +68,11 @@ test('staff publish a text whose HTML and pictures stay harmless, and it is read
   await button(phone, /^Contract/).waitFor();
   await phone.context().setOffline(true);
   await button(phone, /^Contract/).click();
-  await shown(phone, '<script>throw 1</script>');
-  assert.deepEqual(await phone.getByRole('link').allTextContents(), ['Plan']);
+  await sees(phone, '<script>throw 1</script>');
+  await becomes(() => phone.getByRole('link').allTextContents(), ['Plan']);
   await drawSignature(phone);
   await button(phone, 'Sign').click();
-  await shown(phone, 'Waiting to send');
+  await sees(phone, 'Waiting to send');
   await phone.context().setOffline(false);
 
   await button(desk, 'Signed 1').click();

@@ -122,17 +122,20 @@ test('a network that never answers holds nothing up', async (t) => {
 
 test('the code masks again after 30 seconds, on leaving the screen and in the background', async (t) => {
   const page = await openHome(t, (await addHousedCrew(app)).resident);
-  await page.clock.install();
+  await masked(page);
+  // With the clock stopped, no amount of waiting masks the code.
+  await page.clock.pauseAt(Date.now() + MINUTE);
 
   await revealCode(page);
-  await page.clock.fastForward(30_000);
-  assert.equal(await button(page, 'Hide').count(), 0);
+  await page.clock.fastForward(29_000);
+  await button(page, 'Hide').click({ trial: true });
+  await page.clock.fastForward(1000);
+  await masked(page);
 
   await revealCode(page);
   await button(page, 'I can’t get in').click();
   await button(page, 'Back').click();
-  await button(page, 'I can’t get in').waitFor();
-  assert.equal(await button(page, 'Hide').count(), 0);
+  await masked(page);
 
   await revealCode(page);
   await page.evaluate(() => {

@@ -7,7 +7,7 @@ import { brokenWords, clippedTexts, doubleTextSize } from './support/clipping.js
 import { startDemo } from './support/demo.js';
 import { buttonOf, dialogsOf, focusFaults, whileOpen } from './support/dialogs.js';
 import { button } from './support/finding.js';
-import { smallTargets, violations } from './support/looking.js';
+import { lasting, smallTargets, violations } from './support/looking.js';
 import { motion, watchForMotion } from './support/motion.js';
 import { everyScreen, goTo } from './support/screens.js';
 
@@ -33,7 +33,7 @@ async function violationsWhenTurned(page) {
     const main = document.querySelector('[role="main"]');
     return [main, main.parentElement].map(ground).includes(ground(document.body));
   });
-  return violations(page, ['color-contrast', 'link-in-text-block']);
+  return lasting(() => violations(page, ['color-contrast', 'link-in-text-block']));
 }
 
 const missingTexts = async (page) => (await page.content()).match(/\[missing [^\]]*\]|%\{\w+\}/g) ?? [];
@@ -47,13 +47,15 @@ const failures = (page) =>
     .allTextContents();
 
 const FITTING = [clippedTexts, brokenWords];
-const IN_ONE_SCHEME = [violations, smallTargets, missingTexts, motion, ...FITTING];
+const OF_LAYOUT = [violations, smallTargets, ...FITTING];
+const IN_ONE_SCHEME = [...OF_LAYOUT, missingTexts, motion];
 const IN_BOTH_SCHEMES = [...IN_ONE_SCHEME, violationsWhenTurned];
 
 async function faultsOf(page, place, checks) {
   const faults = [];
   for (const check of checks) {
-    faults.push(...(await check(page)).map((fault) => `${place}, ${check.name}: ${fault}`));
+    const found = await (OF_LAYOUT.includes(check) ? lasting(check, page) : check(page));
+    faults.push(...found.map((fault) => `${place}, ${check.name}: ${fault}`));
   }
   return faults;
 }

@@ -4,6 +4,7 @@ import { addDays, dateIn } from '@tenant-housing/common/rules/dates';
 import { runCommand, startProcess } from '../backend/tests/support/command.js';
 import { emptyInstallation } from '../backend/tests/support/database.js';
 import { startMailbox } from '../backend/tests/support/mailbox.js';
+import { becomes } from '../backend/tests/support/waiting.js';
 import { signInOn, startBrowser } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
 import { button, shown } from './support/finding.js';
@@ -42,7 +43,7 @@ test('from an empty database to a resident’s door code, with real mail', async
   async function acceptInvite(email, device) {
     const [, path] = (await mailbox.take(email, /\/app\/sign-in/)).text.match(/\/app(\/sign-in\S+)/);
     const page = await browser.visit(path, device);
-    assert.equal(await field(page, 'E-mail').inputValue(), email);
+    await becomes(() => field(page, 'E-mail').inputValue(), email);
     await field(page, 'E-mail').press('Enter');
     const [code] = (await mailbox.take(email, /code is \d{6}/)).text.match(/\d{6}/);
     await page.locator('input[autocomplete="one-time-code"]').fill(code);

@@ -2,13 +2,14 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { DAY } from '@tenant-housing/common/rules/dates';
 import { addHousedCrew, addHouseRules, FACTS } from '../backend/tests/support/home.js';
+import { becomes } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
-import { assertNothingClips, brokenWords, doubleTextSize, shortenedTexts } from './support/clipping.js';
+import { brokenWords, clippedTexts, doubleTextSize, shortenedTexts } from './support/clipping.js';
 import { choosePhotos } from './support/device.js';
 import { button, shown } from './support/finding.js';
 import { DUTY_PHONE, revealCode } from './support/home.js';
-import { assertAccessible, settled } from './support/looking.js';
+import { assertAccessible, assertNone, settled } from './support/looking.js';
 
 const app = await startApp({ at: '2027-05-03T10:00:00Z', environment: { DUTY_PHONE } });
 const { staff, day } = app;
@@ -26,10 +27,11 @@ test('acceptance check 2: the door code reveals on tap, 10 days are shown and un
   const page = await open(t, resident, '/home');
 
   await page.getByRole('img', { name: 'Door code, hidden' }).waitFor();
-  assert.doesNotMatch(await page.getByRole('main').textContent(), /482916/);
+  const digits = page.getByRole('main').filter({ hasText: '482916' });
+  await digits.waitFor({ state: 'detached' });
   await revealCode(page);
 
-  assert.match(await page.getByRole('main').textContent(), /482916/);
+  await digits.waitFor();
   await shown(page, '10 days left').waitFor();
   await page.getByRole('button', { name: /Sign: House rules/ }).waitFor();
   await assertAccessible(page);
@@ -56,14 +58,14 @@ test('each state of a stay has its card and its next step', async (t) => {
   await sees('in 6 days', 'Call', { code: false });
   await shown(page, FACTS.wayIn).waitFor();
   await button(page, 'Copy the address').click();
-  assert.equal(await clipboard(), FACTS.address);
+  await becomes(clipboard, FACTS.address);
 
   await daysLater(6);
   await sees('First day', 'Check the room', { code: true });
   const { y } = await shown(page, FACTS.address).boundingBox();
   assert.ok(y < page.viewportSize().height - 120, 'the address needs no scrolling on the day of travel');
   await button(page, 'Copy the Wi-Fi password').click();
-  assert.equal(await clipboard(), FACTS.wifiPassword);
+  await becomes(clipboard, FACTS.wifiPassword);
   await daysLater(5);
   await sees('15 days left', 'Ask to extend', { code: true });
   await daysLater(8);
@@ -97,7 +99,7 @@ test('during a room change each room has its own code', async (t) => {
   await shown(page, 'You have more than one room today').waitFor();
   await revealCode(page, '0071*');
   await revealCode(page, '482916');
-  assert.equal(await button(page, 'Ask to extend').count(), 1);
+  await becomes(() => button(page, 'Ask to extend').count(), 1);
 });
 
 test('an urgent request says that it has not gone while offline, and arrives once', async (t) => {
@@ -138,7 +140,7 @@ test('a resident asks to extend, and sees the company decline and then accept', 
 
   await ask();
   await shown(office, new RegExp(`The room is booked .*${next.name}`)).waitFor();
-  assert.ok(await button(office, 'Accept').isDisabled());
+  await becomes(() => button(office, 'Accept').isDisabled(), true);
   await button(office, 'Decline').click();
   await shown(page, 'was declined').waitFor();
   await contact.post(`/stays/${next.stayId}/cancel`);
@@ -189,19 +191,19 @@ for (const [index, [locale, texts]] of Object.entries(DAYS_LEFT).entries()) {
       await page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();
     }
     await assertAccessible(page);
-    await assertNothingClips(page);
+    await assertNone(clippedTexts, page);
     await doubleTextSize(page);
     await page
       .getByText(Object.values(texts).at(-1), { exact: true })
       .filter({ visible: true })
       .first()
       .waitFor();
-    await assertNothingClips(page);
-    assert.deepEqual(await brokenWords(page), []);
+    await assertNone(clippedTexts, page);
+    await assertNone(brokenWords, page);
 
     await staff.patch(`/stays/${resident.stayId}`, { end: day(-2) });
     await page.getByRole('main').getByRole('img').first().waitFor({ state: 'detached' });
-    assert.deepEqual(await shortenedTexts(page), [], 'an ended stay gives its whole date');
+    await assertNone(shortenedTexts, page);
   });
 }
 
@@ -211,5 +213,5 @@ test('the arrival card splits no word at 320 px and 200% text', async (t) => {
   await doubleTextSize(page);
   await shown(page, 'za 3 dni').waitFor();
   await settled(page);
-  assert.deepEqual(await brokenWords(page), []);
+  await assertNone(brokenWords, page);
 });

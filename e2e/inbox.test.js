@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { addLeavingCrew } from '../backend/tests/support/moveOuts.js';
-import { eventually } from '../backend/tests/support/waiting.js';
+import { becomes, eventually } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
 import { choosePhotos, storedOnDevice } from './support/device.js';
 import { buttonWith, shown } from './support/finding.js';
 import { focused } from './support/keyboard.js';
-import { assertAccessible, rowsOutOfOrder } from './support/looking.js';
+import { assertAccessible, assertNone, rowsOutOfOrder } from './support/looking.js';
 
 const app = await startApp();
 after(app.stop);
@@ -110,7 +110,7 @@ test('a resident, two contacts and staff work together, and another company sees
   await henrik.getByRole('textbox').fill('Oven not cleaned');
   await eventually(async () => (await storedOnDevice(henrik)).includes('Oven not cleaned'));
   await henrik.reload();
-  assert.equal(await henrik.getByRole('textbox').inputValue(), 'Oven not cleaned');
+  await becomes(() => henrik.getByRole('textbox').inputValue(), 'Oven not cleaned');
 
   // Henrik's decision is on its way when Mette's lands.
   const returning = new Promise((resolve) => henrik.route('**/move-out/return', resolve));
@@ -166,7 +166,7 @@ test('news waits while the list is scrolled, and arrow keys and decisions lead t
   await buttonWith(page, /Request to extend · Ewa Nowak/).click();
   await buttonWith(page, /^Accept/).click();
   await heading(page, 'Request to extend · Luca Bianchi').waitFor();
-  assert.deepEqual(await rowsOutOfOrder(buttonWith(page, /^Job \d+/)), []);
+  await assertNone(rowsOutOfOrder, buttonWith(page, /^Job \d+/));
 });
 
 test('Tab follows a long list in the order of the screen, also from a row that has scrolled away', async (t) => {
@@ -182,11 +182,11 @@ test('Tab follows a long list in the order of the screen, also from a row that h
     await page.mouse.wheel(0, 700);
     return buttonWith(page, /^Job 10/).isVisible();
   });
-  assert.deepEqual(await rowsOutOfOrder(rows), []);
-  assert.ok((await rows.count()) < 25);
+  await assertNone(rowsOutOfOrder, rows);
+  await eventually(async () => (await rows.count()) < 25);
 
   for (let number = 69; number > 40; number--) {
-    assert.equal(await focusedJob(), String(number));
+    await becomes(focusedJob, String(number));
     await page.keyboard.press('Tab');
   }
 });
@@ -199,7 +199,7 @@ test('filters live in the address, the export follows them, and a reconnect catc
   await page.getByRole('searchbox').fill('lukasz');
   await page.waitForURL(/type=defect.*q=lukasz|q=lukasz.*type=defect/);
   await buttonWith(page, /No hot water/).waitFor();
-  assert.equal(await buttonWith(page, /Loose shelf/).count(), 0);
+  await becomes(() => buttonWith(page, /Loose shelf/).count(), 0);
   await assertAccessible(page);
 
   await buttonWith(page, 'More actions').click();

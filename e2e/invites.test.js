@@ -157,6 +157,7 @@ test('a newly chosen file never shows the rows of the one before', async () => {
   await chooseList(page, 'rooms.csv', sample('rooms.csv'));
 
   await shown(page, 'rooms.csv').waitFor();
+  // eslint-disable-next-line no-restricted-syntax -- Even for a moment would be wrong.
   assert.equal(await shown(page, 'Old Mill 7').count(), 0);
 });
 

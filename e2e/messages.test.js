@@ -1,5 +1,5 @@
-import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { becomes } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
 import { choosePhotos } from './support/device.js';
@@ -22,7 +22,7 @@ test('staff write first, and the resident’s answer waits offline with its phot
   await field(desk).fill('Hello');
   await field(desk).press('Shift+Enter');
   await field(desk).pressSequentially('Yours?');
-  assert.equal(await field(desk).inputValue(), 'Hello\nYours?');
+  await becomes(() => field(desk).inputValue(), 'Hello\nYours?');
   await field(desk).press('Enter');
   await ticks(desk, 'Sent').waitFor();
   await phone.getByRole('button', { name: 'Messages: 1 waiting' }).click();
@@ -41,7 +41,7 @@ test('staff write first, and the resident’s answer waits offline with its phot
   await desk.getByRole('button', { name: /Yes, here is the receipt.*Unread/ }).click();
   await desk.getByRole('button', { name: 'Open photo' }).waitFor();
   await ticks(phone, 'Read').waitFor();
-  assert.equal(await phone.getByText('Yes, here is the receipt').count(), 1);
+  await becomes(() => phone.getByText('Yes, here is the receipt').count(), 1);
   await assertAccessible(phone);
   await assertAccessible(desk);
 });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
 import { addLeavingCrew } from '../backend/tests/support/moveOuts.js';
-import { eventually } from '../backend/tests/support/waiting.js';
+import { becomes, eventually } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
 import { choosePhotos, installed, storedOnDevice } from './support/device.js';
@@ -68,7 +68,7 @@ test('acceptance check 8: approving a resubmitted move-out closes the stay and h
   await approveOn(review);
 
   await phone.getByRole('img', { name: /^Door code/ }).waitFor({ state: 'detached' });
-  assert.equal(await button(phone, 'Tap to reveal').count(), 0);
+  await becomes(() => button(phone, 'Tap to reveal').count(), 0);
   const [stay] = (await resident.get('/home')).stays;
   assert.deepEqual([stay.status, stay.doorCode], ['closed', null]);
 });
@@ -88,7 +88,7 @@ test('a half-written note and its flags outlast a reload and a lost connection, 
   await page.context().setOffline(true);
   await button(page, 'Return with 1 flag').click();
   await shown(page, 'This needs a connection').waitFor();
-  assert.equal(await page.getByLabel('Return note').inputValue(), 'The oven needs');
+  await becomes(() => page.getByLabel('Return note').inputValue(), 'The oven needs');
 
   await colleague.post(`${path}/approve`, { round: 1 });
   await page.context().setOffline(false);
@@ -202,7 +202,7 @@ test('a move-in note stands beside the reference for staff, who inspect and make
 
   const page = await app.open(app.staff, path, LAPTOP);
   await shown(page, '“Already scratched”').waitFor();
-  assert.equal(await button(page, 'Approve').count(), 0);
+  await becomes(() => button(page, 'Approve').count(), 0);
   await button(page, 'Create defect').click();
   await button(page.getByRole('dialog'), 'Create defect').click();
   await button(page, 'Open defect').waitFor();

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { becomes } from '../backend/tests/support/waiting.js';
 import { signInOn, startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
 import { button } from './support/finding.js';
@@ -22,7 +23,7 @@ test('a link opened while signed out survives a reload and the sign-in, and has 
 
   await signInOn(page, email, await app.codeFor(email));
   await heading(page, 'Outbox').waitFor();
-  assert.equal(await page.title(), 'Outbox · Tenant Housing');
+  await becomes(() => page.title(), 'Outbox · Tenant Housing');
 
   await page.reload();
   await button(page, 'Back').click();
@@ -31,8 +32,8 @@ test('a link opened while signed out survives a reload and the sign-in, and has 
 
 test('an unknown address opens the first tab', async () => {
   const page = await app.open(await app.addResident(), '/no/such/screen');
-  assert.equal(await tabs(page).getByRole('button').first().getAttribute('aria-current'), 'page');
-  assert.doesNotMatch(page.url(), /such/);
+  await becomes(() => tabs(page).getByRole('button').first().getAttribute('aria-current'), 'page');
+  await page.waitForURL((url) => !url.pathname.includes('such'));
 });
 
 test("the sidebar stays beside an opened screen, the browser's Back and Forward work, and the focus follows", async () => {
@@ -61,7 +62,7 @@ test('on a laptop staff reach the portfolio from the sidebar, and come back to i
     .first()
     .click();
   await page.waitForURL(/rooms/);
-  assert.equal(await button(tabs(page), 'Portfolio').getAttribute('aria-current'), 'page');
+  await becomes(() => button(tabs(page), 'Portfolio').getAttribute('aria-current'), 'page');
 
   await button(tabs(page), 'Portfolio').click();
   await heading(page, 'Portfolio').waitFor();

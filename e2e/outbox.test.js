@@ -3,7 +3,7 @@ import { after, before, test } from 'node:test';
 import sharp from 'sharp';
 import { transact } from '../backend/src/database/write.js';
 import { picture } from '../backend/tests/support/pictures.js';
-import { eventually } from '../backend/tests/support/waiting.js';
+import { becomes, eventually } from '../backend/tests/support/waiting.js';
 import { signInOn, startApp } from './support/app.js';
 import { choosePhotos, installed, setDiskFull, storedOnDevice } from './support/device.js';
 import { button, shown } from './support/finding.js';
@@ -58,7 +58,7 @@ test('acceptance check 4: a defect with two photos waits offline, then arrives, 
 
   await button(page, /^Outbox: 1 waiting/).click();
   await page.getByRole('listitem').getByText('The tap drips').waitFor();
-  assert.equal(await page.getByRole('listitem').count(), 1);
+  await becomes(() => page.getByRole('listitem').count(), 1);
   await assertAccessible(page);
   assert.deepEqual(await defectsOf(resident), []);
 
@@ -110,7 +110,7 @@ test('a draft outlives a kill, and a full disk keeps the form open until there i
   await setDiskFull(page, true);
   await button(page, /^Send/).click();
   await shown(page, 'This device could not store it').waitFor();
-  assert.equal(await defectText(page).inputValue(), 'The window will not shut');
+  await becomes(() => defectText(page).inputValue(), 'The window will not shut');
 
   await setDiskFull(page, false);
   await page.context().setOffline(false);

@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { after, before, test } from 'node:test';
+import { becomes } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
 import { installed } from './support/device.js';
 import { buttonWith } from './support/finding.js';
 import { pressByKeyboard, tabTo } from './support/keyboard.js';
-import { assertAccessible, smallTargets } from './support/looking.js';
+import { assertAccessible, assertNone, smallTargets } from './support/looking.js';
 
 let app;
 before(async () => {
@@ -37,7 +38,7 @@ test('the vacant filter lives in the address, follows changes, and stays readabl
   await buttonWith(page, /Havnehuset.*2 of 3 occupied/).waitFor();
   await buttonWith(page, /^1 Vacant/i).click();
   await buttonWith(page, /^103/).waitFor();
-  assert.equal(await buttonWith(page, /^10[12]/).count(), 0);
+  await becomes(() => buttonWith(page, /^10[12]/).count(), 0);
   await assertAccessible(page);
 
   await buttonWith(page, /^103/).click();
@@ -80,8 +81,8 @@ test('by keyboard alone, a gap in the timeline starts an invite with its room an
   const page = await app.open(contact, '/portfolio', LAPTOP);
   await shown(page, 'Week 53').waitFor();
   await assertAccessible(page);
-  assert.equal(await buttonWith(page, /^One Night/).count(), 3);
-  assert.deepEqual(await smallTargets(page), []);
+  await becomes(() => buttonWith(page, /^One Night/).count(), 3);
+  await assertNone(smallTargets, page);
 
   await pressByKeyboard(buttonWith(page, /Havnehuset 101, 17 Jan – 24 Jan/));
   await tabTo(page.getByRole('textbox', { name: 'Name' }));
@@ -118,7 +119,7 @@ test('by keyboard alone, a resident moves to another room, and has both on the d
   await pressByKeyboard(buttonWith(page, /^Piotr Nowak/));
   await pressByKeyboard(buttonWith(page, 'Move to another room'));
   await pressByKeyboard(page.getByRole('radio', { name: 'Havnehuset 103' }), 'Space');
-  assert.equal(await page.getByRole('radio').count(), 1);
+  await becomes(() => page.getByRole('radio').count(), 1);
   await pressByKeyboard(buttonWith(page, /^Move$/));
 
   await buttonWith(page, /Before this stay.*Havnehuset 101/).waitFor();

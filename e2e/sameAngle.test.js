@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import sharp from 'sharp';
 import { addLeavingCrew } from '../backend/tests/support/moveOuts.js';
-import { eventually } from '../backend/tests/support/waiting.js';
+import { becomes, eventually } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
 import { choosePhotos } from './support/device.js';
@@ -39,7 +39,7 @@ test('the reference lies half transparent over the live view, and the shutter sa
   const video = fullScreen.locator('video');
   await button(fullScreen, 'Take photo').click({ trial: true });
   assert.equal(await reference.evaluate((view) => getComputedStyle(view).opacity), '0.5');
-  assert.deepEqual(await reference.boundingBox(), await video.boundingBox());
+  await becomes(() => reference.boundingBox(), await video.boundingBox());
   assert.equal(await video.evaluate((view) => getComputedStyle(view).transform), 'none');
   await assertAccessible(page);
 
@@ -54,7 +54,7 @@ test('the reference lies half transparent over the live view, and the shutter sa
   const { r, g, b } = (await photo.stats()).dominant;
   assert.equal((await photo.metadata()).width, 1600);
   assert.ok(g > 100 && r < 30 && b < 30, "The picture is the made-up camera's green, without the reference.");
-  assert.equal(await track.evaluate(({ readyState }) => readyState), 'ended');
+  await becomes(() => track.evaluate(({ readyState }) => readyState), 'ended');
 });
 
 test('without the camera, the library is on offer', async () => {
@@ -78,10 +78,10 @@ test('the comparison answers to mouse and keyboard', async () => {
   await eventually(async () => (await dividerOf(fullScreen)) < 30);
   await slider.press('End');
   await slider.press('ArrowLeft');
-  assert.equal(await dividerOf(fullScreen), 95);
+  await becomes(() => dividerOf(fullScreen), 95);
 
   await page.keyboard.press('+');
-  assert.equal(await zoomOf(fullScreen), 150);
+  await becomes(() => zoomOf(fullScreen), 150);
   // At this zoom the picture is barely wider than the screen, so it can barely move sideways.
   await button(fullScreen, 'Zoom in').focus();
   for (let presses = 0; presses < 5; presses++) await page.keyboard.press('ArrowLeft');
@@ -93,12 +93,13 @@ test('the comparison answers to mouse and keyboard', async () => {
   await sides.nth(1).waitFor();
   const [before] = await offsets();
   await page.keyboard.press('ArrowDown');
-  const [left, right] = await offsets();
-  assert.notEqual(left, before);
-  assert.equal(left, right);
+  await eventually(async () => {
+    const [left, right] = await offsets();
+    return left !== before && left === right;
+  });
 
   await page.keyboard.press('0');
-  assert.equal(await zoomOf(fullScreen), 100);
+  await becomes(() => zoomOf(fullScreen), 100);
   await button(fullScreen, 'Photo 2 of 2').click();
   await shown(fullScreen, 'Photo 2 of 2').waitFor();
   await page.keyboard.press('Escape');

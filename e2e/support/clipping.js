@@ -1,5 +1,3 @@
-import assert from 'node:assert/strict';
-
 /** Doubles the browser's font size setting, and reloads the page, which reads it as it starts. */
 export async function doubleTextSize(page) {
   const browser = await page.context().newCDPSession(page);
@@ -67,7 +65,3 @@ export const shortenedTexts = (page) =>
       .filter((text) => text.scrollHeight > text.clientHeight + 2)
       .map((text) => text.textContent),
   );
-
-export async function assertNothingClips(page) {
-  assert.deepEqual(await clippedTexts(page), []);
-}

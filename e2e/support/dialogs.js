@@ -1,5 +1,5 @@
 // The app's dialogs, sheets, menus and full-screen views, and how to get to each.
-import { settled } from './looking.js';
+import { idle, settled } from './looking.js';
 
 const MOST_STOPS = 12;
 
@@ -95,5 +95,6 @@ export async function whileOpen(opener, inspect) {
   const found = await inspect();
   await page.keyboard.press('Escape');
   await page.waitForFunction(hasFocus, element);
+  await idle(page);
   return found;
 }

@@ -1,13 +1,20 @@
 import assert from 'node:assert/strict';
 import axe from 'axe-core';
+import { readUntil } from '../../backend/tests/support/waiting.js';
 
+// Shorter than a toast stays, so that a fault in one still counts.
+const TIME_TO_LAY_OUT = 2000;
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const CONTROLS =
   'a, button, input, select, textarea, [role="button"], [role="checkbox"], [role="link"], [role="radio"], [role="switch"], [role="tab"]';
 
-/** Waits until nothing on the screen is loading, and its fonts and pictures are drawn. */
-export const settled = (page) =>
-  page.waitForFunction(
+/** React attaches listeners, and draws a screen's lower part, a moment after the rest shows. */
+export const idle = (page) =>
+  page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout: 1000 })));
+
+/** Waits until nothing on the screen is loading, its fonts and pictures are drawn, and the page is idle. */
+export async function settled(page) {
+  await page.waitForFunction(
     () =>
       document.fonts.status === 'loaded' &&
       ![...document.querySelectorAll('[aria-busy="true"]')].some((element) =>
@@ -15,6 +22,8 @@ export const settled = (page) =>
       ) &&
       [...document.images].every((image) => image.complete || image.loading === 'lazy'),
   );
+  await idle(page);
+}
 
 /** What axe holds against the screen, or against the dialog that covers it. `runOnly` names its tags or rules. */
 export async function violations(page, runOnly = WCAG_22_AA) {
@@ -48,8 +57,17 @@ export const rowsOutOfOrder = (rows) =>
     return all.filter((_, index) => tops[index] < tops[index - 1]).map((row) => row.textContent);
   });
 
+/** The faults that `check` still finds in `subject` once that has had time to measure and draw itself. */
+export const lasting = (check, subject) =>
+  readUntil(
+    () => check(subject),
+    (faults) => faults.length === 0,
+    TIME_TO_LAY_OUT,
+  );
+
+export const assertNone = async (check, subject) => assert.deepEqual(await lasting(check, subject), []);
+
 export async function assertAccessible(page) {
   await settled(page);
-  const found = await violations(page);
-  assert.deepEqual(found, [], `Not accessible at ${page.url()}:\n${found.join('\n')}`);
+  await assertNone(violations, page);
 }

@@ -1,7 +1,7 @@
 // Every screen of the app, with the demo's records to fill it.
 import assert from 'node:assert/strict';
 import { ROUTES } from '../../frontend/src/navigation/routes.js';
-import { settled } from './looking.js';
+import { idle, settled } from './looking.js';
 
 async function sampleParams(demo) {
   const [staff, contact, resident, leaving, newcomer, midway, arriving] = await Promise.all(
@@ -84,6 +84,9 @@ export async function everyScreen(demo) {
 
 /** Goes to `address` as the browser's own arrows do, which is far quicker than loading the app again. */
 export async function goTo(page, address) {
+  // An app that has only just drawn its first screen does not listen to the arrows yet.
+  await page.getByRole('main').waitFor();
+  await idle(page);
   await page.evaluate(async (path) => {
     history.replaceState(null, '', path);
     dispatchEvent(new PopStateEvent('popstate'));
@@ -91,6 +94,4 @@ export async function goTo(page, address) {
     for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
   }, `/app${address}`);
   await settled(page);
-  // Some screens draw their lower part a moment after the top.
-  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve())));
 }
