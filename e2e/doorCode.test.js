@@ -209,6 +209,35 @@ test('a changed code arrives at once, says so, and is the one kept for offline a
   await revealCode(page, '00A7#*19b');
 });
 
+test('a changed entrance code says so until midnight', async (t) => {
+  const { resident, room } = await addHousedCrew(app);
+  const page = await openHome(t, resident);
+  await page.clock.install();
+
+  await app.staff.patch(`/properties/${room.propertyId}/facts`, { entranceCode: '908' });
+  await shown(page, 'Changed today').waitFor();
+  await revealCode(page);
+  await page.getByRole('img', { name: 'Entrance code: 9, 0, 8' }).waitFor();
+
+  await restartOffline(page);
+  await shown(page, 'Changed today').waitFor();
+  await page.clock.fastForward(3 * HOUR);
+  await shown(page, 'Changed today').waitFor({ state: 'detached' });
+  await masked(page);
+});
+
+test('the browser is asked to keep the code, and a screen reader is told when it shows', async (t) => {
+  const page = await openHome(t, (await addHousedCrew(app)).resident);
+  await page.addInitScript(() => (navigator.storage.persist = async () => (window.wasAskedToKeep = true)));
+  await page.reload();
+  await page.waitForFunction(() => window.wasAskedToKeep);
+
+  const status = page.getByRole('status');
+  await status.getByRole('img', { name: 'Door code, hidden' }).waitFor();
+  await revealCode(page);
+  await status.getByRole('img', { name: 'Door code: 4, 8, 2, 9, 1, 6' }).waitFor();
+});
+
 test('a code with letters tells I from l', async (t) => {
   const { resident, room } = await addHousedCrew(app);
   await app.staff.put(`/rooms/${room.id}/door-code`, { doorCode: 'Il' });

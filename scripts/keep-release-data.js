@@ -24,6 +24,8 @@ const { resident, contact, room, items, path } = crew;
 const { roomId, stayId } = resident;
 
 await resident.get('/home');
+for (const entranceCode of ['7351#', '9087#'])
+  await staff.patch(`/properties/${room.propertyId}/facts`, { entranceCode });
 const rules = { propertyId: room.propertyId, title: 'Husorden', language: 'da', bodyMarkdown: '# Ro' };
 const signed = await staff.post('/documents', rules);
 const unsigned = await staff.post('/documents', { ...rules, title: 'Kontrakt' });

@@ -155,6 +155,23 @@ test('a new entrance code is announced without the code, and other facts only re
   assert.doesNotMatch((await mailbox.take(resident.email, /entrance code has changed/)).text, /9087#/);
 });
 
+test('Home dates an entrance code that replaced another, for those who may see it', async () => {
+  const { resident, room } = await server.addCrew();
+  const next = await server.addResident(room, { start: day(11), end: day(20) });
+  const save = (facts) => staff.patch(`/properties/${room.propertyId}/facts`, facts);
+  const changedAt = async (person) => (await person.get('/home')).stays[0].entranceCodeChangedAt;
+
+  await save({ entranceCode: '7351#' });
+  await save({ entranceCode: '7351#', address: FACTS.address });
+  assert.equal(await changedAt(resident), null);
+
+  const before = clock.now().toISOString();
+  await save({ entranceCode: '9087#' });
+  const at = await changedAt(resident);
+  assert.ok(at >= before && at <= clock.now().toISOString(), at);
+  assert.equal(await changedAt(next), null);
+});
+
 test('the house’s photos are seen before arrival and not by strangers, and survive a colleague’s save', async () => {
   const { resident, room } = await server.addCrew({ start: day(5) });
   const stranger = (await server.addCrew()).resident;

@@ -1,3 +1,4 @@
+import { entranceChange } from './entranceChange.js';
 import { firstRelease } from './firstRelease/index.js';
 import { listIndexes } from './listIndexes.js';
 import { roomCheck } from './roomCheck.js';
@@ -9,4 +10,5 @@ export const MIGRATIONS = {
   '002-room-check': roomCheck,
   '003-word-index': wordIndex,
   '004-list-indexes': listIndexes,
+  '005-entrance-change': entranceChange,
 };

@@ -25,6 +25,7 @@ const homeStay = stayReply.extend({
   doorCode: maybeText,
   doorCodeChangedAt: maybeText,
   doorCodeLapsesAt: maybeText,
+  entranceCodeChangedAt: maybeText,
   moveOut: moveOutSummaryReply.nullable(),
   extension: z.object({ id: text, status: text, requestedEnd: text, activityAt: text }).nullable(),
 });

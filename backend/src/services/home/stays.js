@@ -10,6 +10,7 @@ const NO_CODES = {
   doorCodeChangedAt: null,
   doorCodeLapsesAt: null,
   entranceCode: null,
+  entranceCodeChangedAt: null,
   wifiName: null,
   wifiPassword: null,
 };
@@ -38,7 +39,7 @@ export async function homeStays(call) {
     .leftJoin('companies', 'companies.id', 'stays.companyId')
     .select(['companies.name as companyName', 'doorCode', 'doorCodeChangedAt'])
     .select(['city', 'address', 'wayIn', 'wayInTranslations', 'photoKey', 'entrancePhotoKey'])
-    .select(['entranceCode', 'wifiName', 'wifiPassword'])
+    .select(['entranceCode', 'entranceCodeChangedAt', 'wifiName', 'wifiPassword'])
     .where(visibleStays(user))
     .where((eb) =>
       eb.or([

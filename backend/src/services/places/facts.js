@@ -46,7 +46,9 @@ export async function saveFacts(call, { id, clientId, ...facts }) {
   const kept = PHOTO_FIELDS.map((field) => property[field]);
   const added = PHOTO_FIELDS.map((field) => columns[field]).filter((key) => key && !kept.includes(key));
   await attachPhotos(call, added, 'property', id);
+  const hasNewEntranceCode = columns.entranceCode && columns.entranceCode !== property.entranceCode;
+  if (hasNewEntranceCode && property.entranceCode) columns.entranceCodeChangedAt = call.now;
   await updateRow(call.db, 'properties', id, columns);
-  await tellResidents(call, property, columns.entranceCode && columns.entranceCode !== property.entranceCode);
+  await tellResidents(call, property, hasNewEntranceCode);
   return id;
 }

@@ -13,7 +13,6 @@ import { useSession } from '../../../contexts/SessionContext';
 import { View } from '../../../platform/elements';
 import { useCodes, useHome } from '../../../services/home';
 import { useIsOnline } from '../../../services/useConnection';
-
 import { letteringOf, MASK, spoken } from '../spelling';
 import { useReveal } from '../useReveal';
 import { CodeTiles } from './CodeTiles';
@@ -31,6 +30,13 @@ export function CantGetInButton({ stay, ...props }) {
       {...props}
     />
   );
+}
+
+function ChangedToday({ at, today, style }) {
+  const { t } = useText();
+  const { timeZone } = useSession().settings;
+  if (!at || dateIn(timeZone, at) !== today) return null;
+  return <Pill tone="amber" icon="autorenew" label={t('home.code.changedToday')} style={style} />;
 }
 
 function Codes({ stay, held: { doorCode, entranceCode, isStored } }) {
@@ -62,6 +68,9 @@ function Codes({ stay, held: { doorCode, entranceCode, isStored } }) {
             {isShown ? entranceCode : MASK}
           </Text>
         </Row>
+      )}
+      {Boolean(entranceCode) && (
+        <ChangedToday at={stay.entranceCodeChangedAt} today={stay.today} style={{ marginTop: -8 }} />
       )}
       {!isStored && <Banner tone="amber" message={t('home.code.unsaved')} />}
       <Row wrap>
@@ -99,11 +108,8 @@ function MissingCode({ stay }) {
 
 export function DoorCodeCard({ stay }) {
   const { t, format } = useText();
-  const { timeZone } = useSession().settings;
-
   const held = useCodes(stay.id);
   const isOffline = !useIsOnline();
-  const changedOn = stay.doorCodeChangedAt && dateIn(timeZone, stay.doorCodeChangedAt);
 
   return (
     <FeatureCard>
@@ -120,7 +126,7 @@ export function DoorCodeCard({ stay }) {
             : t('home.code.validTo', { date: format.day(stay.end) })}
         </Text>
       </Row>
-      {changedOn === stay.today && <Pill tone="amber" icon="autorenew" label={t('home.code.changedToday')} />}
+      <ChangedToday at={stay.doorCodeChangedAt} today={stay.today} />
       {Boolean(held.doorCode) && <Codes stay={stay} held={held} />}
       {!held.doorCode && held.isRead && <MissingCode stay={stay} />}
       {!held.isRead && (

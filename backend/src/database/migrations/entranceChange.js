@@ -1,0 +1,2 @@
+export const entranceChange = ({ run }) =>
+  run('alter table properties add column "entranceCodeChangedAt" text');
