@@ -5,6 +5,7 @@ import { startApp } from './support/app.js';
 import { installed } from './support/device.js';
 import { shown } from './support/finding.js';
 import { assertAccessible } from './support/looking.js';
+import { motion, watchForMotion } from './support/motion.js';
 
 let app;
 let mailbox;
@@ -42,7 +43,9 @@ test('an invite link fills in the address, a wrong code is refused, and the mail
 
   await page.getByLabel('Code').fill('000000');
   await shown(page, 'That code is wrong or has expired.').waitFor();
+  await watchForMotion(page);
   await assertAccessible(page);
+  assert.deepEqual(await motion(page), []);
   // The wrong digits have made way, and the field still has the keyboard.
   await page.keyboard.type(code);
   await page.getByRole('button', { name: 'Updates' }).waitFor();

@@ -60,12 +60,15 @@ export function CodeStep({ email, wasMailed, onBack }) {
           type="numeric"
           numberOfDigits={DIGITS}
           focusColor={colors.link}
+          // Its blinking caret would redraw every frame for as long as the mail takes.
+          hideStick
           onTextChange={setCode}
           onFilled={check}
           textInputProps={{ 'aria-label': t('auth.code'), autoComplete: 'one-time-code' }}
           theme={{
             containerStyle: styles.boxes,
             pinCodeContainerStyle: styles.box,
+            focusedPinCodeContainerStyle: styles.focused,
             pinCodeTextStyle: styles.digit,
           }}
         />
@@ -95,5 +98,6 @@ const makeStyles = ({ colors, radius, type }) => ({
     borderRadius: radius.control,
     borderColor: colors.outline,
   },
+  focused: { boxShadow: `0 0 0 2px ${colors.link}` },
   digit: { ...type.title, color: colors.text },
 });
