@@ -124,6 +124,7 @@ test('the code masks again after 30 seconds, on leaving the screen and in the ba
   const page = await openHome(t, (await addHousedCrew(app)).resident);
   await masked(page);
   // With the clock stopped, no amount of waiting masks the code.
+  await page.clock.install();
   await page.clock.pauseAt(Date.now() + MINUTE);
 
   await revealCode(page);
