@@ -123,6 +123,8 @@ test('two tabs share one outbox, send each entry once, and sign out together', a
   const { resident, page } = await offlineOnForm();
   const other = await page.context().newPage();
   await other.goto('/app/report');
+  // Any later, and its form would begin with the first tab's draft.
+  await defectText(other).waitFor();
   await sendDefect(page, 'From the first tab');
   await button(other, /^Outbox: 1 waiting/).waitFor();
   await sendDefect(other, 'From the second tab');
