@@ -121,10 +121,9 @@ test('a network that never answers holds nothing up', async (t) => {
 });
 
 test('the code masks again after 30 seconds, on leaving the screen and in the background', async (t) => {
-  const page = await openHome(t, (await addHousedCrew(app)).resident);
+  const page = await openHome(t, (await addHousedCrew(app)).resident, { hasTestClock: true });
   await masked(page);
   // With the clock stopped, no amount of waiting masks the code.
-  await page.clock.install();
   await page.clock.pauseAt(Date.now() + MINUTE);
 
   await revealCode(page);
@@ -159,8 +158,7 @@ test('the code appears at the operator’s midnight without a tap, on a phone in
 });
 
 test('a phone that is offline at midnight asks for a connection, and fetches the code when it is back', async (t) => {
-  const page = await openHome(t, (await addHousedCrew(app, 1, 30)).resident);
-  await page.clock.install();
+  const page = await openHome(t, (await addHousedCrew(app, 1, 30)).resident, { hasTestClock: true });
   await restartOffline(page);
   await shown(page, 'tomorrow').waitFor();
 
@@ -173,8 +171,10 @@ test('a phone that is offline at midnight asks for a connection, and fetches the
 });
 
 test('the code is wiped after 23:59 on a 23-hour last day, offline in Tokyo, and turning the clock back does not help', async (t) => {
-  const page = await openHome(t, (await addHousedCrew(app, -20, 1)).resident, { timezoneId: 'Asia/Tokyo' });
-  await page.clock.install();
+  const page = await openHome(t, (await addHousedCrew(app, -20, 1)).resident, {
+    timezoneId: 'Asia/Tokyo',
+    hasTestClock: true,
+  });
   await restartOffline(page);
   await shown(page, '1 day left').waitFor();
 
@@ -212,8 +212,7 @@ test('a changed code arrives at once, says so, and is the one kept for offline a
 
 test('a changed entrance code says so until midnight', async (t) => {
   const { resident, room } = await addHousedCrew(app);
-  const page = await openHome(t, resident);
-  await page.clock.install();
+  const page = await openHome(t, resident, { hasTestClock: true });
 
   await app.staff.patch(`/properties/${room.propertyId}/facts`, { entranceCode: '908' });
   await shown(page, 'Changed today').waitFor();

@@ -21,8 +21,8 @@ export async function startBrowser(url) {
   const browser = await launchBrowser();
   const faults = [];
 
-  /** `device` holds Playwright's context options, such as `...LAPTOP` and `locale`. */
-  async function newDevice(device) {
+  /** `device` holds Playwright's context options, such as `locale`, and `hasTestClock` for `page.clock`. */
+  async function newDevice({ hasTestClock, ...device } = {}) {
     const context = await browser.newContext({
       ...PHONE,
       locale: 'en-GB',
@@ -31,6 +31,8 @@ export async function startBrowser(url) {
       ...device,
     });
     context.setDefaultTimeout(PATIENCE);
+    // A page that is already open would see the year 1970 for a moment.
+    if (hasTestClock) await context.clock.install();
     await watchForFaults(context, url, (fault) => faults.push(fault));
     return context;
   }
