@@ -4,7 +4,7 @@ import Svg from 'react-native-svg';
 import sharp from 'sharp';
 import { usualPeriods } from '../src/features/today/periods';
 import { signOut } from '../src/services/account';
-import { hurryOutbox } from '../src/services/outbox';
+import { hurryOutbox } from '../src/services/outbox/outbox';
 import { network, openApp, press, restartApp, server } from './support/app';
 
 const RULES = { title: 'House rules', language: 'en', bodyMarkdown: '# Quiet hours\n\n- From **22:00**' };

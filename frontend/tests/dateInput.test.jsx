@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { DateInput } from '../src/platform/DateInput';
+import { DateInput } from '../src/platform/inputs/DateInput';
 
 jest.mock('@react-native-community/datetimepicker', () => {
   const { View } = require('react-native');

@@ -5,9 +5,9 @@ import { createTranslator } from '@tenant-housing/common/text/translator';
 import { getLinkingURL } from 'expo-linking';
 import { getLastNotificationResponse, setNotificationChannelAsync } from 'expo-notifications';
 import { AppState, BackHandler, DeviceEventEmitter, Platform, TextInput } from 'react-native';
-import { notifications } from '../src/platform/notifications';
-import { useFieldInView } from '../src/platform/useFieldInView';
-import { enqueue } from '../src/services/outbox';
+import { notifications } from '../src/platform/notifications/notifications';
+import { useFieldInView } from '../src/platform/inputs/useFieldInView';
+import { enqueue } from '../src/services/outbox/outbox';
 import { network, openApp, press, server } from './support/app';
 
 test('a link in a mail, which leads to the server’s address, opens its screen', async () => {

@@ -5,8 +5,8 @@ import { getItemAsync, items as keychain } from 'expo-secure-store';
 import { tasks } from 'expo-task-manager';
 import { AppState } from 'react-native';
 import { keepCodesOf, heldCodes, tendCodes } from '../src/services/doorCodes';
-import { sealedStorage } from '../src/services/privateStorage';
-import { serverNow } from '../src/services/serverClock';
+import { sealedStorage } from '../src/services/session/privateStorage';
+import { serverNow } from '../src/services/server/serverClock';
 import { killApp, network, openApp, press, restartApp, server, signInAs } from './support/app';
 
 const runBackgroundFetch = () => tasks.get('fetch-door-code')();

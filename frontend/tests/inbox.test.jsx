@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
-import { queryClient } from '../src/services/queryClient';
-import { usePagedList } from '../src/services/usePagedList';
+import { queryClient } from '../src/services/server/queryClient';
+import { usePagedList } from '../src/services/server/usePagedList';
 import { network, openApp, press, restartApp, server, signInAs } from './support/app';
 
 test('a request written offline shows among a resident’s reports until it is sent', async () => {

@@ -8,12 +8,12 @@ import { PhotoField } from '../src/components/photos';
 import { DataProviders } from '../src/contexts/DataProviders';
 import { useSession } from '../src/contexts/SessionContext';
 import { ThemeProvider } from '../src/contexts/ThemeContext';
-import { createFileStore } from '../src/platform/fileStore';
+import { createFileStore } from '../src/platform/storage/fileStore';
 import { signOut } from '../src/services/account';
-import { enqueue, hurryOutbox } from '../src/services/outbox';
-import { prefetchPhotos, serverPhotoUri } from '../src/services/photoCache';
-import { keepPhoto, localPhotoUri } from '../src/services/photos';
-import { useDraft } from '../src/services/useDraft';
+import { enqueue, hurryOutbox } from '../src/services/outbox/outbox';
+import { prefetchPhotos, serverPhotoUri } from '../src/services/photos/photoCache';
+import { keepPhoto, localPhotoUri } from '../src/services/photos/photos';
+import { useDraft } from '../src/services/forms/useDraft';
 import { killApp, network, server, signInAs } from './support/app';
 import { pickedPicture } from './support/pictures';
 

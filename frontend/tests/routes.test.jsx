@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { ROLES } from '@tenant-housing/common/rules/limits';
 import { SkeletonList } from '../src/components';
-import { ErrorState } from '../src/components/QueryState';
+import { ErrorState } from '../src/components/feedback/QueryState';
 import { HomeScreen } from '../src/features/home/screens/HomeScreen';
 import { routesOf } from '../src/navigation/menus';
 import * as laterScreens from '../src/navigation/screens';
-import { queryClient } from '../src/services/queryClient';
+import { queryClient } from '../src/services/server/queryClient';
 import { restartApp, server, signInAs } from './support/app';
 import { nativeFaults } from './support/nativeRules';
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getPermissionsAsync, scheduleNotificationAsync } from 'expo-notifications';
 import { getItemAsync, items as keychain } from 'expo-secure-store';
-import { serverAddress } from '../src/platform/serverAddress';
-import { enqueue } from '../src/services/outbox';
+import { serverAddress } from '../src/platform/device/serverAddress';
+import { enqueue } from '../src/services/outbox/outbox';
 import { network, openApp, press, restartApp, server } from './support/app';
 
 test('a resident signs in from an invite link, and signs out again', async () => {

@@ -4,15 +4,15 @@ import { renderHook, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { getItemAsync, items as keychain } from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
-import { onConnectivityHint } from '../src/platform/connectivity';
+import { onConnectivityHint } from '../src/platform/device/connectivity';
 import { restoreSession, signOut } from '../src/services/account';
-import { api } from '../src/services/api';
-import { downloadFile } from '../src/services/downloads';
-import { enqueue, hurryOutbox } from '../src/services/outbox';
-import { sealedStorage } from '../src/services/privateStorage';
-import { queryClient } from '../src/services/queryClient';
-import { useWaiting } from '../src/services/useOutbox';
-import { useWrite } from '../src/services/useWrite';
+import { api } from '../src/services/server/api';
+import { downloadFile } from '../src/services/server/downloads';
+import { enqueue, hurryOutbox } from '../src/services/outbox/outbox';
+import { sealedStorage } from '../src/services/session/privateStorage';
+import { queryClient } from '../src/services/server/queryClient';
+import { useWaiting } from '../src/services/outbox/useOutbox';
+import { useWrite } from '../src/services/server/useWrite';
 import { killApp, network, server, signInAs } from './support/app';
 
 const everythingStored = async () =>

@@ -1,8 +1,8 @@
 import { Children, Fragment } from 'react';
 import { useStyles, useTheme } from '../contexts/ThemeContext';
 import { View } from '../platform/elements';
-import { Divider } from './Layout';
-import { Touchable } from './Touchable';
+import { Divider } from './screen/Layout';
+import { Touchable } from './controls/Touchable';
 
 /** `flush` leaves the padding to the content. With `onPress`, put no other control inside. */
 export function Card({ tone, dense, flush, onPress, style, ...props }) {

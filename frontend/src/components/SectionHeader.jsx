@@ -1,5 +1,5 @@
 import { useRoomForText } from '../styles/layout';
-import { Row } from './Layout';
+import { Row } from './screen/Layout';
 import { Text } from './Text';
 
 export function SectionHeader({ title, detail, children, style }) {

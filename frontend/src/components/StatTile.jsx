@@ -1,7 +1,7 @@
 import { useStyles, useTheme } from '../contexts/ThemeContext';
 import { useIsTextLarge, useIsWide } from '../styles/layout';
 import { Card } from './Card';
-import { Row, Stack } from './Layout';
+import { Row, Stack } from './screen/Layout';
 import { RoundIcon } from './RoundIcon';
 import { Text } from './Text';
 

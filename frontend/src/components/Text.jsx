@@ -1,6 +1,6 @@
 import { useStyles, useTheme } from '../contexts/ThemeContext';
 import { Text as NativeText } from '../platform/elements';
-import { TYPE_SCALE } from '../platform/textScale';
+import { TYPE_SCALE } from '../platform/layout/textScale';
 import { useIsTextLarge } from '../styles/layout';
 import { weights } from '../styles/type';
 import { withLineBreaks } from './lineBreaks';

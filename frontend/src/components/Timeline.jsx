@@ -1,6 +1,6 @@
 import { useStyles } from '../contexts/ThemeContext';
 import { View } from '../platform/elements';
-import { Row } from './Layout';
+import { Row } from './screen/Layout';
 import { RoundIcon } from './RoundIcon';
 import { Text } from './Text';
 

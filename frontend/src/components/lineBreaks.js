@@ -1,5 +1,5 @@
 // A line cuts a word that is too wide for it at any letter, unless the word offers a better place.
-import { addressBreak } from '../platform/addressBreak';
+import { addressBreak } from '../platform/layout/addressBreak';
 
 const SOFT_HYPHEN = '\u00ad';
 

@@ -1,11 +1,11 @@
 import { IsRestoringProvider, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { sweepOldPhotos, updateProfile } from '../services/account';
-import { isFirstScreenDrawn } from '../services/firstScreen';
+import { isFirstScreenDrawn } from '../services/session/firstScreen';
 import { HomeUpkeep } from '../services/homeUpkeep';
-import { queryClient, refreshQueriesSoon } from '../services/queryClient';
-import { watchConnection, watchInstallation, watchServer } from '../services/staySynced';
-import { useIsOnline } from '../services/useConnection';
+import { queryClient, refreshQueriesSoon } from '../services/server/queryClient';
+import { watchConnection, watchInstallation, watchServer } from '../services/server/staySynced';
+import { useIsOnline } from '../services/server/useConnection';
 import { useObservable } from '../utils/useObservable';
 import { LanguageProvider, useText } from './LanguageContext';
 import { SessionProvider, useSession } from './SessionContext';

@@ -1,11 +1,11 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { LANGUAGE_PACKS } from '../config/languages';
-import { useDeviceLanguages } from '../platform/deviceLanguages';
-import { setPageLanguage } from '../platform/page';
-import { storage } from '../platform/storage';
-import { onOtherTab, tellOtherTabs } from '../platform/tabs';
-import { replyLanguage } from '../services/serverStatus';
-import { createWording } from '../services/wording';
+import { useDeviceLanguages } from '../platform/device/deviceLanguages';
+import { setPageLanguage } from '../platform/navigation/page';
+import { storage } from '../platform/storage/storage';
+import { onOtherTab, tellOtherTabs } from '../platform/storage/tabs';
+import { replyLanguage } from '../services/server/serverStatus';
+import { createWording } from '../services/session/wording';
 import { useSession } from './SessionContext';
 
 const KEY = 'language';

@@ -1,7 +1,7 @@
 import { createContext, useContext, useEffect, useMemo } from 'react';
 import { restoreSession } from '../services/account';
 import { installation } from '../services/installation';
-import { session } from '../services/session';
+import { session } from '../services/session/session';
 import { useObservable } from '../utils/useObservable';
 
 const SessionContext = createContext(null);

@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTheme } from '../contexts/ThemeContext';
-import { noteScreenReady } from '../services/firstScreen';
+import { noteScreenReady } from '../services/session/firstScreen';
 
 /** React Navigation's container in the app's colours. Each screen names the browser's tab itself. */
 export function Container({ onReady, ...props }) {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { whenIdle } from '../platform/idle';
-import { isFirstScreenDrawn } from '../services/firstScreen';
+import { whenIdle } from '../platform/lifecycle/idle';
+import { isFirstScreenDrawn } from '../services/session/firstScreen';
 import { useObservable } from '../utils/useObservable';
 import { screensPart, usePart } from './parts';
 

@@ -2,10 +2,10 @@ import { getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/na
 import { clearInitialURL } from 'expo-linking';
 import { memo, useMemo } from 'react';
 import { PushNotices } from '../features/updates';
-import { GestureRoot } from '../platform/GestureRoot';
+import { GestureRoot } from '../platform/layout/GestureRoot';
 import { View } from '../platform/elements';
-import { Stack, Tabs } from '../platform/navigators';
-import { refreshOnScreenFocus } from '../services/staySynced';
+import { Stack, Tabs } from '../platform/navigation/navigators';
+import { refreshOnScreenFocus } from '../services/server/staySynced';
 import { useIsWide } from '../styles/layout';
 import { Container } from './Container';
 import { signedInLinking, TABS } from './links';

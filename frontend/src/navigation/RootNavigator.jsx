@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
-import { Header } from '../components/Header';
-import { ErrorState } from '../components/QueryState';
+import { Header } from '../components/screen/Header';
+import { ErrorState } from '../components/feedback/QueryState';
 import { useSession } from '../contexts/SessionContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { View } from '../platform/elements';
-import { Stack } from '../platform/navigators';
-import { isFirstScreenDrawn } from '../services/firstScreen';
-import { session } from '../services/session';
+import { Stack } from '../platform/navigation/navigators';
+import { isFirstScreenDrawn } from '../services/session/firstScreen';
+import { session } from '../services/session/session';
 import { useObservable } from '../utils/useObservable';
 import { Container } from './Container';
 import { signedOutLinking } from './links';

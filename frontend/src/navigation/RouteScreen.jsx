@@ -1,6 +1,6 @@
-import { ErrorState } from '../components/QueryState';
-import { Screen } from '../components/Screen';
-import { SkeletonList } from '../components/Skeleton';
+import { ErrorState } from '../components/feedback/QueryState';
+import { Screen } from '../components/screen/Screen';
+import { SkeletonList } from '../components/feedback/Skeleton';
 import { HomeScreen } from '../features/home/screens/HomeScreen';
 import { screensPart, usePart } from './parts';
 

@@ -1,11 +1,11 @@
-import { ErrorBoundary } from '../components/ErrorBoundary';
-import { Screen } from '../components/Screen';
-import { ScreenChrome } from '../components/ScreenChrome';
+import { ErrorBoundary } from '../components/feedback/ErrorBoundary';
+import { Screen } from '../components/screen/Screen';
+import { ScreenChrome } from '../components/screen/ScreenChrome';
 import { Text } from '../components/Text';
 import { useText } from '../contexts/LanguageContext';
 import { OfflineBanner, OutboxBadge } from '../features/outbox';
 import { Bell } from '../features/updates';
-import { useToday } from '../services/useToday';
+import { useToday } from '../services/server/useToday';
 import { useIsWide } from '../styles/layout';
 
 function TabStatus() {

@@ -1,17 +1,17 @@
 import { ScrollView } from 'react-native';
 import { Badge } from '../components/Badge';
-import { Button } from '../components/Button';
+import { Button } from '../components/controls/Button';
 import { Icon } from '../components/Icon';
-import { Row, Stack } from '../components/Layout';
+import { Row, Stack } from '../components/screen/Layout';
 import { Logo } from '../components/Logo';
 import { Avatar } from '../components/RoundIcon';
 import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
+import { Touchable } from '../components/controls/Touchable';
 import { useText } from '../contexts/LanguageContext';
 import { useSession } from '../contexts/SessionContext';
 import { useStyles } from '../contexts/ThemeContext';
 import { View } from '../platform/elements';
-import { useSafeAreaInsets } from '../platform/safeArea';
+import { useSafeAreaInsets } from '../platform/layout/safeArea';
 import { HEADER_HEIGHT, SIDEBAR_WIDTH, TARGET } from '../styles/layout';
 import { useTab } from './useTab';
 

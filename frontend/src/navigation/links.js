@@ -1,7 +1,7 @@
 // Addresses and screens. The web app lives under /app; a phone's links may leave that out.
 import { getStateFromPath } from '@react-navigation/native';
 import { createURL, getLinkingURL } from 'expo-linking';
-import { serverAddress } from '../platform/serverAddress';
+import { serverAddress } from '../platform/device/serverAddress';
 
 export const TABS = 'Tabs';
 

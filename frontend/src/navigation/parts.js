@@ -1,7 +1,7 @@
 // The app starts with its frame and a resident's Home. All else is in two parts, which on the web are scripts of
 // their own. They are not loaded with React's lazy(), which holds its fallback for 300 ms however fast they arrive.
 import { useEffect } from 'react';
-import { loadSharedScript } from '../platform/sharedScript';
+import { loadSharedScript } from '../platform/lifecycle/sharedScript';
 import { createObservable } from '../utils/observable';
 import { useObservable } from '../utils/useObservable';
 

@@ -1,6 +1,6 @@
 // How residents get in, as staff keep it.
-import { useResource } from './useResource';
-import { useWrite } from './useWrite';
+import { useResource } from './server/useResource';
+import { useWrite } from './server/useWrite';
 
 // The copy on the device would lack the codes, and the form would show them as empty.
 export const useFacts = (propertyId) =>

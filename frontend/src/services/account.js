@@ -1,24 +1,24 @@
 // Beginning and ending a session, and all that is opened or wiped with it.
 import { DAY } from '@tenant-housing/common/rules/dates';
 import { isUnsent } from '../outbox/order';
-import { forgetHandedOverFiles } from '../platform/files';
-import { newId } from '../platform/ids';
-import { serverAddress } from '../platform/serverAddress';
-import { storage } from '../platform/storage';
-import { onOtherTab } from '../platform/tabs';
+import { forgetHandedOverFiles } from '../platform/device/files';
+import { newId } from '../platform/device/ids';
+import { serverAddress } from '../platform/device/serverAddress';
+import { storage } from '../platform/storage/storage';
+import { onOtherTab } from '../platform/storage/tabs';
 import { AppError } from '../utils/AppError';
 import { localPhotosMentionedIn } from '../utils/localPhotos';
 import { createLocks } from '../utils/locks';
-import { api } from './api';
-import { removeAllDrafts, removeDraftsOfOthers, restoreDrafts, storedDrafts } from './drafts';
+import { api } from './server/api';
+import { removeAllDrafts, removeDraftsOfOthers, restoreDrafts, storedDrafts } from './forms/drafts';
 import { restoreInstallation } from './installation';
-import { entriesOfOthers, openOutbox, removeSentEntries, storedEntries } from './outbox';
-import { wipePhotoCache } from './photoCache';
-import { removeUnusedPhotos } from './photos';
-import { wipePrivateStorage } from './privateStorage';
-import { restoreQueries } from './queryStorage';
-import { restoreServerClock } from './serverClock';
-import { rejectedSession } from './serverStatus';
+import { entriesOfOthers, openOutbox, removeSentEntries, storedEntries } from './outbox/outbox';
+import { wipePhotoCache } from './photos/photoCache';
+import { removeUnusedPhotos } from './photos/photos';
+import { wipePrivateStorage } from './session/privateStorage';
+import { restoreQueries } from './server/queryStorage';
+import { restoreServerClock } from './server/serverClock';
+import { rejectedSession } from './server/serverStatus';
 import {
   readStoredSession,
   removeStoredSession,
@@ -26,7 +26,7 @@ import {
   session,
   storeSession,
   tokenOf,
-} from './session';
+} from './session/session';
 
 const SIGNED_OUT = { status: 'signedOut', user: null };
 

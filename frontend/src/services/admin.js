@@ -1,8 +1,8 @@
 // `resource` is companies, properties, rooms or users: staff keep them all through the same four routes.
 import { keepPreviousData } from '@tanstack/react-query';
-import { usePagedList } from './usePagedList';
-import { useResource } from './useResource';
-import { useWrite } from './useWrite';
+import { usePagedList } from './server/usePagedList';
+import { useResource } from './server/useResource';
+import { useWrite } from './server/useWrite';
 
 // Administration needs a connection anyway, so it leaves the device's storage to the work in the field.
 const notKept = { meta: { persist: false } };

@@ -1,13 +1,13 @@
 import { useQueries } from '@tanstack/react-query';
 import { isOpenStatus } from '@tenant-housing/common/rules/cases';
 import { placeName } from '@tenant-housing/common/text/names';
-import { newId } from '../platform/ids';
-import { api } from './api';
-import { enqueue } from './outbox';
-import { queryClient, refreshQueriesSoon } from './queryClient';
-import { usePagedList } from './usePagedList';
-import { resource, useResource } from './useResource';
-import { useWrite } from './useWrite';
+import { newId } from '../platform/device/ids';
+import { api } from './server/api';
+import { enqueue } from './outbox/outbox';
+import { queryClient, refreshQueriesSoon } from './server/queryClient';
+import { usePagedList } from './server/usePagedList';
+import { resource, useResource } from './server/useResource';
+import { useWrite } from './server/useWrite';
 
 const CASES_KEPT = 3;
 

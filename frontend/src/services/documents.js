@@ -1,8 +1,8 @@
-import { downloadFile } from './downloads';
-import { useWaiting } from './useOutbox';
-import { usePagedList } from './usePagedList';
-import { useResource } from './useResource';
-import { useWrite } from './useWrite';
+import { downloadFile } from './server/downloads';
+import { useWaiting } from './outbox/useOutbox';
+import { usePagedList } from './server/usePagedList';
+import { useResource } from './server/useResource';
+import { useWrite } from './server/useWrite';
 
 /** The list holds each document's text, so once it has loaded all of them can be read offline. */
 export const useDocuments = (filters) => usePagedList('/documents', filters);

@@ -1,12 +1,12 @@
 // The codes on this device. They are in memory and in one encrypted record, and nowhere else.
 import { MINUTE } from '@tenant-housing/common/rules/dates';
-import { onForeground } from '../platform/foreground';
-import { onOtherTab, tellOtherTabs } from '../platform/tabs';
+import { onForeground } from '../platform/lifecycle/foreground';
+import { onOtherTab, tellOtherTabs } from '../platform/storage/tabs';
 import { createLocks } from '../utils/locks';
 import { createObservable } from '../utils/observable';
-import { sealedStorage } from './privateStorage';
-import { clockOffset, serverNow } from './serverClock';
-import { onSessionEnd, session } from './session';
+import { sealedStorage } from './session/privateStorage';
+import { clockOffset, serverNow } from './server/serverClock';
+import { onSessionEnd, session } from './session/session';
 
 const NAME = 'codes';
 const UNREAD = { isRead: false, isStored: true, checkedAt: null, codes: [] };

@@ -1,5 +1,5 @@
-import { useResource } from './useResource';
-import { useWrite } from './useWrite';
+import { useResource } from './server/useResource';
+import { useWrite } from './server/useWrite';
 
 export const useExtension = (id) => useResource(`/extensions/${id}`);
 

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { toJsonWithoutSecrets } from '../utils/withoutSecrets';
 import { useObservable } from '../utils/useObservable';
-import { api } from './api';
+import { api } from './server/api';
 import { heldCodes, keepCodesOf } from './doorCodes';
-import { prefetchPhotos } from './photoCache';
+import { prefetchPhotos } from './photos/photoCache';
 
 let asked = 0;
 let answered = 0;

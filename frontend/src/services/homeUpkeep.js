@@ -1,16 +1,16 @@
 // Keeps a resident's codes right whichever screen is open, and while none is.
 import { useEffect } from 'react';
-import { defineBackgroundWork } from '../platform/backgroundWork';
-import { onForeground } from '../platform/foreground';
-import { askToKeepStorage } from '../platform/storage';
+import { defineBackgroundWork } from '../platform/lifecycle/backgroundWork';
+import { onForeground } from '../platform/lifecycle/foreground';
+import { askToKeepStorage } from '../platform/storage/storage';
 import { restoreSession } from './account';
 import { tendCodes, watchCodes } from './doorCodes';
 import { homeQuery, useHome } from './home';
-import { queryClient } from './queryClient';
-import { restoreIfNewer } from './queryStorage';
-import { session } from './session';
-import { useIsOnline } from './useConnection';
-import { useToday } from './useToday';
+import { queryClient } from './server/queryClient';
+import { restoreIfNewer } from './server/queryStorage';
+import { session } from './session/session';
+import { useIsOnline } from './server/useConnection';
+import { useToday } from './server/useToday';
 
 // The server's midnight may come a moment after ours.
 const ASK_AGAIN_AFTER = 3000;

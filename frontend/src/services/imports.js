@@ -1,8 +1,8 @@
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { useQuery } from '@tanstack/react-query';
 import { AppError } from '../utils/AppError';
-import { api, postFile } from './api';
-import { useWrite } from './useWrite';
+import { api, postFile } from './server/api';
+import { useWrite } from './server/useWrite';
 
 const PATHS = { crew: '/crew-imports', rooms: '/room-imports' };
 

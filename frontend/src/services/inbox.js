@@ -1,8 +1,8 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { api } from './api';
-import { downloadFile } from './downloads';
-import { usePagedList } from './usePagedList';
-import { useResource } from './useResource';
+import { api } from './server/api';
+import { downloadFile } from './server/downloads';
+import { usePagedList } from './server/usePagedList';
+import { useResource } from './server/useResource';
 
 export const useInbox = (filters, options) => usePagedList('/inbox', filters, options);
 

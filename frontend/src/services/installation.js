@@ -1,7 +1,7 @@
-import { serverAddress } from '../platform/serverAddress';
-import { storage } from '../platform/storage';
+import { serverAddress } from '../platform/device/serverAddress';
+import { storage } from '../platform/storage/storage';
 import { createObservable } from '../utils/observable';
-import { api } from './api';
+import { api } from './server/api';
 
 const KEY = 'installation';
 

@@ -1,3 +1,3 @@
-import { useWrite } from './useWrite';
+import { useWrite } from './server/useWrite';
 
 export const useInvite = () => useWrite((data) => ({ url: '/invites', data }));

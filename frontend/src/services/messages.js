@@ -1,7 +1,7 @@
-import { useWaiting } from './useOutbox';
-import { usePagedList } from './usePagedList';
-import { useResource } from './useResource';
-import { useWrite } from './useWrite';
+import { useWaiting } from './outbox/useOutbox';
+import { usePagedList } from './server/usePagedList';
+import { useResource } from './server/useResource';
+import { useWrite } from './server/useWrite';
 
 export const useThreads = (q) => usePagedList('/threads', { q: q || undefined });
 

@@ -1,6 +1,6 @@
-import { downloadFile } from './downloads';
-import { useResource } from './useResource';
-import { useWrite } from './useWrite';
+import { downloadFile } from './server/downloads';
+import { useResource } from './server/useResource';
+import { useWrite } from './server/useWrite';
 
 const pathOf = (stayId) => `/stays/${stayId}/move-out`;
 

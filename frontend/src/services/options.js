@@ -1,7 +1,7 @@
 // Whole lists as `{ value, label }` options, for staff's selects and filters.
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { useEffect } from 'react';
-import { usePagedList } from './usePagedList';
+import { usePagedList } from './server/usePagedList';
 
 /** A `usePagedList` query that goes on until it has every page. */
 function useWholeList(url, params, options) {

@@ -1,6 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { usePagedList } from './usePagedList';
-import { useResource } from './useResource';
+import { usePagedList } from './server/usePagedList';
+import { useResource } from './server/useResource';
 
 const A_FEW = { limit: 8 };
 

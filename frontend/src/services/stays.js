@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { api } from './api';
-import { useResource } from './useResource';
-import { useWrite } from './useWrite';
+import { api } from './server/api';
+import { useResource } from './server/useResource';
+import { useWrite } from './server/useWrite';
 
 export const useStay = (id) => useResource(`/stays/${id}`);
 

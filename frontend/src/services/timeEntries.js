@@ -1,12 +1,12 @@
 import { useSession } from '../contexts/SessionContext';
-import { downloadFile } from './downloads';
+import { downloadFile } from './server/downloads';
 import { useAllProperties } from './options';
-import { enqueue } from './outbox';
-import { serverNow } from './serverClock';
-import { useWaiting } from './useOutbox';
-import { usePagedList } from './usePagedList';
-import { useResource } from './useResource';
-import { useWrite } from './useWrite';
+import { enqueue } from './outbox/outbox';
+import { serverNow } from './server/serverClock';
+import { useWaiting } from './outbox/useOutbox';
+import { usePagedList } from './server/usePagedList';
+import { useResource } from './server/useResource';
+import { useWrite } from './server/useWrite';
 
 export const useTimeEntries = (filters) => usePagedList('/time-entries', filters);
 

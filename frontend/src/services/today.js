@@ -1,6 +1,6 @@
-import { useDraft } from './useDraft';
-import { usePagedList } from './usePagedList';
-import { useResource } from './useResource';
+import { useDraft } from './forms/useDraft';
+import { usePagedList } from './server/usePagedList';
+import { useResource } from './server/useResource';
 
 export const useJobs = () => usePagedList('/today');
 

@@ -1,6 +1,6 @@
-import { usePagedList } from './usePagedList';
-import { useResource } from './useResource';
-import { useWrite } from './useWrite';
+import { usePagedList } from './server/usePagedList';
+import { useResource } from './server/useResource';
+import { useWrite } from './server/useWrite';
 
 export const useUpdates = () => usePagedList('/updates');
 

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { useTextScale } from '../platform/textScale';
+import { useTextScale } from '../platform/layout/textScale';
 
 export const TARGET = 44;
 export const HEADER_HEIGHT = 56;

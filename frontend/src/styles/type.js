@@ -1,5 +1,5 @@
-import { fontFamily } from '../platform/fonts';
-import { TYPE_SCALE } from '../platform/textScale';
+import { fontFamily } from '../platform/layout/fonts';
+import { TYPE_SCALE } from '../platform/layout/textScale';
 
 /** Each weight is a family of its own: Android cannot pick among the weights of a font loaded at run time. */
 export const weights = {

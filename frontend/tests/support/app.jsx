@@ -5,11 +5,11 @@ import { getLinkingURL } from 'expo-linking';
 import App from '../../App';
 // The app loads this on sign-in. Compiling it here keeps that time out of the first test's wait.
 import '../../src/navigation/screens';
-import { serverAddress } from '../../src/platform/serverAddress';
+import { serverAddress } from '../../src/platform/device/serverAddress';
 import { signIn, signOut } from '../../src/services/account';
-import { isOnline } from '../../src/services/serverStatus';
-import { queryClient } from '../../src/services/queryClient';
-import { runSessionEndHandlers, session } from '../../src/services/session';
+import { isOnline } from '../../src/services/server/serverStatus';
+import { queryClient } from '../../src/services/server/queryClient';
+import { runSessionEndHandlers, session } from '../../src/services/session/session';
 import { nativeFaults } from './nativeRules';
 import { network } from './networking';
 import { server, startServer } from './server';

@@ -1,9 +1,9 @@
 import { useStyles, useTheme } from '../../contexts/ThemeContext';
 import { TARGET, useRoomForText } from '../../styles/layout';
 import { Icon } from '../Icon';
-import { Row, Stack } from '../Layout';
+import { Row, Stack } from '../screen/Layout';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Touchable } from '../controls/Touchable';
 import { Field } from './Field';
 
 function Tile({ label, icon, tone = 'green', isChosen, ...props }) {

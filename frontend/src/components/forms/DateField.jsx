@@ -1,7 +1,7 @@
 import { useText } from '../../contexts/LanguageContext';
-import { DateInput } from '../../platform/DateInput';
-import { IconButton } from '../IconButton';
-import { Row, Stack } from '../Layout';
+import { DateInput } from '../../platform/inputs/DateInput';
+import { IconButton } from '../controls/IconButton';
+import { Row, Stack } from '../screen/Layout';
 import { Field, useControl } from './Field';
 
 /** `value`, `min` and `max` are `YYYY-MM-DD`. An emptied field gives undefined. */

@@ -3,9 +3,9 @@ import { useText } from '../../contexts/LanguageContext';
 import { useStyles } from '../../contexts/ThemeContext';
 import { TARGET } from '../../styles/layout';
 import { Icon } from '../Icon';
-import { Row, Stack } from '../Layout';
+import { Row, Stack } from '../screen/Layout';
 import { Text } from '../Text';
-import { useAnnouncement } from '../useAnnouncement';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 
 /** The look and wiring that every boxed input shares. Hand `noteId` to its `Field`. */
 export function useControl({ problem, error, hint }) {

@@ -1,5 +1,5 @@
 import { useText } from '../../contexts/LanguageContext';
-import { SelectInput } from '../../platform/SelectInput';
+import { SelectInput } from '../../platform/inputs/SelectInput';
 import { Icon } from '../Icon';
 import { Field, useControl } from './Field';
 

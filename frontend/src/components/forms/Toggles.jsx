@@ -2,9 +2,9 @@ import { useStyles } from '../../contexts/ThemeContext';
 import { View } from '../../platform/elements';
 import { TARGET } from '../../styles/layout';
 import { Icon } from '../Icon';
-import { Stack } from '../Layout';
+import { Stack } from '../screen/Layout';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Touchable } from '../controls/Touchable';
 import { Field } from './Field';
 
 /** The whole line is the target, not only the mark. */

@@ -1,9 +1,9 @@
 import { useText } from '../../contexts/LanguageContext';
-import { openSystemSettings } from '../../platform/systemSettings';
-import { Banner } from '../Banner';
-import { Button } from '../Button';
-import { ErrorBanner } from '../ErrorBanner';
-import { Row } from '../Layout';
+import { openSystemSettings } from '../../platform/device/systemSettings';
+import { Banner } from '../feedback/Banner';
+import { Button } from '../controls/Button';
+import { ErrorBanner } from '../feedback/ErrorBanner';
+import { Row } from '../screen/Layout';
 
 /** Why `usePhotoPicker` gave no photo. Without the camera it offers the library and the phone's settings. */
 export function PickerProblem({ picker }) {

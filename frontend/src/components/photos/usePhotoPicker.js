@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { pickedWhileClosed, pickFromCamera, pickFromLibrary } from '../../platform/photoPicker';
-import { keepPhoto } from '../../services/photos';
-import { privateStorage } from '../../services/privateStorage';
+import { pickedWhileClosed, pickFromCamera, pickFromLibrary } from '../../platform/photos/photoPicker';
+import { keepPhoto } from '../../services/photos/photos';
+import { privateStorage } from '../../services/session/privateStorage';
 
 const PICKING_FOR = 'pickingFor';
 

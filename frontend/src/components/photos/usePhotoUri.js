@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { cachedThumbnailUri, serverPhotoUri } from '../../services/photoCache';
-import { localPhotoUri } from '../../services/photos';
-import { useIsOnline } from '../../services/useConnection';
+import { cachedThumbnailUri, serverPhotoUri } from '../../services/photos/photoCache';
+import { localPhotoUri } from '../../services/photos/photos';
+import { useIsOnline } from '../../services/server/useConnection';
 import { isRefusal } from '../../utils/AppError';
 import { isLocalPhoto } from '../../utils/localPhotos';
 

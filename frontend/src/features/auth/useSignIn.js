@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useConfirm } from '../../components/Confirm';
+import { useConfirm } from '../../components/dialogs/Confirm';
 import { useText } from '../../contexts/LanguageContext';
 import { signIn } from '../../services/account';
 

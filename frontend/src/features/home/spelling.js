@@ -1,4 +1,4 @@
-import { DISTINCT_SHAPES } from '../../platform/fonts';
+import { DISTINCT_SHAPES } from '../../platform/layout/fonts';
 
 export const MASK = '••••••';
 

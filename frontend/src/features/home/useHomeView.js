@@ -1,8 +1,8 @@
 import { pendingItems, stayPhase } from '@tenant-housing/common/rules/home';
 import { isDoorCodeWindowOpen } from '@tenant-housing/common/rules/stays';
-import { serverNow } from '../../services/serverClock';
-import { useWaiting } from '../../services/useOutbox';
-import { useToday } from '../../services/useToday';
+import { serverNow } from '../../services/server/serverClock';
+import { useWaiting } from '../../services/outbox/useOutbox';
+import { useToday } from '../../services/server/useToday';
 
 /** Home as it stands now: the last reply, read with today's date and with the outbox laid over it. */
 export function useHomeView(query) {

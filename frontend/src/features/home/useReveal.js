@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { onForegroundChange } from '../../platform/foreground';
+import { onForegroundChange } from '../../platform/lifecycle/foreground';
 
 const SHOWN_FOR = 30_000;
 

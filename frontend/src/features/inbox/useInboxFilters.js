@@ -1,7 +1,7 @@
 import { inboxFilters } from '@tenant-housing/common/rules/inputs/reports';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { useDraft } from '../../services/useDraft';
+import { useDraft } from '../../services/forms/useDraft';
 
 const NAMES = ['q', 'type', 'propertyId', 'state', 'unread', 'assignee'];
 const NONE = {};

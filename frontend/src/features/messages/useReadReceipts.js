@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
-import { onForegroundChange } from '../../platform/foreground';
+import { onForegroundChange } from '../../platform/lifecycle/foreground';
 import { useMarkThreadRead } from '../../services/messages';
-import { useIsOnline } from '../../services/useConnection';
+import { useIsOnline } from '../../services/server/useConnection';
 
 /** Marks the thread as read up to the instant `upTo`, but only while someone can be looking at it. */
 export function useReadReceipts(userId, upTo) {

@@ -1,6 +1,6 @@
 import { useAttempt } from '../../components';
-import { enqueue } from '../../services/outbox';
-import { useDraft } from '../../services/useDraft';
+import { enqueue } from '../../services/outbox/outbox';
+import { useDraft } from '../../services/forms/useDraft';
 
 const BLANK = { condition: null, comment: null, dispute: null, photoKeys: [] };
 const NO_EDITS = {};

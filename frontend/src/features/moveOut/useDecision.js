@@ -3,9 +3,9 @@ import { isStillLivingThere } from '@tenant-housing/common/rules/moveOuts';
 import { showToast, useAttempt, useConfirm } from '../../components';
 import { useText } from '../../contexts/LanguageContext';
 import { useMoveOutStep } from '../../services/moveOuts';
-import { serverNow } from '../../services/serverClock';
-import { useForm } from '../../services/useForm';
-import { useToday } from '../../services/useToday';
+import { serverNow } from '../../services/server/serverClock';
+import { useForm } from '../../services/forms/useForm';
+import { useToday } from '../../services/server/useToday';
 
 /** A reviewer's note and flags, which are a draft until the round is decided, and the two ways to decide it. */
 export function useDecision({ stayId, stay, status, canDecide, rounds, leavesAt }, onDecided) {

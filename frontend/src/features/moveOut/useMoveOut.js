@@ -2,8 +2,8 @@ import { mayStartMoveOut, takesAnswers } from '@tenant-housing/common/rules/move
 import { useMemo } from 'react';
 import { useSession } from '../../contexts/SessionContext';
 import { useStoredMoveOut } from '../../services/moveOuts';
-import { useWaiting } from '../../services/useOutbox';
-import { useToday } from '../../services/useToday';
+import { useWaiting } from '../../services/outbox/useOutbox';
+import { useToday } from '../../services/server/useToday';
 
 const KINDS = ['moveOutAnswer', 'moveOutSubmit', 'moveInNote', 'inspection'];
 

@@ -1,5 +1,5 @@
 import { useText } from '../../contexts/LanguageContext';
-import { serverNow } from '../../services/serverClock';
+import { serverNow } from '../../services/server/serverClock';
 
 /** `useText`, with the phrases that several move-out screens share. */
 export function useMoveOutText() {

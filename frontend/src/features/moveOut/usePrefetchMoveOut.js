@@ -2,9 +2,9 @@ import { addDays } from '@tenant-housing/common/rules/dates';
 import { isMoveInCheckOpen } from '@tenant-housing/common/rules/moveOuts';
 import { moveOutOpensOn } from '@tenant-housing/common/rules/stays';
 import { useStoredMoveOut } from '../../services/moveOuts';
-import { serverNow } from '../../services/serverClock';
-import { usePhotosAhead } from '../../services/usePhotosAhead';
-import { useToday } from '../../services/useToday';
+import { serverNow } from '../../services/server/serverClock';
+import { usePhotosAhead } from '../../services/photos/usePhotosAhead';
+import { useToday } from '../../services/server/useToday';
 
 const DAYS_AHEAD = 7;
 

@@ -2,7 +2,7 @@ import { addDays } from '@tenant-housing/common/rules/dates';
 import { SOON_DAYS } from '@tenant-housing/common/rules/stays';
 import { useIsWide } from '../../components';
 import { STEADY, usePortfolioRooms, usePortfolioSummary } from '../../services/portfolio';
-import { useToday } from '../../services/useToday';
+import { useToday } from '../../services/server/useToday';
 import { canSelect } from '../stays';
 import { filtersOf, freePeriodOf } from './filters';
 import { firstDayShown } from './timeline/scale';

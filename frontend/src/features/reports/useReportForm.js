@@ -1,4 +1,4 @@
-import { useForm } from '../../services/useForm';
+import { useForm } from '../../services/forms/useForm';
 import { usePlaces } from './usePlaces';
 
 /** The form of a new `kind` of report, begun in the room that the screen was opened for. */

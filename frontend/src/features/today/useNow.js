@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { serverNow } from '../../services/serverClock';
+import { serverNow } from '../../services/server/serverClock';
 
 /** The server's time, renewed each second while the screen shows. */
 export function useNow() {

@@ -9,7 +9,7 @@ import { FormDialog, SelectField, TextField } from '../../../components';
 import { LANGUAGE_OPTIONS } from '../../../config/languages';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSaveRecord } from '../../../services/admin';
-import { useForm } from '../../../services/useForm';
+import { useForm } from '../../../services/forms/useForm';
 import { CODE_INPUT } from '../../home';
 import { CompanyField } from '../../invites';
 

@@ -14,9 +14,9 @@ import {
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useErasePerson, useIssueCode, useRecord, useSaveRecord } from '../../../services/admin';
-import { downloadFile } from '../../../services/downloads';
+import { downloadFile } from '../../../services/server/downloads';
 import { usePersonStays } from '../../../services/portfolio';
-import { useToday } from '../../../services/useToday';
+import { useToday } from '../../../services/server/useToday';
 import { InviteActions, InvitePill, StayPill } from '../../stays';
 import { ActionRow } from '../components/ActionRow';
 import { EditRow } from '../components/EditRow';

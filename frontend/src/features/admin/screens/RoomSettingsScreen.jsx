@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ListCard, ListRow, QueryState, Screen } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useRecord } from '../../../services/admin';
-import { useToday } from '../../../services/useToday';
+import { useToday } from '../../../services/server/useToday';
 import { DoorCodeForm } from '../../home';
 import { BlockDialog } from '../../stays';
 import { ArchivedNotice, ArchiveRow } from '../components/ActionRow';

@@ -1,15 +1,15 @@
 import { DEMO_CODE } from '@tenant-housing/common/rules/limits';
 import { useRef, useState } from 'react';
 import { OtpInput } from 'react-native-otp-entry';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 import { Field } from '../../../components/forms/Field';
-import { Row } from '../../../components/Layout';
+import { Row } from '../../../components/screen/Layout';
 import { Text } from '../../../components/Text';
-import { useAttempt } from '../../../components/useAttempt';
+import { useAttempt } from '../../../components/feedback/useAttempt';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext';
-import { useBackButton } from '../../../platform/useBackButton';
+import { useBackButton } from '../../../platform/navigation/useBackButton';
 import { requestCode } from '../../../services/account';
 import { useSignIn } from '../useSignIn';
 

@@ -1,10 +1,10 @@
 import { codeRequestInput } from '@tenant-housing/common/rules/inputs/accounts';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 import { TextField } from '../../../components/forms/TextField';
 import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';
 import { requestCode } from '../../../services/account';
-import { useForm } from '../../../services/useForm';
+import { useForm } from '../../../services/forms/useForm';
 
 export function EmailStep({ initialEmail, onDone }) {
   const { t, language, errorText } = useText();

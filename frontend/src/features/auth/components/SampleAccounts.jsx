@@ -1,7 +1,7 @@
 import { DEMO_CODE } from '@tenant-housing/common/rules/limits';
 import { ListCard } from '../../../components/Card';
-import { ErrorBanner } from '../../../components/ErrorBanner';
-import { ListRow } from '../../../components/ListRow';
+import { ErrorBanner } from '../../../components/feedback/ErrorBanner';
+import { ListRow } from '../../../components/lists/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSignIn } from '../useSignIn';

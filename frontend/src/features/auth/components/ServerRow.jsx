@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { Button } from '../../../components/Button';
-import { Dialog } from '../../../components/Dialog';
+import { Button } from '../../../components/controls/Button';
+import { Dialog } from '../../../components/dialogs/Dialog';
 import { TextField } from '../../../components/forms/TextField';
-import { ListRow } from '../../../components/ListRow';
+import { ListRow } from '../../../components/lists/ListRow';
 import { useText } from '../../../contexts/LanguageContext';
-import { serverAddress } from '../../../platform/serverAddress';
+import { serverAddress } from '../../../platform/device/serverAddress';
 import { changeServer } from '../../../services/installation';
 
 /** A phone is told which operator's server it belongs to. */

@@ -4,7 +4,7 @@ import { statusText } from '@tenant-housing/common/text/statuses';
 import { Pill } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { serverNow } from '../../../services/serverClock';
+import { serverNow } from '../../../services/server/serverClock';
 import { STATUS_LOOKS } from '../caseLooks';
 
 /** What waits for a decision shows what is to be decided, since its status says nothing new. */

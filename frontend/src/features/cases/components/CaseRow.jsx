@@ -5,7 +5,7 @@ import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { View } from '../../../platform/elements';
 import { outlineCase } from '../../../services/cases';
-import { useUnsent } from '../../../services/useOutbox';
+import { useUnsent } from '../../../services/outbox/useOutbox';
 import { EntryPill } from '../../outbox';
 import { headlineOf, iconOf } from '../caseLooks';
 import { withWaiting } from '../withWaiting';

@@ -5,7 +5,7 @@ import { PhotoField } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { queueCaseEvent } from '../../../services/cases';
-import { useForm } from '../../../services/useForm';
+import { useForm } from '../../../services/forms/useForm';
 
 const INITIAL = { comment: '', photoKeys: [] };
 

@@ -19,7 +19,7 @@ import {
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useAnswerExtension, useExtension } from '../../../services/extensions';
-import { useForm } from '../../../services/useForm';
+import { useForm } from '../../../services/forms/useForm';
 
 function LastDay({ label, date, tone }) {
   const { format } = useText();

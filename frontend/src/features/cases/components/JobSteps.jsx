@@ -1,7 +1,7 @@
 import { STATUS_MOVES } from '@tenant-housing/common/rules/cases';
 import { useState } from 'react';
 import { Button, Row, useAttempt } from '../../../components';
-import { usePageInsets } from '../../../components/scrolling';
+import { usePageInsets } from '../../../components/screen/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';

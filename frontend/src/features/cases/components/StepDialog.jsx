@@ -3,8 +3,8 @@ import { DateField, FormDialog, TextField } from '../../../components';
 import { PhotoField } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { queueCaseEvent } from '../../../services/cases';
-import { useForm } from '../../../services/useForm';
-import { useToday } from '../../../services/useToday';
+import { useForm } from '../../../services/forms/useForm';
+import { useToday } from '../../../services/server/useToday';
 
 const SCHEMAS = { schedule: schedulingInput, reopen: reopeningInput };
 

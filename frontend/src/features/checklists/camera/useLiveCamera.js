@@ -1,8 +1,8 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
-import { onForeground } from '../../../platform/foreground';
-import { prepareLiveView } from '../../../platform/liveView';
-import { keepPhoto } from '../../../services/photos';
+import { onForeground } from '../../../platform/lifecycle/foreground';
+import { prepareLiveView } from '../../../platform/photos/liveView';
+import { keepPhoto } from '../../../services/photos/photos';
 
 function statusOf(permission, viewStatus) {
   if (!permission) return 'asking';

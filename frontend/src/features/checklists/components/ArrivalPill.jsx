@@ -1,6 +1,6 @@
 import { Pill } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { useToday } from '../../../services/useToday';
+import { useToday } from '../../../services/server/useToday';
 
 /** When a room's next resident comes, which is when its door code and photos must be ready. */
 export function ArrivalPill({ date }) {

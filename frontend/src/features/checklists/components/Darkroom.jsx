@@ -4,7 +4,7 @@ import { Header, IconButton } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { ThemeProvider, useTheme } from '../../../contexts/ThemeContext';
 import { View } from '../../../platform/elements';
-import { useSafeAreaInsets } from '../../../platform/safeArea';
+import { useSafeAreaInsets } from '../../../platform/layout/safeArea';
 import { ANY_WAY_UP } from '../../../styles/layout';
 
 const FILL = { flex: 1 };

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button, Chip, Dialog, ErrorBanner, Row, Stack, Text, TextField } from '../../../components';
 import { LANGUAGE_OPTIONS } from '../../../config/languages';
 import { useText } from '../../../contexts/LanguageContext';
-import { useForm } from '../../../services/useForm';
+import { useForm } from '../../../services/forms/useForm';
 
 const BLANK = { area: '', label: '', translations: {} };
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Banner, Button, EmptyState, IconButton, QueryState, Screen } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useRoomChecklist } from '../../../services/checklists';
-import { usePhotosAhead } from '../../../services/usePhotosAhead';
+import { usePhotosAhead } from '../../../services/photos/usePhotosAhead';
 import { CaptureRun } from '../camera/CaptureRun';
 import { NextRoomButton } from '../components/NextRoomButton';
 import { PhotoGrid } from '../components/PhotoGrid';

@@ -14,7 +14,7 @@ import {
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useRemoveTemplate, useSaveTemplate } from '../../../services/checklists';
-import { useForm } from '../../../services/useForm';
+import { useForm } from '../../../services/forms/useForm';
 import { TemplateItems } from '../components/TemplateItems';
 import { WithTemplate } from '../components/WithTemplate';
 

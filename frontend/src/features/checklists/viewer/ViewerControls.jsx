@@ -3,7 +3,7 @@ import { IconButton, Row, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { View } from '../../../platform/elements';
-import { useTextScale } from '../../../platform/textScale';
+import { useTextScale } from '../../../platform/layout/textScale';
 import { Thumbnail, ThumbnailRow } from '../components/Thumbnail';
 
 const ROOM_FOR_HINT = 600;

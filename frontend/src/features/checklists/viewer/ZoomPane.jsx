@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Photo } from '../../../components/photos';
 import { StyleSheet, View } from '../../../platform/elements';
-import { useWheel } from '../../../platform/useWheel';
+import { useWheel } from '../../../platform/inputs/useWheel';
 
 const WHEEL_SPEED = 0.002;
 const SWIPE_DISTANCE = 60;

@@ -2,10 +2,10 @@ import { signatureInput } from '@tenant-housing/common/rules/inputs/documents';
 import { useRef, useState } from 'react';
 import { Button, Card, ErrorBanner, Field, Row, showToast } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { enqueue } from '../../../services/outbox';
-import { keepPhoto } from '../../../services/photos';
-import { serverNow } from '../../../services/serverClock';
-import { useForm } from '../../../services/useForm';
+import { enqueue } from '../../../services/outbox/outbox';
+import { keepPhoto } from '../../../services/photos/photos';
+import { serverNow } from '../../../services/server/serverClock';
+import { useForm } from '../../../services/forms/useForm';
 import { SignaturePad } from './SignaturePad';
 
 const strokeInput = signatureInput.pick({ pointCount: true });

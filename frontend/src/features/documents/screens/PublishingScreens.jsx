@@ -21,7 +21,7 @@ import {
   usePublishVersion,
 } from '../../../services/documents';
 import { usePropertyOptions } from '../../../services/options';
-import { useForm } from '../../../services/useForm';
+import { useForm } from '../../../services/forms/useForm';
 import { DocumentText } from '../components/DocumentText';
 import { TextEditor } from '../components/TextEditor';
 import { VersionEditor } from '../components/VersionEditor';

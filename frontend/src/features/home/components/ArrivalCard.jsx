@@ -1,6 +1,6 @@
 import { daysBetween } from '@tenant-housing/common/rules/dates';
-import { Banner } from '../../../components/Banner';
-import { Row, Stack } from '../../../components/Layout';
+import { Banner } from '../../../components/feedback/Banner';
+import { Row, Stack } from '../../../components/screen/Layout';
 import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';

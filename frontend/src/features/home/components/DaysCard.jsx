@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { DAY, daysBetween } from '@tenant-housing/common/rules/dates';
 import { daysRemaining } from '@tenant-housing/common/rules/stays';
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
+import { Banner } from '../../../components/feedback/Banner';
+import { Button } from '../../../components/controls/Button';
 import { Card } from '../../../components/Card';
-import { Row } from '../../../components/Layout';
+import { Row } from '../../../components/screen/Layout';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';
-import { serverNow } from '../../../services/serverClock';
+import { serverNow } from '../../../services/server/serverClock';
 
 const EXTENSION_TONES = { new: 'blue', accepted: 'green', declined: 'amber' };
 const ANSWER_SHOWN_FOR = 3 * DAY;

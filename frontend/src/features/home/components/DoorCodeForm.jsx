@@ -3,7 +3,7 @@ import { Button, Card, ErrorBanner, showToast, Stack, Text, TextField } from '..
 import { useText } from '../../../contexts/LanguageContext';
 import { useChangeDoorCode } from '../../../services/access';
 import { useRecord } from '../../../services/admin';
-import { useForm } from '../../../services/useForm';
+import { useForm } from '../../../services/forms/useForm';
 import { CODE_INPUT } from '../codeInput';
 import { letteringOf } from '../spelling';
 

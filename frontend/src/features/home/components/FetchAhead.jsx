@@ -4,7 +4,7 @@ import { useOpenCasesOffline, useOwnReports } from '../../../services/cases';
 import { useDocuments } from '../../../services/documents';
 import { useHome } from '../../../services/home';
 import { useThread } from '../../../services/messages';
-import { usePhotosAhead } from '../../../services/usePhotosAhead';
+import { usePhotosAhead } from '../../../services/photos/usePhotosAhead';
 import { useUpdates } from '../../../services/updates';
 import { usePrefetchMoveOut } from '../../moveOut';
 

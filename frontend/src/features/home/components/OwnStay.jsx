@@ -1,5 +1,5 @@
 import { EmptyState } from '../../../components';
-import { hasContent, QueryPlaceholder } from '../../../components/QueryState';
+import { hasContent, QueryPlaceholder } from '../../../components/feedback/QueryState';
 import { useText } from '../../../contexts/LanguageContext';
 import { useHome } from '../../../services/home';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { moveInCheckEndsAt } from '@tenant-housing/common/rules/moveOuts';
 import { ListCard } from '../../../components/Card';
-import { ListRow } from '../../../components/ListRow';
+import { ListRow } from '../../../components/lists/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';

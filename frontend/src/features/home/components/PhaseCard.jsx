@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { Row, Stack } from '../../../components/Layout';
+import { Row, Stack } from '../../../components/screen/Layout';
 import { Photo } from '../../../components/photos/Photo';
 import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';

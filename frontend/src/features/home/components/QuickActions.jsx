@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../../components/Card';
-import { Row } from '../../../components/Layout';
+import { Row } from '../../../components/screen/Layout';
 import { RoundIcon } from '../../../components/RoundIcon';
 import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';

@@ -1,5 +1,5 @@
 import { useDeferredValue } from 'react';
-import { Row } from '../../../components/Layout';
+import { Row } from '../../../components/screen/Layout';
 import { ArrivalCard } from './ArrivalCard';
 import { AskToExtendButton, DaysCard, ExtensionNews } from './DaysCard';
 import { CantGetInButton, DoorCodeCard } from './DoorCodeCard';

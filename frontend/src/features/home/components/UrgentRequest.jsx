@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Banner, Button, Card, ErrorBanner, Stack, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { enqueue, hurryOutbox, outboxEntries, retryEntries } from '../../../services/outbox';
+import { enqueue, hurryOutbox, outboxEntries, retryEntries } from '../../../services/outbox/outbox';
 import { useObservable } from '../../../utils/useObservable';
 
 /** One that has not gone, or that went within the hour: a second tap would only double it. */

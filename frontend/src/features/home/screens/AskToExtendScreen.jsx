@@ -16,8 +16,8 @@ import {
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useAskToExtend } from '../../../services/extensions';
-import { useForm } from '../../../services/useForm';
-import { useToday } from '../../../services/useToday';
+import { useForm } from '../../../services/forms/useForm';
+import { useToday } from '../../../services/server/useToday';
 import { OwnStay, useOwnStay } from '../components/OwnStay';
 
 function Fields({ stay, form }) {

@@ -13,7 +13,7 @@ import { PhotoField } from '../../../components/photos';
 import { LANGUAGE_OPTIONS } from '../../../config/languages';
 import { useText } from '../../../contexts/LanguageContext';
 import { useFacts, useSaveFacts } from '../../../services/access';
-import { useForm } from '../../../services/useForm';
+import { useForm } from '../../../services/forms/useForm';
 import { CODE_INPUT } from '../codeInput';
 
 function Translations({ form }) {

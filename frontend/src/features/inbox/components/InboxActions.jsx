@@ -4,7 +4,7 @@ import { IconButton, Menu, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { exportInbox } from '../../../services/inbox';
 import { useMarkUpdatesRead } from '../../../services/updates';
-import { useToday } from '../../../services/useToday';
+import { useToday } from '../../../services/server/useToday';
 
 export function InboxActions({ filters }) {
   const { t } = useText();

@@ -12,7 +12,7 @@ import {
   Stack,
   useIsWide,
 } from '../../../components';
-import { usePageInsets } from '../../../components/scrolling';
+import { usePageInsets } from '../../../components/screen/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';

@@ -1,9 +1,9 @@
 import { dotted } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import { Button, Checkbox, Chip, Row, SectionHeader, SkeletonList, Stack, Text } from '../../../components';
-import { usePageInsets } from '../../../components/scrolling';
+import { usePageInsets } from '../../../components/screen/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
-import { LongList } from '../../../platform/LongList';
+import { LongList } from '../../../platform/layout/LongList';
 import { View } from '../../../platform/elements';
 import { PreviewRow } from './PreviewRow';
 

@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
-import { pickFile } from '../../../platform/files';
-import { newId } from '../../../platform/ids';
+import { pickFile } from '../../../platform/device/files';
+import { newId } from '../../../platform/device/ids';
 import { useListCheck, useListImport, useListReading } from '../../../services/imports';
-import { useDraft } from '../../../services/useDraft';
+import { useDraft } from '../../../services/forms/useDraft';
 import { usablePeriod } from '../periods';
 import { applyCorrections, correctionKey, faultsOf, isReady, toConfirmed } from './rows';
 

@@ -4,11 +4,11 @@ import { Photo, PickerProblem, usePhotoPicker } from '../../../components/photos
 import { useText } from '../../../contexts/LanguageContext';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { ActivityIndicator } from '../../../platform/elements';
-import { sendOnEnter } from '../../../platform/enterKey';
-import { useTextScale } from '../../../platform/textScale';
-import { useGrowingField } from '../../../platform/useGrowingField';
-import { enqueue } from '../../../services/outbox';
-import { useForm } from '../../../services/useForm';
+import { sendOnEnter } from '../../../platform/inputs/enterKey';
+import { useTextScale } from '../../../platform/layout/textScale';
+import { useGrowingField } from '../../../platform/inputs/useGrowingField';
+import { enqueue } from '../../../services/outbox/outbox';
+import { useForm } from '../../../services/forms/useForm';
 import { TARGET } from '../../../styles/layout';
 
 const TALLEST_FIELD = 132;

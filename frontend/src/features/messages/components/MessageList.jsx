@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { EmptyState, SkeletonList, Text } from '../../../components';
-import { hasContent, QueryPlaceholder, StaleNotice } from '../../../components/QueryState';
-import { usePageInsets } from '../../../components/scrolling';
+import { hasContent, QueryPlaceholder, StaleNotice } from '../../../components/feedback/QueryState';
+import { usePageInsets } from '../../../components/screen/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { PageScroll, View } from '../../../platform/elements';

@@ -5,7 +5,7 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useThread } from '../../../services/messages';
 import { usePersonStays } from '../../../services/portfolio';
-import { useToday } from '../../../services/useToday';
+import { useToday } from '../../../services/server/useToday';
 import { Composer } from '../components/Composer';
 import { MessageList } from '../components/MessageList';
 import { useReadReceipts } from '../useReadReceipts';

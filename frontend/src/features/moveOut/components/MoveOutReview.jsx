@@ -1,7 +1,7 @@
 import { dotted, placeName } from '@tenant-housing/common/text/names';
 import { Avatar, Banner, Button, Pill, QueryState, Row, Stack, Text } from '../../../components';
-import { hasContent, StaleNotice } from '../../../components/QueryState';
-import { usePageInsets } from '../../../components/scrolling';
+import { hasContent, StaleNotice } from '../../../components/feedback/QueryState';
+import { usePageInsets } from '../../../components/screen/scrolling';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { PageScroll, View } from '../../../platform/elements';

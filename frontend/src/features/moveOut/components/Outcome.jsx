@@ -1,6 +1,6 @@
 import { hasChanged } from '@tenant-housing/common/rules/moveOuts';
 import { Button, Card, ListCard, ListRow, Screen, SectionHeader } from '../../../components';
-import { StaleNotice } from '../../../components/QueryState';
+import { StaleNotice } from '../../../components/feedback/QueryState';
 import { useAnswers } from '../useAnswers';
 import { useMoveOutText } from '../useMoveOutText';
 import { CommentsRow } from './CommentsRow';

@@ -6,8 +6,8 @@ import { useState } from 'react';
 import { Button, Dialog, ErrorBanner, Row, TextField, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useMoveOutStep } from '../../../services/moveOuts';
-import { useForm } from '../../../services/useForm';
-import { useToday } from '../../../services/useToday';
+import { useForm } from '../../../services/forms/useForm';
+import { useToday } from '../../../services/server/useToday';
 import { useIsRoomy } from '../useIsRoomy';
 
 export function StaffTools({ moveOut: { stayId, stay, isEditable } }) {

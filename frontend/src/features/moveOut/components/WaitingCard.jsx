@@ -1,6 +1,6 @@
 import { Button, Card, Icon, ProgressBar, Row, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { discardEntry } from '../../../services/outbox';
+import { discardEntry } from '../../../services/outbox/outbox';
 import { isLocalPhoto } from '../../../utils/localPhotos';
 
 /** Counts the answers' photos, of which those that came back from the server no longer have an entry. */

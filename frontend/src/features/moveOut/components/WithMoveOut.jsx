@@ -1,5 +1,5 @@
 import { EmptyState, Screen } from '../../../components';
-import { hasContent, QueryPlaceholder } from '../../../components/QueryState';
+import { hasContent, QueryPlaceholder } from '../../../components/feedback/QueryState';
 import { useText } from '../../../contexts/LanguageContext';
 import { useMoveOut } from '../useMoveOut';
 import { usePhotosOffline } from '../usePrefetchMoveOut';

@@ -2,8 +2,8 @@ import { inspectionInput } from '@tenant-housing/common/rules/inputs/moveOuts';
 import { Button, ErrorBanner, Screen, TextField } from '../../../components';
 import { PhotoField } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
-import { enqueue } from '../../../services/outbox';
-import { useForm } from '../../../services/useForm';
+import { enqueue } from '../../../services/outbox/outbox';
+import { useForm } from '../../../services/forms/useForm';
 import { WithMoveOut } from '../components/WithMoveOut';
 import { useMoveOutText } from '../useMoveOutText';
 

@@ -16,9 +16,9 @@ import {
 } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
-import { enqueue } from '../../../services/outbox';
-import { serverNow } from '../../../services/serverClock';
-import { useToday } from '../../../services/useToday';
+import { enqueue } from '../../../services/outbox/outbox';
+import { serverNow } from '../../../services/server/serverClock';
+import { useToday } from '../../../services/server/useToday';
 import { ItemViewer } from '../components/ItemViewer';
 import { MoveInNotes } from '../components/Note';
 import { WithMoveOut } from '../components/WithMoveOut';

@@ -1,8 +1,8 @@
 import { moveInNoteInput } from '@tenant-housing/common/rules/inputs/moveOuts';
 import { Button, ErrorBanner, Field, Screen, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { enqueue } from '../../../services/outbox';
-import { useForm } from '../../../services/useForm';
+import { enqueue } from '../../../services/outbox/outbox';
+import { useForm } from '../../../services/forms/useForm';
 import { PhotoEditor } from '../components/PhotoEditor';
 import { WithMoveOut } from '../components/WithMoveOut';
 

@@ -14,9 +14,9 @@ import {
   SectionHeader,
 } from '../../../components';
 import { useSession } from '../../../contexts/SessionContext';
-import { serverNow } from '../../../services/serverClock';
-import { useForm } from '../../../services/useForm';
-import { useToday } from '../../../services/useToday';
+import { serverNow } from '../../../services/server/serverClock';
+import { useForm } from '../../../services/forms/useForm';
+import { useToday } from '../../../services/server/useToday';
 import { ItemRow } from '../components/ItemRow';
 import { WithMoveOut } from '../components/WithMoveOut';
 import { useAnswers } from '../useAnswers';

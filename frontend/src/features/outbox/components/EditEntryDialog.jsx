@@ -2,8 +2,8 @@ import { Button, Dialog, ErrorBanner, TextField, useAttempt } from '../../../com
 import { PhotoField } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { KINDS } from '../../../outbox/kinds';
-import { editEntry } from '../../../services/outbox';
-import { useDraft } from '../../../services/useDraft';
+import { editEntry } from '../../../services/outbox/outbox';
+import { useDraft } from '../../../services/forms/useDraft';
 
 /** Puts right what the server refused, and sends it again in its old place in the line. */
 export function EditEntryDialog({ entry, onClose }) {

@@ -1,9 +1,9 @@
 import { dotted } from '@tenant-housing/common/text/names';
-import { Banner } from '../../../components/Banner';
+import { Banner } from '../../../components/feedback/Banner';
 import { useText } from '../../../contexts/LanguageContext';
-import { reloadIntoNewRelease } from '../../../services/staySynced';
-import { useIsOnline } from '../../../services/useConnection';
-import { useUnsent } from '../../../services/useOutbox';
+import { reloadIntoNewRelease } from '../../../services/server/staySynced';
+import { useIsOnline } from '../../../services/server/useConnection';
+import { useUnsent } from '../../../services/outbox/useOutbox';
 import { useObservable } from '../../../utils/useObservable';
 
 /** Under the header: says that there is no connection, or else that a new release has arrived. */

@@ -13,8 +13,8 @@ import {
 import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { KINDS } from '../../../outbox/kinds';
-import { discardEntry, retryEntries } from '../../../services/outbox';
-import { photoProgress } from '../../../services/useOutbox';
+import { discardEntry, retryEntries } from '../../../services/outbox/outbox';
+import { photoProgress } from '../../../services/outbox/useOutbox';
 import { EntryPill } from './EntryPill';
 
 const ICONS = {

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { Button, EmptyState, Screen, Stack, Text, useBusyAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { heldBack } from '../../../outbox/order';
-import { retryEntries } from '../../../services/outbox';
-import { useUnsent } from '../../../services/useOutbox';
+import { retryEntries } from '../../../services/outbox/outbox';
+import { useUnsent } from '../../../services/outbox/useOutbox';
 import { EditEntryDialog } from '../components/EditEntryDialog';
 import { OutboxEntry } from '../components/OutboxEntry';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { PagedList, Row, useIsWide } from '../../../components';
-import { hasContent } from '../../../components/QueryState';
+import { hasContent } from '../../../components/feedback/QueryState';
 import { View } from '../../../platform/elements';
-import { useTextScale } from '../../../platform/textScale';
+import { useTextScale } from '../../../platform/layout/textScale';
 
 const LEAST_CARD_WIDTH = 380;
 const FILL = { flex: 1 };

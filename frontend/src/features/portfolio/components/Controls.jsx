@@ -2,9 +2,9 @@
 import { IconButton, MenuChip, SearchBar, useBusyAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { downloadFile } from '../../../services/downloads';
+import { downloadFile } from '../../../services/server/downloads';
 import { useCompanyOptions } from '../../../services/options';
-import { useToday } from '../../../services/useToday';
+import { useToday } from '../../../services/server/useToday';
 import { NO_FILTERS } from '../filters';
 
 export function Search({ label, filters, onChange, style }) {

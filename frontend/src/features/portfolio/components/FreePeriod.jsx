@@ -2,8 +2,8 @@ import { periodInput } from '@tenant-housing/common/rules/inputs/stays';
 import { useState } from 'react';
 import { Button, Chip, Dialog, IconButton, Row, useIsWide } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { useForm } from '../../../services/useForm';
-import { useToday } from '../../../services/useToday';
+import { useForm } from '../../../services/forms/useForm';
+import { useToday } from '../../../services/server/useToday';
 import { PeriodFields, WeekChips } from '../../invites';
 
 function PeriodDialog({ period, onChoose, onClose }) {

@@ -14,7 +14,7 @@ import {
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { View } from '../../../platform/elements';
-import { useTextScale } from '../../../platform/textScale';
+import { useTextScale } from '../../../platform/layout/textScale';
 import { TARGET } from '../../../styles/layout';
 import { InviteActions, InvitePill, StayPill } from '../../stays';
 

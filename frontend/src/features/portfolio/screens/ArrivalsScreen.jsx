@@ -14,7 +14,7 @@ import {
 import { useText } from '../../../contexts/LanguageContext';
 import { View } from '../../../platform/elements';
 import { useArrivals } from '../../../services/portfolio';
-import { useToday } from '../../../services/useToday';
+import { useToday } from '../../../services/server/useToday';
 import { isReady, Readiness, SelectChip, useSelectionBar, StayPill, useStaySelection } from '../../stays';
 import { CardGrid } from '../components/CardGrid';
 import { CompanyChip, ExportButton, noMatches, Search } from '../components/Controls';

@@ -2,7 +2,7 @@ import { Chip, ChipRow, PagedList, Screen, useIsWide } from '../../../components
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { usePortfolioPeople } from '../../../services/portfolio';
-import { useToday } from '../../../services/useToday';
+import { useToday } from '../../../services/server/useToday';
 import { SelectChip, useSelectionBar, useStaySelection } from '../../stays';
 import { CompanyChip, ExportButton, noMatches, Search } from '../components/Controls';
 import { HeldInvites } from '../components/HeldInvites';

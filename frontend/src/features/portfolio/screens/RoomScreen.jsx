@@ -15,7 +15,7 @@ import {
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { usePortfolioRoom, useRoomCases, useRoomStays } from '../../../services/portfolio';
-import { useToday } from '../../../services/useToday';
+import { useToday } from '../../../services/server/useToday';
 import { CaseRow } from '../../cases';
 import { BlockDialog, occupantName, STAY_LOOKS, StayPill } from '../../stays';
 import { RoomLabel } from '../components/RoomCard';

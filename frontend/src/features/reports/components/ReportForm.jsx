@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button, EmptyState, ErrorBanner, QueryState, Screen, showToast, Stack } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { enqueue } from '../../../services/outbox';
-import { useIsOnline } from '../../../services/useConnection';
+import { enqueue } from '../../../services/outbox/outbox';
+import { useIsOnline } from '../../../services/server/useConnection';
 import { PlaceField } from './PlaceField';
 
 /** The screen around the fields of a `useReportForm`: its room, and Send, which puts it in the outbox. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Dialog, ListCard, ListRow, QueryState, SearchBar, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { useResource } from '../../../services/useResource';
+import { useResource } from '../../../services/server/useResource';
 import { placeOf } from '../usePlaces';
 
 const SHOWN = 30;

@@ -3,7 +3,7 @@ import { serviceRequestInput } from '@tenant-housing/common/rules/inputs/reports
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { ChoiceGroup, DateField, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { useToday } from '../../../services/useToday';
+import { useToday } from '../../../services/server/useToday';
 import { SERVICE_ICONS } from '../../cases';
 import { ReportForm } from '../components/ReportForm';
 import { useReportForm } from '../useReportForm';

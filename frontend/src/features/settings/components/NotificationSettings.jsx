@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { Button, Card, Divider, Pill, Row, Stack, Switch, Text, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { onForeground } from '../../../platform/foreground';
-import { notifications } from '../../../platform/notifications';
-import { openSystemSettings } from '../../../platform/systemSettings';
+import { onForeground } from '../../../platform/lifecycle/foreground';
+import { notifications } from '../../../platform/notifications/notifications';
+import { openSystemSettings } from '../../../platform/device/systemSettings';
 import { updateProfile } from '../../../services/account';
 
 function DevicePermission() {

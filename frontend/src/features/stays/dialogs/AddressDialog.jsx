@@ -2,7 +2,7 @@ import { addressInput } from '@tenant-housing/common/rules/inputs/stays';
 import { FormDialog, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useCorrectAddress } from '../../../services/stays';
-import { useForm } from '../../../services/useForm';
+import { useForm } from '../../../services/forms/useForm';
 
 export function AddressDialog({ inviteId, email, onClose }) {
   const { t, errorText } = useText();

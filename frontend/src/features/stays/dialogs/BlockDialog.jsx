@@ -2,7 +2,7 @@ import { blockInput } from '@tenant-housing/common/rules/inputs/stays';
 import { FormDialog, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useBlockRoom } from '../../../services/stays';
-import { useForm } from '../../../services/useForm';
+import { useForm } from '../../../services/forms/useForm';
 import { PeriodFields } from '../../invites';
 
 export function BlockDialog({ roomId, start, onClose }) {

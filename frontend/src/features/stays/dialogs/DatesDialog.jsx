@@ -2,7 +2,7 @@ import { periodInput } from '@tenant-housing/common/rules/inputs/stays';
 import { FormDialog, submitAndClose, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useChangeDates } from '../../../services/stays';
-import { useForm } from '../../../services/useForm';
+import { useForm } from '../../../services/forms/useForm';
 import { OverlapNotice, PeriodFields, WeekChips } from '../../invites';
 
 export function DatesDialog({ title, stay, onClose }) {

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { DateField, FormDialog, Text, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useCancelStay, useCloseStay, useRecordDeparture } from '../../../services/stays';
-import { useForm } from '../../../services/useForm';
+import { useForm } from '../../../services/forms/useForm';
 
 const NO_FIELDS = z.object({});
 

@@ -2,7 +2,7 @@ import { moveInput } from '@tenant-housing/common/rules/inputs/stays';
 import { DateField, FormDialog, submitAndClose } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useMoveStay } from '../../../services/stays';
-import { useForm } from '../../../services/useForm';
+import { useForm } from '../../../services/forms/useForm';
 import { OverlapNotice, RoomPicker } from '../../invites';
 
 export function MoveDialog({ title, stay, today, onReplaced, onClose }) {

@@ -2,7 +2,7 @@ import { stayNoteInput } from '@tenant-housing/common/rules/inputs/stays';
 import { FormDialog, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useNoteStay } from '../../../services/stays';
-import { useForm } from '../../../services/useForm';
+import { useForm } from '../../../services/forms/useForm';
 
 export function NoteDialog({ title, stay, onClose }) {
   const { t } = useText();

@@ -2,7 +2,7 @@ import { replacementInput } from '@tenant-housing/common/rules/inputs/stays';
 import { FormDialog, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useReplacePerson } from '../../../services/stays';
-import { useForm } from '../../../services/useForm';
+import { useForm } from '../../../services/forms/useForm';
 import { PersonFields } from '../../invites';
 
 export function ReplaceDialog({ title, stay, onReplaced, onClose }) {

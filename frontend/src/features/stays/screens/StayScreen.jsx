@@ -19,7 +19,7 @@ import {
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStay } from '../../../services/stays';
-import { useToday } from '../../../services/useToday';
+import { useToday } from '../../../services/server/useToday';
 import { InviteActions, InvitePill } from '../components/InviteState';
 import { Readiness } from '../components/Readiness';
 import { StayActions } from '../components/StayActions';

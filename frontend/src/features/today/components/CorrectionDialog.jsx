@@ -13,7 +13,7 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { usePropertyOptions } from '../../../services/options';
 import { useCorrectEntry } from '../../../services/timeEntries';
-import { useForm } from '../../../services/useForm';
+import { useForm } from '../../../services/forms/useForm';
 import { useRoomForText } from '../../../styles/layout';
 import { changesOf, correctionSchema, formOf } from '../correction';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button, Chip, ChipRow, DateField, Dialog, MenuChip, Row } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { usePropertyOptions, useStaffOptions } from '../../../services/options';
-import { useToday } from '../../../services/useToday';
+import { useToday } from '../../../services/server/useToday';
 import { usualPeriods } from '../periods';
 
 function PeriodChip({ from, to, onChange }) {

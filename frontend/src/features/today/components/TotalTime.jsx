@@ -1,7 +1,7 @@
 import { Row, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useTotalTime } from '../../../services/timeEntries';
-import { useToday } from '../../../services/useToday';
+import { useToday } from '../../../services/server/useToday';
 import { durationText } from '../durations';
 import { usualPeriods } from '../periods';
 

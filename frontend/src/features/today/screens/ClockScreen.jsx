@@ -5,7 +5,7 @@ import { Button, ListCard, QueryState, Screen, SectionHeader } from '../../../co
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useClock } from '../../../services/timeEntries';
-import { useToday } from '../../../services/useToday';
+import { useToday } from '../../../services/server/useToday';
 import { ClockFace } from '../components/ClockFace';
 import { CorrectionDialog } from '../components/CorrectionDialog';
 import { EntryRow } from '../components/EntryRow';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { IconButton } from '../../../components/IconButton';
+import { IconButton } from '../../../components/controls/IconButton';
 import { useText } from '../../../contexts/LanguageContext';
 import { useUnreadUpdates } from '../../../services/updates';
 

@@ -2,11 +2,11 @@ import { useLinkTo, useNavigation } from '@react-navigation/native';
 import { statusText } from '@tenant-housing/common/text/statuses';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
-import { showToast } from '../../../components/showToast';
+import { showToast } from '../../../components/feedback/showToast';
 import { useText } from '../../../contexts/LanguageContext';
-import { notifications } from '../../../platform/notifications';
-import { pushChannel } from '../../../platform/pushChannel';
-import { onSessionEnd } from '../../../services/session';
+import { notifications } from '../../../platform/notifications/notifications';
+import { pushChannel } from '../../../platform/notifications/pushChannel';
+import { onSessionEnd } from '../../../services/session/session';
 
 onSessionEnd(notifications.dismissAll);
 

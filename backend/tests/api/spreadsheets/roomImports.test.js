@@ -1,0 +1,96 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { refused } from '../../support/client.js';
+import { confirmation, errorsOf, sample } from '../../support/lists.js';
+import { startServer } from '../../support/server.js';
+
+// Søren of the sample has moved in by this day, and Łukasz has not.
+const server = await startServer({ at: '2030-03-01T10:00:00Z' });
+const { staff, db } = server;
+after(server.stop);
+
+const paste = (...lines) =>
+  staff.post('/room-imports/paste', {
+    text: ['Property;City;Room;Code;Company;Name;Mail;From;To', ...lines].join('\n'),
+  });
+const noticesOf = ({ rows }) => rows.map(({ notices }) => notices.map(({ code }) => code).join());
+const roomOf = (email) =>
+  db
+    .selectFrom('stays')
+    .innerJoin('users', 'users.id', 'stays.userId')
+    .innerJoin('rooms', 'rooms.id', 'stays.roomId')
+    .select(['rooms.id', 'doorCode'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+
+test('a room list adds its properties, companies, rooms and stays, and holds back those who have moved in', async () => {
+  const preview = await staff.post('/room-imports/preview', { file: sample('rooms.csv') });
+  assert.deepEqual(preview.newProperties, ['Havnehuset (Esbjerg)', 'Møllehuset (Kolding)']);
+  assert.deepEqual(preview.newCompanies, ['Nordvind Montage']);
+
+  await staff.post('/room-imports', confirmation(preview));
+
+  const invites = await db
+    .selectFrom('invites')
+    .innerJoin('users', 'users.id', 'invites.userId')
+    .select(['name', 'mailId', 'companyId'])
+    .where('role', '=', 'resident')
+    .orderBy('email')
+    .execute();
+  assert.deepEqual(
+    invites.map(({ name, mailId, companyId }) => [name, Boolean(mailId), Boolean(companyId)]),
+    [
+      ['Łukasz Wójcik', true, true],
+      ['Søren Kjær', false, false],
+    ],
+  );
+  assert.equal((await roomOf('soren.kjaer@example.com')).doorCode, '0093');
+
+  const again = await staff.post('/room-imports/preview', { file: sample('rooms.csv') });
+  assert.deepEqual(new Set(again.rows.map(({ action }) => action)), new Set(['unchanged']));
+});
+
+test('an older list undoes no door code or contract, and says so', async () => {
+  const { id: propertyId } = await server.addProperty({ name: 'Birkely' });
+  const room = await server.addRoom({ propertyId, label: '2A' });
+
+  const preview = await paste('BIRKELY;;2 a;1111;Baltic;Ana Pop;ana@example.com;1.3.2030;9.3.2030');
+  await staff.post('/room-imports', confirmation(preview));
+
+  assert.deepEqual([noticesOf(preview), preview.newCompanies], [['code_kept,company_kept'], []]);
+  assert.deepEqual(await roomOf('ana@example.com'), { id: room.id, doorCode: room.doorCode });
+});
+
+test('a room may come twice for two occupants, but not with two codes or at the same time', async () => {
+  const preview = await paste(
+    'Anker;Vejle;1;1234;;Bo Lis;bo@example.com;1.3.2030;9.3.2030',
+    'Anker;Vejle;1;1234;;Cy Lis;cy@example.com;10.3.2030;19.3.2030',
+    'Anker;Vejle;1;1234;;Di Lis;di@example.com;15.3.2030;29.3.2030',
+    'Anker;Vejle;1;9999',
+  );
+  assert.deepEqual(errorsOf(preview), ['', '', 'overlap', 'duplicate_room']);
+});
+
+test('what is missing is named, and a code that may have lost its zero is pointed out', async () => {
+  const preview = await paste(
+    'Nyhus;;1;1234',
+    'Egely;Vejle;1;471',
+    'Egely;Vejle;2',
+    'Egely;Vejle;3;5512;;Ed Lis',
+  );
+
+  assert.deepEqual(
+    preview.rows.map(({ errors }) => errors.map(({ field }) => field).join()),
+    ['city', '', 'doorCode', 'email,start,end'],
+  );
+  assert.deepEqual(noticesOf(preview), ['', 'short_code', '', '']);
+});
+
+test('only staff import rooms', async () => {
+  const { contact } = await server.addCrew();
+  await refused(
+    contact.send('POST', '/room-imports/preview', { file: sample('rooms.csv') }),
+    403,
+    'forbidden',
+  );
+});

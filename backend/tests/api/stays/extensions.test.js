@@ -1,0 +1,103 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { refused } from '../../support/client.js';
+import { stayOf } from '../../support/home.js';
+import { startMailbox } from '../../support/mailbox.js';
+import { startServer } from '../../support/server.js';
+
+const mailbox = await startMailbox();
+const server = await startServer({ environment: { SMTP_URL: mailbox.url } });
+const { staff, day } = server;
+after(() => server.stop().finally(mailbox.stop));
+
+const ask = (resident, days) =>
+  resident.post(`/stays/${resident.stayId}/extensions`, { requestedEnd: day(days) });
+
+const toDecide = async (who) =>
+  (await who.get('/inbox?type=extension&needsDecision=true')).items.map(({ id }) => id);
+
+test('a request reaches the company’s inbox, and accepting it moves the end', async () => {
+  const { resident, contact } = await server.addCrew();
+  const { id } = await ask(resident, 24);
+  assert.deepEqual(await toDecide(contact), [id]);
+
+  await contact.post(`/extensions/${id}/accept`);
+
+  const stay = await stayOf(resident);
+  assert.deepEqual([stay.end, stay.daysRemaining, stay.extension.status], [day(24), 24, 'accepted']);
+  await mailbox.take(resident.email, /New dates/);
+});
+
+test('with no company it goes to staff, and declining says so and changes nothing', async () => {
+  const resident = await server.addResident(await server.addRoom());
+  const { id } = await ask(resident, 24);
+  assert.ok((await toDecide(staff)).includes(id));
+
+  await staff.post(`/extensions/${id}/decline`, { comment: 'The room is being painted' });
+
+  const stay = await stayOf(resident);
+  assert.deepEqual([stay.end, stay.extension.status], [day(10), 'declined']);
+  await mailbox.take(resident.email, /was declined/);
+});
+
+test('accepting is refused when the room is taken, and the request goes on waiting', async () => {
+  const { resident, contact, room } = await server.addCrew();
+  await server.addResident(room, { start: day(15), end: day(30) });
+  const { id } = await ask(resident, 24);
+
+  await refused(contact.send('POST', `/extensions/${id}/accept`), 409, 'stay_overlap');
+
+  const stay = await stayOf(resident);
+  assert.deepEqual([stay.end, stay.extension.status], [day(10), 'new']);
+});
+
+test('those who answer see the booking in a request’s way until it is gone, and the resident never does', async () => {
+  const { resident, contact, room } = await server.addCrew();
+  const next = await server.addResident(room, { start: day(15), end: day(30) });
+  const conflictFor = async (who, { id }) => (await who.get(`/extensions/${id}`)).conflict;
+  assert.equal(await conflictFor(contact, await ask(resident, 14)), null);
+
+  const request = await ask(resident, 15);
+
+  const booking = { stayId: next.stayId, name: next.name, start: day(15), end: day(30) };
+  assert.deepEqual(await conflictFor(contact, request), booking);
+  assert.deepEqual([request.conflict, await conflictFor(resident, request)], [null, null]);
+  await contact.post(`/stays/${next.stayId}/cancel`);
+  assert.equal(await conflictFor(contact, request), null);
+});
+
+test('a new request replaces the waiting one, and a resident can take it back but not answer it', async () => {
+  const { resident, contact } = await server.addCrew();
+  const stranger = await server.addCrew();
+  await ask(resident, 17);
+  const { id } = await ask(resident, 24);
+  assert.deepEqual(await toDecide(contact), [id]);
+
+  await refused(resident.send('POST', `/extensions/${id}/accept`), 403, 'forbidden');
+  await refused(stranger.contact.send('POST', `/extensions/${id}/accept`), 404, 'not_found');
+  await refused(stranger.resident.send('POST', `/extensions/${id}/withdraw`), 404, 'not_found');
+  await resident.post(`/extensions/${id}/withdraw`);
+
+  assert.deepEqual(await toDecide(contact), []);
+});
+
+test('of two answers at once, one wins', async () => {
+  const { resident, contact } = await server.addCrew();
+  const { id } = await ask(resident, 24);
+
+  const [accepting, declining] = await Promise.all([
+    contact.send('POST', `/extensions/${id}/accept`),
+    staff.send('POST', `/extensions/${id}/decline`),
+  ]);
+
+  assert.deepEqual([accepting.status, declining.status].sort(), [200, 409]);
+  assert.equal((await stayOf(resident)).end, day(accepting.status === 200 ? 24 : 10));
+});
+
+test('the new end must be later than the present one', async () => {
+  const { resident } = await server.addCrew();
+  const asking = resident.send('POST', `/stays/${resident.stayId}/extensions`, { requestedEnd: day(10) });
+  assert.deepEqual((await refused(asking, 400, 'invalid_input')).fields, {
+    requestedEnd: { code: 'not_later' },
+  });
+});

@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { migrate } from '../../../src/database/migrate.js';
+import { connectDatabase } from '../../../src/database/open.js';
+import { newId } from '../../../src/database/rows.js';
+import { readSettings } from '../../../src/settings.js';
+import { emptyInstallation } from '../../support/database.js';
+import { serverOn } from '../../support/released.js';
+
+/** Today's server, on what the first release would have stored as `tables`. */
+const serverOnFirstRelease = (t, tables) =>
+  serverOn(t, {}, emptyInstallation(), async (environment) => {
+    const { engine, transact, close } = await connectDatabase(readSettings(environment));
+    await transact(async (db) => {
+      await migrate(db, engine, ['001-first-release']);
+      for (const [table, rows] of Object.entries(tables)) await db.insertInto(table).values(rows).execute();
+    }).finally(close);
+  });
+
+const row = (fields) => ({ id: newId(), createdAt: '2026-01-01T00:00:00.000Z', ...fields });
+
+test('earlier hours get their minutes, and a room with no checklist is still listed and found', async (t) => {
+  const staff = row({ name: 'Bo', searchText: 'bo', email: 'bo@example.com', role: 'staff', language: 'da' });
+  const property = row({ name: 'North', city: 'Ribe', sortKey: 'north', searchText: 'north ribe' });
+  const label = { label: 'Attic', sortKey: 'attic', searchText: 'attic' };
+  const room = row({ propertyId: property.id, ...label, doorCode: '1234' });
+  const entry = (startedAt, endedAt) =>
+    row({ staffId: staff.id, propertyId: property.id, startedAt, endedAt });
+  const server = await serverOnFirstRelease(t, {
+    users: [{ ...staff, inboxReadAt: '' }],
+    properties: [property],
+    rooms: [room],
+    timeEntries: [
+      entry('2026-03-04T08:00:59.999Z', '2026-03-04T09:30:00.000Z'),
+      entry('2026-03-04T23:50:00.000Z', '2026-03-05T00:05:59.999Z'),
+      entry('2026-03-05T08:00:00.000Z', null),
+    ],
+  });
+  await server.sweep();
+
+  assert.deepEqual(await server.staff.get('/time-entries/total'), { minutes: 90 + 15 });
+  const { items } = await server.staff.get('/reference-coverage?need=checklist&q=attic');
+  assert.deepEqual(
+    items.map(({ id, itemCount }) => [id, itemCount]),
+    [[room.id, 0]],
+  );
+});

@@ -1,0 +1,36 @@
+import assert from 'node:assert/strict';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { runCommand } from '../../support/command.js';
+import { emptyInstallation } from '../../support/database.js';
+import { releases, serverOn, serverOnStoredData } from '../../support/released.js';
+
+/** `actual` without the fields that a later release has added. */
+function asKnownTo(expected, actual) {
+  if (Array.isArray(actual)) return actual.map((item, index) => asKnownTo(expected?.[index], item));
+  if (!actual || typeof actual !== 'object' || !expected) return actual;
+  return Object.fromEntries(Object.keys(expected).map((key) => [key, asKnownTo(expected[key], actual[key])]));
+}
+
+async function assertAnswersAsBefore(server, { replies }) {
+  for (const { email, address, reply } of replies) {
+    const person = await server.signIn(email);
+    assert.deepEqual(asKnownTo(reply, await person.get(address)), reply, address);
+    for (const [, key] of JSON.stringify(reply).matchAll(/Keys?":\[?"([\w-]{36})"/g))
+      await person.get(`/media/${key}`);
+  }
+}
+
+for (const release of releases()) {
+  test(`the database and pictures of ${release.version} open whole`, async (t) => {
+    await assertAnswersAsBefore(await serverOnStoredData(t, release), release);
+  });
+
+  test(`a backup of ${release.version} restores whole`, async (t) => {
+    const server = await serverOn(t, release, emptyInstallation(), async (environment) => {
+      const { code, output } = await runCommand(['restore', join(release.folder, 'backup.tar')], environment);
+      assert.equal(code, 0, output);
+    });
+    await assertAnswersAsBefore(server, release);
+  });
+}

@@ -1,0 +1,30 @@
+import {
+  comment,
+  CONCERNED,
+  defect,
+  MANAGERS,
+  plain,
+  request,
+  roomOnly,
+  sending,
+  SIGNED_IN,
+  STAFF,
+} from '../rowParts.js';
+
+// prettier-ignore
+export default [
+  ...plain(SIGNED_IN, 'GET /defects', 'GET /service-requests'),
+  ['POST /defects', CONCERNED, sending(({ owner }, me) => ({ roomId: owner.roomId, stayId: owner.stayId, text: 'A draught', photoKeys: [me.photo] })), roomOnly],
+  ['GET /defects/{id}', CONCERNED, defect()],
+  ['POST /defects/{id}/events', CONCERNED, defect(comment)],
+  ['POST /service-requests', CONCERNED, sending(({ owner }) => ({ roomId: owner.roomId, stayId: owner.stayId, type: 'cleaning' })), roomOnly],
+  ['GET /service-requests/{id}', CONCERNED, request()],
+  ['POST /service-requests/{id}/events', CONCERNED, request(comment)],
+  ['GET /cases/{id}', CONCERNED, defect()],
+  ['POST /cases/{id}/events', CONCERNED, defect(comment)],
+  ['POST /cases/{id}/read', CONCERNED, defect(() => ({ revision: 1 }))],
+  ['PUT /cases/{id}/assignee', STAFF, defect(({ staff }) => ({ assigneeId: staff.id }))],
+  ...plain(MANAGERS, 'GET /inbox', 'GET /inbox/counts', 'GET /inbox/unread', 'GET /inbox/export.csv'),
+  ['GET /inbox', MANAGERS, () => ({ query: { q: 'wrona' } })],
+  ...plain(STAFF, 'GET /assignees', 'GET /today', 'GET /setup'),
+];

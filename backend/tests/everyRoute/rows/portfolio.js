@@ -1,0 +1,12 @@
+import { COMPANY_AND_STAFF, MANAGERS, plain, room, roomOnly } from '../rowParts.js';
+
+// prettier-ignore
+export default [
+  ...plain(MANAGERS, 'GET /portfolio/summary', 'GET /portfolio/rooms', 'GET /portfolio/arrivals', 'GET /portfolio/people'),
+  ...plain(MANAGERS, 'GET /portfolio/rooms.csv', 'GET /portfolio/arrivals.csv', 'GET /portfolio/people.csv'),
+  ['GET /portfolio/rooms', MANAGERS, ({ day }) => ({ query: { from: day(-30) } })],
+  ['GET /portfolio/people', MANAGERS, (house) => ({ query: { companyId: house.company.id } })],
+  ['GET /portfolio/rooms/{id}', COMPANY_AND_STAFF, room(), roomOnly],
+  ['GET /portfolio/rooms/{id}/stays', COMPANY_AND_STAFF, room(), roomOnly],
+  ['GET /portfolio/rooms/{id}/cases', COMPANY_AND_STAFF, room(), roomOnly],
+];

@@ -1,0 +1,38 @@
+import { useStyles } from '../../contexts/ThemeContext';
+import { TARGET } from '../../styles/layout';
+import { Badge } from '../Badge';
+import { Icon } from '../Icon';
+import { Touchable } from './Touchable';
+
+/** `label` is its only name for a screen reader, so it should also tell the `badge` count. A browser shows it under the mouse. */
+export function IconButton({ icon, label, color = 'secondary', badge, outlined, style, ...props }) {
+  const styles = useStyles(makeStyles);
+  return (
+    <Touchable
+      aria-label={label}
+      title={label}
+      {...props}
+      style={[styles.button, outlined && styles.outlined, style]}
+    >
+      <Icon name={icon} size={24} color={color} />
+      <Badge count={badge} ring="onBrand" style={styles.badge} />
+    </Touchable>
+  );
+}
+
+const makeStyles = ({ colors, radius }) => ({
+  button: {
+    minWidth: TARGET,
+    minHeight: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  outlined: {
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  badge: { position: 'absolute', top: 0, right: -2 },
+});

@@ -1,0 +1,42 @@
+import { useTheme } from '../../contexts/ThemeContext';
+import { Pressable, StyleSheet, View } from '../../platform/elements';
+
+const TOGGLES = ['checkbox', 'radio', 'switch', 'tab'];
+
+function Veil({ over, opacity }) {
+  const veil = {
+    backgroundColor: useTheme().colors.text,
+    borderRadius: StyleSheet.flatten(over)?.borderRadius,
+    pointerEvents: 'none',
+    opacity,
+  };
+  return <View style={[StyleSheet.absoluteFill, veil]} />;
+}
+
+/** Anything that can be pressed. A veil in its own shape shows hover and press. */
+export function Touchable({ role = 'button', disabled, onPress, style, children, ...props }) {
+  // react-native-web presses only buttons with the space bar.
+  function pressWithSpace(event) {
+    if (event.key !== ' ' || disabled) return;
+    event.preventDefault();
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      onPress={onPress}
+      onKeyDown={TOGGLES.includes(role) ? pressWithSpace : undefined}
+      {...props}
+      style={[style, disabled && { opacity: 0.5 }]}
+    >
+      {({ pressed, hovered }) => (
+        <>
+          {children}
+          {(pressed || hovered) && !disabled && <Veil over={style} opacity={pressed ? 0.12 : 0.04} />}
+        </>
+      )}
+    </Pressable>
+  );
+}

@@ -1,0 +1,81 @@
+import { LongList } from '../../platform/layout/LongList';
+import { View } from '../../platform/elements';
+import { CardSlice } from '../Card';
+import { EmptyState } from '../feedback/EmptyState';
+import { Stack } from '../screen/Layout';
+import { LoadMore } from './LoadMore';
+import { hasContent, QueryPlaceholder, StaleNotice } from '../feedback/QueryState';
+import { usePageInsets, useRefreshControl } from '../screen/scrolling';
+
+const keyById = (item) => item.id;
+
+/**
+ * The rows of a `usePagedList` query, in a `<Screen scroll={false}>`.
+ * `items` replaces those rows, to add headings or entries that still wait in the outbox.
+ * `joined` draws them as one card, and `after` follows the last of them. Other props go to `LongList`.
+ */
+export function PagedList({
+  query,
+  items,
+  renderItem,
+  header,
+  after,
+  empty,
+  skeleton,
+  joined,
+  gap = joined ? 0 : 12,
+  fullWidth,
+  flush,
+  ...props
+}) {
+  const insets = usePageInsets(fullWidth);
+  const refreshControl = useRefreshControl(query.refetch);
+  const isLoaded = hasContent(query);
+  const rows = items ?? (isLoaded ? query.items : []);
+  const column = flush ? undefined : insets.column;
+
+  function renderRow(row) {
+    const isLast = row.index === rows.length - 1;
+    return (
+      <View style={[column, { paddingBottom: isLast ? 0 : gap }]}>
+        {joined ? (
+          <CardSlice first={row.index === 0} last={isLast}>
+            {renderItem(row)}
+          </CardSlice>
+        ) : (
+          renderItem(row)
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <LongList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={keyById}
+      onEndReached={query.isError ? undefined : query.loadMore}
+      refreshControl={refreshControl}
+      ListHeaderComponent={
+        <Stack style={[column, !flush && { paddingTop: insets.top, paddingBottom: header ? 12 : 0 }]}>
+          {header}
+          {isLoaded && (
+            <StaleNotice
+              query={query}
+              style={flush ? { marginVertical: 6 } : { marginBottom: header ? 0 : 8 }}
+            />
+          )}
+        </Stack>
+      }
+      ListFooterComponent={
+        <View style={[insets.column, { paddingTop: rows.length > 0 ? 12 : 0, paddingBottom: insets.bottom }]}>
+          {!isLoaded && <QueryPlaceholder query={query} skeleton={skeleton} />}
+          {isLoaded && rows.length === 0 && !query.hasNextPage && empty && <EmptyState {...empty} />}
+          <LoadMore query={query} />
+          {isLoaded && !query.hasNextPage && after}
+        </View>
+      }
+      {...props}
+    />
+  );
+}

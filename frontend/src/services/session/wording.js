@@ -1,0 +1,34 @@
+import { dateIn, daysBetween } from '@tenant-housing/common/rules/dates';
+import { createFormats } from '@tenant-housing/common/text/formats';
+import { createTranslator } from '@tenant-housing/common/text/translator';
+import { serverNow } from '../server/serverClock';
+
+/** All that `useText` gives, for one language. */
+export function createWording(language, texts, timeZone) {
+  const t = createTranslator(language, texts);
+  const formats = createFormats(language, timeZone);
+
+  /** As in a list of mail: 08:47, Yesterday, 4 Jan, 4 Jan 2025. */
+  function listTime(instant) {
+    const [date, today] = [dateIn(timeZone, instant), dateIn(timeZone, serverNow())];
+    const age = daysBetween(date, today);
+    if (age === 0) return formats.time(instant);
+    if (age === 1) return t('updates.yesterday');
+    return date.slice(0, 4) === today.slice(0, 4) ? formats.day(instant) : formats.date(instant);
+  }
+
+  /** 08:47 for today, and 4 Jan, 08:47 for any other day. */
+  function recentTime(instant) {
+    const isToday = dateIn(timeZone, instant) === dateIn(timeZone, serverNow());
+    return isToday ? formats.time(instant) : formats.dayAndTime(instant);
+  }
+
+  /** The server's refusals are worded in `errors`, and what fails on the device in `outbox.errors`. */
+  function errorText({ code, details }) {
+    const params = formats.params(details ?? {});
+    if (texts.errors[code]) return t(`errors.${code}`, params);
+    return texts.outbox.errors[code] ? t(`outbox.errors.${code}`, params) : t('errors.unknown');
+  }
+
+  return { t, language, format: { ...formats, listTime, recentTime }, errorText };
+}
