@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -17,11 +18,42 @@ const oneWay = (root, layers) =>
 const backendLayers = oneWay('backend/src', [
   ['cli'],
   ['http', 'routes', 'scheduler', 'demo', 'backup'],
+  ['workflows'],
+  ['views'],
   ['services'],
+  ['records'],
   ['events', 'exports', 'imports'],
   ['policies', 'mail', 'media'],
   ['database'],
 ]);
+
+const DOMAINS = [
+  'auth',
+  'documents',
+  'locks',
+  'moveOuts',
+  'timeEntries',
+  'failedMail.js',
+  'installation.js',
+  'messages.js',
+  'cases',
+  'people',
+  'places',
+  'checklists',
+  'invites',
+  'stays',
+  'photos.js',
+];
+const unranked = readdirSync(new URL('backend/src/services', import.meta.url)).filter(
+  (domain) => !DOMAINS.includes(domain),
+);
+if (unranked.length > 0) throw new Error(`Give these a place in DOMAINS: ${unranked.join(', ')}`);
+
+// One domain to a layer, so that no two can import each other.
+const domainLayers = oneWay(
+  'backend/src/services',
+  DOMAINS.map((domain) => [domain]),
+);
 
 const appLayers = oneWay('frontend/src', [
   ['navigation'],
@@ -80,7 +112,7 @@ export default defineConfig([
       eqeqeq: ['error', 'smart'],
       'prefer-const': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
-      'import/no-restricted-paths': ['error', { zones: backendLayers }],
+      'import/no-restricted-paths': ['error', { zones: [...backendLayers, ...domainLayers] }],
     },
   },
   { ignores: ['frontend/**', 'common/**'], languageOptions: { globals: globals.node } },

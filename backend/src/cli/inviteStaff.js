@@ -4,7 +4,7 @@ import { transact } from '../database/write.js';
 import { SetupError } from '../errors.js';
 import { openRuntime } from '../runtime.js';
 import { issueHandedCode } from '../services/auth/codes.js';
-import { invitePerson } from '../services/invites/inviting.js';
+import { invitePerson } from '../workflows/invites/invitePerson.js';
 import { readSettings } from '../settings.js';
 import { translatorFor } from '../texts.js';
 

@@ -18,3 +18,8 @@ export const decidableCases = (user) => (eb) => {
   if (user.role !== 'staff') return nothing(eb);
   return eb.not(companyDecides(eb));
 };
+
+export async function mayDecide({ db, user }, record) {
+  const own = db.selectFrom('cases').select('id').where('id', '=', record.id).where(decidableCases(user));
+  return Boolean(await own.executeTakeFirst());
+}

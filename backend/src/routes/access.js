@@ -2,10 +2,10 @@
 import { doorCodeInput, factsInput } from '@tenant-housing/common/rules/inputs/home';
 import { z } from 'zod';
 import { read, write } from '../http/endpoints.js';
-import { changeDoorCode } from '../services/doorCodes.js';
+import { changeDoorCode } from '../services/locks/doorCodes.js';
 import { saveFacts } from '../services/places/facts.js';
 import { loadProperty } from '../services/places/properties.js';
-import { loadRoom } from '../services/places/rooms.js';
+import { loadRoom } from '../records/rooms.js';
 import { factsReply } from './replies/home.js';
 import { maybeText, text } from './replies/parts.js';
 

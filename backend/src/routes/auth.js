@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { action, read, write } from '../http/endpoints.js';
 import { endSession } from '../services/auth/sessions.js';
 import { checkCode, requestCode } from '../services/auth/signIn.js';
-import { changeProfile, loadProfile } from '../services/profile.js';
+import { changeProfile, loadProfile } from '../services/people/profile.js';
 import { profileReply } from './replies/accounts.js';
 import { text } from './replies/parts.js';
 

@@ -10,7 +10,12 @@ import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { z } from 'zod';
 import { read, write } from '../http/endpoints.js';
 import { applyTemplate } from '../services/checklists/copying.js';
-import { coverageFilters, listCoverage, listCoverageIds, NEEDS } from '../services/checklists/coverage.js';
+import {
+  coverageFilters,
+  listCoverage,
+  listCoverageIds,
+  NEEDS,
+} from '../views/portfolio/referenceCoverage.js';
 import { furnishedRoomTemplate } from '../services/checklists/furnishedRoom.js';
 import {
   addItem,

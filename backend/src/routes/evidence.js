@@ -1,6 +1,6 @@
 import { PDF_TYPE } from '../exports/pdf/renderPdf.js';
 import { download } from '../http/endpoints.js';
-import { evidencePdf } from '../services/evidencePdf.js';
+import { evidencePdf } from '../services/moveOuts/evidencePdf.js';
 
 export default [
   download('GET /stays/:id/move-out/report.pdf', {

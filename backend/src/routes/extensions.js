@@ -7,7 +7,7 @@ import {
   declineExtension,
   loadExtension,
   takeBackExtension,
-} from '../services/extensions.js';
+} from '../workflows/stays/extensions.js';
 import { maybeText, text } from './replies/parts.js';
 
 const conflict = z.object({ stayId: text.optional(), name: maybeText.optional(), start: text, end: text });

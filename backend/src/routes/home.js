@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { read } from '../http/endpoints.js';
-import { loadHome } from '../services/home/home.js';
+import { loadHome } from '../views/home/home.js';
 import { homeReply } from './replies/home.js';
 import { queryFlag } from './replies/parts.js';
 

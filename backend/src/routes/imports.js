@@ -7,9 +7,9 @@ import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { z } from 'zod';
 import { action, write } from '../http/endpoints.js';
 import { uploadedFile } from '../http/bodies.js';
-import { importCrew, previewCrew } from '../services/imports/crew.js';
-import { previewSource } from '../services/imports/previewSource.js';
-import { importRooms, previewRooms } from '../services/imports/rooms.js';
+import { importCrew, previewCrew } from '../workflows/imports/crew.js';
+import { previewSource } from '../workflows/imports/previewSource.js';
+import { importRooms, previewRooms } from '../workflows/imports/rooms.js';
 import { crewPreviewReply, roomsPreviewReply } from './replies/imports.js';
 
 const listRoutes = (path, { kind, noun, roles, reply, preview, confirm }) => [

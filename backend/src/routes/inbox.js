@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { CSV_TYPE } from '../exports/csv.js';
 import { download, read } from '../http/endpoints.js';
 import { countUnread } from '../services/cases/unread.js';
-import { countInbox } from '../services/inbox/counts.js';
-import { exportInbox } from '../services/inbox/export.js';
-import { listInbox } from '../services/inbox/list.js';
+import { countInbox } from '../views/inbox/counts.js';
+import { exportInbox } from '../views/inbox/export.js';
+import { listInbox } from '../views/inbox/list.js';
 import { caseRowReply } from './replies/cases.js';
 import { count, listOf, pageQuery, text } from './replies/parts.js';
 

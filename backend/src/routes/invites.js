@@ -1,7 +1,8 @@
 import { addressInput, companyFilter, inviteInput } from '@tenant-housing/common/rules/inputs/stays';
 import { write } from '../http/endpoints.js';
-import { invitePerson, loadInvite } from '../services/invites/inviting.js';
-import { correctAddress, resendInvite, sendHeldInvites } from '../services/invites/resending.js';
+import { loadInvite } from '../services/invites/invites.js';
+import { invitePerson } from '../workflows/invites/invitePerson.js';
+import { correctAddress, resendInvite, sendHeldInvites } from '../workflows/invites/resendInvite.js';
 import { inviteReply } from './replies/stays.js';
 
 export default [

@@ -10,7 +10,7 @@ import {
 import { read, write } from '../http/endpoints.js';
 import { loadCase } from '../services/cases/reading.js';
 import { answerItem, startMoveOut, submitMoveOut } from '../services/moveOuts/answering.js';
-import { approveMoveOut, returnMoveOut } from '../services/moveOuts/deciding.js';
+import { approveMoveOut, returnMoveOut } from '../workflows/moveOuts/decideRound.js';
 import { loadEntry, loadEvidence } from '../services/moveOuts/evidence.js';
 import {
   addInspection,

@@ -16,7 +16,8 @@ import {
   listProperties,
   loadProperty,
 } from '../services/places/properties.js';
-import { changeRoom, createRoom, listRooms, loadRoom } from '../services/places/rooms.js';
+import { loadRoom } from '../records/rooms.js';
+import { changeRoom, createRoom, listRooms } from '../services/places/rooms.js';
 import { listOf, maybeText, queryFlag, searchQuery, text } from './replies/parts.js';
 
 const roles = ['staff'];

@@ -3,12 +3,12 @@ import { companyFilter } from '@tenant-housing/common/rules/inputs/stays';
 import { z } from 'zod';
 import { CSV_TYPE } from '../exports/csv.js';
 import { download, read } from '../http/endpoints.js';
-import { exportArrivals, exportPeople, exportRooms } from '../services/portfolio/exports.js';
-import { listPeople } from '../services/portfolio/people.js';
-import { listArrivals } from '../services/portfolio/readiness.js';
-import { listRoomCases, listRooms, loadPortfolioRoom } from '../services/portfolio/rooms.js';
-import { summarize } from '../services/portfolio/summary.js';
-import { listPersonStays, listRoomStays } from '../services/stays/detail.js';
+import { exportArrivals, exportPeople, exportRooms } from '../views/portfolio/exports.js';
+import { listPeople } from '../views/portfolio/people.js';
+import { listArrivals } from '../views/portfolio/readiness.js';
+import { listRoomCases, listRooms, loadPortfolioRoom } from '../views/portfolio/rooms.js';
+import { summarize } from '../views/portfolio/summary.js';
+import { listPersonStays, listRoomStays } from '../views/stays.js';
 import { caseRowReply } from './replies/cases.js';
 import { listOf, pageQuery, queryFlag, searchQuery } from './replies/parts.js';
 import {

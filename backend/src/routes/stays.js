@@ -10,15 +10,15 @@ import {
   stayNoteInput,
 } from '@tenant-housing/common/rules/inputs/stays';
 import { action, read, write } from '../http/endpoints.js';
-import { blockRoom } from '../services/stays/booking.js';
-import { changeStayDates, recordDeparture } from '../services/stays/changeDates.js';
-import { loadStayDetail } from '../services/stays/detail.js';
-import { cancelStay, closeStayByStaff } from '../services/stays/ending.js';
-import { moveStay } from '../services/stays/moving.js';
+import { blockRoom } from '../workflows/stays/bookStay.js';
+import { changeStayDates, recordDeparture } from '../workflows/stays/changeDates.js';
+import { loadStayDetail } from '../views/stays.js';
+import { cancelStay, closeStayByStaff } from '../workflows/stays/cancelStay.js';
+import { moveStay } from '../workflows/stays/moveStay.js';
 import { noteStay } from '../services/stays/notes.js';
-import { loadStay } from '../services/stays/records.js';
-import { replacePerson } from '../services/stays/replacing.js';
-import { applyChanges, previewChanges } from '../services/stays/together.js';
+import { loadStay } from '../records/stays.js';
+import { replacePerson } from '../workflows/invites/replacePerson.js';
+import { applyChanges, previewChanges } from '../workflows/stays/bulkChange.js';
 import { changePreviewReply, stayDetailReply, stayReply } from './replies/stays.js';
 
 const roles = ['company', 'staff'];

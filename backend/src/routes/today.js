@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { read } from '../http/endpoints.js';
-import { describeSetup } from '../services/setup.js';
-import { JOB_GROUPS, listJobs } from '../services/today.js';
+import { describeSetup } from '../views/firstSteps.js';
+import { JOB_GROUPS, listJobs } from '../views/today.js';
 import { caseRowReply } from './replies/cases.js';
 import { flag, listOf, maybeText, pageQuery } from './replies/parts.js';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { read, write } from '../http/endpoints.js';
-import { countUpdates, listUpdates, markAllRead } from '../services/updates.js';
+import { countUpdates, listUpdates, markAllRead } from '../views/updates.js';
 import { count, flag, listOf, pageQuery, stored, text } from './replies/parts.js';
 
 const updateReply = z.object({

@@ -1,6 +1,6 @@
 import { MINUTE } from '@tenant-housing/common/rules/dates';
 import { loadFolder } from '../loadFolder.js';
-import { queueActivityMail } from '../services/inbox/mail.js';
+import { queueActivityMail } from '../views/inbox/mail.js';
 
 const MAIL_INTERVAL = 5_000;
 

@@ -35,7 +35,9 @@ export const stayAndRoom = async (house) => ({
 
 export async function answeredMoveOut(house) {
   const { id, itemId } = await furnishedStay(house);
-  await house.owner.put(`/stays/${id}/move-out/answers/${itemId}`, { condition: 'missing' });
+  const { items } = await house.owner.get(`/stays/${id}/move-out`);
+  for (const item of items)
+    await house.owner.put(`/stays/${id}/move-out/answers/${item.id}`, { condition: 'missing' });
   return { id, itemId };
 }
 

@@ -4,7 +4,7 @@ import { transact } from '../../src/database/write.js';
 import { openRuntime } from '../../src/runtime.js';
 import { startServer as serve } from '../../src/server.js';
 import { issueHandedCode } from '../../src/services/auth/codes.js';
-import { invitePerson } from '../../src/services/invites/inviting.js';
+import { invitePerson } from '../../src/workflows/invites/invitePerson.js';
 import { readSettings } from '../../src/settings.js';
 import { builders } from './builders.js';
 import { clientFor } from './client.js';

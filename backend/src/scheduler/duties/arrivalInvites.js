@@ -1,6 +1,6 @@
 import { addDays, dateIn, DAY, later } from '@tenant-housing/common/rules/dates';
 import { INVITE_DAYS } from '@tenant-housing/common/rules/limits';
-import { issueAfresh, waitingInvites } from '../../services/invites/resending.js';
+import { issueAfresh, waitingInvites } from '../../workflows/invites/resendInvite.js';
 import { onceWhenDue } from '../dueWork.js';
 
 const DAYS_BEFORE_ARRIVAL = 3;

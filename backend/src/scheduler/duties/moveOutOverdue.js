@@ -1,6 +1,6 @@
 import { lockRows } from '../../database/rows.js';
 import { followStayChange } from '../../services/moveOuts/stayChanges.js';
-import { staysWithNames } from '../../services/stays/records.js';
+import { staysWithNames } from '../../records/stays.js';
 import { onceWhenDue } from '../dueWork.js';
 
 export default onceWhenDue({

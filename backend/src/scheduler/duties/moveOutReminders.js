@@ -2,7 +2,7 @@ import { addDays } from '@tenant-housing/common/rules/dates';
 import { MOVE_OUT_WINDOW_DAYS } from '@tenant-housing/common/rules/stays';
 import { notify } from '../../events/notices.js';
 import { moveOutNotice } from '../../services/moveOuts/notices.js';
-import { staysWithNames } from '../../services/stays/records.js';
+import { staysWithNames } from '../../records/stays.js';
 import { onceWhenDue } from '../dueWork.js';
 
 /** Reminds the residents who end between `soonest` and `latest` days from today, and have not submitted. */

@@ -1,6 +1,6 @@
 import { lockRows } from '../../database/rows.js';
-import { staysWithNames } from '../../services/stays/records.js';
-import { openTurnover } from '../../services/turnover.js';
+import { staysWithNames } from '../../records/stays.js';
+import { openTurnover } from '../../services/locks/lockJobs.js';
 import { onceWhenDue } from '../dueWork.js';
 
 const endedStays = ({ db, today }) =>

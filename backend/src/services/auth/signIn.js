@@ -3,7 +3,7 @@ import { DEMO_CODE } from '@tenant-housing/common/rules/limits';
 import { lockRows, updateRow } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
 import { announcePerson } from '../people/announcing.js';
-import { loadProfile } from '../profile.js';
+import { loadProfile } from '../people/profile.js';
 import { mailCode, spendCode } from './codes.js';
 import { openSession } from './sessions.js';
 

@@ -38,7 +38,7 @@ const activity = ({ user, now }, type, status, waitingSince) => ({
 const newsMark = ({ now }, record) => newsOf(record) && { newsAt: now };
 
 /** `fields` are columns of `cases`; `type`, `roomId` and `propertyId` are needed. Gives the new row. */
-export async function openCase(call, { status = 'new', text = '', photoKeys = [], ...fields }) {
+export async function createCase(call, { status = 'new', text = '', photoKeys = [], ...fields }) {
   const record = {
     id: newId(),
     clientId: call.clientId,

@@ -7,5 +7,5 @@ const BELONGS_TO_STAY = sql`cases.type in ('move_out', 'extension', 'door_code')
 export const stayCases = (db, type) =>
   db.selectFrom('cases').where(BELONGS_TO_STAY).where('cases.type', '=', type);
 
-export const openCaseOfStay = ({ db }, stayId, type) =>
+export const findOpenCaseOfStay = ({ db }, stayId, type) =>
   stayCases(db, type).selectAll().where('stayId', '=', stayId).where('isOpen', '=', 1).executeTakeFirst();

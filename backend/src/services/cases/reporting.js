@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import { prepared } from '../../database/prepared.js';
 import { found } from '../../errors.js';
 import { attachPhotos } from '../photos.js';
-import { loadRoom } from '../places/rooms.js';
-import { openCase } from './lifecycle.js';
+import { loadRoom } from '../../records/rooms.js';
+import { createCase } from './lifecycle.js';
 
 /** A closed stay counts too: a report written during it may arrive weeks later. */
 const findOwnStay = prepared(({ db, user }, { today, roomId, stayId }) =>
@@ -35,7 +35,7 @@ async function stampFor(call, input) {
 export async function reportDefect(call, input) {
   const { text, location, photoKeys } = input;
   const stamp = await stampFor(call, input);
-  const { id } = await openCase(call, {
+  const { id } = await createCase(call, {
     type: 'defect',
     ...stamp,
     text,
@@ -47,7 +47,7 @@ export async function reportDefect(call, input) {
 }
 
 export async function requestService(call, input) {
-  const { id } = await openCase(call, {
+  const { id } = await createCase(call, {
     type: 'request',
     ...(await stampFor(call, input)),
     serviceType: input.type,

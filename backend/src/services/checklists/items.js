@@ -2,7 +2,7 @@ import { inLanguage, withKnownArea } from '@tenant-housing/common/rules/checklis
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { lockRows, newId, updateRow } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
-import { loadRoom, lockRoom } from '../places/rooms.js';
+import { loadRoom, lockRoom } from '../../records/rooms.js';
 import { checklistChanged } from './counts.js';
 import { currentChecklist, currentItem } from './reading.js';
 import { addReferencePhoto, findItem } from './references.js';

@@ -3,7 +3,7 @@ import { found } from '../../errors.js';
 import { publish } from '../../events/hints.js';
 import { visibleSignatures } from '../../policies/documents.js';
 import { attachPhotos } from '../photos.js';
-import { announceStay } from '../stays/records.js';
+import { announceStay } from '../../records/stays.js';
 import { textForReader } from './reading.js';
 
 /** Closed stays and replaced versions count: a signature may wait in an outbox while either happens. */

@@ -1,5 +1,5 @@
 import { visiblePeople } from '../../policies/people.js';
-import { inviteStatus } from './inviting.js';
+import { inviteStatus } from './invites.js';
 
 function stateOf(person, invite, now) {
   if (person.deactivatedAt) return 'deactivated';

@@ -1,7 +1,7 @@
 // Everything that is known about a stay's move-out. The screens and the PDF both read it from here.
 import { found } from '../../errors.js';
-import { loadStay } from '../stays/records.js';
-import { mayDecide } from './deciding.js';
+import { loadStay } from '../../records/stays.js';
+import { mayDecide } from '../../policies/decisions.js';
 import { itemsOfStay } from './snapshot.js';
 import { moveOutCases, moveOutOf, withPhotoKeys } from './state.js';
 

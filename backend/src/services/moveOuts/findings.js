@@ -4,10 +4,10 @@ import { newId, updateRow } from '../../database/rows.js';
 import { found, Refusal } from '../../errors.js';
 import { notify } from '../../events/notices.js';
 import { activeContacts } from '../../policies/decisions.js';
-import { moveCase, openCase } from '../cases/lifecycle.js';
+import { moveCase, createCase } from '../cases/lifecycle.js';
 import { attachPhotos, linkPhotos } from '../photos.js';
-import { loadRoom } from '../places/rooms.js';
-import { announceStay, lockStay } from '../stays/records.js';
+import { loadRoom } from '../../records/rooms.js';
+import { announceStay, lockStay } from '../../records/stays.js';
 import { moveOutNotice } from './notices.js';
 import { itemsOfStay, storeChecklist } from './snapshot.js';
 import { answersOf, lockMoveOut } from './state.js';
@@ -89,7 +89,7 @@ export async function turnItemIntoDefect(call, { id, itemId, text }) {
   if (!answer || answer.condition === 'ok') throw new Refusal('status_not_allowed');
 
   const room = await loadRoom(call, stay.roomId);
-  const defect = await openCase(call, {
+  const defect = await createCase(call, {
     type: 'defect',
     roomId: room.id,
     propertyId: room.propertyId,

@@ -1,8 +1,8 @@
 // Where a stay's move-out stands, and the one way that its status changes.
 import { countRows, updateRow } from '../../database/rows.js';
-import { moveCase, openCase } from '../cases/lifecycle.js';
+import { moveCase, createCase } from '../cases/lifecycle.js';
 import { stayCases } from '../cases/ofStay.js';
-import { announceStay, lockStay } from '../stays/records.js';
+import { announceStay, lockStay } from '../../records/stays.js';
 
 export const moveOutCases = (db) => stayCases(db, 'move_out');
 
@@ -39,7 +39,7 @@ export async function openDraft(call, { stay, record, round }, columns) {
     await moveCase(call, record, { to: 'draft', changes });
     return { ...record, ...changes, status: 'draft' };
   }
-  return openCase(call, {
+  return createCase(call, {
     type: 'move_out',
     status: 'draft',
     stayId: stay.id,

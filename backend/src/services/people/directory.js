@@ -3,7 +3,7 @@ import { pageOf } from '../../database/paging.js';
 import { contains } from '../../database/rows.js';
 import { found } from '../../errors.js';
 import { visiblePeople } from '../../policies/people.js';
-import { inviteStatus } from '../invites/inviting.js';
+import { inviteStatus } from '../invites/invites.js';
 import { withInvites } from '../invites/states.js';
 
 const peopleOf = ({ db, user }) =>

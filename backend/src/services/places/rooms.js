@@ -1,11 +1,9 @@
 import { fold, naturalSortKey } from '@tenant-housing/common/text/fold';
-import { sql } from 'kysely';
 import { pageOf } from '../../database/paging.js';
-import { prepared } from '../../database/prepared.js';
 import { contains, lockRows, newId, updateRow } from '../../database/rows.js';
-import { found, Refusal } from '../../errors.js';
+import { Refusal } from '../../errors.js';
 import { publish } from '../../events/hints.js';
-import { visibleRooms } from '../../policies/places.js';
+import { lockRoom, roomsOf } from '../../records/rooms.js';
 import { giveDefaultChecklist } from '../checklists/copying.js';
 import { archiveChange, isArchived, refuseStaysAhead, staysAhead } from './archiving.js';
 import { loadCompany } from './companies.js';
@@ -38,26 +36,6 @@ export async function createRoom(call, { propertyId, label, doorCode, contractCo
   await giveDefaultChecklist(call, room.id);
   announceRoom(call, room);
   return room.id;
-}
-
-/** These rows hold the door code, so only a reply for staff may list that field. */
-const roomsOf = ({ db, user }) =>
-  db
-    .selectFrom('rooms')
-    .innerJoin('properties', 'properties.id', 'rooms.propertyId')
-    .leftJoin('companies', 'companies.id', 'rooms.contractCompanyId')
-    .selectAll('rooms')
-    .select(['properties.name as propertyName', 'companies.name as companyName'])
-    .select(sql`coalesce(rooms."archivedAt", properties."archivedAt") is null`.as('isBookable'))
-    .where(visibleRooms(user));
-
-const findRoom = prepared((call, { id }) => roomsOf(call).where('rooms.id', '=', id));
-
-export const loadRoom = async (call, id) => found((await findRoom(call, { id })).rows[0]);
-
-export async function lockRoom(call, roomId) {
-  await lockRows(call.db, 'rooms', [roomId]);
-  return loadRoom(call, roomId);
 }
 
 export const listRooms = (call, { propertyId, q, archived, ...page }) =>

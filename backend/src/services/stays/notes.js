@@ -1,5 +1,5 @@
 import { updateRow } from '../../database/rows.js';
-import { lockOpenStay, recordStayChange } from './records.js';
+import { lockOpenStay, recordStayChange } from '../../records/stays.js';
 
 /** The note is for contacts and staff. The resident never sees it. */
 export async function noteStay(call, { id, note }) {

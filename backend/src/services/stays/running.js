@@ -1,5 +1,5 @@
-import { staysWithNames } from './records.js';
-import { knowsOfTheApp } from './telling.js';
+import { staysWithNames } from '../../records/stays.js';
+import { knowsOfTheApp } from './residentNotices.js';
 
 /** The stays under way or ahead whose resident can be told something. */
 export const runningStays = ({ db, today }) =>

@@ -2,7 +2,7 @@ import { addDays } from '@tenant-housing/common/rules/dates';
 import { overlaps } from '@tenant-housing/common/rules/stays';
 import { prepared } from '../../database/prepared.js';
 import { Refusal } from '../../errors.js';
-import { stayVisibility } from './records.js';
+import { stayVisibility } from '../../records/stays.js';
 
 /** What stands in the way of `period`, given a room's open stays in order of start; null when it is free. */
 export function conflictAmong(stays, period) {

@@ -1,0 +1,25 @@
+import { sql } from 'kysely';
+import { prepared } from '../database/prepared.js';
+import { lockRows } from '../database/rows.js';
+import { found } from '../errors.js';
+import { visibleRooms } from '../policies/places.js';
+
+/** These rows hold the door code, so only a reply for staff may list that field. */
+export const roomsOf = ({ db, user }) =>
+  db
+    .selectFrom('rooms')
+    .innerJoin('properties', 'properties.id', 'rooms.propertyId')
+    .leftJoin('companies', 'companies.id', 'rooms.contractCompanyId')
+    .selectAll('rooms')
+    .select(['properties.name as propertyName', 'companies.name as companyName'])
+    .select(sql`coalesce(rooms."archivedAt", properties."archivedAt") is null`.as('isBookable'))
+    .where(visibleRooms(user));
+
+const findRoom = prepared((call, { id }) => roomsOf(call).where('rooms.id', '=', id));
+
+export const loadRoom = async (call, id) => found((await findRoom(call, { id })).rows[0]);
+
+export async function lockRoom(call, roomId) {
+  await lockRows(call.db, 'rooms', [roomId]);
+  return loadRoom(call, roomId);
+}

@@ -1,0 +1,65 @@
+import { daysRemaining, stayStatus } from '@tenant-housing/common/rules/stays';
+import { insertRow } from '../database/prepared.js';
+import { lockRows, newId } from '../database/rows.js';
+import { found, Refusal } from '../errors.js';
+import { publish } from '../events/hints.js';
+import { stayAudience, visibleStays } from '../policies/stays.js';
+
+export const withStatus = (stay, today) => ({
+  ...stay,
+  status: stayStatus(stay, today),
+  daysRemaining: daysRemaining(stay, today),
+});
+
+/** Stays with their place and person. It applies no policy: add `visibleStays` for anything that a user reads. */
+export const staysWithNames = (db) =>
+  db
+    .selectFrom('stays')
+    .innerJoin('rooms', 'rooms.id', 'stays.roomId')
+    .innerJoin('properties', 'properties.id', 'rooms.propertyId')
+    .leftJoin('users', 'users.id', 'stays.userId')
+    .selectAll('stays')
+    .select(['rooms.label as roomLabel', 'rooms.propertyId', 'properties.name as propertyName'])
+    .select('users.name as userName');
+
+/** The column `isVisible`, for a query that must also count the days of stays that the user may not see. */
+export const stayVisibility = (user) => (eb) => eb.parens(visibleStays(user)(eb)).as('isVisible');
+
+export async function loadStay({ db, user, today }, id) {
+  const stay = await staysWithNames(db)
+    .where('stays.id', '=', id)
+    .where(visibleStays(user))
+    .executeTakeFirst();
+  return withStatus(found(stay), today);
+}
+
+/** The stay as it is once its room is locked. Every change to a stay or its move-out starts here. */
+export async function lockStay(call, id) {
+  await lockRows(call.db, 'rooms', call.db.selectFrom('stays').select('roomId').where('id', '=', id));
+  return loadStay(call, id);
+}
+
+/** A block belongs to staff, also in a company's room. */
+export const mayChange = (user, stay) => Boolean(stay.userId) || user.role === 'staff';
+
+export async function lockOpenStay(call, id) {
+  const stay = await lockStay(call, id);
+  if (stay.closedAt) throw new Refusal('stay_closed');
+  if (!mayChange(call.user, stay)) throw new Refusal('forbidden');
+  return stay;
+}
+
+export const announceStay = (call, stay) =>
+  publish(call, 'status:changed', stayAudience(stay), { kind: 'stay', id: stay.id });
+
+export async function recordStayChange(call, stay, kind, details = {}) {
+  await insertRow(call, 'stayChanges', {
+    id: newId(),
+    stayId: stay.id,
+    kind,
+    details: JSON.stringify(details),
+    byUserId: call.user?.id,
+    at: call.now,
+  });
+  announceStay(call, stay);
+}

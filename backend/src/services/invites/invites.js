@@ -1,0 +1,32 @@
+import { DAY, later } from '@tenant-housing/common/rules/dates';
+import { INVITE_DAYS } from '@tenant-housing/common/rules/limits';
+import { found } from '../../errors.js';
+import { queueMail } from '../../mail/queue.js';
+import { visiblePeople } from '../../policies/people.js';
+
+export const inviteExpiry = (now) => later(now, INVITE_DAYS * DAY);
+
+export function inviteStatus({ activatedAt, expiresAt }, now) {
+  if (activatedAt) return 'accepted';
+  return expiresAt > now ? 'pending' : 'expired';
+}
+
+/** `booking` is `{ room, property, start, end }`, or nothing for an invite without a room. */
+export function mailInvite(call, person, booking) {
+  const link = `/sign-in?email=${encodeURIComponent(person.email)}`;
+  return queueMail(call, person.id, [
+    { text: booking ? 'mail.inviteToRoom' : 'mail.invite', params: booking, link },
+  ]);
+}
+
+export async function loadInvite({ db, user, now }, id) {
+  const invite = await db
+    .selectFrom('invites')
+    .innerJoin('users', 'users.id', 'invites.userId')
+    .selectAll('invites')
+    .select(['name', 'email', 'language', 'role', 'companyId', 'activatedAt', 'deactivatedAt'])
+    .where('invites.id', '=', id)
+    .where(visiblePeople(user))
+    .executeTakeFirst();
+  return { ...found(invite), status: inviteStatus(invite, now) };
+}

@@ -1,0 +1,43 @@
+import { pendingItems } from '@tenant-housing/common/rules/home';
+import { isDoorCodeWindowOpen } from '@tenant-housing/common/rules/stays';
+import { unsignedDocuments } from '../../services/documents/reading.js';
+import { unreadMessages } from '../../services/messages.js';
+import { moveOutSummaries } from '../../services/moveOuts/summary.js';
+import { homeStays, latestExtensions } from './stays.js';
+
+const markOpened = ({ db, now }, stays) =>
+  db
+    .updateTable('stays')
+    .set({ firstOpenedAt: now })
+    .where('id', 'in', idsOf(stays))
+    .where('firstOpenedAt', 'is', null)
+    .execute();
+
+const idsOf = (stays) => stays.map(({ id }) => id);
+
+/** The first look at Home during a stay starts its move-in check. A fetch in the `background` is no look. */
+export async function loadHome(call, { background }, inTransaction) {
+  const { today, now } = call;
+  const own = await homeStays(call);
+  const opened = own.filter(
+    (stay) => !background && !stay.firstOpenedAt && isDoorCodeWindowOpen(stay, today),
+  );
+  // A full disk must not keep a resident from their door code. The next look notes it instead.
+  if (opened.length > 0) await inTransaction((writing) => markOpened(writing, opened)).catch(() => {});
+
+  const moveOuts = await moveOutSummaries(call, idsOf(own));
+  const extensions = await latestExtensions(call, idsOf(own));
+  const stays = own.map((stay) => ({
+    ...stay,
+    firstOpenedAt: opened.includes(stay) ? now : stay.firstOpenedAt,
+    moveOut: moveOuts.get(stay.id) ?? null,
+    extension: extensions.get(stay.id) ?? null,
+  }));
+
+  const messages = await unreadMessages(call);
+  const others = [
+    ...(await unsignedDocuments(call)).map((document) => ({ type: 'document', ...document })),
+    ...(messages.count > 0 ? [{ type: 'messages', ...messages }] : []),
+  ];
+  return { today, stays, pending: pendingItems(stays, others, { today, now }) };
+}

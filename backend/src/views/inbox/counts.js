@@ -1,0 +1,65 @@
+import { INBOX_TYPES } from '@tenant-housing/common/rules/cases';
+import { sql } from 'kysely';
+import { unindexed } from '../../database/rows.js';
+import { visibleCases } from '../../policies/cases.js';
+import { visibleProperties } from '../../policies/places.js';
+import { countCases, IN_INBOX, inboxCases } from '../../services/cases/unread.js';
+import { filtered } from './filters.js';
+
+/** Written to match the index `cases_tally`, so that it is one pass with no sort, however long the history. */
+const tallyOfOpen = ({ db, user }) =>
+  db
+    .selectFrom('cases')
+    .select(['type', 'propertyId'])
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where(unindexed(visibleCases(user)))
+    .where(IN_INBOX)
+    .where(sql`cases."isOpen" = 1`)
+    .groupBy(['overdue', 'propertyId', 'type'])
+    .execute();
+
+/** For each value of one filter, how many open items choosing it would give, with the other as it is. */
+function countsBy(field, groups, otherFilter) {
+  const others = Object.entries(otherFilter).filter(([, value]) => value);
+  const counts = {};
+  for (const group of groups) {
+    counts[group[field]] ??= 0;
+    if (others.every(([other, value]) => group[other] === value)) counts[group[field]] += group.count;
+  }
+  return counts;
+}
+
+/** A company's earlier properties are listed for as long as it has open items in them. */
+async function propertiesWith({ db, user }, counts) {
+  const properties = await db
+    .selectFrom('properties')
+    .select((eb) => ['id', 'name', sql`(${visibleProperties(user)(eb)})`.as('isVisible')])
+    .orderBy('sortKey')
+    .execute();
+  return properties
+    .filter(({ id, isVisible }) => isVisible || id in counts)
+    .map(({ id, name }) => ({ id, name, count: counts[id] ?? 0 }));
+}
+
+export async function countInbox(call, { type, propertyId, state }) {
+  const { user } = call;
+  const groups = await tallyOfOpen(call);
+  const types = countsBy('type', groups, { propertyId });
+  const narrowed = (more) => filtered(inboxCases(call), user, { type, propertyId, state, ...more });
+  const countWith = (more) => countCases(call, narrowed(more));
+  // The order leads through the list's index, which passes over other types and properties without their rows.
+  const countInHistory = (more) => countCases(call, narrowed(more).orderBy('cases.activityAt', 'desc'));
+
+  return {
+    types: Object.fromEntries(INBOX_TYPES.map((one) => [one, types[one] ?? 0])),
+    properties: await propertiesWith(call, countsBy('propertyId', groups, { type })),
+    open: (type ? [type] : INBOX_TYPES).reduce((sum, one) => sum + (types[one] ?? 0), 0),
+    closed: await countInHistory({ state: 'closed' }),
+    unread: await countInHistory({ unread: true }),
+    needsDecision: await countWith({ needsDecision: true }),
+    ...(user.role === 'staff' && {
+      mine: await countWith({ assignee: 'me' }),
+      unassigned: await countWith({ assignee: 'none' }),
+    }),
+  };
+}

@@ -1,0 +1,67 @@
+import { pageOf } from '../database/paging.js';
+import { unindexed } from '../database/rows.js';
+import { visiblePeople } from '../policies/people.js';
+import { visibleStays } from '../policies/stays.js';
+import { withInvites } from '../services/invites/states.js';
+import { loadPerson } from '../services/people/directory.js';
+import { loadRoom } from '../records/rooms.js';
+import { readinessOf } from './portfolio/readiness.js';
+import { loadStay, staysWithNames, withStatus } from '../records/stays.js';
+
+const historyOf = ({ db }, stayId) =>
+  db
+    .selectFrom('stayChanges')
+    .leftJoin('users', 'users.id', 'stayChanges.byUserId')
+    .select(['stayChanges.id', 'kind', 'details', 'at', 'users.name as byName'])
+    .where('stayId', '=', stayId)
+    .orderBy('at')
+    .orderBy('stayChanges.id')
+    .execute();
+
+/** Null for a block, and for someone who has since gone to another company. */
+async function personOf(call, stay) {
+  const people = await call.db
+    .selectFrom('users')
+    .select(['id', 'email', 'language', 'activatedAt', 'deactivatedAt'])
+    .where('id', '=', stay.userId)
+    .where('erasedAt', 'is', null)
+    .where(visiblePeople(call.user))
+    .execute();
+  return (await withInvites(call, people))[0] ?? null;
+}
+
+export async function loadStayDetail(call, { id }) {
+  const stay = await loadStay(call, id);
+  const linked = async (column, value) =>
+    (await staysWithNames(call.db)
+      .where(column, '=', value)
+      .where(unindexed(visibleStays(call.user)))
+      .executeTakeFirst()) ?? null;
+  return {
+    ...stay,
+    person: await personOf(call, stay),
+    readiness: (await readinessOf(call, [id])).get(id) ?? null,
+    previous: await linked('stays.id', stay.previousStayId),
+    following: await linked('stays.previousStayId', id),
+    history: await historyOf(call, id),
+  };
+}
+
+/** The latest first. */
+async function listStaysBy(column, call, { id, ...page }) {
+  const stays = staysWithNames(call.db)
+    .where(column, '=', id)
+    .where(unindexed(visibleStays(call.user)));
+  const { items, next } = await pageOf(stays, page, { start: 'stays.start', id: 'stays.id' }, 'desc');
+  return { items: items.map((stay) => withStatus(stay, call.today)), next };
+}
+
+export async function listRoomStays(call, input) {
+  await loadRoom(call, input.id);
+  return listStaysBy('stays.roomId', call, input);
+}
+
+export async function listPersonStays(call, input) {
+  await loadPerson(call, input.id);
+  return listStaysBy('stays.userId', call, input);
+}

@@ -1,0 +1,54 @@
+import { insertRow } from '../../database/prepared.js';
+import { newId } from '../../database/rows.js';
+import { invalidField, Refusal } from '../../errors.js';
+import { notify } from '../../events/notices.js';
+import { announcePerson } from '../../services/people/announcing.js';
+import { loadCompany } from '../../services/places/companies.js';
+import { lockRoom } from '../../records/rooms.js';
+import { bookStay } from '../stays/bookStay.js';
+import { inviteExpiry, mailInvite } from '../../services/invites/invites.js';
+import { personToInvite } from '../../services/invites/people.js';
+
+async function companyOfInvitee(call, { role, companyId }, room) {
+  const { user } = call;
+  if (user?.role === 'company') {
+    if (role !== 'resident' || (companyId && companyId !== user.companyId)) throw new Refusal('forbidden');
+    return user.companyId;
+  }
+  if (role === 'staff') return null;
+  if (companyId) return (await loadCompany(call, companyId)).id;
+  if (role === 'company') throw invalidField('companyId', 'required');
+  return room?.contractCompanyId ?? null;
+}
+
+/** Creates the person, the invite and, with a room, the stay. `call.user` is null on the command line. */
+export async function invitePerson(call, input) {
+  const { roomId, start, end, holdBack, endEarlierStay } = input;
+  const room = roomId && (await lockRoom(call, roomId));
+  const companyId = await companyOfInvitee(call, input, room);
+  const person = await personToInvite(call, { ...input, companyId }, { withRoom: Boolean(room) });
+  const stay = room && (await bookStay(call, room, { userId: person.id, start, end, endEarlierStay }));
+  const booking = room ? { room: room.label, property: room.propertyName, start, end } : undefined;
+
+  const isWelcomed = person.activatedAt && booking;
+  if (isWelcomed) {
+    await notify(call, person.id, {
+      text: 'stays.notices.booked',
+      params: booking,
+      link: '/home',
+      mail: !holdBack,
+    });
+  }
+  const id = newId();
+  await insertRow(call, 'invites', {
+    id,
+    userId: person.id,
+    stayId: stay?.id,
+    invitedBy: call.user?.id,
+    mailId: holdBack || isWelcomed ? null : await mailInvite(call, person, booking),
+    expiresAt: inviteExpiry(call.now),
+    createdAt: call.now,
+  });
+  announcePerson(call, person);
+  return id;
+}

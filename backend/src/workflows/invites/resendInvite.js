@@ -1,0 +1,96 @@
+import { inTurns } from '../../database/inTurns.js';
+import { lockRows, updateRow } from '../../database/rows.js';
+import { Refusal } from '../../errors.js';
+import { endAllSessions } from '../../services/auth/sessions.js';
+import { announcePerson } from '../../services/people/announcing.js';
+import { ofCompany } from '../../views/portfolio/filters.js';
+import { staysWithNames } from '../../records/stays.js';
+import { bookingOf } from '../../services/stays/residentNotices.js';
+import { inviteExpiry, loadInvite, mailInvite } from '../../services/invites/invites.js';
+
+const nextStayOf = ({ db, today }, userId) =>
+  staysWithNames(db)
+    .where('userId', '=', userId)
+    .where('closedAt', 'is', null)
+    .where('end', '>=', today)
+    .orderBy('start')
+    .executeTakeFirst();
+
+/** Starts the invite's 14 days again and mails it, in place of any mail that never got through. */
+export async function issueAfresh(call, { id, userId, email, companyId, mailId }) {
+  await call.db.deleteFrom('mails').where('id', '=', mailId).where('status', '!=', 'sent').execute();
+  const stay = await nextStayOf(call, userId);
+  await updateRow(call.db, 'invites', id, {
+    mailId: await mailInvite(call, { id: userId, email }, stay && bookingOf(stay)),
+    expiresAt: inviteExpiry(call.now),
+  });
+  announcePerson(call, { id: userId, companyId });
+}
+
+/** The lock keeps the person from signing in between the check and the change. */
+async function lockWaitingInvite(call, id) {
+  await lockRows(call.db, 'users', call.db.selectFrom('invites').select('userId').where('id', '=', id));
+  const invite = await loadInvite(call, id);
+  if (call.user.role === 'company' && invite.role !== 'resident') throw new Refusal('forbidden');
+  if (invite.activatedAt) throw new Refusal('invite_accepted');
+  if (invite.deactivatedAt) throw new Refusal('person_deactivated');
+  return invite;
+}
+
+export async function resendInvite(call, { id }) {
+  await issueAfresh(call, await lockWaitingInvite(call, id));
+  return id;
+}
+
+/** Whoever reads the new address gets the person's door codes, so a contact must be in charge of all their stays. */
+async function refuseForeignStays({ db, user }, userId) {
+  if (user.role === 'staff') return;
+  const stays = await db.selectFrom('stays').select('companyId').where('userId', '=', userId).execute();
+  if (stays.some(({ companyId }) => companyId !== user.companyId)) throw new Refusal('ask_operator');
+}
+
+async function refuseKnownAddress({ db, user }, email) {
+  const owner = await db
+    .selectFrom('users')
+    .select('companyId')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  if (!owner) return;
+  throw new Refusal(
+    user.role === 'staff' || owner.companyId === user.companyId ? 'address_in_use' : 'ask_operator',
+  );
+}
+
+export async function correctAddress(call, { id, email }) {
+  const invite = await lockWaitingInvite(call, id);
+  if (email !== invite.email) {
+    await refuseForeignStays(call, invite.userId);
+    await refuseKnownAddress(call, email);
+    await updateRow(call.db, 'users', invite.userId, { email, wrongCodes: 0 });
+    // A code that went to the wrong address must not open the account.
+    await endAllSessions(call, invite.userId);
+  }
+  if (invite.mailId) await issueAfresh(call, { ...invite, email });
+  else announcePerson(call, { id: invite.userId, companyId: invite.companyId });
+  return id;
+}
+
+/** The invites of people who have yet to sign in. */
+export const waitingInvites = (db) =>
+  db
+    .selectFrom('invites')
+    .innerJoin('users', 'users.id', 'invites.userId')
+    .select(['invites.id', 'invites.userId', 'mailId', 'expiresAt', 'email', 'users.companyId'])
+    .where('activatedAt', 'is', null)
+    .where('deactivatedAt', 'is', null);
+
+/** One invite to each person who has never been mailed one. */
+export async function sendHeldInvites(call, { companyId }) {
+  const invites = await waitingInvites(call.db)
+    .$if(Boolean(companyId), (all) => all.where(ofCompany('users.companyId', companyId)))
+    .orderBy((eb) => eb('mailId', 'is not', null))
+    .execute();
+  const onePerPerson = new Map(invites.map((invite) => [invite.userId, invite]));
+  const held = [...onePerPerson.values()].filter(({ mailId }) => !mailId);
+  await inTurns(held, (invite) => issueAfresh(call, invite));
+}

@@ -1,0 +1,64 @@
+import { fold } from '@tenant-housing/common/text/fold';
+import { lockRows, updateRow } from '../../database/rows.js';
+import { Refusal } from '../../errors.js';
+import { endAllSessions } from '../../services/auth/sessions.js';
+import { loadCompany } from '../../services/places/companies.js';
+import { lockStay, staysWithNames } from '../../records/stays.js';
+import { openTurnover } from '../../services/locks/lockJobs.js';
+import { announcePerson } from '../../services/people/announcing.js';
+import { loadPerson } from '../../services/people/directory.js';
+
+export async function lockPerson(call, id) {
+  await lockRows(call.db, 'users', [id]);
+  const person = await loadPerson(call, id);
+  if (person.erasedAt) throw new Refusal('person_erased');
+  return person;
+}
+
+export const openStaysOf = (db, userId) =>
+  staysWithNames(db).where('stays.userId', '=', userId).where('closedAt', 'is', null).execute();
+
+/** Someone who has never signed in might never do so, and so does not count. */
+async function refuseLastStaff({ db }, person) {
+  const staff = db.selectFrom('users').select('id').where('role', '=', 'staff');
+  await lockRows(db, 'users', staff);
+  const successors = staff
+    .where('id', '!=', person.id)
+    .where('activatedAt', 'is not', null)
+    .where('deactivatedAt', 'is', null);
+  if (!(await successors.limit(1).executeTakeFirst())) throw new Refusal('last_staff');
+}
+
+export async function deactivate(call, person) {
+  const { db, now } = call;
+  if (person.deactivatedAt) return;
+  if (person.role === 'staff') {
+    await refuseLastStaff(call, person);
+    await db
+      .updateTable('cases')
+      .set({ assigneeId: null })
+      .where('assigneeId', '=', person.id)
+      .where('isOpen', '=', 1)
+      .execute();
+  }
+  await updateRow(db, 'users', person.id, { deactivatedAt: now, pushToken: null });
+  await endAllSessions(call, person.id);
+  for (const { id } of await openStaysOf(db, person.id)) await openTurnover(call, await lockStay(call, id));
+}
+
+export async function changePerson(call, { id, ...changes }) {
+  const person = await lockPerson(call, id);
+  const { name = person.name, language, companyId = person.companyId, deactivated } = changes;
+  if (companyId !== person.companyId) {
+    // A contact's company is their access, and a device may still hold the old company's lists.
+    if (person.role !== 'resident') throw new Refusal('forbidden');
+    if (companyId) await loadCompany(call, companyId);
+    announcePerson(call, { id, companyId });
+  }
+
+  await updateRow(call.db, 'users', id, { name, searchText: fold(name), language, companyId });
+  if (deactivated) await deactivate(call, person);
+  if (deactivated === false) await updateRow(call.db, 'users', id, { deactivatedAt: null });
+  announcePerson(call, person);
+  return id;
+}

@@ -1,0 +1,66 @@
+// The one exception to immutable evidence. Rounds, reports and room photos remain, under "Erased person".
+import { updateRow } from '../../database/rows.js';
+import { ERASED_NAME } from '../../erasedName.js';
+import { Refusal } from '../../errors.js';
+import { pictureName, thumbnailName } from '../../media/store.js';
+import { announcePerson } from '../../services/people/announcing.js';
+import { deactivate, lockPerson, openStaysOf } from './changePerson.js';
+
+/** Message photos, signatures and unused uploads. A picture that another record also shows stays with that. */
+async function removePrivatePhotos({ db, afterCommit }, userId) {
+  const unlinked = await db
+    .deleteFrom('mediaLinks')
+    .where((eb) => eb.and([eb('ownerKind', '=', 'person'), eb('ownerId', '=', userId)]))
+    .returning('key')
+    .execute();
+  const removed = await db
+    .deleteFrom('media')
+    .where((eb) =>
+      eb.or([
+        eb('uploaderId', '=', userId),
+        eb(
+          'key',
+          'in',
+          unlinked.map(({ key }) => key),
+        ),
+      ]),
+    )
+    .where((eb) =>
+      eb.not(
+        eb.exists(eb.selectFrom('mediaLinks').select('key').whereRef('mediaLinks.key', '=', 'media.key')),
+      ),
+    )
+    .returning('key')
+    .execute();
+
+  const files = removed.flatMap(({ key }) => [pictureName(key), thumbnailName(key)]);
+  afterCommit.push(({ store, log }) =>
+    Promise.all(files.map(store.remove)).catch((err) =>
+      log.error({ err, files }, 'Erased pictures are still in the store'),
+    ),
+  );
+}
+
+export async function erasePerson(call, { id }) {
+  const { db, now } = call;
+  const person = await lockPerson(call, id);
+  if ((await openStaysOf(db, id)).length > 0) throw new Refusal('stay_open');
+  await deactivate(call, person);
+
+  await db.deleteFrom('messages').where('threadUserId', '=', id).execute();
+  for (const table of ['threads', 'notices', 'mails'])
+    await db.deleteFrom(table).where('userId', '=', id).execute();
+  await db.updateTable('signatures').set({ imageKey: null }).where('userId', '=', id).execute();
+  await db.updateTable('cases').set({ searchText: '' }).where('reporterId', '=', id).execute();
+  await db.updateTable('stays').set({ note: null }).where('userId', '=', id).execute();
+  await removePrivatePhotos(call, id);
+
+  await updateRow(db, 'users', id, {
+    name: ERASED_NAME,
+    searchText: '',
+    email: `${id}@erased.invalid`,
+    erasedAt: now,
+  });
+  announcePerson(call, person);
+  return id;
+}
