@@ -164,19 +164,6 @@ export default defineConfig([
     },
   },
   {
-    files: ['frontend/src/{components,features,navigation}/**/*.jsx'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          name: 'react-native',
-          importNames: ['ActivityIndicator', 'Pressable', 'RefreshControl', 'StyleSheet', 'Text', 'View'],
-          message: 'Take it from platform/elements.',
-        },
-      ],
-    },
-  },
-  {
     files: ['frontend/**/*.web.{js,jsx}', 'frontend/public/**'],
     languageOptions: { globals: { ...globals.browser, ...globals.serviceworker } },
     rules: { 'no-restricted-globals': 'off' },

@@ -1,10 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './src/components/dialogs/Confirm';
 import { DataProviders } from './src/contexts/DataProviders';
 import { ThemeProvider } from './src/contexts/ThemeContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { useFontsReady } from './src/platform/layout/fonts';
-import { SafeAreaProvider } from './src/platform/layout/safeArea';
 
 export default function App() {
   if (!useFontsReady()) return null;

@@ -22,19 +22,10 @@ async function writeCompressedCopies(file) {
   }
 }
 
-/** Expo has the page load at once what the app's later parts share. The app asks for it when it needs it. */
-async function deferSharedScript(page) {
-  const html = await readFile(page, 'utf8');
-  const [tag, address] = html.match(/<script src="([^"]*__common[^"]*)" defer><\/script>/);
-  const note = `<meta name="shared-script" content="${address}" />`;
-  await writeFile(page, html.replace(tag, '').replace('</head>', `${note}</head>`));
-}
-
 const { quick } = parseArgs({ options: { quick: { type: 'boolean' } } }).values;
 
 await subsetIcons(iconSubset);
 expoExport(['--platform', 'web', '--output-dir', dist], { ICON_SUBSET: iconSubset });
-await deferSharedScript(path.join(dist, 'index.html'));
 await writeServiceWorker(dist);
 if (!quick) {
   const texts = (await readdir(dist, { recursive: true })).filter((file) =>

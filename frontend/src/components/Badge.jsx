@@ -1,5 +1,5 @@
+import { View } from 'react-native';
 import { useStyles, useTheme } from '../contexts/ThemeContext';
-import { View } from '../platform/elements';
 import { Text } from './Text';
 
 const MOST = 99;

@@ -1,6 +1,6 @@
 import { Children, Fragment } from 'react';
+import { View } from 'react-native';
 import { useStyles, useTheme } from '../contexts/ThemeContext';
-import { View } from '../platform/elements';
 import { Divider } from './screen/Layout';
 import { Touchable } from './controls/Touchable';
 

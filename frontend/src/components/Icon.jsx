@@ -1,5 +1,5 @@
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
 import { useTheme } from '../contexts/ThemeContext';
-import { Glyph } from '../platform/elements';
 
 /**
  * Decoration: the text beside it carries the meaning.
@@ -8,7 +8,7 @@ import { Glyph } from '../platform/elements';
 export function Icon({ name, size = 20, tone, color = 'secondary', style }) {
   const { colors, tones } = useTheme();
   return (
-    <Glyph
+    <MaterialDesignIcons
       aria-hidden
       name={name}
       size={size}

@@ -1,5 +1,5 @@
+import { View } from 'react-native';
 import { useStyles } from '../contexts/ThemeContext';
-import { View } from '../platform/elements';
 
 /** Without a `label` it only illustrates the text beside it, and screen readers skip it. */
 export function ProgressBar({ value, max = 1, label, style }) {

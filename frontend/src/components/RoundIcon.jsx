@@ -1,5 +1,5 @@
+import { View } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
-import { View } from '../platform/elements';
 import { useIsTextLarge } from '../styles/layout';
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -1,5 +1,5 @@
+import { Text as NativeText } from 'react-native';
 import { useStyles, useTheme } from '../contexts/ThemeContext';
-import { Text as NativeText } from '../platform/elements';
 import { TYPE_SCALE } from '../platform/layout/textScale';
 import { useIsTextLarge } from '../styles/layout';
 import { weights } from '../styles/type';

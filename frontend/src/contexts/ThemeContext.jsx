@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { themes } from '../styles/themes';
 
 const ThemeContext = createContext(themes.light);
@@ -18,6 +18,6 @@ export const useTheme = () => useContext(ThemeContext);
 export function useStyles(makeStyles) {
   const theme = useTheme();
   const made = sheets.get(theme);
-  if (!made.has(makeStyles)) made.set(makeStyles, makeStyles(theme));
+  if (!made.has(makeStyles)) made.set(makeStyles, StyleSheet.create(makeStyles(theme)));
   return made.get(makeStyles);
 }

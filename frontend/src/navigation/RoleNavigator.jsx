@@ -1,9 +1,9 @@
 import { getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/native';
 import { clearInitialURL } from 'expo-linking';
 import { memo, useMemo } from 'react';
+import { View } from 'react-native';
 import { PushNotices } from '../features/updates';
 import { GestureRoot } from '../platform/layout/GestureRoot';
-import { View } from '../platform/elements';
 import { Stack, Tabs } from '../platform/navigation/navigators';
 import { refreshOnScreenFocus } from '../services/server/staySynced';
 import { useIsWide } from '../styles/layout';

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { Header } from '../components/screen/Header';
 import { ErrorState } from '../components/feedback/QueryState';
 import { useSession } from '../contexts/SessionContext';
 import { useTheme } from '../contexts/ThemeContext';
-import { View } from '../platform/elements';
 import { Stack } from '../platform/navigation/navigators';
 import { isFirstScreenDrawn } from '../services/session/firstScreen';
 import { session } from '../services/session/session';

@@ -1,4 +1,5 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge } from '../components/Badge';
 import { Button } from '../components/controls/Button';
 import { Icon } from '../components/Icon';
@@ -10,8 +11,6 @@ import { Touchable } from '../components/controls/Touchable';
 import { useText } from '../contexts/LanguageContext';
 import { useSession } from '../contexts/SessionContext';
 import { useStyles } from '../contexts/ThemeContext';
-import { View } from '../platform/elements';
-import { useSafeAreaInsets } from '../platform/layout/safeArea';
 import { HEADER_HEIGHT, SIDEBAR_WIDTH, TARGET } from '../styles/layout';
 import { useTab } from './useTab';
 

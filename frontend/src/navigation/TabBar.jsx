@@ -1,13 +1,12 @@
 import { useDeferredValue } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge } from '../components/Badge';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/controls/Touchable';
 import { useText } from '../contexts/LanguageContext';
 import { useStyles } from '../contexts/ThemeContext';
-import { Pressable, View } from '../platform/elements';
-import { useSafeAreaInsets } from '../platform/layout/safeArea';
 import { CENTRE_BUTTON_RISE } from '../styles/layout';
 import { useTab } from './useTab';
 

@@ -1,7 +1,6 @@
 // The app starts with its frame and a resident's Home. All else is in two parts, which on the web are scripts of
 // their own. They are not loaded with React's lazy(), which holds its fallback for 300 ms however fast they arrive.
 import { useEffect } from 'react';
-import { loadSharedScript } from '../platform/lifecycle/sharedScript';
 import { createObservable } from '../utils/observable';
 import { useObservable } from '../utils/useObservable';
 
@@ -25,11 +24,10 @@ function createPart(fetchPart) {
   return { state, load };
 }
 
-export const signInPart = createPart(() => loadSharedScript().then(() => import('./signIn')));
+export const signInPart = createPart(() => import('./signIn'));
 
-export const screensPart = createPart(async () => {
+export const screensPart = createPart(() => {
   signInPart.load();
-  await loadSharedScript();
   return import('./screens');
 });
 

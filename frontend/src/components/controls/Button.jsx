@@ -1,5 +1,5 @@
+import { ActivityIndicator } from 'react-native';
 import { useStyles, useTheme } from '../../contexts/ThemeContext';
-import { ActivityIndicator } from '../../platform/elements';
 import { TARGET } from '../../styles/layout';
 import { Icon } from '../Icon';
 import { Text } from '../Text';

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { useStyles } from '../../contexts/ThemeContext';
-import { Pressable, View } from '../../platform/elements';
 import { useTextScale } from '../../platform/layout/textScale';
 import { TARGET, useIsWide } from '../../styles/layout';
 import { Icon } from '../Icon';

@@ -1,4 +1,4 @@
-import { View } from '../../platform/elements';
+import { View } from 'react-native';
 import { Dialog } from '../dialogs/Dialog';
 import { Icon } from '../Icon';
 import { ListRow } from '../lists/ListRow';

@@ -1,8 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { useText } from '../../contexts/LanguageContext';
 import { useStyles, useTheme } from '../../contexts/ThemeContext';
-import { View } from '../../platform/elements';
 import { useControl } from '../forms/Field';
 import { Icon } from '../Icon';
 import { IconButton } from './IconButton';

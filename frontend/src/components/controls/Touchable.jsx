@@ -1,5 +1,5 @@
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
-import { Pressable, StyleSheet, View } from '../../platform/elements';
 
 const TOGGLES = ['checkbox', 'radio', 'switch', 'tab'];
 

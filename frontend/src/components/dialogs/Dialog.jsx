@@ -1,11 +1,10 @@
 import { useRef } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../../contexts/LanguageContext';
 import { useStyles } from '../../contexts/ThemeContext';
-import { StyleSheet, View } from '../../platform/elements';
 import { submitOnEnter } from '../../platform/inputs/enterKey';
 import { useDialogFocus } from '../../platform/inputs/focus';
-import { useSafeAreaInsets } from '../../platform/layout/safeArea';
 import { useFieldInView } from '../../platform/inputs/useFieldInView';
 import { ANY_WAY_UP, useIsTextLarge, useIsWide } from '../../styles/layout';
 import { IconButton } from '../controls/IconButton';

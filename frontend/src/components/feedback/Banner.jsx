@@ -1,5 +1,5 @@
+import { View } from 'react-native';
 import { useStyles, useTheme } from '../../contexts/ThemeContext';
-import { View } from '../../platform/elements';
 import { useRoomForText } from '../../styles/layout';
 import { Button } from '../controls/Button';
 import { Icon } from '../Icon';

@@ -1,5 +1,5 @@
+import { View } from 'react-native';
 import { useStyles } from '../../contexts/ThemeContext';
-import { View } from '../../platform/elements';
 import { Button } from '../controls/Button';
 import { RoundIcon } from '../RoundIcon';
 import { Text } from '../Text';

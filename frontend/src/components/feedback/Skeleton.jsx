@@ -1,6 +1,6 @@
+import { View } from 'react-native';
 import { useText } from '../../contexts/LanguageContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { View } from '../../platform/elements';
 import { Card } from '../Card';
 import { Row, Stack } from '../screen/Layout';
 

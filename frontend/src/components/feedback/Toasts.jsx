@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useStyles } from '../../contexts/ThemeContext';
-import { View } from '../../platform/elements';
-import { useSafeAreaInsets } from '../../platform/layout/safeArea';
 import { HEADER_HEIGHT, useIsWide } from '../../styles/layout';
 import { useObservable } from '../../utils/useObservable';
 import { Icon } from '../Icon';

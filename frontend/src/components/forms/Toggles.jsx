@@ -1,5 +1,5 @@
+import { View } from 'react-native';
 import { useStyles } from '../../contexts/ThemeContext';
-import { View } from '../../platform/elements';
 import { TARGET } from '../../styles/layout';
 import { Icon } from '../Icon';
 import { Stack } from '../screen/Layout';

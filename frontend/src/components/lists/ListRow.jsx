@@ -1,6 +1,6 @@
+import { View } from 'react-native';
 import { useText } from '../../contexts/LanguageContext';
 import { useStyles } from '../../contexts/ThemeContext';
-import { View } from '../../platform/elements';
 import { useIsTextLarge, useRoomForText } from '../../styles/layout';
 import { Icon } from '../Icon';
 import { RoundIcon } from '../RoundIcon';

@@ -1,5 +1,5 @@
+import { View } from 'react-native';
 import { LongList } from '../../platform/layout/LongList';
-import { View } from '../../platform/elements';
 import { CardSlice } from '../Card';
 import { EmptyState } from '../feedback/EmptyState';
 import { Stack } from '../screen/Layout';

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../../contexts/ThemeContext';
-import { StyleSheet, View } from '../../platform/elements';
 import { Icon } from '../Icon';
 import { usePhotoUri } from './usePhotoUri';
 

@@ -1,8 +1,8 @@
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { useEffect } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 import { useText } from '../../contexts/LanguageContext';
 import { useStyles, useTheme } from '../../contexts/ThemeContext';
-import { ActivityIndicator, View } from '../../platform/elements';
 import { TARGET } from '../../styles/layout';
 import { Field } from '../forms/Field';
 import { Icon } from '../Icon';

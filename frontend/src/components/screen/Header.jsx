@@ -1,6 +1,6 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../contexts/ThemeContext';
-import { View } from '../../platform/elements';
-import { useSafeAreaInsets } from '../../platform/layout/safeArea';
 import { useContentWidth } from '../../platform/layout/useContentWidth';
 import { HEADER_HEIGHT, TARGET } from '../../styles/layout';
 import { Text } from '../Text';

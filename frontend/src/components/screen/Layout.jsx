@@ -1,5 +1,5 @@
+import { View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
-import { View } from '../../platform/elements';
 import { useRoomForText } from '../../styles/layout';
 
 /** In a wrapping row, `needs` is the least width for its text at the usual size. */

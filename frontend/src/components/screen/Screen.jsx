@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useContext, useRef } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../../contexts/LanguageContext';
 import { useStyles } from '../../contexts/ThemeContext';
-import { KeyboardAvoidingView, PageScroll, View } from '../../platform/elements';
 import { useScreenFocus } from '../../platform/inputs/focus';
-import { useSafeAreaInsets } from '../../platform/layout/safeArea';
 import { useFieldInView } from '../../platform/inputs/useFieldInView';
 import { useIsWide } from '../../styles/layout';
 import { Header } from './Header';
 import { IconButton } from '../controls/IconButton';
 import { ScreenChrome } from './ScreenChrome';
-import { usePageInsets, useRefreshControl } from './scrolling';
+import { PageScroll, usePageInsets, useRefreshControl } from './scrolling';
 import { usePageTitle } from './usePageTitle';
 
 /**

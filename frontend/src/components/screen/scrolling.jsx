@@ -1,8 +1,13 @@
 import { useContext, useState } from 'react';
+import { RefreshControl, ScrollView } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
-import { RefreshControl } from '../../platform/elements';
 import { CENTRE_BUTTON_RISE, READABLE_WIDTH, useIsWide } from '../../styles/layout';
 import { ScreenChrome } from './ScreenChrome';
+
+/** A screen's scrolling part. It takes the focus, so that a keyboard can scroll a page that has no controls. */
+export const PageScroll = (props) => (
+  <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" {...props} />
+);
 
 /** The margins of scrolling content: a centred `column`, and room at the `top` and `bottom`. */
 export function usePageInsets(fullWidth) {

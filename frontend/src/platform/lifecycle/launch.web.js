@@ -1,7 +1,4 @@
-// Only Expo's set-up, which import() needs. Its registerRootComponent would load much of react-native-web first.
-import 'expo/src/Expo.fx';
-import { createElement } from 'react';
-import { createRoot } from 'react-dom/client';
+import { registerRootComponent } from 'expo';
 
 // For whoever set up the server, and shown before any language can load.
 const NEEDS_HTTPS = 'Tenant Housing runs only over HTTPS, or on localhost. Open it at an https:// address.';
@@ -11,6 +8,6 @@ export function launch(App) {
   const root = document.getElementById('root');
   if (!__DEV__) new Worker('/app/warm-intl.js');
   // Not from the script's top level: a stack trace that reaches it makes V8 parse the whole script once more.
-  if (isSecureContext) queueMicrotask(() => createRoot(root).render(createElement(App)));
+  if (isSecureContext) queueMicrotask(() => registerRootComponent(App));
   else root.textContent = NEEDS_HTTPS;
 }

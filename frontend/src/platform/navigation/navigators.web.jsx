@@ -11,11 +11,11 @@ import { useDeferredValue, useState } from 'react';
 /** The styles in index.html hide all scenes but the current one. */
 function Scenes({ state, descriptors, isLoaded = () => true }) {
   return (
-    <div className="view scenes">
+    <div className="scenes">
       {state.routes.map(
         ({ key }, index) =>
           isLoaded(key) && (
-            <div key={key} className="view scene" aria-hidden={index !== state.index}>
+            <div key={key} className="scene" aria-hidden={index !== state.index}>
               {descriptors[key].render()}
             </div>
           ),

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
-import { KeyboardAvoidingView, Linking, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, Linking, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../../components/feedback/Banner';
 import { Card } from '../../../components/Card';
 import { Stack } from '../../../components/screen/Layout';
@@ -11,8 +12,6 @@ import { usePageTitle } from '../../../components/screen/usePageTitle';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
-import { useSafeAreaInsets } from '../../../platform/layout/safeArea';
 import { serverAddress } from '../../../platform/device/serverAddress';
 import { useFieldInView } from '../../../platform/inputs/useFieldInView';
 import { telephoneLink } from '../../../utils/telephoneLink';

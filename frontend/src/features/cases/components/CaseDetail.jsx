@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { isOpenStatus } from '@tenant-housing/common/rules/cases';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Chip, ChipRow, QueryState } from '../../../components';
 import { hasContent } from '../../../components/feedback/QueryState';
 import { usePageInsets } from '../../../components/screen/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
 import { useCase } from '../../../services/cases';
 import { useMarkRead } from '../../../services/useMarkRead';
 import { useWaiting } from '../../../services/outbox/useOutbox';

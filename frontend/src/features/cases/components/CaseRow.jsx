@@ -1,9 +1,9 @@
+import { View } from 'react-native';
 import { Icon, Row, Stack, Text, Touchable } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
 import { outlineCase } from '../../../services/cases';
 import { useUnsent } from '../../../services/outbox/useOutbox';
 import { EntryPill } from '../../outbox';

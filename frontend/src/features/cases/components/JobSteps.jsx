@@ -1,11 +1,11 @@
 import { STATUS_MOVES } from '@tenant-housing/common/rules/cases';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Button, Row, useAttempt } from '../../../components';
 import { usePageInsets } from '../../../components/screen/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
 import { queueCaseEvent } from '../../../services/cases';
 import { StepDialog } from './StepDialog';
 

@@ -1,11 +1,10 @@
 import { CameraView } from 'expo-camera';
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Banner, Icon, IconButton, Text, Touchable } from '../../../components';
 import { Photo, PickerProblem } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext';
-import { ActivityIndicator, StyleSheet, View } from '../../../platform/elements';
 import { Caption } from '../components/Caption';
 import { useLiveCamera } from './useLiveCamera';
 

@@ -1,10 +1,9 @@
-import { Modal } from 'react-native';
+import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header, IconButton } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { ThemeProvider, useTheme } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
-import { useSafeAreaInsets } from '../../../platform/layout/safeArea';
 import { ANY_WAY_UP } from '../../../styles/layout';
 
 const FILL = { flex: 1 };

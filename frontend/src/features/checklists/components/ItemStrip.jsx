@@ -1,7 +1,7 @@
 import { needsPhoto } from '@tenant-housing/common/rules/checklists';
+import { View } from 'react-native';
 import { Icon, Text } from '../../../components';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
 import { Thumbnail, ThumbnailRow } from './Thumbnail';
 
 /** The room's items in a row that follows the current one, so that the photo just taken is a tap away. */

@@ -1,10 +1,10 @@
 import { byArea, needsPhoto } from '@tenant-housing/common/rules/checklists';
 import { Fragment } from 'react';
+import { View } from 'react-native';
 import { Card, Icon, Pill, SectionHeader, Stack, Text } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
 import { useIsTextLarge, useIsWide } from '../../../styles/layout';
 import { EntryPill } from '../../outbox';
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import {
   Button,
   Checkbox,
@@ -13,7 +14,6 @@ import {
   useAttempt,
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { View } from '../../../platform/elements';
 import { fetchCoverageIds, useApplyTemplate, useCoverage } from '../../../services/checklists';
 import { RoomFilters } from '../components/RoomFilters';
 import { WithTemplate } from '../components/WithTemplate';

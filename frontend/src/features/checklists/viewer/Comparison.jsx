@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, useIsWide } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useTheme } from '../../../contexts/ThemeContext';
-import { StyleSheet, View } from '../../../platform/elements';
 import { Caption } from '../components/Caption';
 import { Darkroom } from '../components/Darkroom';
 import { DividerHandle } from './DividerHandle';

@@ -1,8 +1,8 @@
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Icon } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
 
 const KNOB = 48;
 const KEY_STEPS = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1, Home: -Infinity, End: Infinity };

@@ -1,8 +1,7 @@
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconButton, Row, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
 import { useTextScale } from '../../../platform/layout/textScale';
 import { Thumbnail, ThumbnailRow } from '../components/Thumbnail';
 

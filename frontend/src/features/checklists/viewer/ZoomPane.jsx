@@ -1,7 +1,7 @@
 import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Photo } from '../../../components/photos';
-import { StyleSheet, View } from '../../../platform/elements';
 import { useWheel } from '../../../platform/inputs/useWheel';
 
 const WHEEL_SPEED = 0.002;

@@ -1,10 +1,9 @@
 import { documentParser } from '@tenant-housing/common/text/markdown';
 import { useMemo } from 'react';
-import { Linking } from 'react-native';
+import { Linking, View } from 'react-native';
 import Markdown, { MarkdownIt } from 'react-native-markdown-display';
 import { Text } from '../../../components';
 import { useTheme } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
 import { weights } from '../../../styles/type';
 
 const parser = documentParser(MarkdownIt);

@@ -1,8 +1,8 @@
 import { useImperativeHandle, useMemo, useRef } from 'react';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
 import { themes } from '../../../styles/themes';
 
 // Ink on paper by day and by night, since the picture is kept as it looks.

@@ -1,6 +1,6 @@
+import { View } from 'react-native';
 import { ListRow, PagedList, Screen } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { View } from '../../../platform/elements';
 import { isSigned, useOwnDocuments } from '../../../services/documents';
 import { DocumentPill } from '../components/DocumentPill';
 

@@ -1,10 +1,10 @@
 import { daysBetween } from '@tenant-housing/common/rules/dates';
+import { View } from 'react-native';
 import { Banner } from '../../../components/feedback/Banner';
 import { Row, Stack } from '../../../components/screen/Layout';
 import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
 import { useIsTextLarge } from '../../../styles/layout';
 import { FeatureCard } from './FeatureCard';
 

@@ -1,7 +1,6 @@
-import { useWindowDimensions } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { Pressable, View } from '../../../platform/elements';
 import { letteringOf } from '../spelling';
 
 const MOST_IN_A_ROW = 6;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { dateIn } from '@tenant-housing/common/rules/dates';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { Banner } from '../../../components/feedback/Banner';
 import { Button } from '../../../components/controls/Button';
 import { Icon } from '../../../components/Icon';
@@ -10,7 +10,6 @@ import { Skeleton } from '../../../components/feedback/Skeleton';
 import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { View } from '../../../platform/elements';
 import { useCodes, useHome } from '../../../services/home';
 import { useIsOnline } from '../../../services/server/useConnection';
 import { letteringOf, MASK, spoken } from '../spelling';

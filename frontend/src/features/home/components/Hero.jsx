@@ -1,11 +1,11 @@
 import { useDeferredValue, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 import { Icon } from '../../../components/Icon';
 import { Photo } from '../../../components/photos/Photo';
 import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext';
-import { StyleSheet, View } from '../../../platform/elements';
 import { useIsTextLarge, useIsWide } from '../../../styles/layout';
 
 /** Dark behind the text, and clear over the house. */

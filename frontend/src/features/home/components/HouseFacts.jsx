@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Linking } from 'react-native';
+import { Linking, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { ListCard } from '../../../components/Card';
 import { IconButton } from '../../../components/controls/IconButton';
@@ -13,7 +13,6 @@ import { Touchable } from '../../../components/controls/Touchable';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { copyText } from '../../../platform/device/clipboard';
-import { View } from '../../../platform/elements';
 import { useCodes } from '../../../services/home';
 import { telephoneLink } from '../../../utils/telephoneLink';
 import { letteringOf, MASK, spoken } from '../spelling';

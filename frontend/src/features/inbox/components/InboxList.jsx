@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { View } from 'react-native';
 import {
   Button,
   CardSlice,
@@ -10,7 +11,6 @@ import {
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
 import { outlineCase } from '../../../services/cases';
 import { useInboxCounts } from '../../../services/inbox';
 import { CaseRow } from '../../cases';

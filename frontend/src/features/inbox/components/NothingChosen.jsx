@@ -1,6 +1,6 @@
+import { View } from 'react-native';
 import { EmptyState } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { View } from '../../../platform/elements';
 import { useInboxDecisions, useInboxUpdates } from '../../../services/inbox';
 
 /** The pane beside the list until an item is chosen. Opening one by itself would mark it as read. */

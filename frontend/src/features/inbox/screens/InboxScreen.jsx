@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
 import { Screen, useIsWide } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
 import { nextDecision } from '../../../services/inbox';
 import { CaseDetail } from '../../cases';
 import { InboxFilters } from '../components/InboxFilters';

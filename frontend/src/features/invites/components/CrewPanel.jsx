@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
+import { View } from 'react-native';
 import { IconButton, Row, Stack, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
 import { isReady } from '../lists/rows';
 import { CrewFooter, CrewList, useCrewList } from './CrewList';
 

@@ -1,10 +1,10 @@
 import { dotted } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Button, Checkbox, Chip, Row, SectionHeader, SkeletonList, Stack, Text } from '../../../components';
 import { usePageInsets } from '../../../components/screen/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
 import { LongList } from '../../../platform/layout/LongList';
-import { View } from '../../../platform/elements';
 import { PreviewRow } from './PreviewRow';
 
 // A shorter list shows its faults without a filter.

@@ -1,8 +1,8 @@
+import { View } from 'react-native';
 import { Icon, Row, Text, Touchable } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
 import { EntryPill } from '../../outbox';
 
 function Ticks({ isRead }) {

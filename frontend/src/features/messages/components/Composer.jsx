@@ -1,9 +1,9 @@
 import { messageInput } from '@tenant-housing/common/rules/inputs/messages';
+import { ActivityIndicator } from 'react-native';
 import { ErrorBanner, IconButton, Row, TextField } from '../../../components';
 import { Photo, PickerProblem, usePhotoPicker } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useTheme } from '../../../contexts/ThemeContext';
-import { ActivityIndicator } from '../../../platform/elements';
 import { sendOnEnter } from '../../../platform/inputs/enterKey';
 import { useTextScale } from '../../../platform/layout/textScale';
 import { useGrowingField } from '../../../platform/inputs/useGrowingField';

@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { EmptyState, SkeletonList, Text } from '../../../components';
 import { hasContent, QueryPlaceholder, StaleNotice } from '../../../components/feedback/QueryState';
-import { usePageInsets } from '../../../components/screen/scrolling';
+import { PageScroll, usePageInsets } from '../../../components/screen/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { PageScroll, View } from '../../../platform/elements';
 import { PhotoViewer } from '../../checklists';
 import { Bubble } from './Bubble';
 

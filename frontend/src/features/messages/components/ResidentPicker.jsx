@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Avatar, Dialog, EmptyState, ListRow, LoadMore, QueryState, SearchBar } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { View } from '../../../platform/elements';
 import { useResidentSearch } from '../../../services/messages';
 
 export function ResidentPicker({ initialSearch = '', onPick, onClose }) {

@@ -1,10 +1,10 @@
 import { dotted, placeName } from '@tenant-housing/common/text/names';
+import { View } from 'react-native';
 import { Avatar, Banner, Button, Pill, QueryState, Row, Stack, Text } from '../../../components';
 import { hasContent, StaleNotice } from '../../../components/feedback/QueryState';
-import { usePageInsets } from '../../../components/screen/scrolling';
+import { PageScroll, usePageInsets } from '../../../components/screen/scrolling';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { PageScroll, View } from '../../../platform/elements';
 import { useDecision } from '../useDecision';
 import { useIsRoomy } from '../useIsRoomy';
 import { useMoveOut } from '../useMoveOut';

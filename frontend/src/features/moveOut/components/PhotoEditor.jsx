@@ -1,10 +1,10 @@
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { useEffect, useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 import { Button, Card, Icon, IconButton, Row, Touchable, useIsWide } from '../../../components';
 import { Photo, PickerProblem, usePhotoPicker } from '../../../components/photos';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { ActivityIndicator, View } from '../../../platform/elements';
 import { TARGET } from '../../../styles/layout';
 import { SameAngleCamera } from '../../checklists';
 import { useMoveOutText } from '../useMoveOutText';

@@ -1,7 +1,7 @@
+import { View } from 'react-native';
 import { Icon, Row, Stack, Text, Touchable } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
 import { useMoveOutText } from '../useMoveOutText';
 
 function Caption({ title, date }) {

@@ -1,7 +1,7 @@
+import { View } from 'react-native';
 import { Icon, Row } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
 
 export const THUMBNAIL = { width: 56, height: 50 };
 

@@ -1,10 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/controls/Touchable';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
 import { useUnsent } from '../../../services/outbox/useOutbox';
 import { TARGET } from '../../../styles/layout';
 import { summarise } from '../entryStates';

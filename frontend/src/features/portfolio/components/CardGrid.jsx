@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { PagedList, Row, useIsWide } from '../../../components';
 import { hasContent } from '../../../components/feedback/QueryState';
-import { View } from '../../../platform/elements';
 import { useTextScale } from '../../../platform/layout/textScale';
 
 const LEAST_CARD_WIDTH = 380;

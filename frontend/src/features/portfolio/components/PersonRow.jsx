@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { dotted, placeName } from '@tenant-housing/common/text/names';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   Avatar,
   Checkbox,
@@ -13,7 +13,6 @@ import {
   useIsWide,
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { View } from '../../../platform/elements';
 import { useTextScale } from '../../../platform/layout/textScale';
 import { TARGET } from '../../../styles/layout';
 import { InviteActions, InvitePill, StayPill } from '../../stays';

@@ -1,8 +1,8 @@
+import { View } from 'react-native';
 import { Card, Icon, Pill, ProgressBar, Row, Stack, Text } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
 import { useIsTextLarge } from '../../../styles/layout';
 import { STAY_LOOKS } from '../../stays';
 

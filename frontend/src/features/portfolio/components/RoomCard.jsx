@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { freePeriods } from '@tenant-housing/common/rules/timeline';
 import { nameOfRoom } from '@tenant-housing/common/text/names';
+import { View } from 'react-native';
 import {
   Button,
   Card,
@@ -16,7 +17,6 @@ import {
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
 import { canSelect, isReady, occupantName, Readiness, STAY_LOOKS, StayPill } from '../../stays';
 
 export function RoomLabel({ label }) {

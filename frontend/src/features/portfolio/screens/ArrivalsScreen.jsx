@@ -1,5 +1,6 @@
 import { ARRIVALS_AHEAD_DAYS } from '@tenant-housing/common/rules/stays';
 import { placeName } from '@tenant-housing/common/text/names';
+import { View } from 'react-native';
 import {
   Avatar,
   Card,
@@ -12,7 +13,6 @@ import {
   useIsWide,
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { View } from '../../../platform/elements';
 import { useArrivals } from '../../../services/portfolio';
 import { useToday } from '../../../services/server/useToday';
 import { isReady, Readiness, SelectChip, useSelectionBar, StayPill, useStaySelection } from '../../stays';

@@ -1,10 +1,9 @@
 import { useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, Chip, ChipRow, Row, Screen, Stack, useIsWide } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
 import { CrewPanel } from '../../invites';
 import { SelectChip, useSelectionBar, useStaySelection } from '../../stays';
 import { ArrivalsChip } from '../components/ArrivalsChip';

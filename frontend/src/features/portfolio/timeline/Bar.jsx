@@ -1,6 +1,6 @@
+import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext';
-import { View } from '../../../platform/elements';
 import { ROW_HEIGHT } from './scale';
 
 const ROOM_FOR_ICON_ALONE = 24;

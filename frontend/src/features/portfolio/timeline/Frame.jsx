@@ -1,9 +1,9 @@
 // What surrounds the timeline's rows: the weeks above, the grid behind and the legend below.
 import { isoWeek } from '@tenant-housing/common/rules/timeline';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Pill, Row, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { StyleSheet, View } from '../../../platform/elements';
 import { STAY_LOOKS } from '../../stays';
 import { LABEL_WIDTH } from './scale';
 

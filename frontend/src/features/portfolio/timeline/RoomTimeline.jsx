@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Card, PagedList, Row, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { StyleSheet, View } from '../../../platform/elements';
 import { Grid, Legend, Weeks } from './Frame';
 import { RoomRow } from './RoomRow';
 import { createScale } from './scale';

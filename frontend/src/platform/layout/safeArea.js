@@ -1,1 +1,0 @@
-export { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
