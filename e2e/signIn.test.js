@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { startMailbox } from '../backend/tests/support/mailbox.js';
+import { becomes } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { installed } from './support/device.js';
-import { shown } from './support/finding.js';
+import { button, shown } from './support/finding.js';
+import { storedKeys } from './support/home.js';
 import { assertAccessible } from './support/looking.js';
 import { motion, watchForMotion } from './support/motion.js';
 
@@ -49,6 +51,21 @@ test('an invite link fills in the address, a wrong code is refused, and the mail
   // The wrong digits have made way, and the field still has the keyboard.
   await page.keyboard.type(code);
   await page.getByRole('button', { name: 'Updates' }).waitFor();
+});
+
+test('the code step outlasts a reload, is too large for Safari to zoom to, and takes a code pasted with spaces', async () => {
+  const { resident } = await app.addCrew();
+  const page = await app.open(null, `/sign-in?email=${resident.email}`);
+  await button(page, 'I already have a code').click();
+  await shown(page, 'Enter your code').waitFor();
+
+  await page.goto('/app/');
+  const field = page.getByLabel('Code');
+  await becomes(() => field.evaluate((input) => getComputedStyle(input).fontSize), '16px');
+  await field.focus();
+  await page.keyboard.insertText(` ${await app.codeFor(resident.email)} `);
+  await page.getByRole('button', { name: 'Updates' }).waitFor();
+  await becomes(() => storedKeys(page, /codeStep/), []);
 });
 
 test('acceptance check 11: a device set to Polish and dark shows Polish text on a dark page', async () => {

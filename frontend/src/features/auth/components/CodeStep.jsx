@@ -15,6 +15,8 @@ import { useSignIn } from '../useSignIn';
 
 const DIGITS = 6;
 
+const digitsIn = (text) => text.match(/\b\d{6}\b/)?.[0] ?? text.replace(/\D/g, '').slice(0, DIGITS);
+
 export function CodeStep({ email, wasMailed, onBack }) {
   const styles = useStyles(makeStyles);
   const { colors } = useTheme();
@@ -30,6 +32,11 @@ export function CodeStep({ email, wasMailed, onBack }) {
     setCode('');
     input.current?.clear();
     input.current?.focus();
+  }
+
+  function type(text) {
+    const digits = digitsIn(text);
+    if (digits !== code) input.current.setValue(digits);
   }
 
   async function check(digits) {
@@ -64,7 +71,14 @@ export function CodeStep({ email, wasMailed, onBack }) {
           hideStick
           onTextChange={setCode}
           onFilled={check}
-          textInputProps={{ 'aria-label': t('auth.code'), autoComplete: 'one-time-code' }}
+          textInputProps={{
+            'aria-label': t('auth.code'),
+            autoComplete: 'one-time-code',
+            // A pasted code may come with spaces or words, which the library would cut short and then refuse.
+            maxLength: undefined,
+            onChangeText: type,
+            style: styles.input,
+          }}
           theme={{
             containerStyle: styles.boxes,
             pinCodeContainerStyle: styles.box,
@@ -90,6 +104,8 @@ export function CodeStep({ email, wasMailed, onBack }) {
 
 const makeStyles = ({ colors, radius, type }) => ({
   boxes: { gap: 6 },
+  // Safari zooms in on a smaller field, even an invisible one.
+  input: { fontSize: 16 },
   box: {
     flex: 1,
     width: undefined,

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { KeyboardAvoidingView, Linking, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../../components/feedback/Banner';
@@ -19,6 +19,7 @@ import { CodeStep } from '../components/CodeStep';
 import { EmailStep } from '../components/EmailStep';
 import { SampleAccounts } from '../components/SampleAccounts';
 import { ServerRow } from '../components/ServerRow';
+import { useCodeStep } from '../useCodeStep';
 
 const OVERLAP = 40;
 
@@ -27,17 +28,12 @@ export function SignInScreen({ route }) {
   const { t } = useText();
   const { settings, expiredEmail } = useSession();
   const safeArea = useSafeAreaInsets();
-  const [address, setAddress] = useState(null);
-  const [isOnCode, setOnCode] = useState(false);
+  const { isRestoring, isOnCode, address, enter, leave } = useCodeStep(route.params?.email);
+  const initialEmail = address?.email ?? route.params?.email ?? expiredEmail ?? '';
   const scroller = useRef(null);
 
   useFieldInView(scroller);
   usePageTitle(t('auth.title'));
-
-  function askForCode(entered) {
-    setAddress(entered);
-    setOnCode(true);
-  }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: safeArea.top }]}>
@@ -54,13 +50,9 @@ export function SignInScreen({ route }) {
         <Stack style={[styles.column, { paddingBottom: safeArea.bottom + 24 }]}>
           <Card style={styles.form}>
             {Boolean(expiredEmail) && <Banner tone="amber" message={t('auth.expired')} />}
-            {isOnCode ? (
-              <CodeStep {...address} onBack={() => setOnCode(false)} />
-            ) : (
-              <EmailStep
-                initialEmail={address?.email ?? route.params?.email ?? expiredEmail ?? ''}
-                onDone={askForCode}
-              />
+            {isOnCode && <CodeStep {...address} onBack={leave} />}
+            {!isOnCode && !isRestoring && (
+              <EmailStep key={initialEmail} initialEmail={initialEmail} onDone={enter} />
             )}
           </Card>
           {settings.demo && !isOnCode && <SampleAccounts accounts={settings.sampleAccounts} />}
