@@ -38,10 +38,17 @@ export function createSender({ name, takes, store, link, clock, withLock, onSend
     onSent();
   }
 
+  /** A restore or pruning can take an uploaded photo from the server. The device still has it. */
+  async function deliverWithNewKeys({ clientId, localPhotoPaths }, error) {
+    if (error.code !== 'unknown_photo' || localPhotoPaths.length === 0) throw error;
+    const entry = await store.note(clientId, { uploaded: {}, mayBeStored: false });
+    if (entry && !isStopped) await deliver(entry);
+  }
+
   async function attempt(entry) {
     onSending(entry.clientId, true);
     try {
-      await deliver(entry);
+      await deliver(entry).catch((error) => deliverWithNewKeys(entry, error));
     } catch (error) {
       // An ended session is no fault of the entry, which waits for the next sign-in.
       if (error.status === 401 || error.code === 'session_ended') isStopped = true;

@@ -193,3 +193,19 @@ test('a 401 costs no attempt, and the entry goes after its own user signs in aga
   await device.open('anna', link).hurry();
   assert.equal(link.stored.length, 1);
 });
+
+test('a photo that the server has lost since its upload is uploaded again, once', async () => {
+  const { device, link, outbox, unsent } = setUp(({ url }) => url !== '/media' && serverError());
+  const lostPhoto = () => fail('unknown_photo', { status: 400 });
+  await outbox.add('defect', { text: 'Leak', photoKeys: ['local:tap'] });
+  await device.settle();
+
+  link.answer = ({ url }) => (url !== '/media' && link.uploads.length < 2 ? lostPhoto() : undefined);
+  await device.passTime(MINUTE);
+  assert.deepEqual([link.uploads, link.stored.length, unsent()], [['local:tap', 'local:tap'], 1, []]);
+
+  link.answer = ({ url }) => url !== '/media' && lostPhoto();
+  await outbox.add('defect', { text: 'Crack', photoKeys: ['local:pane'] });
+  await device.passTime(HOUR);
+  assert.deepEqual([link.uploads.length, unsent()[0].state], [4, 'attention']);
+});
