@@ -1,4 +1,5 @@
 // The bell's list: a person's own notices, together with the latest activity on the cases that they may see.
+import { CASE_KINDS } from '@tenant-housing/common/rules/caseKinds';
 import { placeName } from '@tenant-housing/common/text/names';
 import { mergedPageOf } from '../database/paging.js';
 import { countRows, updateRow } from '../database/rows.js';
@@ -14,7 +15,7 @@ const caseUpdate = (user, { id, at, unread, type, status, overdue, text, ...reco
   id,
   at,
   unread,
-  link: type === 'move_out' && user.role === 'resident' ? `/stays/${record.stayId}/move-out` : `/cases/${id}`,
+  link: (user.role === 'resident' && CASE_KINDS[type].ownLink?.(record)) || `/cases/${id}`,
   text: 'updates.case',
   params: { type, status, overdue: Boolean(overdue), summary: text, place: placeName(record) },
 });

@@ -1,4 +1,5 @@
-import { STATUS_MOVES } from '@tenant-housing/common/rules/cases';
+import { CASE_KINDS } from '@tenant-housing/common/rules/caseKinds';
+import { stepsFrom } from '@tenant-housing/common/rules/cases';
 import { lockRows } from '../../database/rows.js';
 import { invalidField, Refusal } from '../../errors.js';
 import { attachPhotos } from '../photos.js';
@@ -11,10 +12,14 @@ export async function lockCase(call, id, type) {
 }
 
 function checkMove({ user }, record, { to, comment }) {
-  const cancelsOwnRequest = to === 'cancelled' && record.reporterId === user.id;
-  if (user.role !== 'staff' && !cancelsOwnRequest) throw new Refusal('forbidden');
-  if (!STATUS_MOVES[record.type]?.[record.status].includes(to)) throw new Refusal('status_not_allowed');
-  if (record.status === 'resolved' && !comment) throw invalidField('comment', 'required');
+  const isReportersToTake = Object.values(CASE_KINDS[record.type].steps).some(
+    (step) => step.to === to && step.byReporter,
+  );
+  if (user.role !== 'staff' && !(isReportersToTake && record.reporterId === user.id))
+    throw new Refusal('forbidden');
+  const step = stepsFrom(record).find((one) => one.to === to);
+  if (!step) throw new Refusal('status_not_allowed');
+  if (step.needsComment && !comment) throw invalidField('comment', 'required');
 }
 
 /** Whoever starts a job that is nobody's has it, so that it is on their Today and the reporter sees who is on it. */
@@ -39,15 +44,18 @@ export async function addCaseEvent(call, type, { id, to, comment, photoKeys, sch
   return moveCase(call, record, { to: to ?? undefined, comment, photoKeys, changes });
 }
 
+const stepOfOpening = (record) => stepsFrom(record).find(({ name }) => name === 'see');
+
 async function markSeen(call, id) {
-  const record = await lockCase(call, id, 'defect');
-  if (record.status === 'new') await moveCase(call, record, { to: 'seen' });
+  const record = await lockCase(call, id);
+  const step = stepOfOpening(record);
+  if (step) await moveCase(call, record, { to: step.to });
 }
 
 /** The case as someone opens it. The first time that staff open a defect, it becomes `seen`. */
 export async function lookAtCase(call, { id, type }, inTransaction) {
   const record = await loadCase(call, id, type);
-  if (record.type !== 'defect' || record.status !== 'new' || call.user.role !== 'staff') return record;
+  if (call.user.role !== 'staff' || !stepOfOpening(record)) return record;
   await inTransaction((writing) => markSeen(writing, id));
   return loadCase(call, id);
 }

@@ -1,14 +1,7 @@
+import { CASE_KINDS } from '@tenant-housing/common/rules/caseKinds';
 import { dotted, placeName } from '@tenant-housing/common/text/names';
 
 export const SERVICE_ICONS = { cleaning: 'broom', repair: 'hammer-wrench', keys: 'key-variant' };
-
-export const TYPE_ICONS = {
-  defect: 'wrench-outline',
-  request: 'broom',
-  move_out: 'logout',
-  extension: 'calendar-plus',
-  door_code: 'key-outline',
-};
 
 const DONE = { icon: 'check-circle', tone: 'green' };
 const DROPPED = { icon: 'close-circle-outline', tone: 'neutral' };
@@ -30,7 +23,7 @@ export const STATUS_LOOKS = {
   withdrawn: DROPPED,
 };
 
-export const iconOf = ({ type, serviceType }) => SERVICE_ICONS[serviceType] ?? TYPE_ICONS[type];
+export const iconOf = ({ type, serviceType }) => SERVICE_ICONS[serviceType] ?? CASE_KINDS[type].icon;
 
 /** A case's `title`, and a `subtitle` with what the title leaves out of its type, place and person. */
 export function headlineOf(record, t, reader) {
@@ -41,10 +34,9 @@ export function headlineOf(record, t, reader) {
   const place = placeName(record);
   // A line breaks before the name rather than inside it.
   const person = reporterName?.replaceAll(' ', '\u00a0');
-  if (type === 'defect') return { title: text, subtitle: dotted([kind, place, person]) };
-  if (type === 'request') {
-    const service = t(`reports.services.${serviceType}`);
-    return { title: text || service, subtitle: dotted([text ? service : kind, place, person]) };
+  if (CASE_KINDS[type].isWritten) {
+    const service = serviceType && t(`reports.services.${serviceType}`);
+    return { title: text || service, subtitle: dotted([(text && service) || kind, place, person]) };
   }
   return {
     title: dotted([kind, reporterName]),

@@ -1,3 +1,3 @@
-export { iconOf, SERVICE_ICONS, STATUS_LOOKS, TYPE_ICONS } from './caseLooks';
+export { iconOf, SERVICE_ICONS, STATUS_LOOKS } from './caseLooks';
 export { CaseDetail } from './components/CaseDetail';
 export { CaseRow } from './components/CaseRow';

@@ -1,46 +1,22 @@
-import { isOpenStatus } from '@tenant-housing/common/rules/cases';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
-import { useNavigation } from '@react-navigation/native';
-import { Button, Card, Divider, ListCard, Row, SectionHeader, Stack, Text } from '../../../components';
+import { Card, Divider, ListCard, Row, SectionHeader, Stack, Text } from '../../../components';
 import { StaleNotice } from '../../../components/feedback/QueryState';
 import { PageScroll, usePageInsets, useRefreshControl } from '../../../components/screen/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { DoorCodeForm } from '../../home';
 import { headlineOf } from '../caseLooks';
+import { partsOf } from '../kindParts';
 import { CaseFacts } from './CaseFacts';
 import { CasePhotos } from './CasePhotos';
 import { CasePills } from './CasePills';
 import { CaseRow } from './CaseRow';
 import { CaseTimeline } from './CaseTimeline';
 import { CommentForm } from './CommentForm';
-import { ExtensionDecision } from './ExtensionDecision';
 import { JobSteps } from './JobSteps';
 
 // A request's note can run to 500 characters, which is a paragraph and no longer a heading.
 const LONGEST_HEADING = LIMITS.defectText.max;
 const BESIDE_WHEN_WIDE = { flexGrow: 1, flexShrink: 1, flexBasis: 300 };
-
-/** The one thing that a case of its type asks of this reader. */
-function Task({ record, onDecided }) {
-  const { t } = useText();
-  const navigation = useNavigation();
-  const { role } = useSession().user;
-  const { id, type, status, stayId, roomId } = record;
-
-  if (type === 'extension' && isOpenStatus(status)) {
-    return <ExtensionDecision caseId={id} onDecided={onDecided} />;
-  }
-  if (type === 'door_code' && isOpenStatus(status)) {
-    return <DoorCodeForm roomId={roomId} onSaved={() => navigation.goBack()} />;
-  }
-  if (type === 'move_out' && role === 'resident') {
-    return (
-      <Button label={t('inbox.openMoveOut')} onPress={() => navigation.navigate('MoveOut', { stayId })} />
-    );
-  }
-  return null;
-}
 
 /** What was reported, who is on it, what has happened since, and what came before it in that room. */
 export function CaseActivity({ query, record, column, onOpen, onDecided }) {
@@ -48,8 +24,9 @@ export function CaseActivity({ query, record, column, onOpen, onDecided }) {
   const { user } = useSession();
   const insets = usePageInsets();
   const refreshControl = useRefreshControl(query.refetch);
-  // A move-out's photo is only the thumbnail of its row.
-  const hasPhotos = record.type !== 'move_out' && record.photoKeys.length > 0;
+  const { Task, Review } = partsOf(record);
+  // A review shows its own photos, and the case's is only the thumbnail of its row.
+  const hasPhotos = !Review && record.photoKeys.length > 0;
   const isLong = record.text.length > LONGEST_HEADING;
   const { title, subtitle } = headlineOf(isLong ? { ...record, text: '' } : record, t, user);
 
@@ -70,7 +47,7 @@ export function CaseActivity({ query, record, column, onOpen, onDecided }) {
           </Row>
         </Stack>
         {Boolean(record.text) && record.text !== title && <Text>{record.text}</Text>}
-        <Task record={record} onDecided={onDecided} />
+        {Task && <Task record={record} onDecided={onDecided} />}
         {hasPhotos ? (
           <Row wrap gap={12} align="flex-start">
             <Stack style={BESIDE_WHEN_WIDE}>

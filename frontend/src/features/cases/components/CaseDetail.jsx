@@ -11,7 +11,8 @@ import { useStyles } from '../../../contexts/ThemeContext';
 import { useCase } from '../../../services/cases';
 import { useMarkRead } from '../../../services/useMarkRead';
 import { useWaiting } from '../../../services/outbox/useOutbox';
-import { MoveOutReview, useReviewColumn } from '../../moveOut';
+import { useReviewColumn } from '../../moveOut';
+import { partsOf } from '../kindParts';
 import { withWaiting } from '../withWaiting';
 import { AssignDialog } from './AssignDialog';
 import { CaseActivity } from './CaseActivity';
@@ -40,7 +41,8 @@ export function CaseDetail({ id, onOpen, onDecided }) {
 
   const record = withWaiting(query.data, entries);
   const activity = <CaseActivity {...{ query, record, column, onOpen, onDecided }} />;
-  if (record.type !== 'move_out' || role === 'resident') return activity;
+  const { Review } = partsOf(record);
+  if (!Review || role === 'resident') return activity;
 
   const comments = record.events.filter(({ from, to, comment }) => comment && from === to).length;
   return (
@@ -77,7 +79,7 @@ export function CaseDetail({ id, onOpen, onDecided }) {
           {isAssigning && <AssignDialog record={record} onClose={() => setAssigning(false)} />}
         </View>
       </View>
-      {showsReview ? <MoveOutReview stayId={record.stayId} onDecided={onDecided} /> : activity}
+      {showsReview ? <Review stayId={record.stayId} onDecided={onDecided} /> : activity}
     </>
   );
 }

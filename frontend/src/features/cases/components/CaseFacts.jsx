@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { CASE_KINDS } from '@tenant-housing/common/rules/caseKinds';
 import { isOpenStatus, REPORT_TYPES } from '@tenant-housing/common/rules/cases';
 import { placeName } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import { Button, Icon, ListCard, ListRow } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
+import { partsOf } from '../kindParts';
 import { AssignDialog } from './AssignDialog';
 import { StepDialog } from './StepDialog';
 
@@ -25,16 +27,16 @@ function useLinks(record) {
   const { role } = useSession().user;
   if (role === 'resident') return [];
 
-  const { type, stayId, roomId, reporterId, reporterName, events } = record;
+  const { stayId, roomId, reporterId, reporterName, events } = record;
   const isStaff = role === 'staff';
   const isByResident = events.some(
     ({ byUserId, byRole }) => byUserId === reporterId && byRole === 'resident',
   );
   const to = (screen, params) => () => navigation.navigate(screen, params);
   return [
-    // A move-out has this link above its review.
+    // A review has this link above it.
     stayId &&
-      type !== 'move_out' && {
+      !partsOf(record).Review && {
         icon: 'bed-outline',
         label: isByResident && t('stays.title'),
         value: isByResident ? reporterName : t('stays.title'),
@@ -106,7 +108,7 @@ export function CaseFacts({ record }) {
         <StepDialog
           record={record}
           step="schedule"
-          to={type === 'request' ? 'scheduled' : undefined}
+          to={CASE_KINDS[type].steps.schedule?.to}
           onClose={close}
         />
       )}

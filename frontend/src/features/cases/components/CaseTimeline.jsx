@@ -1,3 +1,4 @@
+import { CASE_KINDS } from '@tenant-housing/common/rules/caseKinds';
 import { statusText } from '@tenant-housing/common/text/statuses';
 import { Skeleton, Stack, Text, Timeline } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
@@ -20,10 +21,8 @@ function happening(
   if (scheduledDate) {
     return { ...STATUS_LOOKS.scheduled, title: t('inbox.scheduledFor', { date: format.day(scheduledDate) }) };
   }
-  if (!from && to === 'new' && type !== 'door_code') {
-    const title = type === 'defect' ? t('inbox.events.reported') : t('inbox.events.requested');
-    return { ...STATUS_LOOKS.new, title };
-  }
+  const { openedAs } = CASE_KINDS[type];
+  if (!from && to === 'new' && openedAs) return { ...STATUS_LOOKS.new, title: t(`inbox.events.${openedAs}`) };
   if (from !== to) {
     const title = from === 'resolved' ? t('inbox.events.reopened') : statusText(t, type, to);
     return { ...STATUS_LOOKS[to], title };

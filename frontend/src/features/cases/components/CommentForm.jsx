@@ -1,3 +1,4 @@
+import { INBOX_TYPES } from '@tenant-housing/common/rules/cases';
 import { commentInput } from '@tenant-housing/common/rules/inputs/reports';
 import { useState } from 'react';
 import { Button, ErrorBanner, Row, Stack, TextField } from '../../../components';
@@ -27,7 +28,7 @@ export function CommentForm({ record }) {
       <TextField
         multiline
         label={t('inbox.addComment')}
-        hint={record.type === 'door_code' ? undefined : hint}
+        hint={INBOX_TYPES.includes(record.type) ? hint : undefined}
         inputStyle={{ minHeight: 68 }}
         {...form.field('comment')}
       />

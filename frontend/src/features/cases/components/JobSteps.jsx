@@ -1,4 +1,4 @@
-import { STATUS_MOVES } from '@tenant-housing/common/rules/cases';
+import { stepsFrom } from '@tenant-housing/common/rules/cases';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, Row, useAttempt } from '../../../components';
@@ -9,19 +9,19 @@ import { useStyles } from '../../../contexts/ThemeContext';
 import { queueCaseEvent } from '../../../services/cases';
 import { StepDialog } from './StepDialog';
 
-const STEPS = [
-  { step: 'cancel', to: 'cancelled', icon: 'close', variant: 'outline' },
-  { step: 'start', to: 'in_progress', icon: 'progress-wrench', variant: 'outline' },
-  { step: 'resolve', to: 'resolved', icon: 'check' },
-  { step: 'finish', to: 'done', icon: 'check' },
-];
-const REOPEN = { step: 'reopen', to: 'in_progress', icon: 'undo', variant: 'outline' };
+const BUTTONS = {
+  cancel: { icon: 'close', variant: 'outline' },
+  start: { icon: 'progress-wrench', variant: 'outline' },
+  resolve: { icon: 'check' },
+  finish: { icon: 'check' },
+  reopen: { icon: 'undo', variant: 'outline' },
+};
 
-function stepsFor({ type, status, reporterId }, user) {
-  const possible = STEPS.filter(({ to }) => STATUS_MOVES[type]?.[status].includes(to));
-  if (user.role === 'staff') return status === 'resolved' ? [REOPEN] : possible;
-  return possible.filter(({ step }) => step === 'cancel' && reporterId === user.id);
-}
+const stepsFor = (record, user) =>
+  stepsFrom(record)
+    .filter(({ name }) => name in BUTTONS)
+    .filter(({ byReporter }) => user.role === 'staff' || (byReporter && record.reporterId === user.id))
+    .map(({ name, to }) => ({ step: name, to, ...BUTTONS[name] }));
 
 /** The footer that moves a defect or request on. Starting takes one tap; the rest ask for a comment first. */
 export function JobSteps({ record }) {

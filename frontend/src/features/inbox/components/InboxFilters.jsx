@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { CASE_KINDS } from '@tenant-housing/common/rules/caseKinds';
 import { INBOX_TYPES, MOST_COUNTED } from '@tenant-housing/common/rules/cases';
 import { useState } from 'react';
 import {
@@ -17,7 +18,6 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { useInboxCounts } from '../../../services/inbox';
-import { TYPE_ICONS } from '../../cases';
 import { InboxActions } from './InboxActions';
 
 const counted = (label, count) => (count === undefined ? label : `${label} ${count}`);
@@ -45,7 +45,7 @@ export function InboxFilters({ filters, onChange }) {
   const openIn = (count) => count !== undefined && t('inbox.openCount', { count });
   const types = INBOX_TYPES.map((type) => ({
     value: type,
-    icon: TYPE_ICONS[type],
+    icon: CASE_KINDS[type].icon,
     label: t(`inbox.types.${type}`),
     detail: openIn(counts?.types[type]),
   }));

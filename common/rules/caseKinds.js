@@ -1,0 +1,57 @@
+// Every kind of case, by its `type`. A new kind is a row here, a service that creates it, and its texts under
+// `updates.types`, `updates.arrived`, `inbox.types` and `inbox.mail`. If its screen needs a part of its own, that
+// goes in the app's `features/cases/kindParts.jsx`. A row has:
+//   icon       for its rows and filters
+//   listedIn   `inbox`; `reports`, a resident's and a room's own lists; `today`, for all staff until it is assigned
+//   steps      what staff, or with `byReporter` also its reporter, can do by hand, `from` which statuses `to` which
+//   decidedIn  the status in which it waits for its company's decision, or for staff's where no contact can decide
+//   news       the statuses that are worth a mail: a `report` to staff, or a `result` to the resident
+//   openedAs   how its timeline words the first event, under `inbox.events`
+//   isWritten  its own text is its title
+//   ownLink    where its resident follows it, if not on the case's screen
+export const CASE_KINDS = {
+  defect: {
+    icon: 'wrench-outline',
+    listedIn: ['inbox', 'reports'],
+    steps: {
+      see: { from: ['new'], to: 'seen' },
+      start: { from: ['new', 'seen'], to: 'in_progress' },
+      resolve: { from: ['new', 'seen', 'in_progress'], to: 'resolved' },
+      reopen: { from: ['resolved'], to: 'in_progress', needsComment: true },
+    },
+    news: { new: 'report', seen: 'report' },
+    openedAs: 'reported',
+    isWritten: true,
+  },
+  request: {
+    icon: 'broom',
+    listedIn: ['inbox', 'reports'],
+    steps: {
+      schedule: { from: ['new'], to: 'scheduled' },
+      cancel: { from: ['new', 'scheduled'], to: 'cancelled', byReporter: true },
+      finish: { from: ['new', 'scheduled'], to: 'done' },
+    },
+    openedAs: 'requested',
+    isWritten: true,
+  },
+  move_out: {
+    icon: 'logout',
+    listedIn: ['inbox'],
+    steps: {},
+    decidedIn: 'submitted',
+    news: { returned: 'result', approved: 'result' },
+    ownLink: ({ stayId }) => `/stays/${stayId}/move-out`,
+  },
+  extension: {
+    icon: 'calendar-plus',
+    listedIn: ['inbox'],
+    steps: {},
+    decidedIn: 'new',
+    openedAs: 'requested',
+  },
+  door_code: {
+    icon: 'key-outline',
+    listedIn: ['today'],
+    steps: {},
+  },
+};

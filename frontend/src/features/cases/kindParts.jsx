@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { isOpenStatus } from '@tenant-housing/common/rules/cases';
+import { Button } from '../../components';
+import { useText } from '../../contexts/LanguageContext';
+import { useSession } from '../../contexts/SessionContext';
+import { DoorCodeForm } from '../home';
+import { MoveOutReview } from '../moveOut';
+import { ExtensionDecision } from './components/ExtensionDecision';
+
+const ExtensionTask = ({ record, onDecided }) =>
+  isOpenStatus(record.status) && <ExtensionDecision caseId={record.id} onDecided={onDecided} />;
+
+function DoorCodeTask({ record }) {
+  const navigation = useNavigation();
+  return (
+    isOpenStatus(record.status) && <DoorCodeForm roomId={record.roomId} onSaved={() => navigation.goBack()} />
+  );
+}
+
+function MoveOutTask({ record: { stayId } }) {
+  const { t } = useText();
+  const navigation = useNavigation();
+  if (useSession().user.role !== 'resident') return null;
+  return <Button label={t('inbox.openMoveOut')} onPress={() => navigation.navigate('MoveOut', { stayId })} />;
+}
+
+const PARTS = {
+  extension: { Task: ExtensionTask },
+  door_code: { Task: DoorCodeTask },
+  move_out: { Task: MoveOutTask, Review: MoveOutReview },
+};
+
+/**
+ * What a kind adds to the screen of a case. `Task` is the one thing that it asks of the reader, under the title.
+ * `Review` is a view of its stay, which contacts and staff see in place of the timeline at first.
+ */
+export const partsOf = ({ type }) => PARTS[type] ?? {};
