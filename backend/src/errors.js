@@ -15,6 +15,7 @@ const STATUS_BY_CODE = {
   no_invitation: 403,
   not_found: 404,
   client_id_reused: 409,
+  changed_meanwhile: 409,
   ask_operator: 409,
   not_a_resident: 409,
   person_deactivated: 409,

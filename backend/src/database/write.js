@@ -23,7 +23,7 @@ export async function transact(runtime, user, work) {
 const ofWrite = (user, clientId) => (eb) => eb.and({ userId: user.id, clientId });
 
 const findWrite = prepared(({ db, user }, { clientId }) =>
-  db.selectFrom('writes').select(['operation', 'recordId']).where(ofWrite(user, clientId)),
+  db.selectFrom('writes').select(['operation', 'recordId', 'stepDropped']).where(ofWrite(user, clientId)),
 );
 
 const claimWrite = prepared(({ db, user }, write) =>
@@ -33,8 +33,8 @@ const claimWrite = prepared(({ db, user }, write) =>
     .onConflict((conflict) => conflict.doNothing()),
 );
 
-const noteRecord = prepared(({ db, user }, { clientId, recordId }) =>
-  db.updateTable('writes').set({ recordId }).where(ofWrite(user, clientId)),
+const noteOutcome = prepared(({ db, user }, { clientId, ...outcome }) =>
+  db.updateTable('writes').set(outcome).where(ofWrite(user, clientId)),
 );
 
 /** The earlier write that used this `clientId`, if there is one. */
@@ -52,12 +52,13 @@ export const writeOnce = (runtime, user, { clientId, operation, run, load }) =>
   transact(runtime, user, async (call) => {
     const claim = await claimWrite(call, { clientId, operation });
     if (!claim.numAffectedRows) {
-      const { recordId } = await earlierWrite(call, { clientId, operation });
-      return { repeated: true, record: await load(call, recordId) };
+      const { recordId, stepDropped } = await earlierWrite(call, { clientId, operation });
+      return { repeated: true, stepDropped, record: await load(call, recordId) };
     }
 
     call.clientId = clientId;
     const recordId = await run(call);
-    if (recordId) await noteRecord(call, { clientId, recordId });
-    return { repeated: false, record: await load(call, recordId) };
+    const stepDropped = call.stepDropped ? 1 : 0;
+    if (recordId || stepDropped) await noteOutcome(call, { clientId, recordId, stepDropped });
+    return { repeated: false, stepDropped, record: await load(call, recordId) };
   });

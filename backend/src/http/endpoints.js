@@ -1,6 +1,6 @@
 // The four kinds of route. Each takes `summary`, `roles` (everyone signed in when left out; `open` for nobody
 // signed in), and zod schemas `params`, `query`, `body` and `reply`. Services get the parsed parts as one input.
-import { clientId, id } from '@tenant-housing/common/rules/inputs/fields';
+import { clientId, id, instant } from '@tenant-housing/common/rules/inputs/fields';
 import { checkInput } from '@tenant-housing/common/rules/inputs/problems';
 import { LANGUAGES } from '@tenant-housing/common/rules/limits';
 import { z } from 'zod';
@@ -12,6 +12,17 @@ import { errorReply } from './errorReplies.js';
 import { claimShare, keepShare, releaseShare } from './load.js';
 
 const withClientId = z.object({ clientId });
+
+const QUEUED = {
+  body: { writtenAt: z.iso.datetime({ offset: true, error: 'bad_date' }).optional() },
+  reply: { stepDropped: z.coerce.boolean() },
+};
+
+/** A phone's clock can be far out, which is no reason to refuse its work. */
+function timeOfWriting({ now }, { writtenAt }) {
+  const { data: given = now } = instant.safeParse(writtenAt ?? now);
+  return given < now ? given : now;
+}
 
 /** Only a part with a schema has been checked, so no other reaches a service. */
 const inputOf = ({ query, body, params, routeOptions: { schema } }) => ({
@@ -97,11 +108,13 @@ export const action = read;
  * A once-only write. `run(call, input)` gives the record's id, and `load(call, id, params)` reads it for the
  * reply, for a repeat too. Slow work goes in `prepare(call, input)`, which runs before the transaction and
  * gives `run` its input. `status` is that of a first answer: 201 for a POST and otherwise 200, unless given.
+ * A `queued` write, which the outbox may send late, takes `writtenAt` and finds it in `call.writtenAt`.
  */
 export const write = (address, options) => (runtime) => {
   const { run, load = () => ({}), prepare, status = address.startsWith('POST') ? 201 : 200 } = options;
-  const body = (options.body ?? z.object({})).safeExtend(withClientId.shape);
-  const echo = (options.reply ?? z.object({})).extend({ clientId: z.string() });
+  const extras = options.queued ? QUEUED : {};
+  const body = (options.body ?? z.object({})).safeExtend({ ...extras.body, clientId });
+  const echo = (options.reply ?? z.object({})).extend({ ...extras.reply, clientId: z.string() });
 
   return {
     ...route(runtime, address, { ...options, body }, { 200: echo, [status]: echo }),
@@ -120,13 +133,13 @@ export const write = (address, options) => (runtime) => {
         input = await prepare(startCall(runtime, user), input);
       }
 
-      const { repeated, record } = await writeOnce(runtime, user, {
+      const { repeated, stepDropped, record } = await writeOnce(runtime, user, {
         ...key,
-        run: (call) => run(call, input),
+        run: (call) => run(Object.assign(call, { writtenAt: timeOfWriting(call, input) }), input),
         load: (call, recordId) => load(call, recordId, params),
       });
       reply.code(repeated ? 200 : status);
-      return { ...record, clientId: key.clientId };
+      return { ...record, stepDropped, clientId: key.clientId };
     },
   };
 };

@@ -46,6 +46,9 @@ export const instant = z.iso
   .refine(inLivingYears, { error: 'bad_date', abort: true })
   .overwrite((value) => new Date(value).toISOString());
 
+/** In an edit: what each changed field held when the sender began to change it. */
+export const base = z.record(z.string(), z.unknown()).optional();
+
 /** For `.check()` on an object with `start` and `end`. */
 export const endNotBeforeStart = z.refine(({ start, end }) => !start || !end || start <= end, {
   path: ['end'],

@@ -8,6 +8,8 @@ export { EmptyState } from './feedback/EmptyState';
 export { ErrorBanner } from './feedback/ErrorBanner';
 export { ChoiceGroup } from './forms/ChoiceGroup';
 export { DateField } from './forms/DateField';
+export { DraftNotice } from './forms/DraftNotice';
+export { useDiscardOnLeave } from './forms/leaving';
 export { Field } from './forms/Field';
 export { SelectField } from './forms/SelectField';
 export { TextField } from './forms/TextField';

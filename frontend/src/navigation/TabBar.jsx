@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge } from '../components/Badge';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
+import { ignoreSecondTap } from '../components/controls/ignoreSecondTap';
 import { Touchable } from '../components/controls/Touchable';
 import { useText } from '../contexts/LanguageContext';
 import { useStyles } from '../contexts/ThemeContext';
@@ -42,7 +43,7 @@ function CentreButton({ action, onPress }) {
     <Pressable
       role="button"
       aria-label={t(`navigation.actions.${action.name}`)}
-      onPress={onPress}
+      onPress={ignoreSecondTap(onPress)}
       style={[styles.slot, styles.centre]}
     >
       {({ pressed }) => (

@@ -4,6 +4,7 @@
 //   replaces  a newer entry makes an unsent one with the same subject needless
 //   texts     the fields that the outbox shows, and lets its owner edit after a refusal
 //   isUrgent  it does not wait for the others
+//   obsoleteOn  refusals that mean it is no longer wanted; only for a step that holds no words
 
 const post = (url, data) => ({ method: 'post', url, data });
 
@@ -44,6 +45,7 @@ export const KINDS = {
   },
   moveOutSubmit: {
     request: ({ stayId, ...submission }) => post(`/stays/${stayId}/move-out/submit`, submission),
+    obsoleteOn: ['round_closed', 'stay_closed', 'move_out_not_open'],
     subject: ({ stayId }) => `move-outs/${stayId}`,
   },
   moveInNote: {

@@ -33,7 +33,8 @@ export function createSender({ name, takes, store, link, clock, withLock, onSend
 
     const payload = mapPhotos(entry.payload, (photo) => entry.uploaded[photo] ?? photo);
     const request = KINDS[entry.kind].request(payload);
-    const reply = echoed(await link.send({ ...request, data: { ...request.data, clientId } }), clientId);
+    const data = { ...request.data, clientId, writtenAt: entry.createdAt };
+    const reply = echoed(await link.send({ ...request, data }), clientId);
     await store.note(clientId, { state: 'sent', sentAt: clock.now(), recordId: reply.id, lastError: null });
     onSent();
   }
@@ -53,6 +54,10 @@ export function createSender({ name, takes, store, link, clock, withLock, onSend
       // An ended session is no fault of the entry, which waits for the next sign-in.
       if (error.status === 401 || error.code === 'session_ended') isStopped = true;
       if (isStopped) return;
+      if (KINDS[entry.kind].obsoleteOn?.includes(error.code)) {
+        await store.change(({ remove }) => remove(entry.clientId));
+        return onSent();
+      }
       const serverIsThere = error.code !== 'offline' || (await link.isReachable());
       await store.note(entry.clientId, afterFailure(entry, error, { now: clock.now(), serverIsThere }));
     } finally {

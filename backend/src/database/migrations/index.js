@@ -1,5 +1,6 @@
 import { entranceChange } from './entranceChange.js';
 import { firstRelease } from './firstRelease/index.js';
+import { lateWork } from './lateWork.js';
 import { listIndexes } from './listIndexes.js';
 import { roomCheck } from './roomCheck.js';
 import { wordIndex } from './wordIndex.js';
@@ -11,4 +12,5 @@ export const MIGRATIONS = {
   '003-word-index': wordIndex,
   '004-list-indexes': listIndexes,
   '005-entrance-change': entranceChange,
+  '008-late-work': lateWork,
 };

@@ -4,15 +4,21 @@ import { useStyles } from '../../contexts/ThemeContext';
 import { useTextScale } from '../../platform/layout/textScale';
 import { TARGET, useIsWide } from '../../styles/layout';
 import { Icon } from '../Icon';
+import { ignoreSecondTap } from './ignoreSecondTap';
 import { Menu } from './Menu';
 import { Text } from '../Text';
 
-function ChipFrame({ label, icon, trailingIcon, isOn, ...props }) {
+function ChipFrame({ label, icon, trailingIcon, isOn, onPress, ...props }) {
   const styles = useStyles(makeStyles);
   const maxWidth = 260 * useTextScale();
   const tone = isOn ? 'green' : 'neutral';
   return (
-    <Pressable role="button" {...props} style={[styles.target, { maxWidth }]}>
+    <Pressable
+      role="button"
+      onPress={ignoreSecondTap(onPress)}
+      {...props}
+      style={[styles.target, { maxWidth }]}
+    >
       {({ pressed, hovered }) => (
         <View style={[styles.chip, hovered && styles.hovered, isOn && styles.on, pressed && styles.pressed]}>
           {icon && <Icon name={icon} size={16} tone={tone} />}

@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
+import { ignoreSecondTap } from './ignoreSecondTap';
 
 const TOGGLES = ['checkbox', 'radio', 'switch', 'tab'];
 
@@ -13,8 +14,11 @@ function Veil({ over, opacity }) {
   return <View style={[StyleSheet.absoluteFill, veil]} />;
 }
 
-/** Anything that can be pressed. A veil in its own shape shows hover and press. */
-export function Touchable({ role = 'button', disabled, onPress, style, children, ...props }) {
+/**
+ * Anything that can be pressed. A veil in its own shape shows hover and press.
+ * A double tap counts once, unless it is `repeatable`, as a stepper is.
+ */
+export function Touchable({ role = 'button', disabled, repeatable, onPress, style, children, ...props }) {
   // react-native-web presses only buttons with the space bar.
   function pressWithSpace(event) {
     if (event.key !== ' ' || disabled) return;
@@ -26,7 +30,7 @@ export function Touchable({ role = 'button', disabled, onPress, style, children,
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={onPress}
+      onPress={repeatable ? onPress : ignoreSecondTap(onPress)}
       onKeyDown={TOGGLES.includes(role) ? pressWithSpace : undefined}
       {...props}
       style={[style, disabled && { opacity: 0.5 }]}

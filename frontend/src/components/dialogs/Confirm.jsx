@@ -10,8 +10,37 @@ const ConfirmContext = createContext(null);
 /** `await confirm({ title, message, confirmLabel, cancelLabel?, danger? })` gives true or false. */
 export const useConfirm = () => useContext(ConfirmContext);
 
-export function ConfirmProvider({ children }) {
+/** The dialog that `confirm` opens. Render it directly to ask from inside another dialog. */
+export function Question({ title, message, confirmLabel, cancelLabel, danger, onAnswer }) {
   const { t } = useText();
+  return (
+    <Dialog
+      visible
+      title={title}
+      onClose={() => onAnswer(false)}
+      footer={
+        <Row wrap>
+          <Button
+            grow
+            variant="outline"
+            label={cancelLabel ?? t('ui.cancel')}
+            onPress={() => onAnswer(false)}
+          />
+          <Button
+            grow
+            variant={danger ? 'danger' : 'primary'}
+            label={confirmLabel}
+            onPress={() => onAnswer(true)}
+          />
+        </Row>
+      }
+    >
+      <Text color="secondary">{message}</Text>
+    </Dialog>
+  );
+}
+
+export function ConfirmProvider({ children }) {
   const [question, setQuestion] = useState(null);
   const confirm = useCallback((asked) => new Promise((resolve) => setQuestion({ ...asked, resolve })), []);
 
@@ -23,31 +52,7 @@ export function ConfirmProvider({ children }) {
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {question && (
-        <Dialog
-          visible
-          title={question.title}
-          onClose={() => answer(false)}
-          footer={
-            <Row wrap>
-              <Button
-                grow
-                variant="outline"
-                label={question.cancelLabel ?? t('ui.cancel')}
-                onPress={() => answer(false)}
-              />
-              <Button
-                grow
-                variant={question.danger ? 'danger' : 'primary'}
-                label={question.confirmLabel}
-                onPress={() => answer(true)}
-              />
-            </Row>
-          }
-        >
-          <Text color="secondary">{question.message}</Text>
-        </Dialog>
-      )}
+      {question && <Question {...question} onAnswer={answer} />}
     </ConfirmContext>
   );
 }

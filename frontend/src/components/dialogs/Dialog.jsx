@@ -8,6 +8,7 @@ import { useDialogFocus } from '../../platform/inputs/focus';
 import { useFieldInView } from '../../platform/inputs/useFieldInView';
 import { ANY_WAY_UP, useIsTextLarge, useIsWide } from '../../styles/layout';
 import { IconButton } from '../controls/IconButton';
+import { ignoreSecondTap } from '../controls/ignoreSecondTap';
 import { Row } from '../screen/Layout';
 import { Text } from '../Text';
 
@@ -44,7 +45,7 @@ function OpenDialog({ title, onClose, onSubmit, footer, children }) {
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={ignoreSecondTap(onClose)}
         />
         <View
           ref={panel}

@@ -4,7 +4,7 @@ import { Icon } from '../Icon';
 import { Row, Stack } from '../screen/Layout';
 import { Text } from '../Text';
 import { Touchable } from '../controls/Touchable';
-import { Field } from './Field';
+import { Field, labelIn } from './Field';
 
 function Tile({ label, icon, tone = 'green', isChosen, ...props }) {
   const styles = useStyles(makeStyles);
@@ -48,7 +48,7 @@ function Line({ label, detail, isChosen, role, disabled, onPress }) {
 export function ChoiceGroup({ options, value, onChange, list, disabled, ...field }) {
   const [Group, Choice] = list ? [Stack, Line] : [Row, Tile];
   return (
-    <Field {...field}>
+    <Field {...field} showValue={labelIn(options)}>
       <Group
         role="radiogroup"
         aria-label={field.label}

@@ -10,7 +10,7 @@ export function DateField({ value, onChange, min, max, ...field }) {
   const { noteId, ...control } = useControl(field);
 
   return (
-    <Field {...field} noteId={noteId}>
+    <Field {...field} noteId={noteId} showValue={format.date}>
       <Row gap={0} align="flex-start">
         <Stack grow>
           <DateInput

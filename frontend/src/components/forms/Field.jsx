@@ -6,6 +6,7 @@ import { Icon } from '../Icon';
 import { Row, Stack } from '../screen/Layout';
 import { Text } from '../Text';
 import { useAnnouncement } from '../feedback/useAnnouncement';
+import { Conflict } from './Conflict';
 
 /** The look and wiring that every boxed input shares. Hand `noteId` to its `Field`. */
 export function useControl({ problem, error, hint }) {
@@ -26,10 +27,13 @@ export function useControl({ problem, error, hint }) {
   };
 }
 
+export const labelIn = (options) => (value) => options.find((option) => option.value === value)?.label;
+
 /** A label above its control, and under it the `problem` (`{ code, count? }`), a worded `error`, or the `hint`. */
-export function Field({ label, optional, hint, problem, error, noteId, style, children }) {
+export function Field({ label, optional, hint, problem, error, noteId, showValue, style, children }) {
   const { t } = useText();
-  const refusal = error || (problem && t(`problems.${problem.code}`, problem));
+  const isConflict = problem?.code === 'changed_meanwhile';
+  const refusal = error || (problem && !isConflict && t(`problems.${problem.code}`, problem));
   useAnnouncement(refusal);
   return (
     <Stack gap={6} style={style}>
@@ -40,6 +44,7 @@ export function Field({ label, optional, hint, problem, error, noteId, style, ch
         </Row>
       )}
       {children}
+      {isConflict && <Conflict problem={problem} showValue={showValue} />}
       {refusal ? (
         <Row id={noteId} role="alert" gap={4} align="flex-start">
           <Icon name="alert-circle" size={18} tone="red" />

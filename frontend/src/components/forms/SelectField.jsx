@@ -1,7 +1,7 @@
 import { useText } from '../../contexts/LanguageContext';
 import { SelectInput } from '../../platform/inputs/SelectInput';
 import { Icon } from '../Icon';
-import { Field, useControl } from './Field';
+import { Field, labelIn, useControl } from './Field';
 
 /** `options` are `{ value, label }`; a value may be of any kind, null included. */
 export function SelectField({ options, value, onChange, placeholder, ...field }) {
@@ -10,7 +10,7 @@ export function SelectField({ options, value, onChange, placeholder, ...field })
   const isChosen = options.some((option) => option.value === value);
   const choices = isChosen ? options : [{ value, label: placeholder ?? t('ui.choose') }, ...options];
   return (
-    <Field {...field} noteId={noteId}>
+    <Field {...field} noteId={noteId} showValue={labelIn(options)}>
       <SelectInput
         arrow={
           <Icon

@@ -66,10 +66,22 @@ export function PhotoField({
     onBusyChange?.(true);
     return () => onBusyChange?.(false);
   }, [picker.isBusy, onBusyChange]);
-  const isEmptyProblem = field.problem && photos.length === 0;
+  const isEmptyProblem = field.problem && field.problem.code !== 'changed_meanwhile' && photos.length === 0;
+  const showPhotos = (others) => (
+    <Row wrap>
+      {[others].flat().map((photo, index) => (
+        <Photo
+          key={photo}
+          photo={photo}
+          label={t('outbox.photos.numbered', { number: index + 1 })}
+          style={styles.tile}
+        />
+      ))}
+    </Row>
+  );
 
   return (
-    <Field {...field} error={isEmptyProblem ? t('outbox.photos.needed') : field.error}>
+    <Field {...field} showValue={showPhotos} error={isEmptyProblem ? t('outbox.photos.needed') : field.error}>
       <Row wrap align="stretch">
         {photos.map((photo, index) => (
           <PhotoTile

@@ -1,7 +1,9 @@
-import { dateIn, daysBetween } from '@tenant-housing/common/rules/dates';
+import { dateIn, daysBetween, MINUTE } from '@tenant-housing/common/rules/dates';
 import { createFormats } from '@tenant-housing/common/text/formats';
 import { createTranslator } from '@tenant-housing/common/text/translator';
 import { serverNow } from '../server/serverClock';
+
+const NOTICEABLE_DELAY = 5 * MINUTE;
 
 /** All that `useText` gives, for one language. */
 export function createWording(language, texts, timeZone) {
@@ -23,6 +25,12 @@ export function createWording(language, texts, timeZone) {
     return isToday ? formats.time(instant) : formats.dayAndTime(instant);
   }
 
+  /** "Written 6 Jan, 08:47", for queued work that arrived noticeably later. Else null. */
+  function written(writtenAt, arrivedAt) {
+    const isLate = Date.parse(arrivedAt) - Date.parse(writtenAt) >= NOTICEABLE_DELAY;
+    return isLate ? t('ui.written', { time: formats.dayAndTime(writtenAt) }) : null;
+  }
+
   /** The server's refusals are worded in `errors`, and what fails on the device in `outbox.errors`. */
   function errorText({ code, details }) {
     const params = formats.params(details ?? {});
@@ -30,5 +38,5 @@ export function createWording(language, texts, timeZone) {
     return texts.outbox.errors[code] ? t(`outbox.errors.${code}`, params) : t('errors.unknown');
   }
 
-  return { t, language, format: { ...formats, listTime, recentTime }, errorText };
+  return { t, language, format: { ...formats, listTime, recentTime, written }, errorText };
 }

@@ -1,0 +1,80 @@
+import { useRef, useState } from 'react';
+import { checkForm } from '../../utils/checkForm';
+
+/**
+ * What both kinds of form share: checking, sending and the props of each field. `draft` holds the `values`, and
+ * has `set`, `clear`, `exists`, `isChanged` and its `key`. Problems show from the first submit on, and go as they are put right.
+ */
+export function useCheckedForm(schema, draft) {
+  const { values, isChanged } = draft;
+  const [hadDraft, setHadDraft] = useState(draft.exists);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const [failure, setFailure] = useState(null);
+  // Sending now would leave behind a photo that is still being shrunk.
+  const [isAddingPhoto, setIsAddingPhoto] = useState(false);
+  const isBusy = useRef(false);
+
+  const problems = { ...failure?.fields, ...(wasSubmitted && checkForm(schema, values).fields) };
+
+  function set(changed) {
+    setFailure(null);
+    return draft.set(changed);
+  }
+
+  function reset() {
+    setHadDraft(false);
+    setWasSubmitted(false);
+    setFailure(null);
+    return draft.clear();
+  }
+
+  /** Checks the form and hands its value to `send`. The draft goes only when that succeeds. */
+  async function submit(send) {
+    if (isAddingPhoto) return false;
+    const { value, fields } = checkForm(schema, values);
+    setWasSubmitted(true);
+    if (fields || isBusy.current) return false;
+    isBusy.current = true;
+    setIsSubmitting(true);
+    setFailure(null);
+    try {
+      await send(value);
+      await reset();
+      return true;
+    } catch (error) {
+      setFailure(error);
+      return false;
+    } finally {
+      isBusy.current = false;
+      setIsSubmitting(false);
+    }
+  }
+
+  const field = (name) => ({
+    value: values[name],
+    onChange: (value) => set({ [name]: value }),
+    problem: problems[name] ?? Object.entries(problems).find(([path]) => path.startsWith(`${name}.`))?.[1],
+  });
+
+  return {
+    values,
+    problems,
+    /** Why the last submit failed, when that was not the form's own check. */
+    error: failure,
+    clearError: () => setFailure(null),
+    isSubmitting: isSubmitting || isAddingPhoto,
+    isChanged,
+    /** It holds what was typed on an earlier visit. */
+    isRestored: isChanged && hadDraft,
+    field,
+    photoField: (name) => ({
+      ...field(name),
+      onBusyChange: setIsAddingPhoto,
+      owner: draft.key && `${draft.key}.${name}`,
+    }),
+    set,
+    submit,
+    reset,
+  };
+}
