@@ -1,3 +1,4 @@
+import { access } from './access.js';
 import { entranceChange } from './entranceChange.js';
 import { firstRelease } from './firstRelease/index.js';
 import { lateWork } from './lateWork.js';
@@ -12,5 +13,6 @@ export const MIGRATIONS = {
   '003-word-index': wordIndex,
   '004-list-indexes': listIndexes,
   '005-entrance-change': entranceChange,
+  '007-access': access,
   '008-late-work': lateWork,
 };

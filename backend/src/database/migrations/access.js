@@ -1,0 +1,70 @@
+const lockJobs = (condition) => `exists (
+  select 1 from cases join rooms on rooms.id = cases."roomId"
+  where cases."roomId" = stays."roomId" and cases.type = 'door_code' and cases."stayId" = stays.id and ${condition}
+)`;
+
+async function doorCodeStates({ index, run }) {
+  await run('alter table stays add column "doorCodeSentAt" text');
+  await run('alter table stays add column "doorCodeState" text');
+  // A job could be closed by typing the present code. Stays left null are settled by the scheduler.
+  await run(`update stays set "doorCodeSentAt" = "firstOpenedAt", "doorCodeState" = case
+    when ${lockJobs('cases."isOpen" = 1')} then 'known'
+    when ${lockJobs(`cases.status = 'done' and coalesce("doorCodeChangedAt", '') < cases."createdAt"`)} then 'unchanged'
+    when "closedAt" is not null then 'outdated'
+    when "firstOpenedAt" is not null and not ${lockJobs(`cases.status = 'done'`)} then 'known'
+  end where "userId" is not null`);
+  await index('stays', ['doorCodeState', 'roomId']);
+}
+
+async function codeHistory({ table, run }) {
+  await run('alter table rooms add column "doorCodeChangedBy" text');
+  // `placeId` is a room for a door code, and a property for an entrance code or a Wi-Fi password.
+  await table('pastCodes', { placeId: 'text not null', code: 'text not null' }, { key: ['placeId', 'code'] });
+  await table('givenCodes', { userId: 'text not null', code: 'text not null' }, { key: ['userId', 'code'] });
+
+  for (const [code, changedAt] of [
+    ['"doorCode"', '"doorCodeChangedAt"'],
+    ['"entranceCode"', '"entranceCodeChangedAt"'],
+    ['"wifiPassword"', `''`],
+  ]) {
+    await run(`insert into "givenCodes" select distinct "userId", ${code} from stays
+      join rooms on rooms.id = stays."roomId" join properties on properties.id = rooms."propertyId"
+      where "userId" is not null and ${code} is not null
+        and ("firstOpenedAt" is not null or "closeReason" in ('approved', 'staff'))
+        and substr(coalesce(${changedAt}, ''), 1, 10) <= "end"
+        and coalesce(${changedAt}, '') < coalesce("closedAt", '9999')
+      on conflict do nothing`);
+  }
+}
+
+async function signInLinks({ table, index }) {
+  await table('signInLinks', {
+    hash: 'text primary key',
+    userId: 'text not null references users',
+    // The hand-issued code that came with the link. Spending one spends the other.
+    codeId: 'text',
+    issuedBy: 'text references users',
+    expiresAt: 'text not null',
+    createdAt: 'text not null',
+  });
+  await index('signInLinks', ['userId']);
+}
+
+async function turnarounds({ table, run }) {
+  await table('turnarounds', {
+    stayId: 'text primary key references stays',
+    assigneeId: 'text references users',
+    cleanedAt: 'text',
+    cleanedBy: 'text references users',
+  });
+  // Rooms that were vacated before now are not waiting to be marked as cleaned.
+  await run(`insert into installation select 'cleaningCountsFrom', '${new Date().toISOString()}'
+    where exists (select 1 from stays)`);
+}
+
+export async function access(tools) {
+  await doorCodeStates(tools);
+  await codeHistory(tools);
+  await signInLinks(tools);
+  await turnarounds(tools);
+}
