@@ -2,10 +2,12 @@
 import { lockRows, updateRow } from '../../database/rows.js';
 import { publish } from '../../events/hints.js';
 import { notify } from '../../events/notices.js';
+import { keepPastCodes, noteCodesGiven } from '../../records/codes.js';
 import { attachPhotos } from '../photos.js';
-import { runningStays } from '../stays/running.js';
+import { currentStays, runningStays } from '../stays/running.js';
 import { loadProperty } from './properties.js';
 
+const CODE_FIELDS = ['entranceCode', 'wifiPassword'];
 const PHOTO_FIELDS = ['photoKey', 'entrancePhotoKey'];
 
 function toColumns({ wayInTranslations, ...facts }) {
@@ -36,6 +38,19 @@ async function tellResidents(call, property, hasNewEntranceCode) {
   }
 }
 
+/** Masking needs the replaced codes, and to know that those who live here now have the new ones. */
+async function noteNewCodes(call, property, columns) {
+  const changed = CODE_FIELDS.filter((field) => field in columns && columns[field] !== property[field]);
+  if (changed.length === 0) return;
+  await keepPastCodes(
+    call,
+    property.id,
+    changed.map((field) => property[field]),
+  );
+  const stays = await currentStays(call).where('rooms.propertyId', '=', property.id).execute();
+  for (const { userId, roomId } of stays) await noteCodesGiven(call, userId, roomId);
+}
+
 export async function saveFacts(call, { id, clientId, ...facts }) {
   await lockRows(call.db, 'properties', [id]);
   const property = await loadProperty(call, id);
@@ -49,6 +64,7 @@ export async function saveFacts(call, { id, clientId, ...facts }) {
   const hasNewEntranceCode = columns.entranceCode && columns.entranceCode !== property.entranceCode;
   if (hasNewEntranceCode && property.entranceCode) columns.entranceCodeChangedAt = call.now;
   await updateRow(call.db, 'properties', id, columns);
+  await noteNewCodes(call, property, columns);
   await tellResidents(call, property, hasNewEntranceCode);
   return id;
 }

@@ -1,6 +1,7 @@
 import { pendingItems } from '@tenant-housing/common/rules/home';
 import { isDoorCodeWindowOpen } from '@tenant-housing/common/rules/stays';
 import { unsignedDocuments } from '../../services/documents/reading.js';
+import { isSendingUnnoted, noteCodeSent } from '../../services/locks/doorCodes.js';
 import { unreadMessages } from '../../services/messages.js';
 import { moveOutSummaries } from '../../services/moveOuts/summary.js';
 import { homeStays, latestExtensions } from './stays.js';
@@ -19,11 +20,15 @@ const idsOf = (stays) => stays.map(({ id }) => id);
 export async function loadHome(call, { background }, inTransaction) {
   const { today, now } = call;
   const own = await homeStays(call);
-  const opened = own.filter(
-    (stay) => !background && !stay.firstOpenedAt && isDoorCodeWindowOpen(stay, today),
-  );
+  const withCode = own.filter((stay) => isDoorCodeWindowOpen(stay, today));
+  const sent = withCode.filter(isSendingUnnoted);
+  const opened = withCode.filter((stay) => !background && !stay.firstOpenedAt);
+  async function note(writing) {
+    for (const stay of sent) await noteCodeSent(writing, stay);
+    await markOpened(writing, opened);
+  }
   // A full disk must not keep a resident from their door code. The next look notes it instead.
-  if (opened.length > 0) await inTransaction((writing) => markOpened(writing, opened)).catch(() => {});
+  if (sent.length + opened.length > 0) await inTransaction(note).catch(() => {});
 
   const moveOuts = await moveOutSummaries(call, idsOf(own));
   const extensions = await latestExtensions(call, idsOf(own));

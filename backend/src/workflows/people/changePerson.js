@@ -3,8 +3,8 @@ import { lockRows, updateRow } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
 import { endAllSessions } from '../../services/auth/sessions.js';
 import { loadCompany } from '../../services/places/companies.js';
-import { lockStay, staysWithNames } from '../../records/stays.js';
-import { openTurnover } from '../../services/locks/lockJobs.js';
+import { staysWithNames } from '../../records/stays.js';
+import { reviewLock } from '../../services/locks/lockJobs.js';
 import { announcePerson } from '../../services/people/announcing.js';
 import { loadPerson } from '../../services/people/directory.js';
 
@@ -17,6 +17,12 @@ export async function lockPerson(call, id) {
 
 export const openStaysOf = (db, userId) =>
   staysWithNames(db).where('stays.userId', '=', userId).where('closedAt', 'is', null).execute();
+
+async function reviewLocksOf(call, person) {
+  const roomIds = (await openStaysOf(call.db, person.id)).map(({ roomId }) => roomId);
+  await lockRows(call.db, 'rooms', roomIds);
+  for (const roomId of roomIds) await reviewLock(call, roomId);
+}
 
 /** Someone who has never signed in might never do so, and so does not count. */
 async function refuseLastStaff({ db }, person) {
@@ -43,7 +49,12 @@ export async function deactivate(call, person) {
   }
   await updateRow(db, 'users', person.id, { deactivatedAt: now, pushToken: null });
   await endAllSessions(call, person.id);
-  for (const { id } of await openStaysOf(db, person.id)) await openTurnover(call, await lockStay(call, id));
+  await reviewLocksOf(call, person);
+}
+
+async function reactivate(call, person) {
+  await updateRow(call.db, 'users', person.id, { deactivatedAt: null });
+  await reviewLocksOf(call, person);
 }
 
 export async function changePerson(call, { id, ...changes }) {
@@ -58,7 +69,7 @@ export async function changePerson(call, { id, ...changes }) {
 
   await updateRow(call.db, 'users', id, { name, searchText: fold(name), language, companyId });
   if (deactivated) await deactivate(call, person);
-  if (deactivated === false) await updateRow(call.db, 'users', id, { deactivatedAt: null });
+  if (deactivated === false) await reactivate(call, person);
   announcePerson(call, person);
   return id;
 }
