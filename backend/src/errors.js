@@ -33,6 +33,7 @@ const STATUS_BY_CODE = {
   stay_overlap: 409,
   stay_closed: 409,
   stay_begun: 409,
+  stay_continues: 409,
   invite_accepted: 409,
   address_in_use: 409,
   status_not_allowed: 409,

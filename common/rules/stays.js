@@ -21,6 +21,8 @@ export const daysRemaining = (stay, today) => Math.max(0, daysBetween(today, sta
 export const isDoorCodeWindowOpen = (stay, today) =>
   !stay.closedAt && stay.start <= today && today <= stay.end;
 
+export const hasMovedIn = (stay, today) => stay.start <= today;
+
 export const moveOutOpensOn = (stay) => addDays(stay.end, -MOVE_OUT_WINDOW_DAYS);
 
 /** Both ends are inclusive: a stay that ends on the 10th overlaps one that starts on the 10th. */

@@ -4,6 +4,8 @@ import { lockRows } from '../database/rows.js';
 import { found } from '../errors.js';
 import { visibleRooms } from '../policies/places.js';
 
+export const isBookable = sql`coalesce(rooms."archivedAt", properties."archivedAt") is null`.as('isBookable');
+
 /** These rows hold the door code, so only a reply for staff may list that field. */
 export const roomsOf = ({ db, user }) =>
   db
@@ -12,7 +14,7 @@ export const roomsOf = ({ db, user }) =>
     .leftJoin('companies', 'companies.id', 'rooms.contractCompanyId')
     .selectAll('rooms')
     .select(['properties.name as propertyName', 'companies.name as companyName'])
-    .select(sql`coalesce(rooms."archivedAt", properties."archivedAt") is null`.as('isBookable'))
+    .select(isBookable)
     .where(visibleRooms(user));
 
 const findRoom = prepared((call, { id }) => roomsOf(call).where('rooms.id', '=', id));

@@ -10,11 +10,15 @@ import {
   stayNoteInput,
 } from '@tenant-housing/common/rules/inputs/stays';
 import { action, read, write } from '../http/endpoints.js';
-import { blockRoom } from '../workflows/stays/bookStay.js';
-import { changeStayDates, recordDeparture } from '../workflows/stays/changeDates.js';
+import {
+  blockRoom,
+  cancelStay,
+  changeStayDates,
+  moveStay,
+  recordDeparture,
+} from '../workflows/stays/changeStay.js';
+import { closeStayByStaff } from '../workflows/stays/closeStay.js';
 import { loadStayDetail } from '../views/stays.js';
-import { cancelStay, closeStayByStaff } from '../workflows/stays/cancelStay.js';
-import { moveStay } from '../workflows/stays/moveStay.js';
 import { noteStay } from '../services/stays/notes.js';
 import { loadStay } from '../records/stays.js';
 import { replacePerson } from '../workflows/invites/replacePerson.js';
@@ -35,7 +39,7 @@ export default [
     ...givesStay,
     summary: 'Change a stay’s dates',
     body: stayDatesInput,
-    run: (call, { id, ...dates }) => changeStayDates(call, id, dates),
+    run: changeStayDates,
   }),
   write('PUT /stays/:id/note', {
     ...givesStay,
@@ -66,7 +70,7 @@ export default [
     ...givesStay,
     summary: 'Cancel a stay that has not begun',
     status: 200,
-    run: async (call, { id }) => (await cancelStay(call, id)).id,
+    run: cancelStay,
   }),
   write('POST /stays/:id/close', {
     ...givesStay,

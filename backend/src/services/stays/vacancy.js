@@ -1,8 +1,11 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { overlaps } from '@tenant-housing/common/rules/stays';
 import { prepared } from '../../database/prepared.js';
-import { Refusal } from '../../errors.js';
 import { stayVisibility } from '../../records/stays.js';
+
+/** A block, or a stay that the user may not see, has no name and is not theirs to shorten. */
+export const canLeaveEarlyFor = (stay, arriving) =>
+  Boolean(stay.userName) && stay.end === arriving.start && stay.start < stay.end;
 
 /** What stands in the way of `period`, given a room's open stays in order of start; null when it is free. */
 export function conflictAmong(stays, period) {
@@ -21,12 +24,7 @@ export function conflictAmong(stays, period) {
     end: first.end,
     firstFreeDate,
     lastFreeDate: first.start > period.start ? addDays(first.start, -1) : null,
-    // A block, or a stay that the user may not see, has no name and is not theirs to shorten.
-    onlyChangeover:
-      clashing.length === 1 &&
-      Boolean(first.userName) &&
-      first.end === period.start &&
-      first.start < first.end,
+    onlyChangeover: clashing.length === 1 && canLeaveEarlyFor(first, period),
   };
 }
 
@@ -47,11 +45,4 @@ export async function openStaysIn(call, roomIds, from) {
   return stays.map((stay) =>
     stay.isVisible ? stay : { roomId: stay.roomId, start: stay.start, end: stay.end },
   );
-}
-
-/** The room must be locked, or two bookings could both find it free. */
-export async function refuseOverlap(call, { id, roomId, start, end }) {
-  const others = (await openStaysIn(call, [roomId], start)).filter((stay) => stay.id !== id);
-  const conflict = conflictAmong(others, { start, end });
-  if (conflict) throw new Refusal('stay_overlap', conflict);
 }

@@ -6,7 +6,7 @@ import { nameOfRoom } from '@tenant-housing/common/text/names';
 import { groupBy } from '../../groupBy.js';
 import { visibleRooms } from '../../policies/places.js';
 import { visibleStays } from '../../policies/stays.js';
-import { conflictAmong } from '../../services/stays/vacancy.js';
+import { canLeaveEarlyFor, conflictAmong } from '../../services/stays/vacancy.js';
 import { addError, addNotice } from './entries.js';
 
 /** The caller's rooms in natural order, each with its open stays that reach `from`. */
@@ -42,18 +42,17 @@ export async function loadCalendar({ db, user }, from) {
 
 export const isFree = (room, period) => !room.stays.some((stay) => overlaps(stay, period));
 
-export function conflictIn(room, period, ownStay) {
-  const others = room.stays.filter((stay) => stay !== ownStay);
-  others.sort((one, other) => one.start.localeCompare(other.start));
-  return conflictAmong(others, period);
-}
+const conflictIn = ({ stays }, period) =>
+  conflictAmong(
+    stays.toSorted((one, other) => one.start.localeCompare(other.start)),
+    period,
+  );
 
 // A stay gives up one day at most, and one that is still to be booked cannot end in the past.
 const canEndSooner = ({ start, end, keepsEnd }) => start < end && !keepsEnd;
 
-// A block, or a stay that the caller cannot see, has no name and is not theirs to shorten.
 const sharesOneDay = (stay, entry) =>
-  (stay.end === entry.start && stay.userName && canEndSooner(stay.id ? stay : stay.entry)) ||
+  (canLeaveEarlyFor(stay, entry) && canEndSooner(stay.id ? stay : stay.entry)) ||
   (stay.start === entry.end && canEndSooner(entry));
 
 /** Whether the room would be free if, on each day that two stays share, the earlier one ended the day before. */
@@ -67,6 +66,13 @@ export function addConflict(entry, room, { name, start, end, firstFreeDate }) {
 
 export function hold(room, entry) {
   room.stays.push({ start: entry.start, end: entry.end, userName: entry.name, entry });
+}
+
+/** Shows a planned change to a stored stay. An archived room is not on the calendar. */
+export function redate(room, { id, start, end, closedAt }) {
+  const held = room?.stays.find((stay) => stay.id === id);
+  if (held && closedAt) room.stays = room.stays.filter((stay) => stay !== held);
+  else if (held) Object.assign(held, { start, end });
 }
 
 function endDayBefore(entry, day) {

@@ -1,5 +1,6 @@
 import { Refusal } from '../../errors.js';
 import { groupBy } from '../../groupBy.js';
+import { loadBookings, lockBookings } from '../../services/stays/bookings.js';
 import { book, hold, isFree, isFreeAfterChangeover, loadCalendar } from './calendar.js';
 import { addError, addNotice, isSound, nameKey, toEntry } from './entries.js';
 import { matchKnownStays } from './knownStays.js';
@@ -89,7 +90,7 @@ function offerAlternatives(entries, rooms) {
   });
 }
 
-async function planCrew(call, { rows, ...options }) {
+async function planCrew(call, { rows, ...options }, readBookings) {
   const { user } = call;
   const companyId = options.companyId ?? (user.role === 'staff' ? null : user.companyId);
   if (user.role !== 'staff' && companyId !== user.companyId) throw new Refusal('forbidden');
@@ -98,28 +99,29 @@ async function planCrew(call, { rows, ...options }) {
   checkOccupants(entries, options);
   await recognisePeople(call, entries.filter(isSound));
   const calendar = await loadCalendar(call, firstDayOf(call, entries.filter(isSound)));
-  const changes = matchKnownStays(
+  const plans = await matchKnownStays(
     call,
     entries.filter(isSound),
     new Map(calendar.map((room) => [room.id, room])),
+    readBookings,
   );
 
   const rooms = calendar.filter(({ contractCompanyId }) => contractCompanyId === companyId);
   bookNamedRooms(entries, rooms, options);
   await bookProposedRooms(entries, rooms, options);
   await offerAlternatives(entries, rooms);
-  return { entries, changes };
+  return { entries, plans };
 }
 
 /** What confirming these rows would do. It writes nothing. */
 export async function previewCrew(call, input) {
-  const { entries } = await planCrew(call, input);
+  const { entries } = await planCrew(call, input, loadBookings);
   return { rows: entries.map(describeEntry) };
 }
 
 export async function importCrew(call, input) {
   await lockListedRooms(call, input.rows);
-  const { entries, changes } = await planCrew(call, input);
+  const { entries, plans } = await planCrew(call, input, lockBookings);
   refuseSurprises(entries);
-  await writeStays(call, { changes, bookings: entries.filter(needsRoom) });
+  await writeStays(call, { plans, bookings: entries.filter(needsRoom) });
 }

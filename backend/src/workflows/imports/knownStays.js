@@ -1,7 +1,9 @@
 // The same list comes again next week. A row that overlaps its person's stay is that stay, never a second one.
 import { addDays, dateIn } from '@tenant-housing/common/rules/dates';
-import { overlaps } from '@tenant-housing/common/rules/stays';
-import { addConflict, conflictIn } from './calendar.js';
+import { hasMovedIn, overlaps } from '@tenant-housing/common/rules/stays';
+import { changesOf, planNewDates } from '../stays/plans.js';
+import { loadNeighbours, reviewPlans } from '../stays/reviewPlans.js';
+import { addConflict, redate } from './calendar.js';
 import { addError, addNotice, isSound } from './entries.js';
 
 function coversEntry({ settings }, stay, entry) {
@@ -25,7 +27,7 @@ function compare(call, entry, stays, roomById) {
   const held = entry.bookedRoom.stays.find(({ id }) => id === last.id);
   if (held) held.entry = entry;
 
-  if (entry.start !== first.start && (first.start <= call.today || first.closedAt)) {
+  if (entry.start !== first.start && (hasMovedIn(first, call.today) || first.closedAt)) {
     entry.start = first.start;
     addNotice(entry, 'already_arrived', { start: first.start });
   }
@@ -46,35 +48,34 @@ function compare(call, entry, stays, roomById) {
   Object.assign(entry, { action: 'changed', previous: { start: first.start, end: last.end } });
 }
 
-/** Makes an entry's changes on the calendar if all of them fit; else gives the first that does not. */
-function tryChanges({ changes }, roomById) {
-  const moves = changes.map((change) => {
-    const room = roomById.get(change.stay.roomId);
-    const held = room.stays.find(({ id }) => id === change.stay.id) ?? {};
-    return { change, room, held, conflict: conflictIn(room, change, held) };
-  });
-  const blocked = moves.find(({ conflict }) => conflict);
-  if (blocked) return blocked;
-  for (const { change, held } of moves) Object.assign(held, { start: change.start, end: change.end });
+function addRefusal(entry, { code, details, fields }, roomById) {
+  if (code === 'stay_overlap') return addConflict(entry, roomById.get(details.roomId), details);
+  const [[field, problem]] = Object.entries(fields ?? { stay: { code } });
+  addError(entry, field, problem.code);
 }
 
-/** When a whole crew slips, one stay can move only after the next has. Gives the entries in an order that works. */
-function orderChanges(entries, roomById) {
-  const ordered = [];
-  let waiting = entries;
-  for (let before = Infinity; waiting.length < before;) {
-    before = waiting.length;
-    waiting = waiting.filter((entry) => tryChanges(entry, roomById) || !ordered.push(entry));
+/** Gives the plans that can be applied. The entries of the others get an error. */
+async function planChanges(call, entries, roomById, readBookings) {
+  const changes = entries.flatMap((entry) => entry.changes.map((change) => ({ ...change, entry })));
+  const chosen = await readBookings(
+    call,
+    changes.map(({ stay }) => stay.id),
+  );
+  const wanted = changes.map((change, index) => ({ ...change, ...chosen[index] }));
+  const plans = planNewDates(call, wanted);
+  reviewPlans(call, plans, await loadNeighbours(call, plans));
+
+  const refusals = new Map(plans.map(({ before, refusal }) => [before, refusal]));
+  for (const { entry, booking } of wanted) {
+    if (refusals.get(booking) && isSound(entry)) addRefusal(entry, refusals.get(booking), roomById);
   }
-  for (const entry of waiting) {
-    const { room, conflict } = tryChanges(entry, roomById);
-    addConflict(entry, room, conflict);
-  }
-  return ordered;
+  const sound = plans.filter(({ refusal }) => !refusal);
+  for (const { after } of sound.flatMap(changesOf)) redate(roomById.get(after.roomId), after);
+  return sound;
 }
 
-/** Sets each entry's `action`, and gives the changes of dates in the order in which to write them. */
-export function matchKnownStays(call, entries, roomById) {
+/** Sets each entry's `action`, and gives the plans for new dates. `readBookings` loads or locks bookings. */
+export async function matchKnownStays(call, entries, roomById, readBookings) {
   const entryByStay = new Map();
   for (const entry of entries) {
     const covering = entry.knownStays.filter((stay) => coversEntry(call, stay, entry));
@@ -88,12 +89,12 @@ export function matchKnownStays(call, entries, roomById) {
   }
 
   const changed = entries.filter((entry) => entry.action === 'changed' && isSound(entry));
-  const changes = orderChanges(changed, roomById).flatMap((entry) => entry.changes);
+  const plans = await planChanges(call, changed, roomById, readBookings);
   // A stay split over two rows: the second is free to book only once the first has made room for it.
   for (const entry of entries.filter(({ cutFrom }) => cutFrom)) {
     const { cutFrom } = entry;
     if (!isSound(cutFrom) || overlaps(cutFrom, entry))
       addError(entry, 'email', 'duplicate', { line: cutFrom.line });
   }
-  return changes;
+  return plans;
 }

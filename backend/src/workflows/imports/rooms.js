@@ -3,6 +3,7 @@ import { lockInstallation } from '../../database/rows.js';
 import { createCompany } from '../../services/places/companies.js';
 import { createProperty } from '../../services/places/properties.js';
 import { createRoom } from '../../services/places/rooms.js';
+import { loadBookings, lockBookings } from '../../services/stays/bookings.js';
 import { book, loadCalendar } from './calendar.js';
 import { addNotice, isSound, toEntry } from './entries.js';
 import { matchKnownStays } from './knownStays.js';
@@ -19,7 +20,7 @@ import {
 
 const newAmong = (records) => [...new Set(records)].filter((record) => record && !record.id);
 
-async function planRooms(call, { rows, ...options }) {
+async function planRooms(call, { rows, ...options }, readBookings) {
   const entries = rows.map(toEntry);
   const occupied = entries.filter(hasOccupant);
   checkListedRooms(entries);
@@ -29,7 +30,7 @@ async function planRooms(call, { rows, ...options }) {
   const roomById = new Map(calendar.map((room) => [room.id, room]));
   await matchRooms(call, entries, roomById);
 
-  const changes = matchKnownStays(call, occupied.filter(isSound), roomById);
+  const plans = await matchKnownStays(call, occupied.filter(isSound), roomById, readBookings);
   for (const entry of occupied.filter(isSound)) {
     if (needsRoom(entry)) book(entry, entry.listedRoom, options);
     else if (entry.bookedRoom && entry.bookedRoom !== entry.listedRoom) addNotice(entry, 'keeps_room');
@@ -45,12 +46,12 @@ async function planRooms(call, { rows, ...options }) {
   const rooms = newAmong(sound.map(({ listedRoom }) => listedRoom));
   const properties = newAmong(rooms.map(({ property }) => property));
   const companies = newAmong(rooms.map(({ company }) => company));
-  return { entries, properties, companies, rooms, changes, bookings };
+  return { entries, properties, companies, rooms, plans, bookings };
 }
 
 /** What confirming these rows would do. It writes nothing. */
 export async function previewRooms(call, input) {
-  const { entries, properties, companies } = await planRooms(call, input);
+  const { entries, properties, companies } = await planRooms(call, input, loadBookings);
   return {
     rows: entries.map(describeEntry),
     newProperties: properties.map(({ name, city }) => `${name} (${city})`),
@@ -62,7 +63,7 @@ export async function importRooms(call, input) {
   // Two lists that name the same new property must not each add it.
   await lockInstallation(call.db);
   await lockListedRooms(call, input.rows);
-  const plan = await planRooms(call, input);
+  const plan = await planRooms(call, input, lockBookings);
   refuseSurprises(plan.entries);
 
   await inTurns(plan.companies, async (company) => (company.id = await createCompany(call, company)));

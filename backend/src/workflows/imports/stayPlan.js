@@ -2,7 +2,7 @@ import { inTurns } from '../../database/inTurns.js';
 import { lockRows } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
 import { invitePerson } from '../invites/invitePerson.js';
-import { changeStayDates } from '../stays/changeDates.js';
+import { applyPlans } from '../stays/applyPlans.js';
 import { isSound } from './entries.js';
 
 export const needsRoom = (entry) => isSound(entry) && ['new', 'rotation'].includes(entry.action);
@@ -29,8 +29,8 @@ export function refuseSurprises(entries) {
   if (surprise) throw new Refusal('list_changed', { line: surprise.line });
 }
 
-export async function writeStays(call, { changes, bookings }) {
-  await inTurns(changes, ({ stay, start, end }) => changeStayDates(call, stay.id, { start, end }));
+export async function writeStays(call, { plans, bookings }) {
+  await applyPlans(call, plans);
   await inTurns(bookings, (entry) => {
     const { name, email, language, start, end, bookedRoom, endEarlierStay, holdBack } = entry;
     const booking = { roomId: bookedRoom.id, start, end, endEarlierStay, holdBack };

@@ -5,7 +5,7 @@ import { notify } from '../../events/notices.js';
 import { announcePerson } from '../../services/people/announcing.js';
 import { loadCompany } from '../../services/places/companies.js';
 import { lockRoom } from '../../records/rooms.js';
-import { bookStay } from '../stays/bookStay.js';
+import { bookStay } from '../stays/changeStay.js';
 import { inviteExpiry, mailInvite } from '../../services/invites/invites.js';
 import { personToInvite } from '../../services/invites/people.js';
 
@@ -27,7 +27,7 @@ export async function invitePerson(call, input) {
   const room = roomId && (await lockRoom(call, roomId));
   const companyId = await companyOfInvitee(call, input, room);
   const person = await personToInvite(call, { ...input, companyId }, { withRoom: Boolean(room) });
-  const stay = room && (await bookStay(call, room, { userId: person.id, start, end, endEarlierStay }));
+  const stayId = room && (await bookStay(call, room, { userId: person.id, start, end, endEarlierStay }));
   const booking = room ? { room: room.label, property: room.propertyName, start, end } : undefined;
 
   const isWelcomed = person.activatedAt && booking;
@@ -43,7 +43,7 @@ export async function invitePerson(call, input) {
   await insertRow(call, 'invites', {
     id,
     userId: person.id,
-    stayId: stay?.id,
+    stayId,
     invitedBy: call.user?.id,
     mailId: holdBack || isWelcomed ? null : await mailInvite(call, person, booking),
     expiresAt: inviteExpiry(call.now),

@@ -5,8 +5,8 @@ import { queueMail } from '../../mail/queue.js';
 import { moveCase, createCase } from '../../services/cases/lifecycle.js';
 import { lockCase } from '../../services/cases/progress.js';
 import { loadCase } from '../../services/cases/reading.js';
-import { changeStayDates } from './changeDates.js';
-import { withdrawExtension } from './closeStay.js';
+import { changeStayDates } from './changeStay.js';
+import { withdrawExtension } from './consequences.js';
 import { loadStay, lockStay } from '../../records/stays.js';
 import { conflictAmong, openStaysIn } from '../../services/stays/vacancy.js';
 
@@ -55,7 +55,8 @@ export async function acceptExtension(call, { id }) {
   const { stay, request } = await lockWaiting(call, id);
   await moveCase(call, request, { to: 'accepted' });
   // The stay may have been extended further meanwhile, and accepting must not shorten it.
-  if (request.requestedEnd > stay.end) await changeStayDates(call, stay.id, { end: request.requestedEnd });
+  if (request.requestedEnd > stay.end)
+    await changeStayDates(call, { id: stay.id, end: request.requestedEnd });
   return id;
 }
 

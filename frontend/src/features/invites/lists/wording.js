@@ -3,7 +3,7 @@ import { ADDRESS_REFUSALS } from '../inviteForm';
 const MOST_NAMED = 8;
 
 export function describeError({ t, format }, { field, code, params = {} }) {
-  if (ADDRESS_REFUSALS.includes(code)) return t(`errors.${code}`);
+  if (field === 'stay' || ADDRESS_REFUSALS.includes(code)) return t(`errors.${code}`);
   return t(`crew.errors.${code}`, { ...format.params(params), field: t(`crew.fields.${field}`) });
 }
 

@@ -8,7 +8,6 @@ function useProblemText() {
   const { t, format, errorText } = useText();
   return ({ problem, conflict }) => {
     if (problem === 'end_before_start') return t('problems.end_before_start');
-    if (problem === 'stay_continues') return t('stays.together.continues');
     if (!conflict?.name) return errorText({ code: problem, details: conflict });
     return t('stays.together.conflict', {
       name: conflict.name,

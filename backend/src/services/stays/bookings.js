@@ -1,0 +1,61 @@
+// A booking is one person's linked, uncancelled stays in order of start. A block is a booking of one stay.
+import { lockRows } from '../../database/rows.js';
+import { found, Refusal } from '../../errors.js';
+import { groupBy } from '../../groupBy.js';
+import { isBookable } from '../../records/rooms.js';
+import { staysWithNames, stayVisibility } from '../../records/stays.js';
+
+/** `stays` must be all of their people's, since a link may run through a cancelled stay. */
+function bookingsAmong(stays) {
+  const byId = new Map(stays.map((stay) => [stay.id, stay]));
+  function firstOf(stay) {
+    const previous = byId.get(stay.previousStayId);
+    return previous?.userId === stay.userId ? firstOf(previous) : stay;
+  }
+  const uncancelled = stays.filter(({ closeReason }) => closeReason !== 'cancelled');
+  return [...groupBy(uncancelled, firstOf).values()];
+}
+
+const ofTheSamePeople = (db, stayIds) => (eb) =>
+  eb.or([
+    eb('stays.id', 'in', stayIds),
+    eb('stays.userId', 'in', db.selectFrom('stays').select('userId').where('id', 'in', stayIds)),
+  ]);
+
+/**
+ * `{ stay, booking }` for each of the ids, all of which the user must be able to see. The booking's other stays
+ * may be `isHidden` from them. A cancelled stay is a booking of its own.
+ */
+export async function loadBookings({ db, user }, stayIds) {
+  const rows = await staysWithNames(db)
+    .select(['rooms.contractCompanyId', isBookable, stayVisibility(user)])
+    .where(ofTheSamePeople(db, stayIds))
+    .orderBy('start')
+    .orderBy('stays.id')
+    .execute();
+  const stays = rows.map((stay) => ({ ...stay, isHidden: !stay.isVisible }));
+  const byId = new Map(stays.map((stay) => [stay.id, { stay, booking: [stay] }]));
+  for (const booking of bookingsAmong(stays)) {
+    for (const stay of booking) byId.set(stay.id, { stay, booking });
+  }
+  return stayIds.map((id) => found(byId.get(id)?.stay.isVisible && byId.get(id)));
+}
+
+/** The same, once the people's rooms and any `otherRoomIds` are locked. */
+export async function lockBookings(call, stayIds, otherRoomIds = []) {
+  const { db } = call;
+  const open = await db
+    .selectFrom('stays')
+    .select('roomId')
+    .where(ofTheSamePeople(db, stayIds))
+    .where('closedAt', 'is', null)
+    .execute();
+  await lockRows(db, 'rooms', [...open.map(({ roomId }) => roomId), ...otherRoomIds]);
+  return loadBookings(call, stayIds);
+}
+
+export async function lockOpenBooking(call, stayId, otherRoomIds) {
+  const [chosen] = await lockBookings(call, [stayId], otherRoomIds);
+  if (chosen.stay.closedAt) throw new Refusal('stay_closed');
+  return chosen;
+}
