@@ -69,7 +69,8 @@ test('the comparison answers to mouse and keyboard', async () => {
   await button(page, 'Compare').click();
   const slider = fullScreen.getByRole('slider', { name: 'Divider' });
   const sides = fullScreen.getByRole('img', { name: / · / });
-  const offsets = () => sides.evaluateAll((views) => views.map((view) => view.parentNode.style.transform));
+  const offsets = () =>
+    sides.evaluateAll((views) => views.map((view) => view.parentNode.parentNode.style.transform));
 
   await slider.hover();
   await page.mouse.down();

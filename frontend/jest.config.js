@@ -7,6 +7,7 @@ const TESTS = { android: '*', ios: '{routes,device,dateInput,signIn,home}' };
 const onPlatform = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
+  resolver: 'react-native-worklets/jest/resolver',
   testMatch: [`<rootDir>/tests/${TESTS[platform]}.test.jsx`],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/phone.js'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/lifecycle.js'],

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchCameraAsync } from 'expo-image-picker';
 import { Linking } from 'react-native';
-import { coverOf, panned, WHOLE, zoomed } from '../src/features/checklists/viewer/zoom';
+import { coverOf, panned, WHOLE, zoomed } from '../src/components/photoViewer/zoom';
 import { network, openApp, press, server } from './support/app';
 import { camera } from './support/camera';
 
@@ -111,7 +111,7 @@ test("a screen reader moves the comparison's divider", async () => {
   await resident.put(`${path}/answers/${id}`, { condition: 'ok', photoKeys: [await resident.upload()] });
   await openApp(resident, `${path}/items/${id}`);
   await press('Compare');
-  fireEvent(screen.getByTestId('zoomPane'), 'layout', {
+  fireEvent(await screen.findByTestId('zoomPane'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 520 } },
   });
 

@@ -27,7 +27,8 @@ test('a resident reads and signs offline, and the signature outlives a restart',
   const png = await sharp({ create: { width: 60, height: 30, channels: 3, background: 'white' } })
     .png()
     .toBuffer();
-  screen.UNSAFE_getByType(Svg).instance.toDataURL = (done) => done(png.toString('base64'));
+  const pad = await waitFor(() => screen.UNSAFE_getByType(Svg));
+  pad.instance.toDataURL = (done) => done(png.toString('base64'));
   // The pad takes the touch before the page could begin to scroll.
   expect(getByGestureTestId('signature').config.minDist).toBe(0);
   fireGestureHandler(

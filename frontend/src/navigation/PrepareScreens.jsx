@@ -2,7 +2,8 @@ import { useEffect } from 'react';
 import { whenIdle } from '../platform/lifecycle/idle';
 import { isFirstScreenDrawn } from '../services/session/firstScreen';
 import { useObservable } from '../utils/useObservable';
-import { screensPart, usePart } from './parts';
+import { useChunk } from '../utils/chunks';
+import { screensChunk } from './chunks';
 
 // So that a weak connection carries the first screen's own data first.
 const LEFT_ALONE_FOR = 1000;
@@ -14,7 +15,7 @@ function drawTab(navigation, name) {
 }
 
 function Preparations({ routes, navigation }) {
-  const screens = usePart(screensPart).exported;
+  const screens = useChunk(screensChunk).exported;
 
   useEffect(() => {
     if (!screens) return undefined;

@@ -10,13 +10,14 @@ import { session } from '../services/session/session';
 import { useObservable } from '../utils/useObservable';
 import { Container } from './Container';
 import { signedOutLinking } from './links';
-import { screensPart, signInPart, usePart } from './parts';
+import { useChunk } from '../utils/chunks';
+import { screensChunk, signInChunk } from './chunks';
 import { RoleNavigator } from './RoleNavigator';
 
 // A head start for the first screen's part, while the user's data and language are still being read.
 session.subscribe(({ user }) => {
-  if (!user) signInPart.load();
-  else if (user.role !== 'resident') screensPart.load();
+  if (!user) signInChunk.load();
+  else if (user.role !== 'resident') screensChunk.load();
 });
 
 function Starting({ children }) {
@@ -29,10 +30,10 @@ function Starting({ children }) {
 }
 
 function SignedOut({ keepsDestination }) {
-  const { exported, error } = usePart(signInPart);
+  const { exported, error } = useChunk(signInChunk);
   const linking = useMemo(() => signedOutLinking({ keepsDestination }), [keepsDestination]);
   if (!exported)
-    return <Starting>{error && <ErrorState error={error} onRetry={signInPart.load} />}</Starting>;
+    return <Starting>{error && <ErrorState error={error} onRetry={signInChunk.load} />}</Starting>;
   return (
     <Container linking={linking}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -55,7 +56,7 @@ function Screens() {
 }
 
 export function RootNavigator() {
-  const Toasts = useObservable(signInPart.state).exported?.Toasts;
+  const Toasts = useObservable(signInChunk.state).exported?.Toasts;
   return (
     <>
       <Screens />

@@ -2,14 +2,15 @@ import { ErrorState } from '../components/feedback/QueryState';
 import { Screen } from '../components/screen/Screen';
 import { SkeletonList } from '../components/feedback/Skeleton';
 import { HomeScreen } from '../features/home/screens/HomeScreen';
-import { screensPart, usePart } from './parts';
+import { useChunk } from '../utils/chunks';
+import { screensChunk } from './chunks';
 
 function LaterScreen(props) {
-  const { exported, error } = usePart(screensPart);
+  const { exported, error } = useChunk(screensChunk);
   const Loaded = exported?.[props.route.name];
   if (Loaded) return <Loaded {...props} />;
   return (
-    <Screen>{error ? <ErrorState error={error} onRetry={screensPart.load} /> : <SkeletonList />}</Screen>
+    <Screen>{error ? <ErrorState error={error} onRetry={screensChunk.load} /> : <SkeletonList />}</Screen>
   );
 }
 

@@ -1,5 +1,3 @@
 export { SameAngleCamera } from './camera/SameAngleCamera';
 export { ArrivalPill } from './components/ArrivalPill';
 export { PhotosDue } from './components/PhotosDue';
-export { Comparison } from './viewer/Comparison';
-export { PhotoViewer } from './viewer/PhotoViewer';

@@ -3,7 +3,7 @@ import { Row, Touchable } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { PhotoViewer } from '../../checklists';
+import { PhotoViewer } from '../../../components/gestures';
 
 /** Photos that open full screen, with zoom. */
 export function CasePhotos({ photoKeys, title, large }) {

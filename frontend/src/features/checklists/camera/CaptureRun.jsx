@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { usePhotoPicker } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { queueReferencePhoto } from '../../../services/checklists';
-import { Darkroom } from '../components/Darkroom';
+import { Darkroom } from '../../../components/photoViewer/Darkroom';
 import { ItemStrip } from '../components/ItemStrip';
 import { SideButton, Viewfinder } from './Viewfinder';
 

@@ -1,6 +1,6 @@
 import { usePhotoPicker } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
-import { Darkroom } from '../components/Darkroom';
+import { Darkroom } from '../../../components/photoViewer/Darkroom';
 import { Viewfinder } from './Viewfinder';
 
 /**

@@ -5,7 +5,7 @@ import { Banner, Icon, IconButton, Text, Touchable } from '../../../components';
 import { Photo, PickerProblem } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext';
-import { Caption } from '../components/Caption';
+import { Caption } from '../../../components/photoViewer/Caption';
 import { useLiveCamera } from './useLiveCamera';
 
 const SENSOR_RATIO = 4 / 3;

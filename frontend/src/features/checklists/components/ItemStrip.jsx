@@ -2,7 +2,7 @@ import { needsPhoto } from '@tenant-housing/common/rules/checklists';
 import { View } from 'react-native';
 import { Icon, Text } from '../../../components';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { Thumbnail, ThumbnailRow } from './Thumbnail';
+import { Thumbnail, ThumbnailRow } from '../../../components/photoViewer/Thumbnail';
 
 /** The room's items in a row that follows the current one, so that the photo just taken is a tap away. */
 export function ItemStrip({ items, current, hint, onChoose }) {

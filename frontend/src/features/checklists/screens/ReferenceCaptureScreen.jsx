@@ -10,7 +10,7 @@ import { NextRoomButton } from '../components/NextRoomButton';
 import { PhotoGrid } from '../components/PhotoGrid';
 import { PhotoProgress } from '../components/PhotoProgress';
 import { placeOf } from '../placeOf';
-import { PhotoViewer } from '../viewer/PhotoViewer';
+import { PhotoViewer } from '../../../components/gestures';
 
 /** A room's reference photos, from where the camera runs through those that are lacking, all, or one. */
 export function ReferenceCaptureScreen({ route, navigation }) {

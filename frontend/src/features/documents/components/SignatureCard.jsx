@@ -1,7 +1,7 @@
 import { Card, Text } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
-import { PAPER } from './SignaturePad';
+import { PAPER } from '../../../components/gestures/paper';
 import { SignedCopyButton } from './SignedCopyButton';
 
 export function SignatureCard({ document: { title, version, signature, waiting } }) {

@@ -6,7 +6,7 @@ import { enqueue } from '../../../services/outbox/outbox';
 import { keepPhoto } from '../../../services/photos/photos';
 import { serverNow } from '../../../services/server/serverClock';
 import { useForm } from '../../../services/forms/useForm';
-import { SignaturePad } from './SignaturePad';
+import { SignaturePad } from '../../../components/gestures';
 
 const strokeInput = signatureInput.pick({ pointCount: true });
 

@@ -5,7 +5,7 @@ import { hasContent, QueryPlaceholder, StaleNotice } from '../../../components/f
 import { PageScroll, usePageInsets } from '../../../components/screen/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { PhotoViewer } from '../../checklists';
+import { PhotoViewer } from '../../../components/gestures';
 import { Bubble } from './Bubble';
 
 /** Upside down, so that it opens at the newest message and older ones load above without a jump. */

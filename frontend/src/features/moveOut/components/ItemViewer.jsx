@@ -1,4 +1,4 @@
-import { Comparison } from '../../checklists';
+import { Comparison } from '../../../components/gestures';
 import { useMoveOutText } from '../useMoveOutText';
 
 /** Full screen: `photos` against the item's reference, or whichever of the two there is. */

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
 import { coverOf, panned, WHOLE, zoomed } from './zoom';
 
 const STEP = 1.5;
@@ -13,10 +14,12 @@ const SIDEWAYS_KEYS = { ArrowLeft: -1, ArrowRight: 1 };
 
 /**
  * One zoom for the `photos` on show, in panes of one size.
+ * Gestures move `view` without rendering, and set `restingScale` when they end.
  * While there is nothing to pan, left and right go to `onSideways(±1)`.
  */
 export function useZoom(photos, onSideways) {
-  const [view, setView] = useState(WHOLE);
+  const view = useSharedValue(WHOLE);
+  const [restingScale, setRestingScale] = useState(1);
   const [size, setSize] = useState(null);
   const [shapes, setShapes] = useState({});
   const cover = coverOf(
@@ -25,15 +28,20 @@ export function useZoom(photos, onSideways) {
   );
   const noteShape = (photo, { width, height }) =>
     setShapes((known) => ({ ...known, [photo]: width / height }));
-  const isZoomed = view.scale > 1;
-  const scaleBy = (factor, focus = WHOLE) => setView((current) => zoomed(current, factor, focus, cover));
-  const panBy = (distance) => setView((current) => panned(current, distance, cover));
+
+  function show(next) {
+    view.set(next);
+    setRestingScale(next.scale);
+  }
+
+  const scaleBy = (factor, focus = WHOLE) => show(zoomed(view.get(), factor, focus, cover));
+  const panBy = (distance) => show(panned(view.get(), distance, cover));
   const zoomIn = () => scaleBy(STEP);
   const zoomOut = () => scaleBy(1 / STEP);
-  const reset = () => setView(WHOLE);
+  const reset = () => show(WHOLE);
 
   function actionOf(key) {
-    if (isZoomed && PAN_KEYS[key]) return () => panBy(PAN_KEYS[key]);
+    if (restingScale > 1 && PAN_KEYS[key]) return () => panBy(PAN_KEYS[key]);
     if (SIDEWAYS_KEYS[key]) return () => onSideways(SIDEWAYS_KEYS[key]);
     return { '+': zoomIn, '=': zoomIn, '-': zoomOut, 0: reset }[key];
   }
@@ -45,15 +53,15 @@ export function useZoom(photos, onSideways) {
     action();
   }
 
-  const toggleAt = (focus) => (isZoomed ? reset() : scaleBy(DOUBLE_TAP_SCALE, focus));
+  const toggleAt = (focus) => (restingScale > 1 ? reset() : scaleBy(DOUBLE_TAP_SCALE, focus));
   return {
     view,
+    cover,
+    restingScale,
+    setRestingScale,
     size,
     setSize,
     noteShape,
-    isZoomed,
-    scaleBy,
-    panBy,
     zoomIn,
     zoomOut,
     reset,

@@ -1,10 +1,11 @@
 import { Modal, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Header, IconButton } from '../../../components';
-import { useText } from '../../../contexts/LanguageContext';
-import { ThemeProvider, useTheme } from '../../../contexts/ThemeContext';
-import { ANY_WAY_UP } from '../../../styles/layout';
+import { Header } from '../screen/Header';
+import { IconButton } from '../controls/IconButton';
+import { useText } from '../../contexts/LanguageContext';
+import { ThemeProvider, useTheme } from '../../contexts/ThemeContext';
+import { GestureRoot } from '../../platform/layout/GestureRoot';
+import { ANY_WAY_UP } from '../../styles/layout';
 
 const FILL = { flex: 1 };
 
@@ -24,7 +25,7 @@ export function Darkroom({ title, subtitle, onClose, onKeyDown, children }) {
     >
       <ThemeProvider scheme="dark">
         {/* On Android a modal lies outside the app's own root for gestures. */}
-        <GestureHandlerRootView style={FILL}>
+        <GestureRoot style={FILL}>
           <View onKeyDown={onKeyDown} onAccessibilityEscape={onClose} style={[FILL, ground]}>
             <Header
               title={title}
@@ -36,7 +37,7 @@ export function Darkroom({ title, subtitle, onClose, onKeyDown, children }) {
               {children}
             </View>
           </View>
-        </GestureHandlerRootView>
+        </GestureRoot>
       </ThemeProvider>
     </Modal>
   );

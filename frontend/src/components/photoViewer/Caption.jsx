@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Text } from '../../../components';
-import { useStyles } from '../../../contexts/ThemeContext';
+import { Text } from '../Text';
+import { useStyles } from '../../contexts/ThemeContext';
 
 /** A few words in a lower corner of a picture. */
 export function Caption({ text, side = 'left' }) {

@@ -1,9 +1,11 @@
 import { useWindowDimensions, View } from 'react-native';
-import { IconButton, Row, Text } from '../../../components';
-import { useText } from '../../../contexts/LanguageContext';
-import { useStyles } from '../../../contexts/ThemeContext';
-import { useTextScale } from '../../../platform/layout/textScale';
-import { Thumbnail, ThumbnailRow } from '../components/Thumbnail';
+import { IconButton } from '../controls/IconButton';
+import { Row } from '../screen/Layout';
+import { Text } from '../Text';
+import { useText } from '../../contexts/LanguageContext';
+import { useStyles } from '../../contexts/ThemeContext';
+import { useTextScale } from '../../platform/layout/textScale';
+import { Thumbnail, ThumbnailRow } from './Thumbnail';
 
 const ROOM_FOR_HINT = 600;
 
@@ -42,7 +44,7 @@ export function ViewerControls({ hint, photos, index, onChoose, zoom, children }
               onPress={zoom.zoomOut}
             />
             <Text role="status" variant="button" align="center" style={styles.scale}>
-              {`${Math.round(zoom.view.scale * 100)}%`}
+              {`${Math.round(zoom.restingScale * 100)}%`}
             </Text>
             <IconButton
               icon="plus"

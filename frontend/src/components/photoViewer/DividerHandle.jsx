@@ -1,32 +1,36 @@
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Icon } from '../../../components';
-import { useText } from '../../../contexts/LanguageContext';
-import { useStyles } from '../../../contexts/ThemeContext';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Icon } from '../Icon';
+import { useText } from '../../contexts/LanguageContext';
+import { useStyles } from '../../contexts/ThemeContext';
+import { within } from './zoom';
 
 const KNOB = 48;
 const KEY_STEPS = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1, Home: -Infinity, End: Infinity };
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-/** The line between two pictures, `position` of the way across. It calls `onDrag(fraction)` and `onStep(steps)`. */
-export function DividerHandle({ position, width, onDrag, onStep }) {
+/** The line between two pictures, in a pane of this `width`. */
+export function DividerHandle({ divider: { position, restingPosition, restAt, step }, width }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   const drag = Gesture.Pan()
-    .runOnJS(true)
     .minDistance(0)
-    .onChange(({ changeX }) => onDrag(changeX / width));
+    .onChange(({ changeX }) => position.set(within(position.get() + changeX / width, 0, 1)))
+    .onEnd(() => scheduleOnRN(restAt, position.get()));
+  const across = useAnimatedStyle(() => ({ transform: [{ translateX: position.get() * width }] }));
 
   function stepWithKey(event) {
     if (!KEY_STEPS[event.key]) return;
     event.preventDefault();
     event.stopPropagation();
-    onStep(KEY_STEPS[event.key]);
+    step(KEY_STEPS[event.key]);
   }
 
   return (
     <GestureDetector gesture={drag}>
-      <View collapsable={false} style={[styles.divider, { left: position * width - KNOB / 2 }]}>
+      <Animated.View collapsable={false} style={[styles.divider, across]}>
         <View style={styles.line} />
         <View
           accessible
@@ -35,15 +39,15 @@ export function DividerHandle({ position, width, onDrag, onStep }) {
           aria-label={t('checklists.viewer.divider')}
           aria-valuemin={0}
           aria-valuemax={100}
-          aria-valuenow={Math.round(position * 100)}
+          aria-valuenow={Math.round(restingPosition * 100)}
           accessibilityActions={ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) => onStep(nativeEvent.actionName === 'increment' ? 1 : -1)}
+          onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
           onKeyDown={stepWithKey}
           style={styles.knob}
         >
           <Icon name="unfold-more-vertical" size={28} color="hero" />
         </View>
-      </View>
+      </Animated.View>
     </GestureDetector>
   );
 }
@@ -55,6 +59,7 @@ const makeStyles = ({ colors, radius }) => {
       position: 'absolute',
       top: 0,
       bottom: 0,
+      left: -KNOB / 2,
       width: KNOB,
       alignItems: 'center',
       justifyContent: 'center',

@@ -1,10 +1,13 @@
 // A view is `{ scale, x, y }`. Its offset and every point are fractions of the pane, measured from its centre,
-// so that one view serves panes of any size.
+// so that one view serves panes of any size. Gestures call the worklets among these on the UI thread.
 
 export const WHOLE = { scale: 1, x: 0, y: 0 };
 const MAX_SCALE = 6;
 
-export const within = (value, low, high) => Math.min(high, Math.max(low, value));
+export function within(value, low, high) {
+  'worklet';
+  return Math.min(high, Math.max(low, value));
+}
 
 /** How much of the pane's width and height the whole pictures of these `shapes` (width by height) cover together. */
 export function coverOf(pane, shapes) {
@@ -14,16 +17,18 @@ export function coverOf(pane, shapes) {
 }
 
 /** Moves the picture, but never so far that its edge leaves the pane's. */
-export function panned({ scale, ...offset }, by, cover) {
+export function panned(view, by, cover) {
+  'worklet';
   const along = (axis) => {
-    const slack = Math.max(0, (scale * cover[axis] - 1) / 2);
-    return within(offset[axis] + by[axis], -slack, slack);
+    const slack = Math.max(0, (view.scale * cover[axis] - 1) / 2);
+    return within(view[axis] + by[axis], -slack, slack);
   };
-  return { scale, x: along('x'), y: along('y') };
+  return { scale: view.scale, x: along('x'), y: along('y') };
 }
 
 /** Scales the picture so that what is under `focus` stays there. */
 export function zoomed(view, factor, focus, cover) {
+  'worklet';
   const scale = within(view.scale * factor, 1, MAX_SCALE);
   const growth = scale / view.scale - 1;
   return panned(

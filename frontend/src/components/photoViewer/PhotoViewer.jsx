@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { Button, useIsWide } from '../../../components';
-import { useText } from '../../../contexts/LanguageContext';
-import { Caption } from '../components/Caption';
-import { Darkroom } from '../components/Darkroom';
+import { Button } from '../controls/Button';
+import { useIsWide } from '../../styles/layout';
+import { useText } from '../../contexts/LanguageContext';
+import { Caption } from './Caption';
+import { Darkroom } from './Darkroom';
 import { useZoom } from './useZoom';
 import { ViewerControls } from './ViewerControls';
 import { within } from './zoom';

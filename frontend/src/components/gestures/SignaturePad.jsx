@@ -2,12 +2,9 @@ import { useImperativeHandle, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { useStyles } from '../../../contexts/ThemeContext';
-import { themes } from '../../../styles/themes';
-
-// Ink on paper by day and by night, since the picture is kept as it looks.
-export const PAPER = themes.light.colors.card;
-const INK = themes.light.colors.text;
+import { useStyles } from '../../contexts/ThemeContext';
+import { themes } from '../../styles/themes';
+import { INK, PAPER } from './paper';
 
 const pointOf = ({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`;
 

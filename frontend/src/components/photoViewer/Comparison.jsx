@@ -1,46 +1,38 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button, useIsWide } from '../../../components';
-import { useText } from '../../../contexts/LanguageContext';
-import { useTheme } from '../../../contexts/ThemeContext';
-import { Caption } from '../components/Caption';
-import { Darkroom } from '../components/Darkroom';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Button } from '../controls/Button';
+import { useIsWide } from '../../styles/layout';
+import { useText } from '../../contexts/LanguageContext';
+import { useTheme } from '../../contexts/ThemeContext';
+import { Caption } from './Caption';
+import { Darkroom } from './Darkroom';
 import { DividerHandle } from './DividerHandle';
 import { PhotoViewer } from './PhotoViewer';
+import { useDivider } from './useDivider';
 import { useZoom } from './useZoom';
 import { ViewerControls } from './ViewerControls';
 import { within } from './zoom';
 import { ZoomedPhoto, ZoomPane } from './ZoomPane';
 
-const DIVIDER_STEP = 0.05;
-
-function useDivider() {
-  const [position, setPosition] = useState(0.5);
-  const drag = (by) => setPosition((current) => within(current + by, 0, 1));
-  return {
-    position,
-    drag,
-    step: (steps) => drag(steps * DIVIDER_STEP),
-    moveTo: (place) => setPosition(within(place, 0, 1)),
-  };
-}
-
 function Divided({ before, after, zoom, divider }) {
   const backgroundColor = useTheme().colors.hero;
-  const width = zoom.size?.width;
+  const width = zoom.size?.width ?? 0;
+  const { position } = divider;
+  const upToDivider = useAnimatedStyle(() => ({ width: position.get() * width }));
   const overlay = (
     <>
-      <DividerHandle position={divider.position} width={width} onDrag={divider.drag} onStep={divider.step} />
+      <DividerHandle divider={divider} width={width} />
       <Caption text={before.caption} />
       <Caption text={after.caption} side="right" />
     </>
   );
   return (
-    <ZoomPane zoom={zoom} onPoint={divider.moveTo} overlay={overlay}>
+    <ZoomPane zoom={zoom} divider={divider} overlay={overlay}>
       <ZoomedPhoto photo={after.photo} label={after.caption} zoom={zoom} />
-      <View style={[styles.revealed, { width: divider.position * width, backgroundColor }]}>
+      <Animated.View style={[styles.revealed, { backgroundColor }, upToDivider]}>
         <ZoomedPhoto photo={before.photo} label={before.caption} zoom={zoom} />
-      </View>
+      </Animated.View>
     </ZoomPane>
   );
 }

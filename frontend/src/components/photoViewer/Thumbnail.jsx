@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
-import { Touchable } from '../../../components';
-import { Photo } from '../../../components/photos';
-import { useStyles } from '../../../contexts/ThemeContext';
+import { Touchable } from '../controls/Touchable';
+import { Photo } from '../photos/Photo';
+import { useStyles } from '../../contexts/ThemeContext';
 
 const THUMBNAIL_SIZE = 52;
 const GAP = 8;
