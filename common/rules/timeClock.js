@@ -9,7 +9,7 @@ const minutesAfterMidnight = (time) => Number(time.slice(0, 2)) * 60 + Number(ti
 /** The time that a clock in `timeZone` shows at `instant`. */
 export function timeIn(timeZone, instant) {
   if (!timeFormats.has(timeZone)) {
-    const fields = { timeZone, hour: '2-digit', minute: '2-digit', hour12: false };
+    const fields = { timeZone, hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
     timeFormats.set(timeZone, new Intl.DateTimeFormat('en-GB', fields));
   }
   return timeFormats.get(timeZone).format(new Date(instant));
