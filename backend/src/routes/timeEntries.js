@@ -2,27 +2,32 @@ import { date, id, language } from '@tenant-housing/common/rules/inputs/fields';
 import {
   clockStartInput,
   clockStopInput,
+  missedShiftInput,
   timeCorrectionInput,
 } from '@tenant-housing/common/rules/inputs/timeEntries';
 import { z } from 'zod';
 import { CSV_TYPE } from '../exports/csv.js';
 import { download, read, write } from '../http/endpoints.js';
-import { correctEntry, startClock, stopClock } from '../services/timeEntries/clocking.js';
+import { startClock, stopClock } from '../services/timeEntries/clocking.js';
+import { addMissedShift, correctEntry } from '../services/timeEntries/correcting.js';
 import { exportEntries, listEntries, loadEntry, totalTime } from '../services/timeEntries/reading.js';
-import { count, listOf, maybeText, pageQuery, stored, text } from './replies/parts.js';
+import { count, flag, listOf, maybeText, pageQuery, queryFlag, text } from './replies/parts.js';
 
 const roles = ['staff'];
 
-const period = z.object({ propertyId: text, startedAt: text, endedAt: maybeText });
+const period = z.object({ propertyId: text, propertyName: text, startedAt: text, endedAt: maybeText });
 
 const entryReply = period.extend({
   id: text,
   clientId: maybeText,
   staffId: text,
   staffName: text,
-  propertyName: text,
-  original: stored(period.nullable()),
+  staffDeactivatedAt: maybeText,
+  original: period.nullable(),
   correctedAt: maybeText,
+  correctedBy: maybeText,
+  correctorName: maybeText,
+  voided: flag,
 });
 
 const entryFilters = z.object({ staffId: id, propertyId: id, from: date, to: date }).partial();
@@ -43,8 +48,16 @@ export default [
     body: clockStopInput,
     run: stopClock,
   }),
+  write('POST /time-entries/missed', {
+    summary: 'Add a shift that was not clocked, for oneself or a deactivated colleague',
+    roles,
+    body: missedShiftInput,
+    reply: entryReply,
+    run: addMissedShift,
+    load: loadEntry,
+  }),
   write('PATCH /time-entries/:id', {
-    summary: 'Correct one’s own entry; the original is kept',
+    summary: 'Correct or void one’s own entry or a deactivated colleague’s; the original is kept',
     roles,
     body: timeCorrectionInput,
     reply: entryReply,
@@ -54,7 +67,7 @@ export default [
   read('GET /time-entries', {
     summary: 'List time entries, latest start first',
     roles,
-    query: pageQuery.extend(entryFilters.shape),
+    query: pageQuery.extend({ ...entryFilters.shape, withVoided: queryFlag }),
     reply: listOf(entryReply),
     load: listEntries,
   }),

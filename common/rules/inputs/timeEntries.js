@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { id, instant } from './fields.js';
+import { base, id, instant } from './fields.js';
 
 export const clockStartInput = z.object({ propertyId: id, startedAt: instant.optional() });
 
 export const clockStopInput = z.object({ endedAt: instant.optional() });
 
-export const timeCorrectionInput = z.object({
-  propertyId: id.optional(),
-  startedAt: instant.optional(),
-  endedAt: instant.optional(),
-});
+const shift = z.object({ propertyId: id, startedAt: instant, endedAt: instant });
+
+export const missedShiftInput = shift.extend({ staffId: id.optional() });
+
+export const timeCorrectionInput = shift.extend({ voided: z.boolean(), base }).partial();

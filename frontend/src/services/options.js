@@ -20,4 +20,12 @@ export const useAllProperties = () => useWholeList('/properties');
 export const usePropertyOptions = () => asOptions(useAllProperties());
 export const useStaffOptions = (options) => asOptions(useWholeList('/users', { role: 'staff' }, options));
 
+// Hours that were worked outlast the colleague and the property.
+export const useFormerStaffOptions = () =>
+  asOptions(useWholeList('/users', { role: 'staff', deactivated: true }));
+export const useEveryPropertyOption = () => [
+  ...usePropertyOptions(),
+  ...asOptions(useWholeList('/properties', { archived: true })),
+];
+
 export const useCompanyOptions = (options) => asOptions(useWholeList('/companies', {}, options));

@@ -8,12 +8,15 @@ import { usePagedList } from './server/usePagedList';
 import { useResource } from './server/useResource';
 import { useWrite } from './server/useWrite';
 
-export const useTimeEntries = (filters) => usePagedList('/time-entries', filters);
+export const useTimeEntries = (filters) => usePagedList('/time-entries', { ...filters, withVoided: true });
 
 export const useTotalTime = (filters) => useResource('/time-entries/total', filters);
 
 export const useCorrectEntry = (id) =>
   useWrite((data) => ({ method: 'patch', url: `/time-entries/${id}`, data }));
+
+export const useAddMissedShift = (staffId) =>
+  useWrite((shift) => ({ url: '/time-entries/missed', data: { ...shift, staffId } }));
 
 export const exportTimeEntries = (name, params) =>
   downloadFile('/time-entries.csv', { name: `${name}.csv`, params });

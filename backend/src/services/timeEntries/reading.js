@@ -11,11 +11,32 @@ const entriesWithNames = (db) =>
     .selectFrom('timeEntries')
     .innerJoin('users', 'users.id', 'timeEntries.staffId')
     .innerJoin('properties', 'properties.id', 'timeEntries.propertyId')
+    .leftJoin('users as corrector', 'corrector.id', 'timeEntries.correctedBy')
     .selectAll('timeEntries')
-    .select(['users.name as staffName', 'properties.name as propertyName']);
+    .select(['users.name as staffName', 'users.deactivatedAt as staffDeactivatedAt'])
+    .select(['properties.name as propertyName', 'corrector.name as correctorName']);
 
-export const loadEntry = async ({ db }, id) =>
-  found(await entriesWithNames(db).where('timeEntries.id', '=', id).executeTakeFirst());
+/** Parses each `original`, and names the property that it was clocked on. */
+async function withOriginals(db, entries) {
+  const originals = entries.map(({ original }) => JSON.parse(original));
+  const ids = originals.filter(Boolean).map(({ propertyId }) => propertyId);
+  if (ids.length === 0) return entries;
+  const properties = await db
+    .selectFrom('properties')
+    .select(['id', 'name'])
+    .where('id', 'in', ids)
+    .execute();
+  const names = new Map(properties.map(({ id, name }) => [id, name]));
+  return originals.map((original, index) => ({
+    ...entries[index],
+    original: original && { ...original, propertyName: names.get(original.propertyId) },
+  }));
+}
+
+export async function loadEntry({ db }, id) {
+  const entries = await entriesWithNames(db).where('timeEntries.id', '=', id).execute();
+  return found((await withOriginals(db, entries))[0]);
+}
 
 function narrowed(all, timeZone, { staffId, propertyId, from, to }) {
   let entries = all;
@@ -26,17 +47,18 @@ function narrowed(all, timeZone, { staffId, propertyId, from, to }) {
   return entries;
 }
 
-export function listEntries({ db, settings }, { limit, after, ...filters }) {
+export async function listEntries({ db, settings }, { limit, after, withVoided, ...filters }) {
   const entries = narrowed(entriesWithNames(db), settings.timeZone, filters);
-  return pageOf(
-    entries,
+  const { items, next } = await pageOf(
+    withVoided ? entries : entries.where('voided', '=', 0),
     { limit, after },
     { startedAt: 'timeEntries.startedAt', id: 'timeEntries.id' },
     'desc',
   );
+  return { items: await withOriginals(db, items), next };
 }
 
-/** Like the export, it leaves out what is still running. */
+/** Running and voided entries have no minutes. */
 export function totalTime({ db, settings }, filters) {
   const total = db.selectFrom('timeEntries').select(sql`coalesce(sum(minutes), 0)`.as('minutes'));
   return narrowed(total, settings.timeZone, filters).executeTakeFirst();

@@ -7,6 +7,7 @@ import { staysWithNames } from '../../records/stays.js';
 import { reviewLock } from '../../services/locks/lockJobs.js';
 import { announcePerson } from '../../services/people/announcing.js';
 import { loadPerson } from '../../services/people/directory.js';
+import { endRunningEntry } from '../../services/timeEntries/clocking.js';
 
 export async function lockPerson(call, id) {
   await lockRows(call.db, 'users', [id]);
@@ -40,6 +41,7 @@ export async function deactivate(call, person) {
   if (person.deactivatedAt) return;
   if (person.role === 'staff') {
     await refuseLastStaff(call, person);
+    await endRunningEntry(db, person.id, now);
     await db
       .updateTable('cases')
       .set({ assigneeId: null })

@@ -90,6 +90,62 @@ test('a start typed as the minute in which the entry before it ends is no overla
   assert.equal(startedAt, '2030-03-04T09:30:20.000Z');
 });
 
+test('a typed time cannot lie in the future, and a fast phone’s tap is taken as now', async () => {
+  const worker = await server.addStaff();
+  const { id } = await start(worker, north, '08:00');
+  for (const field of ['startedAt', 'endedAt']) {
+    const answer = worker.send('PATCH', `/time-entries/${id}`, { [field]: at('23:00') });
+    assert.deepEqual((await refused(answer, 400, 'invalid_input')).fields, {
+      [field]: { code: 'in_the_future' },
+    });
+  }
+  await start(worker, south, '23:00');
+  await worker.post('/time-entries/stop', { endedAt: '2031-01-01T00:00:00Z' });
+  const [latest] = (await worker.get(`/time-entries?staffId=${worker.id}`)).items;
+  assert.equal(
+    latest.startedAt,
+    (await server.db.selectFrom('timeEntries').selectAll().where('id', '=', latest.id).executeTakeFirst())
+      .createdAt,
+  );
+  assert.ok(latest.startedAt <= latest.endedAt && latest.endedAt <= server.clock.now().toISOString());
+});
+
+test('a voided entry counts nowhere and frees its hours, and can be brought back while they are free', async () => {
+  const worker = await server.addStaff();
+  const mine = `staffId=${worker.id}`;
+  const stray = `/time-entries/${(await start(worker, north, '08:00')).id}`;
+  await worker.patch(stray, { voided: true });
+  assert.deepEqual(await dayOf(worker), []);
+  const [kept] = (await worker.get(`/time-entries?${mine}&withVoided=true`)).items;
+  assert.deepEqual([kept.voided, kept.original.startedAt], [true, at('08:00')]);
+
+  const shift = { propertyId: south.id, startedAt: at('09:00'), endedAt: at('10:30') };
+  const added = await worker.post('/time-entries/missed', shift);
+  assert.deepEqual([added.original, added.correctedBy], [null, worker.id]);
+  assert.equal((await worker.get(`/time-entries/total?${mine}`)).minutes, 90);
+  assert.doesNotMatch(String(await worker.get(`/time-entries.csv?${mine}`)), /North/);
+  await refused(worker.send('POST', '/time-entries/missed', shift), 409, 'time_overlap');
+  await refused(worker.send('PATCH', stray, { voided: false }), 409, 'time_overlap');
+  await worker.patch(stray, { voided: false, endedAt: at('09:00') });
+  assert.equal((await worker.get(`/time-entries/total?${mine}`)).minutes, 150);
+});
+
+test('deactivation stops the clock, and colleagues can then put the hours right under their own name', async () => {
+  const { staff } = server;
+  const worker = await server.addStaff();
+  const entry = `/time-entries/${(await start(worker, north, '08:00')).id}`;
+  const shift = { staffId: worker.id, propertyId: north.id, startedAt: at('06:00'), endedAt: at('07:00') };
+  await refused(staff.send('POST', '/time-entries/missed', shift), 403, 'forbidden');
+  await staff.patch(`/users/${worker.id}`, { deactivated: true });
+
+  const stale = staff.send('PATCH', entry, { endedAt: at('12:00'), base: { endedAt: null } });
+  const { fields } = await refused(stale, 409, 'changed_meanwhile');
+  assert.equal(fields.endedAt.current, (await staff.get(`/users/${worker.id}`)).deactivatedAt);
+  const corrected = await staff.patch(entry, { propertyId: south.id, endedAt: at('12:00') });
+  assert.deepEqual([corrected.original.propertyName, corrected.correctorName], ['North', staff.name]);
+  assert.equal((await staff.post('/time-entries/missed', shift)).staffId, worker.id);
+});
+
 test('the export follows the filters, in the operator’s time, and a name stays text', async () => {
   const worker = await server.addStaff({ name: '=Łukasz' });
   await start(worker, north, '08:00');

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button, Chip, ChipRow, DateField, Dialog, MenuChip, Row } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { usePropertyOptions, useStaffOptions } from '../../../services/options';
+import { useEveryPropertyOption, useFormerStaffOptions, useStaffOptions } from '../../../services/options';
 import { useToday } from '../../../services/server/useToday';
 import { usualPeriods } from '../periods';
 
@@ -75,13 +75,17 @@ export function EntryFilters({ filters, onChange }) {
     <ChipRow>
       <MenuChip
         label={t('today.columns.person')}
-        options={[{ value: undefined, label: t('today.entries.everyone') }, ...useStaffOptions()]}
+        options={[
+          { value: undefined, label: t('today.entries.everyone') },
+          ...useStaffOptions(),
+          ...useFormerStaffOptions(),
+        ]}
         value={filters.staffId}
         onChange={(staffId) => onChange({ staffId })}
       />
       <MenuChip
         label={t('today.columns.property')}
-        options={[{ value: undefined, label: t('today.entries.allProperties') }, ...usePropertyOptions()]}
+        options={[{ value: undefined, label: t('today.entries.allProperties') }, ...useEveryPropertyOption()]}
         value={filters.propertyId}
         onChange={(propertyId) => onChange({ propertyId })}
       />

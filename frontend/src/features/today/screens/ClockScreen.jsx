@@ -7,16 +7,17 @@ import { useSession } from '../../../contexts/SessionContext';
 import { useClock } from '../../../services/timeEntries';
 import { useToday } from '../../../services/server/useToday';
 import { ClockFace } from '../components/ClockFace';
-import { CorrectionDialog } from '../components/CorrectionDialog';
 import { EntryRow } from '../components/EntryRow';
 import { PropertyStarts } from '../components/PropertyStarts';
+import { CorrectionDialog } from '../components/ShiftDialogs';
 import { durationText } from '../durations';
 import { useNow } from '../useNow';
 
 function TodaysEntries({ entries }) {
   const { t } = useText();
   const now = useNow();
-  const [corrected, setCorrected] = useState(null);
+  const [correctedId, setCorrectedId] = useState(null);
+  const corrected = entries.find(({ id }) => id === correctedId);
   const total = entries.reduce((sum, entry) => sum + minutesOf(entry, now), 0);
   return (
     <>
@@ -27,11 +28,11 @@ function TodaysEntries({ entries }) {
           <EntryRow
             key={entry.id}
             entry={entry}
-            onPress={entry.tap ? undefined : () => setCorrected(entry)}
+            onPress={entry.tap ? undefined : () => setCorrectedId(entry.id)}
           />
         ))}
       </ListCard>
-      {corrected && <CorrectionDialog entry={corrected} onClose={() => setCorrected(null)} />}
+      {corrected && <CorrectionDialog entry={corrected} onClose={() => setCorrectedId(null)} />}
     </>
   );
 }
