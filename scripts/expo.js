@@ -5,12 +5,16 @@ import { fileURLToPath } from 'node:url';
 
 export const frontend = fileURLToPath(new URL('../frontend', import.meta.url));
 
-/** Runs `expo export` without any outside request. It reports on stderr, since `npm pack` owns stdout. */
+export const expo = createRequire(path.join(frontend, 'package.json')).resolve('expo/bin/cli');
+
+/** With these settings Expo makes no outside request. */
+export const OFFLINE = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+/** Runs `expo export`. It reports on stderr, since `npm pack` owns stdout. */
 export function expoExport(args, environment) {
-  const expo = createRequire(path.join(frontend, 'package.json')).resolve('expo/bin/cli');
   execFileSync(process.execPath, [expo, 'export', ...args], {
     cwd: frontend,
     stdio: ['ignore', process.stderr, process.stderr],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment },
+    env: { ...OFFLINE, ...environment },
   });
 }

@@ -5,12 +5,16 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
-const APP_SOURCES = ['frontend/src', 'frontend/public', 'common/locales', 'common/rules', 'common/text'];
+const NOT_BUILT_FROM = ['.expo', 'android', 'dist', 'generated', 'ios', 'node_modules', 'tests'];
 
 const changedAt = (path) => (existsSync(join(root, path)) ? statSync(join(root, path)).mtimeMs : 0);
 
-const filesIn = (folder) =>
-  readdirSync(join(root, folder), { recursive: true }).map((file) => join(folder, file));
+const sourcesIn = (folder) =>
+  readdirSync(join(root, folder), { withFileTypes: true })
+    .filter(({ name }) => !NOT_BUILT_FROM.includes(name))
+    .flatMap((entry) =>
+      entry.isDirectory() ? sourcesIn(join(folder, entry.name)) : join(folder, entry.name),
+    );
 
 function npm(command) {
   const { status } = spawnSync(`npm ${command}`, { cwd: root, stdio: 'inherit', shell: true });
@@ -21,4 +25,5 @@ function npm(command) {
 if (changedAt('node_modules/.package-lock.json') < changedAt('package-lock.json')) npm('ci --include=dev');
 
 const builtAt = changedAt('frontend/dist/service-worker.js');
-if (APP_SOURCES.flatMap(filesIn).some((file) => changedAt(file) > builtAt)) npm('run build');
+const sources = ['package-lock.json', ...['frontend', 'common', 'scripts'].flatMap(sourcesIn)];
+if (sources.some((file) => changedAt(file) > builtAt)) npm('run build');
