@@ -6,6 +6,7 @@ import { LANGUAGES } from '@tenant-housing/common/rules/limits';
 import { z } from 'zod';
 import { earlierWrite, startCall, transact, writeOnce } from '../database/write.js';
 import { Refusal } from '../errors.js';
+import { maskForReader } from '../policies/masking/maskCodes.js';
 import { authenticate } from '../services/auth/sessions.js';
 import { FORM_OVERHEAD, OPEN_BODY_BYTES, readUpload, refuseTooManyValues } from './bodies.js';
 import { errorReply } from './errorReplies.js';
@@ -82,10 +83,11 @@ function route(
 /** `load(call, input, inTransaction)` gives the reply. A read that leaves a trace uses `inTransaction(work)`. */
 export const read = (address, options) => (runtime) => ({
   ...route(runtime, address, options, { 200: options.reply }),
-  handler: (request) =>
-    options.load(startCall(runtime, request.user), inputOf(request), (work) =>
-      transact(runtime, request.user, work),
-    ),
+  async handler(request) {
+    const call = startCall(runtime, request.user);
+    const inTransaction = (work) => transact(runtime, request.user, work);
+    return maskForReader(call, await options.load(call, inputOf(request), inTransaction));
+  },
 });
 
 /** A read that gives a file of the media `type`. `load` gives `{ content, fileName? }`: a buffer or a stream. */
@@ -136,7 +138,7 @@ export const write = (address, options) => (runtime) => {
       const { repeated, stepDropped, record } = await writeOnce(runtime, user, {
         ...key,
         run: (call) => run(Object.assign(call, { writtenAt: timeOfWriting(call, input) }), input),
-        load: (call, recordId) => load(call, recordId, params),
+        load: async (call, recordId) => maskForReader(call, await load(call, recordId, params)),
       });
       reply.code(repeated ? 200 : status);
       return { ...record, stepDropped, clientId: key.clientId };

@@ -4,6 +4,7 @@ import { placeName } from '@tenant-housing/common/text/names';
 import { mergedPageOf } from '../database/paging.js';
 import { countRows, updateRow } from '../database/rows.js';
 import { publish } from '../events/hints.js';
+import { maskForReader } from '../policies/masking/maskCodes.js';
 import { caseRows } from '../services/cases/reading.js';
 import { countUnread, IN_INBOX, isOthersActivity } from '../services/cases/unread.js';
 
@@ -33,6 +34,7 @@ export async function listUpdates(call, page) {
     ],
     page,
   );
+  await maskForReader(call, items);
   return { items: items.map((row) => (row.link ? noticeUpdate(row) : caseUpdate(call.user, row))), next };
 }
 

@@ -37,6 +37,11 @@ async function codeHistory({ table, run }) {
   }
 }
 
+async function maskedTexts({ table, run }) {
+  await table('maskedTexts', { id: 'text primary key', searchText: 'text not null' });
+  await run(`insert into installation select 'textsAwaitMasking', '' where exists (select 1 from cases)`);
+}
+
 async function signInLinks({ table, index }) {
   await table('signInLinks', {
     hash: 'text primary key',
@@ -65,6 +70,7 @@ async function turnarounds({ table, run }) {
 export async function access(tools) {
   await doorCodeStates(tools);
   await codeHistory(tools);
+  await maskedTexts(tools);
   await signInLinks(tools);
   await turnarounds(tools);
 }

@@ -6,6 +6,7 @@ import { insertRow } from '../../database/prepared.js';
 import { newId, updateRow } from '../../database/rows.js';
 import { publish } from '../../events/hints.js';
 import { caseAudience } from '../../policies/cases.js';
+import { noteMaskedTexts } from '../../policies/masking/maskedSearch.js';
 
 async function addEvent({ db, user, now, clientId }, targetId, event) {
   const { from = null, to, comment, photoKeys = [], changes = {} } = event;
@@ -23,6 +24,7 @@ async function addEvent({ db, user, now, clientId }, targetId, event) {
     byUserId: user?.id ?? null,
     at: now,
   });
+  await noteMaskedTexts({ db }, [{ id, targetId, comment, byUserId: user?.id }]);
   return id;
 }
 
@@ -51,6 +53,7 @@ export async function createCase(call, { status = 'new', text = '', photoKeys = 
     createdAt: call.now,
   };
   await insertRow(call, 'cases', record);
+  await noteMaskedTexts(call, [record]);
   await addEvent(call, record.id, { to: status });
   publish(call, 'inbox:new', caseAudience(record), { kind: record.type, id: record.id, status });
   return record;

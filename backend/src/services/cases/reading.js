@@ -25,7 +25,7 @@ export const casesWithNames = (call, cases) => joinedCases(call, cases).selectAl
 const ROW_COLUMNS = [
   ...['id', 'clientId', 'type', 'status', 'roomId', 'propertyId', 'stayId', 'text', 'photoKeys'],
   ...['serviceType', 'scheduledDate', 'requestedEnd', 'round', 'itemCount', 'exceptionCount'],
-  ...['urgent', 'overdue', 'waitingSince', 'activityAt'],
+  ...['urgent', 'overdue', 'waitingSince', 'activityAt', 'reporterId'],
 ].map((column) => `cases.${column}`);
 
 /** The same cases as rows of a list: what `caseRowReply` takes. */

@@ -3,6 +3,7 @@ import { wordErasedNames } from '../../erasedName.js';
 import { evidenceReport } from '../../exports/evidenceReport.js';
 import { photosForPdf } from '../../exports/pdf/photosForPdf.js';
 import { renderPdf } from '../../exports/pdf/renderPdf.js';
+import { maskForReader } from '../../policies/masking/maskCodes.js';
 import { textsFor } from '../../texts.js';
 import { loadEvidence } from './evidence.js';
 
@@ -20,7 +21,10 @@ async function withPhotos(store, report, { t }) {
 /** Made on each request and never stored, so it holds nothing that has since been erased. */
 export async function evidencePdf(call, { id }) {
   const { user, now, store, settings } = call;
-  const evidence = await wordErasedNames(await loadEvidence(call, id), user.language);
+  const evidence = await wordErasedNames(
+    await maskForReader(call, await loadEvidence(call, id)),
+    user.language,
+  );
   const texts = await textsFor(user.language, settings.timeZone);
   const report = {
     ...evidenceReport(evidence, texts, { now, timeZone: settings.timeZone }),

@@ -2,6 +2,7 @@
 import { lockRows, updateRow } from '../../database/rows.js';
 import { publish } from '../../events/hints.js';
 import { notify } from '../../events/notices.js';
+import { noteMaskedTextsAt } from '../../policies/masking/maskedSearch.js';
 import { keepPastCodes, noteCodesGiven } from '../../records/codes.js';
 import { attachPhotos } from '../photos.js';
 import { currentStays, runningStays } from '../stays/running.js';
@@ -49,6 +50,7 @@ async function noteNewCodes(call, property, columns) {
   );
   const stays = await currentStays(call).where('rooms.propertyId', '=', property.id).execute();
   for (const { userId, roomId } of stays) await noteCodesGiven(call, userId, roomId);
+  await noteMaskedTextsAt(call, 'propertyId', property.id);
 }
 
 export async function saveFacts(call, { id, clientId, ...facts }) {

@@ -1,6 +1,7 @@
 import { dateIn } from '@tenant-housing/common/rules/dates';
 import { statusText } from '@tenant-housing/common/text/statuses';
 import { csvStream } from '../../exports/csv.js';
+import { maskForReader } from '../../policies/masking/maskCodes.js';
 import { textsFor } from '../../texts.js';
 import { listInboxInFull } from './list.js';
 
@@ -30,7 +31,7 @@ export async function exportInbox(call, filters) {
     content: csvStream({
       language,
       headings: Object.keys(COLUMNS).map((column) => t(`inbox.columns.${column}`)),
-      loadPage: (page) => listInboxInFull(call, { ...filters, ...page }),
+      loadPage: async (page) => maskForReader(call, await listInboxInFull(call, { ...filters, ...page })),
       rowsOf: (item) => [Object.values(COLUMNS).map((cell) => cell(item, wording))],
     }),
   };

@@ -1,6 +1,7 @@
 // Each list of the portfolio as a CSV file, with the filters that the list takes.
 import { READINESS_CHECKS } from '@tenant-housing/common/rules/stays';
 import { csvStream } from '../../exports/csv.js';
+import { maskForReader } from '../../policies/masking/maskCodes.js';
 import { translatorFor } from '../../texts.js';
 import { listPeople } from './people.js';
 import { listArrivals } from './readiness.js';
@@ -14,7 +15,7 @@ const exportOf =
     const content = csvStream({
       language,
       headings: columns.map((column) => t(`portfolio.columns.${column}`)),
-      loadPage: (page) => list(call, { ...filters, ...page }),
+      loadPage: async (page) => maskForReader(call, await list(call, { ...filters, ...page })),
       rowsOf: (item) => cellsOf(t, item).map((cells) => columns.map((column) => cells[column])),
     });
     return { content, fileName: `${name}-${call.today}.csv` };

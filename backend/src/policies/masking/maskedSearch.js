@@ -1,0 +1,62 @@
+// A contact must not find a text by a code that is masked in it. So each case or event that holds a code has a row
+// in `maskedTexts`, with what is left to search.
+import { fold } from '@tenant-housing/common/text/fold';
+import { sql } from 'kysely';
+import { contains } from '../../database/rows.js';
+import { maskCodes } from './maskCodes.js';
+
+const AT_ONCE = 500;
+
+const SEARCHED = {
+  cases: (db) => db.selectFrom('cases').select(['id', 'id as targetId', 'text', 'location', 'reporterId']),
+  statusEvents: (db) =>
+    db
+      .selectFrom('statusEvents')
+      .innerJoin('cases', 'cases.id', 'statusEvents.targetId')
+      .select(['statusEvents.id', 'targetId', 'comment', 'byUserId'])
+      .where('comment', 'is not', null),
+};
+
+export const SEARCHED_TABLES = Object.keys(SEARCHED);
+
+const wordsOf = ({ text, location, comment }) => [text, location, comment].filter(Boolean).join(' ');
+
+/** Call it with new rows of `cases` or `statusEvents`, once they are stored. */
+export async function noteMaskedTexts(call, rows) {
+  const copies = await maskCodes(
+    call,
+    rows.map((row) => ({ targetId: row.id, ...row })),
+  );
+  for (const copy of copies.filter((one, index) => wordsOf(one) !== wordsOf(rows[index]))) {
+    const searchText = fold(wordsOf(copy));
+    await call.db
+      .insertInto('maskedTexts')
+      .values({ id: copy.id, searchText })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet({ searchText }))
+      .execute();
+  }
+}
+
+/** After a code has changed, since staff may have announced it first. `column` is `roomId` or `propertyId`. */
+export async function noteMaskedTextsAt(call, column, id) {
+  for (const rowsOf of Object.values(SEARCHED)) {
+    const rows = await rowsOf(call.db).where(`cases.${column}`, '=', id).execute();
+    while (rows.length > 0) await noteMaskedTexts(call, rows.splice(0, AT_ONCE));
+  }
+}
+
+/** One batch of the table's rows. Gives the last id, or nothing at the end. */
+export async function noteMaskedTextsAfter(call, table, id) {
+  const rows = await SEARCHED[table](call.db)
+    .where(`${table}.id`, '>', id)
+    .orderBy(`${table}.id`)
+    .limit(AT_ONCE)
+    .execute();
+  await noteMaskedTexts(call, rows);
+  return rows.at(-1)?.id;
+}
+
+/** To add to a contact's match of `word` in the text of the case or event whose id is in `column`. */
+export const isUnmaskedIn = (column, word) => sql`not exists (
+  select 1 from "maskedTexts" where "maskedTexts".id = ${sql.ref(column)} and not ${contains('maskedTexts.searchText', word)}
+)`;
