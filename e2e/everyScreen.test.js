@@ -9,6 +9,7 @@ import { buttonOf, dialogsOf, focusFaults, whileOpen } from './support/dialogs.j
 import { button } from './support/finding.js';
 import { lasting, smallTargets, violations } from './support/looking.js';
 import { motion, watchForMotion } from './support/motion.js';
+import { outsideSafeArea, setSafeArea, UPRIGHT } from './support/safeAreas.js';
 import { everyScreen, goTo } from './support/screens.js';
 
 const SMALL_PHONE = { viewport: { width: 320, height: 640 } };
@@ -54,7 +55,9 @@ const IN_BOTH_SCHEMES = [...IN_ONE_SCHEME, violationsWhenTurned];
 async function faultsOf(page, place, checks) {
   const faults = [];
   for (const check of checks) {
-    const found = await (OF_LAYOUT.includes(check) ? lasting(check, page) : check(page));
+    const found = await ([...OF_LAYOUT, outsideSafeArea].includes(check)
+      ? lasting(check, page)
+      : check(page));
     faults.push(...found.map((fault) => `${place}, ${check.name}: ${fault}`));
   }
   return faults;
@@ -98,14 +101,15 @@ describe(
     const visitor = [null, [{ name: 'SignIn', address: '/sign-in' }]];
 
     for (const [person, screens] of [...Object.entries(tours), visitor]) {
-      test(`for ${person ?? 'a visitor'}: at 320 px in light and dark, and on a phone at 200% text`, async (t) => {
+      test(`for ${person ?? 'a visitor'}: at 320 px in light and dark, and on a phone with a notch at 200% text`, async (t) => {
         const page = await open(t, person, SMALL_PHONE);
         const dialogs = dialogsOf(person);
         const dialogChecks = [...IN_BOTH_SCHEMES, focusFaults];
         const whenSmall = await tour(page, { screens, checks: IN_BOTH_SCHEMES, dialogs, dialogChecks });
         await page.setViewportSize(PHONE.viewport);
+        await setSafeArea(page, UPRIGHT);
         await doubleTextSize(page);
-        const withLargeText = await tour(page, { screens, checks: FITTING, dialogs });
+        const withLargeText = await tour(page, { screens, checks: [...FITTING, outsideSafeArea], dialogs });
         assert.deepEqual({ whenSmall, withLargeText }, { whenSmall: [], withLargeText: [] });
       });
     }

@@ -3,9 +3,10 @@ import { after, before, test } from 'node:test';
 import { becomes } from '../backend/tests/support/waiting.js';
 import { signInOn, startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
-import { button } from './support/finding.js';
+import { button, buttonWith } from './support/finding.js';
 import { focused } from './support/keyboard.js';
-import { assertAccessible } from './support/looking.js';
+import { assertAccessible, settled } from './support/looking.js';
+import { outsideSafeArea, setSafeArea, SIDEWAYS } from './support/safeAreas.js';
 
 let app;
 before(async () => (app = await startApp()));
@@ -92,4 +93,38 @@ test('a dialog closes on Escape and hands the focus back; signing out forgets th
   await page.keyboard.press('Enter');
   await button(dialog, 'Sign out').click();
   await page.waitForURL('/app/sign-in');
+});
+
+test('on a phone held sideways nothing lies under the notch, with tabs or with the sidebar', async () => {
+  const page = await app.open(app.staff, '/settings', { viewport: { width: 844, height: 390 } });
+  await heading(page, 'Settings').waitFor();
+  assert.notDeepEqual(await outsideSafeArea(page, SIDEWAYS), []);
+  await setSafeArea(page, SIDEWAYS);
+  await becomes(() => outsideSafeArea(page, SIDEWAYS), []);
+
+  await page.setViewportSize({ width: 1100, height: 700 });
+  await button(tabs(page), 'Portfolio').waitFor();
+  await becomes(() => outsideSafeArea(page, SIDEWAYS), []);
+});
+
+test('a list keeps its place after Back', async () => {
+  const { resident } = await app.addCrew();
+  for (let number = 1; number <= 20; number++)
+    await resident.post('/service-requests', {
+      roomId: resident.roomId,
+      type: 'repair',
+      note: `Hinge ${number}.`,
+    });
+  const page = await app.open(resident, '/reports');
+  await buttonWith(page, 'Hinge 20.').hover();
+  await page.mouse.wheel(0, 900);
+  const row = buttonWith(page, 'Hinge 9.');
+  await row.hover();
+  await settled(page);
+  const place = await row.boundingBox();
+
+  await row.click();
+  await page.waitForURL(/cases/);
+  await page.goBack();
+  await becomes(() => row.boundingBox(), place);
 });

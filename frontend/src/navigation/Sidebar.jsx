@@ -33,9 +33,10 @@ export function Sidebar({ tabs, shortcuts, action, current, onOpen }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   const { user } = useSession();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left } = useSafeAreaInsets();
+  const safeArea = { width: SIDEBAR_WIDTH + left, paddingTop: top, paddingBottom: bottom, paddingLeft: left };
   return (
-    <View role="navigation" style={[styles.sidebar, { paddingTop: top, paddingBottom: bottom }]}>
+    <View role="navigation" style={[styles.sidebar, safeArea]}>
       <Row style={styles.brand}>
         <Logo />
         <Text variant="section">{t('navigation.appName')}</Text>
@@ -68,7 +69,6 @@ export function Sidebar({ tabs, shortcuts, action, current, onOpen }) {
 
 const makeStyles = ({ colors, tones, radius }) => ({
   sidebar: {
-    width: SIDEBAR_WIDTH,
     borderRightWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.card,
