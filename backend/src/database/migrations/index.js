@@ -1,4 +1,5 @@
 import { access } from './access.js';
+import { bookings } from './bookings.js';
 import { entranceChange } from './entranceChange.js';
 import { firstRelease } from './firstRelease/index.js';
 import { lateWork } from './lateWork.js';
@@ -15,4 +16,5 @@ export const MIGRATIONS = {
   '005-entrance-change': entranceChange,
   '007-access': access,
   '008-late-work': lateWork,
+  '009-bookings': bookings,
 };

@@ -1,0 +1,44 @@
+async function people({ run }) {
+  await run('alter table users alter column email drop not null');
+  await run('alter table users add column phone text');
+  // What search compares, so that a number is found however it was spaced.
+  await run('alter table users add column "phoneDigits" text');
+  // Set when the signer's name is corrected afterwards.
+  await run('alter table signatures add column "signedAs" text');
+}
+
+async function projects({ index, run }) {
+  await run('alter table stays add column project text');
+  // The folded project, for search and filters.
+  await run('alter table stays add column "projectKey" text');
+  await index('stays', ['companyId', 'projectKey', 'project']);
+}
+
+async function arrivals({ run }) {
+  const now = new Date().toISOString();
+  await run('alter table stays add column "arrivedAt" text');
+  await run('alter table stays add column "arrivedBy" text');
+  await run('alter table stays add column "noShow" integer not null default 0');
+  await run('alter table stays add column "cancelledAfterStart" integer not null default 0');
+  await run(`update stays set "arrivedAt" = '${now}'
+    where coalesce("closeReason", '') <> 'cancelled'
+      and (start < '${now.slice(0, 10)}' or "roomCheckedAt" is not null)`);
+  // A planned room change needs no second arrival.
+  await run(`update stays set "arrivedAt" = '${now}' where "closedAt" is null and exists (
+    select 1 from stays as earlier
+    where earlier.id = stays."previousStayId" and earlier."userId" = stays."userId" and earlier."arrivedAt" is not null
+  )`);
+}
+
+export async function bookings(tools) {
+  await people(tools);
+  await projects(tools);
+  await arrivals(tools);
+  await tools.table(
+    'awayPeriods',
+    { stayId: 'text not null references stays', start: 'text not null', end: 'text not null' },
+    { key: ['stayId', 'start'] },
+  );
+  // The day until which a request to extend was accepted, where that is not the day asked for.
+  await tools.run('alter table cases add column "grantedEnd" text');
+}
