@@ -22,6 +22,16 @@ export function heldBack(entries) {
   return stuck.filter((entry) => entry.state === 'waiting');
 }
 
+/** The earlier entry that must go before this one can, if there is one. */
+export function waitsFor(entry, entries) {
+  const held = heldBack(entries);
+  const isStuck = (other) => other.state === 'attention' || held.includes(other);
+  const ahead = held.includes(entry)
+    ? entries.find((other) => isStuck(other) && areRelated(other, entry))
+    : entries.find((other) => isUnsent(other) && !isStuck(other) && isUrgent(other) === isUrgent(entry));
+  return ahead === entry ? undefined : ahead;
+}
+
 export function firstInLine(entries) {
   const held = heldBack(entries);
   return entries.find((entry) => entry.state === 'waiting' && !held.includes(entry));

@@ -22,7 +22,7 @@ function photosOf(payload, entries) {
 /**
  * One user's outbox. It is given all that touches the world:
  *   storage   get, set, remove, entries
- *   link      send(request), upload(photo), isReachable()
+ *   link      send(request), upload(photo), isReachable(), and isStillDown(), which asks only during an outage
  *   clock     now(), after(delay, work) → cancel, and serverNow() for the time that screens show
  */
 export function createOutbox({ userId, storage, link, clock, withLock, newId, onWrite, onSent }) {
@@ -77,6 +77,14 @@ export function createOutbox({ userId, storage, link, clock, withLock, newId, on
       await put({ ...entry, ...UNTRIED, ...photosOf(payload, entries), payload });
     });
 
+  /** Takes back an entry that is certain not to have reached the server. */
+  const withdraw = (clientId) =>
+    save(async ({ load, remove }) => {
+      const entry = (await load()).find((other) => other.clientId === clientId);
+      if (entry?.mayBeStored) throw new AppError('not_editable');
+      await remove(clientId);
+    });
+
   /** Tries again at once: one entry that needs attention, or with no `clientId` all of them. */
   async function retry(clientId) {
     await save(async ({ load, put }) => {
@@ -103,6 +111,7 @@ export function createOutbox({ userId, storage, link, clock, withLock, newId, on
     add,
     edit,
     retry,
+    withdraw,
     discard: (clientId) => save(({ remove }) => remove(clientId)),
     /** Catches up with what another tab wrote. */
     refresh: () => store.reload().then(run),

@@ -28,6 +28,8 @@ export function createSender({ name, takes, store, link, clock, withLock, onSend
       entry = await store.note(clientId, { uploaded: { ...entry.uploaded, [photo]: key } });
       if (!entry || isStopped) return;
     }
+    // Once it has been tried, it can no longer be withdrawn. So it is not tried in vain.
+    if (await link.isStillDown()) throw new AppError('offline');
     entry = await store.note(clientId, { mayBeStored: true });
     if (!entry || isStopped) return;
 

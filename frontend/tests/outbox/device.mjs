@@ -68,7 +68,7 @@ export function createDevice() {
     const outbox = createOutbox({
       userId,
       storage,
-      link: { send: whileAlive(link.send), upload: whileAlive(link.upload), isReachable: link.isReachable },
+      link: { ...link, send: whileAlive(link.send), upload: whileAlive(link.upload) },
       clock: { now: device.now, serverNow: () => new Date(time), after },
       withLock: own.withLock,
       newId: randomUUID,

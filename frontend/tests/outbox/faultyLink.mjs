@@ -49,6 +49,7 @@ export function createNetwork({ url, random, photoBytes, count }) {
       send: ({ method, url: path, data }) => call(method.toUpperCase(), path, data),
       upload: (photo) =>
         call('POST', '/media', { clientId: localPhotoId(photo), file: photoBytes.get(photo) }),
+      isStillDown: async () => network.isDown && random.chance(0.5),
       isReachable: async () => !network.isDown,
     };
   }

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR, MINUTE } from '@tenant-housing/common/rules/dates';
-import { heldBack, isUnsent } from '../../src/outbox/order.js';
+import { heldBack, isUnsent, waitsFor } from '../../src/outbox/order.js';
 import { AppError } from '../../src/utils/AppError.js';
 import { localPhotoId } from '../../src/utils/localPhotos.js';
 import { createDevice } from './device.mjs';
@@ -19,9 +19,11 @@ function setUp(answer = () => {}) {
   const link = {
     answer,
     isUp: true,
+    isOutageKnown: false,
     tries: [],
     stored: [],
     uploads: [],
+    isStillDown: async () => link.isOutageKnown && !link.isUp,
     isReachable: async () => link.isUp,
     async send(request) {
       link.tries.push(device.now());
@@ -208,4 +210,33 @@ test('a photo that the server has lost since its upload is uploaded again, once'
   await outbox.add('defect', { text: 'Crack', photoKeys: ['local:pane'] });
   await device.passTime(HOUR);
   assert.deepEqual([link.uploads.length, unsent()[0].state], [4, 'attention']);
+});
+
+test('an entry can be withdrawn until it has been tried, and the rest say when they were written', async () => {
+  const { device, link, outbox, unsent } = setUp(serverError);
+  const tried = await outbox.add('message', { text: 'Hello' });
+  await device.settle();
+  await assert.rejects(outbox.withdraw(tried.clientId), { code: 'not_editable' });
+
+  Object.assign(link, { isUp: false, isOutageKnown: true });
+  const mistake = await outbox.add('request', { type: 'keys', urgent: true });
+  await device.passTime(DAY);
+  await outbox.withdraw(mistake.clientId);
+
+  Object.assign(link, { isUp: true, answer() {} });
+  await outbox.hurry();
+  assert.deepEqual(link.stored, [{ text: 'Hello', clientId: tried.clientId, writtenAt: tried.createdAt }]);
+  assert.deepEqual(unsent(), []);
+});
+
+test('a submit waits for its refused answer, and leaves the queue once its stay has closed', async () => {
+  const { device, link, outbox, unsent } = setUp(refusal);
+  await outbox.add('moveOutAnswer', answer('oven', 'Burnt'));
+  await outbox.add('moveOutSubmit', { stayId: 'stay' });
+  await device.settle();
+  assert.equal(waitsFor(unsent()[1], unsent()), unsent()[0]);
+
+  link.answer = ({ url }) => (url.endsWith('/submit') ? fail('stay_closed', { status: 409 }) : undefined);
+  await outbox.retry();
+  assert.deepEqual([link.stored.map(({ comment }) => comment), unsent()], [['Burnt'], []]);
 });

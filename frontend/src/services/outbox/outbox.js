@@ -6,7 +6,7 @@ import { newId } from '../../platform/device/ids';
 import { storage } from '../../platform/storage/storage';
 import { onOtherTab, tellOtherTabs, withLock } from '../../platform/storage/tabs';
 import { createObservable } from '../../utils/observable';
-import { api, isServerReachable } from '../server/api';
+import { api, isServerReachable, isServerStillDown } from '../server/api';
 import { uploadPhoto } from '../photos/photos';
 import { refreshQueriesSoon } from '../server/queryClient';
 import { serverNow } from '../server/serverClock';
@@ -15,6 +15,7 @@ import { onSessionEnd } from '../session/session';
 const link = {
   send: (request) => api.request(request),
   upload: uploadPhoto,
+  isStillDown: isServerStillDown,
   isReachable: () => isServerReachable(),
 };
 
@@ -61,6 +62,7 @@ export async function openOutbox(userId) {
 export const enqueue = (kind, payload, options) => outbox.add(kind, payload, options);
 export const editEntry = (clientId, payload) => outbox.edit(clientId, payload);
 export const retryEntries = (clientId) => outbox.retry(clientId);
+export const withdrawEntry = (clientId) => outbox.withdraw(clientId);
 export const discardEntry = (clientId) => outbox.discard(clientId);
 export const hurryOutbox = () => outbox?.hurry();
 

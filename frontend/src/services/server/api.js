@@ -60,8 +60,11 @@ export function postFile(url, formPart, { fields = {}, params } = {}) {
 export const getBytes = async (url, params) =>
   new Uint8Array(await api.get(url, { params, responseType: 'arraybuffer', timeout: FILE_TIMEOUT }));
 
-export const isServerReachable = () =>
-  api.get('/health', { isPublic: true, timeout: 5000 }).then(
+export const isServerReachable = (timeout = 5000) =>
+  api.get('/health', { isPublic: true, timeout }).then(
     () => true,
     (error) => error.code !== 'offline',
   );
+
+/** As patient as any request, so that a very slow link does not pass for none. */
+export const isServerStillDown = async () => !isOnline.get() && !(await isServerReachable(TIMEOUT));

@@ -1,3 +1,4 @@
+import { useLinkTo } from '@react-navigation/native';
 import { dotted } from '@tenant-housing/common/text/names';
 import {
   Banner,
@@ -12,74 +13,74 @@ import {
 } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
+import { useSession } from '../../../contexts/SessionContext';
 import { KINDS } from '../../../outbox/kinds';
-import { discardEntry, retryEntries } from '../../../services/outbox/outbox';
+import { discardEntry, retryEntries, withdrawEntry } from '../../../services/outbox/outbox';
 import { photoProgress } from '../../../services/outbox/useOutbox';
+import { useIsOnline } from '../../../services/server/useConnection';
+import { looksOf, nameOfEntry } from '../entryKinds';
 import { EntryPill } from './EntryPill';
-
-const ICONS = {
-  defect: 'wrench-outline',
-  request: 'broom',
-  caseEvent: 'comment-text-outline',
-  message: 'message-text-outline',
-  signature: 'draw',
-  referencePhoto: 'camera-outline',
-  clockStart: 'timer-play-outline',
-  clockStop: 'timer-stop-outline',
-};
 
 const THUMBNAIL = { width: 52, height: 52 };
 
-function Trouble({ entry, isHeldBack }) {
+/** Why it has not gone yet. `ahead` is the entry that must go first. */
+function Holdup({ entry, ahead }) {
   const { t, errorText } = useText();
+  const isOnline = useIsOnline();
   const { state, lastError, wasRefused, attempts } = entry;
-  if (isHeldBack) return <Text variant="secondary">{t('outbox.heldBack')}</Text>;
   if (state === 'attention') {
     return <Banner tone="red" message={wasRefused ? errorText(lastError) : t('outbox.gaveUp')} />;
   }
-  return attempts > 0 && <Text variant="secondary">{t('outbox.attempts', { count: attempts })}</Text>;
+
+  function reason() {
+    if (ahead?.state === 'attention') return t('outbox.waitsFor.attention', { name: nameOfEntry(t, ahead) });
+    if (!isOnline) return t('outbox.waitsFor.connection');
+    if (ahead) return t('outbox.waitsFor.entry', { name: nameOfEntry(t, ahead) });
+    return attempts > 0 ? t('outbox.attempts', { count: attempts }) : t('outbox.waitsFor.server');
+  }
+  return <Text variant="secondary">{reason()}</Text>;
 }
 
 function Actions({ entry, onEdit }) {
   const { t } = useText();
   const confirm = useConfirm();
   const attempt = useAttempt();
-  const isEditable = entry.wasRefused && (KINDS[entry.kind].texts || entry.payload.photoKeys);
+  const linkTo = useLinkTo();
+  const { clientId, kind, payload } = entry;
+  const link = looksOf(kind).link(payload, useSession().user);
+  const isStuck = entry.state === 'attention';
+  const isEditable = entry.wasRefused && (KINDS[kind].texts || payload.photoKeys);
 
-  async function discard() {
-    const isSure = await confirm({
-      title: t('outbox.discardTitle'),
-      message: t('outbox.discardMessage'),
-      confirmLabel: t('outbox.discard'),
-      danger: true,
-    });
-    if (isSure) await attempt(discardEntry(entry.clientId));
+  async function remove(confirmLabel, removeEntry) {
+    const question = { title: t('outbox.discardTitle'), message: t('outbox.discardMessage') };
+    if (await confirm({ ...question, confirmLabel, danger: true })) await attempt(removeEntry(clientId));
   }
 
+  const button = (label, onPress, variant = 'outline') => <Button grow {...{ label, onPress, variant }} />;
   return (
     <Row wrap>
-      {Boolean(isEditable) && <Button grow variant="tonal" label={t('outbox.edit')} onPress={onEdit} />}
-      <Button
-        grow
-        variant={isEditable ? 'outline' : 'tonal'}
-        label={t('outbox.retry')}
-        onPress={() => attempt(retryEntries(entry.clientId))}
-      />
-      <Button grow variant="outline" label={t('outbox.discard')} onPress={discard} />
+      {Boolean(isEditable) && button(t('outbox.edit'), onEdit, 'tonal')}
+      {isStuck &&
+        button(t('outbox.retry'), () => attempt(retryEntries(clientId)), isEditable ? 'outline' : 'tonal')}
+      {Boolean(link) && button(t('outbox.open'), () => linkTo(link))}
+      {isStuck && button(t('outbox.discard'), () => remove(t('outbox.discard'), discardEntry))}
+      {!isStuck &&
+        !entry.mayBeStored &&
+        button(t('outbox.withdraw'), () => remove(t('outbox.withdraw'), withdrawEntry))}
     </Row>
   );
 }
 
-export function OutboxEntry({ entry, isHeldBack, onEdit }) {
+export function OutboxEntry({ entry, ahead, onEdit }) {
   const { t, format } = useText();
   const { kind, payload, label, localPhotoPaths } = entry;
-  const service = kind === 'request' && t(`reports.services.${payload.type}`);
-  const text = dotted([service, ...(KINDS[kind].texts ?? []).map((field) => payload[field])]);
+  const { icon, detail } = looksOf(kind);
+  const text = dotted([detail?.(t, payload), ...(KINDS[kind].texts ?? []).map((field) => payload[field])]);
 
   return (
     <Card dense role="listitem">
       <Row gap={12} wrap>
-        <RoundIcon icon={ICONS[kind] ?? 'clipboard-check-outline'} tone="green" />
+        <RoundIcon icon={icon} tone="green" />
         <Stack gap={1} needs={120}>
           <Row wrap gap={4} justify="space-between">
             <Text variant="rowTitle">{t(`outbox.kinds.${kind}`)}</Text>
@@ -102,8 +103,8 @@ export function OutboxEntry({ entry, isHeldBack, onEdit }) {
           <Text variant="secondary">{t('outbox.photos.progress', photoProgress([entry]))}</Text>
         </Row>
       )}
-      <Trouble entry={entry} isHeldBack={isHeldBack} />
-      {entry.state === 'attention' && <Actions entry={entry} onEdit={onEdit} />}
+      <Holdup entry={entry} ahead={ahead} />
+      <Actions entry={entry} onEdit={onEdit} />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button, EmptyState, Screen, Stack, Text, useBusyAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { heldBack } from '../../../outbox/order';
+import { waitsFor } from '../../../outbox/order';
 import { retryEntries } from '../../../services/outbox/outbox';
 import { useUnsent } from '../../../services/outbox/useOutbox';
 import { EditEntryDialog } from '../components/EditEntryDialog';
@@ -18,7 +18,6 @@ export function OutboxScreen() {
 
   const stuck = entries.filter((entry) => entry.state === 'attention');
   const inLine = entries.filter((entry) => entry.state !== 'attention');
-  const held = heldBack(entries);
   const edited = stuck.find((entry) => entry.clientId === editedId);
 
   const retryAll = () => attempt(retryEntries());
@@ -55,7 +54,7 @@ export function OutboxScreen() {
           <OutboxEntry
             key={entry.clientId}
             entry={entry}
-            isHeldBack={held.includes(entry)}
+            ahead={waitsFor(entry, entries)}
             onEdit={() => setEditedId(entry.clientId)}
           />
         ))}

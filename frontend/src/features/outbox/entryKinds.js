@@ -1,0 +1,34 @@
+// How the outbox screen shows each kind: its icon, the step or type that it names, and where it leads.
+import { dotted } from '@tenant-housing/common/text/names';
+import { statusText } from '@tenant-housing/common/text/statuses';
+
+const toReport = ({ roomId }, { role }) => (role === 'resident' ? '/reports' : roomId && `/rooms/${roomId}`);
+const toMoveOut = ({ stayId }) => stayId && `/stays/${stayId}/move-out`;
+const toMoveIn = ({ stayId }) => `/stays/${stayId}/move-in`;
+const toClock = () => '/clock';
+
+const LOOKS = {
+  defect: { icon: 'wrench-outline', link: toReport },
+  request: { icon: 'broom', link: toReport, detail: (t, { type }) => t(`reports.services.${type}`) },
+  caseEvent: {
+    icon: 'comment-text-outline',
+    link: ({ caseId }) => `/cases/${caseId}`,
+    detail: (t, { caseType, to }) => to && t('outbox.step', { status: statusText(t, caseType, to) }),
+  },
+  message: {
+    icon: 'message-text-outline',
+    link: ({ threadUserId }, { role }) => (role === 'resident' ? '/messages' : `/threads/${threadUserId}`),
+  },
+  signature: { icon: 'draw', link: ({ documentId }) => `/documents/${documentId}` },
+  moveOutAnswer: { detail: (t, { condition }) => condition && t(`status.${condition}`) },
+  moveInNote: { link: toMoveIn },
+  moveInCheck: { link: toMoveIn },
+  referencePhoto: { icon: 'camera-outline', link: () => '/reference' },
+  clockStart: { icon: 'timer-play-outline', link: toClock },
+  clockStop: { icon: 'timer-stop-outline', link: toClock },
+};
+
+/** What is not listed is part of a move-out. */
+export const looksOf = (kind) => ({ icon: 'clipboard-check-outline', link: toMoveOut, ...LOOKS[kind] });
+
+export const nameOfEntry = (t, { kind, label }) => dotted([t(`outbox.kinds.${kind}`), label]);
