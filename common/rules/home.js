@@ -13,7 +13,11 @@ export function stayPhase(stay, today) {
   return today >= moveOutOpensOn(stay) ? 'moveOutOpen' : 'active';
 }
 
-/** All that waits for a resident, most urgent first. `others` are their documents and messages. */
+/** A move-out that staff have merely opened leaves the move-in check in place. */
+const isLeaving = ({ moveOutStatus, moveOut }) =>
+  moveOutStatus === 'draft' ? moveOut?.answered > 0 : Boolean(moveOutStatus);
+
+/** All that waits for a resident, most urgent first. `others` are their findings, documents and messages. */
 export function pendingItems(stays, others, { today, now }) {
   const moveOutsIn = (...phases) =>
     stays
@@ -21,13 +25,13 @@ export function pendingItems(stays, others, { today, now }) {
       .map(({ id }) => ({ type: 'move_out', stayId: id }));
   const moveIns = stays
     .filter(
-      (stay) =>
-        !stay.roomCheckedAt && !stay.moveOutStatus && today <= stay.end && isMoveInCheckOpen(stay, now),
+      (stay) => !stay.roomCheckedAt && !isLeaving(stay) && today <= stay.end && isMoveInCheckOpen(stay, now),
     )
     .map(({ id }) => ({ type: 'move_in', stayId: id }));
 
   return [
     ...moveOutsIn('returned', 'overdue', 'lastDay'),
+    ...others.filter(({ type }) => type === 'findings'),
     ...moveIns,
     ...others.filter(({ type }) => type === 'document'),
     ...moveOutsIn('moveOutOpen'),

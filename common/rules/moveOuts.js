@@ -1,8 +1,17 @@
-import { HOUR, later } from './dates.js';
+import { dateIn, HOUR, later } from './dates.js';
 import { moveOutOpensOn } from './stays.js';
 
 export const CONDITIONS = ['ok', 'damaged', 'missing'];
 export const MOVE_OUT_STATUSES = ['draft', 'submitted', 'returned', 'approved', 'withdrawn'];
+export const APPROVAL_OUTCOMES = [
+  'approved',
+  'already_approved',
+  'changed',
+  'not_clean',
+  'not_left',
+  'forbidden',
+];
+export const MOST_APPROVED_AT_ONCE = 100;
 
 const MOVE_IN_CHECK_LASTS = 48 * HOUR;
 
@@ -27,6 +36,26 @@ export const hasChanged = (answer, earlier) =>
   answer.condition !== earlier.condition ||
   (answer.comment || '') !== (earlier.comment || '') ||
   answer.photoKeys.join() !== earlier.photoKeys.join();
+
+/** A round's answers as `answers`, one for each item (the resident's, else staff's latest), and `staffAnswers`. */
+export function byAuthority(entries) {
+  const leading = new Map();
+  for (const entry of entries) {
+    const rival = leading.get(entry.itemId);
+    const leads =
+      !rival || entry.byRole === 'resident' || (rival.byRole !== 'resident' && entry.at >= rival.at);
+    if (leads) leading.set(entry.itemId, entry);
+  }
+  const answers = [...leading.values()];
+  return { answers, staffAnswers: entries.filter((entry) => !answers.includes(entry)) };
+}
+
+/** When the resident leaves: as they said in the latest `round`, unless the stay's last day has overtaken that. */
+export function departureOf({ end }, round, timeZone) {
+  const { leavesAt, stayEnd, decision } = round ?? {};
+  if (!leavesAt || decision === 'withdrawn' || (stayEnd && stayEnd < end)) return end;
+  return (leavesAt.includes('T') ? dateIn(timeZone, leavesAt) : leavesAt) > end ? end : leavesAt;
+}
 
 /** `leavesAt` is an instant, or a date that lasts to its end. With no answer, the stay's last day counts. */
 export function isStillLivingThere({ leavesAt, end }, { now, today }) {

@@ -1,63 +1,85 @@
 // A stay's move-out as the blocks of a PDF. `texts` is `{ t, format }`, and pictures carry only their `key`.
 import { byArea } from '@tenant-housing/common/rules/checklists';
-import { hasChanged } from '@tenant-housing/common/rules/moveOuts';
+import {
+  evidenceRows,
+  foundNothing,
+  isStanding,
+  PARTIES,
+  stanceOf,
+} from '@tenant-housing/common/rules/evidence';
 import { dotted } from '@tenant-housing/common/text/names';
+import { facts, itemBlocks, picturesOf, pillOf, roundName, signatureOf, TONES } from './evidenceItems.js';
 
-const TONES = { ok: 'green', damaged: 'amber', missing: 'red', approved: 'green', returned: 'amber' };
+const section = (text, blocks, tone) =>
+  blocks.length > 0 ? [{ kind: 'heading', text, tone }, ...blocks] : [];
+const labelsOf = (rows) => rows.map(({ item }) => item.label).join(', ');
 
-const pillOf = (t, status) => ({ label: t(`status.${status}`), tone: TONES[status] ?? 'neutral' });
-const facts = (rows) => ({ kind: 'facts', rows: rows.filter(Boolean) });
-const ofItem = (entries, item) => entries.filter(({ itemId }) => itemId === item.id);
-const section = (text, blocks) => (blocks.length > 0 ? [{ kind: 'heading', text }, ...blocks] : []);
-
-/** The rounds that have ended, and then the one being filled in, if it has answers. */
-function allRounds({ rounds, round, answers }) {
-  const isUnderWay = answers.length > 0 && !rounds.some((ended) => ended.round === round);
-  return isUnderWay ? [...rounds, { round, answers, lateNotes: [], flaggedItemIds: [] }] : rounds;
-}
-
-const roundName = (t, { round, submittedAt }) =>
-  submittedAt ? t('checklists.report.round', { round }) : t('checklists.report.unsentRound', { round });
-
-function overview({ stay, id, status, items, answers }, { t, format }) {
-  const labelsOf = (condition) =>
-    items
-      .filter((item) => ofItem(answers, item)[0]?.condition === condition)
-      .map(({ label }) => label)
-      .join(', ');
+function overview({ stay, id, status }, rows, { t, format }) {
+  const isDamageFound = rows.some((row) => row.isDamageFound);
   return facts([
     { label: t('checklists.report.resident'), text: stay.userName },
     stay.companyName && { label: t('checklists.report.company'), text: stay.companyName },
     { label: t('checklists.report.stay'), text: format.fullPeriod(stay.start, stay.end) },
     {
       label: t('checklists.report.status'),
-      text: id ? t(`status.${status}`) : t('checklists.report.notStarted'),
-      tone: TONES[status],
+      text: dotted([
+        id ? t(`status.${status}`) : t('checklists.report.notStarted'),
+        isDamageFound && t('moveOut.findings.title'),
+      ]),
+      tone: isDamageFound ? 'red' : TONES[status],
     },
     {
       label: t('checklists.report.answered'),
-      text: t('checklists.partOf', { part: answers.length, total: items.length }),
+      text: t('checklists.partOf', { part: rows.filter((row) => row.condition).length, total: rows.length }),
     },
-    ...['damaged', 'missing'].map(
-      (condition) =>
-        labelsOf(condition) && {
-          label: t(`status.${condition}`),
-          text: labelsOf(condition),
-          tone: TONES[condition],
-        },
-    ),
+    ...['damaged', 'missing'].map((condition) => {
+      const text = labelsOf(rows.filter((row) => row.condition === condition));
+      return text && { label: t(`status.${condition}`), text, tone: TONES[condition] };
+    }),
   ]);
 }
 
-function roundBlocks(round, { items }, { t, format }) {
-  const { submittedAt, leavesAt, decision, issuedByName, note } = round;
-  const flagged = items.filter(({ id }) => round.flaggedItemIds.includes(id)).map(({ label }) => label);
+/** Words only, so that they fit on the first page. Their pictures and the responses stand with the items. */
+function findingBlocks({ item, findings }, texts) {
+  const { t } = texts;
+  return findings.filter(isStanding).map((finding) => {
+    const stances = PARTIES.map((role) => [role, stanceOf(finding, role)])
+      .filter(([, stance]) => stance !== 'silent')
+      .map(([role, stance]) => t(`moveOut.findings.${role}.${stance}`));
+    const text = dotted([t(`status.${finding.condition}`), finding.comment]);
+    return facts([{ label: item.label, text, note: dotted([signatureOf(finding, texts), ...stances]) }]);
+  });
+}
+
+function inspectionBlocks(entry, { findings, photoDates }, texts) {
+  const { t } = texts;
+  const pictures = picturesOf([{ entry, label: t('checklists.report.inspection') }], photoDates, texts);
+  const pill = foundNothing(entry, findings) && {
+    label: t('moveOut.inspection.nothingFound'),
+    tone: 'green',
+  };
   return [
-    { kind: 'subheading', text: roundName(t, round), pill: pillOf(t, decision ?? 'submitted') },
+    { kind: 'subheading', text: signatureOf(entry, texts), pill },
+    entry.comment && { kind: 'paragraph', text: entry.comment },
+    pictures.length > 0 && { kind: 'pictures', pictures },
+  ].filter(Boolean);
+}
+
+function roundBlocks(round, { stay }, rows, texts) {
+  const { t, format } = texts;
+  const { submittedAt, leavesAt, decision, issuedByName, note, stayStart, stayEnd } = round;
+  const flagged = labelsOf(rows.filter(({ item }) => round.flaggedItemIds.includes(item.id)));
+  const hadOtherDates = stayEnd && (stayStart !== stay.start || stayEnd !== stay.end);
+  return [
+    { kind: 'subheading', text: roundName(round, texts), pill: pillOf(t, decision ?? 'submitted') },
     facts([
       submittedAt && {
         label: t('status.submitted'),
-        text: dotted([round.submittedByName, format.dateAndTime(submittedAt)]),
+        text: signatureOf({ ...round, byName: round.submittedByName, at: submittedAt }, texts),
+      },
+      hadOtherDates && {
+        label: t('checklists.report.stayThen'),
+        text: format.fullPeriod(stayStart, stayEnd),
       },
       leavesAt && {
         label: t('checklists.report.leaves'),
@@ -66,91 +88,24 @@ function roundBlocks(round, { items }, { t, format }) {
       decision && {
         label: t(`status.${decision}`),
         text: dotted([round.decidedByName, format.dateAndTime(round.decidedAt)]),
-        note: issuedByName && t('checklists.report.issuedBy', { name: issuedByName }),
+        note: dotted([
+          issuedByName && t('checklists.report.issuedBy', { name: issuedByName }),
+          round.withdrawnFor && t(`moveOut.status.${round.withdrawnFor}`),
+        ]),
       },
       note && { label: t('checklists.report.note'), text: note },
-      flagged.length > 0 && { label: t('checklists.report.flagged'), text: flagged.join(', ') },
+      flagged && { label: t('checklists.report.flagged'), text: flagged },
     ]),
   ];
 }
 
-/** All that was said of one item, oldest first: `{ label, entry, isRepeat }`. */
-function storyOf(item, evidence, t) {
-  const story = ofItem(evidence.moveInNotes, item).map((entry) => ({
-    entry,
-    label: entry.isLate ? t('checklists.report.lateMoveInNote') : t('checklists.report.moveInNote'),
-  }));
-  let earlier;
-  for (const round of allRounds(evidence)) {
-    for (const entry of ofItem(round.answers, item)) {
-      const isRepeat = earlier && !hasChanged(entry, earlier) && entry.dispute === earlier.dispute;
-      if (round.submittedAt || !isRepeat) story.push({ entry, isRepeat, label: roundName(t, round) });
-      earlier = entry;
-    }
-    const label = t('checklists.report.lateNote', { round: round.round });
-    story.push(...ofItem(round.lateNotes, item).map((entry) => ({ entry, label })));
-  }
-  return story;
-}
-
-function storyRows({ label, entry, isRepeat }, { t, format }) {
-  const { condition, comment, dispute, byName, at } = entry;
-  if (isRepeat) return [{ label, text: t('checklists.report.unchanged') }];
-  return [
-    {
-      label,
-      text: dotted([condition && t(`status.${condition}`), comment]),
-      note: dotted([byName, format.dateAndTime(at)]),
-    },
-    dispute && { label: t('checklists.report.dispute'), text: dispute },
-  ];
-}
-
-/** Each photo once, under the label of the first entry that has it. */
-function picturesOf(story, { photoDates }, { format }) {
-  const captions = new Map();
-  for (const { label, entry } of story) {
-    for (const key of entry.photoKeys.filter((one) => !captions.has(one)))
-      captions.set(key, `${label}\n${format.dateAndTime(photoDates[key])}`);
-  }
-  return [...captions].map(([key, caption]) => ({ key, caption }));
-}
-
-function referenceOf({ referencePhotoKey: key, referenceTakenAt, takenAfterMoveIn }, { t, format }) {
-  if (!key) return { instead: t('checklists.noReferencePhoto') };
-  const label = takenAfterMoveIn ? t('checklists.report.takenAfterMoveIn') : t('checklists.referencePhoto');
-  return { key, caption: `${label}\n${format.dateAndTime(referenceTakenAt)}` };
-}
-
-function itemBlocks(item, evidence, texts) {
-  const { t } = texts;
-  const story = storyOf(item, evidence, t);
-  const [answer] = ofItem(evidence.answers, item);
-  const pictures = [referenceOf(item, texts), ...picturesOf(story, evidence, texts)];
-  const pill = answer
-    ? pillOf(t, answer.condition)
-    : { label: t('checklists.report.unanswered'), tone: 'neutral' };
-  return [
-    { kind: 'subheading', text: item.label, pill },
-    pictures.some(({ key }) => key)
-      ? { kind: 'pictures', pictures }
-      : { kind: 'paragraph', text: t('checklists.noReferencePhoto') },
-    facts(story.flatMap((part) => storyRows(part, texts))),
-  ];
-}
-
-function inspectionBlocks(entry, evidence, texts) {
-  const pictures = picturesOf([{ entry, label: texts.t('checklists.report.inspection') }], evidence, texts);
-  return [
-    { kind: 'subheading', text: dotted([entry.byName, texts.format.dateAndTime(entry.at)]) },
-    pictures.length > 0 && { kind: 'pictures', pictures },
-    entry.comment && { kind: 'paragraph', text: entry.comment },
-  ].filter(Boolean);
-}
-
-export function evidenceReport(evidence, texts, { now, timeZone }) {
-  const { t, format } = texts;
-  const { stay, rounds, items, inspections } = evidence;
+export function evidenceReport(evidence, { t, format }, { now, timeZone }) {
+  const { stay, rounds, inspections, photoDates } = evidence;
+  const texts = { t, format, isNumbered: Math.max(evidence.round, rounds.length) > 1 };
+  const rows = evidenceRows(evidence);
+  const blocksOf = (some) => some.flatMap((row) => itemBlocks(row, photoDates, texts));
+  const found = rows.filter((row) => row.isDamageFound);
+  const others = rows.filter((row) => !row.isDamageFound).map((row) => ({ ...row, area: row.item.area }));
   const title = t('checklists.report.title');
   const place = t('checklists.place', { property: stay.propertyName, room: stay.roomLabel });
   return {
@@ -162,21 +117,22 @@ export function evidenceReport(evidence, texts, { now, timeZone }) {
     ]),
     blocks: [
       { kind: 'title', text: title, subtitle: place },
-      overview(evidence, texts),
+      overview(evidence, rows, texts),
       ...section(
-        t('checklists.report.rounds'),
-        rounds.flatMap((round) => roundBlocks(round, evidence, texts)),
-      ),
-      ...byArea(items).flatMap((group) =>
-        section(
-          group.area,
-          group.items.flatMap((item) => itemBlocks(item, evidence, texts)),
-        ),
+        t('moveOut.findings.title'),
+        found.flatMap((row) => findingBlocks(row, texts)),
+        'red',
       ),
       ...section(
         t('checklists.report.inspections'),
         inspections.flatMap((entry) => inspectionBlocks(entry, evidence, texts)),
       ),
+      ...section(
+        t('moveOut.history.title'),
+        rounds.flatMap((round) => roundBlocks(round, evidence, rows, texts)),
+      ),
+      ...section(t('checklists.report.foundInDetail'), blocksOf(found), 'red'),
+      ...byArea(others).flatMap((group) => section(group.area, blocksOf(group.items))),
     ],
   };
 }

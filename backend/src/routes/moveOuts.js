@@ -1,6 +1,9 @@
 import {
   answerInput,
   approvalInput,
+  approvalsInput,
+  findingResponseInput,
+  findingWithdrawalInput,
   inspectionInput,
   itemDefectInput,
   moveInNoteInput,
@@ -9,23 +12,21 @@ import {
 } from '@tenant-housing/common/rules/inputs/moveOuts';
 import { read, write } from '../http/endpoints.js';
 import { loadCase } from '../services/cases/reading.js';
-import { answerItem, startMoveOut, submitMoveOut } from '../services/moveOuts/answering.js';
+import { answerItem, cancelEarlyStart, startMoveOut, submitMoveOut } from '../services/moveOuts/answering.js';
 import { approveMoveOut, returnMoveOut } from '../workflows/moveOuts/decideRound.js';
 import { loadEntry, loadEvidence } from '../services/moveOuts/evidence.js';
-import {
-  addInspection,
-  addMoveInNote,
-  finishMoveInCheck,
-  turnItemIntoDefect,
-} from '../services/moveOuts/findings.js';
+import { addInspection, respondToFinding, withdrawFinding } from '../services/moveOuts/findings.js';
+import { turnItemIntoDefect } from '../services/moveOuts/itemDefects.js';
+import { addMoveInNote, finishMoveInCheck } from '../services/moveOuts/moveIn.js';
+import { approveSeveral, loadApprovals } from '../workflows/moveOuts/approveSeveral.js';
 import { defectReply } from './replies/cases.js';
-import { answerReply, inspectionReply, moveInNoteReply, moveOutReply } from './replies/moveOuts.js';
+import { answerReply, approvalsReply, moveInNoteReply, moveOutReply } from './replies/moveOuts.js';
 
-/** A step that changes the move-out's status, and answers with all of it. */
+/** A step that changes the move-out, and answers with all of it. */
 const step = (name, options) =>
   write(`POST /stays/:id/move-out/${name}`, {
-    ...options,
     status: 200,
+    ...options,
     reply: moveOutReply,
     load: loadEvidence,
   });
@@ -41,11 +42,17 @@ export default [
     roles: ['staff'],
     run: startMoveOut,
   }),
+  step('cancel', {
+    summary: 'Take back an early start',
+    roles: ['staff'],
+    run: cancelEarlyStart,
+  }),
   write('PUT /stays/:id/move-out/answers/:itemId', {
-    summary: 'Answer an item. For a round that has ended, the answer is kept as a late note',
+    summary: 'Answer an item. After its round or stay has ended, the answer is kept as a late note',
     roles: ['resident', 'staff'],
     body: answerInput,
     reply: answerReply,
+    queued: true,
     run: answerItem,
     load: (call, id) => loadEntry(call, 'moveOutAnswers', id),
   }),
@@ -53,6 +60,7 @@ export default [
     summary: 'Submit the current round for review',
     roles: ['resident', 'staff'],
     body: submissionInput,
+    queued: true,
     run: submitMoveOut,
   }),
   step('return', {
@@ -67,11 +75,21 @@ export default [
     body: approvalInput,
     run: approveMoveOut,
   }),
+  write('POST /move-out-approvals', {
+    summary: 'Approve several clean move-outs whose residents have left, and say what became of each',
+    roles: ['company', 'staff'],
+    status: 200,
+    body: approvalsInput,
+    reply: approvalsReply,
+    run: approveSeveral,
+    load: loadApprovals,
+  }),
   write('POST /stays/:id/move-in-notes', {
     summary: 'Note what already differs from a reference photo at move-in',
     roles: ['resident'],
     body: moveInNoteInput,
     reply: moveInNoteReply,
+    queued: true,
     run: addMoveInNote,
     load: (call, id) => loadEntry(call, 'moveInNotes', id),
   }),
@@ -79,15 +97,30 @@ export default [
     summary: 'Say that the move-in check is done, which takes it off Home',
     roles: ['resident'],
     status: 200,
+    queued: true,
     run: finishMoveInCheck,
   }),
-  write('POST /stays/:id/move-out/inspections', {
-    summary: 'Add an inspection, also after approval',
+  step('inspections', {
+    summary: 'Add an inspection with the damage that it found, also after approval',
     roles: ['staff'],
+    status: 201,
     body: inspectionInput,
-    reply: inspectionReply,
+    queued: true,
     run: addInspection,
-    load: (call, id) => loadEntry(call, 'inspections', id),
+  }),
+  step('findings/:findingId/responses', {
+    summary: 'Agree or disagree with a finding',
+    roles: ['resident', 'company'],
+    status: 201,
+    body: findingResponseInput,
+    queued: true,
+    run: respondToFinding,
+  }),
+  step('findings/:findingId/withdraw', {
+    summary: 'Withdraw a finding, with a reason',
+    roles: ['staff'],
+    body: findingWithdrawalInput,
+    run: withdrawFinding,
   }),
   write('POST /stays/:id/move-out/defects', {
     summary: 'Turn a damaged or missing item into a defect that keeps its photos',

@@ -3,7 +3,7 @@ import { inflateSync } from 'node:zlib';
 
 const characters = (hex) => Buffer.from(hex.replaceAll(' ', ''), 'hex').swap16().toString('utf16le');
 
-/** `{ text, pictures }`: each line of text, joined by spaces, and the JPEGs. */
+/** `{ text, pages, pictures }`: the lines of text joined by spaces, the same for each page, and the JPEGs. */
 export function readPdf(bytes) {
   const source = bytes.toString('latin1');
   const objects = new Map(
@@ -23,16 +23,16 @@ export function readPdf(bytes) {
     );
   }
 
-  const lines = [...source.matchAll(/^\/Contents (\d+)/gm)]
-    .flatMap(([, number]) => [...textOf(number).matchAll(/\/(F\d+) [\d.]+ Tf(.*?)^ET$/gms)])
-    .map(([, font, shown]) =>
+  const linesOf = (number) =>
+    [...textOf(number).matchAll(/\/(F\d+) [\d.]+ Tf(.*?)^ET$/gms)].map(([, font, shown]) =>
       [...shown.matchAll(/<(\w+)>/g)]
         .flatMap(([, hex]) => hex.match(/.{4}/g))
         .map((glyph) => fonts.get(font)[parseInt(glyph, 16)])
         .join('')
         .trim(),
     );
+  const pages = [...source.matchAll(/^\/Contents (\d+)/gm)].map(([, number]) => linesOf(number).join(' '));
 
   const pictures = [...objects.values()].filter((body) => body.includes('/Subtype /Image')).map(streamOf);
-  return { text: lines.join(' '), pictures };
+  return { text: pages.join(' '), pages, pictures };
 }

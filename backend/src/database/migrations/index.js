@@ -1,6 +1,7 @@
 import { access } from './access.js';
 import { bookings } from './bookings.js';
 import { entranceChange } from './entranceChange.js';
+import { findings } from './findings.js';
 import { firstRelease } from './firstRelease/index.js';
 import { lateWork } from './lateWork.js';
 import { listIndexes } from './listIndexes.js';
@@ -17,4 +18,5 @@ export const MIGRATIONS = {
   '007-access': access,
   '008-late-work': lateWork,
   '009-bookings': bookings,
+  '011-findings': findings,
 };

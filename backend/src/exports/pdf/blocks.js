@@ -62,11 +62,11 @@ export const BLOCKS = {
     pdf.y += 12;
   },
 
-  /** `{ text }` */
-  heading(pdf, { text }, following) {
+  /** `{ text, tone? }` */
+  heading(pdf, { text, tone }, following) {
     pdf.y += 14;
     makeRoom(pdf, 24 + heightToKeep(following.slice(following[0]?.kind === 'subheading' ? 1 : 0)));
-    write(inStyle(pdf, 'heading'), text);
+    write(inStyle(pdf, 'heading', TONES[tone]?.fg), text);
     pdf.y += 2;
   },
 

@@ -12,6 +12,7 @@ export const checklistItemReply = z.object({
   referencePhotoKey: maybeText,
   referenceTakenAt: maybeText,
   takenAfterMoveIn: z.boolean().default(false),
+  photoWanted: z.boolean().default(false),
 });
 
 export const roomChecklistReply = z.object({

@@ -33,6 +33,7 @@ const homeStay = stayReply.extend({
 const pendingItem = z.discriminatedUnion('type', [
   z.object({ type: z.literal('move_out'), stayId: text }),
   z.object({ type: z.literal('move_in'), stayId: text }),
+  z.object({ type: z.literal('findings'), stayId: text, roomLabel: text, propertyName: text, count }),
   z.object({ type: z.literal('document'), id: text, title: text, version: count }),
   z.object({ type: z.literal('messages'), count, latestText: maybeText }),
 ]);

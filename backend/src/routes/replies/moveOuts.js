@@ -1,32 +1,51 @@
-import { CONDITIONS, MOVE_OUT_STATUSES } from '@tenant-housing/common/rules/moveOuts';
+import { APPROVAL_OUTCOMES, CONDITIONS, MOVE_OUT_STATUSES } from '@tenant-housing/common/rules/moveOuts';
 import { z } from 'zod';
 import { checklistItemReply } from './checklists.js';
 import { count, flag, maybeText, photoKeyList, text } from './parts.js';
 import { stayReply } from './stays.js';
 
 const status = z.enum(MOVE_OUT_STATUSES);
-const entry = z.object({ id: text, comment: maybeText, photoKeys: photoKeyList, at: text });
+const entry = z.object({
+  id: text,
+  comment: maybeText,
+  photoKeys: photoKeyList,
+  writtenAt: maybeText,
+  at: text,
+});
+const signedEntry = entry.extend({ byUserId: text, byName: text, byRole: text });
 
 export const moveInNoteReply = entry.extend({ itemId: text, isLate: flag });
 
-export const inspectionReply = entry.extend({ byName: text });
+const inspectionReply = signedEntry.extend({ isItemised: flag });
 
-export const answerReply = entry.extend({
+const findingReply = signedEntry.extend({
+  inspectionId: text,
+  itemId: text,
+  condition: z.enum(CONDITIONS),
+  withdrawnAt: maybeText,
+  withdrawnByName: maybeText,
+  withdrawReason: maybeText,
+  responses: z.array(signedEntry.extend({ agrees: flag })),
+});
+
+export const answerReply = signedEntry.extend({
   moveOutId: text,
   itemId: text,
   round: count,
   condition: z.enum(CONDITIONS),
   dispute: maybeText,
   isLate: flag,
-  byName: text,
-  byRole: text,
 });
 
 const roundReply = z.object({
   round: count,
   submittedAt: maybeText,
   submittedByName: maybeText,
+  writtenAt: maybeText,
+  stayStart: maybeText,
+  stayEnd: maybeText,
   leavesAt: maybeText,
+  withdrawnFor: z.enum(['closed', 'extended', 'cancelled']).nullable(),
   decision: z.enum(['returned', 'approved', 'withdrawn']).nullable(),
   decidedAt: maybeText,
   decidedBy: maybeText,
@@ -36,6 +55,7 @@ const roundReply = z.object({
   note: maybeText,
   flaggedItemIds: z.array(text),
   answers: z.array(answerReply),
+  staffAnswers: z.array(answerReply),
   lateNotes: z.array(answerReply),
 });
 
@@ -47,17 +67,33 @@ export const moveOutReply = z.object({
   round: count,
   overdue: flag,
   canDecide: flag,
+  revision: count,
+  departure: text,
   submittedAt: maybeText,
   leavesAt: maybeText,
   returnNote: maybeText,
   decidedBy: maybeText,
   items: z.array(checklistItemReply),
   answers: z.array(answerReply),
+  staffAnswers: z.array(answerReply),
   rounds: z.array(roundReply),
   moveInNotes: z.array(moveInNoteReply),
   inspections: z.array(inspectionReply),
+  findings: z.array(findingReply),
   defects: z.array(z.object({ itemId: text, defectId: text })),
   photoDates: z.record(text, text),
+});
+
+export const approvalsReply = z.object({
+  items: z.array(
+    z.object({
+      stayId: text,
+      userName: text,
+      roomLabel: text,
+      propertyName: text,
+      outcome: z.enum(APPROVAL_OUTCOMES),
+    }),
+  ),
 });
 
 export const moveOutSummaryReply = z.object({
@@ -70,6 +106,7 @@ export const moveOutSummaryReply = z.object({
   decidedByName: maybeText,
   flaggedCount: count,
   flaggedPhotoKey: maybeText,
+  findingCount: count,
   answered: count,
   total: count,
 });

@@ -28,12 +28,13 @@ async function historyOf({ db }, roomId) {
   return [...items.values()];
 }
 
-const withPhoto = ({ id, roomId, area, label, translations }, photo) => ({
+const withPhoto = ({ id, roomId, area, label, translations, photoWanted }, photo) => ({
   id,
   roomId,
   area,
   label,
   translations,
+  photoWanted: Boolean(photoWanted),
   referencePhotoKey: photo?.key ?? null,
   referenceTakenAt: photo?.takenAt ?? null,
 });
@@ -55,7 +56,7 @@ export const currentItem = async (call, roomId, id) =>
  * `inLanguage`). What was lacking then is filled with the first that came later, but before `until`: an item's
  * photo, or the whole checklist of a room that had none.
  */
-async function checklistAsOf(call, roomId, instant, until) {
+async function checklistAsOf(call, roomId, { instant, until }) {
   const history = await historyOf(call, roomId);
   const itemsAt = (moment) =>
     history.filter(({ createdAt, retiredAt }) => createdAt < moment && (!retiredAt || retiredAt >= moment));
@@ -74,8 +75,30 @@ async function checklistAsOf(call, roomId, instant, until) {
   });
 }
 
-/** The checklist that a stay is held to. It takes nothing from after the stay: that is the next occupant's. */
-export function checklistOfStay(call, { roomId, start, end, bookedOn, closedAt }) {
-  const endOf = (date) => earliest(endOfDay(call.settings.timeZone, latest(date, bookedOn)), closedAt);
-  return checklistAsOf(call, roomId, endOf(start), endOf(end));
+/** A stay takes nothing from after `until`: that is the next occupant's. */
+function periodOf({ settings }, { start, end, bookedOn, closedAt }) {
+  const endOf = (date) => earliest(endOfDay(settings.timeZone, latest(date, bookedOn)), closedAt);
+  return { instant: endOf(start), until: endOf(end) };
+}
+
+/** The checklist that a stay is held to. */
+export const checklistOfStay = (call, stay) => checklistAsOf(call, stay.roomId, periodOf(call, stay));
+
+/** A stay's stored items. One without a photo takes the first that has arrived since, so no later one replaces it. */
+export async function withEmptySlotsFilled(call, stay, items) {
+  const emptyIds = items.filter((item) => !item.referencePhotoKey).map(({ id }) => id);
+  if (emptyIds.length === 0) return items;
+  const { instant, until } = periodOf(call, stay);
+  const photos = await call.db
+    .selectFrom('referencePhotos')
+    .select(['itemId', 'key', 'takenAt'])
+    .where('itemId', 'in', emptyIds)
+    .where('takenAt', '<', until)
+    .orderBy('id')
+    .execute();
+
+  return items.map((item) => {
+    const photo = photos.find(({ itemId }) => itemId === item.id);
+    return photo ? { ...withPhoto(item, photo), takenAfterMoveIn: photo.takenAt >= instant } : item;
+  });
 }

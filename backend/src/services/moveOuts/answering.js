@@ -1,16 +1,12 @@
-import {
-  firstMoveOutDay,
-  isException,
-  mayStartMoveOut,
-  takesAnswers,
-} from '@tenant-housing/common/rules/moveOuts';
-import { newId, updateRow } from '../../database/rows.js';
+import { firstMoveOutDay, mayStartMoveOut, takesAnswers } from '@tenant-housing/common/rules/moveOuts';
+import { updateRow } from '../../database/rows.js';
 import { found, Refusal } from '../../errors.js';
 import { publish } from '../../events/hints.js';
 import { notify } from '../../events/notices.js';
-import { moveCase } from '../cases/lifecycle.js';
 import { askForRetakes } from '../checklists/references.js';
 import { attachPhotos } from '../photos.js';
+import { addLateNote, roundOfLateNote } from './lateNotes.js';
+import { moveOutNotice } from './notices.js';
 import { storeChecklist } from './snapshot.js';
 import {
   answersOf,
@@ -21,29 +17,25 @@ import {
   showOnStay,
   withPhotoKeys,
 } from './state.js';
-import { moveOutNotice } from './notices.js';
+import { insertStatement, statementColumns } from './statements.js';
+import { withdraw } from './stayChanges.js';
+import { storeTally } from './tally.js';
 
-/** Checks that the current round can be filled in, and starts the move-out if this is its first step. */
+/** Checks that the current round can be filled in, starts the move-out if need be, and gives its case. */
 async function begin(call, moveOut) {
-  const { stay, status } = moveOut;
-  found(stay.userId);
+  const { stay, status, record } = moveOut;
   if (!takesAnswers(status)) throw new Refusal('round_closed');
   if (stay.closedAt) throw new Refusal('stay_closed');
   if (!mayStartMoveOut(call.user.role, stay, call.today)) {
     throw new Refusal('move_out_not_open', { date: firstMoveOutDay(stay) });
   }
-
-  const items = await storeChecklist(call, stay);
-  if (stay.moveOutStatus) return { items, record: moveOut.record };
+  if (stay.moveOutStatus) return record;
 
   await showOnStay(call, stay, 'draft');
   if (call.user.id !== stay.userId)
     await notify(call, stay.userId, moveOutNotice('moveOut.notices.started', stay));
-  const columns = { itemCount: items.length, overdue: Number(stay.end < call.today) };
-  // An overdue stay has its case before anyone has answered.
-  if (!moveOut.record?.isOpen) return { items, record: await openDraft(call, moveOut, columns) };
-  await updateRow(call.db, 'cases', moveOut.record.id, columns);
-  return { items, record: moveOut.record };
+  // An overdue or inspected stay has its case before anyone has answered.
+  return record?.isOpen ? record : openDraft(call, moveOut, { overdue: Number(stay.end < call.today) });
 }
 
 export async function startMoveOut(call, { id }) {
@@ -51,79 +43,81 @@ export async function startMoveOut(call, { id }) {
   return id;
 }
 
-/** Staff and the resident can take turns on an item, so photos that it already has need not be the caller's. */
-async function attachNewPhotos(call, stay, { itemId, photoKeys }) {
-  const earlier = await call.db
-    .selectFrom('moveOutAnswers')
-    .select('photoKeys')
-    .where((eb) => eb.and({ stayId: stay.id, itemId }))
-    .execute();
-  const known = earlier.flatMap((row) => withPhotoKeys(row).photoKeys);
-  await attachPhotos(
-    call,
-    photoKeys.filter((key) => !known.includes(key)),
-    'stay',
-    stay.id,
-  );
-}
+/** Takes back an early start. What has been answered remains, as a withdrawn round. */
+export async function cancelEarlyStart(call, { id }) {
+  const moveOut = await lockMoveOut(call, id);
+  const { stay, round } = moveOut;
+  if (stay.moveOutStatus !== 'draft' || call.today >= firstMoveOutDay(stay))
+    throw new Refusal('status_not_allowed');
 
-const answerColumns = ({ user, now }, { condition, comment, dispute, photoKeys }) => ({
-  condition,
-  comment: comment || null,
-  dispute: dispute || null,
-  photoKeys: JSON.stringify([...new Set(photoKeys)]),
-  byUserId: user.id,
-  at: now,
-});
-
-async function addAnswer({ db }, columns) {
-  const id = newId();
-  await db
-    .insertInto('moveOutAnswers')
-    .values({ id, ...columns })
-    .execute();
+  if ((await answersOf(call, stay, round)).length > 0) await withdraw(call, moveOut, 'cancelled');
+  else await showOnStay(call, stay, null);
+  await storeTally(call, stay);
+  await notify(call, stay.userId, moveOutNotice('moveOut.notices.cancelled', stay));
   return id;
 }
 
+/** The photos of an answer. One that someone else has already given the item stays with that author. */
+async function attachOwnPhotos(call, stay, { itemId, photoKeys }) {
+  if (photoKeys.length === 0) return photoKeys;
+  const earlier = await call.db
+    .selectFrom('moveOutAnswers')
+    .select(['photoKeys', 'byUserId'])
+    .where((eb) => eb.and({ stayId: stay.id, itemId }))
+    .execute();
+  const keysOf = (rows) => rows.flatMap((row) => withPhotoKeys(row).photoKeys);
+  const own = keysOf(earlier.filter(({ byUserId }) => byUserId === call.user.id));
+  const added = photoKeys.filter((key) => !keysOf(earlier).includes(key));
+  await attachPhotos(call, added, 'stay', stay.id);
+  return photoKeys.filter((key) => own.includes(key) || added.includes(key));
+}
+
+/** Each person has an answer of their own to an item, which nobody else's replaces. */
 export async function answerItem(call, input) {
   const moveOut = await lockMoveOut(call, input.id);
   const { stay } = moveOut;
   const { itemId } = input;
-  const round = input.round ?? moveOut.round;
-  const isLate = Boolean(input.round) && round <= moveOut.endedRounds;
-  if (!isLate && round !== moveOut.round) throw new Refusal('status_not_allowed');
+  const isResident = call.user.id === stay.userId;
+  const endedRound = await roundOfLateNote(call, moveOut, input.round);
+  const round = endedRound ?? moveOut.round;
+  if (!endedRound && (input.round ?? round) !== round) throw new Refusal('status_not_allowed');
 
-  const items = isLate ? await storeChecklist(call, stay) : (await begin(call, moveOut)).items;
+  const record = !endedRound && (await begin(call, moveOut));
+  const items = await storeChecklist(call, stay);
   found(items.find((item) => item.id === itemId));
-  await attachNewPhotos(call, stay, input);
-  const columns = { stayId: stay.id, round, itemId, ...answerColumns(call, input) };
+  const own = { itemId, byUserId: call.user.id };
+  const columns = {
+    ...own,
+    ...statementColumns(call, { ...input, photoKeys: await attachOwnPhotos(call, stay, input) }),
+    round,
+    condition: input.condition,
+    dispute: (isResident && input.dispute) || null,
+  };
+  if (endedRound) return addLateNote(call, stay, columns);
 
-  if (isLate) {
-    await moveCase(call, moveOut.record, {});
-    return addAnswer(call, { ...columns, isLate: 1 });
-  }
+  if (record.itemCount !== items.length)
+    await updateRow(call.db, 'cases', record.id, { itemCount: items.length });
   // Only a resident for whom staff answer needs to hear of it: a hint makes an app fetch all that it shows.
-  if (call.user.id !== stay.userId)
-    publish(call, 'status:changed', { userId: stay.userId }, { kind: 'stay', id: stay.id });
+  if (!isResident) publish(call, 'status:changed', { userId: stay.userId }, { kind: 'stay', id: stay.id });
   const replaced = await call.db
     .updateTable('moveOutAnswers')
     .set(columns)
     .where(roundsAnswers(stay, round))
-    .where('itemId', '=', itemId)
+    .where((eb) => eb.and(own))
     .returning('id')
     .executeTakeFirst();
-  return replaced?.id ?? addAnswer(call, columns);
+  return replaced?.id ?? insertStatement(call, 'moveOutAnswers', stay, columns);
 }
 
 export async function submitMoveOut(call, input) {
   const moveOut = await lockMoveOut(call, input.id);
   const { stay, round } = moveOut;
   if ((input.round ?? round) !== round) throw new Refusal('round_closed');
-  const { items, record } = await begin(call, moveOut);
+  const record = await begin(call, moveOut);
 
-  const byItem = new Map((await answersOf(call, stay, round)).map((answer) => [answer.itemId, answer]));
-  const answers = items.map((item) => byItem.get(item.id)).filter(Boolean);
-  if (answers.length < items.length) throw new Refusal('move_out_incomplete');
+  const answers = await answersOf(call, stay, round);
+  const isAnswered = (item) => answers.some(({ itemId }) => itemId === item.id);
+  if (!(await storeChecklist(call, stay)).every(isAnswered)) throw new Refusal('move_out_incomplete');
 
   await call.db
     .insertInto('moveOutRounds')
@@ -132,25 +126,16 @@ export async function submitMoveOut(call, input) {
       round,
       submittedAt: call.now,
       submittedBy: call.user.id,
+      submittedByName: call.user.name,
+      writtenAt: call.writtenAt,
       leavesAt: input.leavesAt,
+      stayStart: stay.start,
+      stayEnd: stay.end,
     })
     .execute();
   const notIntact = answers.filter((answer) => answer.condition !== 'ok').map((answer) => answer.itemId);
   await askForRetakes(call, stay.roomId, notIntact);
-  const exceptions = answers.filter(isException);
-  const listPhotos = [...exceptions, ...answers].flatMap((answer) => answer.photoKeys).slice(0, 1);
-  await changeStatus(
-    call,
-    { stay, record },
-    {
-      to: 'submitted',
-      changes: {
-        round,
-        exceptionCount: exceptions.length,
-        overdue: 0,
-        photoKeys: JSON.stringify(listPhotos),
-      },
-    },
-  );
+  await changeStatus(call, { stay, record }, { to: 'submitted', changes: { round, overdue: 0 } });
+  await storeTally(call, stay);
   return stay.id;
 }

@@ -1,4 +1,7 @@
 // Everything that is known about a stay's move-out. The screens and the PDF both read it from here.
+import { inLanguage } from '@tenant-housing/common/rules/checklists';
+import { lastCountingRound } from '@tenant-housing/common/rules/evidence';
+import { byAuthority, departureOf } from '@tenant-housing/common/rules/moveOuts';
 import { found } from '../../errors.js';
 import { loadStay } from '../../records/stays.js';
 import { mayDecide } from '../../policies/decisions.js';
@@ -21,6 +24,11 @@ const QUERIES = {
         .as('moveOutId'),
     ),
   inspections: (db) => withAuthor(db, 'inspections'),
+  findings: (db) =>
+    withAuthor(db, 'findings')
+      .leftJoin('users as withdrawer', 'withdrawer.id', 'withdrawnBy')
+      .select(['withdrawer.name as withdrawnByName', 'withdrawnBy as withdrawReasonBy']),
+  findingResponses: (db) => withAuthor(db, 'findingResponses'),
   moveInNotes: (db) => db.selectFrom('moveInNotes').selectAll(),
 };
 
@@ -29,7 +37,7 @@ async function entriesOf({ db }, table, stayId) {
   return rows.map((row) => ({ ...withPhotoKeys(row), isLate: Boolean(row.isLate) }));
 }
 
-/** One answer, move-in note or inspection, for those who see its stay. */
+/** One answer or move-in note, for those who see its stay. */
 export async function loadEntry(call, table, id) {
   const row = found(await QUERIES[table](call.db).where(`${table}.id`, '=', id).executeTakeFirst());
   await loadStay(call, row.stayId);
@@ -43,11 +51,66 @@ const endedRounds = ({ db }, stayId) =>
     .leftJoin('users as decider', 'decider.id', 'decidedBy')
     .leftJoin('users as issuer', 'issuer.id', 'moveOutRounds.issuedBy')
     .selectAll('moveOutRounds')
-    .select(['submitter.name as submittedByName', 'issuer.name as issuedByName'])
-    .select(['decider.name as decidedByName', 'decider.role as decidedByRole'])
+    .select(['submitter.name as presentName', 'issuer.name as issuedByName'])
+    .select(['decider.name as decidedByName', 'decider.role as decidedByRole', 'decidedBy as noteBy'])
     .where('stayId', '=', stayId)
     .orderBy('round')
     .execute();
+
+async function findingsOf(call, stayId) {
+  const findings = await entriesOf(call, 'findings', stayId);
+  const responses = await entriesOf(call, 'findingResponses', stayId);
+  return findings.map((finding) => ({
+    ...finding,
+    responses: responses
+      .filter(({ findingId }) => findingId === finding.id)
+      .map((response) => ({ ...response, agrees: Boolean(response.agrees) })),
+  }));
+}
+
+/** What was said and decided, the same for every reader. `moveOut` is what `moveOutOf` gives. */
+export async function readEvidence(call, { stay, status, round }) {
+  const entries = await entriesOf(call, 'moveOutAnswers', stay.id);
+  const ofRound = (number, isLate) =>
+    entries.filter((answer) => answer.round === number && answer.isLate === isLate);
+  const rounds = (await endedRounds(call, stay.id)).map(({ presentName, ...ended }) => ({
+    ...ended,
+    submittedByName: ended.submittedByName ?? presentName,
+    flaggedItemIds: JSON.parse(ended.flaggedItemIds),
+    ...byAuthority(ofRound(ended.round, false)),
+    lateNotes: ofRound(ended.round, true),
+  }));
+  // A closed stay has no further round, so it keeps showing the last one.
+  const shown = (stay.closedAt && lastCountingRound(rounds)) || {
+    round,
+    ...byAuthority(ofRound(round, false)),
+  };
+  const inspections = await entriesOf(call, 'inspections', stay.id);
+  const notes = await entriesOf(call, 'moveInNotes', stay.id);
+
+  return {
+    status,
+    round: shown.round,
+    items: await itemsOfStay(call, stay),
+    answers: shown.answers,
+    staffAnswers: shown.staffAnswers,
+    rounds,
+    departure: departureOf(stay, rounds.at(-1), call.settings.timeZone),
+    moveInNotes: notes.map((note) => ({ ...note, byUserId: stay.userId })),
+    inspections,
+    findings: inspections.length > 0 ? await findingsOf(call, stay.id) : [],
+  };
+}
+
+/** Every entry that holds someone's words and photos. */
+const statementsOf = ({ answers, staffAnswers, rounds, moveInNotes, inspections, findings }) => [
+  ...answers,
+  ...staffAnswers,
+  ...rounds.flatMap((round) => [...round.answers, ...round.staffAnswers, ...round.lateNotes]),
+  ...moveInNotes,
+  ...inspections,
+  ...findings.flatMap((finding) => [finding, ...finding.responses]),
+];
 
 /** When each photo reached the server, which no device's clock can change. */
 async function photoDates({ db }, entries) {
@@ -73,40 +136,26 @@ const defectsOf = ({ db, user }, stayId) =>
 export async function loadEvidence(call, stayId) {
   const stay = await loadStay(call, stayId);
   found(stay.userId);
-  const { record, status, round } = await moveOutOf(call, stay);
-  const items = await itemsOfStay(call, stay);
-  const answers = await entriesOf(call, 'moveOutAnswers', stayId);
-  const moveInNotes = await entriesOf(call, 'moveInNotes', stayId);
-  const inspections = await entriesOf(call, 'inspections', stayId);
-
-  const ofRound = (number, isLate) =>
-    answers.filter((answer) => answer.round === number && answer.isLate === isLate);
-  const rounds = (await endedRounds(call, stayId)).map((ended) => ({
-    ...ended,
-    flaggedItemIds: JSON.parse(ended.flaggedItemIds),
-    answers: ofRound(ended.round, false),
-    lateNotes: ofRound(ended.round, true),
-  }));
-  const latest = rounds.at(-1);
+  const moveOut = await moveOutOf(call, stay);
+  const { record } = moveOut;
+  const evidence = await readEvidence(call, moveOut);
+  const latest = evidence.rounds.at(-1);
 
   return {
+    ...evidence,
     id: record?.id ?? null,
     stayId,
     stay: { ...stay, companyName: await companyName(call, stay) },
-    status,
-    round,
     overdue: Boolean(record?.overdue),
     canDecide: Boolean(record) && (await mayDecide(call, record)),
+    revision: record?.revision ?? 0,
     submittedAt: latest?.submittedAt ?? null,
     leavesAt: latest?.leavesAt ?? null,
-    returnNote: latest?.note ?? null,
+    returnNote: latest?.decision === 'returned' ? latest.note : null,
+    returnNoteBy: latest?.decidedBy,
     decidedBy: latest?.decidedBy ?? null,
-    items,
-    answers: ofRound(round, false),
-    rounds,
-    moveInNotes,
-    inspections,
+    items: evidence.items.map((item) => inLanguage(item, call.user.language)),
     defects: await defectsOf(call, stayId),
-    photoDates: await photoDates(call, [...answers, ...moveInNotes, ...inspections]),
+    photoDates: await photoDates(call, statementsOf(evidence)),
   };
 }

@@ -1,109 +1,127 @@
-// What joins the evidence from outside the rounds: move-in notes, inspections and defects.
-import { isMoveInCheckOpen } from '@tenant-housing/common/rules/moveOuts';
-import { newId, updateRow } from '../../database/rows.js';
-import { found, Refusal } from '../../errors.js';
+// Staff's inspections, the damage that they find, and what the resident and the company say to it.
+import { updateRow } from '../../database/rows.js';
+import { found } from '../../errors.js';
 import { notify } from '../../events/notices.js';
 import { activeContacts } from '../../policies/decisions.js';
-import { moveCase, createCase } from '../cases/lifecycle.js';
-import { attachPhotos, linkPhotos } from '../photos.js';
-import { loadRoom } from '../../records/rooms.js';
-import { announceStay, lockStay } from '../../records/stays.js';
+import { announceStay } from '../../records/stays.js';
+import { moveCase } from '../cases/lifecycle.js';
+import { askForRetakes } from '../checklists/references.js';
 import { moveOutNotice } from './notices.js';
-import { itemsOfStay, storeChecklist } from './snapshot.js';
-import { answersOf, lockMoveOut } from './state.js';
+import { storeChecklist } from './snapshot.js';
+import { lockMoveOut, openDraft } from './state.js';
+import { addStatement } from './statements.js';
+import { storeTally } from './tally.js';
 
-async function addFinding(call, table, stay, { photoKeys, ...columns }) {
-  const id = newId();
-  await attachPhotos(call, photoKeys, 'stay', stay.id);
-  await call.db
-    .insertInto(table)
-    .values({
-      id,
-      stayId: stay.id,
-      ...columns,
-      photoKeys: JSON.stringify([...new Set(photoKeys)]),
-      at: call.now,
-    })
+/** Tells the resident and the company's contacts. The resident gets a `mail` even with mail off: they may be gone. */
+async function tellParties(call, stay, text, { mail = false } = {}) {
+  const notice = moveOutNotice(text, stay);
+  await notify(call, stay.userId, { ...notice, mail });
+  const contacts = await activeContacts(call.db)
+    .select(['id', 'wantsMail'])
+    .where('companyId', '=', stay.companyId)
     .execute();
+  for (const { id, wantsMail } of contacts) await notify(call, id, { ...notice, mail: mail && wantsMail });
+}
+
+/** Puts `event` on the move-out's timeline, and brings its inbox row up to date. */
+async function recordOnCase(call, { stay, record }, event) {
+  if (record) await moveCase(call, record, event);
+  await storeTally(call, stay);
   announceStay(call, stay);
-  return id;
 }
 
-/** A note that waited in an outbox is never refused for its age. It is dated on arrival and marked as late. */
-export async function addMoveInNote(call, { id, itemId, comment, photoKeys }) {
-  const stay = await lockStay(call, id);
-  if (stay.closedAt) throw new Refusal('stay_closed');
-  if (call.today < stay.start) throw new Refusal('status_not_allowed');
-  found((await storeChecklist(call, stay)).find((item) => item.id === itemId));
-
-  const isLate = Number(Boolean(stay.firstOpenedAt) && !isMoveInCheckOpen(stay, call.now));
-  return addFinding(call, 'moveInNotes', stay, { itemId, comment: comment || null, photoKeys, isLate });
+async function addFindings(call, stay, inspectionId, findings) {
+  const items = await storeChecklist(call, stay);
+  for (const { itemId, condition, ...words } of findings) {
+    found(items.find((item) => item.id === itemId));
+    const columns = { inspectionId, itemId, condition, byUserId: call.user.id };
+    await addStatement(call, 'findings', stay, words, columns);
+  }
+  const itemIds = findings.map(({ itemId }) => itemId);
+  await askForRetakes(call, stay.roomId, itemIds);
 }
 
-/** The resident has looked the room over, so Home asks no more. Notes can still be added. */
-export async function finishMoveInCheck(call, { id }) {
-  const stay = await lockStay(call, id);
-  if (call.today < stay.start) throw new Refusal('status_not_allowed');
-  await updateRow(call.db, 'stays', id, { roomCheckedAt: stay.roomCheckedAt ?? call.now });
-  announceStay(call, stay);
-  return id;
-}
-
-export async function addInspection(call, { id, comment, photoKeys }) {
-  const { stay, record, status } = await lockMoveOut(call, id);
-  found(stay.userId);
-  const inspectionId = await addFinding(call, 'inspections', stay, {
-    comment,
-    photoKeys,
+export async function addInspection(call, input) {
+  const { id, comment, photoKeys, findings } = input;
+  const moveOut = await lockMoveOut(call, id);
+  const { stay } = moveOut;
+  const inspectionId = await addStatement(call, 'inspections', stay, input, {
+    comment: comment ?? '',
+    isItemised: Number(Boolean(findings)),
     byUserId: call.user.id,
   });
 
-  if (status !== 'draft' || record?.overdue) {
-    await moveCase(call, record, { comment, photoKeys });
+  let { record } = moveOut;
+  if (findings?.length > 0) {
+    await addFindings(call, stay, inspectionId, findings);
+    // Damage needs a row in the inbox, also when nobody ever began the move-out.
+    record ??= await openDraft(call, moveOut, stay.closedAt && { status: 'withdrawn' });
+    await tellParties(call, stay, 'moveOut.notices.damageFound', { mail: true });
   } else {
-    // A draft is in no inbox, so its people are told one by one.
-    const contacts = await activeContacts(call.db)
-      .select('id')
-      .where('companyId', '=', stay.companyId)
-      .execute();
-    for (const userId of [stay.userId, ...contacts.map((contact) => contact.id)]) {
-      await notify(call, userId, moveOutNotice('moveOut.notices.inspected', stay));
-    }
+    await tellParties(call, stay, findings ? 'moveOut.notices.nothingFound' : 'moveOut.notices.inspected');
   }
-  return inspectionId;
+  await recordOnCase(call, { stay, record }, { comment, photoKeys });
+  return id;
 }
 
-/** Gives the defect's id. An item becomes one defect, however many ask. */
-export async function turnItemIntoDefect(call, { id, itemId, text }) {
-  const { stay, round } = await lockMoveOut(call, id);
-  const link = { stayId: id, itemId };
-  const earlier = await call.db
-    .selectFrom('moveOutDefects')
-    .select('defectId')
-    .where((eb) => eb.and(link))
+async function lockFinding(call, { id, findingId }) {
+  const moveOut = await lockMoveOut(call, id);
+  const finding = await call.db
+    .selectFrom('findings')
+    .selectAll()
+    .where((eb) => eb.and({ id: findingId, stayId: id }))
     .executeTakeFirst();
-  if (earlier) return earlier.defectId;
-
-  const item = found((await itemsOfStay(call, stay)).find((candidate) => candidate.id === itemId));
-  const answer = (await answersOf(call, stay, round)).find((candidate) => candidate.itemId === itemId);
-  if (!answer || answer.condition === 'ok') throw new Refusal('status_not_allowed');
-
-  const room = await loadRoom(call, stay.roomId);
-  const defect = await createCase(call, {
-    type: 'defect',
-    roomId: room.id,
-    propertyId: room.propertyId,
-    companyId: room.contractCompanyId,
-    reporterId: call.user.id,
-    text,
-    location: item.area,
-    photoKeys: answer.photoKeys,
-  });
-  await linkPhotos(call, answer.photoKeys, 'case', defect.id);
-  await call.db
-    .insertInto('moveOutDefects')
-    .values({ ...link, defectId: defect.id })
-    .execute();
-  announceStay(call, stay);
-  return defect.id;
+  return { ...moveOut, finding: found(finding) };
 }
+
+/** A response is kept also when the finding has been withdrawn meanwhile. Each side's latest one counts. */
+export async function respondToFinding(call, input) {
+  const moveOut = await lockFinding(call, input);
+  const { stay, finding } = moveOut;
+  await addStatement(call, 'findingResponses', stay, input, {
+    findingId: finding.id,
+    agrees: Number(input.agrees),
+    byUserId: call.user.id,
+  });
+  if (!input.agrees && !finding.withdrawnAt)
+    await notify(call, finding.byUserId, moveOutNotice('moveOut.notices.disputed', stay));
+  await recordOnCase(call, moveOut, { comment: input.comment, photoKeys: input.photoKeys });
+  return stay.id;
+}
+
+/** The finding stays in the evidence, and no longer counts. A second withdrawal adds only its reason, as a comment. */
+export async function withdrawFinding(call, input) {
+  const moveOut = await lockFinding(call, input);
+  const { stay, finding } = moveOut;
+  if (!finding.withdrawnAt) {
+    await updateRow(call.db, 'findings', finding.id, {
+      withdrawnAt: call.now,
+      withdrawnBy: call.user.id,
+      withdrawReason: input.reason,
+    });
+    await tellParties(call, stay, 'moveOut.notices.findingWithdrawn', { mail: true });
+  }
+  await recordOnCase(call, moveOut, { comment: input.reason });
+  return stay.id;
+}
+
+/** For Home: each of the resident's stays with findings that they have not responded to, however long ago it closed. */
+export const unansweredFindings = ({ db, user }) =>
+  db
+    .selectFrom('stays')
+    .innerJoin('findings', 'findings.stayId', 'stays.id')
+    .innerJoin('rooms', 'rooms.id', 'stays.roomId')
+    .innerJoin('properties', 'properties.id', 'rooms.propertyId')
+    .select(['stays.id as stayId', 'rooms.label as roomLabel', 'properties.name as propertyName'])
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where('stays.userId', '=', user.id)
+    .where('withdrawnAt', 'is', null)
+    .where((eb) => {
+      const responses = eb.selectFrom('findingResponses as responses').select('responses.id');
+      const own = responses
+        .whereRef('responses.stayId', '=', 'stays.id')
+        .where('responses.byUserId', '=', user.id);
+      return eb.not(eb.exists(own.whereRef('findingId', '=', 'findings.id')));
+    })
+    .groupBy(['stays.id', 'rooms.label', 'properties.name'])
+    .execute();

@@ -1,6 +1,5 @@
 // The checklist that a stay is held to. Once it is stored, no retake or edit reaches it.
-import { inLanguage } from '@tenant-housing/common/rules/checklists';
-import { checklistOfStay } from '../checklists/reading.js';
+import { checklistOfStay, withEmptySlotsFilled } from '../checklists/reading.js';
 import { linkPhotos } from '../photos.js';
 
 async function storedItems({ db }, stay) {
@@ -12,10 +11,10 @@ async function storedItems({ db }, stay) {
   return row && JSON.parse(row.items);
 }
 
-/** The stay's items in the reader's language. */
+/** The stay's items, worded as they were written. */
 export async function itemsOfStay(call, stay) {
-  const items = (await storedItems(call, stay)) ?? (await checklistOfStay(call, stay));
-  return items.map((item) => inLanguage(item, call.user.language));
+  const stored = await storedItems(call, stay);
+  return stored ? withEmptySlotsFilled(call, stay, stored) : checklistOfStay(call, stay);
 }
 
 /** The checklist of a locked stay, stored now if it was not before. */

@@ -1,5 +1,7 @@
 // Where a stay's move-out stands, and the one way that its status changes.
+import { tallyOf } from '@tenant-housing/common/rules/evidence';
 import { countRows, updateRow } from '../../database/rows.js';
+import { found } from '../../errors.js';
 import { moveCase, createCase } from '../cases/lifecycle.js';
 import { stayCases } from '../cases/ofStay.js';
 import { announceStay, lockStay } from '../../records/stays.js';
@@ -21,7 +23,12 @@ export async function moveOutOf({ db }, stay) {
   return { stay, record, status, endedRounds: ended, round: currentRound(status, ended) };
 }
 
-export const lockMoveOut = async (call, stayId) => moveOutOf(call, await lockStay(call, stayId));
+/** A block has no resident, and so no move-out. */
+export async function lockMoveOut(call, stayId) {
+  const stay = await lockStay(call, stayId);
+  found(stay.userId);
+  return moveOutOf(call, stay);
+}
 
 export const withPhotoKeys = (row) => ({ ...row, photoKeys: JSON.parse(row.photoKeys) });
 
@@ -34,7 +41,7 @@ export async function answersOf({ db }, stay, round) {
 
 /** Gives the stay a draft case with these columns: a new one, or its withdrawn one again. */
 export async function openDraft(call, { stay, record, round }, columns) {
-  const changes = { round, exceptionCount: 0, ...columns };
+  const changes = { round, ...columns };
   if (record) {
     await moveCase(call, record, { to: 'draft', changes });
     return { ...record, ...changes, status: 'draft' };
@@ -47,6 +54,7 @@ export async function openDraft(call, { stay, record, round }, columns) {
     propertyId: stay.propertyId,
     companyId: stay.companyId,
     reporterId: stay.userId,
+    ...tallyOf([]),
     ...changes,
   });
 }

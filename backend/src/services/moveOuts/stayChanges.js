@@ -6,19 +6,29 @@ import { publish } from '../../events/hints.js';
 import { caseAudience } from '../../policies/cases.js';
 import { moveCase } from '../cases/lifecycle.js';
 import { changeStatus, moveOutOf, openDraft } from './state.js';
+import { storeTally } from './tally.js';
 
-async function withdraw(call, moveOut) {
+const WITHDRAWN = { to: 'withdrawn', changes: { overdue: 0 } };
+
+/**
+ * Ends the current round, which keeps what it holds as evidence, so that a later move-out starts afresh.
+ * `reason` is `closed`, `extended` or `cancelled`.
+ */
+export async function withdraw(call, moveOut, reason) {
   const { stay, round } = moveOut;
-  // Ending the round keeps what it holds as evidence, and a later move-out starts afresh.
-  if (stay.moveOutStatus) {
-    const ending = { decision: 'withdrawn', decidedAt: call.now, decidedBy: call.user?.id ?? null };
-    await call.db
-      .insertInto('moveOutRounds')
-      .values({ stayId: stay.id, round, ...ending })
-      .onConflict((conflict) => conflict.columns(['stayId', 'round']).doUpdateSet(ending))
-      .execute();
-  }
-  await changeStatus(call, moveOut, { to: 'withdrawn', changes: { overdue: 0 } });
+  const ending = {
+    decision: 'withdrawn',
+    withdrawnFor: reason,
+    decidedAt: call.now,
+    // A resident's late note can end a round, but it is not their decision.
+    decidedBy: call.user && call.user.id !== stay.userId ? call.user.id : null,
+  };
+  await call.db
+    .insertInto('moveOutRounds')
+    .values({ stayId: stay.id, round, ...ending })
+    .onConflict((conflict) => conflict.columns(['stayId', 'round']).doUpdateSet(ending))
+    .execute();
+  await changeStatus(call, moveOut, WITHDRAWN);
 }
 
 async function markOverdue(call, moveOut) {
@@ -40,10 +50,13 @@ export async function followStayChange(call, stay, oldEnd = stay.end) {
   const isPostponed = stay.end > oldEnd && call.today < moveOutOpensOn(stay);
 
   if (stay.closedAt || isPostponed) {
-    if (record?.isOpen) await withdraw(call, moveOut);
+    if (record?.isOpen && stay.moveOutStatus)
+      await withdraw(call, moveOut, stay.closedAt ? 'closed' : 'extended');
+    else if (record?.isOpen) await changeStatus(call, moveOut, WITHDRAWN);
   } else if (stay.end < call.today) {
     if (takesAnswers(status)) await markOverdue(call, moveOut);
   } else if (record?.overdue) {
     await clearOverdue(call, record);
   }
+  if (record || stay.end < call.today) await storeTally(call, stay);
 }

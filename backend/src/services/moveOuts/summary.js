@@ -1,7 +1,8 @@
 import { visibleCases } from '../../policies/cases.js';
+import { itemsOfStay } from './snapshot.js';
 import { currentRound, moveOutCases, withPhotoKeys } from './state.js';
 
-function summarise(record, rounds, answers) {
+async function summarise(call, stay, record, rounds, answers) {
   const latest = rounds.at(-1);
   const round = currentRound(record.status, rounds.length);
   const current = answers.filter((answer) => answer.round === round);
@@ -11,19 +12,23 @@ function summarise(record, rounds, answers) {
     status: record.status,
     round: record.round,
     overdue: Boolean(record.overdue),
-    returnNote: latest?.note ?? null,
+    returnNote: latest?.decision === 'returned' ? latest.note : null,
     submittedAt: latest?.submittedAt ?? null,
     decidedAt: latest?.decidedAt ?? null,
     decidedByName: latest?.decidedByName ?? null,
     flaggedCount: flags.length,
     flaggedPhotoKey: flagged.flatMap((answer) => withPhotoKeys(answer).photoKeys)[0] ?? null,
-    answered: current.length,
-    total: record.itemCount ?? 0,
+    findingCount: record.findingCount,
+    answered: new Set(current.map(({ itemId }) => itemId)).size,
+    // Until the first answer, the checklist can still change.
+    total: answers.length > 0 ? record.itemCount : (await itemsOfStay(call, stay)).length,
   };
 }
 
 /** A Map from a stay's id to its move-out in brief. A stay without a move-out is left out. */
-export async function moveOutSummaries({ db, user }, stayIds) {
+export async function moveOutSummaries(call, stays) {
+  const { db, user } = call;
+  const stayIds = stays.map(({ id }) => id);
   const records = await moveOutCases(db)
     .selectAll()
     .where('stayId', 'in', stayIds)
@@ -47,10 +52,14 @@ export async function moveOutSummaries({ db, user }, stayIds) {
     .orderBy('id')
     .execute();
 
-  return new Map(
-    records.map((record) => {
-      const ofStay = (row) => row.stayId === record.stayId;
-      return [record.stayId, summarise(record, rounds.filter(ofStay), answers.filter(ofStay))];
-    }),
-  );
+  const summaries = new Map();
+  for (const record of records) {
+    const ofStay = (row) => row.stayId === record.stayId;
+    const stay = stays.find(({ id }) => id === record.stayId);
+    summaries.set(
+      stay.id,
+      await summarise(call, stay, record, rounds.filter(ofStay), answers.filter(ofStay)),
+    );
+  }
+  return summaries;
 }

@@ -13,7 +13,15 @@ const OWN_ROWS = {
   notices: 'userId',
   timeEntries: 'staffId',
 };
-const ROWS_OF_OWN_STAYS = ['stayChanges', 'moveInNotes', 'moveOutRounds', 'moveOutAnswers', 'inspections'];
+const ROWS_OF_OWN_STAYS = [
+  'stayChanges',
+  'moveInNotes',
+  'moveOutRounds',
+  'moveOutAnswers',
+  'inspections',
+  'findings',
+  'findingResponses',
+];
 const PROFILE_FIELDS = [
   'id',
   'name',

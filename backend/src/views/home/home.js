@@ -3,6 +3,7 @@ import { isDoorCodeWindowOpen } from '@tenant-housing/common/rules/stays';
 import { unsignedDocuments } from '../../services/documents/reading.js';
 import { isSendingUnnoted, noteCodeSent } from '../../services/locks/doorCodes.js';
 import { unreadMessages } from '../../services/messages.js';
+import { unansweredFindings } from '../../services/moveOuts/findings.js';
 import { moveOutSummaries } from '../../services/moveOuts/summary.js';
 import { homeStays, latestExtensions } from './stays.js';
 
@@ -30,7 +31,7 @@ export async function loadHome(call, { background }, inTransaction) {
   // A full disk must not keep a resident from their door code. The next look notes it instead.
   if (sent.length + opened.length > 0) await inTransaction(note).catch(() => {});
 
-  const moveOuts = await moveOutSummaries(call, idsOf(own));
+  const moveOuts = await moveOutSummaries(call, own);
   const extensions = await latestExtensions(call, idsOf(own));
   const stays = own.map((stay) => ({
     ...stay,
@@ -41,6 +42,7 @@ export async function loadHome(call, { background }, inTransaction) {
 
   const messages = await unreadMessages(call);
   const others = [
+    ...(await unansweredFindings(call)).map((found) => ({ type: 'findings', ...found })),
     ...(await unsignedDocuments(call)).map((document) => ({ type: 'document', ...document })),
     ...(messages.count > 0 ? [{ type: 'messages', ...messages }] : []),
   ];

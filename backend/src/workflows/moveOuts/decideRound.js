@@ -37,8 +37,8 @@ async function decide(call, { id, round }, columns) {
 }
 
 export async function approveMoveOut(call, input) {
-  const moveOut = await decide(call, input, { decision: 'approved' });
-  await changeStatus(call, moveOut, { to: 'approved' });
+  const moveOut = await decide(call, input, { decision: 'approved', note: input.note || null });
+  await changeStatus(call, moveOut, { to: 'approved', comment: input.note });
   await closeStay(call, moveOut.stay, 'approved');
   return input.id;
 }

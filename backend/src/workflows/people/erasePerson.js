@@ -53,6 +53,11 @@ export async function erasePerson(call, { id }) {
   await db.updateTable('signatures').set({ imageKey: null }).where('userId', '=', id).execute();
   await db.updateTable('cases').set({ searchText: '' }).where('reporterId', '=', id).execute();
   await db.updateTable('stays').set({ note: null }).where('userId', '=', id).execute();
+  await db
+    .updateTable('moveOutRounds')
+    .set({ submittedByName: null })
+    .where('submittedBy', '=', id)
+    .execute();
   await removePrivatePhotos(call, id);
 
   await updateRow(db, 'users', id, {

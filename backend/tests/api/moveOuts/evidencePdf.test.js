@@ -50,6 +50,8 @@ test('the report tells every round, with who decided what, and prints Polish, Ro
     'Move-out report',
     'Resident Łukasz Żółć',
     'Status Approved',
+    'Søren Kjærgård',
+    'Clean now',
     'Returned Ștefan Țăranu · 10 Mar 2027, 10:0',
     'Note Oven not cleaned Flagged items Oven',
     'Approved Ștefan Țăranu',
@@ -60,8 +62,6 @@ test('the report tells every round, with who decided what, and prints Polish, Ro
     'Disagrees It was there before',
     'Sink',
     'Round 2 Unchanged',
-    'Søren Kjærgård',
-    'Clean now',
   ]);
   assert.equal(pictures.length, items.length + 3);
 });
@@ -100,7 +100,7 @@ test('odd text stays text, and a lost file or an empty checklist still gives a r
 
   assertInOrder((await reportFor(staff, crew)).text, [
     'file is missing',
-    'Round 1, not submitted',
+    'Not submitted',
     ') Tj (%{name} <b>\\',
   ]);
   const empty = await addLeavingCrew(server, { labels: [] });

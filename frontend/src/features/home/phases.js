@@ -6,7 +6,7 @@ function toChecklist({ t }, stay) {
   const { moveOut } = stay;
   const isStarted = stay.moveOutStatus === 'draft' && moveOut;
   return {
-    detail: isStarted && t('home.moveOut.progress', moveOut),
+    detail: isStarted && moveOut.total > 0 && t('home.moveOut.progress', moveOut),
     step: inMoveOut(stay, isStarted ? t('home.moveOut.continue') : t('home.moveOut.start')),
   };
 }
@@ -70,9 +70,19 @@ const CARDS = {
   }),
 };
 
+/** Takes the place of a closed stay's card, which would say that all is done. */
+const damageCard = (text, stay) => ({
+  tone: 'red',
+  icon: 'alert-octagon-outline',
+  label: text.t('moveOut.findings.title'),
+  title: text.t('moveOut.findings.headline', { count: stay.moveOut.findingCount }),
+  step: toResult(text, stay),
+});
+
 /** `text` is what `useText` gives. */
 export function describePhase(text, stay) {
   const { phase } = stay;
+  if (stay.closedAt && stay.moveOut?.findingCount > 0) return damageCard(text, stay);
   if (!CARDS[phase]) return null;
   const params = {
     property: stay.propertyName,

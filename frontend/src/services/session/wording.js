@@ -1,9 +1,8 @@
-import { dateIn, daysBetween, MINUTE } from '@tenant-housing/common/rules/dates';
+import { dateIn, daysBetween } from '@tenant-housing/common/rules/dates';
 import { createFormats } from '@tenant-housing/common/text/formats';
 import { createTranslator } from '@tenant-housing/common/text/translator';
+import { writtenNote } from '@tenant-housing/common/text/written';
 import { serverNow } from '../server/serverClock';
-
-const NOTICEABLE_DELAY = 5 * MINUTE;
 
 /** All that `useText` gives, for one language. */
 export function createWording(language, texts, timeZone) {
@@ -25,11 +24,7 @@ export function createWording(language, texts, timeZone) {
     return isToday ? formats.time(instant) : formats.dayAndTime(instant);
   }
 
-  /** "Written 6 Jan, 08:47", for queued work that arrived noticeably later. Else null. */
-  function written(writtenAt, arrivedAt) {
-    const isLate = Date.parse(arrivedAt) - Date.parse(writtenAt) >= NOTICEABLE_DELAY;
-    return isLate ? t('ui.written', { time: formats.dayAndTime(writtenAt) }) : null;
-  }
+  const written = (writtenAt, arrivedAt) => writtenNote({ t, format: formats }, writtenAt, arrivedAt);
 
   /** The server's refusals are worded in `errors`, and what fails on the device in `outbox.errors`. */
   function errorText({ code, details }) {

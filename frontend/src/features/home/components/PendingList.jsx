@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { moveInCheckEndsAt } from '@tenant-housing/common/rules/moveOuts';
+import { dotted, placeName } from '@tenant-housing/common/text/names';
 import { ListCard } from '../../../components/Card';
 import { ListRow } from '../../../components/lists/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -22,9 +23,16 @@ const ROWS = {
   move_in: ({ t, format }, item, stay) => ({
     icon: 'clipboard-search-outline',
     tone: 'green',
-    title: t('home.pending.moveIn'),
+    title: dotted([t('home.pending.moveIn'), placeName(stay)]),
     subtitle: t('home.pending.moveInUntil', { time: format.recentTime(moveInCheckEndsAt(stay)) }),
     to: ['MoveInCheck', { stayId: stay.id }],
+  }),
+  findings: ({ t }, item) => ({
+    icon: 'alert-octagon-outline',
+    tone: 'red',
+    title: dotted([t('moveOut.findings.title'), placeName(item)]),
+    subtitle: t('moveOut.findings.pleaseRespond'),
+    to: ['MoveOut', { stayId: item.stayId }],
   }),
   document: ({ t }, { id, title, version }) => ({
     icon: 'draw',
