@@ -1,6 +1,9 @@
-import { addDays, daysBetween } from './dates.js';
+import { addDays, dateIn, daysBetween } from './dates.js';
 
 export const STAY_STATUSES = ['upcoming', 'active', 'moving_out', 'closed'];
+const DAYS_TO_ARRIVE = 3;
+/** How far into the past a contact can put a stay's end. */
+export const BACKDATING_DAYS = 7;
 export const MOVE_OUT_WINDOW_DAYS = 7;
 export const HELP_AFTER_CLOSING_DAYS = 14;
 /** How far ahead the portfolio counts a stay as arriving or leaving. */
@@ -21,7 +24,17 @@ export const daysRemaining = (stay, today) => Math.max(0, daysBetween(today, sta
 export const isDoorCodeWindowOpen = (stay, today) =>
   !stay.closedAt && stay.start <= today && today <= stay.end;
 
-export const hasMovedIn = (stay, today) => stay.start <= today;
+/** From then on only staff can cancel the stay, replace its resident, move its first day or record a no-show. */
+export const hasMovedIn = (stay, today) =>
+  stay.start <= today &&
+  Boolean(stay.arrivedAt || stay.doorCodeSentAt || daysBetween(stay.start, today) >= DAYS_TO_ARRIVE);
+
+/** A stay that closed early lasted only until that day. A cancelled one keeps the days that were booked. */
+export function lastDayOf({ start, end, closedAt, closeReason }, timeZone) {
+  if (!closedAt || closeReason === 'cancelled') return end;
+  const closedOn = dateIn(timeZone, closedAt);
+  return start <= closedOn && closedOn < end ? closedOn : end;
+}
 
 export const moveOutOpensOn = (stay) => addDays(stay.end, -MOVE_OUT_WINDOW_DAYS);
 

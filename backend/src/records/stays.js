@@ -1,4 +1,4 @@
-import { daysRemaining, stayStatus } from '@tenant-housing/common/rules/stays';
+import { daysRemaining, hasMovedIn, stayStatus } from '@tenant-housing/common/rules/stays';
 import { insertRow } from '../database/prepared.js';
 import { lockRows, newId } from '../database/rows.js';
 import { found, Refusal } from '../errors.js';
@@ -9,6 +9,7 @@ export const withStatus = (stay, today) => ({
   ...stay,
   status: stayStatus(stay, today),
   daysRemaining: daysRemaining(stay, today),
+  hasMovedIn: hasMovedIn(stay, today),
 });
 
 /** Stays with their place and person. It applies no policy: add `visibleStays` for anything that a user reads. */
@@ -24,6 +25,14 @@ export const staysWithNames = (db) =>
 
 /** The column `isVisible`, for a query that must also count the days of stays that the user may not see. */
 export const stayVisibility = (user) => (eb) => eb.parens(visibleStays(user)(eb)).as('isVisible');
+
+/** A filter. The resident of a stay that was cancelled after its start may be at the door, so that one passes. */
+export const isNotCalledOff = (eb) =>
+  eb.or([
+    eb('closeReason', 'is', null),
+    eb('closeReason', '!=', 'cancelled'),
+    eb('cancelledAfterStart', '=', 1),
+  ]);
 
 export async function loadStay({ db, user, today }, id) {
   const stay = await staysWithNames(db)

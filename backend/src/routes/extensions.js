@@ -1,4 +1,5 @@
-import { declineInput, extensionInput } from '@tenant-housing/common/rules/inputs/home';
+import { acceptInput, declineInput, extensionInput } from '@tenant-housing/common/rules/inputs/home';
+import { askFirst } from '@tenant-housing/common/rules/inputs/stays';
 import { z } from 'zod';
 import { read, write } from '../http/endpoints.js';
 import {
@@ -8,9 +9,16 @@ import {
   loadExtension,
   takeBackExtension,
 } from '../workflows/stays/extensions.js';
+import { askingFirst } from '../workflows/stays/warnings.js';
 import { maybeText, text } from './replies/parts.js';
 
-const conflict = z.object({ stayId: text.optional(), name: maybeText.optional(), start: text, end: text });
+const conflict = z.object({
+  stayId: text.optional(),
+  name: maybeText.optional(),
+  start: text,
+  end: text,
+  lastFreeDate: maybeText,
+});
 
 const reply = z.object({
   id: text,
@@ -18,6 +26,7 @@ const reply = z.object({
   status: text,
   end: text,
   requestedEnd: text,
+  grantedEnd: maybeText,
   note: text,
   conflict: conflict.nullable(),
 });
@@ -40,8 +49,9 @@ export default [
   }),
   write('POST /extensions/:id/accept', {
     ...answer,
-    summary: 'Accept a request to extend, if the room is free',
-    run: acceptExtension,
+    summary: 'Accept a request to extend, or part of it, if the room is free',
+    body: acceptInput.extend({ askFirst }),
+    run: askingFirst(acceptExtension),
   }),
   write('POST /extensions/:id/decline', {
     ...answer,

@@ -3,6 +3,7 @@ import { write } from '../http/endpoints.js';
 import { loadInvite } from '../services/invites/invites.js';
 import { invitePerson } from '../workflows/invites/invitePerson.js';
 import { correctAddress, resendInvite, sendHeldInvites } from '../workflows/invites/resendInvite.js';
+import { askingFirst } from '../workflows/stays/warnings.js';
 import { inviteReply } from './replies/stays.js';
 
 export default [
@@ -11,7 +12,7 @@ export default [
     roles: ['company', 'staff'],
     body: inviteInput,
     reply: inviteReply,
-    run: invitePerson,
+    run: askingFirst(invitePerson),
     load: loadInvite,
   }),
   write('POST /invites/:id/resend', {
@@ -30,7 +31,7 @@ export default [
     run: sendHeldInvites,
   }),
   write('PATCH /invites/:id', {
-    summary: 'Correct the address of an invite that is not yet accepted',
+    summary: 'Add or correct the address of an invite that is not yet accepted',
     roles: ['company', 'staff'],
     body: addressInput,
     reply: inviteReply,

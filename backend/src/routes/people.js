@@ -1,15 +1,17 @@
-import { personChangeInput } from '@tenant-housing/common/rules/inputs/accounts';
+import { personChangeInput, phoneNumbersInput } from '@tenant-housing/common/rules/inputs/accounts';
 import { id } from '@tenant-housing/common/rules/inputs/fields';
 import { ROLES } from '@tenant-housing/common/rules/limits';
 import { z } from 'zod';
 import { action, download, read, write } from '../http/endpoints.js';
-import { changePerson } from '../workflows/people/changePerson.js';
+import { changePerson, changePhoneNumbers } from '../workflows/people/changePerson.js';
 import { describePerson, listPeople } from '../services/people/directory.js';
 import { erasePerson } from '../workflows/people/erasePerson.js';
 import { exportPerson } from '../services/people/exporting.js';
 import { handOverCode } from '../workflows/people/handOverSignInCode.js';
+import { listPersonCases } from '../views/personCases.js';
 import { profileReply } from './replies/accounts.js';
-import { listOf, maybeText, queryFlag, searchQuery, text } from './replies/parts.js';
+import { caseRowReply } from './replies/cases.js';
+import { listOf, maybeText, pageQuery, queryFlag, searchQuery, text } from './replies/parts.js';
 import { inviteStateReply } from './replies/stays.js';
 
 const roles = ['staff'];
@@ -32,17 +34,30 @@ export default [
   }),
   read('GET /users/:id', {
     summary: 'A person',
-    roles,
     reply: personReply,
     load: (call, params) => describePerson(call, params.id),
   }),
   write('PATCH /users/:id', {
-    summary: 'Correct, deactivate or reactivate a person, or move a resident to another company',
-    roles,
+    summary:
+      'Correct a name or phone number. Staff also change the address, language or company, and deactivate',
     body: personChangeInput,
     reply: personReply,
     run: changePerson,
     load: describePerson,
+  }),
+  write('POST /phone-numbers', {
+    summary: 'Set or clear the phone numbers of several people: all of them, or none',
+    roles: ['company', 'staff'],
+    status: 200,
+    body: phoneNumbersInput,
+    run: changePhoneNumbers,
+  }),
+  read('GET /users/:id/cases', {
+    summary: 'List a person’s reports, requests and move-outs',
+    roles: ['company', 'staff'],
+    query: pageQuery,
+    reply: listOf(caseRowReply),
+    load: listPersonCases,
   }),
   action('POST /users/:id/sign-in-code', {
     summary: 'Issue a sign-in code to hand over; it is shown this once',

@@ -70,7 +70,7 @@ export default [
   }),
   read('GET /portfolio/people/:id/stays', {
     summary: 'List all of a person’s stays, the latest first',
-    roles: ['staff'],
+    roles,
     query: pageQuery,
     reply: listOf(stayReply),
     load: listPersonStays,

@@ -33,6 +33,16 @@ export const stayAndRoom = async (house) => ({
   roomId: (await spareRoom(house)).id,
 });
 
+/** A newcomer's stay that begins today. */
+export async function awaitedStay(house) {
+  const booking = { roomId: (await spareRoom(house)).id, start: house.day(0), end: house.day(5) };
+  return { id: (await house.staff.post('/invites', { ...newcomer(), ...booking })).stayId };
+}
+
+export const twoPeoplesStays = async (house) => ({
+  stayIds: [(await awaitedStay(house)).id, (await runningStay(house)).id],
+});
+
 export async function answeredMoveOut(house) {
   const { id, itemId } = await furnishedStay(house);
   const { items } = await house.owner.get(`/stays/${id}/move-out`);

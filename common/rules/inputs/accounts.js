@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { email, id, language, line, name } from './fields.js';
+import { LIMITS } from '../limits.js';
+import { base, email, id, language, line, name, phone } from './fields.js';
 
 export const codeRequestInput = z.object({ email, language: language.optional() });
 
@@ -18,5 +19,20 @@ export const profileInput = z.object({
 });
 
 export const personChangeInput = z
-  .object({ name, language, companyId: id.nullable(), deactivated: z.boolean() })
+  .object({
+    name,
+    email,
+    phone: phone.nullable(),
+    language,
+    companyId: id.nullable(),
+    deactivated: z.boolean(),
+    base,
+  })
   .partial();
+
+export const phoneNumbersInput = z.object({
+  people: z
+    .array(z.object({ id, phone: phone.nullable() }))
+    .min(1)
+    .max(LIMITS.page),
+});

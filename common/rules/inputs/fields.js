@@ -36,6 +36,9 @@ export const email = z
   .max(LIMITS.email)
   .regex(/^[^\s@<>()[\]\\,;:"\p{C}]+@([\p{L}\d-]+\.)+[\p{L}\d-]{2,}$/u, 'bad_email');
 
+/** As it was written, with its spaces and brackets. Empty for none. */
+export const phone = line(30, 0).regex(/^$|^\(?\+?([ ().\-/]*\d){5,}$/, 'bad_phone');
+
 export const date = z.iso.date('bad_date').refine(inLivingYears, 'bad_date');
 
 /** The text if it is a date, and else undefined: for an address, or a field that is still being typed in. */

@@ -14,6 +14,9 @@ export const doorCodeInput = z.object({ doorCode });
 
 export const extensionInput = z.object({ requestedEnd: date, note });
 
+/** `end` is for accepting until another day than the one asked for. */
+export const acceptInput = z.object({ end: date.optional() });
+
 export const declineInput = z.object({ comment: note });
 
 /** A field that is left out stays as it is, and an empty one is cleared. */

@@ -53,7 +53,7 @@ export const arrivalReply = stayPlaceReply.extend({ readiness: readinessReply.nu
 export const personRowReply = inviteStateReply.extend({
   id: text,
   name: text,
-  email: text,
+  email: maybeText,
   role: text,
   language: text,
   companyName: maybeText,

@@ -17,28 +17,46 @@ export const stayReply = z.object({
   status: z.enum(STAY_STATUSES),
   daysRemaining: count,
   moveOutStatus: maybeText,
+  closedAt: maybeText,
   closeReason: maybeText,
+  arrivedAt: maybeText,
+  noShow: flag,
 });
+
+export const awayReply = z.array(z.object({ start: text, end: text }));
+
+/** What contacts and staff see. */
+export const managedStayReply = stayReply.extend({ project: maybeText, hasMovedIn: flag, away: awayReply });
 
 export const inviteReply = z.object({
   id: text,
   userId: text,
   stayId: maybeText,
   name: text,
-  email: text,
+  email: maybeText,
+  phone: maybeText,
   language: z.enum(LANGUAGES),
   role: z.enum(ROLES),
   companyId: maybeText,
   invitedBy: maybeText,
   status: z.enum(['pending', 'accepted', 'expired']),
   expiresAt: text,
+  delivery: z.enum(['sending', 'no_mail_server', 'held_back', 'no_address', 'not_needed']),
 });
 
 /** `inviteId` and `inviteEmail` are null once the person has signed in. */
 export const inviteStateReply = z.object({
   inviteId: maybeText,
   inviteEmail: maybeText,
-  inviteState: z.enum(['accepted', 'pending', 'expired', 'held_back', 'mail_failed', 'deactivated']),
+  inviteState: z.enum([
+    'accepted',
+    'pending',
+    'expired',
+    'held_back',
+    'mail_failed',
+    'no_address',
+    'deactivated',
+  ]),
 });
 
 export const readinessReply = inviteStateReply.extend(
@@ -62,7 +80,7 @@ const changeDetails = z
 
 export const stayDetailReply = stayReply.extend({
   note: maybeText,
-  person: inviteStateReply.extend({ email: text, language: z.enum(LANGUAGES) }).nullable(),
+  person: inviteStateReply.extend({ email: maybeText, language: z.enum(LANGUAGES) }).nullable(),
   readiness: readinessReply.nullable(),
   previous: stayPlaceReply.nullable(),
   following: stayPlaceReply.nullable(),
@@ -80,6 +98,8 @@ export const changePreviewReply = z.object({
       oldEnd: text,
       problem: maybeText,
       conflict: conflict.nullable(),
+      warnings: z.array(z.object({ code: text, name: text, room: text, start: text, end: text })),
+      away: awayReply,
       remedy: z.object({ start: text, end: text, endEarlierStay: z.boolean() }).nullable(),
     }),
   ),

@@ -57,13 +57,22 @@ export async function signDocument(call, { documentId, documentVersion, language
   ).id;
 }
 
+/** Before a name is corrected: a signature keeps the one that it was made under. */
+export const keepSignersName = ({ db }, { id, name }) =>
+  db
+    .updateTable('signatures')
+    .set({ signedAs: name })
+    .where('userId', '=', id)
+    .where('signedAs', 'is', null)
+    .execute();
+
 export const signaturesWithNames = ({ db, user }) =>
   db
     .selectFrom('signatures')
     .innerJoin('users', 'users.id', 'signatures.userId')
     .leftJoin('users as issuer', 'issuer.id', 'signatures.issuedBy')
     .selectAll('signatures')
-    .select(['users.name as userName', 'issuer.name as issuerName'])
+    .select([({ fn }) => fn.coalesce('signedAs', 'users.name').as('userName'), 'issuer.name as issuerName'])
     .where(visibleSignatures(user));
 
 export const loadSignature = async (call, id) =>

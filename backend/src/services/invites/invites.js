@@ -19,14 +19,22 @@ export function mailInvite(call, person, booking) {
   ]);
 }
 
-export async function loadInvite({ db, user, now }, id) {
+/** What became of the invite's mail. */
+function deliveryOf({ email, activatedAt, mailId }, { smtpUrl }) {
+  if (!email) return 'no_address';
+  if (activatedAt) return 'not_needed';
+  if (!mailId) return 'held_back';
+  return smtpUrl ? 'sending' : 'no_mail_server';
+}
+
+export async function loadInvite({ db, user, now, settings }, id) {
   const invite = await db
     .selectFrom('invites')
     .innerJoin('users', 'users.id', 'invites.userId')
     .selectAll('invites')
-    .select(['name', 'email', 'language', 'role', 'companyId', 'activatedAt', 'deactivatedAt'])
+    .select(['name', 'email', 'phone', 'language', 'role', 'companyId', 'activatedAt', 'deactivatedAt'])
     .where('invites.id', '=', id)
     .where(visiblePeople(user))
     .executeTakeFirst();
-  return { ...found(invite), status: inviteStatus(invite, now) };
+  return { ...found(invite), status: inviteStatus(invite, now), delivery: deliveryOf(invite, settings) };
 }

@@ -4,6 +4,7 @@ import { inviteStatus } from './invites.js';
 function stateOf(person, invite, now) {
   if (person.deactivatedAt) return 'deactivated';
   if (person.activatedAt) return 'accepted';
+  if (invite?.visibleId && !invite.email) return 'no_address';
   if (!invite?.mailId) return 'held_back';
   // Also a mail that is still being tried: whoever waits for the person should know.
   if (invite.lastError) return 'mail_failed';
@@ -21,6 +22,7 @@ export async function withInvites({ db, now, user }, people) {
     .leftJoin('mails', 'mails.id', 'invites.mailId')
     .leftJoin('users', (join) => join.onRef('users.id', '=', 'invites.userId').on(visiblePeople(user)))
     .select(['invites.id', 'invites.userId', 'mailId', 'expiresAt', 'mails.lastError', 'users.email'])
+    .select('users.id as visibleId')
     .where('invites.userId', 'in', waiting)
     .orderBy((eb) => eb('mailId', 'is not', null))
     .orderBy('expiresAt')
@@ -28,12 +30,11 @@ export async function withInvites({ db, now, user }, people) {
   const latest = new Map(invites.map((invite) => [invite.userId, invite]));
   return people.map((person) => {
     const invite = latest.get(person.id);
-    const inviteEmail = invite?.email ?? null;
     return {
       ...person,
       inviteState: stateOf(person, invite, now),
-      inviteId: inviteEmail && invite.id,
-      inviteEmail,
+      inviteId: invite?.visibleId ? invite.id : null,
+      inviteEmail: invite?.email ?? null,
     };
   });
 }

@@ -94,6 +94,3 @@ export async function roomsDueForReview({ db, today }) {
     .execute();
   return rooms.map(({ roomId }) => roomId);
 }
-
-export const openTurnover = (call, stay) => reviewLock(call, stay.roomId, stay);
-export const withdrawTurnover = openTurnover;

@@ -4,6 +4,7 @@ import { found, Refusal } from '../../errors.js';
 import { groupBy } from '../../groupBy.js';
 import { isBookable } from '../../records/rooms.js';
 import { staysWithNames, stayVisibility } from '../../records/stays.js';
+import { withAway } from './away.js';
 
 /** `stays` must be all of their people's, since a link may run through a cancelled stay. */
 function bookingsAmong(stays) {
@@ -12,8 +13,9 @@ function bookingsAmong(stays) {
     const previous = byId.get(stay.previousStayId);
     return previous?.userId === stay.userId ? firstOf(previous) : stay;
   }
-  const uncancelled = stays.filter(({ closeReason }) => closeReason !== 'cancelled');
-  return [...groupBy(uncancelled, firstOf).values()];
+  // The stays of a no-show are kept together too, for whoever replaces them.
+  const counted = stays.filter(({ closeReason, noShow }) => closeReason !== 'cancelled' || noShow);
+  return [...groupBy(counted, (stay) => `${firstOf(stay).id} ${stay.noShow}`).values()];
 }
 
 const ofTheSamePeople = (db, stayIds) => (eb) =>
@@ -26,14 +28,15 @@ const ofTheSamePeople = (db, stayIds) => (eb) =>
  * `{ stay, booking }` for each of the ids, all of which the user must be able to see. The booking's other stays
  * may be `isHidden` from them. A cancelled stay is a booking of its own.
  */
-export async function loadBookings({ db, user }, stayIds) {
+export async function loadBookings(call, stayIds) {
+  const { db, user } = call;
   const rows = await staysWithNames(db)
     .select(['rooms.contractCompanyId', isBookable, stayVisibility(user)])
     .where(ofTheSamePeople(db, stayIds))
     .orderBy('start')
     .orderBy('stays.id')
     .execute();
-  const stays = rows.map((stay) => ({ ...stay, isHidden: !stay.isVisible }));
+  const stays = (await withAway(call, rows)).map((stay) => ({ ...stay, isHidden: !stay.isVisible }));
   const byId = new Map(stays.map((stay) => [stay.id, { stay, booking: [stay] }]));
   for (const booking of bookingsAmong(stays)) {
     for (const stay of booking) byId.set(stay.id, { stay, booking });

@@ -3,7 +3,7 @@ import { HELP_AFTER_CLOSING_DAYS, isDoorCodeWindowOpen } from '@tenant-housing/c
 import { sql } from 'kysely';
 import { visibleStays } from '../../policies/stays.js';
 import { stayCases } from '../../services/cases/ofStay.js';
-import { staysWithNames, withStatus } from '../../records/stays.js';
+import { isNotCalledOff, staysWithNames, withStatus } from '../../records/stays.js';
 
 const NO_CODES = {
   doorCode: null,
@@ -42,10 +42,7 @@ export async function homeStays(call) {
     .select(['entranceCode', 'entranceCodeChangedAt', 'wifiName', 'wifiPassword'])
     .where(visibleStays(user))
     .where((eb) =>
-      eb.or([
-        eb('closedAt', 'is', null),
-        eb.and([eb('closedAt', '>=', closedSince), eb('closeReason', '!=', 'cancelled')]),
-      ]),
+      eb.or([eb('closedAt', 'is', null), eb.and([eb('closedAt', '>=', closedSince), isNotCalledOff(eb)])]),
     )
     .orderBy(sql`"closedAt" is not null`)
     .orderBy(sql`"end" < ${today}`)

@@ -51,7 +51,7 @@ export async function recognisePeople({ db, user }, entries) {
   const staysByPerson = groupBy(stays, ({ userId }) => userId);
   for (const entry of entries) {
     const person = personByEmail.get(entry.email);
-    const obstacle = person && obstacleToInviting(user, person, { withRoom: true });
+    const obstacle = person && obstacleToInviting(user, person);
     if (obstacle) addError(entry, 'email', obstacle);
     else if (person && nameKey(person.name) !== nameKey(entry.name)) {
       addNotice(entry, 'known_as', { name: person.name });

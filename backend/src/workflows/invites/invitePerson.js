@@ -1,3 +1,4 @@
+import { fold } from '@tenant-housing/common/text/fold';
 import { insertRow } from '../../database/prepared.js';
 import { newId } from '../../database/rows.js';
 import { invalidField, Refusal } from '../../errors.js';
@@ -23,11 +24,14 @@ async function companyOfInvitee(call, { role, companyId }, room) {
 
 /** Creates the person, the invite and, with a room, the stay. `call.user` is null on the command line. */
 export async function invitePerson(call, input) {
-  const { roomId, start, end, holdBack, endEarlierStay } = input;
+  const { roomId, start, end, holdBack } = input;
   const room = roomId && (await lockRoom(call, roomId));
   const companyId = await companyOfInvitee(call, input, room);
-  const person = await personToInvite(call, { ...input, companyId }, { withRoom: Boolean(room) });
-  const stayId = room && (await bookStay(call, room, { userId: person.id, start, end, endEarlierStay }));
+  const person = await personToInvite(call, { ...input, companyId });
+  if (fold(input.name) !== person.searchText) {
+    call.warnings?.push({ code: 'known_address', name: person.name, email: person.email });
+  }
+  const stayId = room && (await bookStay(call, room, { ...input, userId: person.id, userName: person.name }));
   const booking = room ? { room: room.label, property: room.propertyName, start, end } : undefined;
 
   const isWelcomed = person.activatedAt && booking;
@@ -45,7 +49,7 @@ export async function invitePerson(call, input) {
     userId: person.id,
     stayId,
     invitedBy: call.user?.id,
-    mailId: holdBack || isWelcomed ? null : await mailInvite(call, person, booking),
+    mailId: holdBack || isWelcomed || !person.email ? null : await mailInvite(call, person, booking),
     expiresAt: inviteExpiry(call.now),
     createdAt: call.now,
   });

@@ -1,19 +1,45 @@
-import { updateRow } from '../../database/rows.js';
-import { invalidField } from '../../errors.js';
+import { invalidField, Refusal } from '../../errors.js';
+import { lockRoom } from '../../records/rooms.js';
 import { loadInvite } from '../../services/invites/invites.js';
-import { lockOpenBooking } from '../../services/stays/bookings.js';
+import { lockBookings } from '../../services/stays/bookings.js';
 import { applyPlans } from '../stays/applyPlans.js';
+import { bookStay } from '../stays/changeStay.js';
 import { planCancellation } from '../stays/plans.js';
 import { invitePerson } from './invitePerson.js';
 
-/** The newcomer gets a stay of their own, so they inherit nothing of the other's. Gives its id. */
-export async function replacePerson(call, { id, name, email, language }) {
-  const chosen = await lockOpenBooking(call, id);
-  const { roomId, start, end, userId } = chosen.stay;
-  await applyPlans(call, [planCancellation(call, chosen)]);
-  const inviteId = await invitePerson(call, { name, email, language, role: 'resident', roomId, start, end });
-  const invite = await loadInvite(call, inviteId);
-  if (invite.userId === userId) throw invalidField('email', 'same_person');
-  await updateRow(call.db, 'stays', invite.stayId, { previousStayId: id });
-  return invite.stayId;
+/** What is left of the booking from this stay on: its rooms and days, with its note and project. */
+const remainderOf = ({ booking, stay }, today) =>
+  booking
+    .slice(booking.indexOf(stay))
+    .filter(({ end }) => end >= today)
+    .map(({ roomId, start, end, note, project }) => ({
+      roomId,
+      start: start < today ? today : start,
+      end,
+      note,
+      project,
+    }));
+
+/**
+ * The newcomer gets a booking of their own, so they inherit none of the other's records. A no-show, which is
+ * already cancelled, can be replaced too. Gives the id of the first new stay.
+ */
+export async function replacePerson(call, { id, ...person }) {
+  const [chosen] = await lockBookings(call, [id]);
+  const { closedAt, noShow } = chosen.stay;
+  const [first, ...later] = remainderOf(chosen, call.today);
+  if (closedAt && !noShow) throw new Refusal('stay_closed');
+  if (!closedAt) await applyPlans(call, [planCancellation(call, chosen)]);
+  if (!first) throw new Refusal('stay_over');
+
+  const inviteId = await invitePerson(call, { ...person, role: 'resident', ...first, previousStayId: id });
+  const { userId, name: userName, stayId } = await loadInvite(call, inviteId);
+  // A no-show who turns up after all is given the room again in this way.
+  if (userId === chosen.stay.userId && !noShow) throw invalidField('email', 'same_person');
+  let previousStayId = stayId;
+  for (const stay of later) {
+    const room = await lockRoom(call, stay.roomId);
+    previousStayId = await bookStay(call, room, { ...stay, userId, userName, previousStayId });
+  }
+  return stayId;
 }

@@ -1,13 +1,18 @@
 import { fold } from '@tenant-housing/common/text/fold';
+import { inTurns } from '../../database/inTurns.js';
 import { lockRows, updateRow } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
 import { endAllSessions } from '../../services/auth/sessions.js';
+import { keepSignersName } from '../../services/documents/signing.js';
+import { phoneColumns } from '../../services/invites/people.js';
 import { loadCompany } from '../../services/places/companies.js';
+import { refuseStaleEdit } from '../../records/edits.js';
 import { staysWithNames } from '../../records/stays.js';
 import { reviewLock } from '../../services/locks/lockJobs.js';
 import { announcePerson } from '../../services/people/announcing.js';
 import { loadPerson } from '../../services/people/directory.js';
 import { endRunningEntry } from '../../services/timeEntries/clocking.js';
+import { changeAddress } from './changeAddress.js';
 
 export async function lockPerson(call, id) {
   await lockRows(call.db, 'users', [id]);
@@ -59,9 +64,16 @@ async function reactivate(call, person) {
   await reviewLocksOf(call, person);
 }
 
+/** A person and their company's contact correct these. Who may change an address is up to `changeAddress`. */
+const CORRECTABLE = ['name', 'phone', 'email', 'base'];
+
 export async function changePerson(call, { id, ...changes }) {
   const person = await lockPerson(call, id);
-  const { name = person.name, language, companyId = person.companyId, deactivated } = changes;
+  if (call.user.role !== 'staff' && Object.keys(changes).some((field) => !CORRECTABLE.includes(field))) {
+    throw new Refusal('forbidden');
+  }
+  refuseStaleEdit(person, changes);
+  const { name = person.name, email, phone, language, companyId = person.companyId, deactivated } = changes;
   if (companyId !== person.companyId) {
     // A contact's company is their access, and a device may still hold the old company's lists.
     if (person.role !== 'resident') throw new Refusal('forbidden');
@@ -70,8 +82,14 @@ export async function changePerson(call, { id, ...changes }) {
   }
 
   await updateRow(call.db, 'users', id, { name, searchText: fold(name), language, companyId });
+  if (name !== person.name) await keepSignersName(call, person);
+  if (phone !== undefined) await updateRow(call.db, 'users', id, phoneColumns(phone));
+  if (email && email !== person.email) await changeAddress(call, person, email);
   if (deactivated) await deactivate(call, person);
   if (deactivated === false) await reactivate(call, person);
   announcePerson(call, person);
   return id;
 }
+
+export const changePhoneNumbers = (call, { people }) =>
+  inTurns(people, (change) => changePerson(call, change));

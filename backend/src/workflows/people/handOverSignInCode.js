@@ -9,6 +9,7 @@ import { lockPerson } from './changePerson.js';
 export async function handOverCode(call, { id }) {
   const person = await lockPerson(call, id);
   if (person.deactivatedAt) throw new Refusal('person_deactivated');
+  if (!person.email) throw new Refusal('no_address');
 
   await call.db
     .updateTable('invites')

@@ -3,10 +3,12 @@ import { inTurns } from '../../database/inTurns.js';
 import { insertRow } from '../../database/prepared.js';
 import { updateRow } from '../../database/rows.js';
 import { loadBookings } from '../../services/stays/bookings.js';
+import { projectColumns } from '../../services/stays/projects.js';
 import { canLeaveEarlyFor } from '../../services/stays/vacancy.js';
 import { drawConsequences } from './consequences.js';
 import { changesOf, planChangeover } from './plans.js';
 import { loadNeighbours, reviewPlans } from './reviewPlans.js';
+import { markWarnings } from './warnings.js';
 
 async function planChangeovers(call, plans, staysByRoom) {
   const planned = new Map(plans.flatMap(changesOf).map(({ after }) => [after.id, after]));
@@ -21,11 +23,20 @@ async function planChangeovers(call, plans, staysByRoom) {
 }
 
 function storeChange(call, { before, after }) {
-  const { id, roomId, userId, companyId, start, end, note, previousStayId, closedAt, closeReason } = after;
-  const changeable = { start, end, previousStayId, closedAt, closeReason };
+  const { id, start, end, previousStayId, closedAt, closeReason, noShow, cancelledAfterStart } = after;
+  const changeable = { start, end, previousStayId, closedAt, closeReason, noShow, cancelledAfterStart };
   if (before) return updateRow(call.db, 'stays', id, changeable);
-  const fixed = { id, roomId, userId, companyId, note, bookedOn: call.today, createdAt: call.now };
-  return insertRow(call, 'stays', { ...fixed, ...changeable });
+
+  const { roomId, userId, companyId, note, project, arrivedAt, arrivedBy } = after;
+  return insertRow(call, 'stays', {
+    ...{ id, roomId, userId, companyId, note, arrivedBy },
+    ...changeable,
+    ...projectColumns(project),
+    // Someone whose stay is entered after its first day is already there.
+    arrivedAt: arrivedAt ?? (userId && start < call.today ? call.now : null),
+    bookedOn: call.today,
+    createdAt: call.now,
+  });
 }
 
 /** All of the plans, or none. Their rooms must be locked, or two bookings could both find one free. */
@@ -35,6 +46,10 @@ export async function applyPlans(call, wanted) {
   reviewPlans(call, plans, staysByRoom);
   const stopped = plans.find(({ refusal }) => refusal);
   if (stopped) throw stopped.refusal;
+  if (call.warnings) {
+    await markWarnings(call, plans);
+    call.warnings.push(...plans.flatMap(({ warnings }) => warnings));
+  }
 
   await inTurns(plans.flatMap(changesOf), (change) => storeChange(call, change));
   await inTurns(plans, (plan) => drawConsequences(call, plan));

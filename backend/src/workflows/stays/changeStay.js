@@ -1,8 +1,21 @@
 // What can be asked of one stay. Each locks, plans and applies, and gives the id of the stay for its reply.
+import { Refusal } from '../../errors.js';
+import { refuseStaleEdit } from '../../records/edits.js';
 import { lockRoom } from '../../records/rooms.js';
-import { lockOpenBooking } from '../../services/stays/bookings.js';
+import { lockBookings, lockOpenBooking } from '../../services/stays/bookings.js';
+import { setProject } from '../../services/stays/projects.js';
 import { applyPlans } from './applyPlans.js';
-import { planCallingOff, planDeparture, planMove, planNewDates, planNewStay } from './plans.js';
+import {
+  planCallingOff,
+  planClosing,
+  planDeparture,
+  planMove,
+  planNewDates,
+  planNewStay,
+  planNoShow,
+  planPeriod,
+  planSwap,
+} from './plans.js';
 
 /** Books a room that `lockRoom` gave. */
 export async function bookStay(call, room, { endEarlierStay, ...fields }) {
@@ -14,8 +27,17 @@ export async function bookStay(call, room, { endEarlierStay, ...fields }) {
 export const blockRoom = async (call, { id, start, end, note }) =>
   bookStay(call, await lockRoom(call, id), { start, end, note });
 
-export async function changeStayDates(call, { id, ...dates }) {
-  await applyPlans(call, planNewDates(call, [{ ...(await lockOpenBooking(call, id)), ...dates }]));
+export async function changeStay(call, { id, wholeBooking, endEarlierStay, ...edit }) {
+  const [{ stay, booking }] = await lockBookings(call, [id]);
+  const { start, end, project } = edit;
+  if (stay.closedAt && (start || end || project === undefined)) throw new Refusal('stay_closed');
+  refuseStaleEdit(wholeBooking ? { ...stay, start: booking[0].start, end: booking.at(-1).end } : stay, edit);
+
+  const [plan] = wholeBooking
+    ? [planPeriod(call, booking, { start, end })]
+    : planNewDates(call, [{ booking, stay, start, end }]);
+  await applyPlans(call, [{ ...plan, endEarlierStay }]);
+  if (project !== undefined) await setProject(call, { stayIds: [id], project });
   return id;
 }
 
@@ -29,9 +51,28 @@ export async function cancelStay(call, { id }) {
   return id;
 }
 
+export async function recordNoShow(call, { id }) {
+  await applyPlans(call, [planNoShow(call, await lockOpenBooking(call, id))]);
+  return id;
+}
+
+export async function closeStayByStaff(call, { id, reason }) {
+  await applyPlans(call, [planClosing(call, await lockOpenBooking(call, id), 'staff', reason)]);
+  return id;
+}
+
 export async function moveStay(call, { id, roomId, date, endEarlierStay }) {
   const chosen = await lockOpenBooking(call, id, [roomId]);
   const plan = planMove(call, chosen, { room: await lockRoom(call, roomId), date });
   await applyPlans(call, [{ ...plan, endEarlierStay }]);
   return plan.after.findLast(({ closedAt }) => !closedAt).id;
+}
+
+/** Gives the ids of both new stays, with a space between them. */
+export async function swapRooms(call, { stayIds, date }) {
+  const sides = await lockBookings(call, stayIds);
+  for (const side of sides) side.room = await lockRoom(call, side.stay.roomId);
+  const plans = planSwap(call, sides, date);
+  await applyPlans(call, plans);
+  return plans.map(({ entered }) => entered.id).join(' ');
 }

@@ -1,13 +1,25 @@
-// All that follows from a stored plan: history, lock job, move-out, a waiting request to extend, and notices.
+// All that follows from a stored plan: history, lock job, move-out, request to extend, away periods and notices.
 import { placeName } from '@tenant-housing/common/text/names';
 import { notify } from '../../events/notices.js';
 import { recordStayChange } from '../../records/stays.js';
 import { moveCase } from '../../services/cases/lifecycle.js';
 import { findOpenCaseOfStay } from '../../services/cases/ofStay.js';
-import { openTurnover, withdrawTurnover } from '../../services/locks/lockJobs.js';
+import { reviewLock } from '../../services/locks/lockJobs.js';
 import { followStayChange } from '../../services/moveOuts/stayChanges.js';
+import { NOT_ARRIVED, storeArrival } from '../../services/stays/arrival.js';
+import { reportAwayChange, storeAway } from '../../services/stays/away.js';
 import { tellResident } from '../../services/stays/residentNotices.js';
 import { changesOf } from './plans.js';
+
+const NOTICES = {
+  dates: 'stays.notices.datesChanged',
+  left: 'stays.notices.left',
+  moved: 'stays.notices.moved',
+  swapped: 'stays.notices.swapped',
+  cancelled: 'stays.notices.cancelled',
+  no_show: 'stays.notices.noShow',
+  staff: 'stays.notices.closed',
+};
 
 /** A request to extend is about the end that the stay had when it was made. */
 export async function withdrawExtension(call, stay) {
@@ -18,15 +30,22 @@ export async function withdrawExtension(call, stay) {
 function recordHistory(call, plan, { before, after }) {
   const { start, end, closeReason } = after;
   if (!before) return recordStayChange(call, after, 'booked', { start, end });
-  if (closeReason) return recordStayChange(call, after, 'closed', { reason: closeReason, note: plan.note });
+  if (closeReason)
+    return recordStayChange(call, after, 'closed', {
+      reason: after.noShow ? 'no_show' : closeReason,
+      note: plan.note,
+    });
   const kind = ['left', 'changeover'].includes(plan.kind) || after === plan.left ? plan.kind : 'dates';
+  if (kind === 'dates' && start === before.start && end === before.end) return;
   return recordStayChange(call, after, kind, { start, end, oldStart: before.start, oldEnd: before.end });
 }
 
-async function followWithLock(call, before, after) {
-  if (after.closedAt || after.end < call.today) await openTurnover(call, after);
-  else if (after.start > call.today) await openTurnover(call, before);
-  else if (before.end < call.today) await withdrawTurnover(call, after);
+/** Away periods keep their days, in whichever room those now fall. A rotation brings its own as `plan.away`. */
+async function spreadAwayPeriods(call, plan) {
+  for (const stay of plan.after.filter(({ closedAt, userId }) => userId && !closedAt)) {
+    const hasChanged = await storeAway(call, stay, plan.away ?? plan.before.flatMap(({ away }) => away));
+    if (hasChanged && plan.away) await reportAwayChange(call, stay);
+  }
 }
 
 async function tellOfChangeover(call, { after: [leaving], arriving }) {
@@ -45,25 +64,26 @@ async function tellResidents(call, plan) {
   if (kind === 'booked' || kind === 'approved') return;
   if (kind === 'changeover') return tellOfChangeover(call, plan);
   if (entered) {
-    const text = left.closedAt ? 'stays.notices.rebooked' : 'stays.notices.moved';
-    return tellResident(call, entered, text, { oldRoom: placeName(left) });
+    const text = left.closedAt ? 'stays.notices.rebooked' : NOTICES[kind];
+    return tellResident(call, entered, text, { oldRoom: placeName(left), lastDate: left.end });
   }
   for (const { after } of changesOf(plan)) {
-    const ofClosing = { cancelled: 'stays.notices.cancelled', staff: 'stays.notices.closed' }[
-      after.closeReason
-    ];
-    const ofDates = kind === 'left' ? 'stays.notices.left' : 'stays.notices.datesChanged';
-    await tellResident(call, after, ofClosing ?? ofDates);
+    const event = after.noShow ? 'no_show' : (after.closeReason ?? (kind === 'left' ? 'left' : 'dates'));
+    await tellResident(call, after, NOTICES[event]);
   }
 }
 
 export async function drawConsequences(call, plan) {
   for (const { before, after } of changesOf(plan)) {
     await recordHistory(call, plan, { before, after });
+    if (after.userId && (before || after.start <= call.today)) await reviewLock(call, after.roomId, before);
     if (!before) continue;
-    await followWithLock(call, before, after);
     await followStayChange(call, after, before.end);
     if (after.closedAt || after.end !== before.end) await withdrawExtension(call, after);
   }
+  const [first] = plan.after;
+  const isPostponed = plan.before[0]?.start <= call.today && first.start > call.today;
+  if (isPostponed) await storeArrival(call, plan.after, NOT_ARRIVED);
   await tellResidents(call, plan);
+  await spreadAwayPeriods(call, plan);
 }

@@ -5,14 +5,15 @@ import { queueMail } from '../../mail/queue.js';
 import { moveCase, createCase } from '../../services/cases/lifecycle.js';
 import { lockCase } from '../../services/cases/progress.js';
 import { loadCase } from '../../services/cases/reading.js';
-import { changeStayDates } from './changeStay.js';
+import { applyPlans } from './applyPlans.js';
+import { planPeriod } from './plans.js';
 import { withdrawExtension } from './consequences.js';
-import { loadStay, lockStay } from '../../records/stays.js';
+import { loadBookings, lockBookings, lockOpenBooking } from '../../services/stays/bookings.js';
 import { conflictAmong, openStaysIn } from '../../services/stays/vacancy.js';
 
 /** A new request replaces one that is still waiting. */
 export async function askToExtend(call, { id, requestedEnd, note }) {
-  const stay = await lockStay(call, id);
+  const stay = (await lockOpenBooking(call, id)).booking.at(-1);
   if (stay.closedAt) throw new Refusal('stay_closed');
   if (requestedEnd <= stay.end || requestedEnd < call.today) throw invalidField('requestedEnd', 'not_later');
 
@@ -39,24 +40,28 @@ async function conflictOf(call, { isOpen, roomId, requestedEnd }, end) {
 
 export async function loadExtension(call, id) {
   const request = await loadCase(call, id, 'extension');
-  const { end } = await loadStay(call, request.stayId);
+  const [{ booking }] = await loadBookings(call, [request.stayId]);
+  const { end } = booking.at(-1);
   return { ...request, note: request.text, end, conflict: await conflictOf(call, request, end) };
 }
 
 /** The first answer wins. */
 async function lockWaiting(call, id) {
-  const stay = await lockStay(call, (await loadCase(call, id, 'extension')).stayId);
+  const [chosen] = await lockBookings(call, [(await loadCase(call, id, 'extension')).stayId]);
   const request = await lockCase(call, id, 'extension');
   if (!request.isOpen) throw new Refusal('status_not_allowed');
-  return { stay, request };
+  return { ...chosen, request };
 }
 
-export async function acceptExtension(call, { id }) {
-  const { stay, request } = await lockWaiting(call, id);
-  await moveCase(call, request, { to: 'accepted' });
-  // The stay may have been extended further meanwhile, and accepting must not shorten it.
-  if (request.requestedEnd > stay.end)
-    await changeStayDates(call, { id: stay.id, end: request.requestedEnd });
+/** `end` accepts only the days that are free, or a later day in place of one that has passed. */
+export async function acceptExtension(call, { id, ...answer }) {
+  const { booking, request } = await lockWaiting(call, id);
+  const { end = request.requestedEnd } = answer;
+  if (end < call.today) throw invalidField('end', 'in_the_past');
+  if (end <= booking.at(-1).end) throw invalidField('end', 'not_later');
+  const grantedEnd = end === request.requestedEnd ? null : end;
+  await moveCase(call, request, { to: 'accepted', changes: { grantedEnd } });
+  await applyPlans(call, [planPeriod(call, booking, { end })]);
   return id;
 }
 

@@ -15,10 +15,25 @@ export const changesOf = (plan) =>
 const withDates = (stay, { start = stay.start, end = stay.end }) =>
   start === stay.start && end === stay.end ? stay : { ...stay, start, end };
 
-const closed = ({ now }, stay, closeReason) => ({ ...stay, closedAt: now, closeReason });
+const closed = ({ now, today }, stay, closeReason) => ({
+  ...stay,
+  closedAt: now,
+  closeReason,
+  cancelledAfterStart: Number(
+    closeReason === 'cancelled' && Boolean(stay.start <= today || stay.doorCodeSentAt),
+  ),
+});
+
 const cancelled = (call, stays) => stays.map((stay) => closed(call, stay, 'cancelled'));
 
-const newStay = (room, { userId = null, start, end, note, previousStayId }) => ({
+function refuseAfterMoveIn({ user, today }, stay) {
+  if (user.role !== 'staff' && stay.userId && hasMovedIn(stay, today)) throw new Refusal('stay_begun');
+}
+
+const newStay = (
+  room,
+  { userId = null, userName, start, end, note, project, arrivedAt, arrivedBy, previousStayId },
+) => ({
   id: newId(),
   roomId: room.id,
   roomLabel: room.label,
@@ -27,9 +42,14 @@ const newStay = (room, { userId = null, start, end, note, previousStayId }) => (
   companyId: room.contractCompanyId,
   isBookable: room.isBookable,
   userId,
+  userName,
   start,
   end,
   note,
+  project,
+  arrivedAt,
+  arrivedBy,
+  away: [],
   previousStayId,
 });
 
@@ -92,6 +112,16 @@ function planDates(call, booking, wanted) {
 export const planNewDates = (call, wanted) =>
   [...groupBy(wanted, ({ booking }) => booking)].map(([booking, own]) => planDates(call, booking, own));
 
+/** A new first or last day for the booking as a whole. */
+export function planPeriod(call, booking, { start = booking[0].start, end }) {
+  const first =
+    start === booking[0].start ? 0 : booking.findLastIndex((stay, index) => !index || stay.start <= start);
+  if (first > 0) refuseAfterMoveIn(call, booking[0]);
+  const kept = [withDates(booking[first], { start }), ...booking.slice(first + 1)];
+  const after = [...cancelled(call, booking.slice(0, first)), ...(end ? endingOn(call, kept, end) : kept)];
+  return { kind: 'dates', before: booking, after };
+}
+
 export function planDeparture(call, chosen, lastNight) {
   const { booking, stay } = chosen;
   if (lastNight > call.today) throw invalidField('lastNight', 'in_the_future');
@@ -110,7 +140,7 @@ export function planDeparture(call, chosen, lastNight) {
 /** Cancels the stay and those after it, and leaves those before it as they are. */
 export function planCancellation(call, chosen) {
   const { earlier, later } = around(chosen);
-  if (hasMovedIn(chosen.stay, call.today)) throw new Refusal('stay_begun');
+  refuseAfterMoveIn(call, chosen.stay);
   const after = [...earlier, ...cancelled(call, [chosen.stay, ...later])];
   return { kind: 'cancelled', before: chosen.booking, after };
 }
@@ -124,13 +154,23 @@ export function planCallingOff(call, chosen) {
   return { ...plan, after: plan.after.map((stay) => (stay === previous ? restored : stay)) };
 }
 
-/** `reason` is `approved` or `staff`. */
-export const planClosing = (call, stay, reason, note) => ({
-  kind: reason,
-  before: [stay],
-  after: [closed(call, stay, reason)],
-  note,
-});
+export function planNoShow(call, chosen) {
+  if (!chosen.stay.userId) throw new Refusal('forbidden');
+  if (chosen.stay.start > call.today) throw new Refusal('stay_not_begun');
+  const plan = planCancellation(call, chosen);
+  return {
+    ...plan,
+    after: plan.after.map((stay) => (plan.before.includes(stay) ? stay : { ...stay, noShow: 1 })),
+  };
+}
+
+/** `reason` is `approved` or `staff`. A room change that is still to come goes with the stay. */
+export function planClosing(call, chosen, reason, note) {
+  const { later } = around(chosen);
+  const planned = later[0]?.start > call.today ? later.filter(({ closedAt }) => !closedAt) : [];
+  const after = [closed(call, chosen.stay, reason), ...cancelled(call, planned)];
+  return { kind: reason, before: [chosen.stay, ...planned], after, note };
+}
 
 /**
  * The rest of the booking from `date`, in `room`, in place of any move that was planned. The resident holds both
@@ -158,6 +198,34 @@ export function planMove(call, chosen, { room, date }) {
     : newStay(room, { ...stay, start: date, end, previousStayId });
   const after = [...earlier, left, entered, ...cancelled(call, later.slice(isRedated ? 1 : 0))];
   return { kind: 'moved', before: booking, after, left, entered };
+}
+
+/** One side of a swap: the stay ends the day before `date`, and the rest of it is in `room`. */
+function planSwapping(call, chosen, room, date) {
+  const { booking, stay } = chosen;
+  const { earlier, later } = around(chosen);
+  const previous = earlier.at(-1);
+  const skipsRoom = date === stay.start;
+  const left = skipsRoom ? closed(call, stay, 'cancelled') : { ...stay, end: addDays(date, -1) };
+
+  // Swapping back from the same day undoes the swap.
+  const staysPut = skipsRoom && previous?.roomId === room.id && !previous.closedAt;
+  const entered = staysPut
+    ? { ...earlier.pop(), end: stay.end }
+    : newStay(room, { ...stay, start: date, previousStayId: (skipsRoom && previous?.id) || stay.id });
+  const relinked = later.map((next, index) => (index ? next : { ...next, previousStayId: entered.id }));
+  return { kind: 'swapped', before: booking, after: [...earlier, left, entered, ...relinked], left, entered };
+}
+
+/** `sides` are two of `{ booking, stay, room }`, each with the stay's own room. */
+export function planSwap(call, sides, date) {
+  const stays = sides.map(({ stay }) => stay);
+  if (stays.some(({ closedAt }) => closedAt)) throw new Refusal('stay_closed');
+  if (stays.some(({ userId }) => !userId)) throw invalidField('stayIds', 'invalid');
+  if (stays[0].userId === stays[1].userId) throw invalidField('stayIds', 'same_person');
+  if (stays[0].roomId === stays[1].roomId) throw invalidField('stayIds', 'same_room');
+  if (stays.some(({ start, end }) => date < start || date > end)) throw invalidField('date', 'outside_stay');
+  return sides.map((side, index) => planSwapping(call, side, sides[1 - index].room, date));
 }
 
 /** The resident whose last day is the first of the `arriving` stay leaves the day before. */

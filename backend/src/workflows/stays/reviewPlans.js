@@ -1,4 +1,6 @@
 // The rules that every change to a stay must pass, whether it comes alone, in bulk or from a list.
+import { addDays } from '@tenant-housing/common/rules/dates';
+import { BACKDATING_DAYS, hasMovedIn } from '@tenant-housing/common/rules/stays';
 import { invalidField, Refusal } from '../../errors.js';
 import { groupBy } from '../../groupBy.js';
 import { mayChange } from '../../records/stays.js';
@@ -13,7 +15,22 @@ function refusalOfNewStay({ user, today }, stay) {
   if (stay.end < today && user.role !== 'staff') return invalidField('end', 'in_the_past');
 }
 
-function refusalOfChange({ user, today }, before, after) {
+const DATE_FIELDS = { left: 'lastNight', moved: 'date', swapped: 'date' };
+
+/** What has been lived is not a contact's to undo. */
+function refusalForContact(today, plan, before, after) {
+  const isCancelled = after.closeReason === 'cancelled';
+  const wasUsed = before.start <= today && (before.roomCheckedAt || before.moveOutStatus);
+  if (isCancelled ? wasUsed : after.start !== before.start && hasMovedIn(before, today)) {
+    return new Refusal('stay_begun');
+  }
+  const end = isCancelled ? addDays(before.start, -1) : after.end;
+  if (end < before.end && end < addDays(today, -BACKDATING_DAYS)) {
+    return invalidField(DATE_FIELDS[plan.kind] ?? 'end', 'too_far_back');
+  }
+}
+
+function refusalOfChange({ user, today }, plan, before, after) {
   if (before.closedAt) return new Refusal('stay_closed');
   if (before.isHidden || !mayChange(user, before)) return new Refusal('forbidden');
   if (after.end < after.start)
@@ -25,6 +42,7 @@ function refusalOfChange({ user, today }, before, after) {
     if (userId && companyId && companyId !== contractCompanyId) return new Refusal('contract_ended');
     if (!isBookable) return new Refusal('room_archived');
   }
+  if (user.role !== 'staff') return refusalForContact(today, plan, before, after);
 }
 
 /** A plan that is stopped keeps its old dates, which may stop another, so this runs until all is settled. */
@@ -71,7 +89,7 @@ export function reviewPlans(call, plans, staysByRoom) {
   for (const plan of plans) {
     plan.refusal = changesOf(plan)
       .map(({ before, after }) =>
-        before ? refusalOfChange(call, before, after) : refusalOfNewStay(call, after),
+        before ? refusalOfChange(call, plan, before, after) : refusalOfNewStay(call, after),
       )
       .find(Boolean);
   }

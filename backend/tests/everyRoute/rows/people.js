@@ -1,12 +1,14 @@
 import * as given from '../given.js';
-import { onFresh, person, STAFF } from '../rowParts.js';
+import { COMPANY_AND_STAFF, CONCERNED, onFresh, person, sending, STAFF } from '../rowParts.js';
 
 // prettier-ignore
 export default [
-  ['GET /users/{id}', STAFF, person()],
-  ['GET /portfolio/people/{id}/stays', STAFF, person()],
+  ['GET /users/{id}', CONCERNED, person()],
+  ['GET /portfolio/people/{id}/stays', COMPANY_AND_STAFF, person()],
+  ['GET /users/{id}/cases', COMPANY_AND_STAFF, person()],
   ['GET /users/{id}/export.zip', STAFF, person()],
   ['POST /users/{id}/sign-in-code', STAFF, person()],
-  onFresh('PATCH /users/{id}', STAFF, given.sparePerson, () => ({ deactivated: true })),
+  ['PATCH /users/{id}', CONCERNED, person(() => ({ phone: '+45 20 30 40 50' }))],
+  ['POST /phone-numbers', COMPANY_AND_STAFF, sending(({ owner }) => ({ people: [{ id: owner.id, phone: '+45 20 30 40 51' }] }))],
   onFresh('POST /users/{id}/erase', STAFF, given.sparePerson),
 ];

@@ -1,0 +1,40 @@
+// The project that a booking is for. Contacts and staff see it; the resident does not.
+import { fold } from '@tenant-housing/common/text/fold';
+import { inTurns } from '../../database/inTurns.js';
+import { pageOf } from '../../database/paging.js';
+import { contains, updateRow } from '../../database/rows.js';
+import { Refusal } from '../../errors.js';
+import { visibleStays } from '../../policies/stays.js';
+import { mayChange, recordStayChange } from '../../records/stays.js';
+import { lockBookings } from './bookings.js';
+
+export const projectColumns = (project) => ({
+  project: project || null,
+  projectKey: project ? fold(project) : null,
+});
+
+/** Closed stays take a project too, since their nights are counted by it. */
+export async function setProject(call, { stayIds, project }) {
+  const stays = [...new Set((await lockBookings(call, stayIds)).flatMap(({ booking }) => booking))];
+  const columns = projectColumns(project);
+  const changing = stays.filter((stay) => !stay.isHidden && stay.project !== columns.project);
+  await inTurns(changing, async (stay) => {
+    if (!mayChange(call.user, stay)) throw new Refusal('forbidden');
+    await updateRow(call.db, 'stays', stay.id, columns);
+    await recordStayChange(call, stay, 'project');
+  });
+}
+
+/** The projects that stays have named, each once however it was capitalised. */
+export function listProjects({ db, user }, { companyId, q, ...page }) {
+  const projects = db
+    .selectFrom('stays')
+    .select(['projectKey', ({ fn }) => fn.min('project').as('name')])
+    .where(visibleStays(user))
+    .where('projectKey', 'is not', null)
+    .$if(companyId === 'none', (all) => all.where('companyId', 'is', null))
+    .$if(Boolean(companyId) && companyId !== 'none', (all) => all.where('companyId', '=', companyId))
+    .$if(Boolean(q), (all) => all.where(contains('projectKey', fold(q))))
+    .groupBy('projectKey');
+  return pageOf(projects, page, { projectKey: 'stays.projectKey' });
+}
