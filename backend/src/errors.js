@@ -49,6 +49,7 @@ const STATUS_BY_CODE = {
   already_approved: 409,
   already_returned: 409,
   time_overlap: 409,
+  version_replaced: 409,
   too_large: 413,
   too_many_values: 413,
   too_many_rows: 413,

@@ -17,7 +17,7 @@ import {
   publishVersion,
 } from '../services/documents/publishing.js';
 import { listDocuments, loadDocument } from '../services/documents/reading.js';
-import { signedCopy } from '../services/documents/signedCopy.js';
+import { loadSignedText, signedCopy } from '../services/documents/signedCopy.js';
 import { loadSignature, signaturesWithNames, signDocument } from '../services/documents/signing.js';
 import { count, listOf, maybeText, pageQuery, text } from './replies/parts.js';
 
@@ -119,6 +119,12 @@ export default [
     reply: signatureReply,
     run: signDocument,
     load: loadSignature,
+  }),
+  read('GET /signatures/:id', {
+    summary: 'A signature with the text that was signed, also of a version that has been replaced',
+    roles: readers,
+    reply: signatureReply.extend({ title: text, bodyMarkdown: text }),
+    load: loadSignedText,
   }),
   download('GET /signatures/:id/copy.pdf', {
     summary: 'The text that was signed, with its signature',

@@ -23,6 +23,7 @@ const messageReply = z.object({
   senderName: text,
   text,
   photoKey: maybeText,
+  writtenAt: maybeText,
   sentAt: text,
   readAt: maybeText,
 });
@@ -41,6 +42,7 @@ export default [
   write('POST /messages', {
     summary: 'Send a message; staff name the thread',
     roles,
+    queued: true,
     body: messageInput,
     reply: messageReply,
     run: sendMessage,

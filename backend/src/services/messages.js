@@ -35,7 +35,7 @@ const visibleMessages = ({ db, user }) =>
     .where(confidants(user));
 
 export async function sendMessage(call, { text, photoKey = null, threadUserId }) {
-  const { db, user, now, clientId } = call;
+  const { db, user, now, clientId, writtenAt } = call;
   if (user.role === 'staff' && !threadUserId) throw invalidField('threadUserId', 'required');
   const userId = threadUserId ?? user.id;
   await lockRows(db, 'users', [userId]);
@@ -45,7 +45,7 @@ export async function sendMessage(call, { text, photoKey = null, threadUserId })
   const id = newId();
   await db
     .insertInto('messages')
-    .values({ id, clientId, threadUserId: userId, senderId: user.id, text, photoKey, sentAt: now })
+    .values({ id, clientId, threadUserId: userId, senderId: user.id, text, photoKey, writtenAt, sentAt: now })
     .execute();
   const latest = { lastMessageId: id, lastAt: now };
   await db

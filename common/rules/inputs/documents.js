@@ -10,14 +10,17 @@ export const documentTextInput = z.object({
   bodyMarkdown: paragraph(LIMITS.documentBody, 1),
 });
 
-export const versionInput = documentTextInput.extend({
+const texts = documentTextInput.extend({
   translations: z
     .array(documentTextInput)
     .max(LANGUAGES.length - 1)
     .default([]),
 });
 
-export const documentInput = versionInput.extend({ propertyId: id });
+/** `replaces` is the version that its author began from. */
+export const versionInput = texts.extend({ replaces: version.optional() });
+
+export const documentInput = texts.extend({ propertyId: id });
 
 export const translationInput = documentTextInput.extend({ version });
 

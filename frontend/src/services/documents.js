@@ -23,6 +23,7 @@ export const isSigned = ({ signature, waiting }) => Boolean(signature || waiting
 
 export const useDocumentOverview = (id) => useResource(`/documents/${id}/overview`);
 export const useSignatures = (documentId) => usePagedList('/signatures', { documentId });
+export const useSignedText = (signatureId) => useResource(`/signatures/${signatureId}`);
 export const useAwaitedSigners = (id) => usePagedList(`/documents/${id}/unsigned`);
 
 export const useCreateDocument = () => useWrite((data) => ({ url: '/documents', data }));

@@ -1,5 +1,5 @@
 import { lockRows, newId, updateRow } from '../../database/rows.js';
-import { found, invalidField } from '../../errors.js';
+import { found, invalidField, Refusal } from '../../errors.js';
 import { publish } from '../../events/hints.js';
 import { notify } from '../../events/notices.js';
 import { loadProperty } from '../places/properties.js';
@@ -32,9 +32,15 @@ async function addVersion(call, document, { title, language, bodyMarkdown, trans
   return document.id;
 }
 
-async function lockDocument({ db }, id) {
+/** With `begunFrom`, it refuses work that was begun on another version than the current one. */
+async function lockDocument({ db }, id, begunFrom) {
   await lockRows(db, 'documents', [id]);
-  return found(await db.selectFrom('documents').selectAll().where('id', '=', id).executeTakeFirst());
+  const document = found(
+    await db.selectFrom('documents').selectAll().where('id', '=', id).executeTakeFirst(),
+  );
+  const { version } = document;
+  if (begunFrom && begunFrom !== version) throw new Refusal('version_replaced', { version });
+  return document;
 }
 
 export async function createDocument(call, input) {
@@ -45,7 +51,7 @@ export async function createDocument(call, input) {
 }
 
 export async function publishVersion(call, input) {
-  const document = await lockDocument(call, input.id);
+  const document = await lockDocument(call, input.id, input.replaces);
   const version = document.version + 1;
   await updateRow(call.db, 'documents', document.id, { version, archivedAt: null });
   return addVersion(call, { ...document, version }, input);
@@ -56,6 +62,10 @@ export async function archiveDocument(call, { id }) {
   const document = await lockDocument(call, id);
   await updateRow(call.db, 'documents', id, { archivedAt: document.archivedAt ?? call.now });
   for (const resident of await residentsOf(call, document.propertyId).execute()) {
+    await call.db
+      .deleteFrom('notices')
+      .where((eb) => eb.and({ userId: resident.id, link: `/documents/${id}` }))
+      .execute();
     publish(call, 'status:changed', { userId: resident.id }, { kind: 'document', id });
   }
   announce(call, id);
@@ -63,8 +73,7 @@ export async function archiveDocument(call, { id }) {
 }
 
 export async function addTranslation(call, { id, version, title, language, bodyMarkdown }) {
-  const document = await lockDocument(call, id);
-  if (version !== document.version) throw invalidField('version', 'invalid');
+  const document = await lockDocument(call, id, version);
   await addTexts(call, document, [{ title, language, bodyMarkdown }]);
   announce(call, id);
   return id;

@@ -13,6 +13,11 @@ const signedText = ({ db }, { documentId, documentVersion, language }) =>
     .where((eb) => eb.and({ documentId, 'documentTexts.version': documentVersion, language }))
     .executeTakeFirst();
 
+export async function loadSignedText(call, { id }) {
+  const signature = await loadSignature(call, id);
+  return { ...signature, ...(await signedText(call, signature)) };
+}
+
 /** The version and language that were signed, with the signature under them. The labels are in that language too. */
 export async function signedCopy(call, { id }) {
   const stored = await loadSignature(call, id);

@@ -151,3 +151,31 @@ test('the signed copy holds the text that was signed, and is for the signer and 
   for (const other of [neighbour, contact])
     await refused(other.send('GET', `/signatures/${id}/copy.pdf`), 404, 'not_found');
 });
+
+test('neither a version nor a translation that was begun on a replaced version is published', async () => {
+  const { id } = await publish(await server.addRoom());
+  await staff.post(`/documents/${id}/versions`, { replaces: 1, ...textIn('da', 'Theirs') });
+  for (const [part, stale] of [
+    ['versions', { replaces: 1, ...textIn('da', 'Mine') }],
+    ['translations', { version: 1, ...textIn('pl') }],
+  ]) {
+    const { details } = await refused(
+      staff.send('POST', `/documents/${id}/${part}`, stale),
+      409,
+      'version_replaced',
+    );
+    assert.deepEqual(details, { version: 2 });
+  }
+  assert.deepEqual((await staff.get(`/documents/${id}/overview`)).texts, [textIn('da', 'Theirs')]);
+});
+
+test('archiving a document withdraws the request to sign it', async () => {
+  const { resident, room } = await server.addCrew();
+  const [kept, archived] = [await publish(room), await publish(room)];
+  await staff.post(`/documents/${archived.id}/archive`);
+  const links = (await resident.get('/updates')).items.map(({ link }) => link);
+  assert.deepEqual(
+    links.filter((link) => link.startsWith('/documents')),
+    [`/documents/${kept.id}`],
+  );
+});

@@ -49,3 +49,15 @@ test('a thread and its photos are hidden from contacts and from other residents'
   await refused(other.send('POST', '/messages', { threadUserId: resident.id, text: 'Hi' }), 404, 'not_found');
   await staff.get(`/media/${photoKey}`);
 });
+
+test('a queued message keeps its time of writing, unless the phone’s clock made that impossible', async () => {
+  const { resident } = await server.addCrew();
+  const send = (writtenAt) => resident.post('/messages', { text: 'Hello', writtenAt });
+  const late = await send('2020-01-06T09:00:00+01:00');
+  assert.equal(late.writtenAt, '2020-01-06T08:00:00.000Z');
+  assert.ok(late.sentAt > late.writtenAt);
+  for (const impossible of [undefined, '1970-01-01T00:00:00Z', '2199-01-01T00:00:00Z']) {
+    const { writtenAt, sentAt } = await send(impossible);
+    assert.equal(writtenAt, sentAt);
+  }
+});

@@ -23,5 +23,6 @@ export default [
   onFresh('POST /documents/{id}/translations', STAFF, given.spareDocument, () => ({ ...DOCUMENT, language: 'pl', version: 1 })),
   onFresh('POST /documents/{id}/archive', STAFF, given.spareDocument),
   ['POST /signatures', RESIDENTS, sending((house, me) => ({ documentId: house.document.id, documentVersion: 1, imageKey: me.photo, pointCount: 40 }))],
+  ['GET /signatures/{id}', OWNER_AND_STAFF, ({ signature }) => ({ id: signature.id })],
   ['GET /signatures/{id}/copy.pdf', OWNER_AND_STAFF, ({ signature }) => ({ id: signature.id })],
 ];

@@ -22,11 +22,11 @@ export function useCheckedForm(schema, draft) {
     return draft.set(changed);
   }
 
-  function reset() {
+  function startOver(sent) {
     setHadDraft(false);
     setWasSubmitted(false);
     setFailure(null);
-    return draft.clear();
+    return draft.clear(sent);
   }
 
   /** Checks the form and hands its value to `send`. The draft goes only when that succeeds. */
@@ -40,7 +40,7 @@ export function useCheckedForm(schema, draft) {
     setFailure(null);
     try {
       await send(value);
-      await reset();
+      await startOver(values);
       return true;
     } catch (error) {
       setFailure(error);
@@ -75,6 +75,6 @@ export function useCheckedForm(schema, draft) {
     }),
     set,
     submit,
-    reset,
+    reset: () => startOver(),
   };
 }

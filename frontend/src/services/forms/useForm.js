@@ -1,19 +1,30 @@
 import { useCheckedForm } from './useCheckedForm';
 import { useDraft } from './useDraft';
 
+/** What was added to a draft while `sent` was on its way, if anything. */
+function addedSince(sent, changes) {
+  const rest = (value, before) =>
+    typeof value === 'string' && before && value.startsWith(before) ? value.slice(before.length) : value;
+  const added = Object.entries(changes)
+    .filter(([name, value]) => value !== sent[name])
+    .map(([name, value]) => [name, rest(value, sent[name])]);
+  return added.length > 0 ? Object.fromEntries(added) : undefined;
+}
+
 /**
  * A form for something new, over one of the schemas that the server parses with. Its draft holds only what the
- * user changed, so `initial` may arrive late.
+ * user changed, so `initial` may arrive late. `pinned` are initial values that the first change puts in the draft
+ * too. One that `staysOpen` keeps what is typed while it is being sent.
  */
-export function useForm({ schema, initial, draftKey }) {
-  const [changes, setChanges, clear] = useDraft(draftKey, {});
+export function useForm({ schema, initial, pinned, staysOpen, draftKey }) {
+  const [changes, setChanges] = useDraft(draftKey, {});
   const exists = Object.keys(changes).length > 0;
   return useCheckedForm(schema, {
     key: draftKey,
-    values: { ...initial, ...changes },
+    values: { ...initial, ...pinned, ...changes },
     exists,
     isChanged: exists,
-    set: (changed) => setChanges((current) => ({ ...current, ...changed })),
-    clear,
+    set: (changed) => setChanges((current) => ({ ...pinned, ...current, ...changed })),
+    clear: (sent) => setChanges((current) => (sent && staysOpen ? addedSince(sent, current) : undefined)),
   });
 }

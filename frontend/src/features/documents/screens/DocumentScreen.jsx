@@ -1,8 +1,19 @@
-import { Button, Card, ErrorState, QueryState, Row, Screen, SkeletonList, Text } from '../../../components';
+import {
+  Button,
+  Card,
+  EmptyState,
+  ErrorState,
+  QueryState,
+  Row,
+  Screen,
+  SkeletonList,
+  Text,
+} from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { isSigned, useOwnDocuments } from '../../../services/documents';
 import { DocumentPill } from '../components/DocumentPill';
 import { DocumentText } from '../components/DocumentText';
+import { EarlierVersions } from '../components/EarlierVersions';
 import { SignatureCard } from '../components/SignatureCard';
 import { SignatureForm } from '../components/SignatureForm';
 
@@ -24,6 +35,7 @@ function Reader({ document }) {
         // Strokes drawn under one text must not be sent for another.
         <SignatureForm key={`${document.id} ${version} ${language}`} document={document} />
       )}
+      <EarlierVersions document={document} />
     </>
   );
 }
@@ -44,7 +56,15 @@ export function DocumentScreen({ route, navigation }) {
   function content() {
     if (document) return <Reader document={document} />;
     if (query.isFetching) return <SkeletonList />;
-    return <ErrorState error={query.error ?? { code: 'not_found' }} onRetry={query.refetch} />;
+    if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
+    return (
+      <EmptyState
+        icon="archive-outline"
+        title={t('documents.goneTitle')}
+        message={t('documents.goneMessage')}
+        action={{ label: t('documents.title'), onPress: () => navigation.replace('Documents') }}
+      />
+    );
   }
 
   return (

@@ -5,6 +5,7 @@ import {
   Banner,
   Button,
   Card,
+  DraftNotice,
   ErrorBanner,
   QueryState,
   Screen,
@@ -23,6 +24,7 @@ import {
 import { usePropertyOptions } from '../../../services/options';
 import { useForm } from '../../../services/forms/useForm';
 import { DocumentText } from '../components/DocumentText';
+import { NewerVersion } from '../components/NewerVersion';
 import { TextEditor } from '../components/TextEditor';
 import { VersionEditor } from '../components/VersionEditor';
 
@@ -61,8 +63,11 @@ function PublishingScreen({ title, subtitle, form, write, isReady = true, childr
   );
   return (
     <Screen title={title} subtitle={subtitle} footer={footer}>
+      <DraftNotice form={form} />
       {children}
-      {form.isChanged && <Button variant="text" label={t('documents.editor.discard')} onPress={discard} />}
+      {form.isChanged && !form.isRestored && (
+        <Button variant="text" label={t('documents.editor.discard')} onPress={discard} />
+      )}
     </Screen>
   );
 }
@@ -100,7 +105,7 @@ export function NewVersionScreen({ route }) {
   const [original, ...translations] = query.data?.texts ?? [];
   const form = useForm({
     schema: versionInput,
-    initial: { ...original, translations },
+    pinned: { ...original, translations, replaces: query.data?.version },
     draftKey: `document.${id}.version`,
   });
   return (
@@ -112,8 +117,9 @@ export function NewVersionScreen({ route }) {
       isReady={Boolean(original)}
     >
       <QueryState query={query}>
-        {() => (
+        {(document) => (
           <>
+            <NewerVersion document={document} {...form.field('replaces')} />
             <Banner message={t('documents.editor.versionEffect')} />
             <VersionEditor form={form} />
           </>
@@ -131,12 +137,8 @@ export function NewTranslationScreen({ route }) {
   const taken = texts.map(({ language }) => language);
   const form = useForm({
     schema: translationInput,
-    initial: {
-      version,
-      language: LANGUAGES.find((language) => !taken.includes(language)),
-      title: '',
-      bodyMarkdown: '',
-    },
+    initial: { title: '', bodyMarkdown: '' },
+    pinned: { version, language: LANGUAGES.find((language) => !taken.includes(language)) },
     draftKey: `document.${id}.translation`,
   });
   return (
@@ -150,6 +152,7 @@ export function NewTranslationScreen({ route }) {
       <QueryState query={query}>
         {({ texts: [original] }) => (
           <>
+            <NewerVersion document={query.data} {...form.field('version')} />
             <Banner message={t('documents.editor.translationEffect')} />
             <TextEditor field={form.field} taken={taken} />
             <SectionHeader title={t('documents.editor.original')} detail={original.title} />

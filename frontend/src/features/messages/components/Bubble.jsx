@@ -1,3 +1,4 @@
+import { dotted } from '@tenant-housing/common/text/names';
 import { View } from 'react-native';
 import { Icon, Row, Text, Touchable } from '../../../components';
 import { Photo } from '../../../components/photos';
@@ -18,7 +19,7 @@ function Ticks({ isRead }) {
 export function Bubble({ message, isOurs, showsSender, onOpenPhoto }) {
   const styles = useStyles(makeStyles);
   const { t, format } = useText();
-  const { text, photoKey, entry } = message;
+  const { text, photoKey, writtenAt, sentAt, entry } = message;
   return (
     <View style={[styles.message, { alignItems: isOurs ? 'flex-end' : 'flex-start' }]}>
       <View style={[styles.bubble, isOurs ? styles.ours : styles.theirs]}>
@@ -39,7 +40,7 @@ export function Bubble({ message, isOurs, showsSender, onOpenPhoto }) {
         )}
         {!entry && (
           <Row gap={4} justify="flex-end">
-            <Text variant="caption">{format.time(message.sentAt)}</Text>
+            <Text variant="caption">{dotted([format.written(writtenAt, sentAt), format.time(sentAt)])}</Text>
             {isOurs && <Ticks isRead={Boolean(message.readAt)} />}
           </Row>
         )}

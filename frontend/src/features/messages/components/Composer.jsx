@@ -21,6 +21,7 @@ export function Composer({ userId, outboxLabel, onQueued }) {
   const form = useForm({
     schema: messageInput,
     initial: { threadUserId: userId, text: '', photoKey: null },
+    staysOpen: true,
     draftKey,
   });
   const picker = usePhotoPicker({ owner: draftKey, onPicked: ([photo]) => form.set({ photoKey: photo }) });

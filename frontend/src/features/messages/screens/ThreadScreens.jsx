@@ -1,8 +1,9 @@
 import { placeName } from '@tenant-housing/common/text/names';
 import { useRef } from 'react';
-import { IconButton, Screen } from '../../../components';
+import { Banner, EmptyState, IconButton, Screen } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
+import { useRecord } from '../../../services/admin';
 import { useThread } from '../../../services/messages';
 import { usePersonStays } from '../../../services/portfolio';
 import { useToday } from '../../../services/server/useToday';
@@ -10,7 +11,7 @@ import { Composer } from '../components/Composer';
 import { MessageList } from '../components/MessageList';
 import { useReadReceipts } from '../useReadReceipts';
 
-function Conversation({ userId, subtitle, right }) {
+function Conversation({ userId, subtitle, right, top }) {
   const { t } = useText();
   const { user } = useSession();
   const list = useRef(null);
@@ -28,7 +29,12 @@ function Conversation({ userId, subtitle, right }) {
     />
   );
   return (
-    <Screen title={resident ?? t('messages.title')} {...{ subtitle, right }} scroll={false} footer={composer}>
+    <Screen
+      title={resident ?? t('messages.title')}
+      {...{ subtitle, right, top }}
+      scroll={false}
+      footer={composer}
+    >
       <MessageList
         ref={list}
         {...{ query, messages, userId, isOurs }}
@@ -47,6 +53,7 @@ export function MessagesScreen() {
 export function ThreadScreen({ route, navigation }) {
   const { t } = useText();
   const { userId } = route.params;
+  const person = useRecord('users', userId).data;
   const today = useToday();
   const open = usePersonStays(userId).items.filter(({ status }) => status !== 'closed');
   const stay = open.find(({ start }) => start <= today) ?? open.at(-1);
@@ -58,5 +65,28 @@ export function ThreadScreen({ route, navigation }) {
       onPress={() => navigation.navigate('AdminPerson', { userId })}
     />
   );
-  return <Conversation key={userId} userId={userId} subtitle={stay && placeName(stay)} right={toAccount} />;
+
+  if (person?.erasedAt) {
+    return (
+      <Screen title={person.name}>
+        <EmptyState
+          icon="account-off-outline"
+          title={t('errors.person_erased')}
+          message={t('messages.erased')}
+        />
+      </Screen>
+    );
+  }
+  const obstacle =
+    (person?.deactivatedAt && t('messages.deactivated')) ||
+    (person?.email === null && t('messages.noAddress'));
+  return (
+    <Conversation
+      key={userId}
+      userId={userId}
+      subtitle={stay && placeName(stay)}
+      right={toAccount}
+      top={obstacle && <Banner tone="amber" message={obstacle} />}
+    />
+  );
 }
