@@ -15,7 +15,7 @@ export async function composeMail(parts, reader, { timeZone, publicUrl, dutyPhon
 
   return {
     from: mailFrom,
-    to: { name: reader.name, address: reader.email },
+    to: { name: reader.name, address: parts[0].to ?? reader.email },
     subject: several ? t('mail.several', { count: sections.length }) : sections[0].title,
     headers: { 'Auto-Submitted': 'auto-generated', 'Content-Language': language },
     text: [

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { moveOutSummaryReply } from './moveOuts.js';
 import { count, maybeText, stored, text } from './parts.js';
-import { stayReply } from './stays.js';
+import { awayReply, stayReply } from './stays.js';
 
 export const factsReply = z.object({
   address: maybeText,
@@ -18,7 +18,7 @@ const homeStay = stayReply.extend({
   ...factsReply.shape,
   city: text,
   companyName: maybeText,
-  closedAt: maybeText,
+  away: awayReply,
   firstOpenedAt: maybeText,
   roomCheckedAt: maybeText,
   previousStayId: maybeText,
@@ -27,7 +27,9 @@ const homeStay = stayReply.extend({
   doorCodeLapsesAt: maybeText,
   entranceCodeChangedAt: maybeText,
   moveOut: moveOutSummaryReply.nullable(),
-  extension: z.object({ id: text, status: text, requestedEnd: text, activityAt: text }).nullable(),
+  extension: z
+    .object({ id: text, status: text, requestedEnd: text, grantedEnd: maybeText, activityAt: text })
+    .nullable(),
 });
 
 const pendingItem = z.discriminatedUnion('type', [

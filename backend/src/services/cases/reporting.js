@@ -3,6 +3,8 @@ import { prepared } from '../../database/prepared.js';
 import { found } from '../../errors.js';
 import { attachPhotos } from '../photos.js';
 import { loadRoom } from '../../records/rooms.js';
+import { isNotCalledOff } from '../../records/stays.js';
+import { inferArrival } from '../stays/arrival.js';
 import { createCase } from './lifecycle.js';
 
 /** A closed stay counts too: a report written during it may arrive weeks later. */
@@ -14,7 +16,7 @@ const findOwnStay = prepared(({ db, user }, { today, roomId, stayId }) =>
     .where('userId', '=', user.id)
     .where('roomId', '=', roomId)
     .$if(Boolean(stayId), (query) => query.where('stays.id', '=', stayId))
-    .where((eb) => eb.or([eb('closeReason', 'is', null), eb('closeReason', '!=', 'cancelled')]))
+    .where(isNotCalledOff)
     .orderBy(sql`start > ${today}`)
     .orderBy('start', 'desc'),
 );
@@ -35,6 +37,7 @@ async function stampFor(call, input) {
 export async function reportDefect(call, input) {
   const { text, location, photoKeys } = input;
   const stamp = await stampFor(call, input);
+  await inferArrival(call, stamp.stayId);
   const { id } = await createCase(call, {
     type: 'defect',
     ...stamp,

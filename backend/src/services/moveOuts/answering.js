@@ -5,6 +5,7 @@ import { publish } from '../../events/hints.js';
 import { notify } from '../../events/notices.js';
 import { askForRetakes } from '../checklists/references.js';
 import { attachPhotos } from '../photos.js';
+import { inferArrival } from '../stays/arrival.js';
 import { addLateNote, roundOfLateNote } from './lateNotes.js';
 import { moveOutNotice } from './notices.js';
 import { storeChecklist } from './snapshot.js';
@@ -85,6 +86,7 @@ export async function answerItem(call, input) {
   const record = !endedRound && (await begin(call, moveOut));
   const items = await storeChecklist(call, stay);
   found(items.find((item) => item.id === itemId));
+  if (!stay.arrivedAt) await inferArrival(call, stay.id);
   const own = { itemId, byUserId: call.user.id };
   const columns = {
     ...own,

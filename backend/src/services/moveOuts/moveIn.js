@@ -2,6 +2,7 @@ import { isMoveInCheckOpen } from '@tenant-housing/common/rules/moveOuts';
 import { updateRow } from '../../database/rows.js';
 import { found, Refusal } from '../../errors.js';
 import { announceStay, lockStay } from '../../records/stays.js';
+import { inferArrival } from '../stays/arrival.js';
 import { storeChecklist } from './snapshot.js';
 import { addStatement } from './statements.js';
 
@@ -9,6 +10,7 @@ import { addStatement } from './statements.js';
 async function lockBegunStay(call, id) {
   const stay = await lockStay(call, id);
   if (call.today < stay.start && !stay.firstOpenedAt) throw new Refusal('status_not_allowed');
+  await inferArrival(call, id);
   return stay;
 }
 

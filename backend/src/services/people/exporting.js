@@ -15,6 +15,7 @@ const OWN_ROWS = {
 };
 const ROWS_OF_OWN_STAYS = [
   'stayChanges',
+  'awayPeriods',
   'moveInNotes',
   'moveOutRounds',
   'moveOutAnswers',
@@ -26,6 +27,7 @@ const PROFILE_FIELDS = [
   'id',
   'name',
   'email',
+  'phone',
   'role',
   'companyName',
   'language',

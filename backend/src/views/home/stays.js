@@ -3,6 +3,7 @@ import { HELP_AFTER_CLOSING_DAYS, isDoorCodeWindowOpen } from '@tenant-housing/c
 import { sql } from 'kysely';
 import { visibleStays } from '../../policies/stays.js';
 import { stayCases } from '../../services/cases/ofStay.js';
+import { withAway } from '../../services/stays/away.js';
 import { isNotCalledOff, staysWithNames, withStatus } from '../../records/stays.js';
 
 const NO_CODES = {
@@ -50,13 +51,13 @@ export async function homeStays(call) {
     .orderBy(sql`case when start > ${today} then start else '' end`)
     .orderBy('start', 'desc')
     .execute();
-  return stays.map((stay) => asSeenToday(withStatus(stay, today), call));
+  return (await withAway(call, stays)).map((stay) => asSeenToday(withStatus(stay, today), call));
 }
 
 /** Each stay's latest request to extend, by stay. */
 export async function latestExtensions({ db }, stayIds) {
   const requests = await stayCases(db, 'extension')
-    .select(['id', 'stayId', 'status', 'requestedEnd', 'activityAt'])
+    .select(['id', 'stayId', 'status', 'requestedEnd', 'grantedEnd', 'activityAt'])
     .where('stayId', 'in', stayIds)
     .orderBy('id')
     .execute();

@@ -50,7 +50,11 @@ export async function erasePerson(call, { id }) {
   await db.deleteFrom('messages').where('threadUserId', '=', id).execute();
   for (const table of ['threads', 'notices', 'mails'])
     await db.deleteFrom(table).where('userId', '=', id).execute();
-  await db.updateTable('signatures').set({ imageKey: null }).where('userId', '=', id).execute();
+  await db
+    .updateTable('signatures')
+    .set({ imageKey: null, signedAs: null })
+    .where('userId', '=', id)
+    .execute();
   await db.updateTable('cases').set({ searchText: '' }).where('reporterId', '=', id).execute();
   await db.updateTable('stays').set({ note: null }).where('userId', '=', id).execute();
   await db
@@ -64,6 +68,8 @@ export async function erasePerson(call, { id }) {
     name: ERASED_NAME,
     searchText: '',
     email: `${id}@erased.invalid`,
+    phone: null,
+    phoneDigits: null,
     erasedAt: now,
   });
   announcePerson(call, person);

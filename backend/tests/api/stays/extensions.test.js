@@ -59,7 +59,13 @@ test('those who answer see the booking in a request’s way until it is gone, an
 
   const request = await ask(resident, 15);
 
-  const booking = { stayId: next.stayId, name: next.name, start: day(15), end: day(30) };
+  const booking = {
+    stayId: next.stayId,
+    name: next.name,
+    start: day(15),
+    end: day(30),
+    lastFreeDate: day(14),
+  };
   assert.deepEqual(await conflictFor(contact, request), booking);
   assert.deepEqual([request.conflict, await conflictFor(resident, request)], [null, null]);
   await contact.post(`/stays/${next.stayId}/cancel`);
