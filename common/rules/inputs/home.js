@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LANGUAGES, LIMITS } from '../limits.js';
-import { date, id, line, paragraph } from './fields.js';
+import { base, date, id, line, paragraph } from './fields.js';
 import { doorCode } from './places.js';
 
 const WAY_IN_LENGTH = 1000;
@@ -29,4 +29,5 @@ export const factsInput = z.object({
   wifiPassword: paragraph(WIFI_LENGTH).nullish(),
   photoKey: id.nullish(),
   entrancePhotoKey: id.nullish(),
+  base,
 });

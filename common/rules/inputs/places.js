@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { id, line, name } from './fields.js';
+import { base, id, line, name } from './fields.js';
 
 export const doorCode = line(LIMITS.doorCode);
 
@@ -15,7 +15,7 @@ export const roomInput = z.object({
   contractCompanyId: id.nullish(),
 });
 
-const changesTo = (input) => input.extend({ archived: z.boolean() }).partial();
+const changesTo = (input) => input.extend({ archived: z.boolean(), base }).partial();
 
 export const companyChangeInput = changesTo(companyInput);
 export const propertyChangeInput = changesTo(propertyInput);

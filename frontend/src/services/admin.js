@@ -1,5 +1,7 @@
 // `resource` is companies, properties, rooms or users: staff keep them all through the same four routes.
 import { keepPreviousData } from '@tanstack/react-query';
+import { fold } from '@tenant-housing/common/text/fold';
+import { api } from './server/api';
 import { usePagedList } from './server/usePagedList';
 import { useResource } from './server/useResource';
 import { useWrite } from './server/useWrite';
@@ -17,6 +19,15 @@ export const useSaveRecord = (resource, id) =>
   useWrite((data) =>
     id ? { method: 'patch', url: `/${resource}/${id}`, data } : { url: `/${resource}`, data },
   );
+
+/** Another record than `id` whose name differs from `name` at most in case and accents. */
+export async function findNamesake(resource, { id, name, ...filters }) {
+  const search = (archived) => api.get(`/${resource}`, { params: { ...filters, q: name, archived } });
+  return (await Promise.all([search(false), search(true)]))
+    .flatMap(({ items }) => items.filter((other) => other.id !== id))
+    .map((other) => ({ name: other.name ?? other.label, isArchived: Boolean(other.archivedAt) }))
+    .find((other) => fold(other.name) === fold(name));
+}
 
 export const useIssueCode = (userId) => useWrite(() => ({ url: `/users/${userId}/sign-in-code` }));
 export const useErasePerson = (userId) => useWrite(() => ({ url: `/users/${userId}/erase` }));

@@ -1,12 +1,12 @@
 // What a resident needs to find a property and get into it.
 import { lockRows, updateRow } from '../../database/rows.js';
-import { publish } from '../../events/hints.js';
 import { notify } from '../../events/notices.js';
 import { noteMaskedTextsAt } from '../../policies/masking/maskedSearch.js';
 import { keepPastCodes, noteCodesGiven } from '../../records/codes.js';
+import { refuseStaleEdit } from '../../records/edits.js';
 import { attachPhotos } from '../photos.js';
 import { currentStays, runningStays } from '../stays/running.js';
-import { loadProperty } from './properties.js';
+import { announceProperty, loadProperty } from './properties.js';
 
 const CODE_FIELDS = ['entranceCode', 'wifiPassword'];
 const PHOTO_FIELDS = ['photoKey', 'entrancePhotoKey'];
@@ -21,13 +21,8 @@ function toColumns({ wayInTranslations, ...facts }) {
   return columns;
 }
 
-async function tellResidents(call, property, hasNewEntranceCode) {
+async function tellOfNewEntranceCode(call, property) {
   const stays = await runningStays(call).where('rooms.propertyId', '=', property.id).execute();
-  const hint = { kind: 'property', id: property.id };
-  publish(call, 'status:changed', { staff: true }, hint);
-  for (const { userId } of stays) publish(call, 'status:changed', { userId }, hint);
-  if (!hasNewEntranceCode) return;
-
   const movedIn = stays.filter((stay) => stay.start <= call.today);
   for (const userId of new Set(movedIn.map((stay) => stay.userId))) {
     await notify(call, userId, {
@@ -53,9 +48,11 @@ async function noteNewCodes(call, property, columns) {
   await noteMaskedTextsAt(call, 'propertyId', property.id);
 }
 
-export async function saveFacts(call, { id, clientId, ...facts }) {
+export async function saveFacts(call, { id, clientId, base, ...facts }) {
   await lockRows(call.db, 'properties', [id]);
   const property = await loadProperty(call, id);
+  const wayInTranslations = JSON.parse(property.wayInTranslations);
+  refuseStaleEdit({ ...property, wayInTranslations }, { ...facts, base });
   const columns = toColumns(facts);
   if (Object.keys(columns).length === 0) return id;
 
@@ -67,6 +64,7 @@ export async function saveFacts(call, { id, clientId, ...facts }) {
   if (hasNewEntranceCode && property.entranceCode) columns.entranceCodeChangedAt = call.now;
   await updateRow(call.db, 'properties', id, columns);
   await noteNewCodes(call, property, columns);
-  await tellResidents(call, property, hasNewEntranceCode);
+  await announceProperty(call, id);
+  if (hasNewEntranceCode) await tellOfNewEntranceCode(call, property);
   return id;
 }

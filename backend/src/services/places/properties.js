@@ -3,7 +3,10 @@ import { pageOf } from '../../database/paging.js';
 import { prepared } from '../../database/prepared.js';
 import { contains, lockRows, newId, updateRow } from '../../database/rows.js';
 import { found } from '../../errors.js';
+import { publish } from '../../events/hints.js';
 import { visibleProperties } from '../../policies/places.js';
+import { refuseStaleEdit } from '../../records/edits.js';
+import { runningStays } from '../stays/running.js';
 import { archiveChange, isArchived, refuseStaysAhead } from './archiving.js';
 
 const naming = ({ name, city }) => ({
@@ -15,12 +18,31 @@ const naming = ({ name, city }) => ({
 
 const propertiesOf = ({ db, user }) => db.selectFrom('properties').selectAll().where(visibleProperties(user));
 
-export async function createProperty({ db, now }, input) {
+/** A hint for all who may have the property on a screen. */
+export async function announceProperty(call, id) {
+  const contracts = call.db
+    .selectFrom('rooms')
+    .select('contractCompanyId as companyId')
+    .distinct()
+    .where('propertyId', '=', id)
+    .where('contractCompanyId', 'is not', null);
+  const stays = await runningStays(call).where('rooms.propertyId', '=', id).execute();
+  const audiences = [
+    { staff: true },
+    ...(await contracts.execute()),
+    ...stays.map(({ userId }) => ({ userId })),
+  ];
+  for (const audience of audiences) publish(call, 'status:changed', audience, { kind: 'property', id });
+}
+
+export async function createProperty(call, input) {
+  const { db, now } = call;
   const id = newId();
   await db
     .insertInto('properties')
     .values({ id, ...naming(input), createdAt: now })
     .execute();
+  await announceProperty(call, id);
   return id;
 }
 
@@ -40,6 +62,7 @@ export const listProperties = (call, { q, archived, ...page }) =>
 export async function changeProperty(call, { id, archived, ...changes }) {
   await lockRows(call.db, 'properties', [id]);
   const property = await loadProperty(call, id);
+  refuseStaleEdit(property, changes);
   if (archived) {
     const rooms = call.db.selectFrom('rooms').select('id').where('propertyId', '=', id);
     await lockRows(call.db, 'rooms', rooms);
@@ -49,5 +72,6 @@ export async function changeProperty(call, { id, archived, ...changes }) {
     ...naming({ ...property, ...changes }),
     ...archiveChange(call, archived),
   });
+  await announceProperty(call, id);
   return id;
 }

@@ -3,6 +3,7 @@ import { pageOf } from '../../database/paging.js';
 import { contains, lockRows, newId, updateRow } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
 import { publish } from '../../events/hints.js';
+import { refuseStaleEdit } from '../../records/edits.js';
 import { lockRoom, roomsOf } from '../../records/rooms.js';
 import { giveDefaultChecklist } from '../checklists/copying.js';
 import { archiveChange, isArchived, refuseStaysAhead, staysAhead } from './archiving.js';
@@ -74,6 +75,7 @@ async function handOverContract(call, room, companyId) {
 
 export async function changeRoom(call, { id, ...changes }) {
   const room = await lockRoom(call, id);
+  refuseStaleEdit(room, changes);
   const { label = room.label, contractCompanyId = room.contractCompanyId, archived } = changes;
   if (label !== room.label) await refuseTakenLabel(call, room, label);
   if (contractCompanyId !== room.contractCompanyId) await handOverContract(call, room, contractCompanyId);

@@ -160,3 +160,10 @@ test('erasing waits for the stay to close, then leaves the name and address in n
   await contact.get(`/media/${defect.photoKeys[0]}`);
   await refused(staff.send('PATCH', `/users/${resident.id}`, { deactivated: false }), 409, 'person_erased');
 });
+
+test('a company whose only rooms are in an archived property can be archived', async () => {
+  const company = await server.addCompany();
+  const { propertyId } = await server.addRoom({ company });
+  await staff.patch(`/properties/${propertyId}`, { archived: true });
+  assert.ok((await staff.patch(`/companies/${company.id}`, { archived: true })).archivedAt);
+});

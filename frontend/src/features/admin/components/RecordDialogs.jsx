@@ -5,32 +5,16 @@ import {
   roomChangeInput,
   roomInput,
 } from '@tenant-housing/common/rules/inputs/places';
-import { FormDialog, SelectField, TextField } from '../../../components';
+import { SelectField, TextField } from '../../../components';
 import { LANGUAGE_OPTIONS } from '../../../config/languages';
 import { useText } from '../../../contexts/LanguageContext';
-import { useSaveRecord } from '../../../services/admin';
-import { useForm } from '../../../services/forms/useForm';
 import { CODE_INPUT } from '../../home';
 import { CompanyField } from '../../invites';
+import { RecordDialog } from './RecordDialog';
 
 // The server lets a change leave these out, but in a form a blank one is a mistake.
 const roomEditInput = roomChangeInput.required({ label: true });
 const personEditInput = personChangeInput.required({ name: true });
-
-/** Adds a record and gives it to `onAdded` or, with `id`, changes it. `children` is a function of the form. */
-function RecordDialog({ resource, id, schema, initial, title, onAdded, onClose, children }) {
-  const { t } = useText();
-  // A draft is stored in clear, so a form with a door code keeps none.
-  const draftKey = 'doorCode' in initial ? undefined : `admin:${resource}:${id ?? 'new'}`;
-  const form = useForm({ schema, initial, draftKey });
-  const { run } = useSaveRecord(resource, id);
-  const send = (values) => run(values).then(onAdded);
-  return (
-    <FormDialog {...{ title, form, send, onClose }} done={t('admin.saved')}>
-      {children(form)}
-    </FormDialog>
-  );
-}
 
 export function CompanyDialog({ company: { id, name = '' } = {}, ...dialog }) {
   const { t } = useText();
@@ -70,6 +54,7 @@ export function RoomDialog({ room: { id, propertyId, label = '', contractCompany
   return (
     <RecordDialog
       resource="rooms"
+      within={{ propertyId }}
       schema={id ? roomEditInput : roomInput}
       {...{ id, initial, title, ...dialog }}
     >

@@ -1,23 +1,36 @@
+import { isSameValue } from '@tenant-housing/common/rules/edits';
 import { factsInput } from '@tenant-housing/common/rules/inputs/home';
 import {
   Button,
   Card,
+  DraftNotice,
   ErrorBanner,
   QueryState,
   Screen,
   SectionHeader,
   showToast,
   TextField,
+  useDiscardOnLeave,
 } from '../../../components';
 import { PhotoField } from '../../../components/photos';
 import { LANGUAGE_OPTIONS } from '../../../config/languages';
 import { useText } from '../../../contexts/LanguageContext';
 import { useFacts, useSaveFacts } from '../../../services/access';
-import { useForm } from '../../../services/forms/useForm';
+import { useEditForm } from '../../../services/forms/useEditForm';
 import { CODE_INPUT } from '../codeInput';
 
 function Translations({ form }) {
-  const { wayInTranslations } = form.values;
+  const { value: texts, problem, onChange } = form.field('wayInTranslations');
+  const change = (language, text) => onChange({ ...texts, [language]: text });
+
+  // They are saved as one field, but compared language by language.
+  function conflictIn(language) {
+    if (problem?.code !== 'changed_meanwhile') return undefined;
+    const current = problem.current[language] ?? '';
+    if (isSameValue(current, texts[language])) return undefined;
+    return { ...problem, current, take: () => change(language, current) };
+  }
+
   return LANGUAGE_OPTIONS.map(({ value: language, label }) => (
     <TextField
       key={language}
@@ -25,9 +38,9 @@ function Translations({ form }) {
       optional
       multiline
       inputStyle={{ minHeight: 66 }}
-      value={wayInTranslations[language]}
-      problem={form.problems[`wayInTranslations.${language}`]}
-      onChange={(text) => form.set({ wayInTranslations: { ...wayInTranslations, [language]: text } })}
+      value={texts[language]}
+      problem={form.problems[`wayInTranslations.${language}`] ?? conflictIn(language)}
+      onChange={(text) => change(language, text)}
     />
   ));
 }
@@ -36,6 +49,7 @@ function Fields({ form }) {
   const { t } = useText();
   return (
     <>
+      <DraftNotice form={form} />
       <SectionHeader title={t('home.facts.before')} />
       <Card>
         <TextField label={t('home.house.address')} {...form.field('address')} />
@@ -71,7 +85,8 @@ export function PropertyFactsScreen({ route, navigation }) {
   const { propertyId } = route.params;
   const { t } = useText();
   const query = useFacts(propertyId);
-  const form = useForm({ schema: factsInput, initial: query.data, draftKey: `facts.${propertyId}` });
+  const form = useEditForm({ schema: factsInput, stored: query.data, draftKey: `facts.${propertyId}` });
+  useDiscardOnLeave(form);
   const saveFacts = useSaveFacts(propertyId);
 
   async function save() {
