@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays, dateIn, endOfDay, later, startOfDay } from '../rules/dates.js';
+import { createFormats } from '../text/formats.js';
 import { daysRemaining, stayStatus } from '../rules/stays.js';
 
 test('a day begins at its zone’s midnight, also when the clocks change', () => {
@@ -31,4 +32,12 @@ test('a stay’s status and days left follow from its dates', () => {
   assert.deepEqual(on('2027-01-20'), ['active', 0]);
   assert.deepEqual(on('2027-01-21'), ['moving_out', 0]);
   assert.deepEqual(on('2027-01-15', { closedAt: '2027-01-14T10:00:00.000Z' }), ['closed', 5]);
+});
+
+test('a date in another year than the operator’s present one shows its year', () => {
+  const format = createFormats('en', 'Europe/Copenhagen', () => new Date('2029-12-31T23:30:00Z'));
+  assert.equal(format.period('2029-12-20', '2030-01-05'), '20 Dec 2029 – 5 Jan');
+  assert.equal(format.day('2031-01-05'), '5 Jan 2031');
+  assert.equal(format.dayAndTime('2029-12-31T22:30:00Z'), '31 Dec 2029, 23:30');
+  assert.equal(format.day('2029-12-31T23:10:00Z'), '1 Jan');
 });

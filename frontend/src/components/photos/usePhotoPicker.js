@@ -2,8 +2,27 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { pickedWhileClosed, pickFromCamera, pickFromLibrary } from '../../platform/photos/photoPicker';
 import { keepPhoto } from '../../services/photos/photos';
 import { privateStorage } from '../../services/session/privateStorage';
+import { AppError } from '../../utils/AppError';
 
 const PICKING_FOR = 'pickingFor';
+
+/** Keeps as many of the pictures as can be read and have room, and says in `failure` what became of the rest. */
+async function keepPhotos(uris, limit) {
+  const photos = [];
+  const leftOut = { unreadable: 0, surplus: 0 };
+  // One at a time: a decoded picture can take 200 MB.
+  for (const uri of uris) {
+    try {
+      if (photos.length < limit) photos.push(await keepPhoto(uri));
+      else leftOut.surplus++;
+    } catch (failure) {
+      if (failure.code !== 'photo_unreadable' || uris.length === 1) return { photos, failure };
+      leftOut.unreadable++;
+    }
+  }
+  const failure = photos.length < uris.length ? new AppError('photos_left_out', { details: leftOut }) : null;
+  return { photos, failure };
+}
 
 /**
  * Takes or picks photos, and gives them to `onPicked(photos)` once they are shrunk and safely stored.
@@ -18,18 +37,13 @@ export function usePhotoPicker({ owner, limit = 1, onPicked }) {
   });
 
   async function take(pick) {
-    const photos = [];
     let failure = null;
     try {
       const uris = await pick();
       setState({ isBusy: true, error: null });
-      // One at a time: a decoded picture can take 200 MB.
-      for (const uri of uris.slice(0, limit)) photos.push(await keepPhoto(uri));
-    } catch (cause) {
-      failure = cause;
-    }
-    try {
-      if (photos.length) await latestOnPicked.current(photos);
+      const kept = await keepPhotos(uris, limit);
+      failure = kept.failure;
+      if (kept.photos.length) await latestOnPicked.current(kept.photos);
     } catch (cause) {
       failure = cause;
     }

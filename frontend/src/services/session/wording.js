@@ -7,15 +7,14 @@ import { serverNow } from '../server/serverClock';
 /** All that `useText` gives, for one language. */
 export function createWording(language, texts, timeZone) {
   const t = createTranslator(language, texts);
-  const formats = createFormats(language, timeZone);
+  const formats = createFormats(language, timeZone, serverNow);
 
   /** As in a list of mail: 08:47, Yesterday, 4 Jan, 4 Jan 2025. */
   function listTime(instant) {
-    const [date, today] = [dateIn(timeZone, instant), dateIn(timeZone, serverNow())];
-    const age = daysBetween(date, today);
+    const age = daysBetween(dateIn(timeZone, instant), dateIn(timeZone, serverNow()));
     if (age === 0) return formats.time(instant);
     if (age === 1) return t('updates.yesterday');
-    return date.slice(0, 4) === today.slice(0, 4) ? formats.day(instant) : formats.date(instant);
+    return formats.day(instant);
   }
 
   /** 08:47 for today, and 4 Jan, 08:47 for any other day. */
