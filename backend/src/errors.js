@@ -2,6 +2,7 @@
 const STATUS_BY_CODE = {
   invalid_input: 400,
   wrong_code: 400,
+  wrong_link: 400,
   bad_picture: 400,
   unknown_photo: 400,
   ambiguous_dates: 400,

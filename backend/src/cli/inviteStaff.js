@@ -33,9 +33,9 @@ async function inviteWithCode(call, input) {
 export async function inviteStaff(email, { name, language }) {
   const input = await checked({ email, name, language, role: 'staff' });
   const runtime = await openRuntime(readSettings(process.env));
-  const { code } = await transact(runtime, null, (call) => inviteWithCode(call, input)).finally(
+  const { code, link } = await transact(runtime, null, (call) => inviteWithCode(call, input)).finally(
     runtime.database.close,
   );
   console.log(`Sign-in code: ${code}`);
-  console.log(`It lets ${input.email} in once, within 72 hours.`);
+  console.log(`It lets ${input.email} in once, within 72 hours. So does this link:\n${link}`);
 }

@@ -60,9 +60,9 @@ export default [
     load: listPersonCases,
   }),
   action('POST /users/:id/sign-in-code', {
-    summary: 'Issue a sign-in code to hand over; it is shown this once',
+    summary: 'Issue a sign-in code and link to hand over; they are shown this once',
     roles,
-    reply: z.object({ code: text, expiresAt: text }),
+    reply: z.object({ code: text, link: text, expiresAt: text }),
     load: (_, input, inTransaction) => inTransaction((call) => handOverCode(call, input)),
   }),
   download('GET /users/:id/export.zip', {

@@ -12,6 +12,8 @@ export const codeCheckInput = z.object({
     .regex(/^\d{6}$/, 'bad_code'),
 });
 
+export const linkCheckInput = z.object({ email, key: line(200) });
+
 export const profileInput = z.object({
   language: language.optional(),
   pushToken: line(500).nullish(),

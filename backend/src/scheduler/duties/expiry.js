@@ -4,7 +4,8 @@ import { SESSION_LIFE } from '../../services/auth/sessions.js';
 
 export default (runtime) =>
   transact(runtime, null, async ({ db, now }) => {
-    await db.deleteFrom('signInCodes').where('expiresAt', '<=', now).execute();
+    for (const table of ['signInCodes', 'signInLinks'])
+      await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
     await db
       .deleteFrom('mails')
       .where('status', 'in', ['waiting', 'failed'])

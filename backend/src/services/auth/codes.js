@@ -3,6 +3,7 @@ import { HOUR, later, MINUTE } from '@tenant-housing/common/rules/dates';
 import { newId } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
 import { queueMail } from '../../mail/queue.js';
+import { issueLink, issueMailedLink } from './links.js';
 import { hashOf } from './sessions.js';
 
 const MAILED_CODE_LIFE = 10 * MINUTE;
@@ -26,7 +27,7 @@ async function issueCode({ db, now, user }, userId, { life, handedOver }) {
       createdAt: now,
     })
     .execute();
-  return { code, expiresAt };
+  return { id, code, expiresAt };
 }
 
 const unexpiredCodes = ({ db, now }, userId) =>
@@ -37,21 +38,41 @@ const unexpiredCodes = ({ db, now }, userId) =>
     .where('expiresAt', '>', now)
     .execute();
 
-export async function mailCode(call, userId, language) {
-  const mailed = (await unexpiredCodes(call, userId)).filter(({ handedOver }) => !handedOver);
-  if (mailed.length >= LIVE_CODES_PER_ADDRESS) {
-    if (call.settings.demo) return;
+/**
+ * Mails a way in, and gives `{ hasCode, hasLink }`. Once wrong tries have locked the address or used up its codes,
+ * that includes a link, since whoever made them could do the same to the next code.
+ */
+export async function mailWayIn(call, person, { language, isLockedOut }) {
+  const mailed = (await unexpiredCodes(call, person.id)).filter(({ handedOver }) => !handedOver);
+  const hasCode = !isLockedOut && mailed.length < LIVE_CODES_PER_ADDRESS;
+  const hasLink = isLockedOut || (mailed.length > 0 && mailed.every(({ tries }) => tries >= TRIES_PER_CODE));
+  if (!hasCode && !hasLink) {
+    if (call.settings.demo) return { hasCode: true, hasLink };
     throw new Refusal('too_many_codes');
   }
-  const { code, expiresAt } = await issueCode(call, userId, { life: MAILED_CODE_LIFE, handedOver: false });
-  await queueMail(call, userId, [{ text: 'mail.code', params: { code }, language }], {
-    secretUntil: expiresAt,
-  });
+
+  const code = hasCode && (await issueCode(call, person.id, { life: MAILED_CODE_LIFE, handedOver: false }));
+  const link = hasLink && (await issueMailedLink(call, person, code.id));
+  if (code || link) {
+    const text = code && link ? 'mail.codeAndLink' : code ? 'mail.code' : 'mail.link';
+    await queueMail(call, person.id, [{ text, params: { code: code.code }, link: link?.link, language }], {
+      secretUntil: (code || link).expiresAt,
+    });
+  }
+  return { hasCode, hasLink };
 }
 
-/** A code that staff or the command line hand over: `{ code, expiresAt }`. */
-export const issueHandedCode = (call, userId) =>
-  issueCode(call, userId, { life: HANDED_CODE_LIFE, handedOver: true });
+/** What staff or the command line hand over: `{ code, link, expiresAt }`. */
+export async function issueHandedCode(call, userId) {
+  const person = await call.db
+    .selectFrom('users')
+    .select(['id', 'email'])
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  const { id, code, expiresAt } = await issueCode(call, userId, { life: HANDED_CODE_LIFE, handedOver: true });
+  const path = await issueLink(call, person, { codeId: id, issuedBy: call.user?.id, expiresAt });
+  return { code, link: `${call.settings.publicUrl}/app${path}`, expiresAt };
+}
 
 /** Uses up the code that matches. A miss costs every live code of the person one try. */
 export async function spendCode(call, userId, code, { handedOnly }) {
@@ -62,6 +83,10 @@ export async function spendCode(call, userId, code, { handedOnly }) {
 
   if (match) {
     await call.db.deleteFrom('signInCodes').where('id', '=', match.id).execute();
+    await call.db
+      .deleteFrom('signInLinks')
+      .where((eb) => eb.and({ userId, codeId: match.id }))
+      .execute();
   } else {
     await call.db
       .updateTable('signInCodes')

@@ -49,7 +49,7 @@ export async function endSession(call) {
 }
 
 export async function endAllSessions(call, userId) {
-  await call.db.deleteFrom('sessions').where('userId', '=', userId).execute();
-  await call.db.deleteFrom('signInCodes').where('userId', '=', userId).execute();
+  for (const table of ['sessions', 'signInCodes', 'signInLinks'])
+    await call.db.deleteFrom(table).where('userId', '=', userId).execute();
   disconnect(call, channels.user(userId));
 }

@@ -4,7 +4,8 @@ import { lockRows, updateRow } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
 import { announcePerson } from '../people/announcing.js';
 import { loadProfile } from '../people/profile.js';
-import { mailCode, spendCode } from './codes.js';
+import { mailWayIn, spendCode } from './codes.js';
+import { spendLink } from './links.js';
 import { openSession } from './sessions.js';
 
 const WRONG_CODES_PER_DAY = 20;
@@ -47,8 +48,19 @@ function countWrongCode({ db, now }, person) {
 
 export async function requestCode(call, { email, language }) {
   const person = await invitedPerson(call, email);
-  // Locked out, a person still moves on to the code field, where a code from staff lets them in.
-  if (!isLockedOut(person, call.now)) await mailCode(call, person.id, language);
+  return mailWayIn(call, person, { language, isLockedOut: isLockedOut(person, call.now) });
+}
+
+async function admit(call, person, issuedBy) {
+  await updateRow(call.db, 'users', person.id, {
+    activatedAt: person.activatedAt ?? call.now,
+    wrongCodes: 0,
+  });
+  if (!person.activatedAt) announcePerson(call, person);
+  return {
+    token: await openSession(call, person.id, issuedBy),
+    user: await loadProfile(call, person.id),
+  };
 }
 
 /** Gives `{ token, user }`, or `{ refusal }`: a wrong try must be committed, so it is not thrown. */
@@ -64,14 +76,12 @@ export async function checkCode(call, { email, code }) {
     if (wasGuess) await countWrongCode(call, person);
     return { refusal: new Refusal(lockedOut ? 'too_many_tries' : 'wrong_code') };
   }
+  return admit(call, person, match.issuedBy);
+}
 
-  await updateRow(call.db, 'users', person.id, {
-    activatedAt: person.activatedAt ?? call.now,
-    wrongCodes: 0,
-  });
-  if (!person.activatedAt) announcePerson(call, person);
-  return {
-    token: await openSession(call, person.id, match.issuedBy),
-    user: await loadProfile(call, person.id),
-  };
+export async function checkLink(call, { email, key }) {
+  const person = await invitedPerson(call, email);
+  const link = await spendLink(call, person.id, key);
+  if (!link) throw new Refusal('wrong_link');
+  return admit(call, person, link.issuedBy);
 }

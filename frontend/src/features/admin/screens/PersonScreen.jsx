@@ -2,6 +2,7 @@ import { placeName } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import {
   Avatar,
+  Button,
   Card,
   EmptyState,
   ListCard,
@@ -11,8 +12,10 @@ import {
   Screen,
   ShortList,
   Text,
+  useAttempt,
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
+import { copyText } from '../../../platform/device/clipboard';
 import { useErasePerson, useIssueCode, useRecord, useSaveRecord } from '../../../services/admin';
 import { downloadFile } from '../../../services/server/downloads';
 import { usePersonStays } from '../../../services/portfolio';
@@ -23,7 +26,8 @@ import { EditRow } from '../components/EditRow';
 import { roleAndCompany } from '../components/PersonRow';
 import { PersonDialog } from '../components/RecordDialogs';
 
-function HandedCode({ code, expiresAt }) {
+function HandedCode({ code, link, expiresAt }) {
+  const attempt = useAttempt();
   const { t, format } = useText();
   return (
     <Card tone="green" style={{ gap: 4 }}>
@@ -34,6 +38,15 @@ function HandedCode({ code, expiresAt }) {
         {code}
       </Text>
       <Text align="center">{t('admin.person.codeHint', { time: format.dayAndTime(expiresAt) })}</Text>
+      <Button
+        variant="outline"
+        icon="link-variant"
+        label={t('admin.person.copyLink')}
+        onPress={() => attempt(copyText(link), t('admin.person.linkCopied'))}
+      />
+      <Text variant="secondary" align="center">
+        {t('admin.person.linkHint')}
+      </Text>
     </Card>
   );
 }
