@@ -61,3 +61,34 @@ test('a stop in the basement keeps the time of the tap, and the entry is correct
   await page.goto(`/app/time?staffId=${worker.id}&from=nonsense&to=2030-03-03`);
   await shown(page, 'No time entries').waitFor();
 });
+
+test('a deactivated colleague’s stray entry is voided, and their missed shift is added', async () => {
+  const worker = await workerAtNorth();
+  await app.staff.patch(`/users/${worker.id}`, { deactivated: true });
+  const closed = await app.addProperty({ name: 'Old House' });
+  await app.staff.patch(`/properties/${closed.id}`, { archived: true });
+  const page = await app.open(app.staff, '/time');
+  await button(page, 'Person: Everyone').click();
+  await shown(page.getByRole('dialog'), worker.name).click();
+  await button(page, new RegExp(`North House.*${worker.name}`)).click();
+  await assertAccessible(page);
+  await button(page, 'Void this entry').click();
+  await button(page, /North House.*Not counted/).waitFor();
+
+  await button(page, 'Add a shift').click();
+  await page.getByRole('combobox', { name: 'Property' }).selectOption({ label: 'Old House' });
+  await page.getByRole('textbox', { name: 'Start time' }).fill('900');
+  await page.getByRole('textbox', { name: 'End time' }).fill('2300');
+  await button(page, 'Save').click();
+  await shown(page, 'This lies in the future.').waitFor();
+  await assertAccessible(page);
+  await page.getByLabel('Start date').fill('2030-02-27');
+  await page.getByLabel('End date').fill('2030-02-27');
+  await button(page, 'Save').click();
+  await button(page, /Old House.*Added afterwards/).click();
+  await page.getByRole('combobox', { name: 'Property' }).selectOption({ label: 'South House' });
+  await button(page, 'Save').click();
+  await button(page, /South House.*Was 09:00 – 23:00 · Old House/).waitFor();
+  await shown(page, /^Total for all time\s*14 h 00 min$/).waitFor();
+  await assertAccessible(page);
+});
