@@ -18,7 +18,7 @@ const flag = (page, item) => page.getByRole('group', { name: item, exact: true }
 
 async function approveOn(page) {
   await button(page, 'Approve').click();
-  await button(page, 'Approve and close stay').click();
+  await button(page, 'Approve and lock out').click();
   await shown(page, 'The stay is closed').waitFor();
 }
 
@@ -39,7 +39,7 @@ test('acceptance check 7: a returned move-out shows its note, and can be edited 
   await review.getByLabel('Return note').fill('Oven not cleaned');
   await button(review, 'Return with 1 flag').click();
 
-  await shown(phone, 'Returned · Round 1').waitFor();
+  await shown(phone, 'Returned').waitFor();
   await shown(phone, '“Oven not cleaned”').waitFor();
   await assertAccessible(phone);
   await button(phone, 'Fix 1 item and resubmit').click();
@@ -92,7 +92,7 @@ test('a half-written note and its flags outlast a reload and a lost connection, 
 
   await colleague.post(`${path}/approve`, { round: 1 });
   await page.context().setOffline(false);
-  await shown(page, 'Approved · Round 1').waitFor();
+  await shown(page, 'The stay is closed').waitFor();
   await shown(page, 'Mette Lund').waitFor();
   await shown(page, '“The oven needs”').waitFor();
 });
@@ -206,9 +206,9 @@ test('a move-in note stands beside the reference for staff, who inspect and make
   await button(page, 'Create defect').click();
   await button(page.getByRole('dialog'), 'Create defect').click();
   await button(page, 'Open defect').waitFor();
-  await button(page, 'Add inspection').click();
-  await page.getByLabel('What did you find?').fill('The scratch is old');
-  await button(page, 'Save inspection').click();
+  await button(page, 'Inspect the room').click();
+  await page.getByLabel('Note on the whole room').fill('The scratch is old');
+  await button(page, 'Save: no damage found').click();
 
   await phone.goto(`/app${path}`);
   await shown(phone, '“The scratch is old”').waitFor();

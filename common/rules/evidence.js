@@ -1,5 +1,5 @@
 // A move-out's evidence, item by item. The screens, the PDF and the inbox's counts all read it through here.
-import { hasChanged, isException } from './moveOuts.js';
+import { hasChanged, isException, lacksPhoto } from './moveOuts.js';
 
 const WORST_FIRST = ['missing', 'damaged', 'ok'];
 
@@ -92,7 +92,7 @@ export function evidenceRows(moveOut, isDraft = moveOut.status === 'draft') {
       replaced: earlier && answers[0] && hasChanged(answers[0], earlier) ? earlier : undefined,
       isFlagged: [counting, returned].some((round) => round?.flaggedItemIds.includes(item.id)),
       isException: [...answers, ...(counting?.lateNotes.filter(ofItem) ?? [])].some(isException),
-      isPhotoSkipped: Boolean(item.photoWanted && condition) && condition !== 'missing' && !photoKeys[0],
+      isPhotoSkipped: Boolean(condition) && lacksPhoto(item, { condition, photoKeys }),
       moveInNotes: moveOut.moveInNotes.filter(ofItem),
       findings,
       isDamageFound: findings.some(isStanding),

@@ -32,6 +32,10 @@ export const takesAnswers = (status) => status !== 'submitted' && status !== 'ap
 /** An answer that a reviewer must look at, in whichever round. */
 export const isException = (answer) => answer.condition !== 'ok' || Boolean(answer.dispute);
 
+/** What is missing cannot be photographed. */
+export const lacksPhoto = (item, { condition, photoKeys }) =>
+  Boolean(item.photoWanted) && condition !== 'missing' && photoKeys.length === 0;
+
 export const hasChanged = (answer, earlier) =>
   answer.condition !== earlier.condition ||
   (answer.comment || '') !== (earlier.comment || '') ||

@@ -47,7 +47,7 @@ beforeAll(async () => {
     ),
     ...sharing(
       { stayId: resident.stayId, itemId: item.id },
-      'Stay CantGetIn AskToExtend MoveOut MoveOutChecklist MoveOutItem MoveOutSummary Inspection MoveInCheck MoveInNote',
+      'Stay CantGetIn AskToExtend MoveOut MoveOutChecklist MoveOutItem MoveOutSummary Inspection InspectionItem MoveInCheck MoveInNote',
     ),
     ...sharing({ propertyId }, 'PortfolioProperty PropertyFacts AdminProperty'),
     ...sharing({ roomId: room.id }, 'Room AdminRoom RoomChecklist ReferenceCapture'),

@@ -61,6 +61,7 @@ export const ROUTES = [
   forThoseWhoFillIn('MoveOutItem', 'stays/:stayId/move-out/items/:itemId'),
   forThoseWhoFillIn('MoveOutSummary', 'stays/:stayId/move-out/summary'),
   forStaff('Inspection', 'stays/:stayId/move-out/inspection'),
+  forStaff('InspectionItem', 'stays/:stayId/move-out/inspection/:itemId'),
   forResidents('MoveInCheck', 'stays/:stayId/move-in'),
   forResidents('MoveInNote', 'stays/:stayId/move-in/:itemId'),
 

@@ -61,6 +61,12 @@ export const KINDS = {
     request: ({ stayId, ...inspection }) => post(`/stays/${stayId}/move-out/inspections`, inspection),
     texts: ['comment'],
   },
+  findingResponse: {
+    request: ({ stayId, findingId, ...response }) =>
+      post(`/stays/${stayId}/move-out/findings/${findingId}/responses`, response),
+    subject: ({ findingId }) => `findings/${findingId}`,
+    texts: ['comment'],
+  },
   referencePhoto: {
     request: ({ itemId, ...photo }) => ({ method: 'patch', url: `/checklist-items/${itemId}`, data: photo }),
     subject: ({ itemId }) => `checklist-items/${itemId}`,

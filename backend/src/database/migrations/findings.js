@@ -26,6 +26,7 @@ async function addFindings({ table, index }) {
 
   await table('findingResponses', {
     ...statement,
+    clientId: 'text',
     findingId: 'text not null references findings',
     agrees: 'integer not null',
   });
@@ -70,7 +71,11 @@ export async function findings(tools) {
   await addColumns(run, 'moveOutAnswers', { writtenAt: 'text' });
   await addColumns(run, 'moveInNotes', { writtenAt: 'text' });
   // Only an itemised inspection without findings has found nothing: any other may tell of damage in its comment.
-  await addColumns(run, 'inspections', { writtenAt: 'text', isItemised: 'integer not null default 0' });
+  await addColumns(run, 'inspections', {
+    clientId: 'text',
+    writtenAt: 'text',
+    isItemised: 'integer not null default 0',
+  });
   await addColumns(run, 'moveOutRounds', {
     writtenAt: 'text',
     submittedByName: 'text',

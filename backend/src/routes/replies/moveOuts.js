@@ -16,7 +16,7 @@ const signedEntry = entry.extend({ byUserId: text, byName: text, byRole: text })
 
 export const moveInNoteReply = entry.extend({ itemId: text, isLate: flag });
 
-const inspectionReply = signedEntry.extend({ isItemised: flag });
+const inspectionReply = signedEntry.extend({ clientId: maybeText, isItemised: flag });
 
 const findingReply = signedEntry.extend({
   inspectionId: text,
@@ -25,7 +25,7 @@ const findingReply = signedEntry.extend({
   withdrawnAt: maybeText,
   withdrawnByName: maybeText,
   withdrawReason: maybeText,
-  responses: z.array(signedEntry.extend({ agrees: flag })),
+  responses: z.array(signedEntry.extend({ clientId: maybeText, agrees: flag })),
 });
 
 export const answerReply = signedEntry.extend({

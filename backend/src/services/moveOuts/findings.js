@@ -47,6 +47,7 @@ export async function addInspection(call, input) {
   const { stay } = moveOut;
   const inspectionId = await addStatement(call, 'inspections', stay, input, {
     comment: comment ?? '',
+    clientId: call.clientId,
     isItemised: Number(Boolean(findings)),
     byUserId: call.user.id,
   });
@@ -79,6 +80,7 @@ export async function respondToFinding(call, input) {
   const moveOut = await lockFinding(call, input);
   const { stay, finding } = moveOut;
   await addStatement(call, 'findingResponses', stay, input, {
+    clientId: call.clientId,
     findingId: finding.id,
     agrees: Number(input.agrees),
     byUserId: call.user.id,

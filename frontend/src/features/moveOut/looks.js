@@ -11,3 +11,10 @@ export const STATUS_LOOKS = {
   approved: { icon: 'check-circle', tone: 'green' },
   withdrawn: { icon: 'calendar-arrow-right', tone: 'neutral' },
 };
+
+export const DAMAGE_FOUND = { icon: 'alert-octagon-outline', tone: 'red' };
+
+export const STANCE_LOOKS = {
+  agrees: { icon: 'check-circle-outline', tone: 'green' },
+  disagrees: { icon: 'comment-alert-outline', tone: 'purple' },
+};

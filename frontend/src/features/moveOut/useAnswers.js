@@ -9,11 +9,19 @@ const NO_EDITS = {};
  * Fills in the current round. An edit is a draft on the device at once. It goes to the outbox as an answer when
  * the item has a condition and is saved, and whatever is still a draft goes with Submit.
  */
-export function useAnswers({ stayId, round, items, answerTo }) {
+export function useAnswers({ stayId, round, items, answerTo, ownAnswerTo }) {
   const attempt = useAttempt();
   const [edits, setEdits, clearEdits] = useDraft(`moveOut:${stayId}:${round}`, NO_EDITS);
 
-  const answerOf = (item) => ({ ...BLANK, ...answerTo[item.id], ...edits[item.id] });
+  /** What the user edits. It starts from the item's condition, but never from someone else's words or photos. */
+  const ownAnswerOf = ({ id }) => ({
+    ...BLANK,
+    condition: answerTo[id]?.condition,
+    ...ownAnswerTo[id],
+    ...edits[id],
+  });
+  const answerOf = (item) =>
+    ownAnswerTo[item.id] || edits[item.id] ? ownAnswerOf(item) : { ...BLANK, ...answerTo[item.id] };
 
   function edit(item, changes) {
     const edited = { ...edits[item.id], ...changes };
@@ -22,7 +30,7 @@ export function useAnswers({ stayId, round, items, answerTo }) {
   }
 
   async function queue(item, edited) {
-    const { condition, comment, dispute, photoKeys } = { ...answerOf(item), ...edited };
+    const { condition, comment, dispute, photoKeys } = { ...ownAnswerOf(item), ...edited };
     if (!edited || !condition) return;
     const answer = { stayId, itemId: item.id, round, condition, comment, dispute, photoKeys };
     await enqueue('moveOutAnswer', answer, { label: item.label });
@@ -40,5 +48,12 @@ export function useAnswers({ stayId, round, items, answerTo }) {
     await clearEdits();
   }
 
-  return { answerOf, edit, save, submit, unanswered: items.filter((item) => !answerOf(item).condition) };
+  return {
+    answerOf,
+    ownAnswerOf,
+    edit,
+    save,
+    submit,
+    unanswered: items.filter((item) => !answerOf(item).condition),
+  };
 }

@@ -1,3 +1,4 @@
+import { isStanding } from '@tenant-housing/common/rules/evidence';
 import { returnInput } from '@tenant-housing/common/rules/inputs/moveOuts';
 import { isStillLivingThere } from '@tenant-housing/common/rules/moveOuts';
 import { showToast, useAttempt, useConfirm } from '../../components';
@@ -8,7 +9,7 @@ import { useForm } from '../../services/forms/useForm';
 import { useToday } from '../../services/server/useToday';
 
 /** A reviewer's note and flags, which are a draft until the round is decided, and the two ways to decide it. */
-export function useDecision({ stayId, stay, status, canDecide, rounds, leavesAt }, onDecided) {
+export function useDecision({ stayId, stay, status, canDecide, rounds, departure, findings }, onDecided) {
   const { t } = useText();
   const attempt = useAttempt();
   const confirm = useConfirm();
@@ -22,7 +23,7 @@ export function useDecision({ stayId, stay, status, canDecide, rounds, leavesAt 
     draftKey: `moveOutReview:${stayId}:${round}`,
   });
   const flags = form.values.flaggedItemIds;
-  const isEarly = isStillLivingThere({ leavesAt, end: stay.end }, { now: serverNow(), today });
+  const isEarly = isStillLivingThere({ leavesAt: departure, end: stay.end }, { now: serverNow(), today });
   const name = stay.userName;
 
   async function returnIt() {
@@ -33,13 +34,19 @@ export function useDecision({ stayId, stay, status, canDecide, rounds, leavesAt 
   }
 
   async function approve() {
+    const note = form.values.note.trim();
+    const consequences = [
+      isEarly ? t('moveOut.review.stillThere', { name }) : t('moveOut.review.approveEffect'),
+      findings.some(isStanding) && t('moveOut.review.damageStays'),
+      note && t('moveOut.review.noteGoesAlong', { note }),
+    ];
     const isConfirmed = await confirm({
-      title: t('moveOut.review.approveTitle'),
-      message: isEarly ? t('moveOut.review.stillThere', { name }) : t('moveOut.review.approveEffect'),
-      confirmLabel: t('moveOut.review.approveConfirm'),
+      title: isEarly ? t('moveOut.review.lockOutTitle', { name }) : t('moveOut.review.approveTitle'),
+      message: consequences.filter(Boolean).join('\n\n'),
+      confirmLabel: isEarly ? t('moveOut.review.lockOutConfirm') : t('moveOut.review.approveConfirm'),
       danger: isEarly,
     });
-    if (!isConfirmed || !(await attempt(approval.run({ round })))) return;
+    if (!isConfirmed || !(await attempt(approval.run({ round, note })))) return;
     await form.reset();
     showToast(t('moveOut.review.approvedToast', { name }));
     onDecided?.();

@@ -10,10 +10,10 @@ const DAYS_AHEAD = 7;
 
 /** Keeps on the device every picture that filling in `moveOut` shows. */
 export function usePhotosOffline(moveOut) {
-  const { items = [], moveInNotes = [], answers = [] } = moveOut ?? {};
+  const { items = [], moveInNotes = [], answers = [], findings = [] } = moveOut ?? {};
   usePhotosAhead([
     ...items.map((item) => item.referencePhotoKey),
-    ...[...moveInNotes, ...answers].flatMap((entry) => entry.photoKeys),
+    ...[...moveInNotes, ...answers, ...findings].flatMap((entry) => entry.photoKeys),
   ]);
 }
 

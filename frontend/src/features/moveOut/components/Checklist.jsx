@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import { byArea } from '@tenant-housing/common/rules/checklists';
-import { Fragment, memo, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { Fragment, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import {
   Button,
   Card,
@@ -13,12 +12,14 @@ import {
   Text,
 } from '../../../components';
 import { useSession } from '../../../contexts/SessionContext';
+import { Findings, Inspections } from '../findings/Findings';
 import { useAnswers } from '../useAnswers';
+import { rowsOf } from '../useMoveOut';
 import { useMoveOutText } from '../useMoveOutText';
-import { Inspections } from './History';
 import { ItemRow } from './ItemRow';
 import { SavedMark, StuckNotice } from './SendingState';
 import { THUMBNAIL } from './Thumbnails';
+import { restingWhenCovered } from './WithMoveOut';
 
 const FIRST_ROWS = 8;
 
@@ -94,6 +95,7 @@ function List({ moveOut, answers, query, navigation }) {
       onRefresh={query.refetch}
     >
       <StuckNotice moveOut={moveOut} />
+      {isResident && moveOut.findings.length > 0 && <Findings moveOut={moveOut} rows={rowsOf(moveOut)} />}
       {isResident && isFirstVisit && <Text color="secondary">{t('moveOut.checklist.intro')}</Text>}
       {items.length === 0 && (
         <EmptyState
@@ -134,9 +136,8 @@ function List({ moveOut, answers, query, navigation }) {
   );
 }
 
-// The list stays mounted under the item screen, whose every tap would otherwise draw it again.
-const RestingList = memo(List, (before, after) => after.isCovered);
+const RestingList = restingWhenCovered(List);
 
 export function Checklist(props) {
-  return <RestingList {...props} answers={useAnswers(props.moveOut)} isCovered={!useIsFocused()} />;
+  return <RestingList {...props} answers={useAnswers(props.moveOut)} />;
 }

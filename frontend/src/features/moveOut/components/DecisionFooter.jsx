@@ -13,7 +13,7 @@ export function DecisionFooter({ decision, name }) {
 
   const note = {
     ...form.field('note'),
-    label: t('moveOut.review.note'),
+    label: isRoomy ? t('moveOut.review.eitherNote') : t('moveOut.review.note'),
     hint: t('moveOut.review.noteHint', { name, least: LIMITS.returnNote.min }),
     multiline: true,
   };
@@ -30,7 +30,9 @@ export function DecisionFooter({ decision, name }) {
   };
   const approve = {
     size: 'large',
-    icon: 'check',
+    // While the resident still lives there, the expected thing is to wait.
+    variant: decision.isEarly ? 'outline' : 'primary',
+    icon: decision.isEarly ? 'lock-alert-outline' : 'check',
     label: t('moveOut.review.approve'),
     busy: decision.isApproving,
     onPress: decision.approve,

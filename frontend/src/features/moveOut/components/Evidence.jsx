@@ -1,33 +1,64 @@
+import { tallyOf } from '@tenant-housing/common/rules/evidence';
+import { dotted } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
-import { Banner, Card, Icon, ListRow, Row, SectionHeader, Text } from '../../../components';
+import { Banner, Card, Icon, ListCard, ListRow, Pill, Row, SectionHeader, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { evidenceRows } from '../evidenceRows';
+import { DAMAGE_FOUND } from '../looks';
 import { useIsRoomy } from '../useIsRoomy';
-import { ItemEvidence } from './ItemEvidence';
+import { ItemEvidence, SkippedPhotoPill } from './ItemEvidence';
+import { ItemViewer } from './ItemViewer';
 import { Thumbnails } from './Thumbnails';
 
 const PREVIEWED = 3;
 
-function Fold({ rows, title, icon, tone, isAllThereIs = false, children }) {
+const hasRemarks = ({ answers, others, moveInNotes, isFlagged }) =>
+  isFlagged || Boolean(answers[0]?.comment || answers[1]) || others.length + moveInNotes.length > 0;
+const hasPhotos = (row) => row.photoKeys.length > 0;
+
+/** An item of which there is nothing to show. It opens its reference photo. */
+function ItemLine({ row, flag }) {
+  const { t } = useText();
+  const { item } = row;
+  const [isViewing, setViewing] = useState(false);
+  return (
+    <Row role="group" aria-label={item.label} gap={0} style={{ paddingRight: 8 }}>
+      <ListRow
+        title={item.label}
+        trailing={
+          row.isDamageFound ? (
+            <Pill {...DAMAGE_FOUND} label={t('moveOut.findings.title')} />
+          ) : (
+            <SkippedPhotoPill row={row} />
+          )
+        }
+        chevron={false}
+        onPress={item.referencePhotoKey ? () => setViewing(true) : undefined}
+        style={{ flex: 1 }}
+      />
+      <Row>{flag}</Row>
+      {isViewing && <ItemViewer item={item} photos={[]} onClose={() => setViewing(false)} />}
+    </Row>
+  );
+}
+
+function Fold({ rows, title, subtitle, icon, tone, isAllThereIs = false, propsOf }) {
   const isRoomy = useIsRoomy();
   const [isOpen, setOpen] = useState(isRoomy && isAllThereIs);
   if (rows.length === 0) return null;
-  const preview = isRoomy && !isOpen && (
-    <Row gap={16}>
-      {rows.slice(0, PREVIEWED).map(({ item, answer }) => (
-        <Thumbnails key={item.id} reference={item.referencePhotoKey} photo={answer?.photoKeys[0]} />
-      ))}
-    </Row>
-  );
+  const [pictured, bare] = [rows.filter(hasPhotos), rows.filter((row) => !hasPhotos(row))];
+  const previewed = isRoomy && !isOpen ? pictured.slice(0, PREVIEWED) : [];
   return (
     <>
       <Card flush>
         <ListRow
           leading={<Icon name={icon} tone={tone} />}
           title={title}
+          subtitle={subtitle}
           trailing={
             <Row gap={16}>
-              {preview}
+              {previewed.map(({ item, photoKeys }) => (
+                <Thumbnails key={item.id} reference={item.referencePhotoKey} photo={photoKeys[0]} />
+              ))}
               <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
             </Row>
           }
@@ -36,43 +67,67 @@ function Fold({ rows, title, icon, tone, isAllThereIs = false, children }) {
           onPress={() => setOpen(!isOpen)}
         />
       </Card>
-      {isOpen && rows.map(children)}
+      {isOpen && pictured.map((row) => <ItemEvidence key={row.item.id} {...propsOf(row)} />)}
+      {isOpen && bare.length > 0 && (
+        <ListCard>
+          {bare.map((row) => (
+            <ItemLine key={row.item.id} {...propsOf(row)} />
+          ))}
+        </ListCard>
+      )}
     </>
   );
 }
 
-/** The items, exceptions first and the rest folded away. `controlsFor(row)` gives a card's `flag` and `action`. */
-export function Evidence({ moveOut, flags = [], controlsFor }) {
+/** The items, with those that need no look folded away. `controlsFor(row)` gives an item's `flag` and `action`. */
+export function Evidence({ rows, photoDates, flags = [], controlsFor }) {
   const { t } = useText();
-  const rows = evidenceRows(moveOut);
   if (rows.length === 0) return <Banner message={t('moveOut.checklist.empty')} />;
 
-  const exceptions = rows.filter((row) => row.standsOut);
-  const fine = rows.filter((row) => !row.standsOut && row.answer);
-  const unanswered = rows.filter((row) => !row.standsOut && !row.answer);
+  const plain = rows.filter((row) => !row.isException && !hasRemarks(row));
+  const fine = plain.filter((row) => row.condition);
+  const unanswered = plain.filter((row) => !row.condition);
   const flaggedFine = fine.filter((row) => flags.includes(row.item.id)).map((row) => row.item.label);
-  const card = (row) => (
-    <ItemEvidence key={row.item.id} row={row} photoDates={moveOut.photoDates} {...controlsFor?.(row)} />
-  );
+  const { photoCount, skippedPhotoCount } = tallyOf(fine);
+  const propsOf = (row) => ({ row, photoDates, ...controlsFor?.(row) });
+
+  const section = (title, some) =>
+    some.length > 0 && (
+      <>
+        <SectionHeader
+          title={title}
+          detail={t('moveOut.countOf', { number: some.length, total: rows.length })}
+        />
+        {some.map((row) => (
+          <ItemEvidence key={row.item.id} size="full" {...propsOf(row)} />
+        ))}
+      </>
+    );
 
   return (
     <>
-      {exceptions.length > 0 && (
-        <SectionHeader
-          title={t('moveOut.review.exceptions')}
-          detail={t('moveOut.countOf', { number: exceptions.length, total: rows.length })}
-        />
+      {section(
+        t('moveOut.summary.exceptions'),
+        rows.filter((row) => row.isException),
       )}
-      {exceptions.map(card)}
+      {section(
+        t('moveOut.review.withRemarks'),
+        rows.filter((row) => !row.isException && hasRemarks(row)),
+      )}
       <Fold
         rows={fine}
         isAllThereIs={fine.length === rows.length}
         icon="check-circle"
-        tone="green"
+        tone={photoCount > 0 ? 'green' : 'neutral'}
         title={t('moveOut.review.markedOk', { count: fine.length })}
-      >
-        {card}
-      </Fold>
+        subtitle={dotted([
+          photoCount > 0
+            ? t('moveOut.checklist.photos', { count: photoCount })
+            : t('moveOut.review.noPhotos'),
+          skippedPhotoCount > 0 && t('moveOut.review.photosSkipped', { count: skippedPhotoCount }),
+        ])}
+        propsOf={propsOf}
+      />
       {flaggedFine.length > 0 && (
         <Text variant="secondary" tone="red">
           {`${t('moveOut.review.flagged')}: ${flaggedFine.join(', ')}`}
@@ -83,9 +138,8 @@ export function Evidence({ moveOut, flags = [], controlsFor }) {
         icon="circle-outline"
         tone="neutral"
         title={t('moveOut.review.unanswered', { count: unanswered.length })}
-      >
-        {card}
-      </Fold>
+        propsOf={propsOf}
+      />
     </>
   );
 }

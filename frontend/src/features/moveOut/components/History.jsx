@@ -4,9 +4,8 @@ import { Button, Card, Divider, SectionHeader, Text, Timeline, useBusyAttempt } 
 import { downloadEvidence } from '../../../services/moveOuts';
 import { STATUS_LOOKS } from '../looks';
 import { useMoveOutText } from '../useMoveOutText';
-import { Note } from './Note';
 
-function Round({ round }) {
+function Round({ round, isNumbered }) {
   const { t, format, quote, decider, leaving } = useMoveOutText();
   const { decision, submittedAt, leavesAt } = round;
   const entries = [
@@ -15,21 +14,33 @@ function Round({ round }) {
       ...STATUS_LOOKS[decision],
       title: t(`status.${decision}`),
       time: format.recentTime(round.decidedAt),
-      detail: [round.note && quote(round.note), decider(round)].filter(Boolean).join('\n'),
+      detail: [
+        round.note && quote(round.note),
+        round.withdrawnFor && t(`moveOut.status.${round.withdrawnFor}`),
+        decider(round),
+      ]
+        .filter(Boolean)
+        .join('\n'),
     },
     submittedAt && {
       key: 'submission',
       ...STATUS_LOOKS.submitted,
       title: round.round > 1 ? t('moveOut.history.resubmitted') : t('status.submitted'),
       time: format.recentTime(submittedAt),
-      detail: dotted([round.submittedByName, leavesAt && leaving(leavesAt)]),
+      detail: dotted([
+        round.submittedByName,
+        format.written(round.writtenAt, submittedAt),
+        leavesAt && leaving(leavesAt),
+      ]),
     },
   ];
   return (
     <>
-      <Text variant="label" heading={3}>
-        {t('moveOut.history.round', { round: round.round })}
-      </Text>
+      {isNumbered && (
+        <Text variant="label" heading={3}>
+          {t('moveOut.history.round', { round: round.round })}
+        </Text>
+      )}
       <Timeline entries={entries.filter(Boolean)} />
     </>
   );
@@ -56,24 +67,6 @@ export function ReportButton({ moveOut: { stayId, stay }, ...props }) {
   );
 }
 
-export function Inspections({ moveOut: { inspections } }) {
-  const { t, format } = useMoveOutText();
-  if (inspections.length === 0) return null;
-  return (
-    <>
-      <SectionHeader title={t('moveOut.inspection.list')} />
-      {inspections.map(({ id, byName, at, comment, photoKeys, entry }) => (
-        <Note
-          key={id}
-          icon="clipboard-search-outline"
-          title={dotted([byName, format.dateAndTime(at)])}
-          {...{ comment, photoKeys, entry }}
-        />
-      ))}
-    </>
-  );
-}
-
 /** Every round, newest first, and the PDF that holds it all, unless the screen `hasReport` elsewhere. */
 export function History({ moveOut, hasReport }) {
   const { t } = useMoveOutText();
@@ -87,7 +80,7 @@ export function History({ moveOut, hasReport }) {
             {[...rounds].reverse().map((round, index) => (
               <Fragment key={round.round}>
                 {index > 0 && <Divider />}
-                <Round round={round} />
+                <Round round={round} isNumbered={rounds.length > 1} />
               </Fragment>
             ))}
           </Card>

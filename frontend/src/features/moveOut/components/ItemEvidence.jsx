@@ -1,58 +1,64 @@
 import { dotted } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import { Button, Card, Pill, Row, Stack, Text } from '../../../components';
-import { useSession } from '../../../contexts/SessionContext';
 import { useIsRoomy } from '../useIsRoomy';
 import { useMoveOutText } from '../useMoveOutText';
 import { ConditionPill } from './ConditionPill';
 import { ItemViewer } from './ItemViewer';
-import { MoveInNotes, Note } from './Note';
+import { AnswerNote, Dispute, MoveInNotes } from './Note';
 import { PhotoPair } from './PhotoPair';
 
-function Remarks({ row: { item, answer, replaced, moveInNotes, lateNotes } }) {
-  const { t, format, quote } = useMoveOutText();
-  const otherAnswer = ({ id, condition, comment, dispute, photoKeys }, icon, title) => (
-    <Note
-      key={id}
-      {...{ item, icon, photoKeys }}
-      title={`${title} · ${t(`status.${condition}`)}`}
-      comment={[comment, dispute].filter(Boolean).join('\n')}
-    />
+export function SkippedPhotoPill({ row }) {
+  const { t } = useMoveOutText();
+  return (
+    row.isPhotoSkipped && (
+      <Pill icon="camera-off-outline" tone="amber" label={t('moveOut.review.photoSkipped')} />
+    )
   );
+}
+
+function Remarks({ row: { item, answers, moveInNotes, others } }) {
+  const { t, quote, signature } = useMoveOutText();
+  const [answer, ...beside] = answers;
+
+  function otherAnswer({ entry, round }) {
+    const name = round.submittedAt ? t('moveOut.history.round', round) : t('checklists.report.unsent');
+    const kind = entry.isLate
+      ? { label: t('moveOut.review.lateNote'), look: { icon: 'clock-outline' } }
+      : { label: name, look: { icon: 'history' } };
+    return <AnswerNote key={entry.id} item={item} answer={entry} {...kind} />;
+  }
+
   return (
     <>
       {Boolean(answer?.comment) && <Text>{quote(answer.comment)}</Text>}
-      {Boolean(answer?.dispute) && (
-        <Note
-          icon="comment-alert-outline"
-          tone="purple"
-          title={t('moveOut.review.disputed')}
-          comment={answer.dispute}
-        />
-      )}
+      {answer?.byRole === 'staff' && <Text variant="caption">{signature(answer)}</Text>}
+      <Dispute words={answer?.dispute} />
+      {beside.map((other) => (
+        <AnswerNote key={other.id} item={item} answer={other} />
+      ))}
       <MoveInNotes item={item} notes={moveInNotes} />
-      {replaced && otherAnswer(replaced, 'history', t('moveOut.history.round', { round: replaced.round }))}
-      {lateNotes.map((note) =>
-        otherAnswer(
-          note,
-          'clock-outline',
-          t('moveOut.review.lateNote', { round: note.round, time: format.dayAndTime(note.at) }),
-        ),
-      )}
+      {others.map(otherAnswer)}
     </>
   );
 }
 
 /** All that is known about one item. `flag` is the reviewer's control, and `action` any further one. */
-export function ItemEvidence({ row, photoDates, flag, action }) {
-  const { t, photoDate } = useMoveOutText();
-  const isRoomy = useIsRoomy();
+export function ItemEvidence({ row, photoDates, size = 'thumb', flag, action }) {
+  const { t, photoDate, authorOf } = useMoveOutText();
   const [isComparing, setComparing] = useState(false);
-  const { item, answer, replaced, flaggedIn, photoIndex: index } = row;
-  const photos = answer?.photoKeys ?? [];
-  const byResident =
-    useSession().user.role === 'resident' ? t('moveOut.item.yourPhotos') : t('moveOut.review.byResident');
-  const author = answer?.byRole === 'staff' ? t('moveOut.review.byStaff') : byResident;
+  const { item, answers, condition, replaced } = row;
+  const pictured = answers.find((answer) => answer.photoKeys.length > 0);
+  const photos = pictured?.photoKeys ?? [];
+  const hasPictures = Boolean(pictured || (row.isException && item.referencePhotoKey));
+  const isRoomy = useIsRoomy() && hasPictures;
+  // After a return, the first photo that was taken since.
+  const index = Math.max(
+    0,
+    photos.findIndex((photo) => !replaced?.photoKeys.includes(photo)),
+  );
+  const author = authorOf(pictured ?? answers[0]);
+  const isOverruled = answers[0]?.condition !== condition;
   const compare = () => setComparing(true);
 
   const heading = (
@@ -61,21 +67,26 @@ export function ItemEvidence({ row, photoDates, flag, action }) {
         <Text variant="rowTitle" heading={3}>
           {item.label}
         </Text>
-        <ConditionPill condition={answer?.condition} />
+        <ConditionPill condition={condition} />
+        <SkippedPhotoPill row={row} />
         {replaced && <Pill icon="swap-horizontal" tone="blue" label={t('moveOut.review.changed')} />}
       </Row>
       <Text variant="caption">
-        {dotted([item.area, flaggedIn && t('moveOut.review.flaggedIn', { round: flaggedIn })])}
+        {dotted([
+          item.area,
+          isOverruled && `${answers[0].byName}: ${t(`status.${answers[0].condition}`)}`,
+          row.isFlagged && t('moveOut.review.wasFlagged'),
+        ])}
       </Text>
     </Stack>
   );
-  const pair = (
+  const pair = hasPictures && (
     <PhotoPair
       {...{ item, photos, index }}
       title={author}
       date={photoDate(photoDates, photos[index])}
       aspectRatio={4 / 3}
-      size={row.standsOut ? 'full' : 'thumb'}
+      size={size}
       onOpen={compare}
     />
   );
@@ -109,7 +120,7 @@ export function ItemEvidence({ row, photoDates, flag, action }) {
         <>
           <Row wrap>
             {heading}
-            {flag}
+            <Row>{flag}</Row>
           </Row>
           {pair}
           <Remarks row={row} />

@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
+import { lacksPhoto } from '@tenant-housing/common/rules/moveOuts';
 import { memo } from 'react';
-import { Button, ListRow, Pill, Row } from '../../../components';
+import { Button, IconButton, ListRow, Pill, Row } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { ConditionPill } from './ConditionPill';
 import { Thumbnails } from './Thumbnails';
 
 const ROW = { flex: 1, paddingHorizontal: 8 };
+const SHORTCUT = { minWidth: 54, marginRight: 8 };
 
-function Line({ stayId, item, condition, photo, photoCount, detail, isFlagged, onOk }) {
+function Line({ stayId, item, condition, photo, photoCount, isPhotoWanted, detail, isFlagged, onOk }) {
   const { t } = useText();
   const navigation = useNavigation();
   const offersOk = onOk && !condition;
   const photos = photoCount > 0 && t('moveOut.checklist.photos', { count: photoCount });
+  const wanted = isPhotoWanted && t('moveOut.item.photoWanted');
+  const open = () => navigation.navigate('MoveOutItem', { stayId, itemId: item.id });
   const noReference = !item.referencePhotoKey && t('moveOut.item.noReference');
   const pill = isFlagged ? (
     <Pill icon="flag" tone="red" label={t('moveOut.review.flagged')} />
@@ -24,20 +28,32 @@ function Line({ stayId, item, condition, photo, photoCount, detail, isFlagged, o
       <ListRow
         leading={<Thumbnails isEditable reference={item.referencePhotoKey} photo={photo} />}
         title={item.label}
-        subtitle={detail || noReference || photos || (offersOk && t('moveOut.checklist.notAnswered'))}
+        subtitle={
+          detail || wanted || noReference || photos || (offersOk && t('moveOut.checklist.notAnswered'))
+        }
         trailing={!offersOk && pill}
         needs={detail ? 120 : 96}
         chevron={false}
-        onPress={() => navigation.navigate('MoveOutItem', { stayId, itemId: item.id })}
+        onPress={open}
         style={ROW}
       />
-      {offersOk && (
+      {offersOk && wanted && (
+        <IconButton
+          outlined
+          color="link"
+          icon="camera-plus-outline"
+          label={`${item.label}: ${t('outbox.photos.take')}`}
+          onPress={open}
+          style={SHORTCUT}
+        />
+      )}
+      {offersOk && !wanted && (
         <Button
           variant="outline"
           label={t('status.ok')}
           aria-label={t('moveOut.checklist.markOk', { item: item.label })}
           onPress={() => onOk(item)}
-          style={{ minWidth: 54, marginRight: 8 }}
+          style={SHORTCUT}
         />
       )}
     </Row>
@@ -48,6 +64,15 @@ function Line({ stayId, item, condition, photo, photoCount, detail, isFlagged, o
 const SteadyLine = memo(Line);
 
 /** A row that opens its item. With `onOk`, an unanswered one can be marked as fine on the spot. */
-export function ItemRow({ answer: { condition, photoKeys }, ...props }) {
-  return <SteadyLine {...props} condition={condition} photo={photoKeys[0]} photoCount={photoKeys.length} />;
+export function ItemRow({ answer, ...props }) {
+  const { condition, photoKeys } = answer;
+  return (
+    <SteadyLine
+      {...props}
+      condition={condition}
+      photo={photoKeys[0]}
+      photoCount={photoKeys.length}
+      isPhotoWanted={lacksPhoto(props.item, answer)}
+    />
+  );
 }

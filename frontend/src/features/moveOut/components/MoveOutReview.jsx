@@ -1,3 +1,4 @@
+import { damageOf } from '@tenant-housing/common/rules/evidence';
 import { dotted, placeName } from '@tenant-housing/common/text/names';
 import { View } from 'react-native';
 import { Avatar, Banner, Button, Pill, QueryState, Row, Stack, Text } from '../../../components';
@@ -5,13 +6,15 @@ import { hasContent, StaleNotice } from '../../../components/feedback/QueryState
 import { PageScroll, usePageInsets } from '../../../components/screen/scrolling';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
+import { Findings, Inspections } from '../findings/Findings';
 import { useDecision } from '../useDecision';
+import { useDepartureText } from '../useDepartureText';
 import { useIsRoomy } from '../useIsRoomy';
-import { useMoveOut } from '../useMoveOut';
+import { rowsOf, useMoveOut } from '../useMoveOut';
 import { useMoveOutText } from '../useMoveOutText';
 import { DecisionFooter } from './DecisionFooter';
 import { Evidence } from './Evidence';
-import { History, Inspections } from './History';
+import { History } from './History';
 import { Note } from './Note';
 import { StuckNotice } from './SendingState';
 import { DefectButton, StaffTools } from './StaffTools';
@@ -23,14 +26,16 @@ const WIDEST = 1040;
 /** Wider than a column of reading, so that two photos and their remarks fit side by side. */
 export const useReviewColumn = () => ({ ...usePageInsets().column, maxWidth: WIDEST });
 
-function Heading({ moveOut: { stay, status, rounds, leavesAt } }) {
-  const { t, format, leaving } = useMoveOutText();
+function Heading({ moveOut: { stay, status, rounds, departure, inspections } }) {
+  const { t, format } = useMoveOutText();
+  const departureText = useDepartureText();
   const isRoomy = useIsRoomy();
   const isSubmitted = status === 'submitted';
   const facts = [
     placeName(stay),
     format.period(stay.start, stay.end),
-    isSubmitted && leavesAt && leaving(leavesAt),
+    isSubmitted && departureText(departure),
+    isSubmitted && inspections.length === 0 && t('moveOut.review.notInspected'),
   ];
   return (
     <Row gap={12} wrap>
@@ -41,7 +46,9 @@ function Heading({ moveOut: { stay, status, rounds, leavesAt } }) {
         </Text>
         <Text variant="secondary">{dotted(facts)}</Text>
       </Stack>
-      {isSubmitted && <Pill icon="history" label={t('moveOut.history.round', { round: rounds.length })} />}
+      {isSubmitted && rounds.length > 1 && (
+        <Pill icon="history" label={t('moveOut.history.round', { round: rounds.length })} />
+      )}
     </Row>
   );
 }
@@ -92,11 +99,10 @@ function Review({ moveOut, query, column, onDecided }) {
   const styles = useStyles(makeStyles);
   const isStaff = useSession().user.role === 'staff';
   const decision = useDecision(moveOut, onDecided);
+  const rows = rowsOf(moveOut);
   const controlsFor = (row) => ({
     flag: decision.isOpen && <FlagButton item={row.item} decision={decision} />,
-    action: isStaff && row.answer && row.answer.condition !== 'ok' && (
-      <DefectButton moveOut={moveOut} row={row} />
-    ),
+    action: isStaff && !row.isDamageFound && damageOf(row) && <DefectButton moveOut={moveOut} row={row} />,
   });
 
   return (
@@ -107,8 +113,15 @@ function Review({ moveOut, query, column, onDecided }) {
         <StuckNotice moveOut={moveOut} />
         <Standing moveOut={moveOut} decision={decision} />
         {isStaff && <StaffTools moveOut={moveOut} />}
+        <Findings moveOut={moveOut} rows={rows} />
         <Inspections moveOut={moveOut} />
-        <Evidence moveOut={moveOut} flags={decision.isOpen ? decision.flags : []} controlsFor={controlsFor} />
+        <Evidence
+          rows={rows}
+          photoDates={moveOut.photoDates}
+          flags={decision.isOpen ? decision.flags : []}
+          controlsFor={controlsFor}
+        />
+        <Findings withdrawn moveOut={moveOut} rows={rows} />
         <History moveOut={moveOut} />
       </PageScroll>
       {decision.isOpen && (

@@ -1,18 +1,36 @@
 import { hasChanged } from '@tenant-housing/common/rules/moveOuts';
-import { Button, Card, ListCard, ListRow, Screen, SectionHeader } from '../../../components';
+import { Banner, Button, Card, ListCard, ListRow, Screen, SectionHeader } from '../../../components';
 import { StaleNotice } from '../../../components/feedback/QueryState';
+import { useSession } from '../../../contexts/SessionContext';
+import { Findings, Inspections } from '../findings/Findings';
 import { useAnswers } from '../useAnswers';
+import { rowsOf } from '../useMoveOut';
 import { useMoveOutText } from '../useMoveOutText';
+import { isBy } from '../withWaiting';
 import { CommentsRow } from './CommentsRow';
 import { Evidence } from './Evidence';
-import { History, Inspections, ReportButton } from './History';
+import { History, ReportButton } from './History';
 import { ItemRow } from './ItemRow';
 import { StuckNotice } from './SendingState';
 import { StatusCard } from './StatusCard';
 import { WaitingCard } from './WaitingCard';
 
+function LateNotesNotice({ moveOut: { rounds, stay } }) {
+  const { t } = useMoveOutText();
+  const { user } = useSession();
+  if (!rounds.at(-1)?.lateNotes.some(isBy(user))) return null;
+  return (
+    <Banner
+      icon="clock-outline"
+      title={t('moveOut.notices.lateNotes.title')}
+      message={t('moveOut.notices.lateNotes.body', { room: stay.roomLabel, property: stay.propertyName })}
+    />
+  );
+}
+
 function Frame({ moveOut, query, footer, children }) {
   const { t, place } = useMoveOutText();
+  const rows = rowsOf(moveOut);
   const isApproved = moveOut.status === 'approved';
   return (
     <Screen
@@ -24,8 +42,11 @@ function Frame({ moveOut, query, footer, children }) {
       <StaleNotice query={query} />
       <StuckNotice moveOut={moveOut} />
       {moveOut.waitingSubmit ? <WaitingCard moveOut={moveOut} /> : <StatusCard moveOut={moveOut} />}
+      <LateNotesNotice moveOut={moveOut} />
+      <Findings moveOut={moveOut} rows={rows} />
       <Inspections moveOut={moveOut} />
       {children}
+      <Findings withdrawn moveOut={moveOut} rows={rows} />
       <History moveOut={moveOut} hasReport={isApproved} />
     </Screen>
   );
@@ -38,7 +59,7 @@ export function Outcome({ moveOut, query, navigation }) {
   const isAhead = status === 'draft' && !stay.closedAt && !waitingSubmit;
   return (
     <Frame moveOut={moveOut} query={query}>
-      {moveOut.rounds.length > 0 && <CommentsRow caseId={moveOut.id} />}
+      {moveOut.rounds.length + moveOut.findings.length > 0 && <CommentsRow caseId={moveOut.id} />}
       {isAhead ? (
         <ListCard>
           <ListRow
@@ -56,7 +77,7 @@ export function Outcome({ moveOut, query, navigation }) {
           />
         </ListCard>
       ) : (
-        <Evidence moveOut={moveOut} />
+        <Evidence rows={rowsOf(moveOut)} photoDates={moveOut.photoDates} />
       )}
     </Frame>
   );

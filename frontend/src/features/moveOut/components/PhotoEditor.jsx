@@ -1,7 +1,7 @@
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { Button, Card, Icon, IconButton, Row, Touchable, useIsWide } from '../../../components';
+import { Button, Card, Icon, IconButton, Row, Touchable } from '../../../components';
 import { Photo, PickerProblem, usePhotoPicker } from '../../../components/photos';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
@@ -38,7 +38,6 @@ export function PhotoEditor({ item, photos, photoDates, owner, onChange, onBusyC
       <PhotoPair
         {...{ item, photos, index, title }}
         date={photoDate(photoDates, photos[index])}
-        aspectRatio={useIsWide() ? 4 / 3 : 1}
         onOpen={openViewer}
         onTake={openCamera}
       >

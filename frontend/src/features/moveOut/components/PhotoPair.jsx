@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Icon, Row, Stack, Text, Touchable } from '../../../components';
+import { Icon, Row, Stack, Text, Touchable, useIsWide } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { useMoveOutText } from '../useMoveOutText';
@@ -15,7 +15,22 @@ function Caption({ title, date }) {
   );
 }
 
-function Blank({ icon, label, onPress, aspectRatio }) {
+const counterOf = (t, index, total) => total > 1 && t('moveOut.countOf', { number: index + 1, total });
+
+/** "1 of 2", in the corner of a photo that has others behind it. */
+export function Counter({ index, total }) {
+  const styles = useStyles(makeStyles);
+  const counter = counterOf(useMoveOutText().t, index, total);
+  return (
+    counter && (
+      <Text variant="pill" color="onBrand" style={styles.counter}>
+        {counter}
+      </Text>
+    )
+  );
+}
+
+export function Blank({ icon, label, onPress, aspectRatio }) {
   const styles = useStyles(makeStyles);
   const Frame = onPress ? Touchable : View;
   const color = onPress ? 'link' : 'secondary';
@@ -36,7 +51,7 @@ export function PhotoPair({
   index = 0,
   title,
   date,
-  aspectRatio,
+  aspectRatio: givenRatio,
   size = 'full',
   onOpen,
   onTake,
@@ -44,22 +59,19 @@ export function PhotoPair({
 }) {
   const styles = useStyles(makeStyles);
   const { t, referenceDate } = useMoveOutText();
-  const picture = (photo, label, counter) => (
+  const usualRatio = useIsWide() ? 4 / 3 : 1;
+  const aspectRatio = givenRatio ?? usualRatio;
+  const picture = (photo, label, total) => (
     <Touchable
-      aria-label={[item.label, label, counter].filter(Boolean).join(': ')}
+      aria-label={[item.label, label, counterOf(t, index, total)].filter(Boolean).join(': ')}
       onPress={onOpen}
       style={styles.picture}
     >
       <Photo photo={photo} size={size} style={{ aspectRatio }}>
-        {counter && (
-          <Text variant="pill" color="onBrand" style={styles.counter}>
-            {counter}
-          </Text>
-        )}
+        <Counter index={index} total={total} />
       </Photo>
     </Touchable>
   );
-  const counter = photos.length > 1 && t('moveOut.countOf', { number: index + 1, total: photos.length });
   const noPhoto = onTake
     ? { icon: 'camera-plus-outline', label: t('outbox.photos.take'), onPress: onTake }
     : { icon: 'camera-off-outline', label: t('moveOut.item.noPhoto') };
@@ -80,7 +92,7 @@ export function PhotoPair({
         </View>
         <View style={styles.half}>
           {photos.length > 0 ? (
-            picture(photos[index], title, counter)
+            picture(photos[index], title, photos.length)
           ) : (
             <Blank {...noPhoto} aspectRatio={aspectRatio} />
           )}

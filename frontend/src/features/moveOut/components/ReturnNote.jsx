@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Banner, TextField } from '../../../components';
+import { Banner, Button, Row, TextField } from '../../../components';
 import { useSession } from '../../../contexts/SessionContext';
 import { useMoveOutText } from '../useMoveOutText';
 
@@ -16,8 +16,13 @@ export function ReturnNote({ note, isFlagged, dispute }) {
         icon={isFlagged ? 'flag' : 'undo'}
         title={isFlagged ? t('moveOut.review.flagged') : t('home.phases.returned.label')}
         message={quote(note)}
-        action={isResident && !isOpen && { label: t('moveOut.item.disagree'), onPress: () => setOpen(true) }}
-      />
+      >
+        {isResident && !isOpen && (
+          <Row style={{ marginTop: 6 }}>
+            <Button variant="outline" label={t('moveOut.item.disagree')} onPress={() => setOpen(true)} />
+          </Row>
+        )}
+      </Banner>
       {isOpen && (
         <TextField
           multiline

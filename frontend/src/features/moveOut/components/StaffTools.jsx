@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { damageOf } from '@tenant-housing/common/rules/evidence';
 import { itemDefectInput } from '@tenant-housing/common/rules/inputs/moveOuts';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
-import { mayStartMoveOut } from '@tenant-housing/common/rules/moveOuts';
+import { firstMoveOutDay } from '@tenant-housing/common/rules/moveOuts';
 import { useState } from 'react';
-import { Button, Dialog, ErrorBanner, Row, TextField, useAttempt } from '../../../components';
+import { Button, FormDialog, Row, TextField, useAttempt, useConfirm } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useMoveOutStep } from '../../../services/moveOuts';
 import { useForm } from '../../../services/forms/useForm';
@@ -11,21 +12,37 @@ import { useToday } from '../../../services/server/useToday';
 import { useIsRoomy } from '../useIsRoomy';
 
 export function StaffTools({ moveOut: { stayId, stay, isEditable } }) {
-  const { t } = useText();
+  const { t, format } = useText();
   const attempt = useAttempt();
+  const confirm = useConfirm();
   const navigation = useNavigation();
   const start = useMoveOutStep(stayId, 'start');
+  const cancel = useMoveOutStep(stayId, 'cancel');
   const isRoomy = useIsRoomy();
-  const isShutToResident = !mayStartMoveOut('resident', stay, useToday());
+  const isEarly = useToday() < firstMoveOutDay(stay) && isEditable;
   const tool = (icon, label, onPress, busy) => (
     <Button grow={!isRoomy} variant="tonal" {...{ icon, label, onPress, busy }} />
   );
-  const openEarly = () => attempt(start.run({}));
+
+  async function openEarly() {
+    const isConfirmed = await confirm({
+      title: t('moveOut.staff.startTitle'),
+      message: t('moveOut.staff.startEffect', {
+        name: stay.userName,
+        date: format.date(firstMoveOutDay(stay)),
+      }),
+      confirmLabel: t('moveOut.staff.startConfirm'),
+    });
+    if (isConfirmed) await attempt(start.run({}));
+  }
 
   return (
     <Row wrap>
-      {isEditable &&
-        isShutToResident &&
+      {isEarly &&
+        stay.moveOutStatus === 'draft' &&
+        tool('lock-outline', t('moveOut.staff.cancel'), () => attempt(cancel.run({})), cancel.isPending)}
+      {isEarly &&
+        !stay.moveOutStatus &&
         tool('lock-open-outline', t('moveOut.staff.start'), openEarly, start.isPending)}
       {isEditable &&
         tool('clipboard-edit-outline', t('moveOut.staff.fillIn'), () =>
@@ -39,12 +56,14 @@ export function StaffTools({ moveOut: { stayId, stay, isEditable } }) {
 }
 
 /** Turns a damaged or missing item into a defect, and from then on leads to it. */
-export function DefectButton({ moveOut: { stayId, defects }, row: { item, answer } }) {
+export function DefectButton({ moveOut: { stayId, defects }, row }) {
   const { t } = useText();
   const navigation = useNavigation();
   const [isOpen, setOpen] = useState(false);
   const create = useMoveOutStep(stayId, 'defects');
-  const suggestion = `${item.label}: ${answer.comment || t(`status.${answer.condition}`)}`;
+  const { item } = row;
+  const { comment, condition } = damageOf(row);
+  const suggestion = `${item.label}: ${comment || t(`status.${condition}`)}`;
   const form = useForm({
     schema: itemDefectInput,
     initial: { itemId: item.id, text: suggestion.replace(/\s+/g, ' ').slice(0, LIMITS.defectText.max) },
@@ -69,26 +88,21 @@ export function DefectButton({ moveOut: { stayId, defects }, row: { item, answer
   return (
     <>
       <Button grow variant="outline" icon="wrench-outline" label={label} onPress={() => setOpen(true)} />
-      <Dialog
-        visible={isOpen}
-        title={label}
-        onClose={() => setOpen(false)}
-        footer={
-          <Button
-            size="large"
-            label={label}
-            busy={form.isSubmitting}
-            onPress={() => form.submit(create.run)}
+      {isOpen && (
+        <FormDialog
+          title={label}
+          submitLabel={label}
+          form={form}
+          send={create.run}
+          onClose={() => setOpen(false)}
+        >
+          <TextField
+            label={t('moveOut.staff.defectText')}
+            hint={t('moveOut.staff.defectHint')}
+            {...form.field('text')}
           />
-        }
-      >
-        <TextField
-          label={t('moveOut.staff.defectText')}
-          hint={t('moveOut.staff.defectHint')}
-          {...form.field('text')}
-        />
-        <ErrorBanner error={form.error} />
-      </Dialog>
+        </FormDialog>
+      )}
     </>
   );
 }

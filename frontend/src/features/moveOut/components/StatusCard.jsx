@@ -1,8 +1,11 @@
+import { isStanding } from '@tenant-housing/common/rules/evidence';
 import { firstMoveOutDay } from '@tenant-housing/common/rules/moveOuts';
 import { Card, Icon, Row, Text } from '../../../components';
 import { useSession } from '../../../contexts/SessionContext';
-import { STATUS_LOOKS } from '../looks';
+import { DAMAGE_FOUND, STATUS_LOOKS } from '../looks';
 import { useMoveOutText } from '../useMoveOutText';
+
+const OVERDUE = { icon: 'clock-alert-outline', tone: 'red' };
 
 function wordsFor(
   { status, stay, rounds, items, answerTo, overdue },
@@ -14,7 +17,7 @@ function wordsFor(
   const opensOn = format.date(firstMoveOutDay(stay));
 
   if (status === 'returned') return [quote(latest.note), when()];
-  if (status === 'approved') return [t('moveOut.status.approved'), when()];
+  if (status === 'approved') return [t('moveOut.status.approved'), when(), latest.note && quote(latest.note)];
   if (status === 'submitted') {
     return [
       t('moveOut.status.waiting'),
@@ -23,7 +26,10 @@ function wordsFor(
   }
   if (stay.closedAt) return [t('moveOut.status.closed'), t('moveOut.status.closedDetail')];
   if (status === 'withdrawn')
-    return [t('moveOut.status.extended'), t('moveOut.status.opensOn', { date: opensOn })];
+    return [
+      t(`moveOut.status.${latest?.withdrawnFor ?? 'extended'}`),
+      t('moveOut.status.opensOn', { date: opensOn }),
+    ];
   if (isResident) return [t('moveOut.status.opensOn', { date: opensOn }), t('moveOut.status.reminder')];
 
   const progress = t('moveOut.checklist.progress', {
@@ -42,12 +48,14 @@ export function StatusCard({ moveOut }) {
   const { t } = text;
   const { user } = useSession();
   const { status, rounds, overdue } = moveOut;
-  const { icon, tone } = overdue ? { icon: 'clock-alert-outline', tone: 'red' } : STATUS_LOOKS[status];
-  const [headline, detail] = wordsFor(moveOut, user.role === 'resident', text);
+  const isDamageFound = moveOut.findings.some(isStanding);
+  const { icon, tone } = (isDamageFound && DAMAGE_FOUND) || (overdue && OVERDUE) || STATUS_LOOKS[status];
+  const [headline, detail, note] = wordsFor(moveOut, user.role === 'resident', text);
   const labels = [
-    overdue && t('status.overdue'),
+    overdue && t('home.phases.overdue.label'),
     status !== 'draft' && t(`status.${status}`),
-    status !== 'draft' && rounds.length > 0 && t('moveOut.history.round', { round: rounds.length }),
+    status !== 'draft' && rounds.length > 1 && t('moveOut.history.round', { round: rounds.length }),
+    isDamageFound && t('moveOut.findings.title'),
   ].filter(Boolean);
 
   return (
@@ -59,6 +67,7 @@ export function StatusCard({ moveOut }) {
         </Text>
       </Row>
       <Text variant={headline.length > 80 ? 'section' : 'title'}>{headline}</Text>
+      {Boolean(note) && <Text>{note}</Text>}
       <Text variant="secondary" tone={tone}>
         {detail}
       </Text>

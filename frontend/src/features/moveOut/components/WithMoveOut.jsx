@@ -1,8 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
+import { memo } from 'react';
 import { EmptyState, Screen } from '../../../components';
 import { hasContent, QueryPlaceholder } from '../../../components/feedback/QueryState';
 import { useText } from '../../../contexts/LanguageContext';
 import { useMoveOut } from '../useMoveOut';
 import { usePhotosOffline } from '../usePrefetchMoveOut';
+
+/** For a list that stays mounted under an item's screen, whose every tap would otherwise render it again. */
+export function restingWhenCovered(List) {
+  const Resting = memo(List, (before, after) => after.isCovered);
+  return function RestingList(props) {
+    return <Resting {...props} isCovered={!useIsFocused()} />;
+  };
+}
 
 /**
  * Shows `screen` with the route's move-out once it is there, and with the `item` if the route names one.

@@ -1,13 +1,13 @@
 import { answerInput } from '@tenant-housing/common/rules/inputs/moveOuts';
-import { CONDITIONS } from '@tenant-housing/common/rules/moveOuts';
-import { useRef, useState } from 'react';
-import { Button, ChoiceGroup, IconButton, Row, Screen, TextField } from '../../../components';
+import { lacksPhoto } from '@tenant-housing/common/rules/moveOuts';
+import { useState } from 'react';
+import { Banner, TextField } from '../../../components';
 import { checkForm } from '../../../utils/checkForm';
-import { MoveInNotes } from '../components/Note';
+import { ConditionChoice, ItemStep } from '../components/ItemStep';
+import { AnswerNote, MoveInNotes } from '../components/Note';
 import { PhotoEditor } from '../components/PhotoEditor';
 import { ReturnNote } from '../components/ReturnNote';
 import { WithMoveOut } from '../components/WithMoveOut';
-import { CONDITION_LOOKS } from '../looks';
 import { useAnswers } from '../useAnswers';
 import { useMoveOutText } from '../useMoveOutText';
 
@@ -20,12 +20,12 @@ function itemAfter(item, { items, flaggedItemIds }, unanswered) {
 function Item({ moveOut, item, navigation }) {
   const { t } = useMoveOutText();
   const { stayId, items, status, returnNote, flaggedItemIds } = moveOut;
-  const { answerOf, edit, save, unanswered } = useAnswers(moveOut);
+  const { ownAnswerOf, edit, save, unanswered } = useAnswers(moveOut);
   const [isAddingPhoto, setAddingPhoto] = useState(false);
-  const scroll = useRef(null);
-  const answer = answerOf(item);
+  const answer = ownAnswerOf(item);
   const { condition, comment, photoKeys } = answer;
-  const position = items.indexOf(item);
+  const ofItem = (entry) => entry.itemId === item.id;
+  const lacksWantedPhoto = lacksPhoto(item, answer);
   const problems = (comment || answer.dispute) && checkForm(answerInput, answer).fields;
   const hasProblem = Boolean(problems?.comment || problems?.dispute);
   const isUnexplained = Boolean(condition) && condition !== 'ok' && (!comment || photoKeys.length === 0);
@@ -40,40 +40,18 @@ function Item({ moveOut, item, navigation }) {
   function goTo(other, changes) {
     if (hasProblem || isAddingPhoto) return;
     save(item, changes);
-    scroll.current?.scrollTo({ y: 0, animated: false });
     if (other) navigation.setParams({ itemId: other.id });
     else navigation.replace('MoveOutSummary', { stayId });
   }
 
-  const next = itemAfter(item, moveOut, unanswered);
-  const footer = (
-    <Row align="stretch">
-      <IconButton
-        outlined
-        icon="chevron-left"
-        label={t('moveOut.item.previous')}
-        disabled={position === 0}
-        onPress={() => goTo(items[position - 1])}
-        style={{ minWidth: 54 }}
-      />
-      <Button
-        grow
-        size="large"
-        busy={isAddingPhoto}
-        icon={condition ? undefined : 'check'}
-        label={condition ? t('moveOut.item.saveAndNext') : t('moveOut.item.okAndNext')}
-        onPress={() => goTo(next, condition ? undefined : { condition: 'ok' })}
-      />
-    </Row>
-  );
+  const next = {
+    busy: isAddingPhoto,
+    variant: lacksWantedPhoto ? 'outline' : 'primary',
+    onPress: () => goTo(itemAfter(item, moveOut, unanswered), condition ? undefined : { condition: 'ok' }),
+  };
 
   return (
-    <Screen
-      title={item.label}
-      subtitle={t('moveOut.item.position', { area: item.area, number: position + 1, total: items.length })}
-      footer={footer}
-      scrollRef={scroll}
-    >
+    <ItemStep {...{ item, items, next }} isAnswered={Boolean(condition)} onBackTo={goTo}>
       {status === 'returned' && (
         <ReturnNote
           key={`note:${item.id}`}
@@ -82,6 +60,7 @@ function Item({ moveOut, item, navigation }) {
           dispute={textField('dispute')}
         />
       )}
+      {lacksWantedPhoto && <Banner icon="camera-outline" message={t('moveOut.item.pleasePhotograph')} />}
       <PhotoEditor
         key={item.id}
         item={item}
@@ -91,21 +70,18 @@ function Item({ moveOut, item, navigation }) {
         owner={`moveOut:${stayId}:${item.id}`}
         onChange={(photos) => save(item, { photoKeys: photos })}
       >
-        <MoveInNotes item={item} notes={moveOut.moveInNotes.filter((note) => note.itemId === item.id)} />
+        <MoveInNotes item={item} notes={moveOut.moveInNotes.filter(ofItem)} />
+        {moveOut.othersAnswers.filter(ofItem).map((other) => (
+          <AnswerNote key={other.id} item={item} answer={other} />
+        ))}
       </PhotoEditor>
-      <ChoiceGroup
-        label={t('moveOut.item.condition')}
-        options={CONDITIONS.map((value) => ({
-          value,
-          label: t(`status.${value}`),
-          ...CONDITION_LOOKS[value],
-        }))}
+      <ConditionChoice
         value={condition}
         onChange={(value) => save(item, { condition: value })}
         hint={isUnexplained && t('moveOut.item.pleaseExplain')}
       />
       <TextField multiline optional label={t('moveOut.item.comment')} {...textField('comment')} />
-    </Screen>
+    </ItemStep>
   );
 }
 

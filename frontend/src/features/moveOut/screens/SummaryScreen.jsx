@@ -1,5 +1,5 @@
 import { date } from '@tenant-housing/common/rules/inputs/fields';
-import { isException } from '@tenant-housing/common/rules/moveOuts';
+import { isException, lacksPhoto } from '@tenant-housing/common/rules/moveOuts';
 import { z } from 'zod';
 import {
   Banner,
@@ -22,7 +22,16 @@ import { WithMoveOut } from '../components/WithMoveOut';
 import { useAnswers } from '../useAnswers';
 import { useMoveOutText } from '../useMoveOutText';
 
-const leavingInput = z.object({ leaves: z.enum(['now', 'today', 'later']), leavesOn: date });
+const leavingInput = (today, lastDay) =>
+  z.discriminatedUnion('leaves', [
+    z.object({ leaves: z.enum(['now', 'today']) }),
+    z.object({
+      leaves: z.literal('later'),
+      leavesOn: date
+        .refine((day) => day >= today, 'in_the_past')
+        .refine((day) => day <= lastDay, 'outside_stay'),
+    }),
+  ]);
 
 function LeavingQuestion({ form, stay, today }) {
   const { t } = useMoveOutText();
@@ -63,12 +72,19 @@ function Summary({ moveOut, navigation }) {
   const today = useToday();
   const hasEnded = stay.end < today;
   const form = useForm({
-    schema: leavingInput,
+    schema: leavingInput(today, stay.end),
     // Until the resident says otherwise, the reviewer is warned that they are there to the last day.
     initial: { leaves: hasEnded ? 'now' : stay.end === today ? 'today' : 'later', leavesOn: stay.end },
-    draftKey: `moveOutLeaving:${stayId}:${round}`,
+    // From the last day on, a later day that was chosen earlier is no longer on offer.
+    draftKey: stay.end > today ? `moveOutLeaving:${stayId}:${round}` : undefined,
   });
-  const exceptions = items.filter((item) => !unanswered.includes(item) && isException(answerOf(item)));
+  const answered = items.filter((item) => !unanswered.includes(item));
+  const othersDamage = (item) =>
+    moveOut.othersAnswers.find((other) => other.itemId === item.id && isException(other));
+  const exceptions = answered.filter((item) => isException(answerOf(item)) || othersDamage(item));
+  const withoutPhoto = answered.filter(
+    (item) => !exceptions.includes(item) && lacksPhoto(item, answerOf(item)),
+  );
   const fineCount = items.length - unanswered.length - exceptions.length;
 
   async function send() {
@@ -76,6 +92,13 @@ function Summary({ moveOut, navigation }) {
       ({ now: serverNow().toISOString(), today, later: leavesOn })[leaves];
     if (await form.submit((leaving) => submit(leavesAt(leaving), place(stay))))
       navigation.popTo('MoveOut', { stayId });
+  }
+
+  function detailOf(item) {
+    const { dispute, comment, condition } = answerOf(item);
+    const other = othersDamage(item);
+    if (other && other.condition !== condition) return `${other.byName}: ${t(`status.${other.condition}`)}`;
+    return dispute ? t('moveOut.review.disputed') : comment && quote(comment);
   }
 
   const section = (title, rows) =>
@@ -86,13 +109,9 @@ function Summary({ moveOut, navigation }) {
           detail={t('moveOut.countOf', { number: rows.length, total: items.length })}
         />
         <ListCard>
-          {rows.map((item) => {
-            const answer = answerOf(item);
-            const detail = answer.dispute
-              ? t('moveOut.review.disputed')
-              : answer.comment && quote(answer.comment);
-            return <ItemRow key={item.id} {...{ stayId, item, answer, detail }} />;
-          })}
+          {rows.map((item) => (
+            <ItemRow key={item.id} {...{ stayId, item }} answer={answerOf(item)} detail={detailOf(item)} />
+          ))}
         </ListCard>
       </>
     );
@@ -114,6 +133,7 @@ function Summary({ moveOut, navigation }) {
     <Screen title={t('moveOut.summary.title')} subtitle={place(stay)} footer={footer}>
       {section(t('moveOut.checklist.notAnswered'), unanswered)}
       {section(t('moveOut.summary.exceptions'), exceptions)}
+      {section(t('moveOut.item.photoWanted'), withoutPhoto)}
       {fineCount > 0 && (
         <Card flush>
           <ListRow icon="check" tone="green" title={t('moveOut.review.markedOk', { count: fineCount })} />
