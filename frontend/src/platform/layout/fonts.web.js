@@ -4,8 +4,8 @@ export const fontFamily = (name) => `${name}, system-ui, sans-serif`;
 
 export const DISTINCT_SHAPES = { fontFeatureSettings: '"ss02"' };
 
-function addFont(family, url) {
-  const font = new FontFace(family, `url("${url}")`, { display: 'swap' });
+function addFont(family, url, display = 'swap') {
+  const font = new FontFace(family, `url("${url}")`, { display });
   document.fonts.add(font);
   // The system's font stands in for one that does not arrive.
   font.load().catch(() => {});
@@ -18,6 +18,8 @@ export function useFontsReady() {
     addFont('Inter-Medium', require('../../../assets/fonts/Inter-Medium.woff2'));
     addFont('Inter-SemiBold', require('../../../assets/fonts/Inter-SemiBold.woff2'));
     addFont('Inter-Bold', require('../../../assets/fonts/Inter-Bold.woff2'));
+    const icons = require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+    addFont('MaterialDesignIcons', icons, 'block');
   }, []);
   return true;
 }
