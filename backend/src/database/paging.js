@@ -50,17 +50,14 @@ export async function pageOf(query, { limit, after }, order, direction = 'asc') 
   return asPage(rows, limit, order);
 }
 
-/**
- * `pageOf` as a `prepared` query, for a busy list. `queryOf(call, filters, values)` gives the query, which may only
- * bind the `values`, and `orderOf(filters)` its `[order, direction]`.
- */
+/** `pageOf` as a `prepared` query, for a busy list. `orderOf(filters)` gives its `[order, direction]`. */
 export function preparedPages(queryOf, orderOf) {
-  const read = prepared(async (call, { start, ...values }, { filters, limit }) =>
-    rowsBeyond(await queryOf(call, filters, values), start, limit, ...orderOf(filters)),
+  const read = prepared((call, { start }, { filters, limit }) =>
+    rowsBeyond(queryOf(call, filters), start, limit, ...orderOf(filters)),
   );
-  return async (call, { limit, after, ...filters }, values) => {
+  return async (call, { limit, after, ...filters }) => {
     const [order] = orderOf(filters);
-    const { rows } = await read(call, { start: startOf(after, order), ...values }, { filters, limit });
+    const { rows } = await read(call, { start: startOf(after, order) }, { filters, limit });
     return asPage(rows, limit, order);
   };
 }

@@ -27,23 +27,11 @@ const startingTrigrams = (table, word) => sql`
 /** A query for the `rowid`s of the rows that hold all the words. One that fills no trigram must come alone. */
 export function rowidsWith(table, words) {
   const holdsEach = words.map((word) => contains('searchText', word));
+  const read = sql`select rowid from ${sql.table(table)} where ${sql.join(holdsEach, sql` and `)}`;
+  if (!TABLES.includes(table)) return read;
   return sql`
     ${words.every(fillsTrigram) ? matching(table, words) : startingTrigrams(table, words[0])}
-    union all
-    select rowid from ${sql.table(table)}
-    where rowid > ${lastIndexed(table)} and ${sql.join(holdsEach, sql` and `)}`;
-}
-
-/** A query for the ids of the rows that hold `word`, on either engine. Most hold a given letter, so those are read. */
-export function idsWith(db, table, word) {
-  const named = `${table} as named`;
-  if (!isSqlite(db) || !TABLES.includes(table) || word.length < 2)
-    return db.selectFrom(named).select('named.id').where(contains('named.searchText', word));
-  return db
-    .selectFrom(sql`(${rowidsWith(table, [word])})`.as('found'))
-    .crossJoin(named)
-    .select('named.id')
-    .whereRef('named.rowid', '=', 'found.rowid');
+    union all ${read} and rowid > ${lastIndexed(table)}`;
 }
 
 async function indexBatch(db, table) {

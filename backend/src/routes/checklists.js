@@ -8,14 +8,10 @@ import {
 import { id, line } from '@tenant-housing/common/rules/inputs/fields';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { z } from 'zod';
+import { NEEDS } from '../database/subsets.js';
 import { read, write } from '../http/endpoints.js';
 import { applyTemplate } from '../services/checklists/copying.js';
-import {
-  coverageFilters,
-  listCoverage,
-  listCoverageIds,
-  NEEDS,
-} from '../views/portfolio/referenceCoverage.js';
+import { coverageFilters, listCoverage, listCoverageIds } from '../views/portfolio/referenceCoverage.js';
 import { furnishedRoomTemplate } from '../services/checklists/furnishedRoom.js';
 import {
   addItem,

@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import { pageOf } from '../database/paging.js';
 import { updateRow } from '../database/rows.js';
+import { IS_UNSENT } from '../database/subsets.js';
 import { found } from '../errors.js';
 import { publish } from '../events/hints.js';
 
@@ -16,8 +16,7 @@ const shownMails = (db) =>
 /** Mails that were refused or are being tried again. Without a mail server, that is every waiting one. */
 export async function listFailedMails({ db, settings }, page) {
   const unsent = shownMails(db)
-    // Spelled as in the partial index, which SQLite otherwise passes over.
-    .where(sql`status <> 'sent'`)
+    .where(IS_UNSENT)
     .$if(Boolean(settings.smtpUrl), (all) => all.where('lastError', 'is not', null));
   return {
     hasMailServer: Boolean(settings.smtpUrl),

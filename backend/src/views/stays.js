@@ -1,5 +1,4 @@
 import { pageOf } from '../database/paging.js';
-import { unindexed } from '../database/rows.js';
 import { visiblePeople } from '../policies/people.js';
 import { visibleStays } from '../policies/stays.js';
 import { withInvites } from '../services/invites/states.js';
@@ -35,7 +34,7 @@ export async function loadStayDetail(call, { id }) {
   const linked = async (column, value) =>
     (await staysWithNames(call.db)
       .where(column, '=', value)
-      .where(unindexed(visibleStays(call.user)))
+      .where(visibleStays(call.user))
       .executeTakeFirst()) ?? null;
   return {
     ...stay,
@@ -49,9 +48,7 @@ export async function loadStayDetail(call, { id }) {
 
 /** The latest first. */
 async function listStaysBy(column, call, { id, ...page }) {
-  const stays = staysWithNames(call.db)
-    .where(column, '=', id)
-    .where(unindexed(visibleStays(call.user)));
+  const stays = staysWithNames(call.db).where(column, '=', id).where(visibleStays(call.user));
   const { items, next } = await pageOf(stays, page, { start: 'stays.start', id: 'stays.id' }, 'desc');
   return { items: items.map((stay) => withStatus(stay, call.today)), next };
 }

@@ -1,11 +1,10 @@
 import { sql } from 'kysely';
 import { pageOf } from '../database/paging.js';
+import { IS_FOR_ANYONE, IS_OPEN } from '../database/subsets.js';
 import { caseRows } from '../services/cases/reading.js';
 
 /** Today's groups, in order. All but `mine` hold unassigned jobs, which every staff member sees. */
 export const JOB_GROUPS = ['urgent', 'mine', 'overdue', 'doorCodes'];
-
-const FOR_ANYONE = sql`cases."assigneeId" is null and (cases.urgent = 1 or cases.overdue = 1 or cases.type = 'door_code')`;
 
 // Two digits: the index in JOB_GROUPS, then 0 for an urgent job.
 const RANK = sql`case
@@ -26,13 +25,12 @@ const dueAt = (today) => sql`case when cases.type = 'door_code'
   then coalesce(${nextArrival(today)}, '9999')
   else coalesce(cases."scheduledDate", cases."preferredDate", cases."createdAt") end`;
 
-// Two queries, spelled as in their partial indexes, which SQLite otherwise passes over.
 function rankedJobs({ db, user, today }) {
   const open = db
     .selectFrom('cases')
     .select(['id', RANK.as('rank'), dueAt(today).as('dueAt')])
-    .where(sql`cases."isOpen" = 1`);
-  return db.selectFrom(open.where('assigneeId', '=', user.id).unionAll(open.where(FOR_ANYONE)).as('jobs'));
+    .where(IS_OPEN);
+  return db.selectFrom(open.where('assigneeId', '=', user.id).unionAll(open.where(IS_FOR_ANYONE)).as('jobs'));
 }
 
 /** Every job has to be ranked, but only the page's need their place and people. */

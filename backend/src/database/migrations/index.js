@@ -5,6 +5,7 @@ import { findings } from './findings.js';
 import { firstRelease } from './firstRelease/index.js';
 import { lateWork } from './lateWork.js';
 import { listIndexes } from './listIndexes.js';
+import { plainIndexes } from './plainIndexes.js';
 import { roomCheck } from './roomCheck.js';
 import { wordIndex } from './wordIndex.js';
 
@@ -19,4 +20,5 @@ export const MIGRATIONS = {
   '008-late-work': lateWork,
   '009-bookings': bookings,
   '011-findings': findings,
+  '012-plain-indexes': plainIndexes,
 };

@@ -1,14 +1,11 @@
 import { MOST_COUNTED } from '@tenant-housing/common/rules/cases';
 import { sql } from 'kysely';
 import { countRows } from '../../database/rows.js';
+import { IN_INBOX } from '../../database/subsets.js';
 import { publish } from '../../events/hints.js';
 import { visibleCases } from '../../policies/cases.js';
 
-/**
- * What the inbox and the bell show: a draft only once it is overdue, and no door code jobs, which are on Today.
- * Spelled as in the index `cases_tally`.
- */
-export const IN_INBOX = sql`cases.type <> 'door_code' and (cases.status <> 'draft' or cases.overdue = 1)`;
+export { IN_INBOX };
 
 export const isOthersActivity = (user) => sql`coalesce(cases."activityBy", '') <> ${user.id}`;
 

@@ -1,22 +1,10 @@
 import { INBOX_TYPES } from '@tenant-housing/common/rules/cases';
 import { sql } from 'kysely';
-import { unindexed } from '../../database/rows.js';
+import { tallyOfOpenCases } from '../../database/subsets.js';
 import { visibleCases } from '../../policies/cases.js';
 import { visibleProperties } from '../../policies/places.js';
-import { countCases, IN_INBOX, inboxCases } from '../../services/cases/unread.js';
+import { countCases, inboxCases } from '../../services/cases/unread.js';
 import { filtered } from './filters.js';
-
-/** Written to match the index `cases_tally`, so that it is one pass with no sort, however long the history. */
-const tallyOfOpen = ({ db, user }) =>
-  db
-    .selectFrom('cases')
-    .select(['type', 'propertyId'])
-    .select((eb) => eb.fn.countAll().as('count'))
-    .where(unindexed(visibleCases(user)))
-    .where(IN_INBOX)
-    .where(sql`cases."isOpen" = 1`)
-    .groupBy(['overdue', 'propertyId', 'type'])
-    .execute();
 
 /** For each value of one filter, how many open items choosing it would give, with the other as it is. */
 function countsBy(field, groups, otherFilter) {
@@ -42,8 +30,8 @@ async function propertiesWith({ db, user }, counts) {
 }
 
 export async function countInbox(call, { type, propertyId, state }) {
-  const { user } = call;
-  const groups = await tallyOfOpen(call);
+  const { db, user } = call;
+  const groups = await tallyOfOpenCases(db).where(visibleCases(user)).execute();
   const types = countsBy('type', groups, { propertyId });
   const narrowed = (more) => filtered(inboxCases(call), user, { type, propertyId, state, ...more });
   const countWith = (more) => countCases(call, narrowed(more));

@@ -1,17 +1,9 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { SOON_DAYS } from '@tenant-housing/common/rules/stays';
-import { fold } from '@tenant-housing/common/text/fold';
-import { contains, unindexed } from '../../database/rows.js';
-import { anyOf, shortlistedIfFew } from '../../database/shortlists.js';
-import { idsWith } from '../../database/wordIndex.js';
+import { rowsWith, searched, underParents } from '../../database/search.js';
 import { invalidField } from '../../errors.js';
 import { visibleRooms } from '../../policies/places.js';
 import { visibleStays } from '../../policies/stays.js';
-import { roomsNamed, roomsOfOpen, roomsOfPeopleNamed } from './shortlists.js';
-
-const MOST_WORDS = 6;
-
-export const searchWords = (text = '') => fold(text).split(/\s+/).filter(Boolean).slice(0, MOST_WORDS);
 
 /** The `companyId` of a filter is an id, or `none` for what belongs to no company. */
 export const ofCompany = (column, companyId) => (eb) =>
@@ -34,7 +26,7 @@ const movesSoon = (eb, column, { today, user }) =>
     eb('stays.end', '>=', today),
     isSoon(eb, column, today),
     eb('stays.userId', 'is not', null),
-    unindexed(visibleStays(user))(eb),
+    visibleStays(user)(eb),
   ]);
 
 /** What each tile counts, and filters by: the rooms that have such an open stay. The vacant are those left over. */
@@ -52,16 +44,24 @@ export function periodOf({ today }, { freeFrom, freeTo }) {
   return period;
 }
 
-const matchesWord = (eb, { db, today, user }, word) =>
-  eb.or([
-    contains('rooms.searchText', word),
-    contains('properties.searchText', word),
-    eb.exists(
-      openStays(eb)
+export const inPropertyName = (db, word) => ({
+  column: 'rooms.propertyId',
+  among: rowsWith(db, 'properties', word).select('id'),
+});
+
+/** The rooms in which each word is found: in the label, the property, or who lives there or is to come. */
+const searchedRooms = ({ db, today, user }, search) =>
+  searched(db, 'rooms', search, (word) => [
+    inPropertyName(db, word),
+    {
+      column: 'rooms.id',
+      among: rowsWith(db, 'users', word)
+        .innerJoin('stays', 'stays.userId', 'users.id')
+        .select('stays.roomId as id')
+        .where('stays.closedAt', 'is', null)
         .where('stays.end', '>=', today)
-        .where(unindexed(visibleStays(user)))
-        .where(unindexed(() => eb('stays.userId', 'in', idsWith(db, 'users', word)))),
-    ),
+        .where(visibleStays(user)),
+    },
   ]);
 
 /** The rooms in use that the user sees, of one property or company if asked. */
@@ -72,24 +72,10 @@ export const roomsInScope = ({ db, user }, { propertyId, companyId }, rooms = db
     .$if(Boolean(propertyId), (query) => query.where('rooms.propertyId', '=', propertyId))
     .$if(Boolean(companyId), (query) => query.where(ofCompany('rooms.contractCompanyId', companyId)));
 
-/** Each of these holds every room that the filters can match. */
-function shortlistsFor({ db, today }, { arriving, q }) {
-  const shortlists = searchWords(q).map((word) => anyOf(roomsNamed(db, word), roomsOfPeopleNamed(db, word)));
-  if (arriving)
-    shortlists.push(roomsOfOpen(db.selectFrom('stays').where((eb) => isSoon(eb, 'stays.start', today))));
-  return shortlists;
-}
-
-// SQLite keeps the order of a cross join. Going property by property, it stops at the end of the page.
-async function roomsWithProperty(call, filters) {
-  const fewRooms = await shortlistedIfFew(call.db, 'rooms', shortlistsFor(call, filters));
-  const [first, second] = fewRooms ? [fewRooms, 'properties'] : ['properties', 'rooms'];
-  return call.db.selectFrom(first).crossJoin(second).whereRef('rooms.propertyId', '=', 'properties.id');
-}
-
 export async function roomsMatching(call, filters) {
   const period = periodOf(call, filters);
-  return roomsInScope(call, filters, await roomsWithProperty(call, filters))
+  const rooms = await searchedRooms(call, filters.q);
+  return roomsInScope(call, filters, underParents(call.db, rooms, 'properties', 'rooms.propertyId'))
     .where('properties.archivedAt', 'is', null)
     .where((eb) => {
       const hasStay = (condition) => eb.exists(openStays(eb).where(condition));
@@ -99,7 +85,6 @@ export async function roomsMatching(call, filters) {
         ),
         ...(filters.vacant ? [eb.not(hasStay(STAY_STATES.occupied(eb, call)))] : []),
         ...(period ? [eb.not(hasStay(takes(eb, period)))] : []),
-        ...searchWords(filters.q).map((word) => matchesWord(eb, call, word)),
       ]);
     });
 }

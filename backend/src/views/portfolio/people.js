@@ -1,17 +1,17 @@
 import { pageOf } from '../../database/paging.js';
-import { contains, unindexed } from '../../database/rows.js';
+import { holdsWords } from '../../database/search.js';
 import { groupBy } from '../../groupBy.js';
 import { visiblePeople } from '../../policies/people.js';
 import { visibleStays } from '../../policies/stays.js';
 import { withInvites } from '../../services/invites/states.js';
 import { staysWithNames, withStatus } from '../../records/stays.js';
-import { ofCompany, searchWords } from './filters.js';
+import { ofCompany } from './filters.js';
 
 const openStaysOf = ({ db, user }, people) =>
   staysWithNames(db)
     .where('stays.userId', 'in', people)
     .where('closedAt', 'is', null)
-    .where(unindexed(visibleStays(user)))
+    .where(visibleStays(user))
     .orderBy('start')
     .execute();
 
@@ -28,9 +28,7 @@ export async function listPeople(call, { companyId, notAccepted, q, ...page }) {
     .$if(Boolean(notAccepted), (all) =>
       all.where('activatedAt', 'is', null).where('deactivatedAt', 'is', null),
     )
-    .where((eb) =>
-      eb.and(searchWords(q).map((word) => eb.or([contains('searchText', word), contains('email', word)]))),
-    );
+    .where(holdsWords(q, ['searchText', 'email']));
   const { items, next } = await pageOf(query, page, { searchText: 'users.searchText', id: 'users.id' });
 
   const stays = await openStaysOf(

@@ -2,12 +2,12 @@ import { addDays } from '@tenant-housing/common/rules/dates';
 import { ARRIVALS_AHEAD_DAYS } from '@tenant-housing/common/rules/stays';
 import { sql } from 'kysely';
 import { chainedPageOf } from '../../database/paging.js';
-import { contains, unindexed } from '../../database/rows.js';
+import { holdsWords } from '../../database/search.js';
 import { visibleStays } from '../../policies/stays.js';
 import { hasCompleteReferences } from './referenceCoverage.js';
 import { hasUnsignedDocuments } from '../../services/documents/reading.js';
 import { withInvites } from '../../services/invites/states.js';
-import { ofCompany, searchWords } from './filters.js';
+import { ofCompany } from './filters.js';
 
 /** No job to change the code is open, and nobody who knows it lives there before this arrival. */
 const isDoorCodeChanged = (today) => sql`(not exists (
@@ -33,7 +33,7 @@ const comingStays = ({ db, user, today }) =>
     .innerJoin('users', 'users.id', 'stays.userId')
     .where('stays.closedAt', 'is', null)
     .where('stays.start', '>=', today)
-    .where(unindexed(visibleStays(user)));
+    .where(visibleStays(user));
 
 /** A Map from those of the stays that are still to come to their four checks and the state of their invite. */
 export async function readinessOf(call, stayIds) {
@@ -48,17 +48,14 @@ export async function readinessOf(call, stayIds) {
 /** The coming weeks' arrivals: those not ready first, and then by date. */
 export async function listArrivals(call, { propertyId, companyId, q, ...page }) {
   const isReady = sql.join(Object.values(checksOn(call.today)), sql` and `);
-  const searched = ['users.searchText', 'rooms.searchText', 'properties.searchText'];
   const arrivals = comingStays(call)
     .innerJoin('properties', 'properties.id', 'rooms.propertyId')
     .select(['stays.id', 'stays.roomId', 'stays.userId', 'stays.start', 'stays.end'])
     .select(['users.name as userName', 'rooms.label as roomLabel', 'properties.name as propertyName'])
     .where('stays.start', '<=', addDays(call.today, ARRIVALS_AHEAD_DAYS))
     .$if(Boolean(propertyId), (all) => all.where('rooms.propertyId', '=', propertyId))
-    .$if(Boolean(companyId), (all) => all.where(unindexed(ofCompany('stays.companyId', companyId))))
-    .where((eb) =>
-      eb.and(searchWords(q).map((word) => eb.or(searched.map((column) => contains(column, word))))),
-    );
+    .$if(Boolean(companyId), (all) => all.where(ofCompany('stays.companyId', companyId)))
+    .where(holdsWords(q, ['users.searchText', 'rooms.searchText', 'properties.searchText']));
 
   const order = { start: 'stays.start', id: 'stays.id' };
   const { items, next } = await chainedPageOf(

@@ -1,9 +1,8 @@
-import { fold } from '@tenant-housing/common/text/fold';
 import { sql } from 'kysely';
 import { chainedPageOf } from '../../database/paging.js';
-import { contains, unindexed } from '../../database/rows.js';
-import { rowidsWhere, shortlistedIfFew } from '../../database/shortlists.js';
-import { roomsNamed } from './shortlists.js';
+import { searched } from '../../database/search.js';
+import { NEEDS } from '../../database/subsets.js';
+import { inPropertyName } from './filters.js';
 
 /** A filter for a query on `rooms`: the room has a checklist, and a photo of each item that needs no retake. */
 export const hasCompleteReferences = (eb) =>
@@ -17,37 +16,19 @@ export const hasCompleteReferences = (eb) =>
       .where('complete.retakeCount', '=', 0),
   );
 
-// Spelled as in the index `checklistCounts_needs`.
-const lacksChecklist = sql`counts."itemCount" = 0`;
-const lacksPhotos = sql`counts."missingCount" > 0`;
-const needsRetakes = sql`counts."retakeCount" > 0`;
-
-/** What a room may be in need of. */
-export const NEEDS = {
-  any: sql`(${lacksChecklist} or ${lacksPhotos} or ${needsRetakes})`,
-  checklist: lacksChecklist,
-  photos: lacksPhotos,
-  retakes: needsRetakes,
-};
-
-const wordsOf = (q = '') => fold(q).split(' ').filter(Boolean);
-
-function roomsMatching({ db }, { need, propertyId, q }, source = 'rooms') {
-  let rooms = db
+const roomsMatching = async ({ db }, { need, propertyId, q }) =>
+  db
     .selectFrom('checklistCounts as counts')
-    .innerJoin(source, 'rooms.id', 'counts.roomId')
+    .innerJoin(
+      await searched(db, 'rooms', q, (word) => [inPropertyName(db, word)]),
+      'rooms.id',
+      'counts.roomId',
+    )
     .innerJoin('properties', 'properties.id', 'rooms.propertyId')
     .where('rooms.archivedAt', 'is', null)
-    .where('properties.archivedAt', 'is', null);
-  if (need) rooms = rooms.where(NEEDS[need]);
-  if (propertyId) rooms = rooms.where('rooms.propertyId', '=', propertyId);
-  for (const word of wordsOf(q)) {
-    rooms = rooms.where((eb) =>
-      eb.or([contains('rooms.searchText', word), contains('properties.searchText', word)]),
-    );
-  }
-  return rooms;
-}
+    .where('properties.archivedAt', 'is', null)
+    .$if(Boolean(need), (all) => all.where(NEEDS[need]))
+    .$if(Boolean(propertyId), (all) => all.where('rooms.propertyId', '=', propertyId));
 
 const BY_PLACE = { propertyKey: 'properties.sortKey', sortKey: 'rooms.sortKey', id: 'rooms.id' };
 
@@ -60,13 +41,8 @@ const nextArrival = (today) => sql`(
 
 /** Rooms with the state of their checklists: next arrival first, then by place. */
 export async function listCoverage(call, input) {
-  const { db, today } = call;
-  const inNeed = db.selectFrom('checklistCounts as counts').select('roomId as id');
-  const shortlists = [
-    ...wordsOf(input.q).map((word) => roomsNamed(db, word)),
-    ...(input.need ? [rowidsWhere('rooms', 'id', inNeed.where(NEEDS[input.need]))] : []),
-  ];
-  const rooms = roomsMatching(call, input, await shortlistedIfFew(db, 'rooms', shortlists))
+  const { today } = call;
+  const rooms = (await roomsMatching(call, input))
     .select(['rooms.id', 'rooms.label', 'rooms.sortKey', 'itemCount', 'missingCount', 'retakeCount'])
     .select(['properties.name as propertyName', 'properties.sortKey as propertyKey']);
 
@@ -75,7 +51,7 @@ export async function listCoverage(call, input) {
     .select('stays.start as nextArrival')
     .where('stays.closedAt', 'is', null)
     .where('stays.start', '>=', today)
-    .where(unindexed(() => sql`stays.start = ${nextArrival(today)}`));
+    .where('stays.start', '=', nextArrival(today));
   const others = rooms.select(sql`null`.as('nextArrival')).where(nextArrival(today), 'is', null);
 
   return chainedPageOf(
@@ -87,17 +63,17 @@ export async function listCoverage(call, input) {
   );
 }
 
-export const listCoverageIds = async (call, input) => ({
-  ids: (await roomsMatching(call, input).select('rooms.id').execute()).map(({ id }) => id),
-});
+export async function listCoverageIds(call, input) {
+  const rooms = await roomsMatching(call, input);
+  return { ids: (await rooms.select('rooms.id').execute()).map(({ id }) => id) };
+}
 
 /** What the list's filters offer: how many rooms have each need, and the properties. */
 export async function coverageFilters(call, { propertyId, q }) {
   const countOf = ([need, filter]) => sql`cast(count(*) filter (where ${filter}) as integer)`.as(need);
+  const inNeed = await roomsMatching(call, { need: 'any', propertyId, q });
   return {
-    counts: await roomsMatching(call, { need: 'any', propertyId, q })
-      .select(Object.entries(NEEDS).map(countOf))
-      .executeTakeFirst(),
+    counts: await inNeed.select(Object.entries(NEEDS).map(countOf)).executeTakeFirst(),
     properties: await call.db
       .selectFrom('properties')
       .select(['id', 'name'])

@@ -2,7 +2,7 @@ import { REPORT_TYPES } from '@tenant-housing/common/rules/cases';
 import { addDays, dateIn } from '@tenant-housing/common/rules/dates';
 import { SOON_DAYS, stayStatus } from '@tenant-housing/common/rules/stays';
 import { pageOf } from '../../database/paging.js';
-import { unindexed } from '../../database/rows.js';
+import { casesInRooms } from '../../database/subsets.js';
 import { found } from '../../errors.js';
 import { groupBy } from '../../groupBy.js';
 import { visibleCases } from '../../policies/cases.js';
@@ -60,12 +60,10 @@ async function staysOf(call, roomIds, from) {
 }
 
 const openCasesOf = ({ db, user }, roomIds) =>
-  db
-    .selectFrom('cases')
+  casesInRooms(db, roomIds)
     .select(['id', 'roomId', 'type', 'waitingSince'])
-    .where('roomId', 'in', roomIds)
-    .where(unindexed((eb) => eb('isOpen', '=', 1)))
-    .where(unindexed(visibleCases(user)))
+    .where('isOpen', '=', 1)
+    .where(visibleCases(user))
     .execute();
 
 const byRoom = (rows) => groupBy(rows, ({ roomId }) => roomId);
