@@ -25,7 +25,9 @@ export function EntryRow({ entry, showsPerson, onPress }) {
     const was = dotted([period(original), original.propertyId !== entry.propertyId && original.propertyName]);
     return was !== period(entry) && t('today.entries.corrected', { period: was });
   }
-  const note = correctedAt && dotted([history(), correctedBy !== entry.staffId && entry.correctorName]);
+  const isByColleague = correctedBy && correctedBy !== entry.staffId;
+  const author = isByColleague && t('today.entries.changedBy', { name: entry.correctorName });
+  const note = correctedAt && dotted([history(), author]);
 
   return (
     <ListRow

@@ -15,7 +15,7 @@ function VoidButton({ entry, onDone }) {
   const done = voided ? t('today.correction.voided') : t('today.correction.saved');
   return (
     <Button
-      variant={voided ? 'danger' : 'outline'}
+      variant="text"
       icon={voided ? 'cancel' : 'undo'}
       label={voided ? t('today.correction.void') : t('today.correction.restore')}
       busy={isPending}
