@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Modal, Linking } from 'react-native';
 import { launchCameraAsync } from 'expo-image-picker';
-import { Linking } from 'react-native';
 import { coverOf, panned, WHOLE, zoomed } from '../src/components/photoViewer/zoom';
 import { network, openApp, press, server } from './support/app';
 import { camera } from './support/camera';
@@ -55,8 +55,12 @@ test('Today leads to a room that is due, whose photo is checked and retaken befo
   await screen.findByText('Every item has its photo');
 
   await press(/Oven/);
+  await screen.findByText('Retake this photo');
+  const viewer = screen.UNSAFE_getByType(Modal).instance;
   await press('Retake this photo');
   await screen.findByText('Kitchen · 1 of 1');
+  // iOS would not present a second modal while it dismisses the first.
+  expect(viewer && viewer === screen.UNSAFE_getByType(Modal).instance).toBe(true);
   await shoot();
   await press('Next: Zinkhuset 2');
   await screen.findByRole('button', { name: /Sink/ });

@@ -1,3 +1,4 @@
+import { createContext, useContext, useLayoutEffect, useState } from 'react';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from '../screen/Header';
@@ -9,12 +10,11 @@ import { ANY_WAY_UP } from '../../styles/layout';
 
 const FILL = { flex: 1 };
 
-/** A full-screen view that is dark in either theme, for looking at and taking pictures. */
-export function Darkroom({ title, subtitle, onClose, onKeyDown, children }) {
-  const { t } = useText();
-  const { bottom, left, right } = useSafeAreaInsets();
-  const ground = { backgroundColor: useTheme().colors.hero };
+const TitleContext = createContext(null);
 
+/** One modal for Darkrooms that take turns: iOS does not present a modal while it dismisses another. */
+export function DarkroomModal({ onClose, children }) {
+  const [title, setTitle] = useState();
   return (
     <Modal
       statusBarTranslucent
@@ -23,22 +23,40 @@ export function Darkroom({ title, subtitle, onClose, onKeyDown, children }) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <ThemeProvider scheme="dark">
-        {/* On Android a modal lies outside the app's own root for gestures. */}
-        <GestureRoot style={FILL}>
-          <View onKeyDown={onKeyDown} onAccessibilityEscape={onClose} style={[FILL, ground]}>
-            <Header
-              title={title}
-              subtitle={subtitle}
-              style={ground}
-              left={<IconButton icon="close" label={t('ui.close')} color="onBrand" onPress={onClose} />}
-            />
-            <View style={[FILL, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
-              {children}
-            </View>
-          </View>
-        </GestureRoot>
-      </ThemeProvider>
+      <TitleContext value={setTitle}>{children}</TitleContext>
     </Modal>
   );
+}
+
+function DarkroomView({ title, subtitle, onClose, onKeyDown, children }) {
+  const { t } = useText();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const ground = { backgroundColor: useTheme().colors.hero };
+  const setTitle = useContext(TitleContext);
+  useLayoutEffect(() => setTitle(title), [setTitle, title]);
+
+  return (
+    <ThemeProvider scheme="dark">
+      {/* On Android a modal lies outside the app's own root for gestures. */}
+      <GestureRoot style={FILL}>
+        <View onKeyDown={onKeyDown} onAccessibilityEscape={onClose} style={[FILL, ground]}>
+          <Header
+            title={title}
+            subtitle={subtitle}
+            style={ground}
+            left={<IconButton icon="close" label={t('ui.close')} color="onBrand" onPress={onClose} />}
+          />
+          <View style={[FILL, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
+            {children}
+          </View>
+        </View>
+      </GestureRoot>
+    </ThemeProvider>
+  );
+}
+
+/** A full-screen view that is dark in either theme, for looking at and taking pictures. */
+export function Darkroom(props) {
+  const view = <DarkroomView {...props} />;
+  return useContext(TitleContext) ? view : <DarkroomModal onClose={props.onClose}>{view}</DarkroomModal>;
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { usePhotoPicker } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { queueReferencePhoto } from '../../../services/checklists';
@@ -30,6 +30,9 @@ export function CaptureRun({ items, itemIds, place, onClose }) {
   });
   // After a retake the run goes on where it was.
   const turnTo = ({ id }) => setAheadIds((ids) => [id, ...ids.filter((other) => other !== id)]);
+  useEffect(() => {
+    if (!current) onClose();
+  }, [current, onClose]);
   if (!current) return null;
 
   const outlook = next ? t('checklists.capture.then', { name: next.label }) : t('checklists.capture.last');

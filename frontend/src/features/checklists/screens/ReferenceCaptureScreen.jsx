@@ -2,6 +2,7 @@ import { needsPhoto } from '@tenant-housing/common/rules/checklists';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { Banner, Button, EmptyState, IconButton, QueryState, Screen } from '../../../components';
+import { DarkroomModal } from '../../../components/photoViewer/Darkroom';
 import { useText } from '../../../contexts/LanguageContext';
 import { useRoomChecklist } from '../../../services/checklists';
 import { usePhotosAhead } from '../../../services/photos/usePhotosAhead';
@@ -25,12 +26,19 @@ export function ReferenceCaptureScreen({ route, navigation }) {
   // The camera lays these over its view, also where there is no signal.
   usePhotosAhead(lacking.map((item) => item.referencePhotoKey));
   const photographed = items.filter((item) => item.referencePhotoKey);
+  const isViewing = viewedId !== null && photographed.length > 0;
+  const isCapturing = runIds !== null;
   const open = (item) => (needsPhoto(item) ? photograph([item]) : setViewedId(item.id));
   const editChecklist = () => navigation.navigate('RoomChecklist', { roomId });
 
   function photograph(chosen) {
     setViewedId(null);
     setRunIds(chosen.map(({ id }) => id));
+  }
+
+  function close() {
+    setViewedId(null);
+    setRunIds(null);
   }
 
   const footer =
@@ -92,23 +100,25 @@ export function ReferenceCaptureScreen({ route, navigation }) {
           )
         }
       </QueryState>
-      <PhotoViewer
-        visible={viewedId !== null && isFocused}
-        photos={photographed.map((item) => ({
-          photo: item.referencePhotoKey,
-          title: item.label,
-          caption: format.date(item.referenceTakenAt),
-        }))}
-        initialIndex={photographed.findIndex(({ id }) => id === viewedId)}
-        action={(index) => ({
-          icon: 'camera-retake-outline',
-          label: t('checklists.capture.retake'),
-          onPress: () => photograph([photographed[index]]),
-        })}
-        onClose={() => setViewedId(null)}
-      />
-      {runIds && isFocused && (
-        <CaptureRun items={items} itemIds={runIds} place={place} onClose={() => setRunIds(null)} />
+      {isFocused && (isViewing || isCapturing) && (
+        <DarkroomModal onClose={close}>
+          <PhotoViewer
+            visible={isViewing}
+            photos={photographed.map((item) => ({
+              photo: item.referencePhotoKey,
+              title: item.label,
+              caption: format.date(item.referenceTakenAt),
+            }))}
+            initialIndex={photographed.findIndex(({ id }) => id === viewedId)}
+            action={(index) => ({
+              icon: 'camera-retake-outline',
+              label: t('checklists.capture.retake'),
+              onPress: () => photograph([photographed[index]]),
+            })}
+            onClose={close}
+          />
+          {isCapturing && <CaptureRun items={items} itemIds={runIds} place={place} onClose={close} />}
+        </DarkroomModal>
       )}
     </Screen>
   );
