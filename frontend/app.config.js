@@ -51,6 +51,8 @@ module.exports = {
   plugins: [
     './scripts/without-remote-push.js',
     ...(server?.protocol === 'http:' ? ['./scripts/with-plain-http.js'] : []),
+    // Built with Xcode 27, an app without the scene life cycle crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 96, backgroundColor: BRAND }],
     ['expo-localization', { supportedLocales: LANGUAGES }],
     [

@@ -1,5 +1,6 @@
 // expo-crypto on Node's own AES-GCM. A sealed value is nonce, ciphertext and tag, as on a phone.
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import { Platform } from 'react-native';
 
 export { randomUUID } from 'node:crypto';
 
@@ -27,5 +28,9 @@ export async function aesEncryptAsync(plain, key) {
 export async function aesDecryptAsync(sealed, key) {
   const decipher = createDecipheriv('aes-256-gcm', key.bytes, sealed.subarray(0, 12));
   decipher.setAuthTag(sealed.subarray(-16));
-  return new Uint8Array(Buffer.concat([decipher.update(sealed.subarray(12, -16)), decipher.final()]));
+  // Android 7 to 8.1 give a buffer that has room for the tag too.
+  const padding = Buffer.alloc(Platform.OS === 'android' ? 16 : 0);
+  return new Uint8Array(
+    Buffer.concat([decipher.update(sealed.subarray(12, -16)), decipher.final(), padding]),
+  );
 }

@@ -31,7 +31,8 @@ export function createSealer(name) {
       try {
         // Android takes only bytes here.
         const data = AESSealedData.fromCombined(fromBase64(sealed));
-        return new TextDecoder().decode(await aesDecryptAsync(data, key));
+        // Android 7 to 8.1 leave a NUL for each byte of the tag.
+        return new TextDecoder().decode(await aesDecryptAsync(data, key)).replace(/\0+$/, '');
       } catch {
         return null;
       }
