@@ -33,7 +33,9 @@ export const storedOnDevice = (page) =>
     for (const name of await caches.keys()) {
       found.push((await (await caches.open(name)).keys()).map((request) => request.url));
     }
-    return JSON.stringify(found, (key, value) => (value instanceof Blob ? '[file]' : value));
+    return JSON.stringify(found, (key, value) =>
+      value instanceof Blob || ArrayBuffer.isView(value) ? '[file]' : value,
+    );
   });
 
 /** Makes every write to the page's database fail as it does on a full disk, or work again. */

@@ -1,14 +1,27 @@
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 
-const next = (video, event) =>
-  new Promise((resolve) => video.addEventListener(event, resolve, { once: true }));
+const START_TIMEOUT = 10_000;
+const FRAME_TIMEOUT = 1500;
+
+const pause = (milliseconds) => new Promise((resolve) => setTimeout(resolve, milliseconds));
+
+async function untilPlaying(video) {
+  const giveUpAt = performance.now() + START_TIMEOUT;
+  while (video.paused || video.readyState < video.HAVE_ENOUGH_DATA) {
+    if (performance.now() > giveUpAt) throw new Error('The camera shows no picture.');
+    await pause(30);
+  }
+}
 
 /** In a browser expo-camera is "ready" before its first frame, at 640 px, and mirrors a laptop's camera. */
 export async function prepareLiveView(frame) {
   const video = frame.querySelector('video');
-  await next(video, 'playing');
+  await untilPlaying(video);
   video.style.transform = 'none';
   const [track] = video.srcObject.getVideoTracks();
   await track.applyConstraints({ width: LIMITS.photoEdge, height: LIMITS.photoEdge * 0.75 });
-  await new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+  // WebKit may never call back for a camera's frames, and older Firefox cannot.
+  const nextFrame = new Promise((resolve) => video.requestVideoFrameCallback?.(resolve));
+  await Promise.race([nextFrame, pause(FRAME_TIMEOUT)]);
+  await untilPlaying(video);
 }
