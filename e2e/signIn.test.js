@@ -5,7 +5,7 @@ import { becomes } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { installed } from './support/device.js';
 import { button, shown } from './support/finding.js';
-import { storedKeys } from './support/home.js';
+import { revealCode, storedKeys } from './support/home.js';
 import { assertAccessible } from './support/looking.js';
 import { motion, watchForMotion } from './support/motion.js';
 
@@ -66,6 +66,44 @@ test('the code step outlasts a reload, is too large for Safari to zoom to, and t
   await page.keyboard.insertText(` ${await app.codeFor(resident.email)} `);
   await page.getByRole('button', { name: 'Updates' }).waitFor();
   await becomes(() => storedKeys(page, /codeStep/), []);
+});
+
+test('another person’s invite link says whose it is, and one’s own asks nothing', async () => {
+  const { resident } = await app.addCrew({ name: 'Zofia Wrona' });
+  const other = await app.addResident();
+  // Whoever changes the address on the sign-in screen has seen the link already.
+  const page = await app.open(resident, `/sign-in?email=${other.email}`);
+  await revealCode(page);
+  await page.goto(`/app/sign-in?email=${resident.email.toUpperCase()}`);
+  await revealCode(page);
+
+  await page.goto(`/app/sign-in?email=${other.email}`);
+  await shown(page, `It was sent to ${other.email}, and you are signed in as Zofia Wrona.`).waitFor();
+  await button(page, 'Stay signed in').click();
+  await revealCode(page);
+
+  await page.goto(`/app/sign-in?email=${other.email}`);
+  await button(page, 'Sign out').click();
+  await becomes(() => page.getByRole('textbox', { name: 'E-mail' }).inputValue(), other.email);
+});
+
+test('a sign-out without a connection ends the session on the server when it is back', async () => {
+  const { resident } = await app.addCrew();
+  const sessions = async () =>
+    (await app.db.selectFrom('sessions').select('userId').where('userId', '=', resident.id).execute()).length;
+  const page = await app.open(resident, '/settings');
+  await installed(page);
+  await page.context().setOffline(true);
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await button(page, 'Send code').waitFor();
+  await page.reload();
+  await button(page, 'Send code').waitFor();
+  assert.equal(await sessions(), 2);
+
+  await page.context().setOffline(false);
+  await becomes(sessions, 1);
+  await becomes(() => storedKeys(page, /^secret:/), []);
 });
 
 test('acceptance check 11: a device set to Polish and dark shows Polish text on a dark page', async () => {

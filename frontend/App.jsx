@@ -3,6 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './src/components/dialogs/Confirm';
 import { DataProviders } from './src/contexts/DataProviders';
 import { ThemeProvider } from './src/contexts/ThemeContext';
+import { AppGuard } from './src/navigation/AppGuard';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { useFontsReady } from './src/platform/layout/fonts';
 
@@ -12,11 +13,13 @@ export default function App() {
     <SafeAreaProvider>
       <ThemeProvider>
         <StatusBar style="light" />
-        <DataProviders>
-          <ConfirmProvider>
-            <RootNavigator />
-          </ConfirmProvider>
-        </DataProviders>
+        <AppGuard>
+          <DataProviders>
+            <ConfirmProvider>
+              <RootNavigator />
+            </ConfirmProvider>
+          </DataProviders>
+        </AppGuard>
       </ThemeProvider>
     </SafeAreaProvider>
   );

@@ -3,6 +3,7 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs, promisify } from 'node:util';
 import zlib from 'node:zlib';
+import { LANGUAGES } from '../common/rules/limits.js';
 import { writeServiceWorker } from '../frontend/scripts/service-worker.js';
 import { subsetIcons } from '../frontend/scripts/subset-icons.js';
 import { expoExport, frontend } from './expo.js';
@@ -22,10 +23,22 @@ async function writeCompressedCopies(file) {
   }
 }
 
+async function writeStartFailure() {
+  const texts = {};
+  for (const language of LANGUAGES) {
+    texts[language] = JSON.parse(
+      await readFile(path.join(frontend, `../common/locales/${language}/failure.json`)),
+    );
+  }
+  const file = path.join(dist, 'start-failure.js');
+  await writeFile(file, `const TEXTS = ${JSON.stringify(texts)};\n${await readFile(file)}`);
+}
+
 const { quick } = parseArgs({ options: { quick: { type: 'boolean' } } }).values;
 
 await subsetIcons(iconSubset);
 expoExport(['--platform', 'web', '--output-dir', dist], { ICON_SUBSET: iconSubset });
+await writeStartFailure();
 await writeServiceWorker(dist);
 if (!quick) {
   const texts = (await readdir(dist, { recursive: true })).filter((file) =>

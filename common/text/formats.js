@@ -3,7 +3,7 @@ import { dateIn } from '../rules/dates.js';
 const LOCALES = { da: 'da-DK', de: 'de-DE', en: 'en-GB', it: 'it-IT', pl: 'pl-PL', ro: 'ro-RO' };
 
 const DAY_AND_MONTH = { day: 'numeric', month: 'short' };
-const TIME = { hour: '2-digit', minute: '2-digit', hour12: false };
+const TIME = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
 const CALENDAR_DATE = /^\d{4}-\d{2}-\d{2}$/;
 
 /**

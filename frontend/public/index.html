@@ -8,6 +8,9 @@
     />
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#15803d" />
+    <link rel="manifest" href="/app/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/app/icons/apple.png" />
+    <script src="/app/start-failure.js" defer></script>
     <title>%WEB_TITLE%</title>
     <style>
       html,
@@ -32,6 +35,49 @@
       /* The header's place, until the app draws it. */
       #root:empty {
         border-top: calc(56px + env(safe-area-inset-top)) solid #15803d;
+      }
+      /* In the app's place if that never starts: after a while, or at an error (start-failure.js). */
+      #failure {
+        position: absolute;
+        top: 120px;
+        right: 0;
+        left: 0;
+        max-width: 320px;
+        margin: auto;
+        padding: 16px;
+        font:
+          1rem/1.4 system-ui,
+          sans-serif;
+        text-align: center;
+        visibility: hidden;
+        animation: reveal 0s 20s forwards !important;
+      }
+      #failure.revealed {
+        visibility: visible;
+      }
+      @keyframes reveal {
+        to {
+          visibility: visible;
+        }
+      }
+      #failure a {
+        display: block;
+        margin-top: 12px;
+        padding: 12px;
+        border: 1px solid #6b7280;
+        border-radius: 12px;
+        color: inherit;
+        font-weight: 600;
+        text-decoration: none;
+      }
+      #failure [data-text='reload'] {
+        border-color: #15803d;
+        background: #15803d;
+        color: #fff;
+      }
+      #root:not(:empty) + #failure,
+      #failure a:empty {
+        display: none;
       }
       * {
         scrollbar-width: thin;
@@ -78,5 +124,11 @@
   <body>
     <noscript>Tenant Housing needs JavaScript.</noscript>
     <div id="root"></div>
+    <div id="failure">
+      <strong data-text="title">The app has run into a problem</strong>
+      <p data-text="message">Check your connection, and reload.</p>
+      <a data-text="reload" href="">Reload</a>
+      <a data-text="dutyPhone"></a>
+    </div>
   </body>
 </html>

@@ -4,7 +4,9 @@
 
 const CACHE_PREFIX = 'release-';
 const CACHE = CACHE_PREFIX + RELEASE.name;
-const PAGE = registration.scope;
+const PAGE = `${location.origin}/app/`;
+const BARE_PATHS = ['/', '/app'];
+const BARE_PATH_TIMEOUT = 700;
 
 // A file with a hash in its name never changes, so the copy that the page has just fetched will do.
 const isImmutable = (file) => /[0-9a-f]{16}/.test(file);
@@ -14,7 +16,7 @@ async function store() {
     (file) => new Request(PAGE + file, { cache: isImmutable(file) ? 'default' : 'reload' }),
   );
   const cache = await caches.open(CACHE);
-  await cache.addAll(requests);
+  if (!(await cache.match(PAGE, { ignoreVary: true }))) await cache.addAll(requests);
   // A captive portal answers every address with its own page, which must not become the app.
   for (const file of RELEASE.files.filter((name) => name.endsWith('.js'))) {
     const reply = await cache.match(PAGE + file, { ignoreVary: true });
@@ -23,6 +25,8 @@ async function store() {
       throw new Error(`${file} is not a script`);
     }
   }
+  // Up to 1.2.0 the browser was told to keep these redirects for a year. Asking again replaces them.
+  await Promise.allSettled(BARE_PATHS.map((path) => fetch(path, { cache: 'reload', redirect: 'manual' })));
   await skipWaiting();
 }
 
@@ -39,8 +43,18 @@ async function serve(request) {
   return current ?? (await caches.match(wanted, { ignoreVary: true })) ?? fetch(request);
 }
 
+/** The server is asked first, since another site may have taken over its address, as happens on localhost. */
+async function serveBarePath({ url }) {
+  const reply = await Promise.race([
+    fetch(url, { cache: 'no-store', redirect: 'manual', headers: { accept: 'text/html' } }).catch(() => {}),
+    new Promise((resolve) => setTimeout(resolve, BARE_PATH_TIMEOUT)),
+  ]);
+  return reply?.ok || reply?.type === 'opaqueredirect' ? reply : Response.redirect(PAGE);
+}
+
 async function openLink(link) {
-  const [tab] = await clients.matchAll({ type: 'window' });
+  const tabs = await clients.matchAll({ type: 'window', includeUncontrolled: true });
+  const tab = tabs.find(({ url }) => url.startsWith(PAGE));
   if (!tab) return clients.openWindow(PAGE + link.slice(1));
   tab.postMessage({ link });
   return tab.focus();
@@ -50,8 +64,11 @@ addEventListener('install', (event) => event.waitUntil(store()));
 addEventListener('activate', (event) => event.waitUntil(takeOver()));
 
 addEventListener('fetch', (event) => {
-  if (event.request.method === 'GET' && event.request.url.startsWith(PAGE))
-    event.respondWith(serve(event.request));
+  const { request } = event;
+  if (request.method !== 'GET') return;
+  if (request.url.startsWith(PAGE)) event.respondWith(serve(request));
+  else if (request.mode === 'navigate' && BARE_PATHS.includes(new URL(request.url).pathname))
+    event.respondWith(serveBarePath(request));
 });
 
 addEventListener('notificationclick', (event) => {

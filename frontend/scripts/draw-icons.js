@@ -1,4 +1,4 @@
-// Draws the app icon, the splash picture and the logo: node frontend/scripts/draw-icons.js
+// Draws the icons of the phone app and the web app, the splash picture and the logo: node frontend/scripts/draw-icons.js
 const path = require('node:path');
 const sharp = require('sharp');
 
@@ -15,16 +15,20 @@ const mark = (scale) =>
 const ground = (radius) => `<rect width="100" height="100" rx="${radius}" fill="${GREEN}"/>`;
 
 const PICTURES = [
-  { file: 'icon.png', size: 1024, shapes: ground(0) + mark(0.95) },
+  { file: 'assets/icon.png', size: 1024, shapes: ground(0) + mark(0.95) },
   // Android crops an adaptive icon to its middle two thirds.
-  { file: 'adaptive-icon.png', size: 1024, shapes: mark(0.62) },
-  { file: 'mark.png', size: 512, shapes: mark(1.4) },
-  { file: 'logo.png', size: 192, shapes: ground(28) + mark(0.95) },
+  { file: 'assets/adaptive-icon.png', size: 1024, shapes: mark(0.62) },
+  { file: 'assets/mark.png', size: 512, shapes: mark(1.4) },
+  { file: 'assets/logo.png', size: 192, shapes: ground(28) + mark(0.95) },
+  { file: 'public/icons/192.png', size: 192, shapes: ground(28) + mark(0.95) },
+  { file: 'public/icons/512.png', size: 512, shapes: ground(28) + mark(0.95) },
+  { file: 'public/icons/maskable.png', size: 512, shapes: ground(0) + mark(0.8) },
+  { file: 'public/icons/apple.png', size: 180, shapes: ground(0) + mark(0.95) },
 ];
 
 for (const { file, size, shapes } of PICTURES) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 100 100">${shapes}</svg>`;
   sharp(Buffer.from(svg))
     .png({ compressionLevel: 9 })
-    .toFile(path.join(__dirname, '../assets', file));
+    .toFile(path.join(__dirname, '..', file));
 }

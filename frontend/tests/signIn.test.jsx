@@ -1,9 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Directory, File, Paths } from 'expo-file-system';
+import { getLinkingURL } from 'expo-linking';
 import { getPermissionsAsync, scheduleNotificationAsync } from 'expo-notifications';
 import { getItemAsync, items as keychain } from 'expo-secure-store';
 import { serverAddress } from '../src/platform/device/serverAddress';
+import { signOut } from '../src/services/account';
 import { enqueue } from '../src/services/outbox/outbox';
-import { network, openApp, press, restartApp, server } from './support/app';
+import { network, openApp, press, restartApp, server, signInAs } from './support/app';
 
 test('a resident signs in from an invite link, and signs out again', async () => {
   const { resident } = await server.addCrew({ name: 'Łukasz Nowak' });
@@ -17,7 +20,30 @@ test('a resident signs in from an invite link, and signs out again', async () =>
   await screen.findByText('Sign out?');
   fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
   await screen.findByText('Send code');
-  expect([...keychain.keys()]).toEqual([]);
+  await waitFor(() => expect([...keychain.keys()]).toEqual([]));
+});
+
+test('a sign-out leaves none of the pickers’ copies behind', async () => {
+  await signInAs(server.staff);
+  const copies = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'].map((name) => {
+    new Directory(Paths.cache, name).create();
+    const copy = new File(Paths.cache, name, 'picked');
+    copy.write('101;482916');
+    return copy;
+  });
+  expect(copies.filter((copy) => copy.exists)).toHaveLength(4);
+  await signOut();
+  expect(copies.filter((copy) => copy.exists)).toEqual([]);
+});
+
+test('another person’s invite link leads, after a question, to their sign-in', async () => {
+  const { resident } = await server.addCrew();
+  await openApp(resident, '/sign-in?email=ion%40example.com');
+  await screen.findByText('This link is for someone else');
+  // As on a phone, where the link is cleared once a screen has opened.
+  getLinkingURL.mockReturnValue(null);
+  await press('Sign out');
+  await screen.findByDisplayValue('ion@example.com');
 });
 
 test('a keychain that throws while the phone is locked signs nobody out', async () => {

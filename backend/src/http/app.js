@@ -72,10 +72,7 @@ export async function buildApp(runtime, { logStream }) {
   const describe = async () =>
     (await import('./openApi.js')).describeApi(Fastify({ schemaController }), routes());
   app.get('/openapi.json', () => (description ??= describe()));
-  // These lie outside the service worker's scope, so only a remembered redirect leads to the app offline.
-  for (const url of ['/', '/app']) {
-    app.get(url, (request, reply) => reply.header('cache-control', 'max-age=31536000').redirect('/app/'));
-  }
+  for (const url of ['/', '/app']) app.get(url, (request, reply) => reply.redirect('/app/'));
   await app.register(webApp, { prefix: '/app' });
   return app;
 }

@@ -41,6 +41,7 @@ export async function webApp(app) {
   app.addHook('onSend', async (request, reply) => {
     const isVersioned = reply.statusCode < 400 && HAS_HASH_IN_NAME.test(request.url.split('?')[0]);
     reply.header('cache-control', isVersioned ? 'public, max-age=31536000, immutable' : 'no-cache');
+    if (request.url === '/app/service-worker.js') reply.header('service-worker-allowed', '/');
   });
 
   app.setNotFoundHandler((request, reply) => {

@@ -4,11 +4,13 @@ import { textsFor } from '../texts.js';
 export async function composeMail(parts, reader, { timeZone, publicUrl, dutyPhone, mailFrom }) {
   const language = parts[0].language ?? reader.language;
   const { t, format } = await textsFor(language, timeZone);
-  const sections = parts.map(({ text, params = {}, link }) => {
+  const sections = parts.map(({ text, params = {}, link, advice }) => {
     const values = format.params(params);
     return {
       title: t(`${text}.title`, values),
-      body: [t(`${text}.body`, values), link && `${publicUrl}/app${link}`].filter(Boolean).join('\n'),
+      body: [t(`${text}.body`, values), link && `${publicUrl}/app${link}`, advice && `\n${t(advice)}`]
+        .filter(Boolean)
+        .join('\n'),
     };
   });
   const several = sections.length > 1;

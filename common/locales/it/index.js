@@ -6,6 +6,7 @@ import documents from './documents.json' with { type: 'json' };
 import errors from './errors.json' with { type: 'json' };
 import home from './home.json' with { type: 'json' };
 import inbox from './inbox.json' with { type: 'json' };
+import install from './install.json' with { type: 'json' };
 import mail from './mail.json' with { type: 'json' };
 import messages from './messages.json' with { type: 'json' };
 import moveOut from './moveOut.json' with { type: 'json' };
@@ -30,6 +31,7 @@ export default {
   errors,
   home,
   inbox,
+  install,
   mail,
   messages,
   moveOut,

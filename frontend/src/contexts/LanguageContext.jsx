@@ -5,6 +5,7 @@ import { setPageLanguage } from '../platform/navigation/page';
 import { storage } from '../platform/storage/storage';
 import { onOtherTab, tellOtherTabs } from '../platform/storage/tabs';
 import { replyLanguage } from '../services/server/serverStatus';
+import { noteStartFailure } from '../services/session/firstScreen';
 import { createWording } from '../services/session/wording';
 import { useSession } from './SessionContext';
 
@@ -36,7 +37,7 @@ export function LanguageProvider({ children }) {
       replyLanguage.set(wanted);
       setPack({ language: wanted, texts });
       setPageLanguage(wanted);
-    });
+    }, noteStartFailure);
     return () => {
       isWanted = false;
     };

@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useMemo } from 'react';
 import { restoreSession } from '../services/account';
 import { installation } from '../services/installation';
+import { noteStartFailure } from '../services/session/firstScreen';
 import { session } from '../services/session/session';
 import { useObservable } from '../utils/useObservable';
 
@@ -14,7 +15,7 @@ export function SessionProvider({ children }) {
   const settings = useObservable(installation);
 
   useEffect(() => {
-    restoreSession();
+    restoreSession().catch(noteStartFailure);
   }, []);
 
   const value = useMemo(() => ({ ...state, settings }), [state, settings]);

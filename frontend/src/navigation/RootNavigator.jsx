@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Header } from '../components/screen/Header';
-import { ErrorState } from '../components/feedback/QueryState';
+import { Failure } from '../components/feedback/Failure';
 import { useSession } from '../contexts/SessionContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { Stack } from '../platform/navigation/navigators';
@@ -13,6 +13,7 @@ import { signedOutLinking } from './links';
 import { useChunk } from '../utils/chunks';
 import { screensChunk, signInChunk } from './chunks';
 import { RoleNavigator } from './RoleNavigator';
+import { useOtherPersonsLink } from './useOtherPersonsLink';
 
 // A head start for the first screen's part, while the user's data and language are still being read.
 session.subscribe(({ user }) => {
@@ -29,15 +30,14 @@ function Starting({ children }) {
   );
 }
 
-function SignedOut({ keepsDestination }) {
+function SignedOut({ keepsDestination, linkParams }) {
   const { exported, error } = useChunk(signInChunk);
   const linking = useMemo(() => signedOutLinking({ keepsDestination }), [keepsDestination]);
-  if (!exported)
-    return <Starting>{error && <ErrorState error={error} onRetry={signInChunk.load} />}</Starting>;
+  if (!exported) return <Starting>{error && <Failure />}</Starting>;
   return (
     <Container linking={linking}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="SignIn" component={exported.SignIn} />
+        <Stack.Screen name="SignIn" component={exported.SignIn} initialParams={linkParams} />
       </Stack.Navigator>
     </Container>
   );
@@ -45,13 +45,14 @@ function SignedOut({ keepsDestination }) {
 
 function Screens() {
   const { status, user } = useSession();
+  const linkParams = useOtherPersonsLink();
   // The screen on which one person signs out is not where the next one wants to go.
   const [wasSignedIn, setWasSignedIn] = useState(false);
   if (status === 'signedIn' && !wasSignedIn) setWasSignedIn(true);
 
   // At the start, the splash screen or the page's own header stands in.
   if (status === 'loading') return isFirstScreenDrawn.get() && <Starting />;
-  if (status === 'signedOut') return <SignedOut keepsDestination={!wasSignedIn} />;
+  if (status === 'signedOut') return <SignedOut keepsDestination={!wasSignedIn} linkParams={linkParams} />;
   return <RoleNavigator key={`${user.id} ${user.role}`} role={user.role} />;
 }
 

@@ -1,4 +1,5 @@
 import { ErrorBoundary } from '../components/feedback/ErrorBoundary';
+import { Failure } from '../components/feedback/Failure';
 import { Screen } from '../components/screen/Screen';
 import { ScreenChrome } from '../components/screen/ScreenChrome';
 import { Text } from '../components/Text';
@@ -31,7 +32,13 @@ function ScreenFrame({ chrome, children }) {
   const { t } = useText();
   return (
     <ScreenChrome value={chrome}>
-      <ErrorBoundary frame={(failure) => <Screen title={t('navigation.appName')}>{failure}</Screen>}>
+      <ErrorBoundary
+        fallback={
+          <Screen title={t('navigation.appName')}>
+            <Failure />
+          </Screen>
+        }
+      >
         {children}
       </ErrorBoundary>
     </ScreenChrome>

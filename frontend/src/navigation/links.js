@@ -22,6 +22,10 @@ const linking = (config, stateOf) => ({
   getStateFromPath: stateOf,
 });
 
+/** The params of a link to sign-in, and nothing for any other link. */
+export const signInParams = (url) =>
+  resolve(url.replace(/^(https?:\/\/[^/]+|exp:.*?\/--|[\w-]+:)/, ''), SIGN_IN)?.routes[0].params;
+
 /** Every address leads to sign-in. The one that was asked for rides along as `next`, and so survives a reload. */
 export const signedOutLinking = ({ keepsDestination }) =>
   linking(SIGN_IN, (path) => {

@@ -1,7 +1,7 @@
 // Beginning and ending a session, and all that is opened or wiped with it.
 import { DAY } from '@tenant-housing/common/rules/dates';
 import { isUnsent } from '../outbox/order';
-import { forgetHandedOverFiles } from '../platform/device/files';
+import { removeTemporaryFiles } from '../platform/device/files';
 import { newId } from '../platform/device/ids';
 import { serverAddress } from '../platform/device/serverAddress';
 import { storage } from '../platform/storage/storage';
@@ -16,6 +16,7 @@ import { entriesOfOthers, openOutbox, removeSentEntries, storedEntries } from '.
 import { wipePhotoCache } from './photos/photoCache';
 import { removeUnusedPhotos } from './photos/photos';
 import { wipePrivateStorage } from './session/privateStorage';
+import { revoke } from './session/revocations';
 import { restoreQueries } from './server/queryStorage';
 import { restoreServerClock } from './server/serverClock';
 import { rejectedSession } from './server/serverStatus';
@@ -54,15 +55,10 @@ async function wipe() {
   await Promise.allSettled([
     wipePrivateStorage(),
     wipePhotoCache(),
-    forgetHandedOverFiles(),
+    removeTemporaryFiles(),
     removeSentEntries().then(() => sweepPhotos(Infinity)),
   ]);
 }
-
-const revoke = (token) =>
-  api
-    .post('/auth/sign-out', {}, { isPublic: true, headers: { Authorization: `Bearer ${token}` } })
-    .catch(() => {});
 
 /** Reads from the device alone, so that nothing at start-up waits for the network. */
 export const restoreSession = () =>
@@ -103,13 +99,11 @@ export async function signIn({ email, code }, confirmDiscard) {
   return true;
 }
 
-/** Works without a connection too: the token is then only forgotten. */
+/** Works without a connection too: the server is then told later. */
 export const signOut = () =>
   inTurn(async () => {
-    await tokenOf(session.get().id).then(
-      (token) => void revoke(token),
-      () => {},
-    );
+    const token = await tokenOf(session.get().id).catch(() => null);
+    if (token) await revoke(token);
     await removeStoredSession();
     session.set(SIGNED_OUT);
     await removeAllDrafts();

@@ -15,7 +15,7 @@ export function inviteStatus({ activatedAt, expiresAt }, now) {
 export function mailInvite(call, person, booking) {
   const link = `/sign-in?email=${encodeURIComponent(person.email)}`;
   return queueMail(call, person.id, [
-    { text: booking ? 'mail.inviteToRoom' : 'mail.invite', params: booking, link },
+    { text: booking ? 'mail.inviteToRoom' : 'mail.invite', params: booking, link, advice: 'install.inMail' },
   ]);
 }
 

@@ -60,6 +60,7 @@ test('the invite comes in the person’s language, with its link and the duty ph
   const { subject, text, headers } = await mailbox.take(email);
   assert.equal(subject, 'Zaproszenie do Tenant Housing');
   assert.ok(text.includes(`https://rooms.example.com/app/sign-in?email=${encodeURIComponent(email)}`));
+  assert.match(text, /\n\n.*Safari.*Chrome.*iPhon.*Android/);
   assert.ok(text.includes('Telefon dyżurny: +44 20 7946 0123'));
   assert.deepEqual([headers.has('bcc'), mailbox.to('spy@example.com')], [false, []]);
 });

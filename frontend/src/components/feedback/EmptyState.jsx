@@ -5,7 +5,7 @@ import { RoundIcon } from '../RoundIcon';
 import { Text } from '../Text';
 
 /** `action` holds the props of a `Button`. */
-export function EmptyState({ icon, tone = 'green', title, message, action, ...props }) {
+export function EmptyState({ icon, tone = 'green', title, message, action, children, ...props }) {
   const styles = useStyles(makeStyles);
   return (
     <View {...props} style={styles.state}>
@@ -19,6 +19,7 @@ export function EmptyState({ icon, tone = 'green', title, message, action, ...pr
         </Text>
       )}
       {action && <Button {...action} style={styles.action} />}
+      {children}
     </View>
   );
 }

@@ -1,18 +1,14 @@
 import { Component } from 'react';
-import { ErrorState } from './QueryState';
 
-/** Keeps a screen that cannot be drawn from blanking the whole app. */
+/** Renders `fallback` once rendering its children has thrown. */
 export class ErrorBoundary extends Component {
-  state = { error: null };
+  state = { hasFailed: false };
 
-  static getDerivedStateFromError(error) {
-    return { error };
+  static getDerivedStateFromError() {
+    return { hasFailed: true };
   }
 
   render() {
-    const { error } = this.state;
-    const { frame, children } = this.props;
-    if (!error) return children;
-    return frame(<ErrorState error={error} onRetry={() => this.setState({ error: null })} />);
+    return this.state.hasFailed ? this.props.fallback : this.props.children;
   }
 }

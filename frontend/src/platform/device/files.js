@@ -12,8 +12,13 @@ export async function handOverFile(bytes, { name, type }) {
   await shareAsync(file.uri, { mimeType: type });
 }
 
-export async function forgetHandedOverFiles() {
-  if (sharedFolder().exists) sharedFolder().delete();
+// Where Expo's modules leave full-size photos, and copies of picked files such as a list with door codes.
+const PICKER_FOLDERS = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+
+/** Removes the copies of all that was handed over, picked or photographed. */
+export async function removeTemporaryFiles() {
+  const folders = [sharedFolder(), ...PICKER_FOLDERS.map((name) => new Directory(Paths.cache, name))];
+  folders.filter((folder) => folder.exists).forEach((folder) => folder.delete());
 }
 
 /** Lets the user choose a file. Gives `{ name, size, formPart }`, or null when they cancel. */

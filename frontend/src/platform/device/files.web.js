@@ -8,7 +8,7 @@ export async function handOverFile(bytes, { name, type }) {
   Object.assign(document.createElement('a'), { href, download: name }).click();
 }
 
-export async function forgetHandedOverFiles() {
+export async function removeTemporaryFiles() {
   downloads.splice(0).forEach((href) => URL.revokeObjectURL(href));
 }
 

@@ -11,6 +11,7 @@ import { hurryOutbox } from '../outbox/outbox';
 import { pushFor } from '../session/pushes';
 import { refreshQueriesSoon } from './queryClient';
 import { isOnline } from './serverStatus';
+import { sendRevocations } from '../session/revocations';
 import { session } from '../session/session';
 import { openSocket } from './socket';
 
@@ -31,15 +32,17 @@ export function refreshOnScreenFocus() {
 
 function catchUp() {
   quietly(refreshInstallation());
+  sendRevocations();
   if (!socket) return;
   socket.reconnect();
   hurryOutbox();
   refreshQueriesSoon();
 }
 
-/** Asks for the operator's settings, and looks out for a new release. Gives a function that stops it. */
+/** Asks for the operator's settings, reports earlier sign-outs, and looks out for a new release. Gives a function that stops it. */
 export function watchInstallation() {
   quietly(refreshInstallation());
+  sendRevocations();
   return watchReleases(reloadIntoNewRelease.set);
 }
 
@@ -68,7 +71,12 @@ export function watchConnection() {
 
   // The system's flag can stay false after the network is back, so the server is asked on a timer too.
   const timer = setInterval(probe, PROBE_INTERVAL);
-  const stops = [() => clearInterval(timer), onConnectivityHint(heedHint), onForeground(catchUp)];
+  const stops = [
+    () => clearInterval(timer),
+    onConnectivityHint(heedHint),
+    onForeground(catchUp),
+    isOnline.subscribe((isBack) => isBack && sendRevocations()),
+  ];
   return () => stops.forEach((stop) => stop());
 }
 

@@ -7,3 +7,8 @@ const AT_THE_LATEST = 500;
 export const isFirstScreenDrawn = createObservable(false);
 
 export const noteScreenReady = () => whenIdle(() => isFirstScreenDrawn.set(true), AT_THE_LATEST);
+
+/** Whether something that the first screen needs has failed, or takes too long. */
+export const hasStartFailed = createObservable(false);
+
+export const noteStartFailure = () => hasStartFailed.set(true);

@@ -10,6 +10,7 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useHome } from '../../../services/home';
 import { useIsOnline } from '../../../services/server/useConnection';
 import { useIsWide } from '../../../styles/layout';
+import { HomeScreenOffer } from '../components/HomeScreenOffer';
 import { HouseFacts } from '../components/HouseFacts';
 import { PendingList } from '../components/PendingList';
 import { QuickActions } from '../components/QuickActions';
@@ -63,6 +64,7 @@ function NoStay({ pending, navigation }) {
       />
       {pending.length > 0 && <PendingList title={t('home.pending.title')} items={pending} stays={[]} />}
       <HouseFacts />
+      <HomeScreenOffer />
     </>
   );
 }
@@ -89,6 +91,7 @@ const Dashboard = memo(function Dashboard({ data, dataUpdatedAt, navigation }) {
         </StayCards>
       ))}
       {isOnTheWay && isUpcoming && <HouseFacts stay={stay} />}
+      {isCodeDrawn && !stay.closedAt && <HomeScreenOffer />}
     </>
   );
   const second = (

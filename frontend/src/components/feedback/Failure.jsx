@@ -1,0 +1,45 @@
+import { useEffect } from 'react';
+import { Linking } from 'react-native';
+import { FAILURE_TEXTS } from '../../config/failureTexts';
+import { useDeviceLanguages } from '../../platform/device/deviceLanguages';
+import { reloadApp } from '../../platform/lifecycle/reload';
+import { installation, refreshInstallation } from '../../services/installation';
+import { replyLanguage } from '../../services/server/serverStatus';
+import { telephoneLink } from '../../utils/telephoneLink';
+import { useObservable } from '../../utils/useObservable';
+import { Button } from '../controls/Button';
+import { Stack } from '../screen/Layout';
+import { EmptyState } from './EmptyState';
+
+/** The way out of an unexpected error. It needs no session, storage or language pack: any of them may be the cause. */
+export function Failure() {
+  const languages = [useObservable(replyLanguage), ...useDeviceLanguages(), 'en'];
+  const texts = languages.map((language) => FAILURE_TEXTS[language]).find(Boolean);
+  const { dutyPhone } = useObservable(installation);
+
+  useEffect(() => {
+    refreshInstallation().catch(() => {});
+  }, []);
+
+  return (
+    <EmptyState
+      role="alert"
+      icon="alert-circle-outline"
+      tone="red"
+      title={texts.title}
+      message={texts.message}
+    >
+      <Stack style={{ marginTop: 12 }}>
+        <Button icon="refresh" label={texts.reload} onPress={reloadApp} />
+        {Boolean(dutyPhone) && (
+          <Button
+            variant="outline"
+            icon="phone-outline"
+            label={`${texts.dutyPhone}\n${dutyPhone}`}
+            onPress={() => Linking.openURL(telephoneLink(dutyPhone))}
+          />
+        )}
+      </Stack>
+    </EmptyState>
+  );
+}
