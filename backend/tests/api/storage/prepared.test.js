@@ -35,3 +35,32 @@ test('a value cannot be worked into the text of a query that is built once', asy
   const search = prepared((call, { word }) => call.db.selectNoFrom(sql`${`%${word}%`}`.as('pattern')));
   await assert.rejects(search({ db }, { word: 'oven' }), /can only bind/);
 });
+
+const roomsUnless = (isSkipped) =>
+  prepared((call, values) =>
+    call.db
+      .selectFrom('rooms')
+      .select('id')
+      .where('id', '=', values.id)
+      .$if(!isSkipped(values, call.user), (rooms) => rooms.where(sql`false`)),
+  );
+
+test('a falsy value or user field keeps the filter that it asks for', async () => {
+  const { id } = await server.addRoom();
+  const byValue = roomsUnless(({ all }) => all);
+  const byUser = roomsUnless((values, user) => user.companyId);
+  for (const given of [true, false, 'yes', '', 1, 0, null, undefined]) {
+    const expected = given ? [{ id }] : [];
+    assert.deepEqual((await byValue({ db }, { id, all: given })).rows, expected);
+    assert.deepEqual(
+      (await byUser({ db, user: { role: 'resident', companyId: given } }, { id })).rows,
+      expected,
+    );
+  }
+});
+
+test('a query that is built once fails if it branches on what a value is', async () => {
+  const findRooms = roomsUnless(({ scope }) => scope !== 'own');
+  await findRooms({ db }, { id: 'any', scope: 'all' });
+  await assert.rejects(findRooms({ db }, { id: 'any', scope: 'own' }), /can only bind/);
+});
