@@ -11,7 +11,13 @@ export const SOON_DAYS = 7;
 export const ARRIVALS_AHEAD_DAYS = 30;
 /** The extensions that a form offers at one tap. */
 export const USUAL_WEEKS = [1, 2, 4];
-export const READINESS_CHECKS = ['inviteAccepted', 'documentsSigned', 'photosTaken', 'doorCodeChanged'];
+export const READINESS_CHECKS = [
+  'inviteAccepted',
+  'documentsSigned',
+  'photosTaken',
+  'doorCodeChanged',
+  'roomCleaned',
+];
 
 export function stayStatus(stay, today) {
   if (stay.closedAt) return 'closed';

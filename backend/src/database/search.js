@@ -82,12 +82,16 @@ async function rowsToRead(db, table, terms) {
 /**
  * Stands for `table` in a query, with only the rows that match. A word is looked for in the row's `searchText`, and
  * in each of `placesOf(word)`: a `{ column, among }`, where `among` selects an `id`, or a `{ where }` on the table.
+ * `mayMatchText(word)` is a further condition on a match in the row's own text.
  */
-export async function searched(db, table, search, placesOf) {
+export async function searched(db, table, search, placesOf, mayMatchText = () => sql`true`) {
   const terms = searchWords(search).map((word) => ({ word, places: placesOf(word).filter(Boolean) }));
   if (terms.length === 0) return table;
   const isFound = (eb, { word, places }) =>
-    eb.or([contains(`${table}.searchText`, word), ...places.map((place) => filterOf(place, word))]);
+    eb.or([
+      sql`(${contains(`${table}.searchText`, word)} and ${mayMatchText(word)})`,
+      ...places.map((place) => filterOf(place, word)),
+    ]);
   const rows = await rowsToRead(db, table, terms);
   const matches = db
     .selectFrom(rows)

@@ -34,12 +34,15 @@ export const isNotCalledOff = (eb) =>
     eb('cancelledAfterStart', '=', 1),
   ]);
 
+/** A block's note from before the room's present contract is for staff alone. */
+export const noteFor = (user, stay) => stay.note ?? (user?.role === 'staff' ? stay.staffNote : null);
+
 export async function loadStay({ db, user, today }, id) {
   const stay = await staysWithNames(db)
     .where('stays.id', '=', id)
     .where(visibleStays(user))
     .executeTakeFirst();
-  return withStatus(found(stay), today);
+  return withStatus({ ...found(stay), note: noteFor(user, stay) }, today);
 }
 
 /** The stay as it is once its room is locked. Every change to a stay or its move-out starts here. */

@@ -1,17 +1,24 @@
+import { CASE_TYPES } from '@tenant-housing/common/rules/cases';
 import { z } from 'zod';
 import { read } from '../http/endpoints.js';
 import { describeSetup } from '../views/firstSteps.js';
 import { JOB_GROUPS, listJobs } from '../views/today.js';
 import { caseRowReply } from './replies/cases.js';
-import { flag, listOf, maybeText, pageQuery } from './replies/parts.js';
+import { count, flag, listOf, maybeText, pageQuery, queryFlag } from './replies/parts.js';
 
 export default [
   read('GET /today', {
     summary:
       'List one’s open jobs, and the urgent requests, overdue move-outs and door codes that nobody has taken',
     roles: ['staff'],
-    query: pageQuery,
-    reply: listOf(caseRowReply.extend({ group: z.enum(JOB_GROUPS), nextArrival: maybeText })),
+    query: pageQuery.extend({
+      fold: queryFlag,
+      group: z.enum(JOB_GROUPS).optional(),
+      type: z.enum(CASE_TYPES).optional(),
+    }),
+    reply: listOf(
+      caseRowReply.extend({ group: z.enum(JOB_GROUPS), nextArrival: maybeText, alike: count.nullable() }),
+    ),
     load: listJobs,
   }),
   read('GET /setup', {

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { pageOf } from '../database/paging.js';
 import { IS_FOR_ANYONE, IS_OPEN } from '../database/subsets.js';
 import { caseRows } from '../services/cases/reading.js';
+import { nextArrivalAfter } from './turnarounds/conditions.js';
 
 /** Today's groups, in order. All but `mine` hold unassigned jobs, which every staff member sees. */
 export const JOB_GROUPS = ['urgent', 'mine', 'overdue', 'doorCodes'];
@@ -14,12 +15,8 @@ const RANK = sql`case
   when cases.overdue = 1 then '21'
   else '31' end`;
 
-// Someone who has moved in already counts too: the last resident still knows their code.
-const nextArrival = (today) => sql`case when cases.type = 'door_code' then (
-  select min(stays.start) from stays
-  where stays."roomId" = cases."roomId" and stays.id <> cases."stayId"
-    and stays."closedAt" is null and stays."userId" is not null and stays."end" >= ${today}
-) end`;
+const nextArrival = (today) =>
+  sql`case when cases.type = 'door_code' then ${nextArrivalAfter('cases', 'stayId', today)} end`;
 
 const dueAt = (today) => sql`case when cases.type = 'door_code'
   then coalesce(${nextArrival(today)}, '9999')
@@ -28,15 +25,34 @@ const dueAt = (today) => sql`case when cases.type = 'door_code'
 function rankedJobs({ db, user, today }) {
   const open = db
     .selectFrom('cases')
-    .select(['id', RANK.as('rank'), dueAt(today).as('dueAt')])
+    .select(['id', 'type', RANK.as('rank'), dueAt(today).as('dueAt')])
     .where(IS_OPEN);
   return db.selectFrom(open.where('assigneeId', '=', user.id).unionAll(open.where(IS_FOR_ANYONE)).as('jobs'));
 }
 
+const FOLDS_FROM = 4;
+
+/** Of many jobs of one type in a group only the first is left, with their number as `alike`. An urgent job never folds. */
+function folded({ db }, jobs) {
+  const counted = jobs.select([
+    sql`cast(count(*) over (partition by rank, type) as integer)`.as('count'),
+    sql`row_number() over (partition by rank, type order by "dueAt", id)`.as('place'),
+  ]);
+  const alike = sql`case when count >= ${FOLDS_FROM} and rank like '_1' then count end`;
+  return db
+    .selectFrom(counted.as('jobs'))
+    .select(['id', 'rank', 'dueAt', alike.as('alike')])
+    .where(sql`(place = 1 or ${alike} is null)`);
+}
+
 /** Every job has to be ranked, but only the page's need their place and people. */
-export async function listJobs(call, page) {
+export async function listJobs(call, { fold, group, type, ...page }) {
+  const jobs = rankedJobs(call)
+    .selectAll()
+    .$if(Boolean(group), (all) => all.where('rank', 'like', `${JOB_GROUPS.indexOf(group)}_`))
+    .$if(Boolean(type), (all) => all.where('type', '=', type));
   const order = { rank: 'rank', dueAt: 'dueAt', id: 'id' };
-  const { items, next } = await pageOf(rankedJobs(call).selectAll(), page, order);
+  const { items, next } = await pageOf(fold ? folded(call, jobs) : jobs, page, order);
   const rows = await caseRows(call)
     .select(nextArrival(call.today).as('nextArrival'))
     .where(
@@ -46,5 +62,12 @@ export async function listJobs(call, page) {
     )
     .execute();
   const byId = new Map(rows.map((row) => [row.id, row]));
-  return { items: items.map(({ id, rank }) => ({ ...byId.get(id), group: JOB_GROUPS[rank[0]] })), next };
+  return {
+    items: items.map(({ id, rank, alike = null }) => ({
+      ...byId.get(id),
+      alike,
+      group: JOB_GROUPS[rank[0]],
+    })),
+    next,
+  };
 }

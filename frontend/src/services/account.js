@@ -78,8 +78,9 @@ export const requestCode = (email, language) =>
   api.post('/auth/code', { email, language }, { isPublic: true });
 
 /** `confirmDiscard(count)` is asked when another user's work waits on this device. Declining cancels. */
-export async function signIn({ email, code }, confirmDiscard) {
-  const { token, user } = await api.post('/auth/verify', { email, code }, { isPublic: true });
+export async function signIn(credentials, confirmDiscard) {
+  const url = credentials.key ? '/auth/verify-link' : '/auth/verify';
+  const { token, user } = await api.post(url, credentials, { isPublic: true });
   const foreign = await entriesOfOthers(user.id);
   const unsent = foreign.filter(([, entry]) => isUnsent(entry));
   if (unsent.length && !(await confirmDiscard(unsent.length))) {

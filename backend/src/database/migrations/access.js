@@ -18,6 +18,7 @@ async function doorCodeStates({ index, run }) {
 
 async function codeHistory({ table, run }) {
   await run('alter table rooms add column "doorCodeChangedBy" text');
+  await run('alter table rooms add column "offeredDoorCode" text');
   // `placeId` is a room for a door code, and a property for an entrance code or a Wi-Fi password.
   await table('pastCodes', { placeId: 'text not null', code: 'text not null' }, { key: ['placeId', 'code'] });
   await table('givenCodes', { userId: 'text not null', code: 'text not null' }, { key: ['userId', 'code'] });
@@ -55,13 +56,16 @@ async function signInLinks({ table, index }) {
   await index('signInLinks', ['userId']);
 }
 
-async function turnarounds({ table, run }) {
+async function turnarounds({ table, index, run }) {
   await table('turnarounds', {
     stayId: 'text primary key references stays',
     assigneeId: 'text references users',
+    // The stay's last day when the room was cleaned. Null once that is taken back.
+    cleanedForEnd: 'text',
     cleanedAt: 'text',
     cleanedBy: 'text references users',
   });
+  await index('stays', ['roomId', 'start', 'id']);
   // Rooms that were vacated before now are not waiting to be marked as cleaned.
   await run(`insert into installation select 'cleaningCountsFrom', '${new Date().toISOString()}'
     where exists (select 1 from stays)`);
@@ -73,4 +77,8 @@ export async function access(tools) {
   await maskedTexts(tools);
   await signInLinks(tools);
   await turnarounds(tools);
+  // A block's note from before the room's present contract.
+  await tools.run('alter table stays add column "staffNote" text');
+  // So that erasing also finds a name that has since been corrected.
+  await tools.run(`alter table users add column "formerNames" text not null default '[]'`);
 }

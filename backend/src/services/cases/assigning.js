@@ -14,12 +14,16 @@ export const listAssignees = async (call) => ({
   next: null,
 });
 
-/** Hands a case to a staff member, or with null to nobody. */
-export async function assignCase(call, { id, assigneeId }) {
-  const record = await lockCase(call, id);
+export async function refuseUnassignable(call, assigneeId) {
   if (assigneeId && !(await assignableStaff(call).where('id', '=', assigneeId).executeTakeFirst())) {
     throw invalidField('assigneeId', 'invalid');
   }
+}
+
+/** Hands a case to a staff member, or with null to nobody. */
+export async function assignCase(call, { id, assigneeId }) {
+  const record = await lockCase(call, id);
+  await refuseUnassignable(call, assigneeId);
   if (assigneeId !== record.assigneeId) await moveCase(call, record, { changes: { assigneeId } });
   return id;
 }

@@ -10,15 +10,15 @@ import { announceRoom } from '../places/rooms.js';
 import { currentStays } from '../stays/running.js';
 import { openLockJobs, reviewLock } from './lockJobs.js';
 
-const setStates = ({ db }, roomId, from, doorCodeState) =>
+const setStates = ({ db }, roomId, doorCodeState) =>
   db
     .updateTable('stays')
     .set({ doorCodeState })
-    .where('doorCodeState', 'in', from)
+
     .where('roomId', '=', roomId);
 
 /** The ways in which the room has had this code, its present one included. */
-async function earlierSpellings({ db }, room, doorCode) {
+export async function earlierSpellings({ db }, room, doorCode) {
   const past = await db.selectFrom('pastCodes').select('code').where('placeId', '=', room.id).execute();
   return [room.doorCode, ...past.map(({ code }) => code)].filter((code) => isSameCode(code, doorCode));
 }
@@ -53,11 +53,12 @@ export async function changeDoorCode(call, { id, doorCode }) {
     doorCode,
     doorCodeChangedAt: call.now,
     doorCodeChangedBy: call.user.id,
+    offeredDoorCode: null,
   });
-  await setStates(call, id, ['known', 'unchanged'], 'outdated').execute();
+  await setStates(call, id, 'outdated').where('doorCodeState', 'in', ['known', 'unchanged']).execute();
   if (spellings.length > 0) {
     const given = db.selectFrom('givenCodes').select('userId').where('code', 'in', spellings);
-    await setStates(call, id, ['outdated'], 'known').where('userId', 'in', given).execute();
+    await setStates(call, id, 'known').where('userId', 'in', given).execute();
   }
   await reviewLock(call, id);
   await noteMaskedTextsAt(call, 'roomId', id);
@@ -73,7 +74,7 @@ export async function leaveLockUnchanged(call, { id, reason }) {
   const jobs = await openLockJobs(call, id);
   if (jobs.length === 0) throw new Refusal('status_not_allowed');
   for (const job of jobs) await moveCase(call, job, { to: 'cancelled', comment: reason });
-  await setStates(call, id, ['known'], 'unchanged').execute();
+  await setStates(call, id, 'unchanged').where('doorCodeState', '=', 'known').execute();
   await reviewLock(call, id);
   announceRoom(call, room);
   return id;

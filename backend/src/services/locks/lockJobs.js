@@ -11,7 +11,7 @@ import { updateRow } from '../../database/rows.js';
 import { noteCodesGiven } from '../../records/codes.js';
 import { createCase, moveCase } from '../cases/lifecycle.js';
 
-const IS_OPEN_LOCK_JOB = sql`cases.type = 'door_code' and cases."isOpen" = 1`;
+export const IS_OPEN_LOCK_JOB = sql`cases.type = 'door_code' and cases."isOpen" = 1`;
 
 export const openLockJobs = ({ db }, roomId) =>
   db.selectFrom('cases').selectAll().where('roomId', '=', roomId).where(IS_OPEN_LOCK_JOB).execute();
@@ -46,6 +46,18 @@ function nextState(call, stay, { holders, before }) {
   return coveredPresentCode(call, stay) || coveredPresentCode(call, asBefore) ? 'known' : settled;
 }
 
+/** Whoever was given the room to turn around. */
+async function assigneeOf({ db }, stayId) {
+  const assignee = await db
+    .selectFrom('turnarounds')
+    .innerJoin('users', 'users.id', 'assigneeId')
+    .select('id')
+    .where('stayId', '=', stayId)
+    .where('deactivatedAt', 'is', null)
+    .executeTakeFirst();
+  return assignee?.id;
+}
+
 /**
  * Opens and withdraws a locked room's lock jobs, so that each resident who could have seen its present code and no
  * longer holds it has one. Idempotent. Call it after any change to a stay, with that stay as it was `before`.
@@ -70,7 +82,13 @@ export async function reviewLock(call, roomId, before) {
   for (const { id: stayId, userId, propertyId, doorCodeState } of stays) {
     if (doorCodeState !== 'known' || covered.has(userId)) continue;
     // With no company and no reporter, only staff see the job.
-    await createCase(call, { type: 'door_code', roomId, propertyId, stayId });
+    await createCase(call, {
+      type: 'door_code',
+      roomId,
+      propertyId,
+      stayId,
+      assigneeId: await assigneeOf(call, stayId),
+    });
     covered.add(userId);
   }
 }

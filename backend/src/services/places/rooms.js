@@ -1,4 +1,5 @@
 import { fold, naturalSortKey } from '@tenant-housing/common/text/fold';
+import { sql } from 'kysely';
 import { pageOf } from '../../database/paging.js';
 import { contains, lockRows, newId, updateRow } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
@@ -64,10 +65,10 @@ async function handOverContract(call, room, companyId) {
   const ofAnotherCompany = ahead.where('userId', 'is not', null).where('companyId', '!=', companyId ?? '');
   if (await ofAnotherCompany.limit(1).executeTakeFirst()) throw new Refusal('contract_in_use');
 
-  // A block belongs to the room, so whoever has the room next must see it.
+  // A block belongs to the room, so whoever has the room next must see it. Its note stays with staff.
   await call.db
     .updateTable('stays')
-    .set({ companyId })
+    .set({ companyId, note: null, staffNote: sql`coalesce(note, "staffNote")` })
     .where('id', 'in', ahead.where('userId', 'is', null))
     .execute();
   announceRoom(call, room);

@@ -8,7 +8,7 @@ export async function noteStay(call, { id, note, base }) {
   const stay = await maskForReader(call, await lockOpenStay(call, id));
   refuseStaleEdit(stay, { note, base });
   if (note === (stay.note ?? '')) return id;
-  await updateRow(call.db, 'stays', id, { note: note || null });
+  await updateRow(call.db, 'stays', id, { note: note || null, staffNote: null });
   await recordStayChange(call, stay, 'note');
   return id;
 }

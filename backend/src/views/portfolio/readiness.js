@@ -7,21 +7,31 @@ import { visibleStays } from '../../policies/stays.js';
 import { hasCompleteReferences } from './referenceCoverage.js';
 import { hasUnsignedDocuments } from '../../services/documents/reading.js';
 import { withInvites } from '../../services/invites/states.js';
+import { hasLockJob, needsCleaningAfter, ofLastResident } from '../turnarounds/conditions.js';
 import { ofCompany } from './filters.js';
 
-/** No job to change the code is open, and nobody who knows it lives there before this arrival. */
+/** No job to change the code is open or was given up, and nobody who knows it lives there before this arrival. */
 const isDoorCodeChanged = (today) => sql`(not exists (
   select 1 from stays as earlier
   where earlier."roomId" = stays."roomId" and earlier."closedAt" is null and earlier."end" >= ${today}
     and earlier."start" < stays."start" and earlier."userId" != stays."userId"
 ) and not exists (
-  select 1 from cases where cases."roomId" = stays."roomId" and cases."isOpen" = 1 and cases.type = 'door_code'
-))`;
+  select 1 from stays as earlier
+  where earlier."doorCodeState" in ('known', 'unchanged') and earlier."roomId" = stays."roomId"
+    and earlier."userId" != stays."userId"
+) and not ${hasLockJob})`;
+
+const awaitsCleaning = ofLastResident(
+  'stays.roomId',
+  sql`lived."userId" != stays."userId" and ${needsCleaningAfter('lived')}`,
+  sql`lived.start <= stays.start and lived.id != stays.id`,
+);
 
 // The cheapest come first, since a stay that fails one needs no other for its place in the list.
 const checksOn = (today) => ({
   inviteAccepted: sql`(users."activatedAt" is not null)`,
   doorCodeChanged: isDoorCodeChanged(today),
+  roomCleaned: sql`(${awaitsCleaning} is not true)`,
   documentsSigned: sql`(not ${hasUnsignedDocuments})`,
   photosTaken: sql`${hasCompleteReferences}`,
 });
@@ -35,7 +45,7 @@ const comingStays = ({ db, user, today }) =>
     .where('stays.start', '>=', today)
     .where(visibleStays(user));
 
-/** A Map from those of the stays that are still to come to their four checks and the state of their invite. */
+/** A Map from those of the stays that are still to come to their checks and the state of their invite. */
 export async function readinessOf(call, stayIds) {
   const rows = await comingStays(call)
     .select(['stays.id as stayId', 'users.id', 'activatedAt', 'deactivatedAt'])

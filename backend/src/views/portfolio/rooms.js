@@ -9,7 +9,7 @@ import { visibleCases } from '../../policies/cases.js';
 import { visibleRooms } from '../../policies/places.js';
 import { caseRows } from '../../services/cases/reading.js';
 import { loadRoom } from '../../records/rooms.js';
-import { stayVisibility } from '../../records/stays.js';
+import { noteFor, stayVisibility } from '../../records/stays.js';
 import { roomsMatching } from './filters.js';
 import { readinessOf } from './readiness.js';
 
@@ -31,11 +31,16 @@ const ROOM_COLUMNS = [
 ];
 
 /** A stay that the user may not see still takes its days, so it shows as dates and nothing else. */
-function asShown({ today, settings }, stay) {
+function asShown({ user, today, settings }, stay) {
   const { roomId, start, end } = stay;
   const status = stayStatus(stay, today);
   if (!stay.isVisible) return { id: null, roomId, start, end, status, userId: null, userName: null };
-  return { ...stay, status, closedOn: stay.closedAt && dateIn(settings.timeZone, stay.closedAt) };
+  return {
+    ...stay,
+    status,
+    note: noteFor(user, stay),
+    closedOn: stay.closedAt && dateIn(settings.timeZone, stay.closedAt),
+  };
 }
 
 /** Open stays from today on or, for a timeline that looks back to `from`, also those that took place since. */
@@ -44,7 +49,17 @@ async function staysOf(call, roomIds, from) {
   const stays = await db
     .selectFrom('stays')
     .leftJoin('users', 'users.id', 'stays.userId')
-    .select(['stays.id', 'roomId', 'userId', 'start', 'end', 'note', 'moveOutStatus', 'closedAt'])
+    .select([
+      'stays.id',
+      'roomId',
+      'userId',
+      'start',
+      'end',
+      'note',
+      'staffNote',
+      'moveOutStatus',
+      'closedAt',
+    ])
     .select(['users.name as userName', stayVisibility(user)])
     .where('roomId', 'in', roomIds)
     .where('end', '>=', from < today ? from : today)

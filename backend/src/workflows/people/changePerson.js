@@ -64,6 +64,12 @@ async function reactivate(call, person) {
   await reviewLocksOf(call, person);
 }
 
+async function keepFormerName(call, person) {
+  const formerNames = JSON.stringify([...new Set([...JSON.parse(person.formerNames), person.name])]);
+  await updateRow(call.db, 'users', person.id, { formerNames });
+  await keepSignersName(call, person);
+}
+
 /** A person and their company's contact correct these. Who may change an address is up to `changeAddress`. */
 const CORRECTABLE = ['name', 'phone', 'email', 'base'];
 
@@ -82,7 +88,7 @@ export async function changePerson(call, { id, ...changes }) {
   }
 
   await updateRow(call.db, 'users', id, { name, searchText: fold(name), language, companyId });
-  if (name !== person.name) await keepSignersName(call, person);
+  if (name !== person.name) await keepFormerName(call, person);
   if (phone !== undefined) await updateRow(call.db, 'users', id, phoneColumns(phone));
   if (email && email !== person.email) await changeAddress(call, person, email);
   if (deactivated) await deactivate(call, person);

@@ -1,9 +1,11 @@
 // The one exception to immutable evidence. Rounds, reports and room photos remain, under "Erased person".
-import { updateRow } from '../../database/rows.js';
+import { lockRows, updateRow } from '../../database/rows.js';
 import { ERASED_NAME } from '../../erasedName.js';
 import { Refusal } from '../../errors.js';
 import { pictureName, thumbnailName } from '../../media/store.js';
 import { announcePerson } from '../../services/people/announcing.js';
+import { longDeparted } from '../../views/longDeparted.js';
+import { eraseMentions, eraseStayNotes } from './eraseMentions.js';
 import { deactivate, lockPerson, openStaysOf } from './changePerson.js';
 
 /** Message photos, signatures and unused uploads. A picture that another record also shows stays with that. */
@@ -41,7 +43,8 @@ async function removePrivatePhotos({ db, afterCommit }, userId) {
   );
 }
 
-export async function erasePerson(call, { id }) {
+/** Gives the person as they were. */
+async function eraseOwnRecords(call, id) {
   const { db, now } = call;
   const person = await lockPerson(call, id);
   if ((await openStaysOf(db, id)).length > 0) throw new Refusal('stay_open');
@@ -56,7 +59,18 @@ export async function erasePerson(call, { id }) {
     .where('userId', '=', id)
     .execute();
   await db.updateTable('cases').set({ searchText: '' }).where('reporterId', '=', id).execute();
-  await db.updateTable('stays').set({ note: null }).where('userId', '=', id).execute();
+  const ownTexts = db.selectFrom('cases').select('id').where('reporterId', '=', id);
+  const ownComments = db
+    .selectFrom('statusEvents')
+    .select('id')
+    .where('targetId', 'in', ownTexts)
+    .where('byUserId', '=', id);
+  await db
+    .updateTable('maskedTexts')
+    .set({ searchText: '' })
+    .where('id', 'in', ownTexts.unionAll(ownComments))
+    .execute();
+  await eraseStayNotes(call, id);
   await db
     .updateTable('moveOutRounds')
     .set({ submittedByName: null })
@@ -66,6 +80,7 @@ export async function erasePerson(call, { id }) {
 
   await updateRow(db, 'users', id, {
     name: ERASED_NAME,
+    formerNames: '[]',
     searchText: '',
     email: `${id}@erased.invalid`,
     phone: null,
@@ -73,5 +88,20 @@ export async function erasePerson(call, { id }) {
     erasedAt: now,
   });
   announcePerson(call, person);
+  return person;
+}
+
+export async function erasePerson(call, { id }) {
+  await eraseMentions(call, [await eraseOwnRecords(call, id)]);
   return id;
+}
+
+/** Leaves out whoever has come back or raised something since the list was read. Gives how many were erased. */
+export async function eraseLongDeparted(call, { userIds }) {
+  await lockRows(call.db, 'users', userIds);
+  const erased = [];
+  for (const { id } of await longDeparted(call).where('users.id', 'in', userIds).execute())
+    erased.push(await eraseOwnRecords(call, id));
+  await eraseMentions(call, erased);
+  return erased.length;
 }

@@ -117,6 +117,61 @@ test('guessing is bounded across fresh codes, ends no session, and a code from s
   await mailbox.take(email, /Sanne Berg issued a one-time sign-in code/);
 });
 
+const openLink = (link) =>
+  nobody.send('POST', '/auth/verify-link', Object.fromEntries(new URL(link).searchParams));
+const mailedLink = async (email) => (await mailbox.take(email, /&key=/)).text.match(/https:\S+/)[0];
+async function guessFiveTimes(email, code) {
+  for (let guess = 0; guess < 5; guess++) await verify(email, otherThan(code));
+}
+
+test('a locked-out owner gets a link, which opening does not spend and which works once, for an hour', async () => {
+  const { email } = await invite();
+  for (let round = 0; round < 4; round++) await guessFiveTimes(email, await mailedCode(email));
+
+  assert.deepEqual(await nobody.post('/auth/code', { email }), { email, hasCode: false, hasLink: true });
+  const link = await mailedLink(email);
+  await nobody.send('GET', link.replace('https://rooms.example.com', ''));
+  await refused(openLink(`${link}0`), 400, 'wrong_link');
+  await refused(openLink(link.replace(/email=[^&]+/, 'email=staff@example.com')), 400, 'wrong_link');
+  await nobody.post('/auth/code', { email });
+  const unused = await mailedLink(email);
+
+  assert.equal((await openLink(link)).body.user.email, email);
+  await refused(openLink(link), 400, 'wrong_link');
+  assert.ok(!JSON.stringify(await rowsOf('signInLinks')).includes(new URL(unused).searchParams.get('key')));
+  clock.advance(HOUR);
+  await refused(openLink(unused), 400, 'wrong_link');
+});
+
+test('when a stranger has asked for every code and used them up, links come, five an hour at most', async () => {
+  const { email, userId } = await invite();
+  let code;
+  for (let asked = 0; asked < 5; asked++) code = await mailedCode(email);
+  await guessFiveTimes(email, code);
+
+  for (let asked = 0; asked < 8; asked++) await nobody.post('/auth/code', { email });
+
+  assert.equal((await rowsOf('signInLinks')).filter((link) => link.userId === userId).length, 5);
+  assert.equal((await openLink(await mailedLink(email))).status, 200);
+});
+
+test('the link of a code from staff outlives wrong tries, names its issuer, and ends with the code or the account', async () => {
+  const { email, userId, staff } = await invite();
+  const issue = () => staff.post(`/users/${userId}/sign-in-code`);
+  const guessedAt = await issue();
+  await guessFiveTimes(email, guessedAt.code);
+  assert.equal((await openLink(guessedAt.link)).status, 200);
+  assert.equal((await rowsOf('sessions')).find((session) => session.userId === userId).issuedBy, staff.id);
+
+  const [typed, opened, unused] = [await issue(), await issue(), await issue()];
+  await verify(email, typed.code);
+  await refused(openLink(typed.link), 400, 'wrong_link');
+  await openLink(opened.link);
+  await refused(verify(email, opened.code), 400, 'wrong_code');
+  for (const deactivated of [true, false]) await staff.patch(`/users/${userId}`, { deactivated });
+  await refused(openLink(unused.link), 400, 'wrong_link');
+});
+
 test('one address gets at most five codes in ten minutes, while 40 people on one network all sign in', async () => {
   const { email } = await invite();
   for (let asked = 0; asked < 5; asked++) await nobody.post('/auth/code', { email });

@@ -112,7 +112,7 @@ test('a room’s next company inherits no history, and no contact gets a door co
   await refused(resident.send('GET', '/portfolio/rooms'), 403, 'forbidden');
 });
 
-test('an arrival is ready after four steps, and those not ready come first', async () => {
+test('an arrival is ready after five steps, and those not ready come first', async () => {
   const { property, rooms, contact } = await house(['1', '2']);
   const { staff } = server;
   const leaver = await server.addResident(rooms[1], period(-9, 1));
@@ -152,7 +152,8 @@ test('an arrival is ready after four steps, and those not ready come first', asy
   assert.deepEqual(await order(), ['ioana', 'mihai']);
 
   await staff.put(`/rooms/${rooms[1].id}/door-code`, { doorCode: '905511' });
-  assert.equal((await done()).length, 4);
+  await staff.put(`/stays/${leaver.stayId}/cleaned`, { cleaned: true });
+  assert.equal((await done()).length, 5);
   assert.deepEqual(await order(), ['mihai', 'ioana']);
 
   const first = await contact.get('/portfolio/arrivals?limit=1');

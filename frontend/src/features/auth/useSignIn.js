@@ -3,7 +3,10 @@ import { useConfirm } from '../../components/dialogs/Confirm';
 import { useText } from '../../contexts/LanguageContext';
 import { signIn } from '../../services/account';
 
-/** `run({ email, code })` gives `{ isCancelled }`, or the `error` that says why not. */
+/** The key of a pasted sign-in link. */
+export const keyIn = (text) => text.match(/[?&]key=(\w+)/)?.[1];
+
+/** `run({ email, code })` or `run({ email, key })` gives `{ isCancelled }`, or the `error` that says why not. */
 export function useSignIn() {
   const { t } = useText();
   const confirm = useConfirm();

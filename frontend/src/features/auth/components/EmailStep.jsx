@@ -12,12 +12,11 @@ export function EmailStep({ initialEmail, onDone }) {
 
   const sendCode = () =>
     form.submit(async ({ email }) => {
-      await requestCode(email, language);
-      onDone({ email, wasMailed: true });
+      onDone({ email, mailed: await requestCode(email, language) });
     });
 
   // A code from staff must work when mail does not, and when the address is locked out.
-  const skipMail = () => form.submit(({ email }) => onDone({ email, wasMailed: false }));
+  const skipMail = () => form.submit(({ email }) => onDone({ email }));
 
   return (
     <>

@@ -17,13 +17,14 @@ import { useFieldInView } from '../../../platform/inputs/useFieldInView';
 import { telephoneLink } from '../../../utils/telephoneLink';
 import { CodeStep } from '../components/CodeStep';
 import { EmailStep } from '../components/EmailStep';
+import { MailedLinkStep, OpenedLinkStep } from '../components/LinkSteps';
 import { SampleAccounts } from '../components/SampleAccounts';
 import { ServerRow } from '../components/ServerRow';
 import { useCodeStep } from '../useCodeStep';
 
 const OVERLAP = 40;
 
-export function SignInScreen({ route }) {
+export function SignInScreen({ route, navigation }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   const { settings, expiredEmail } = useSession();
@@ -34,6 +35,20 @@ export function SignInScreen({ route }) {
 
   useFieldInView(scroller);
   usePageTitle(t('auth.title'));
+
+  function dropLink() {
+    leave();
+    navigation.setParams({ key: undefined });
+  }
+
+  function step() {
+    const { email, key } = route.params ?? {};
+    if (email && key) return <OpenedLinkStep key={key} email={email} linkKey={key} onBack={dropLink} />;
+    if (isRestoring) return null;
+    if (!isOnCode) return <EmailStep key={initialEmail} initialEmail={initialEmail} onDone={enter} />;
+    if (address.mailed?.hasCode === false) return <MailedLinkStep email={address.email} onBack={leave} />;
+    return <CodeStep {...address} onMailed={enter} onBack={leave} />;
+  }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: safeArea.top }]}>
@@ -50,10 +65,7 @@ export function SignInScreen({ route }) {
         <Stack style={[styles.column, { paddingBottom: safeArea.bottom + 24 }]}>
           <Card style={styles.form}>
             {Boolean(expiredEmail) && <Banner tone="amber" message={t('auth.expired')} />}
-            {isOnCode && <CodeStep {...address} onBack={leave} />}
-            {!isOnCode && !isRestoring && (
-              <EmailStep key={initialEmail} initialEmail={initialEmail} onDone={enter} />
-            )}
+            {step()}
           </Card>
           {settings.demo && !isOnCode && <SampleAccounts accounts={settings.sampleAccounts} />}
           {Boolean(settings.dutyPhone) && (

@@ -1,0 +1,114 @@
+// One row for each room that is being vacated, from a week before the last day until it is ready or lived in again.
+import { addDays } from '@tenant-housing/common/rules/dates';
+import { isStillLivingThere } from '@tenant-housing/common/rules/moveOuts';
+import { lastDayOf, SOON_DAYS } from '@tenant-housing/common/rules/stays';
+import { sql } from 'kysely';
+import { pageOf } from '../../database/paging.js';
+import { staysWithNames } from '../../records/stays.js';
+import { stayCases } from '../../services/cases/ofStay.js';
+import {
+  hasLockJob,
+  needsCleaningAfter,
+  nextArrivalAfter,
+  ofLastResident,
+  wasCleanedAfter,
+} from './conditions.js';
+
+/** How long a finished room stays listed, so that a wrong tap can be undone. */
+const FINISHED_DAYS = 2;
+
+function vacatedRooms({ db, today }) {
+  const lately = addDays(today, -FINISHED_DAYS);
+  const leaving = ofLastResident(
+    'rooms.id',
+    sql`case when lived."closedAt" is not null or lived."end" <= ${addDays(today, SOON_DAYS)} then lived.id end`,
+    sql`lived.start <= ${today} and (lived.start < ${today} or lived."closedAt" is not null)`,
+  );
+  return db
+    .selectFrom('rooms')
+    .innerJoin('stays', (join) => join.on('stays.id', '=', leaving))
+    .innerJoin('properties', 'properties.id', 'rooms.propertyId')
+    .leftJoin('turnarounds', 'turnarounds.stayId', 'stays.id')
+    .where(sql`coalesce(rooms."archivedAt", properties."archivedAt") is null`)
+    .where(
+      sql`(coalesce("cleanedAt", "closedAt", "end") >= ${lately} or ${needsCleaningAfter('stays')} or ${hasLockJob})`,
+    );
+}
+
+const LOCK_STATE = sql`case
+  when ${hasLockJob} then 'due'
+  when "doorCodeState" = 'outdated' then 'changed'
+  when "doorCodeState" = 'unchanged' then 'unchanged'
+  else 'in_use' end`;
+
+const detailsOf = ({ db, today }, stayIds) =>
+  staysWithNames(db)
+    .innerJoin('checklistCounts', 'checklistCounts.roomId', 'rooms.id')
+    .leftJoin('turnarounds', 'turnarounds.stayId', 'stays.id')
+    .leftJoin('users as assignee', (join) =>
+      join.onRef('assignee.id', '=', 'turnarounds.assigneeId').on('assignee.deactivatedAt', 'is', null),
+    )
+    .select(['assignee.id as assigneeId', 'assignee.name as assigneeName', LOCK_STATE.as('lock')])
+    .select([
+      wasCleanedAfter('stays').as('isCleaned'),
+      nextArrivalAfter('stays', 'id', today).as('nextArrival'),
+    ])
+    .select([sql`"itemCount" > 0`.as('hasChecklist'), sql`"missingCount" + "retakeCount"`.as('photosDue')])
+    .select(sql`exists (select 1 from inspections where inspections."stayId" = stays.id)`.as('isInspected'))
+    .select((eb) => [
+      stayCases(eb, 'move_out').select('leavesAt').whereRef('cases.stayId', '=', 'stays.id').as('leavesAt'),
+      stayCases(eb, 'door_code')
+        .select('cases.id')
+        .whereRef('cases.roomId', '=', 'stays.roomId')
+        .where('isOpen', '=', 1)
+        .limit(1)
+        .as('lockJobId'),
+    ])
+    .where('stays.id', 'in', stayIds)
+    .execute();
+
+/** By property, and both those and their rooms by the next arrival. A row's `id` is that of the ending stay. */
+export async function listTurnarounds(call, { propertyId, mine, ...page }) {
+  const dueOn = sql`coalesce(${nextArrivalAfter('stays', 'id', call.today)}, '9999')`;
+  const rooms = vacatedRooms(call)
+    .select([
+      'stays.id',
+      'rooms.sortKey',
+      'propertyId',
+      'properties.sortKey as propertyKey',
+      dueOn.as('dueOn'),
+    ])
+    .select(sql`min(${dueOn}) over (partition by "propertyId")`.as('propertyDueOn'))
+    .$if(Boolean(propertyId), (all) => all.where('propertyId', '=', propertyId))
+    .$if(Boolean(mine), (all) => all.where('assigneeId', '=', call.user.id));
+  const order = ['propertyDueOn', 'propertyKey', 'propertyId', 'dueOn', 'sortKey', 'id'];
+  const { items, next } = await pageOf(
+    call.db.selectFrom(rooms.as('vacated')).selectAll(),
+    page,
+    Object.fromEntries(order.map((column) => [column, column])),
+  );
+
+  const details = await detailsOf(
+    call,
+    items.map(({ id }) => id),
+  );
+  const rowOf = (stay) => ({
+    ...stay,
+    lastDay: lastDayOf(stay, call.settings.timeZone),
+    hasLeft: Boolean(stay.closedAt) || !isStillLivingThere(stay, call),
+  });
+  return { items: items.map((item) => rowOf(details.find(({ id }) => id === item.id))), next };
+}
+
+/** The properties that the list has, with how many of their rooms are unfinished, and how many of those are the user's. */
+export async function countTurnarounds(call) {
+  const isUnfinished = sql`(${needsCleaningAfter('stays')} or "doorCodeState" = 'known' or ${hasLockJob})`;
+  const countOf = (filter) => sql`cast(count(*) filter (where ${filter}) as integer)`;
+  const properties = await vacatedRooms(call)
+    .select(['properties.id', 'properties.name', countOf(isUnfinished).as('unfinished')])
+    .select(countOf(sql`"assigneeId" = ${call.user.id} and ${isUnfinished}`).as('mine'))
+    .groupBy('properties.id')
+    .orderBy('properties.sortKey')
+    .execute();
+  return { properties };
+}
