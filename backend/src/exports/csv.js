@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { stringify } from 'csv-stringify/sync';
-import { ERASED_NAME, erasedNameIn } from '../erasedName.js';
+import { wordErasedNames } from '../erasedName.js';
 
 export const CSV_TYPE = 'text/csv; charset=utf-8';
 
@@ -22,12 +22,11 @@ export function csvStream({ language, headings, loadPage, rowsOf }) {
   const options = optionsFor(language);
   async function* chunks() {
     yield stringify([headings], { ...options, bom: true });
-    const erased = await erasedNameIn(language);
-    const worded = (row) => row.map((cell) => (cell === ERASED_NAME ? erased : cell));
     let after;
     do {
       const { items, next } = await loadPage({ limit: LIMITS.page, after });
-      if (items.length > 0) yield stringify(items.flatMap(rowsOf).map(worded), options);
+      await wordErasedNames(items, language);
+      if (items.length > 0) yield stringify(items.flatMap(rowsOf), options);
       after = next;
       // SQLite answers without leaving the event loop, so a long export would hold up every other request.
       await yieldToOthers();

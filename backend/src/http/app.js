@@ -3,9 +3,7 @@ import rateLimit from '@fastify/rate-limit';
 import { checkInput } from '@tenant-housing/common/rules/inputs/problems';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import Fastify from 'fastify';
-import { z } from 'zod';
 import { Refusal } from '../errors.js';
-import { wordErasedNamesInReply } from '../erasedName.js';
 import { loadFolder } from '../loadFolder.js';
 import { replyWithError } from './errorReplies.js';
 import { webApp } from './webApp.js';
@@ -25,11 +23,8 @@ const validatorCompiler =
     return { error: new Refusal('invalid_input', undefined, named) };
   };
 
-// Parsing drops every field that the reply's schema does not list. Compiling waits, so that the start need not.
-function serializerCompiler({ schema }) {
-  let compiled;
-  return (reply) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
-}
+// Each endpoint builds its reply by its schema.
+const serializerCompiler = () => JSON.stringify;
 
 // Given these from the start, Fastify does not load compilers of its own.
 const schemaController = {
@@ -56,7 +51,6 @@ export async function buildApp(runtime, { logStream }) {
     });
     done();
   });
-  app.addHook('onSend', wordErasedNamesInReply);
 
   await app.register(multipart);
   await app.register(rateLimit, {

@@ -5,11 +5,11 @@ import { checkInput } from '@tenant-housing/common/rules/inputs/problems';
 import { LANGUAGES } from '@tenant-housing/common/rules/limits';
 import { z } from 'zod';
 import { earlierWrite, startCall, transact, writeOnce } from '../database/write.js';
+import { wordErasedNames } from '../erasedName.js';
 import { Refusal } from '../errors.js';
 import { maskForReader } from '../policies/masking/maskCodes.js';
 import { authenticate } from '../services/auth/sessions.js';
 import { FORM_OVERHEAD, OPEN_BODY_BYTES, readUpload, refuseTooManyValues } from './bodies.js';
-import { errorReply } from './errorReplies.js';
 import { claimShare, keepShare, releaseShare } from './load.js';
 
 const withClientId = z.object({ clientId });
@@ -59,7 +59,7 @@ function route(
   return {
     method,
     url,
-    config,
+    config: { ...config, roles },
     ...(open
       ? { bodyLimit: OPEN_BODY_BYTES }
       : {
@@ -75,20 +75,33 @@ function route(
       security: open ? [] : [{ bearer: [] }],
       ...(uploadBytes && { consumes: ['multipart/form-data'] }),
       ...Object.fromEntries(Object.entries(parts).filter(([, schema]) => schema)),
-      response: { ...responses, default: errorReply },
+      response: responses,
     },
   };
 }
 
+/** Parsing drops every field that the schema does not list. It is compiled on first use, to keep the start short. */
+function replyBuilder(schema) {
+  let compiled;
+  return (user, record) => {
+    const reply = (compiled ??= z.compile(schema)).parse(record);
+    return user ? wordErasedNames(reply, user.language) : reply;
+  };
+}
+
 /** `load(call, input, inTransaction)` gives the reply. A read that leaves a trace uses `inTransaction(work)`. */
-export const read = (address, options) => (runtime) => ({
-  ...route(runtime, address, options, { 200: options.reply }),
-  async handler(request) {
-    const call = startCall(runtime, request.user);
-    const inTransaction = (work) => transact(runtime, request.user, work);
-    return maskForReader(call, await options.load(call, inputOf(request), inTransaction));
-  },
-});
+export const read = (address, options) => (runtime) => {
+  const replyFor = replyBuilder(options.reply);
+  return {
+    ...route(runtime, address, options, { 200: options.reply }),
+    async handler(request) {
+      const call = startCall(runtime, request.user);
+      const inTransaction = (work) => transact(runtime, request.user, work);
+      const record = await options.load(call, inputOf(request), inTransaction);
+      return replyFor(request.user, await maskForReader(call, record));
+    },
+  };
+};
 
 /** A read that gives a file of the media `type`. `load` gives `{ content, fileName? }`: a buffer or a stream. */
 export const download = (address, options) => (runtime) => ({
@@ -117,6 +130,7 @@ export const write = (address, options) => (runtime) => {
   const extras = options.queued ? QUEUED : {};
   const body = (options.body ?? z.object({})).safeExtend({ ...extras.body, clientId });
   const echo = (options.reply ?? z.object({})).extend({ ...extras.reply, clientId: z.string() });
+  const replyFor = replyBuilder(echo);
 
   return {
     ...route(runtime, address, { ...options, body }, { 200: echo, [status]: echo }),
@@ -141,7 +155,7 @@ export const write = (address, options) => (runtime) => {
         load: async (call, recordId) => maskForReader(call, await load(call, recordId, params)),
       });
       reply.code(repeated ? 200 : status);
-      return { ...record, stepDropped, clientId: key.clientId };
+      return replyFor(user, { ...record, stepDropped, clientId: key.clientId });
     },
   };
 };

@@ -69,7 +69,8 @@ for (const [index, row] of TABLE.entries()) {
       });
       const answer = await response.text();
       const isClear = response.ok || /^{"error":"\w+","message":"[^"]/.test(answer);
-      if (response.status >= 500 || !isClear || answer.includes('[missing')) {
+      const isDocumented = response.status in operation.responses;
+      if (response.status >= 500 || !isDocumented || !isClear || answer.includes('[missing')) {
         const sent = inspect(request, { depth: 5, maxStringLength: 200, breakLength: Infinity });
         assert.fail(`${response.status} ${answer}\nfor ${sent}\n${house.server.logLines.at(-1)}`);
       }

@@ -58,6 +58,7 @@ async function call(row, name, it, secrets) {
   const story = `${row.route} as ${name} gave ${answer.status}: ${JSON.stringify(answer.body).slice(0, 200)}`;
   assert.deepEqual(leaksIn(text, name, secrets), [], story);
   assert.equal(answer.headers.get('cache-control'), 'no-store', story);
+  assert.ok(answer.status in operationOf(row).responses, `OpenAPI does not say that ${story}`);
   for (const { value } of secrets) if (text.includes(value)) seen.add(value);
   return { ...answer, story, clientId: body.clientId, sendAgain: send };
 }
@@ -77,6 +78,17 @@ test('every route of the OpenAPI document has a row, and every row a route', () 
   const rows = TABLE.map(({ route }) => route);
   const unmatched = (these, those) => these.filter((route) => !those.includes(route));
   assert.deepEqual([...unmatched(routes, rows), ...unmatched(rows, routes)], []);
+});
+
+test('each operation has a name of its own, and the refusals that its kind of route can give', () => {
+  const names = TABLE.map((row) => [operationOf(row).operationId, row.route]);
+  assert.equal(new Map(names).size, new Set(TABLE.map(({ route }) => route)).size);
+
+  const { operationId, responses } = openapi.paths['/stays/{id}/move-out'].get;
+  assert.equal(operationId, 'getStaysByIdMoveOut');
+  assert.deepEqual(Object.keys(responses), ['200', '400', '401', '404', '500', '503', 'default']);
+  assert.equal(responses[404].content['application/json'].schema.$ref, '#/components/schemas/Refusal');
+  assert.deepEqual(openapi.components.schemas.Refusal.required, ['error', 'message']);
 });
 
 test('each route serves those it is for, once however often it is sent, and tells the rest nothing', async (t) => {
