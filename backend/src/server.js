@@ -2,13 +2,18 @@ import { buildApp } from './http/app.js';
 import { openSockets } from './http/sockets.js';
 import { createMailer } from './mail/mailer.js';
 import { createScheduler } from './scheduler/scheduler.js';
+import { waitAtMost } from './waitAtMost.js';
+import { currentParts } from './workflows/invites/lateMail.js';
+
+// Due work and mail that are cut off are taken up again at the next start.
+const BACKGROUND_GRACE = 20_000;
 
 /** Serves `runtime` until `stop()`, which finishes the requests under way and closes the database. */
 export async function startServer(runtime, { logStream = process.stderr } = {}) {
   const { settings } = runtime;
   const app = await buildApp(runtime, { logStream });
   runtime.log = app.log;
-  runtime.mailer = createMailer(runtime);
+  runtime.mailer = createMailer(runtime, currentParts);
   runtime.sockets = await openSockets(app.server, runtime);
   // Closing the transport, not the session, tells the apps to reconnect.
   app.addHook('preClose', (done) => {
@@ -18,9 +23,11 @@ export async function startServer(runtime, { logStream = process.stderr } = {}) 
 
   const scheduler = await createScheduler(runtime);
   async function stop() {
-    await app.close();
-    await scheduler.stop();
-    await runtime.mailer.stop();
+    // A connection whose request ends from now on would otherwise be kept alive.
+    const hangingUp = setInterval(() => app.server.closeIdleConnections(), 100);
+    const background = Promise.all([scheduler.stop(), runtime.mailer.stop()]);
+    await Promise.all([app.close(), waitAtMost(BACKGROUND_GRACE, background)]);
+    clearInterval(hangingUp);
     await runtime.sockets.of('/').adapter.close();
     await runtime.database.close();
   }

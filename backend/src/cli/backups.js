@@ -26,7 +26,7 @@ export async function backupCommand(file) {
     throw new SetupError(`${file} exists, and a backup never replaces a file. Choose another name.`);
   const settings = readSettings(process.env);
   const store = await openStore(settings);
-  const database = await connectIfInstalled(settings);
+  const database = await connectIfInstalled(settings, { forLongWork: true });
   if (!database) throw new SetupError('There is nothing to back up. Check DATA_DIR and DATABASE_URL.');
 
   const totals = await backUp({ database, store }, file, progressReporter()).finally(database.close);
@@ -46,7 +46,7 @@ export async function restoreCommand(file) {
   refuseNewerFormat(manifest.migrations);
 
   const store = await openStore(settings);
-  const database = await connectDatabase(settings);
+  const database = await connectDatabase(settings, { forLongWork: true });
   const totals = await restore({ database, store }, file, manifest, progressReporter()).finally(
     database.close,
   );

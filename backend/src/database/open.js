@@ -1,31 +1,35 @@
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import { migrate } from './migrate.js';
+import { makePrivate, sqliteFile } from './sqliteFiles.js';
 
-const sqliteFile = (dataDir) => join(dataDir, 'housing.sqlite');
-
-/** `{ engine, db, transact, close }`: `db` reads, and `transact(work)` hands `work` a transaction. */
-export async function connectDatabase({ databaseUrl, dataDir }) {
-  return databaseUrl
-    ? (await import('./postgres.js')).openPostgres(databaseUrl)
+const connect = async ({ databaseUrl, dataDir }, options) =>
+  databaseUrl
+    ? (await import('./postgres.js')).openPostgres(databaseUrl, options)
     : (await import('./sqlite.js')).openSqlite(sqliteFile(dataDir));
+
+/**
+ * `{ engine, db, transact, close }`: `db` reads, and `transact(work)` hands `work` a transaction.
+ * With the option `forLongWork`, a statement may take minutes instead of seconds.
+ */
+export function connectDatabase(settings, options) {
+  if (!settings.databaseUrl) makePrivate(sqliteFile(settings.dataDir));
+  return connect(settings, options);
 }
 
 export async function openDatabase(settings) {
-  const database = await connectDatabase(settings);
+  const migrating = await connectDatabase(settings, { forLongWork: true });
   try {
-    await database.transact((db) => migrate(db, database.engine));
-  } catch (error) {
-    await database.close();
-    throw error;
+    await migrating.transact((db) => migrate(db, migrating.engine));
+    return await connect(settings);
+  } finally {
+    await migrating.close();
   }
-  return database;
 }
 
 /** The database as it stands, not migrated; null where no server has run yet. */
-export async function connectIfInstalled(settings) {
+export async function connectIfInstalled(settings, options) {
   if (!settings.databaseUrl && !existsSync(sqliteFile(settings.dataDir))) return null;
-  const database = await connectDatabase(settings);
+  const database = await connect(settings, options);
   if ((await database.db.introspection.getTables()).some(({ name }) => name === 'migrations'))
     return database;
   await database.close();

@@ -1,3 +1,4 @@
+import { MINUTE } from '@tenant-housing/common/rules/dates';
 import {
   HandleEmptyInListsPlugin,
   Kysely,
@@ -6,6 +7,10 @@ import {
 } from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
+import { openPool, poolForEvents } from './postgresPool.js';
+
+const STATEMENT_DEADLINE = 12_000;
+const LONG_WORK_DEADLINE = 10 * MINUTE;
 
 // A deadlock, or a unique or foreign key that another transaction got to first. The next try sees what that one did.
 const LOST_RACE = ['40P01', '23505', '23503'];
@@ -13,14 +18,26 @@ const TRIES = 4;
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export function openPostgres(connectionString) {
-  const pool = new pg.Pool({ connectionString, max: 16, connectionTimeoutMillis: 10_000 });
-  // A dropped connection fails the query that uses it. Unheard, the event would also end the process.
-  pool.on('error', () => {});
-  pool.on('connect', (client) => client.on('error', () => {}));
+/** pg-cursor's `close` waits for an answer, also on a connection that is gone. */
+class ClosableCursor extends Cursor {
+  #hasFailed = false;
 
+  read(rowCount) {
+    return super.read(rowCount).catch((error) => {
+      this.#hasFailed = true;
+      throw error;
+    });
+  }
+
+  async close() {
+    if (!this.#hasFailed) await super.close();
+  }
+}
+
+export function openPostgres(connectionString, { forLongWork = false } = {}) {
+  const { pool, close } = openPool(connectionString, forLongWork ? LONG_WORK_DEADLINE : STATEMENT_DEADLINE);
   const db = new Kysely({
-    dialect: new PostgresDialect({ pool, cursor: Cursor }),
+    dialect: new PostgresDialect({ pool, cursor: ClosableCursor }),
     plugins: [new HandleEmptyInListsPlugin({ strategy: replaceWithNoncontingentExpression })],
   });
 
@@ -33,5 +50,5 @@ export function openPostgres(connectionString) {
     }
   }
 
-  return { engine: 'postgres', db, pool, transact, close: () => pool.end() };
+  return { engine: 'postgres', db, eventPool: poolForEvents(pool), transact, close };
 }

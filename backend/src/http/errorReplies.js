@@ -11,8 +11,13 @@ export const errorReply = z.object({
 });
 
 // A full or failing disk, a locked database, or a database or store out of reach: worth trying again.
-const PASSING_CODE =
-  /^(ENOSPC|EDQUOT|EFBIG|EIO|EMFILE|EPIPE|ETIMEDOUT|ECONN\w+|SQLITE_(FULL|IOERR|BUSY|CANTOPEN)\w*|(08|40|53|57)\w{3})$/;
+const PASSING_CODES = [
+  /^(ENOSPC|EDQUOT|EFBIG|EIO|EMFILE|EROFS)$/,
+  /^(EPIPE|ETIMEDOUT|ECONN\w+|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|STORE_FAILED)$/,
+  /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN)/,
+  // PostgreSQL's. 25006 is a primary that has become a replica, and 25P03 a transaction that timed out.
+  /^((08|40|53|57)\w{3}|25006|25P03)$/,
+];
 const PASSING_MESSAGE = /^(Connection terminated|timeout exceeded|Client has encountered a connection error)/;
 
 function asRefusal(error, request) {
@@ -20,9 +25,8 @@ function asRefusal(error, request) {
   if (error.statusCode === 413) return tooLarge(request);
   if (error.statusCode === 404) return new Refusal('not_found');
   if (error.statusCode >= 400 && error.statusCode < 500) return new Refusal('invalid_input');
-  return new Refusal(
-    PASSING_CODE.test(error.code) || PASSING_MESSAGE.test(error.message) ? 'busy' : 'unknown',
-  );
+  const willPass = PASSING_CODES.some((code) => code.test(error.code)) || PASSING_MESSAGE.test(error.message);
+  return new Refusal(willPass ? 'busy' : 'unknown');
 }
 
 export async function replyWithError(error, request, reply) {

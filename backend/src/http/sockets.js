@@ -13,10 +13,10 @@ const channelsOf = (user) => [
 export async function openSockets(httpServer, runtime) {
   const sockets = new Server(httpServer, { serveClient: false, maxHttpBufferSize: 4096 });
 
-  if (runtime.database.pool) {
+  if (runtime.database.eventPool) {
     const { createAdapter } = await import('@socket.io/postgres-adapter');
     const errorHandler = (err) => runtime.log.warn({ err }, 'Events between processes were interrupted');
-    sockets.adapter(createAdapter(runtime.database.pool, { errorHandler }));
+    sockets.adapter(createAdapter(runtime.database.eventPool, { errorHandler }));
   }
 
   sockets.use((socket, next) =>

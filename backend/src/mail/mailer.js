@@ -1,98 +1,94 @@
-import { later, MINUTE } from '@tenant-housing/common/rules/dates';
+import { later } from '@tenant-housing/common/rules/dates';
 import { sql } from 'kysely';
 import { updateRow } from '../database/rows.js';
 import { startCall, transact } from '../database/write.js';
+import { createBackOff, retryDelay } from './backOff.js';
 import { composeMail } from './compose.js';
-import { openTransport } from './transport.js';
+import { faultOf } from './faults.js';
+import { createLane } from './lane.js';
 
-const BATCH = 8;
-const LEASE = 5 * MINUTE;
+const STOP_GRACE = 5000;
 
-const retryDelay = (attempts) => Math.min(5_000 * 2 ** attempts, 10 * MINUTE);
+// Someone is waiting for a sign-in code, so codes never queue behind other mail.
+const LANES = [
+  { filter: sql`"secretUntil" is not null`, longestPause: 30_000 },
+  { filter: sql`"secretUntil" is null` },
+];
 
-/** Only a refused recipient or message is final. A server that is down or misconfigured is tried until it works. */
-const isFinal = (error) => error.responseCode >= 500 && ['RCPT TO', 'DATA'].includes(error.command);
-
-const isDue = (now) => (eb) => eb.and([eb('status', '=', 'waiting'), eb('nextAttemptAt', '<=', now)]);
-
-/** Sign-in codes go first: someone is waiting for them, perhaps behind a crew's invites. */
-const dueMails = ({ db, now }) =>
-  db
-    .selectFrom('mails')
-    .select('id')
-    .where(isDue(now))
-    .orderBy(sql`"secretUntil" is null`)
-    .orderBy('id')
-    .limit(BATCH)
-    .execute();
-
-/** Moving the next attempt ahead takes the mails from other processes, and gives them back if this one dies. */
-const lease = ({ db, now }, ids) =>
+/** Shows staff why the mails that have not had their turn are waiting. */
+const blameServer = (db, lastError) =>
   db
     .updateTable('mails')
-    .set({ nextAttemptAt: later(now, LEASE) })
-    .where('id', 'in', ids)
-    .where(isDue(now))
-    .returningAll()
+    .set({ lastError })
+    .where('status', '=', 'waiting')
+    .where('lastError', 'is', null)
     .execute();
 
-export function createMailer(runtime) {
-  let transport;
-  let delivering = Promise.resolve();
-  let queued = false;
-  let stopped = false;
+/** `currentParts(runtime, mail)` gives what a mail should say when its turn comes, or null to drop it. */
+export function createMailer(runtime, currentParts) {
+  const backOff = createBackOff(runtime.clock);
 
   const forget = (mail) =>
     transact(runtime, null, ({ db }) => db.deleteFrom('mails').where('id', '=', mail.id).execute());
 
-  const record = (mail, changes) =>
-    transact(runtime, null, ({ db }) =>
-      updateRow(db, 'mails', mail.id, { attempts: mail.attempts + 1, ...changes }),
-    );
+  const record = (db, mail, changes) =>
+    updateRow(db, 'mails', mail.id, { attempts: mail.attempts + 1, ...changes });
 
-  async function send(mail) {
+  function recordFailure(mail, error) {
+    const fault = faultOf(error);
+    if (fault === 'server') backOff.fail(error);
+    // A mail server may quote the message in its answer, so the answer about a secret mail is not kept.
+    const lastError = mail.secretUntil ? (error.code ?? 'refused') : error.message.slice(0, 300);
+    runtime.log.warn(`A mail could not be sent: ${lastError}`);
+
+    return transact(runtime, null, async ({ db, now }) => {
+      const nextAttemptAt = later(now, retryDelay(fault === 'server' ? 0 : mail.attempts));
+      await record(db, mail, {
+        status: fault === 'refused' ? 'failed' : 'waiting',
+        lastError,
+        nextAttemptAt,
+      });
+      if (fault === 'server') await blameServer(db, lastError);
+    });
+  }
+
+  async function attempt(mail, send) {
     const { db, now, settings } = startCall(runtime);
     const reader = await db.selectFrom('users').selectAll().where('id', '=', mail.userId).executeTakeFirst();
     if (reader.deactivatedAt || (mail.secretUntil && mail.secretUntil <= now)) return forget(mail);
+    const parts = await currentParts(runtime, mail);
+    if (!parts) return forget(mail);
 
     try {
-      transport ??= openTransport(settings.smtpUrl);
-      const message = await composeMail(JSON.parse(mail.parts), reader, settings);
-      await (await transport).sendMail(message);
+      await send(await composeMail(parts, reader, settings));
     } catch (error) {
-      // A mail server may quote the message in its answer, so the answer about a secret mail is not kept.
-      const lastError = mail.secretUntil ? (error.code ?? 'refused') : error.message.slice(0, 300);
-      runtime.log.warn(`A mail could not be sent: ${lastError}`);
-      const status = isFinal(error) ? 'failed' : 'waiting';
-      return record(mail, { status, lastError, nextAttemptAt: later(now, retryDelay(mail.attempts)) });
+      return recordFailure(mail, error);
     }
-    return mail.secretUntil ? forget(mail) : record(mail, { status: 'sent', lastError: null, parts: '[]' });
+    backOff.reset();
+    if (mail.secretUntil) return forget(mail);
+    const sent = { status: 'sent', lastError: null, parts: '[]' };
+    return transact(runtime, null, (call) => record(call.db, mail, sent));
   }
 
-  async function sendAllDue() {
-    queued = false;
-    while (!stopped) {
-      const ids = (await dueMails(startCall(runtime))).map(({ id }) => id);
-      if (ids.length === 0) return;
-      await Promise.all((await transact(runtime, null, (call) => lease(call, ids))).map(send));
-    }
-  }
+  // Without a mail server, mails wait.
+  const lanes = runtime.settings.smtpUrl
+    ? LANES.map((lane) => createLane(runtime, { ...lane, backOff, attempt }))
+    : [];
+  const wake = () => lanes.forEach((lane) => lane.wake());
 
   return {
-    /** Sends what is due, and resolves when that is done. Without a mail server, mails wait. */
-    deliver() {
-      if (runtime.settings.smtpUrl && !queued) {
-        queued = true;
-        delivering = delivering
-          .then(sendAllDue)
-          .catch((err) => runtime.log.error({ err }, 'Sending mail failed'));
-      }
-      return delivering;
+    /** Starts sending what is due. */
+    wake,
+    /** Sends what is due, and resolves when that is done. */
+    async deliver() {
+      wake();
+      await Promise.all(lanes.map((lane) => lane.idle()));
     },
-    async stop() {
-      stopped = true;
-      await delivering;
-      (await transport)?.close();
+    /** Cuts the server's back-off short. */
+    retryNow() {
+      backOff.reset();
+      wake();
     },
+    stop: () => Promise.all(lanes.map((lane) => lane.stop(STOP_GRACE))),
   };
 }

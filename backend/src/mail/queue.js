@@ -17,6 +17,6 @@ export async function queueMail(call, userId, parts, { secretUntil = null } = {}
     secretUntil,
     createdAt: call.now,
   });
-  call.afterCommit.push(({ mailer }) => mailer?.deliver());
+  call.afterCommit.push(({ mailer }) => mailer?.wake());
   return id;
 }

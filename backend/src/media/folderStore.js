@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
 
 async function syncFolder(path) {
   // Windows cannot open a folder, and NTFS journals the rename itself.
@@ -8,6 +8,11 @@ async function syncFolder(path) {
   const folder = await open(path);
   await folder.sync().finally(() => folder.close());
 }
+
+const ifMissing = (value) => (error) => {
+  if (error.code === 'ENOENT') return value;
+  throw error;
+};
 
 /** Files under `root`. `put` resolves once the whole file, and its name, are on disk. */
 export function folderStore(root) {
@@ -21,7 +26,7 @@ export function folderStore(root) {
 
       const unfinished = `${path}.${randomUUID()}.part`;
       try {
-        await writeFile(unfinished, bytes, { flush: true });
+        await writeFile(unfinished, bytes, { flush: true, mode: 0o600 });
         await rename(unfinished, path);
       } catch (error) {
         await rm(unfinished, { force: true });
@@ -29,11 +34,9 @@ export function folderStore(root) {
       }
       await syncFolder(dirname(path));
     },
-    get: (name) =>
-      readFile(pathOf(name)).catch((error) => {
-        if (error.code === 'ENOENT') return null;
-        throw error;
-      }),
+    get: (name) => readFile(pathOf(name)).catch(ifMissing(null)),
     remove: (name) => rm(pathOf(name), { force: true }),
+    names: async () =>
+      (await readdir(root, { recursive: true }).catch(ifMissing([]))).map((path) => basename(path)),
   };
 }

@@ -8,18 +8,18 @@ import { staysWithNames } from '../../records/stays.js';
 import { bookingOf } from '../../services/stays/residentNotices.js';
 import { inviteExpiry, loadInvite, mailInvite } from '../../services/invites/invites.js';
 
-const nextStayOf = ({ db, today }, userId) =>
+/** A person's stays that have neither closed nor ended, the earliest first. */
+export const staysAhead = ({ db, today }, userId) =>
   staysWithNames(db)
     .where('userId', '=', userId)
     .where('closedAt', 'is', null)
     .where('end', '>=', today)
-    .orderBy('start')
-    .executeTakeFirst();
+    .orderBy('start');
 
 /** Starts the invite's 14 days again and mails it, in place of any mail that never got through. */
 export async function issueAfresh(call, { id, userId, email, companyId, mailId }) {
   await call.db.deleteFrom('mails').where('id', '=', mailId).where('status', '!=', 'sent').execute();
-  const stay = await nextStayOf(call, userId);
+  const stay = await staysAhead(call, userId).executeTakeFirst();
   await updateRow(call.db, 'invites', id, {
     mailId: await mailInvite(call, { id: userId, email }, stay && bookingOf(stay)),
     expiresAt: inviteExpiry(call.now),
@@ -84,10 +84,17 @@ export const waitingInvites = (db) =>
     .where('activatedAt', 'is', null)
     .where('deactivatedAt', 'is', null);
 
-/** One invite to each person who has never been mailed one. */
+/** One invite to each person who has never been mailed one, unless it was to a room and they have no stay left. */
 export async function sendHeldInvites(call, { companyId }) {
   const invites = await waitingInvites(call.db)
     .$if(Boolean(companyId), (all) => all.where(ofCompany('users.companyId', companyId)))
+    .where((eb) =>
+      eb.or([
+        eb('mailId', 'is not', null),
+        eb('invites.stayId', 'is', null),
+        eb.exists(staysAhead(call, eb.ref('invites.userId'))),
+      ]),
+    )
     .orderBy((eb) => eb('mailId', 'is not', null))
     .execute();
   const onePerPerson = new Map(invites.map((invite) => [invite.userId, invite]));

@@ -1,0 +1,41 @@
+// A mail may wait for months, for a mail server or for this one. What it says must still hold when it goes.
+import { DAY, later } from '@tenant-housing/common/rules/dates';
+import { startCall, transact } from '../../database/write.js';
+import { inviteExpiry } from '../../services/invites/invites.js';
+import { bookingOf } from '../../services/stays/residentNotices.js';
+import { staysAhead } from './resendInvite.js';
+
+const NEWS_LIFE = 30 * DAY;
+
+const changeInvite = (runtime, { id, mailId }, changes) =>
+  transact(runtime, null, ({ db }) =>
+    db.updateTable('invites').set(changes).where('id', '=', id).where('mailId', '=', mailId).execute(),
+  );
+
+/** The parts to send now, or null when the mail no longer applies. */
+export async function currentParts(runtime, mail) {
+  const call = startCall(runtime);
+  const { db, now } = call;
+  const parts = JSON.parse(mail.parts);
+  const hasWaited = (time) => mail.createdAt < later(now, -time);
+  const invite = await db
+    .selectFrom('invites')
+    .selectAll()
+    .where('userId', '=', mail.userId)
+    .where('mailId', '=', mail.id)
+    .executeTakeFirst();
+  if (!invite) return hasWaited(NEWS_LIFE) ? null : parts;
+
+  const [part] = parts;
+  if (!part.params?.room) return invite.expiresAt > now ? parts : null;
+
+  const stays = await staysAhead(call, mail.userId).execute();
+  const stay = stays.find(({ id }) => id === invite.stayId) ?? stays[0];
+  if (!stay) {
+    await changeInvite(runtime, invite, { mailId: null });
+    return null;
+  }
+  // The mail promises the invite's full number of days.
+  if (hasWaited(DAY)) await changeInvite(runtime, invite, { expiresAt: inviteExpiry(now) });
+  return [{ ...part, params: { ...part.params, ...bookingOf(stay) } }];
+}
