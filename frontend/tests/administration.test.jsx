@@ -17,3 +17,34 @@ test('staff go from More to a new property, add a room, and find its code with i
   await press(/Room A/);
   expect(await screen.findByText('0471')).toBeOnTheScreen();
 });
+
+test('leaving an edit asks first, and the second half of a double tap does not answer', async () => {
+  const { id } = await server.addProperty();
+  await openApp(await server.addStaff(), `/admin/properties/${id}`);
+  await press('Address, way in and Wi-Fi');
+  fireEvent.changeText(await screen.findByLabelText('Address'), 'Havnegade 4');
+  await server.staff.patch(`/properties/${id}/facts`, { address: 'Havnegade 2' });
+  await press('Save');
+  await screen.findByText('Havnegade 2');
+
+  const tap = async (name, timestamp, pageY) =>
+    fireEvent.press(await screen.findByRole('button', { name }), {
+      nativeEvent: { timestamp, pageX: 30, pageY },
+    });
+  await tap('Back', 1000, 40);
+  await tap('Discard', 1150, 44);
+  await tap('Keep editing', 1200, 90);
+  expect(await screen.findByLabelText('Address')).toHaveDisplayValue('Havnegade 4');
+
+  await press('Back');
+  await press('Discard');
+  await press('Address, way in and Wi-Fi');
+  expect(await screen.findByDisplayValue('Havnegade 2')).toBeOnTheScreen();
+});
+
+test('the mail switch says which mail comes all the same', async () => {
+  await openApp(await server.addStaff(), '/settings');
+  expect(
+    await screen.findByRole('switch', { name: /codes and the dates of a stay always comes/ }),
+  ).toBeOnTheScreen();
+});
