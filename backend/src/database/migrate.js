@@ -15,6 +15,7 @@ function schemaTools(db, engine) {
   const quoted = (names) => names.map((name) => `"${name}"`).join(', ');
 
   return {
+    db,
     engine,
     run,
     table(name, columns, { key } = {}) {

@@ -66,14 +66,14 @@ export function preparedPages(queryOf, orderOf) {
  * One page of several queries as one list, each after the one before, so that a page need not rank them all.
  * Their rows have an `id`. A cursor names its query by number.
  */
-export async function chainedPageOf(sources, { limit, after }) {
+export async function chainedPageOf(sources, { limit, after }, direction = 'asc') {
   const [first, ...start] = after
     ? decodeCursor(after, ([source]) => 1 + fieldCount(sources[source].order))
     : ['0'];
   const found = new Map();
   for (const [source, { query, order }] of Object.entries(sources)) {
     if (source < first || found.size > limit) continue;
-    const beyond = rowsBeyond(query, after && source === first ? start : undefined, limit, order, 'asc');
+    const beyond = rowsBeyond(query, after && source === first ? start : undefined, limit, order, direction);
     // A row may have moved on between two of the queries.
     for (const row of await beyond.execute()) if (!found.has(row.id)) found.set(row.id, { ...row, source });
   }

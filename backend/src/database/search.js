@@ -8,11 +8,18 @@ const MOST_WORDS = 6;
 
 const shortlisted = new WeakSet();
 
+/** As pasted from a sentence: "shower," or “shower”. */
+const withoutPunctuation = (word) =>
+  word
+    .replace(/(?<=[\p{L}\d"“”»«)])[,.;?!]+$|(?<=\p{L}{3}):$/u, '')
+    .replace(/^["“„»«(](.*[\p{L}\d].*)["“”»«)]$/u, '$1');
+
 /** Folded, and the longest first, since that is the likeliest to rule a row out. */
-const searchWords = (search = '') =>
+export const searchWords = (search = '') =>
   fold(search)
     .split(/\s+/)
     .filter(Boolean)
+    .map(withoutPunctuation)
     .sort((one, other) => other.length - one.length)
     .slice(0, MOST_WORDS);
 

@@ -23,6 +23,7 @@ const notOfOtherKinds = CASE_TYPES.filter((type) => !INBOX_TYPES.includes(type))
 export const IN_INBOX = sql`(${sql.join(notOfOtherKinds, sql` and `)} and (cases.status <> 'draft' or cases.overdue = 1))`;
 export const IS_OPEN = sql`cases."isOpen" = 1`;
 export const IS_URGENT = sql`(cases.urgent = 1 and ${IS_OPEN})`;
+export const IS_RAISED = sql`(${IS_OPEN} and (cases.urgent = 1 or cases.chased = 1))`;
 export const IS_FOR_ANYONE = sql`(
   cases."assigneeId" is null and (cases.urgent = 1 or cases.overdue = 1 or cases.type = 'door_code')
 )`;

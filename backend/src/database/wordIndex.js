@@ -1,10 +1,10 @@
-// On SQLite, a trigram index finds the cases, rooms and users whose `searchText` holds a word. Indexing a row
+// On SQLite, a trigram index finds the cases, rooms, users and comments whose `searchText` holds a word. Indexing a row
 // as it is written would slow the write, so a duty does it in batches, and a search reads the newer rows itself.
 // This rests on rows of these tables never being deleted: their `rowid`s only grow.
 import { sql } from 'kysely';
 import { contains, countRows, isSqlite } from './rows.js';
 
-const TABLES = ['cases', 'rooms', 'users'];
+const TABLES = ['cases', 'rooms', 'users', 'statusEvents'];
 const BATCH_ROWS = 500;
 const LAST_CHARACTER = '\u{10ffff}';
 

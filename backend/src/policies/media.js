@@ -1,4 +1,4 @@
-import { visibleCases } from './cases.js';
+import { visibleCases, visibleEvents } from './cases.js';
 import { visibleReferencePhotos } from './checklists.js';
 import { confidants } from './people.js';
 import { visibleProperties, visibleRooms } from './places.js';
@@ -7,6 +7,7 @@ import { visibleStays } from './stays.js';
 /** What a photo can belong to. It is seen by those who see that record. */
 const OWNERS = {
   case: { table: 'cases', policy: visibleCases },
+  note: { table: 'statusEvents', policy: visibleEvents },
   stay: { table: 'stays', policy: visibleStays },
   room: { table: 'rooms', policy: visibleRooms },
   reference: { table: 'referencePhotos', policy: visibleReferencePhotos },

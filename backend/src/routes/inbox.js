@@ -1,4 +1,6 @@
+import { id } from '@tenant-housing/common/rules/inputs/fields';
 import { inboxFilters } from '@tenant-housing/common/rules/inputs/reports';
+import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { z } from 'zod';
 import { CSV_TYPE } from '../exports/csv.js';
 import { download, read } from '../http/endpoints.js';
@@ -11,11 +13,16 @@ import { count, listOf, pageQuery, text } from './replies/parts.js';
 
 const roles = ['company', 'staff'];
 
+const idList = z
+  .string()
+  .transform((list) => list.split(','))
+  .pipe(z.array(id).max(LIMITS.page));
+
 export default [
   read('GET /inbox', {
     summary: 'The inbox, newest activity first; with needsDecision, longest waiting first',
     roles,
-    query: inboxFilters.extend(pageQuery.shape),
+    query: inboxFilters.extend({ ...pageQuery.shape, ids: idList.optional() }),
     reply: listOf(caseRowReply),
     load: (call, input) => listInbox(call, input),
   }),
@@ -23,7 +30,7 @@ export default [
     summary:
       'The filters’ counts, within those passed: open items by type and property, and the rest up to 1,000',
     roles,
-    query: inboxFilters.pick({ type: true, propertyId: true, state: true }),
+    query: inboxFilters.pick({ q: true, type: true, propertyId: true, state: true }),
     reply: z.object({
       types: z.record(text, count),
       properties: z.array(z.object({ id: text, name: text, count })),

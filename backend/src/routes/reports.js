@@ -5,16 +5,19 @@ import {
 } from '@tenant-housing/common/rules/inputs/reports';
 import { z } from 'zod';
 import { read, write } from '../http/endpoints.js';
-import { addCaseEvent, lookAtCase } from '../services/cases/progress.js';
+import { listLockOuts } from '../services/cases/lockOuts.js';
+import { addCaseEvent, lookAtCase, withdrawDefect } from '../services/cases/progress.js';
 import { listCases, listEvents, listOwnReports, loadCase, loadEvent } from '../services/cases/reading.js';
 import { reportDefect, requestService } from '../services/cases/reporting.js';
+import { listReportPlaces } from '../views/reportPlaces.js';
 import { caseRowReply, defectReply, eventReply, serviceRequestReply } from './replies/cases.js';
-import { listOf, pageQuery } from './replies/parts.js';
+import { listOf, maybeText, pageQuery, text } from './replies/parts.js';
 
 /** Defects and service requests have the same four routes. */
 const reportRoutes = (path, { type, noun, body, reply, create, present = (record) => record }) => [
   write(`POST ${path}`, {
     summary: `Send a ${noun}`,
+    queued: true,
     body,
     reply,
     run: create,
@@ -39,6 +42,7 @@ const reportRoutes = (path, { type, noun, body, reply, create, present = (record
   }),
   write(`POST ${path}/:id/events`, {
     summary: `Change a ${noun}’s status, or add a comment or photos`,
+    queued: true,
     body: caseEventInput,
     reply: eventReply,
     run: (call, input) => addCaseEvent(call, type, input),
@@ -54,12 +58,34 @@ export default [
     reply: listOf(caseRowReply),
     load: listOwnReports,
   }),
+  read('GET /lock-outs', {
+    summary: 'For staff the live lock-outs; for a resident their own that are open or have just ended',
+    roles: ['resident', 'staff'],
+    query: pageQuery,
+    reply: listOf(caseRowReply.extend({ createdAt: text, assigneeId: maybeText, reporterPhone: maybeText })),
+    load: listLockOuts,
+  }),
+  read('GET /report-places', {
+    summary: 'The properties and rooms that a report can be about, small enough to keep on a device',
+    roles: ['company', 'staff'],
+    reply: listOf(z.object({ id: text, name: text, rooms: z.record(text, text) })),
+    load: listReportPlaces,
+  }),
   ...reportRoutes('/defects', {
     type: 'defect',
     noun: 'defect',
     body: defectInput,
     reply: defectReply,
     create: reportDefect,
+  }),
+  write('POST /defects/:id/withdraw', {
+    summary: 'Withdraw a defect that you reported',
+    queued: true,
+    status: 200,
+    body: caseEventInput.pick({ comment: true }),
+    reply: defectReply,
+    run: withdrawDefect,
+    load: (call, id) => loadCase(call, id),
   }),
   ...reportRoutes('/service-requests', {
     type: 'request',

@@ -14,7 +14,7 @@ const updateReply = z.object({
 
 export default [
   read('GET /updates', {
-    summary: 'The bell’s list, newest first',
+    summary: 'The bell’s list, newest first: notices, and for a resident the news on their cases',
     query: pageQuery,
     reply: listOf(updateReply),
     load: listUpdates,
@@ -25,8 +25,8 @@ export default [
     load: countUpdates,
   }),
   write('POST /updates/read', {
-    summary: 'Mark all updates, and the inbox, as read, or only the notices',
-    body: z.object({ only: z.enum(['notices']).optional() }),
+    summary: 'Mark all updates, and the inbox, as read, or only the notices or the cases',
+    body: z.object({ only: z.enum(['notices', 'cases']).optional() }),
     status: 200,
     run: markAllRead,
   }),

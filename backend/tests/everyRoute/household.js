@@ -75,6 +75,19 @@ async function addRecords(server, { owner, contact, staff, room, propertyId }) {
   };
 }
 
+/** An internal note on the owner's defect, the neighbour's duplicate of it, and their company's enquiry. */
+async function addConversations(server, { neighbour, contact, staff }, { defect }) {
+  const duplicate = await server.addDefect(neighbour, { text: 'Damp wall' });
+  await staff.post(`/cases/${duplicate.id}/events`, { comment: `See ${defect.id}`, internal: true });
+  await staff.post(`/cases/${duplicate.id}/events`, { to: 'resolved', reason: 'duplicate' });
+  const note = { comment: 'Never airs the room', photoKeys: [await staff.upload()], internal: true };
+  return {
+    duplicate,
+    note: await staff.post(`/cases/${defect.id}/events`, note),
+    enquiry: await contact.post('/enquiries', { text: 'We may end the contract' }),
+  };
+}
+
 /**
  * The owner of a room, in their last week, with a neighbour, the room's next occupant, their company's contact,
  * another company's, that of the company that gets the room next, staff, and a deactivated contact.
@@ -83,13 +96,15 @@ export async function startHousehold() {
   const mailbox = await startMailbox();
   const server = await startServer({ environment: { SMTP_URL: mailbox.url }, at: '2027-03-01T10:00:00Z' });
   const people = await addPeople(server);
+  const records = await addRecords(server, people);
   return {
     server,
     mailbox,
     day: server.day,
     openapi: await server.nobody.get('/openapi.json'),
     ...people,
-    ...(await addRecords(server, people)),
+    ...records,
+    ...(await addConversations(server, people, records)),
     async stop() {
       await server.stop().finally(mailbox.stop);
     },

@@ -23,6 +23,12 @@ export function secretsOf(house, { isHandedOver = false } = {}) {
       ['owner', 'contact'],
     ],
     [[message.id, message.text, message.photoKey, signature.id, signature.imageKey], ['owner']],
+    [[house.note.id, house.note.comment, ...house.note.photoKeys], []],
+    [
+      [house.duplicate.id, house.duplicate.text],
+      ['neighbour', 'contact'],
+    ],
+    [[house.enquiry.id, house.enquiry.text], ['contact']],
     [['Often late for the bus'], ['contact']],
   ];
   const codes = [

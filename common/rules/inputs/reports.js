@@ -1,33 +1,50 @@
 import { z } from 'zod';
-import { INBOX_TYPES, SERVICE_TYPES } from '../cases.js';
+import { INBOX_TYPES, SERVICE_TYPES, STEP_REASONS } from '../cases.js';
 import { LIMITS } from '../limits.js';
-import { date, id, line, paragraph, photoKeys } from './fields.js';
+import { base, date, id, line, paragraph, photoKeys } from './fields.js';
 
-const place = { roomId: id, stayId: id.nullish() };
-
-export const defectInput = z.object({
-  ...place,
-  text: line(LIMITS.defectText.max, LIMITS.defectText.min),
-  location: line(LIMITS.location, 0).nullish(),
-  photoKeys: photoKeys(1),
+// A room, or for its shared areas a property.
+const place = { roomId: id.nullish(), propertyId: id.nullish(), stayId: id.nullish() };
+const hasPlace = z.refine(({ roomId, propertyId }) => roomId || propertyId, {
+  path: ['roomId'],
+  error: 'required',
+  // Also beside the problems of other fields, so that a form shows all at once.
+  when: ({ value }) => Boolean(value),
 });
 
-export const serviceRequestInput = z.object({
-  ...place,
-  type: z.enum(SERVICE_TYPES),
-  note: paragraph(LIMITS.note).default(''),
-  preferredDate: date.nullish(),
-  urgent: z.boolean().optional(),
-});
+export const defectInput = z
+  .object({
+    ...place,
+    text: line(LIMITS.defectText.max, LIMITS.defectText.min),
+    location: line(LIMITS.location, 0).nullish(),
+    photoKeys: photoKeys(1),
+  })
+  .check(hasPlace);
+
+export const serviceRequestInput = z
+  .object({
+    ...place,
+    type: z.enum(SERVICE_TYPES),
+    note: paragraph(LIMITS.note).default(''),
+    preferredDate: date.nullish(),
+    urgent: z.boolean().optional(),
+  })
+  .check(hasPlace);
+
+export const enquiryInput = z.object({ text: paragraph(LIMITS.comment, 1) });
 
 export const caseEventInput = z.object({
   to: line(LIMITS.label).nullish(),
+  from: line(LIMITS.label).nullish(),
+  reason: z.enum(STEP_REASONS).nullish(),
   comment: paragraph(LIMITS.comment).nullish(),
   photoKeys: photoKeys().default([]),
   scheduledDate: date.nullish(),
+  base,
+  internal: z.boolean().optional(),
 });
 
-export const assignmentInput = z.object({ assigneeId: id.nullable() });
+export const assignmentInput = z.object({ assigneeId: id.nullable(), base });
 
 // What the app asks for in each kind of event.
 export const commentInput = caseEventInput.refine((event) => event.comment || event.photoKeys.length > 0, {
@@ -36,6 +53,10 @@ export const commentInput = caseEventInput.refine((event) => event.comment || ev
 });
 export const reopeningInput = caseEventInput.extend({ comment: paragraph(LIMITS.comment, 1) });
 export const schedulingInput = caseEventInput.extend({ scheduledDate: date });
+
+/** For a form's `.check()`. The server takes a past date, since it may have passed while the outbox waited. */
+export const notPast = (field, today) =>
+  z.refine((values) => !values[field] || values[field] >= today, { path: [field], error: 'in_the_past' });
 
 const flag = z.stringbool({ truthy: ['true'], falsy: ['false'] });
 
@@ -48,6 +69,7 @@ export const inboxFilters = z
     state: z.enum(['open', 'closed']),
     unread: flag,
     urgent: flag,
+    raised: flag,
     needsDecision: flag,
     assignee: z.enum(['me', 'none']),
   })

@@ -1,5 +1,6 @@
 import { access } from './access.js';
 import { bookings } from './bookings.js';
+import { conversations } from './conversations.js';
 import { entranceChange } from './entranceChange.js';
 import { findings } from './findings.js';
 import { firstRelease } from './firstRelease/index.js';
@@ -19,6 +20,7 @@ export const MIGRATIONS = {
   '007-access': access,
   '008-late-work': lateWork,
   '009-bookings': bookings,
+  '010-conversations': conversations,
   '011-findings': findings,
   '012-plain-indexes': plainIndexes,
 };

@@ -2,6 +2,8 @@ import { SERVICE_TYPES } from '@tenant-housing/common/rules/cases';
 import { z } from 'zod';
 import { count, flag, maybeText, photoKeyList, text } from './parts.js';
 
+const place = { roomId: maybeText, roomLabel: maybeText, propertyId: maybeText, propertyName: maybeText };
+
 export const eventReply = z.object({
   id: text,
   clientId: maybeText,
@@ -14,8 +16,13 @@ export const eventReply = z.object({
   comment: maybeText,
   photoKeys: photoKeyList,
   scheduledDate: maybeText,
+  reason: maybeText,
+  internal: flag,
+  droppedStep: maybeText,
   assigns: flag,
+  assigneeId: maybeText,
   assigneeName: maybeText,
+  writtenAt: maybeText,
   at: text,
 });
 
@@ -23,10 +30,8 @@ const reportReply = z.object({
   id: text,
   clientId: maybeText,
   status: text,
-  roomId: text,
-  roomLabel: text,
-  propertyId: text,
-  propertyName: text,
+  reason: maybeText,
+  ...place,
   stayId: maybeText,
   companyId: maybeText,
   reporterId: text,
@@ -34,6 +39,8 @@ const reportReply = z.object({
   assigneeId: maybeText,
   assigneeName: maybeText,
   scheduledDate: maybeText,
+  urgent: flag,
+  writtenAt: maybeText,
   createdAt: text,
   activityAt: text,
 });
@@ -44,7 +51,7 @@ export const serviceRequestReply = reportReply.extend({
   type: z.enum(SERVICE_TYPES),
   note: text,
   preferredDate: maybeText,
-  urgent: flag,
+  lockOut: flag,
 });
 
 export const caseRowReply = z.object({
@@ -52,10 +59,8 @@ export const caseRowReply = z.object({
   clientId: maybeText,
   type: text,
   status: text,
-  roomId: text,
-  roomLabel: text,
-  propertyId: text,
-  propertyName: text,
+  reason: maybeText,
+  ...place,
   stayId: maybeText,
   reporterName: maybeText,
   assigneeName: maybeText,
@@ -67,8 +72,22 @@ export const caseRowReply = z.object({
   round: count.nullable(),
   itemCount: count.nullable(),
   exceptionCount: count.nullable(),
+  damagedCount: count.nullable(),
+  missingCount: count.nullable(),
+  photoCount: count.nullable(),
+  skippedPhotoCount: count.nullable(),
+  findingCount: count.nullable(),
+  disputedFindingCount: count.nullable(),
+  inspectedAt: maybeText,
+  leavesAt: maybeText,
   urgent: flag,
   overdue: flag,
+  lockOut: flag,
+  chased: flag,
+  askedBy: maybeText,
+  unansweredSince: maybeText,
+  companyName: maybeText,
+  commenterName: maybeText,
   waitingSince: maybeText,
   activityAt: text,
   unread: flag,
@@ -79,6 +98,10 @@ export const caseReply = caseRowReply.extend({
   assigneeId: maybeText,
   location: maybeText,
   preferredDate: maybeText,
+  reporterPhone: maybeText,
+  companyId: maybeText,
+  escalatedAt: maybeText,
+  writtenAt: maybeText,
   createdAt: text,
   revision: count,
   events: z.array(eventReply),

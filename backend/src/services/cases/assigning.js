@@ -1,4 +1,5 @@
 import { invalidField } from '../../errors.js';
+import { refuseStaleEdit } from '../../records/edits.js';
 import { moveCase } from './lifecycle.js';
 import { lockCase } from './progress.js';
 
@@ -21,8 +22,9 @@ export async function refuseUnassignable(call, assigneeId) {
 }
 
 /** Hands a case to a staff member, or with null to nobody. */
-export async function assignCase(call, { id, assigneeId }) {
+export async function assignCase(call, { id, assigneeId, base }) {
   const record = await lockCase(call, id);
+  refuseStaleEdit(record, { assigneeId, base });
   await refuseUnassignable(call, assigneeId);
   if (assigneeId !== record.assigneeId) await moveCase(call, record, { changes: { assigneeId } });
   return id;

@@ -1,15 +1,15 @@
 import { REPORT_TYPES } from '@tenant-housing/common/rules/cases';
 import { found } from '../../errors.js';
 import { lookAtCase } from './progress.js';
-import { caseRows, casesWithNames, listEvents } from './reading.js';
-import { isUnreadBy } from './unread.js';
+import { caseRows, casesWithNames, listEvents, newsFor } from './reading.js';
 
 const EARLIER_SHOWN = 5;
 
-/** The policy keeps these to the reader's own time in the room. */
+/** In the same room, or the same property's shared areas. The policy keeps these to the reader's own. */
 const earlierReports = (call, record) =>
   caseRows(call)
-    .where('cases.roomId', '=', record.roomId)
+    .where('cases.roomId', record.roomId ? '=' : 'is', record.roomId)
+    .$if(!record.roomId, (shared) => shared.where('cases.propertyId', '=', record.propertyId))
     .where('cases.type', 'in', REPORT_TYPES)
     .where('cases.createdAt', '<', record.createdAt)
     .orderBy('cases.createdAt', 'desc')
@@ -17,13 +17,17 @@ const earlierReports = (call, record) =>
     .execute();
 
 /** All that the screen of a case shows, whatever its type. */
-export async function describeCase(call, { id }, inTransaction) {
-  await lookAtCase(call, { id }, inTransaction);
+export async function readCase(call, id) {
   const record = found(
     await casesWithNames(call)
-      .select(isUnreadBy(call.user).as('unread'))
+      .select([...newsFor(call.user), 'reporter.phone as reporterPhone'])
       .where('cases.id', '=', id)
       .executeTakeFirst(),
   );
   return { ...record, events: await listEvents(call, id), earlier: await earlierReports(call, record) };
+}
+
+export async function describeCase(call, { id }, inTransaction) {
+  await lookAtCase(call, { id }, inTransaction);
+  return readCase(call, id);
 }

@@ -5,38 +5,70 @@ import { IN_INBOX } from '../../database/subsets.js';
 import { publish } from '../../events/hints.js';
 import { visibleCases } from '../../policies/cases.js';
 
-export { IN_INBOX };
+const unlessOwn = (user, prior, latest) =>
+  sql`case when cases."activityBy" = ${user.id} then ${sql.ref(prior)} else ${sql.ref(latest)} end`;
 
-export const isOthersActivity = (user) => sql`coalesce(cases."activityBy", '') <> ${user.id}`;
+/** When someone else last acted on a case, or null. */
+export const othersActivityAt = (user) => unlessOwn(user, 'cases.priorAt', 'cases.activityAt');
 
-/** Activity by someone else that the user has neither opened nor passed with "mark all read". */
-export const isUnreadBy = (user) => sql`(
-  cases."activityAt" > ${user.inboxReadAt}
-  and ${isOthersActivity(user)}
-  and not exists (
-    select 1 from "caseReads" as seen
-    where seen."userId" = ${user.id} and seen."caseId" = cases.id and seen.revision >= cases.revision
+const readMark = (user, column) => sql`(
+  select ${sql.ref(column)} from "caseReads" as seen where seen."userId" = ${user.id} and seen."caseId" = cases.id
+)`;
+
+const hasUnreadActivity = (user) => sql`(
+  coalesce(${othersActivityAt(user)}, '') > ${user.inboxReadAt}
+  and ${unlessOwn(user, 'cases.priorRevision', 'cases.revision')} > coalesce(${readMark(user, 'seen.revision')}, 0)
+)`;
+
+const hasUnreadNote = (user) => sql`(
+  cases."noteAt" is not null and exists (
+    select 1 from "statusEvents" as note
+    where note."targetId" = cases.id and note.internal = 1 and note."byUserId" <> ${user.id}
+      and note.at > ${user.inboxReadAt} and note.at > coalesce(${readMark(user, 'seen.noteAt')}, '')
   )
 )`;
 
-export const inboxCases = ({ db, user }) => db.selectFrom('cases').where(visibleCases(user)).where(IN_INBOX);
+/** Activity by someone else that the user has neither opened nor passed with "mark all read". */
+export const isUnreadBy = (user) =>
+  user.role === 'staff'
+    ? sql`(${hasUnreadActivity(user)} or ${hasUnreadNote(user)})`
+    : hasUnreadActivity(user);
+
+/** The same as a filter, with a bound that spares the older history. A note moves no case up, so it can lie further back. */
+export function onlyUnreadBy(user) {
+  const noted = sql`(
+    select min(noted."activityAt") from cases as noted
+    where noted."noteAt" > ${user.inboxReadAt} and noted."activityAt" < ${user.inboxReadAt}
+  )`;
+  const oldest = user.role === 'staff' ? sql`coalesce(${noted}, ${user.inboxReadAt})` : user.inboxReadAt;
+  return sql`(cases."activityAt" >= ${oldest} and ${isUnreadBy(user)})`;
+}
+
+export const inboxCases = ({ db, user }, cases = 'cases') =>
+  db.selectFrom(cases).where(visibleCases(user)).where(IN_INBOX);
 
 /** How many cases `query` has, up to `MOST_COUNTED`. */
 export const countCases = ({ db }, query) => countRows(db, query.select('cases.id').limit(MOST_COUNTED));
 
-export const countUnread = (call) => countCases(call, inboxCases(call).where(isUnreadBy(call.user)));
+export const countUnread = (call) => countCases(call, inboxCases(call).where(onlyUnreadBy(call.user)));
 
-/** `revision` is the one on the reader's screen, so that activity since then stays unread. */
-export async function markRead(call, record, revision) {
-  const read = { userId: call.user.id, caseId: record.id, revision: Math.min(revision, record.revision) };
+/** `revision` and `noteAt` are the latest on the reader's screen, so that what has come since stays unread. */
+export async function markRead(call, record, { revision, noteAt = record.noteAt }) {
+  const shown = {
+    revision: Math.min(revision, record.revision),
+    noteAt: [noteAt ?? '', record.noteAt ?? ''].sort()[0],
+  };
+  const advanced = (column) => {
+    const [stored, given] = [sql.ref(`caseReads.${column}`), sql.ref(`excluded.${column}`)];
+    return sql`case when ${stored} < ${given} then ${given} else ${stored} end`;
+  };
   await call.db
     .insertInto('caseReads')
-    .values(read)
+    .values({ userId: call.user.id, caseId: record.id, ...shown })
     .onConflict((conflict) =>
       conflict
         .columns(['userId', 'caseId'])
-        .doUpdateSet({ revision: read.revision })
-        .where('caseReads.revision', '<', read.revision),
+        .doUpdateSet({ revision: advanced('revision'), noteAt: advanced('noteAt') }),
     )
     .execute();
   publish(call, 'status:changed', { userId: call.user.id }, { kind: 'read', id: record.id });

@@ -41,6 +41,8 @@ async function recordsOf({ db }, person) {
   for (const [table, column] of Object.entries(OWN_ROWS)) {
     records[table] = await db.selectFrom(table).selectAll().where(column, '=', person.id).execute();
   }
+  // That staff have made internal notes is theirs alone to know.
+  records.cases = records.cases.map(({ noteAt, ...record }) => record);
   const ownStays = db.selectFrom('stays').where('userId', '=', person.id);
   for (const table of ROWS_OF_OWN_STAYS) {
     records[table] = await db

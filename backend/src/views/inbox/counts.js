@@ -1,10 +1,11 @@
 import { INBOX_TYPES } from '@tenant-housing/common/rules/cases';
 import { sql } from 'kysely';
-import { tallyOfOpenCases } from '../../database/subsets.js';
+import { IS_OPEN, tallyOfOpenCases } from '../../database/subsets.js';
 import { visibleCases } from '../../policies/cases.js';
 import { visibleProperties } from '../../policies/places.js';
 import { countCases, inboxCases } from '../../services/cases/unread.js';
 import { filtered } from './filters.js';
+import { searchedCases } from './search.js';
 
 /** For each value of one filter, how many open items choosing it would give, with the other as it is. */
 function countsBy(field, groups, otherFilter) {
@@ -29,11 +30,20 @@ async function propertiesWith({ db, user }, counts) {
     .map(({ id, name }) => ({ id, name, count: counts[id] ?? 0 }));
 }
 
-export async function countInbox(call, { type, propertyId, state }) {
+const tallyOfMatches = (call, matches) =>
+  inboxCases(call, matches)
+    .select((eb) => ['type', 'propertyId', eb.fn.countAll().as('count')])
+    .where(IS_OPEN)
+    .groupBy(['propertyId', 'type']);
+
+export async function countInbox(call, { q, type, propertyId, state }) {
   const { db, user } = call;
-  const groups = await tallyOfOpenCases(db).where(visibleCases(user)).execute();
+  const matches = q ? await searchedCases(call, q) : undefined;
+  const groups = await (
+    q ? tallyOfMatches(call, matches) : tallyOfOpenCases(db).where(visibleCases(user))
+  ).execute();
   const types = countsBy('type', groups, { propertyId });
-  const narrowed = (more) => filtered(inboxCases(call), user, { type, propertyId, state, ...more });
+  const narrowed = (more) => filtered(inboxCases(call, matches), user, { type, propertyId, state, ...more });
   const countWith = (more) => countCases(call, narrowed(more));
   // The order leads through the list's index, which passes over other types and properties without their rows.
   const countInHistory = (more) => countCases(call, narrowed(more).orderBy('cases.activityAt', 'desc'));

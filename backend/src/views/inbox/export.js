@@ -1,5 +1,5 @@
 import { dateIn } from '@tenant-housing/common/rules/dates';
-import { statusText } from '@tenant-housing/common/text/statuses';
+import { caseStatusText } from '@tenant-housing/common/text/statuses';
 import { csvStream } from '../../exports/csv.js';
 import { maskForReader } from '../../policies/masking/maskCodes.js';
 import { textsFor } from '../../texts.js';
@@ -12,7 +12,7 @@ const COLUMNS = {
   property: (item) => item.propertyName,
   room: (item) => item.roomLabel,
   person: (item) => item.reporterName,
-  status: (item, { t }) => statusText(t, item.type, item.status),
+  status: (item, { t }) => caseStatusText(t, item),
   assignee: (item) => item.assigneeName,
   scheduled: (item) => item.scheduledDate,
   created: (item, { dayOf }) => dayOf(item.createdAt),

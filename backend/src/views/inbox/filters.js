@@ -1,21 +1,23 @@
-import { IS_OPEN, IS_URGENT, ofCaseType } from '../../database/subsets.js';
+import { IS_OPEN, IS_RAISED, IS_URGENT, ofCaseType } from '../../database/subsets.js';
 import { decidableCases } from '../../policies/decisions.js';
-import { isUnreadBy } from '../../services/cases/unread.js';
+import { onlyUnreadBy } from '../../services/cases/unread.js';
 
 const awaitsDecisionBy = (user) => (eb) =>
   eb.and([eb('cases.waitingSince', 'is not', null), decidableCases(user)(eb)]);
 
 /** Narrows a query on `cases` by the inbox's filters, search aside. */
 export function filtered(query, user, filters) {
-  const { type, propertyId, unread, urgent, assignee, needsDecision } = filters;
+  const { type, propertyId, unread, urgent, raised, ids, assignee, needsDecision } = filters;
   // "Mine" is about work to do, unless closed items are asked for.
   const state = filters.state ?? (assignee === 'me' && 'open');
 
   if (type) query = query.where(ofCaseType(type));
   if (propertyId) query = query.where('cases.propertyId', '=', propertyId);
   if (state) query = query.where('cases.isOpen', '=', Number(state === 'open'));
-  if (unread) query = query.where(isUnreadBy(user));
+  if (unread) query = query.where(onlyUnreadBy(user));
   if (urgent) query = query.where(IS_URGENT);
+  if (raised) query = query.where(IS_RAISED);
+  if (ids) query = query.where('cases.id', 'in', ids);
   if (assignee === 'me') query = query.where('cases.assigneeId', '=', user.id);
   if (assignee === 'none') query = query.where('cases.assigneeId', 'is', null).where(IS_OPEN);
   if (needsDecision === true) query = query.where(awaitsDecisionBy(user));

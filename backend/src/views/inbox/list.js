@@ -1,8 +1,8 @@
-import { pageOf, preparedPages } from '../../database/paging.js';
+import { chainedPageOf, pageOf, preparedPages } from '../../database/paging.js';
 import { IN_INBOX } from '../../database/subsets.js';
 import { caseRows, casesWithNames, NEWEST_ACTIVITY } from '../../services/cases/reading.js';
 import { filtered } from './filters.js';
-import { searchedCases } from './search.js';
+import { bestFirst, searchedCases } from './search.js';
 
 const LONGEST_WAITING = { waitingSince: 'cases.waitingSince', id: 'cases.id' };
 
@@ -11,10 +11,13 @@ const orderOf = ({ needsDecision }) => (needsDecision ? [LONGEST_WAITING, 'asc']
 function pagesOf(casesOf) {
   const listed = (call, filters, cases) => filtered(casesOf(call, cases).where(IN_INBOX), call.user, filters);
   const readPage = preparedPages(listed, orderOf);
-  return async (call, { q, ...input }) =>
-    q
-      ? pageOf(listed(call, input, await searchedCases(call, q)), input, ...orderOf(input))
-      : readPage(call, input);
+  return async (call, { q, ...input }) => {
+    const [order, direction] = orderOf(input);
+    if (!q) return input.ids ? pageOf(listed(call, input), input, order, direction) : readPage(call, input);
+    const matches = listed(call, input, await searchedCases(call, q));
+    const sources = (await bestFirst(call, matches, q)).map((query) => ({ query, order }));
+    return chainedPageOf(sources, input, direction);
+  };
 }
 
 /** One page of the inbox. */

@@ -1,6 +1,8 @@
 // Turns the marks that writes leave on cases into mail: one for each reader, however much has happened.
-import { newsOf } from '@tenant-housing/common/rules/cases';
+import { CASE_KINDS } from '@tenant-housing/common/rules/caseKinds';
+import { isLiveLockOut, newsOf } from '@tenant-housing/common/rules/cases';
 import { later, MINUTE } from '@tenant-housing/common/rules/dates';
+import { placeName } from '@tenant-housing/common/text/names';
 import { startCall, transact } from '../../database/write.js';
 import { groupBy } from '../../groupBy.js';
 import { queueMail } from '../../mail/queue.js';
@@ -16,8 +18,9 @@ const STAFF = 'staff';
 const markedCases = ({ db }) =>
   db
     .selectFrom('cases')
-    .innerJoin('rooms', 'rooms.id', 'cases.roomId')
-    .innerJoin('properties', 'properties.id', 'cases.propertyId')
+    .leftJoin('rooms', 'rooms.id', 'cases.roomId')
+    .leftJoin('properties', 'properties.id', 'cases.propertyId')
+    .leftJoin('companies', 'companies.id', 'cases.companyId')
     .leftJoin('users', 'users.id', 'cases.reporterId')
     .select([
       'cases.id',
@@ -30,6 +33,7 @@ const markedCases = ({ db }) =>
       'reporterId',
       'stayId',
     ])
+    .select(['reason', 'chased', 'lockOut', 'escalatedAt', 'companies.name as company'])
     .select(['requestedEnd', 'users.name', 'rooms.label as room', 'properties.name as property'])
     .select(['doorCode', 'entranceCode', 'wifiPassword'])
     .select((eb) => companyDecides(eb).as('companyDecides'))
@@ -71,13 +75,19 @@ const withoutCodes = ({ text, doorCode, entranceCode, wifiPassword }) =>
     .filter(Boolean)
     .reduce((all, code) => all.replaceAll(code, '•••'), text);
 
+function subjectOf(record) {
+  if (newsOf(record) === 'result') return record.status;
+  if (isLiveLockOut(record)) return record.escalatedAt ? 'stillLockedOut' : 'lockOut';
+  return record.chased ? 'chased' : (record.reason ?? record.type);
+}
+
 function partOf(record) {
-  const { id, type, status, stayId, name, property, room, requestedEnd } = record;
-  const isResult = newsOf(record) === 'result';
+  const { id, type, name, property, room, company, requestedEnd } = record;
+  const place = placeName({ propertyName: property, roomLabel: room }) || company;
   return {
-    text: `inbox.mail.${isResult ? status : type}`,
-    params: { name, place: `${property} ${room}`, summary: withoutCodes(record), end: requestedEnd },
-    link: isResult ? `/stays/${stayId}/move-out` : `/cases/${id}`,
+    text: `inbox.mail.${subjectOf(record)}`,
+    params: { name, place, summary: withoutCodes(record), end: requestedEnd },
+    link: (newsOf(record) === 'result' && CASE_KINDS[type].ownLink?.(record)) || `/cases/${id}`,
   };
 }
 

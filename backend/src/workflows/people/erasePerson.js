@@ -59,6 +59,7 @@ async function eraseOwnRecords(call, id) {
     .where('userId', '=', id)
     .execute();
   await db.updateTable('cases').set({ searchText: '' }).where('reporterId', '=', id).execute();
+  await db.updateTable('statusEvents').set({ searchText: '' }).where('byUserId', '=', id).execute();
   const ownTexts = db.selectFrom('cases').select('id').where('reporterId', '=', id);
   const ownComments = db
     .selectFrom('statusEvents')

@@ -48,7 +48,7 @@ test('staff hear of an urgent request only, not of their own reports, and not wh
   await quiet.patch('/me', { wantsMail: false });
 
   await resident.post('/service-requests', { roomId: room.id, type: 'cleaning' });
-  await resident.post('/service-requests', { roomId: room.id, type: 'keys', urgent: true });
+  await resident.post('/service-requests', { roomId: room.id, type: 'repair', urgent: true });
   await server.addDefect(staff, { roomId: room.id });
 
   const got = await mailAfter(0);

@@ -14,15 +14,13 @@ const types = async (who, query = '') => (await who.get(`/inbox?${query}`)).item
 const addRequest = (who, fields) =>
   who.post('/service-requests', { roomId: who.roomId, type: 'cleaning', ...fields });
 
-/** The tab's badge, the bell and the filter's count, which must be one number. */
+/** The tab's badge and the filter's count, which must be one number. */
 async function unreadOf(who) {
-  const counts = await Promise.all(
-    ['/inbox/unread', '/updates/count', '/inbox/counts'].map((path) => who.get(path)),
-  );
+  const counts = await Promise.all(['/inbox/unread', '/inbox/counts'].map((path) => who.get(path)));
   const listed = (await ids(who, 'unread=true')).length;
   assert.deepEqual(
     counts.map(({ unread }) => unread),
-    [listed, listed, listed],
+    [listed, listed],
   );
   return listed;
 }
@@ -92,7 +90,7 @@ test('filters narrow the list, and their counts follow the other filters', async
   assert.deepEqual(await ids(contact, `propertyId=${otherRoom.propertyId}`), [elsewhere.id]);
 
   const counts = await contact.get('/inbox/counts?type=defect');
-  assert.deepEqual(counts.types, { defect: 1, request: 1, move_out: 0, extension: 0 });
+  assert.deepEqual(counts.types, { defect: 1, request: 1, move_out: 0, extension: 0, enquiry: 0 });
   assert.deepEqual([counts.open, counts.closed, counts.unread], [1, 1, 1]);
   assert.deepEqual(Object.fromEntries(counts.properties.map(({ id, count }) => [id, count])), {
     [room.propertyId]: 0,
@@ -133,10 +131,10 @@ test('unread is per person, returns with new activity, and reaches their other d
   const { revision } = await contact.get(`/cases/${id}`);
   await colleague.post(`/cases/${id}/events`, { comment: 'Same as last month' });
   await contact.post(`/cases/${id}/read`, { revision });
-  assert.deepEqual([await unreadOf(contact), await unreadOf(colleague)], [2, 1]);
+  assert.deepEqual([await unreadOf(contact), await unreadOf(colleague)], [2, 2]);
 
   await contact.post('/updates/read');
-  assert.deepEqual([await unreadOf(contact), await unreadOf(colleague)], [0, 1]);
+  assert.deepEqual([await unreadOf(contact), await unreadOf(colleague)], [0, 2]);
   server.clock.advance(10);
   await staff.post(`/defects/${id}/events`, { to: 'resolved' });
   assert.equal(await unreadOf(contact), 1);

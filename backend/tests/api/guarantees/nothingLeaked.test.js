@@ -138,7 +138,7 @@ test('sockets told each person of their own records alone, and never a code', as
   assert.deepEqual(eventsOf('owner'), eventsOf('staff'));
   assert.deepEqual(eventsOf('contact'), ['inbox:new', 'status:changed']);
   const kinds = listeners.otherCompany.heard.map(({ kind }) => kind);
-  assert.deepEqual(new Set(kinds), new Set(['read']));
+  assert.deepEqual(new Set(kinds), new Set(['read', 'enquiry']));
 });
 
 test('mail told each person of their own records alone; neither mail nor the log holds a code', async () => {

@@ -3,6 +3,9 @@ import {
   CONCERNED,
   defect,
   MANAGERS,
+  onFresh,
+  OWNER,
+  RESIDENTS_AND_STAFF,
   plain,
   request,
   roomOnly,
@@ -10,6 +13,8 @@ import {
   SIGNED_IN,
   STAFF,
 } from '../rowParts.js';
+
+const freshDefect = ({ server, owner }) => server.addDefect(owner);
 
 // prettier-ignore
 export default [
@@ -24,6 +29,14 @@ export default [
   ['POST /cases/{id}/events', CONCERNED, defect(comment)],
   ['POST /cases/{id}/read', CONCERNED, defect(() => ({ revision: 1 }))],
   ['PUT /cases/{id}/assignee', STAFF, defect(({ staff }) => ({ assigneeId: staff.id }))],
+  ['PUT /cases/{id}/urgent', STAFF, request(() => ({ urgent: true }))],
+  onFresh('POST /cases/{id}/chase', ['contact'], freshDefect),
+  onFresh('POST /defects/{id}/withdraw', OWNER, freshDefect),
+  ['GET /cases/{id}', ['neighbour', 'contact', 'staff'], ({ duplicate }) => ({ id: duplicate.id })],
+  ['GET /cases/{id}', ['contact', 'staff'], ({ enquiry }) => ({ id: enquiry.id })],
+  ['POST /enquiries', ['contact', 'otherCompany', 'nextCompany'], sending(() => ({ text: 'Any rooms in May?' }))],
+  ['GET /lock-outs', RESIDENTS_AND_STAFF],
+  ['GET /report-places', MANAGERS],
   ...plain(MANAGERS, 'GET /inbox', 'GET /inbox/counts', 'GET /inbox/unread', 'GET /inbox/export.csv'),
   ['GET /inbox', MANAGERS, () => ({ query: { q: 'wrona' } })],
   ...plain(STAFF, 'GET /assignees', 'GET /today', 'GET /setup'),
