@@ -28,6 +28,3 @@ export async function countRows(db, query) {
 /** A filter for rows whose folded `column` holds `foldedText`, wildcards taken literally. */
 export const contains = (column, foldedText) =>
   sql`${sql.ref(column)} like ${`%${foldedText.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
-
-/** The same filter, kept from choosing the index: SQLite would walk a company's rows to find a few rooms' own. */
-export const unindexed = (filter) => (eb) => sql`(${filter(eb)}) is true`;

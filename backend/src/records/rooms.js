@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { prepared } from '../database/prepared.js';
 import { lockRows } from '../database/rows.js';
 import { found } from '../errors.js';
 import { visibleRooms } from '../policies/places.js';
@@ -17,9 +16,8 @@ export const roomsOf = ({ db, user }) =>
     .select(isBookable)
     .where(visibleRooms(user));
 
-const findRoom = prepared((call, { id }) => roomsOf(call).where('rooms.id', '=', id));
-
-export const loadRoom = async (call, id) => found((await findRoom(call, { id })).rows[0]);
+export const loadRoom = async (call, id) =>
+  found(await roomsOf(call).where('rooms.id', '=', id).executeTakeFirst());
 
 export async function lockRoom(call, roomId) {
   await lockRows(call.db, 'rooms', [roomId]);

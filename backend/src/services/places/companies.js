@@ -1,6 +1,5 @@
 import { naturalSortKey } from '@tenant-housing/common/text/fold';
 import { pageOf } from '../../database/paging.js';
-import { prepared } from '../../database/prepared.js';
 import { contains, lockRows, newId, updateRow } from '../../database/rows.js';
 import { found, Refusal } from '../../errors.js';
 import { publish } from '../../events/hints.js';
@@ -21,9 +20,8 @@ export async function createCompany(call, { name }) {
   return id;
 }
 
-const findCompany = prepared(({ db }, { id }) => db.selectFrom('companies').selectAll().where('id', '=', id));
-
-export const loadCompany = async ({ db }, id) => found((await findCompany({ db }, { id })).rows[0]);
+export const loadCompany = async ({ db }, id) =>
+  found(await db.selectFrom('companies').selectAll().where('id', '=', id).executeTakeFirst());
 
 export const listCompanies = ({ db }, { q, archived, ...page }) =>
   pageOf(

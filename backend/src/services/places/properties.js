@@ -1,6 +1,5 @@
 import { fold, naturalSortKey } from '@tenant-housing/common/text/fold';
 import { pageOf } from '../../database/paging.js';
-import { prepared } from '../../database/prepared.js';
 import { contains, lockRows, newId, updateRow } from '../../database/rows.js';
 import { found } from '../../errors.js';
 import { publish } from '../../events/hints.js';
@@ -46,9 +45,8 @@ export async function createProperty(call, input) {
   return id;
 }
 
-const findProperty = prepared((call, { id }) => propertiesOf(call).where('id', '=', id));
-
-export const loadProperty = async (call, id) => found((await findProperty(call, { id })).rows[0]);
+export const loadProperty = async (call, id) =>
+  found(await propertiesOf(call).where('id', '=', id).executeTakeFirst());
 
 export const listProperties = (call, { q, archived, ...page }) =>
   pageOf(

@@ -1,6 +1,5 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { overlaps } from '@tenant-housing/common/rules/stays';
-import { prepared } from '../../database/prepared.js';
 import { stayVisibility } from '../../records/stays.js';
 
 /** A block, or a stay that the user may not see, has no name and is not theirs to shorten. */
@@ -28,20 +27,17 @@ export function conflictAmong(stays, period) {
   };
 }
 
-const findOpenStays = prepared(({ db, user }, { roomIds, from }) =>
-  db
+/** The rooms' open stays that reach `from`, in order of start. One that the user may not see is only its dates. */
+export async function openStaysIn({ db, user }, roomIds, from) {
+  const stays = await db
     .selectFrom('stays')
     .leftJoin('users', 'users.id', 'stays.userId')
     .select(['stays.id', 'roomId', 'start', 'end', 'users.name as userName', stayVisibility(user)])
     .where('roomId', 'in', roomIds)
     .where('end', '>=', from)
     .where('closedAt', 'is', null)
-    .orderBy('start'),
-);
-
-/** The rooms' open stays that reach `from`, in order of start. One that the user may not see is only its dates. */
-export async function openStaysIn(call, roomIds, from) {
-  const { rows: stays } = await findOpenStays(call, { roomIds, from });
+    .orderBy('start')
+    .execute();
   return stays.map((stay) =>
     stay.isVisible ? stay : { roomId: stay.roomId, start: stay.start, end: stay.end },
   );
