@@ -1,5 +1,6 @@
 import { insertRow } from '../database/prepared.js';
 import { newId } from '../database/rows.js';
+import { maskParams } from '../policies/masking/maskCodes.js';
 
 /**
  * Stores a mail with the write that causes it, so that a dead mail server loses nothing and fails no request.
@@ -8,10 +9,12 @@ import { newId } from '../database/rows.js';
  */
 export async function queueMail(call, userId, parts, { secretUntil = null } = {}) {
   const id = newId();
+  const masked = [];
+  for (const part of parts) masked.push({ ...part, params: await maskParams(call, userId, part) });
   await insertRow(call, 'mails', {
     id,
     userId,
-    parts: JSON.stringify(parts),
+    parts: JSON.stringify(masked),
     status: 'waiting',
     nextAttemptAt: call.now,
     secretUntil,
