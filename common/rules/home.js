@@ -3,7 +3,7 @@ import { isMoveInCheckOpen } from './moveOuts.js';
 import { moveOutOpensOn } from './stays.js';
 
 export function stayPhase(stay, today) {
-  if (stay.closedAt) return stay.closeReason === 'approved' ? 'approved' : 'closed';
+  if (stay.closedAt) return stay.closeReason === 'staff' ? 'closed' : stay.closeReason;
   if (today < stay.start) return 'upcoming';
   if (stay.moveOutStatus === 'submitted' || stay.moveOutStatus === 'returned') return stay.moveOutStatus;
   if (today > stay.end) return 'overdue';

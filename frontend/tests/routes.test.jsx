@@ -51,7 +51,7 @@ beforeAll(async () => {
     ),
     ...sharing({ propertyId }, 'PortfolioProperty PropertyFacts AdminProperty'),
     ...sharing({ roomId: room.id }, 'Room AdminRoom RoomChecklist ReferenceCapture'),
-    ...sharing({ userId: resident.id }, 'Thread AdminPerson'),
+    ...sharing({ userId: resident.id }, 'Thread AdminPerson Person'),
     ...sharing({ id: document.id }, 'Document DocumentOverview NewVersion NewTranslation'),
     ...sharing({ id: template.id }, 'Template ApplyTemplate'),
     AdminCompany: { companyId: company.id },

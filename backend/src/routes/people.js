@@ -1,10 +1,11 @@
 import { personChangeInput, phoneNumbersInput } from '@tenant-housing/common/rules/inputs/accounts';
 import { id } from '@tenant-housing/common/rules/inputs/fields';
+import { stayProjectsInput } from '@tenant-housing/common/rules/inputs/stays';
 import { ROLES } from '@tenant-housing/common/rules/limits';
 import { z } from 'zod';
 import { action, download, read, write } from '../http/endpoints.js';
 import { changePerson, changePhoneNumbers } from '../workflows/people/changePerson.js';
-import { describePerson, listPeople } from '../services/people/directory.js';
+import { describePerson, listPeople, listResidentsOf } from '../services/people/directory.js';
 import { erasePerson } from '../workflows/people/erasePerson.js';
 import { exportPerson } from '../services/people/exporting.js';
 import { handOverCode } from '../workflows/people/handOverSignInCode.js';
@@ -44,6 +45,13 @@ export default [
     reply: personReply,
     run: changePerson,
     load: describePerson,
+  }),
+  action('POST /phone-numbers/of-stays', {
+    summary: 'List the residents of several stays with their phone numbers',
+    roles: ['company', 'staff'],
+    body: stayProjectsInput.pick({ stayIds: true }),
+    reply: listOf(personReply.pick({ id: true, name: true, phone: true })),
+    load: listResidentsOf,
   }),
   write('POST /phone-numbers', {
     summary: 'Set or clear the phone numbers of several people: all of them, or none',

@@ -18,7 +18,7 @@ import {
   roomRowReply,
   summaryReply,
 } from './replies/portfolio.js';
-import { stayReply } from './replies/stays.js';
+import { managedStayReply } from './replies/stays.js';
 
 const roles = ['company', 'staff'];
 
@@ -65,14 +65,14 @@ export default [
     summary: 'List all of a room’s stays, the latest first',
     roles,
     query: pageQuery,
-    reply: listOf(stayReply),
+    reply: listOf(managedStayReply),
     load: listRoomStays,
   }),
   read('GET /portfolio/people/:id/stays', {
     summary: 'List all of a person’s stays, the latest first',
     roles,
     query: pageQuery,
-    reply: listOf(stayReply),
+    reply: listOf(managedStayReply),
     load: listPersonStays,
   }),
   read('GET /portfolio/rooms/:id/cases', {

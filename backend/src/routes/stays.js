@@ -16,6 +16,7 @@ import {
 import { z } from 'zod';
 import { action, read, write } from '../http/endpoints.js';
 import { loadStay } from '../records/stays.js';
+import { loadInviteOfStay } from '../services/invites/invites.js';
 import { markArrived, undoArrival } from '../services/stays/arrival.js';
 import { setAway, withAway } from '../services/stays/away.js';
 import { noteStay } from '../services/stays/notes.js';
@@ -35,7 +36,13 @@ import {
 } from '../workflows/stays/changeStay.js';
 import { askingFirst } from '../workflows/stays/warnings.js';
 import { listOf, searchQuery, text } from './replies/parts.js';
-import { changePreviewReply, managedStayReply, stayDetailReply, stayReply } from './replies/stays.js';
+import {
+  changePreviewReply,
+  inviteReply,
+  managedStayReply,
+  stayDetailReply,
+  stayReply,
+} from './replies/stays.js';
 
 const roles = ['company', 'staff'];
 const loadManagedStay = async (call, id) => (await withAway(call, [await loadStay(call, id)]))[0];
@@ -102,7 +109,12 @@ export default [
     ...givesStay,
     summary: 'Give a booking’s rooms and days to another person, as new stays',
     body: replacementInput,
+    reply: managedStayReply.extend({ delivery: inviteReply.shape.delivery }),
     run: askingFirst(replacePerson),
+    async load(call, id) {
+      const stay = await loadManagedStay(call, id);
+      return { ...stay, delivery: (await loadInviteOfStay(call, stay)).delivery };
+    },
   }),
   write('POST /stays/:id/cancel', {
     ...givesStay,

@@ -5,7 +5,10 @@ import { withInvites } from '../services/invites/states.js';
 import { loadPerson } from '../services/people/directory.js';
 import { loadRoom } from '../records/rooms.js';
 import { readinessOf } from './portfolio/readiness.js';
-import { loadStay, staysWithNames, withStatus } from '../records/stays.js';
+import { staysWithNames, withStatus } from '../records/stays.js';
+import { mayUndoArrival } from '../services/stays/arrival.js';
+import { withAway } from '../services/stays/away.js';
+import { loadBookings } from '../services/stays/bookings.js';
 
 const historyOf = ({ db }, stayId) =>
   db
@@ -21,7 +24,7 @@ const historyOf = ({ db }, stayId) =>
 async function personOf(call, stay) {
   const people = await call.db
     .selectFrom('users')
-    .select(['id', 'email', 'language', 'activatedAt', 'deactivatedAt'])
+    .select(['id', 'email', 'phone', 'language', 'activatedAt', 'deactivatedAt'])
     .where('id', '=', stay.userId)
     .where('erasedAt', 'is', null)
     .where(visiblePeople(call.user))
@@ -30,18 +33,27 @@ async function personOf(call, stay) {
 }
 
 export async function loadStayDetail(call, { id }) {
-  const stay = await loadStay(call, id);
+  const [{ stay, booking }] = await loadBookings(call, [id]);
+  const visible = booking.filter(({ isHidden }) => !isHidden);
+  const index = visible.indexOf(stay);
+  // Outside its booking, a stay is linked to the one that it replaced, or that replaced it.
   const linked = async (column, value) =>
     (await staysWithNames(call.db)
       .where(column, '=', value)
       .where(visibleStays(call.user))
+      .orderBy('stays.id', 'desc')
       .executeTakeFirst()) ?? null;
   return {
-    ...stay,
+    ...withStatus(stay, call.today),
+    booking: visible.map((own) => withStatus(own, call.today)),
+    mayUndoArrival: !stay.closedAt && Boolean(stay.arrivedBy) && mayUndoArrival(call.user, stay),
     person: await personOf(call, stay),
     readiness: (await readinessOf(call, [id])).get(id) ?? null,
-    previous: await linked('stays.id', stay.previousStayId),
-    following: await linked('stays.previousStayId', id),
+    previous: visible[index - 1] ?? (await linked('stays.id', stay.previousStayId)),
+    following:
+      stay.closeReason === 'cancelled'
+        ? await linked('stays.previousStayId', id)
+        : (visible[index + 1] ?? null),
     history: await historyOf(call, id),
   };
 }
@@ -50,7 +62,7 @@ export async function loadStayDetail(call, { id }) {
 async function listStaysBy(column, call, { id, ...page }) {
   const stays = staysWithNames(call.db).where(column, '=', id).where(visibleStays(call.user));
   const { items, next } = await pageOf(stays, page, { start: 'stays.start', id: 'stays.id' }, 'desc');
-  return { items: items.map((stay) => withStatus(stay, call.today)), next };
+  return { items: (await withAway(call, items)).map((stay) => withStatus(stay, call.today)), next };
 }
 
 export async function listRoomStays(call, input) {

@@ -32,9 +32,13 @@ export const personChangeInput = z
   })
   .partial();
 
+/** `phones` and `base` are by the person's id. */
 export const phoneNumbersInput = z.object({
-  people: z
-    .array(z.object({ id, phone: phone.nullable() }))
-    .min(1)
-    .max(LIMITS.page),
+  phones: z
+    .record(id, phone.nullable())
+    .refine((phones) => Object.keys(phones).length <= LIMITS.page, {
+      error: 'too_many',
+      params: { count: LIMITS.page },
+    }),
+  base,
 });

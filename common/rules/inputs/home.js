@@ -15,7 +15,7 @@ export const doorCodeInput = z.object({ doorCode });
 export const extensionInput = z.object({ requestedEnd: date, note });
 
 /** `end` is for accepting until another day than the one asked for. */
-export const acceptInput = z.object({ end: date.optional() });
+export const acceptInput = z.object({ end: date.optional(), comment: note });
 
 export const declineInput = z.object({ comment: note });
 

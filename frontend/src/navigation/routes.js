@@ -72,6 +72,7 @@ export const ROUTES = [
   forContactsAndStaff('Arrivals', 'arrivals'),
   forContactsAndStaff('Room', 'rooms/:roomId'),
   forContactsAndStaff('People', 'people'),
+  forContactsAndStaff('Person', 'people/:userId'),
 
   forResidents('Reports', 'reports'),
   forEveryone('ReportDefect', 'report'),

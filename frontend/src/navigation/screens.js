@@ -59,6 +59,7 @@ export {
 export { ArrivalsScreen as Arrivals } from '../features/portfolio/screens/ArrivalsScreen';
 export { RoomScreen as Room } from '../features/portfolio/screens/RoomScreen';
 export { PeopleScreen as People } from '../features/portfolio/screens/PeopleScreen';
+export { PersonScreen as Person } from '../features/people/screens/PersonScreen';
 export { ReportsScreen as Reports } from '../features/reports/screens/ReportsScreen';
 export { ReportDefectScreen as ReportDefect } from '../features/reports/screens/ReportDefectScreen';
 export { RequestServiceScreen as RequestService } from '../features/reports/screens/RequestServiceScreen';

@@ -48,6 +48,12 @@ export const KINDS = {
     obsoleteOn: ['round_closed', 'stay_closed', 'move_out_not_open'],
     subject: ({ stayId }) => `move-outs/${stayId}`,
   },
+  arrival: {
+    request: ({ stayId }) => post(`/stays/${stayId}/arrived`, {}),
+    subject: ({ stayId }) => `arrivals/${stayId}`,
+    replaces: true,
+    obsoleteOn: ['stay_closed', 'stay_not_begun'],
+  },
   moveInNote: {
     request: ({ stayId, ...note }) => post(`/stays/${stayId}/move-in-notes`, note),
     texts: ['comment'],

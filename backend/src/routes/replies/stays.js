@@ -78,9 +78,13 @@ const changeDetails = z
   .object({ start: text, end: text, oldStart: text, oldEnd: text, reason: text, note: maybeText })
   .partial();
 
-export const stayDetailReply = stayReply.extend({
+export const stayDetailReply = managedStayReply.extend({
+  mayUndoArrival: flag,
+  booking: z.array(managedStayReply),
   note: maybeText,
-  person: inviteStateReply.extend({ email: maybeText, language: z.enum(LANGUAGES) }).nullable(),
+  person: inviteStateReply
+    .extend({ email: maybeText, phone: maybeText, language: z.enum(LANGUAGES) })
+    .nullable(),
   readiness: readinessReply.nullable(),
   previous: stayPlaceReply.nullable(),
   following: stayPlaceReply.nullable(),
@@ -94,6 +98,7 @@ const conflict = z.object({ name: maybeText.optional(), start: text, end: text, 
 export const changePreviewReply = z.object({
   rows: z.array(
     stayPlaceReply.extend({
+      bookingId: text,
       oldStart: text,
       oldEnd: text,
       problem: maybeText,

@@ -38,3 +38,9 @@ export async function loadInvite({ db, user, now, settings }, id) {
     .executeTakeFirst();
   return { ...found(invite), status: inviteStatus(invite, now), delivery: deliveryOf(invite, settings) };
 }
+
+export const loadInviteOfStay = (call, { id, userId }) =>
+  loadInvite(
+    call,
+    call.db.selectFrom('invites').select('id').where('userId', '=', userId).where('stayId', '=', id),
+  );

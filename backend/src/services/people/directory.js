@@ -3,6 +3,7 @@ import { pageOf } from '../../database/paging.js';
 import { contains } from '../../database/rows.js';
 import { found } from '../../errors.js';
 import { visiblePeople } from '../../policies/people.js';
+import { visibleStays } from '../../policies/stays.js';
 import { inviteStatus } from '../invites/invites.js';
 import { withInvites } from '../invites/states.js';
 
@@ -28,6 +29,16 @@ export const loadPerson = async (call, id) =>
 
 /** A person with how their invite stands, as their account shows them. */
 export const describePerson = async (call, id) => (await withInvites(call, [await loadPerson(call, id)]))[0];
+
+export async function listResidentsOf(call, { stayIds }) {
+  const residents = call.db
+    .selectFrom('stays')
+    .select('userId')
+    .where('id', 'in', stayIds)
+    .where(visibleStays(call.user));
+  const people = peopleOf(call).where('users.id', 'in', residents).where('erasedAt', 'is', null);
+  return { items: await people.orderBy('users.searchText').execute(), next: null };
+}
 
 export async function listPeople(call, { role, companyId, q, deactivated, ...page }) {
   let people = peopleOf(call)

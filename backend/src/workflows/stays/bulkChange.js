@@ -50,6 +50,7 @@ function describeChange(wanted, plan) {
   const remedy = conflict && changesOf(plan).length === 1 ? remedyFor(wanted, conflict) : null;
   return {
     ...stay,
+    bookingId: plan.before[0].id,
     oldStart: stay.start,
     oldEnd: stay.end,
     start,

@@ -54,13 +54,13 @@ async function lockWaiting(call, id) {
 }
 
 /** `end` accepts only the days that are free, or a later day in place of one that has passed. */
-export async function acceptExtension(call, { id, ...answer }) {
+export async function acceptExtension(call, { id, comment, ...answer }) {
   const { booking, request } = await lockWaiting(call, id);
   const { end = request.requestedEnd } = answer;
   if (end < call.today) throw invalidField('end', 'in_the_past');
   if (end <= booking.at(-1).end) throw invalidField('end', 'not_later');
   const grantedEnd = end === request.requestedEnd ? null : end;
-  await moveCase(call, request, { to: 'accepted', changes: { grantedEnd } });
+  await moveCase(call, request, { to: 'accepted', comment, changes: { grantedEnd } });
   await applyPlans(call, [planPeriod(call, booking, { end })]);
   return id;
 }

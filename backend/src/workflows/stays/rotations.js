@@ -1,16 +1,15 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
+import { problemOfRotationEnd } from '@tenant-housing/common/rules/stays';
 import { invalidField } from '../../errors.js';
 import { periodsWithin } from '../../services/stays/away.js';
-
-const MOST_DAYS_AHEAD = 2 * 366;
 
 /**
  * A booking's away periods with the rotation laid over them. The weeks count from `from`, or else from the
  * booking's first day. Days that have passed, and those outside the rotation, stay as they are.
  */
 export function awayInRotation({ today }, booking, { weeksOn, weeksOff, from = booking[0].start, until }) {
-  if (until < today) throw invalidField('until', 'in_the_past');
-  if (until > addDays(today, MOST_DAYS_AHEAD)) throw invalidField('until', 'too_far_ahead');
+  const problem = problemOfRotationEnd(until, today);
+  if (problem) throw invalidField('rotation.until', problem);
   const [daysOn, daysOff] = [7 * weeksOn, 7 * weeksOff];
   const turns = [];
   for (let start = addDays(from, daysOn); start <= until; start = addDays(start, daysOn + daysOff)) {

@@ -16,6 +16,12 @@ const toResult = ({ t }, stay) => ({ ...inMoveOut(stay, t('home.moveOut.view')),
 const decidedBy = ({ format }, { moveOut }) =>
   moveOut?.decidedAt && `${moveOut.decidedByName} · ${format.recentTime(moveOut.decidedAt)}`;
 
+const withoutRoom = ({ t }) => ({
+  tone: 'neutral',
+  icon: 'door-closed',
+  step: { label: t('home.writeToOperator'), screen: 'Messages', isQuiet: true },
+});
+
 const CARDS = {
   firstDay: ({ t }, stay) => ({
     tone: 'green',
@@ -63,11 +69,8 @@ const CARDS = {
     detail: decidedBy(text, stay),
     step: toResult(text, stay),
   }),
-  closed: ({ t }) => ({
-    tone: 'neutral',
-    icon: 'door-closed',
-    step: { label: t('home.writeToOperator'), screen: 'Messages', isQuiet: true },
-  }),
+  closed: withoutRoom,
+  cancelled: withoutRoom,
 };
 
 /** Takes the place of a closed stay's card, which would say that all is done. */

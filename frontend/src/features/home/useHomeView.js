@@ -8,7 +8,7 @@ import { useToday } from '../../services/server/useToday';
 export function useHomeView(query) {
   // A clock that was set back must not undo an arrival day that the server has confirmed.
   const today = [useToday(), query.data.today].sort().at(-1);
-  const waiting = useWaiting(['signature', 'moveOutSubmit', 'moveInCheck'], query).filter(
+  const waiting = useWaiting(['signature', 'moveOutSubmit', 'moveInCheck', 'arrival'], query).filter(
     ({ state }) => state !== 'attention',
   );
   const isSigned = ({ id, version }) =>
@@ -27,6 +27,7 @@ export function useHomeView(query) {
       today,
       movesOn,
       roomCheckedAt: stay.roomCheckedAt ?? queued('moveInCheck')?.createdAt,
+      arrivedAt: (queued('arrival') ?? queued('moveInCheck'))?.createdAt ?? stay.arrivedAt,
       phase: isQueued ? 'queued' : phase,
       hasCode: isDoorCodeWindowOpen(stay, today),
     };
@@ -35,11 +36,21 @@ export function useHomeView(query) {
   // Since the reply, a midnight may have ended one stay and begun the next.
   const withCode = stays.filter((stay) => stay.hasCode);
   const leading = withCode.length > 0 ? withCode : stays.slice(0, 1);
+  const others = stays.filter((stay) => !leading.includes(stay));
+  const isLater = ({ phase }) => phase === 'upcoming';
+  // Someone who was given another room on their first day need not hear of the one that they never had.
+  const isSuperseded = ({ phase }) => phase === 'cancelled' && withCode.length > 0;
+  const awayPeriods = stays
+    .flatMap(({ closedAt, away = [] }) => (closedAt ? [] : away))
+    .filter(({ end }) => end >= today);
   const unsettled = query.data.pending.filter((item) => item.type !== 'document' || !isSigned(item));
   return {
     stays,
     leading,
-    others: stays.filter((stay) => !leading.includes(stay)),
+    comingUp: [...others.filter(isLater), ...awayPeriods].sort((one, other) =>
+      one.start > other.start ? 1 : -1,
+    ),
+    others: others.filter((stay) => !isLater(stay) && !isSuperseded(stay)),
     pending: pendingItems(stays, unsettled, { today, now: serverNow() }),
   };
 }

@@ -21,6 +21,7 @@ const LOOKS = {
   },
   signature: { icon: 'draw', link: ({ documentId }) => `/documents/${documentId}` },
   moveOutAnswer: { detail: (t, { condition }) => condition && t(`status.${condition}`) },
+  arrival: { icon: 'map-marker-check-outline', link: () => '/home' },
   moveInNote: { link: toMoveIn },
   moveInCheck: { link: toMoveIn },
   referencePhoto: { icon: 'camera-outline', link: () => '/reference' },

@@ -25,3 +25,22 @@ export const occupantName = (t, stay) => stay.userName ?? stay.note ?? t('portfo
 export const isReady = (readiness) => READINESS_CHECKS.every((check) => readiness[check]);
 
 export const canSelect = (stay) => Boolean(stay.userId) && stay.status !== 'closed';
+
+/** It has begun, and nobody has said that the resident is there. */
+export const isAwaited = ({ userId, closedAt, arrivedAt, start }, today) =>
+  Boolean(userId) && !closedAt && arrivedAt === null && start <= today;
+
+/** The stays before and after this one in its booking. */
+export function neighboursOf({ id, booking }) {
+  const index = booking.findIndex((stay) => stay.id === id);
+  return { previous: booking[index - 1], next: booking[index + 1] };
+}
+
+const MOST_LISTED = 4;
+
+export function listPeriods(format, periods) {
+  const listed = periods.slice(0, MOST_LISTED).map(({ start, end }) => format.period(start, end));
+  return [...listed, ...(periods.length > MOST_LISTED ? [`+${periods.length - MOST_LISTED}`] : [])].join(
+    ', ',
+  );
+}

@@ -4,7 +4,8 @@ import { Avatar, ListRow, Row } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { InvitePill } from '../../stays';
 
-export const roleAndCompany = ({ role, companyName }, t) => dotted([t(`auth.roles.${role}`), companyName]);
+export const describeAccount = ({ role, companyName, email }, t) =>
+  [dotted([t(`auth.roles.${role}`), companyName]), email].filter(Boolean).join('\n');
 
 export function PersonRow({ person, subtitle }) {
   const { t } = useText();
@@ -13,7 +14,7 @@ export function PersonRow({ person, subtitle }) {
     <ListRow
       leading={<Avatar name={person.name} />}
       title={person.name}
-      subtitle={subtitle ?? `${roleAndCompany(person, t)}\n${person.email}`}
+      subtitle={subtitle ?? describeAccount(person, t)}
       onPress={() => navigation.navigate('AdminPerson', { userId: person.id })}
     >
       {person.inviteState !== 'accepted' && (

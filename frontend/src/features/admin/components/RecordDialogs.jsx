@@ -1,4 +1,3 @@
-import { personChangeInput } from '@tenant-housing/common/rules/inputs/accounts';
 import {
   companyInput,
   propertyInput,
@@ -10,11 +9,11 @@ import { LANGUAGE_OPTIONS } from '../../../config/languages';
 import { useText } from '../../../contexts/LanguageContext';
 import { CODE_INPUT } from '../../home';
 import { CompanyField } from '../../invites';
+import { ContactFields, editInputFor } from '../../people';
 import { RecordDialog } from './RecordDialog';
 
-// The server lets a change leave these out, but in a form a blank one is a mistake.
+// The server lets a change leave this out, but in a form a blank one is a mistake.
 const roomEditInput = roomChangeInput.required({ label: true });
-const personEditInput = personChangeInput.required({ name: true });
 
 export function CompanyDialog({ company: { id, name = '' } = {}, ...dialog }) {
   const { t } = useText();
@@ -73,19 +72,20 @@ export function RoomDialog({ room: { id, propertyId, label = '', contractCompany
   );
 }
 
-export function PersonDialog({ person: { id, name, language, companyId, role }, onClose }) {
+export function PersonDialog({ person, onClose }) {
   const { t } = useText();
-  const initial = { name, language, companyId };
+  const { id, name, phone, email, language, companyId, role } = person;
+  const initial = { name, phone, email, language, companyId };
   return (
     <RecordDialog
       resource="users"
-      schema={personEditInput}
+      schema={editInputFor(person)}
       title={t('admin.edit')}
       {...{ id, initial, onClose }}
     >
       {(form) => (
         <>
-          <TextField label={t('admin.person.name')} {...form.field('name')} />
+          <ContactFields person={person} form={form} />
           <SelectField
             options={LANGUAGE_OPTIONS}
             label={t('admin.person.language')}

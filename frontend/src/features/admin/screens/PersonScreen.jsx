@@ -1,4 +1,3 @@
-import { placeName } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import {
   Avatar,
@@ -10,7 +9,6 @@ import {
   QueryState,
   Row,
   Screen,
-  ShortList,
   Text,
   useAttempt,
 } from '../../../components';
@@ -19,11 +17,11 @@ import { copyText } from '../../../platform/device/clipboard';
 import { useErasePerson, useIssueCode, useRecord, useSaveRecord } from '../../../services/admin';
 import { downloadFile } from '../../../services/server/downloads';
 import { usePersonStays } from '../../../services/portfolio';
-import { useToday } from '../../../services/server/useToday';
-import { InviteActions, InvitePill, StayPill } from '../../stays';
+import { PersonStays } from '../../people';
+import { InviteActions, InvitePill } from '../../stays';
 import { ActionRow } from '../components/ActionRow';
 import { EditRow } from '../components/EditRow';
-import { roleAndCompany } from '../components/PersonRow';
+import { describeAccount } from '../components/PersonRow';
 import { PersonDialog } from '../components/RecordDialogs';
 
 function HandedCode({ code, link, expiresAt }) {
@@ -51,27 +49,6 @@ function HandedCode({ code, link, expiresAt }) {
   );
 }
 
-function Stays({ query, navigation }) {
-  const { t, format } = useText();
-  const today = useToday();
-  return (
-    <ShortList
-      title={t('portfolio.room.stays')}
-      query={query}
-      none={t('portfolio.people.without.resident')}
-      renderItem={(stay) => (
-        <ListRow
-          key={stay.id}
-          title={placeName(stay)}
-          subtitle={format.fullPeriod(stay.start, stay.end)}
-          trailing={<StayPill stay={stay} today={today} />}
-          onPress={() => navigation.navigate('Stay', { stayId: stay.id })}
-        />
-      )}
-    />
-  );
-}
-
 function Account({ person, navigation }) {
   const { t } = useText();
   const { id, name, deactivatedAt } = person;
@@ -86,20 +63,21 @@ function Account({ person, navigation }) {
   return (
     <>
       <ListCard>
-        <ListRow
-          leading={<Avatar name={name} />}
-          title={name}
-          subtitle={`${roleAndCompany(person, t)}\n${person.email}`}
-        >
+        <ListRow leading={<Avatar name={name} />} title={name} subtitle={describeAccount(person, t)}>
           <Row>
             <InvitePill state={person.inviteState} />
           </Row>
           <InviteActions invite={person} name={name} style={{ marginTop: 8 }} />
         </ListRow>
       </ListCard>
-      {person.role === 'resident' && <Stays query={stays} navigation={navigation} />}
+      {person.role === 'resident' && <PersonStays query={stays} />}
       <ListCard>
         <EditRow dialog={PersonDialog} person={person} />
+        <ListRow
+          icon="clipboard-text-outline"
+          title={t('stays.person.cases')}
+          onPress={() => navigation.navigate('Person', { userId: id })}
+        />
         {person.role === 'resident' && (
           <ListRow
             icon="message-text-outline"
@@ -112,7 +90,7 @@ function Account({ person, navigation }) {
           title={t('admin.person.export')}
           run={() => downloadFile(`/users/${id}/export.zip`, { name: `${name}.zip` })}
         />
-        {!deactivatedAt && (
+        {!deactivatedAt && Boolean(person.email) && (
           <ActionRow
             icon="form-textbox-password"
             title={t('admin.person.issueCode')}

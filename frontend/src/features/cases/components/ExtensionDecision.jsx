@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { declineInput } from '@tenant-housing/common/rules/inputs/home';
+import { acceptInput } from '@tenant-housing/common/rules/inputs/home';
 import { dotted } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import {
   Banner,
   Button,
   Card,
+  DateField,
   ErrorBanner,
   Icon,
   QueryState,
@@ -15,11 +16,13 @@ import {
   Stack,
   Text,
   TextField,
+  useAskFirst,
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useAnswerExtension, useExtension } from '../../../services/extensions';
 import { useForm } from '../../../services/forms/useForm';
+import { useToday } from '../../../services/server/useToday';
 
 function LastDay({ label, date, tone }) {
   const { format } = useText();
@@ -34,7 +37,7 @@ function LastDay({ label, date, tone }) {
 }
 
 /** The booking that must move before the request can be accepted. */
-function Conflict({ conflict: { stayId, name, start, end } }) {
+function Conflict({ conflict: { stayId, name, start, end }, hasFreePart }) {
   const { t, format } = useText();
   const navigation = useNavigation();
   const open = {
@@ -46,22 +49,31 @@ function Conflict({ conflict: { stayId, name, start, end } }) {
       tone="amber"
       icon="calendar-alert"
       title={dotted([t('home.extend.booked', { period: format.period(start, end) }), name])}
-      message={t('home.extend.bookedHint')}
+      message={hasFreePart ? t('stays.extension.freePart') : t('home.extend.bookedHint')}
       action={stayId && open}
     />
   );
 }
 
 function Answers({ request, onDecided }) {
-  const { t } = useText();
+  const { t, format } = useText();
   const isOwn = useSession().user.role === 'resident';
-  const form = useForm({ schema: declineInput, initial: { comment: '' }, draftKey: `decline.${request.id}` });
+  const form = useForm({ schema: acceptInput, initial: { comment: '' }, draftKey: `decline.${request.id}` });
   const { run } = useAnswerExtension(request.id);
+  const [accept, question] = useAskFirst(run);
+  const today = useToday();
+  const { requestedEnd, conflict } = request;
+  const hasPassed = requestedEnd < today;
+  const freeUntil = conflict?.lastFreeDate >= today ? conflict.lastFreeDate : undefined;
   const [chosen, setChosen] = useState(null);
 
   async function give(answer) {
     setChosen(answer);
-    if (!(await form.submit((reason) => run({ answer, ...reason }))) || isOwn) return;
+    const send = ({ comment, end }) =>
+      answer === 'accept'
+        ? accept({ answer, comment, end: hasPassed ? end : freeUntil })
+        : run({ answer, comment });
+    if (!(await form.submit(send)) || isOwn) return;
     showToast(t(`inbox.answered.${answer}`));
     onDecided();
   }
@@ -70,7 +82,7 @@ function Answers({ request, onDecided }) {
       grow
       variant={variant}
       label={label}
-      disabled={answer === 'accept' && Boolean(request.conflict)}
+      disabled={answer === 'accept' && Boolean(conflict) && !freeUntil && !hasPassed}
       busy={form.isSubmitting && chosen === answer}
       onPress={() => give(answer)}
     />
@@ -81,16 +93,30 @@ function Answers({ request, onDecided }) {
       <Row wrap gap={16}>
         <LastDay label={t('home.extend.currentEnd')} date={request.end} />
         <Icon name="arrow-right" />
-        <LastDay label={t('home.extend.newEnd')} date={request.requestedEnd} tone="green" />
+        <LastDay label={t('home.extend.newEnd')} date={requestedEnd} tone={hasPassed ? 'amber' : 'green'} />
       </Row>
-      {request.conflict && <Conflict conflict={request.conflict} />}
-      {!isOwn && <TextField label={t('home.extend.reason')} optional {...form.field('comment')} />}
+      {conflict && <Conflict conflict={conflict} hasFreePart={Boolean(freeUntil)} />}
+      {!isOwn && hasPassed && (
+        <>
+          <Banner tone="amber" message={t('stays.extension.passed')} />
+          <DateField label={t('home.extend.newEnd')} min={today} {...form.field('end')} />
+        </>
+      )}
+      {!isOwn && <TextField label={t('stays.extension.comment')} optional {...form.field('comment')} />}
       <ErrorBanner error={form.error} />
       <Row wrap>
         {isOwn && button('withdraw', 'outline', t('home.extend.withdraw'))}
         {!isOwn && button('decline', 'outline', t('home.extend.decline'))}
-        {!isOwn && button('accept', 'primary', t('home.extend.accept'))}
+        {!isOwn &&
+          button(
+            'accept',
+            'primary',
+            freeUntil
+              ? t('stays.extension.acceptUntil', { date: format.day(freeUntil) })
+              : t('home.extend.accept'),
+          )}
       </Row>
+      {question}
     </Card>
   );
 }

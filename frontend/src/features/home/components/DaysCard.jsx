@@ -18,7 +18,9 @@ function isNews({ extension, end }) {
   if (!EXTENSION_TONES[extension?.status]) return false;
   if (extension.status === 'new') return true;
   const isTrue =
-    extension.status === 'accepted' ? extension.requestedEnd === end : extension.requestedEnd > end;
+    extension.status === 'accepted'
+      ? (extension.grantedEnd ?? extension.requestedEnd) === end
+      : extension.requestedEnd > end;
   return isTrue && serverNow() - Date.parse(extension.activityAt) < ANSWER_SHOWN_FOR;
 }
 
@@ -26,12 +28,12 @@ export function ExtensionNews({ stay }) {
   const { t, format } = useText();
   const navigation = useNavigation();
   if (!isNews(stay)) return null;
-  const { id, status, requestedEnd } = stay.extension;
+  const { id, status, requestedEnd, grantedEnd } = stay.extension;
   const view = { label: t('home.extend.view'), onPress: () => navigation.navigate('Case', { id }) };
   return (
     <Banner
       tone={EXTENSION_TONES[status]}
-      message={t(`home.extend.states.${status}`, { date: format.day(requestedEnd) })}
+      message={t(`home.extend.states.${status}`, { date: format.day(grantedEnd ?? requestedEnd) })}
       action={status === 'accepted' ? undefined : view}
     />
   );

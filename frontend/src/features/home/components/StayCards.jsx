@@ -1,6 +1,7 @@
 import { useDeferredValue } from 'react';
 import { Row } from '../../../components/screen/Layout';
 import { ArrivalCard } from './ArrivalCard';
+import { ArrivalQuestion } from './ArrivalQuestion';
 import { AskToExtendButton, DaysCard, ExtensionNews } from './DaysCard';
 import { CantGetInButton, DoorCodeCard } from './DoorCodeCard';
 import { Hero } from './Hero';
@@ -29,6 +30,7 @@ function WithTheCode({ stay, children }) {
       <DoorCodeCard stay={stay} />
       {isCodeDrawn && (
         <>
+          {stay.arrivedAt === null && <ArrivalQuestion stay={stay} />}
           {children}
           {!isReturned && <PhaseCard stay={stay} />}
           <DaysCard stay={stay} />

@@ -10,6 +10,7 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useHome } from '../../../services/home';
 import { useIsOnline } from '../../../services/server/useConnection';
 import { useIsWide } from '../../../styles/layout';
+import { ComingUp } from '../components/ComingUp';
 import { HomeScreenOffer } from '../components/HomeScreenOffer';
 import { HouseFacts } from '../components/HouseFacts';
 import { PendingList } from '../components/PendingList';
@@ -72,7 +73,7 @@ function NoStay({ pending, navigation }) {
 // Memoised, since a request that begins or fails changes nothing here, and would hold up a tap on the code.
 const Dashboard = memo(function Dashboard({ data, dataUpdatedAt, navigation }) {
   const { t } = useText();
-  const { stays, leading, others, pending } = useHomeView({ data, dataUpdatedAt });
+  const { stays, leading, comingUp, others, pending } = useHomeView({ data, dataUpdatedAt });
   // The door code is drawn first, and the rest a moment after it.
   const isCodeDrawn = useDeferredValue(true, false);
   const isWide = useIsWide();
@@ -102,15 +103,13 @@ const Dashboard = memo(function Dashboard({ data, dataUpdatedAt, navigation }) {
         stays={stays}
       />
       <QuickActions stay={stay} />
+      <ComingUp entries={comingUp} />
       {!isOnTheWay && (
         <HouseFacts stay={stay} heading={!stay.closedAt && <SectionHeader title={t('home.house.title')} />} />
       )}
       {others.length > 0 && <SectionHeader title={t('home.otherStays')} />}
       {others.map((other) => (
-        <Stack key={other.id}>
-          <StayCards stay={other} />
-          {other.phase === 'upcoming' && other.propertyId !== stay.propertyId && <HouseFacts stay={other} />}
-        </Stack>
+        <StayCards key={other.id} stay={other} />
       ))}
     </>
   );

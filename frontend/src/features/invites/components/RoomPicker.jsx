@@ -1,7 +1,7 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { overlaps } from '@tenant-housing/common/rules/stays';
 import { keepPreviousData } from '@tanstack/react-query';
-import { nameOfRoom } from '@tenant-housing/common/text/names';
+import { dotted, nameOfRoom } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import {
   Checkbox,
@@ -19,21 +19,26 @@ import { usablePeriod } from '../periods';
 
 const ROOMS_AT_A_TIME = 8;
 
-function useOption(period) {
+function useOption(period, personId) {
   const { t, format } = useText();
   return (room) => {
-    const inTheWay = room.stays.findLast((stay) => stay.status !== 'closed' && overlaps(stay, period));
+    const inTheWay = room.stays.findLast(
+      (stay) => stay.status !== 'closed' && stay.userId !== personId && overlaps(stay, period),
+    );
     return {
       value: room.id,
       label: nameOfRoom(room),
-      detail: inTheWay && t('crew.picker.takenUntil', { date: format.date(inTheWay.end) }),
+      detail: dotted([
+        room.city,
+        inTheWay && t('crew.picker.takenUntil', { date: format.date(inTheWay.end) }),
+      ]),
     };
   };
 }
 
-function FreeRooms({ period, companyId, chosen, ...field }) {
+function FreeRooms({ period, companyId, personId, chosen, ...field }) {
   const { t, format } = useText();
-  const toOption = useOption(period);
+  const toOption = useOption(period, personId);
   const [search, setSearch] = useState('');
   const [withChangeovers, setWithChangeovers] = useState(false);
   const canChangeOver = period.start < period.end;
@@ -82,7 +87,7 @@ function FreeRooms({ period, companyId, chosen, ...field }) {
   );
 }
 
-/** Dates first, then only the rooms that are free on them. */
+/** Dates first, then only the rooms that are free on them. The stays of `personId` are in nobody's way. */
 export function RoomPicker({ start, end, companyId, ...field }) {
   const { t } = useText();
   const period = usablePeriod({ start, end });

@@ -6,13 +6,14 @@ import {
   Card,
   Checkbox,
   ChoiceGroup,
+  DraftNotice,
   ErrorBanner,
   ListCard,
   ListRow,
   Screen,
   SectionHeader,
-  showToast,
   Switch,
+  useAskFirst,
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
@@ -22,10 +23,11 @@ import { useToday } from '../../../services/server/useToday';
 import { CompanyField } from '../components/CompanyField';
 import { OverlapNotice } from '../components/OverlapNotice';
 import { PeriodFields } from '../components/PeriodFields';
-import { PersonFields } from '../components/PersonFields';
+import { PersonFields, PhoneField } from '../components/PersonFields';
+import { ProjectField } from '../components/ProjectField';
 import { RoomPicker } from '../components/RoomPicker';
 import { WeekChips } from '../components/WeekChips';
-import { ADDRESS_REFUSALS, inviteFormInput } from '../inviteForm';
+import { ADDRESS_REFUSALS, announceInvite, inviteFormInput } from '../inviteForm';
 
 // They come from an address, which anyone can mistype.
 const prefilled = ({ roomId, start, end, role, companyId, name = '', email = '' } = {}, isStaff) => ({
@@ -42,7 +44,7 @@ export function InviteScreen({ route, navigation }) {
   const { t, language, errorText } = useText();
   const isStaff = useSession().user.role === 'staff';
   const today = useToday();
-  const invite = useInvite();
+  const [invite, question] = useAskFirst(useInvite().run);
   const scroller = useRef(null);
   const [failures, setFailures] = useState(0);
   const wished = prefilled(route.params, isStaff);
@@ -54,17 +56,21 @@ export function InviteScreen({ route, navigation }) {
   });
   const { values, error, problems } = form;
   const booksRoom = values.role === 'resident' && values.withRoom;
-  const canHoldBack = isStaff && booksRoom && values.start <= today;
+  const isByNameAlone = booksRoom && !values.email.trim() && Boolean(values.name);
+  const canHoldBack = isStaff && booksRoom && !isByNameAlone && values.start <= today;
   const holdBack = Boolean(canHoldBack && values.holdBack);
+  const sendsMail = !holdBack && !isByNameAlone;
   const isOverlap = error?.code === 'stay_overlap';
   const isAddressRefused = ADDRESS_REFUSALS.includes(error?.code);
-  const isPersonAtFault = Boolean(isAddressRefused || problems.name || problems.email || problems.companyId);
+  const isPersonAtFault = Boolean(
+    isAddressRefused || problems.name || problems.email || problems.phone || problems.companyId,
+  );
 
   async function send(extra) {
-    const wasSent = await form.submit((input) => invite.run({ ...input, holdBack, ...extra }));
+    const wasSent = await form.submit(async (input) =>
+      announceInvite(t, await invite({ ...input, holdBack, ...extra })),
+    );
     if (!wasSent) return setFailures((count) => count + 1);
-    const name = values.name.trim();
-    showToast(holdBack ? t('crew.invite.saved', { name }) : t('crew.invite.sent', { name }));
     navigation.goBack();
   }
 
@@ -86,14 +92,15 @@ export function InviteScreen({ route, navigation }) {
           {error && !isOverlap && !isAddressRefused && <ErrorBanner error={error} />}
           <Button
             size="large"
-            icon={holdBack ? 'check' : 'send'}
-            label={holdBack ? t('crew.invite.save') : t('crew.invite.send')}
+            icon={sendsMail ? 'send' : 'check'}
+            label={sendsMail ? t('crew.invite.send') : t('crew.invite.save')}
             busy={form.isSubmitting}
             onPress={() => send()}
           />
         </>
       }
     >
+      <DraftNotice form={form} />
       <ListCard>
         <ListRow
           icon="account-group"
@@ -106,7 +113,13 @@ export function InviteScreen({ route, navigation }) {
 
       <SectionHeader title={t('crew.invite.person')} />
       <Card>
-        <PersonFields field={form.field} addressError={isAddressRefused ? errorText(error) : undefined} />
+        <PersonFields
+          field={form.field}
+          addressError={isAddressRefused ? errorText(error) : undefined}
+          isAddressOptional={booksRoom}
+        >
+          <PhoneField optional {...form.field('phone')} />
+        </PersonFields>
         {isStaff && (
           <ChoiceGroup
             label={t('crew.invite.role')}
@@ -148,6 +161,7 @@ export function InviteScreen({ route, navigation }) {
               error={problems.roomId && t('crew.picker.choose')}
               onChange={(roomId) => form.set({ roomId })}
             />
+            <ProjectField companyId={values.companyId ?? undefined} {...form.field('project')} />
           </Card>
         </>
       )}
@@ -160,6 +174,7 @@ export function InviteScreen({ route, navigation }) {
           onEndEarlierStay={() => send({ endEarlierStay: true })}
         />
       )}
+      {question}
     </Screen>
   );
 }

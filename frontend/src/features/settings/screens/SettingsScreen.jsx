@@ -1,9 +1,11 @@
 import { dotted } from '@tenant-housing/common/text/names';
+import { useState } from 'react';
 import { Linking } from 'react-native';
 import {
   Avatar,
   Button,
   Card,
+  IconButton,
   ListCard,
   ListRow,
   Pill,
@@ -23,24 +25,29 @@ import { outboxEntries } from '../../../services/outbox/outbox';
 import { useUnsent } from '../../../services/outbox/useOutbox';
 import { telephoneLink } from '../../../utils/telephoneLink';
 import { STATE_LOOKS, summarise } from '../../outbox';
+import { ContactDetailsDialog } from '../../people';
 import { NotificationSettings } from '../components/NotificationSettings';
 
 function Profile({ user }) {
+  const [isEditing, setEditing] = useState(false);
   const { t } = useText();
   return (
     <Card>
-      <Row gap={12}>
+      <Row gap={12} wrap>
         <Avatar name={user.name} size={56} />
-        <Stack gap={2} grow>
+        <Stack gap={2} needs={130}>
           <Text variant="section">{user.name}</Text>
           <Text variant="secondary">{user.email}</Text>
+          {Boolean(user.phone) && <Text variant="secondary">{user.phone}</Text>}
           <Pill
             tone="green"
             label={dotted([t(`auth.roles.${user.role}`), user.companyName])}
             style={{ marginTop: 4 }}
           />
         </Stack>
+        <IconButton icon="pencil-outline" label={t('stays.person.edit')} onPress={() => setEditing(true)} />
       </Row>
+      {isEditing && <ContactDetailsDialog person={user} onClose={() => setEditing(false)} />}
     </Card>
   );
 }

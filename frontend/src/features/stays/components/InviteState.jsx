@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { Button, Pill, Row, showToast, useAttempt } from '../../../components';
+import { Button, Pill, Row, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useResendInvite } from '../../../services/stays';
+import { announceInvite } from '../../invites';
 import { AddressDialog } from '../dialogs/AddressDialog';
 
 const LOOKS = {
@@ -10,6 +11,7 @@ const LOOKS = {
   expired: { icon: 'timer-sand-complete', tone: 'amber' },
   held_back: { icon: 'pause-circle-outline', tone: 'amber' },
   mail_failed: { icon: 'email-alert-outline', tone: 'red' },
+  no_address: { icon: 'email-off-outline', tone: 'neutral' },
   deactivated: { icon: 'account-off-outline', tone: 'neutral' },
 };
 
@@ -26,27 +28,35 @@ export function InviteActions({ invite: { inviteId, inviteState, inviteEmail }, 
   const [isCorrecting, setCorrecting] = useState(false);
   if (!inviteId || inviteState === 'deactivated') return null;
 
-  const send = () => attempt(resend.run().then(({ email }) => showToast(t('stays.inviteSent', { email }))));
+  const send = () => attempt(resend.run().then((sent) => announceInvite(t, sent)));
   const sendLabel = inviteState === 'held_back' ? t('stays.sendInvite') : t('stays.resend');
+  const addressLabel = inviteEmail ? t('stays.address.title') : t('stays.address.add');
 
   return (
     <Row wrap style={style}>
-      <Button
-        variant="tonal"
-        icon="email-fast-outline"
-        label={sendLabel}
-        aria-label={`${sendLabel}: ${name}`}
-        busy={resend.isPending}
-        onPress={send}
-      />
+      {Boolean(inviteEmail) && (
+        <Button
+          variant="tonal"
+          icon="email-fast-outline"
+          label={sendLabel}
+          aria-label={`${sendLabel}: ${name}`}
+          busy={resend.isPending}
+          onPress={send}
+        />
+      )}
       <Button
         variant="text"
-        label={t('stays.address.title')}
-        aria-label={`${t('stays.address.title')}: ${name}`}
+        label={addressLabel}
+        aria-label={`${addressLabel}: ${name}`}
         onPress={() => setCorrecting(true)}
       />
       {isCorrecting && (
-        <AddressDialog inviteId={inviteId} email={inviteEmail} onClose={() => setCorrecting(false)} />
+        <AddressDialog
+          title={addressLabel}
+          inviteId={inviteId}
+          email={inviteEmail}
+          onClose={() => setCorrecting(false)}
+        />
       )}
     </Row>
   );

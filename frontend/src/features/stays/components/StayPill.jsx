@@ -8,12 +8,16 @@ import { STAY_LOOKS, stayState } from '../looks';
 export function StayPill({ stay, today, ofRoom }) {
   const { t } = useText();
   const state = stayState(stay, today);
+  if (stay.noShow) return <Pill icon="account-cancel-outline" tone="red" label={t('stays.noShow.name')} />;
   if (stay.closeReason === 'cancelled')
     return <Pill icon="close" label={statusText(t, 'stay', 'cancelled')} />;
   if (state === 'past' && stay.userId && stay.status !== 'closed') {
     return <Pill icon="clipboard-check-outline" tone="amber" label={t('status.moving_out')} />;
   }
-  if (state === 'occupied' && stay.start === today) {
+  if (state !== 'past' && stay.away?.some(({ start, end }) => start <= today && today <= end)) {
+    return <Pill icon="bag-suitcase-outline" label={t('stays.away.name')} />;
+  }
+  if (state === 'occupied' && stay.start === today && !stay.arrivedAt) {
     return <Pill {...STAY_LOOKS.arriving} label={t('stays.arrivesToday')} />;
   }
   if (state === 'occupied' && !ofRoom) return <Pill {...STAY_LOOKS.occupied} label={t('stays.staying')} />;

@@ -1,29 +1,21 @@
 import { addressInput } from '@tenant-housing/common/rules/inputs/stays';
-import { FormDialog, TextField } from '../../../components';
+import { FormDialog } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useCorrectAddress } from '../../../services/stays';
-import { useForm } from '../../../services/forms/useForm';
+import { useEditForm } from '../../../services/forms/useEditForm';
+import { announceInvite, EmailField } from '../../invites';
 
-export function AddressDialog({ inviteId, email, onClose }) {
+export function AddressDialog({ title, inviteId, email, onClose }) {
   const { t, errorText } = useText();
-  const form = useForm({ schema: addressInput, initial: { email }, draftKey: `address:${inviteId}` });
+  const form = useEditForm({ schema: addressInput, stored: { email }, draftKey: `address:${inviteId}` });
+  const { run } = useCorrectAddress(inviteId);
+  const send = async (address) => announceInvite(t, await run(address));
   return (
-    <FormDialog
-      {...{ form, onClose }}
-      title={t('stays.address.title')}
-      send={useCorrectAddress(inviteId).run}
-      done={t('stays.address.done')}
-      explainsError
-    >
-      <TextField
-        label={t('portfolio.columns.email')}
-        hint={t('stays.address.hint')}
+    <FormDialog {...{ title, form, send, onClose }} explainsError>
+      <EmailField
+        hint={email ? t('stays.address.hint') : t('stays.address.addHint')}
         error={form.error && !form.problems.email && errorText(form.error)}
         {...form.field('email')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
       />
     </FormDialog>
   );

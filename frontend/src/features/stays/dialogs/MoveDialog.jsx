@@ -1,51 +1,64 @@
 import { moveInput } from '@tenant-housing/common/rules/inputs/stays';
-import { DateField, FormDialog, submitAndClose } from '../../../components';
+import { placeName } from '@tenant-housing/common/text/names';
+import { useState } from 'react';
+import { Banner, DateField, FormDialog, submitAndClose, useAskFirst } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { useMoveStay } from '../../../services/stays';
 import { useForm } from '../../../services/forms/useForm';
+import { useMoveStay } from '../../../services/stays';
 import { OverlapNotice, RoomPicker } from '../../invites';
+import { StayLine } from '../components/StayLine';
+import { neighboursOf } from '../looks';
 
-export function MoveDialog({ title, stay, today, onReplaced, onClose }) {
-  const { t } = useText();
-  const move = useMoveStay(stay.id);
-  const form = useForm({ schema: moveInput, initial: { date: stay.start > today ? stay.start : today } });
+export function MoveDialog({ title, stay, today, initial: wished, onReplaced, onClose }) {
+  const { t, format } = useText();
+  const [move, question] = useAskFirst(useMoveStay(stay.id).run);
+  const { next } = neighboursOf(stay);
+  const { end } = stay.booking.at(-1);
+  const [initial] = useState({
+    date: next?.start ?? (stay.start > today ? stay.start : today),
+    roomId: next?.roomId,
+    ...wished,
+  });
+  const form = useForm({ schema: moveInput, initial });
   const { date, roomId } = form.values;
-  const send = async (input) => onReplaced((await move.run(input)).id);
+  const send = async (input) => onReplaced((await move(input)).id);
   const submission = { form, send, done: t('stays.move.done', { name: stay.userName }), onClose };
-  const isChangeover = Boolean(form.error?.details?.onlyChangeover);
-  const movesBeforeArrival = stay.status === 'upcoming' && date === stay.start;
+  const isOverlap = form.error?.code === 'stay_overlap';
 
   return (
-    <FormDialog
-      title={title}
-      submitLabel={t('stays.move.submit')}
-      explainsError={isChangeover}
-      {...submission}
-    >
+    <FormDialog title={title} submitLabel={t('stays.move.submit')} explainsError={isOverlap} {...submission}>
+      <StayLine stay={stay} />
+      {next && (
+        <Banner
+          icon="swap-horizontal"
+          message={t('stays.move.replacesPlanned', { room: placeName(next), date: format.day(next.start) })}
+        />
+      )}
       <DateField
         label={t('stays.move.date')}
-        hint={movesBeforeArrival ? t('stays.move.wholeStay') : t('stays.move.bothRooms')}
+        hint={date === stay.start && !stay.hasMovedIn ? t('stays.move.wholeStay') : t('stays.move.bothRooms')}
         min={stay.start}
-        max={stay.end}
+        max={end}
         {...form.field('date')}
       />
-      <RoomPicker
-        start={date}
-        end={stay.end}
-        companyId={stay.companyId ?? 'none'}
-        value={roomId}
-        error={form.problems.roomId && t('problems.same_room')}
-        onChange={(chosen) => form.set({ roomId: chosen })}
-      />
-      {isChangeover && (
+      {isOverlap && (
         <OverlapNotice
           refusal={form.error}
-          start={date}
-          end={stay.end}
+          end={form.error.details.roomId === roomId ? end : undefined}
           onChangeDates={({ start }) => form.set({ date: start })}
           onEndEarlierStay={() => submitAndClose(submission, { endEarlierStay: true })}
         />
       )}
+      <RoomPicker
+        start={date}
+        end={end}
+        companyId={stay.companyId ?? 'none'}
+        personId={stay.userId}
+        value={roomId}
+        error={form.problems.roomId && t('problems.same_room')}
+        onChange={(chosen) => form.set({ roomId: chosen })}
+      />
+      {question}
     </FormDialog>
   );
 }

@@ -1,4 +1,5 @@
 import { daysBetween } from '@tenant-housing/common/rules/dates';
+import { lastDayOf } from '@tenant-housing/common/rules/stays';
 import { placeName } from '@tenant-housing/common/text/names';
 import {
   Avatar,
@@ -7,6 +8,7 @@ import {
   Divider,
   ListCard,
   ListRow,
+  PhoneLink,
   ProgressBar,
   QueryState,
   RoundIcon,
@@ -20,6 +22,7 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStay } from '../../../services/stays';
 import { useToday } from '../../../services/server/useToday';
+import { ArrivalButtons } from '../components/ArrivalButtons';
 import { InviteActions, InvitePill } from '../components/InviteState';
 import { Readiness } from '../components/Readiness';
 import { StayActions } from '../components/StayActions';
@@ -28,7 +31,8 @@ import { StayPill } from '../components/StayPill';
 
 function Overview({ stay, today }) {
   const { t, format } = useText();
-  const { person, readiness, userName, start, end } = stay;
+  const { person, readiness, userName, start } = stay;
+  const end = lastDayOf(stay, useSession().settings.timeZone);
   const days = daysBetween(start, end) + 1;
   const isUnderWay = stay.status !== 'closed' && start <= today && today <= end;
   return (
@@ -40,11 +44,12 @@ function Overview({ stay, today }) {
             <Text variant="section">{userName ?? t('portfolio.states.blocked')}</Text>
             <StayPill stay={stay} today={today} />
           </Row>
-          {person && (
+          {Boolean(person?.email) && (
             <Text variant="secondary" selectable>
               {person.email}
             </Text>
           )}
+          <PhoneLink phone={person?.phone} name={userName} />
         </Stack>
       </Row>
       <Stack gap={6}>
@@ -57,7 +62,11 @@ function Overview({ stay, today }) {
           </Text>
         </Row>
         {isUnderWay && <ProgressBar value={days - stay.daysRemaining} max={days} />}
+        {end < stay.end && (
+          <Text variant="secondary">{t('stays.bookedUntil', { date: format.date(stay.end) })}</Text>
+        )}
       </Stack>
+      <ArrivalButtons stay={stay} />
       {Boolean(stay.note) && <Banner tone="neutral" icon="note-text-outline" message={stay.note} />}
       {readiness && <Divider />}
       {readiness && <Readiness readiness={readiness} name={userName} roomId={stay.roomId} />}
@@ -88,6 +97,15 @@ function Links({ stay, isStaff, navigation }) {
     );
   return (
     <ListCard>
+      {stay.person && (
+        <ListRow
+          icon="account-outline"
+          tone="blue"
+          overline={t('stays.person.title')}
+          title={stay.userName}
+          onPress={() => navigation.navigate('Person', { userId: stay.userId })}
+        />
+      )}
       <ListRow
         icon="door"
         tone="green"
@@ -114,14 +132,6 @@ function Links({ stay, isStaff, navigation }) {
           onPress={() => navigation.navigate('Thread', { userId: stay.userId })}
         />
       )}
-      {isStaff && stay.person && (
-        <ListRow
-          icon="account-cog-outline"
-          tone="neutral"
-          title={t('stays.account')}
-          onPress={() => navigation.navigate('AdminPerson', { userId: stay.userId })}
-        />
-      )}
     </ListCard>
   );
 }
@@ -139,7 +149,7 @@ export function StayScreen({ route, navigation }) {
         {(stay) => (
           <>
             <Overview stay={stay} today={today} />
-            {stay.status !== 'closed' && (stay.userId || isStaff) && (
+            {Boolean(stay.userId || isStaff) && (
               <StayActions key={stay.id} {...{ stay, isStaff, today }} onReplaced={showStay} />
             )}
             <Links {...{ stay, isStaff, navigation }} />

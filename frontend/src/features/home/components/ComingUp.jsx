@@ -1,0 +1,60 @@
+import { dotted } from '@tenant-housing/common/text/names';
+import { useState } from 'react';
+import { ListCard } from '../../../components/Card';
+import { Button } from '../../../components/controls/Button';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/lists/ListRow';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { useText } from '../../../contexts/LanguageContext';
+import { HouseFacts } from './HouseFacts';
+
+const SHOWN_AT_FIRST = 4;
+
+/** Away periods and later stays, by date. A later stay opens on how to get to its house. */
+export function ComingUp({ entries }) {
+  const { t, format } = useText();
+  const [showsAll, setShowsAll] = useState(false);
+  const [openId, setOpenId] = useState(null);
+  if (entries.length === 0) return null;
+
+  const shown = showsAll ? entries : entries.slice(0, SHOWN_AT_FIRST);
+  const opened = entries.find(({ id }) => id === openId);
+  function row({ id, start, end, roomLabel, propertyName, city }, index) {
+    const period = format.period(start, end);
+    if (!id) {
+      return (
+        <ListRow
+          key={index}
+          icon="bag-suitcase-outline"
+          tone="neutral"
+          title={period}
+          subtitle={t('home.comingUp.away')}
+        />
+      );
+    }
+    return (
+      <ListRow
+        key={id}
+        icon="bed-outline"
+        tone="blue"
+        title={period}
+        subtitle={dotted([t('home.room', { label: roomLabel }), `${propertyName}, ${city}`])}
+        trailing={<Icon name={id === openId ? 'chevron-up' : 'chevron-down'} />}
+        chevron={false}
+        aria-expanded={id === openId}
+        onPress={() => setOpenId(id === openId ? null : id)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('home.comingUp.title')} />
+      <ListCard>{shown.map(row)}</ListCard>
+      {opened && <HouseFacts stay={opened} />}
+      {shown.length < entries.length && (
+        <Button variant="text" label={t('ui.loadMore')} onPress={() => setShowsAll(true)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { ContactDetailsDialog, ContactFields, editInputFor } from './components/ContactDetails';
+export { PersonStays } from './components/PersonStays';
