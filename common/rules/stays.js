@@ -2,6 +2,7 @@ import { addDays, dateIn, daysBetween } from './dates.js';
 
 export const STAY_STATUSES = ['upcoming', 'active', 'moving_out', 'closed'];
 const DAYS_TO_ARRIVE = 3;
+const LONGEST_ROTATION_DAYS = 2 * 366;
 /** How far into the past a contact can put a stay's end. */
 export const BACKDATING_DAYS = 7;
 export const MOVE_OUT_WINDOW_DAYS = 7;
@@ -40,6 +41,11 @@ export function lastDayOf({ start, end, closedAt, closeReason }, timeZone) {
   if (!closedAt || closeReason === 'cancelled') return end;
   const closedOn = dateIn(timeZone, closedAt);
   return start <= closedOn && closedOn < end ? closedOn : end;
+}
+
+export function problemOfRotationEnd(until, today) {
+  if (until < today) return 'in_the_past';
+  return until > addDays(today, LONGEST_ROTATION_DAYS) ? 'too_far_ahead' : null;
 }
 
 export const moveOutOpensOn = (stay) => addDays(stay.end, -MOVE_OUT_WINDOW_DAYS);

@@ -2,7 +2,8 @@ import { addressInput, companyFilter, inviteInput } from '@tenant-housing/common
 import { write } from '../http/endpoints.js';
 import { loadInvite } from '../services/invites/invites.js';
 import { invitePerson } from '../workflows/invites/invitePerson.js';
-import { correctAddress, resendInvite, sendHeldInvites } from '../workflows/invites/resendInvite.js';
+import { resendInvite, sendHeldInvites } from '../workflows/invites/resendInvite.js';
+import { correctInviteAddress } from '../workflows/people/changeAddress.js';
 import { askingFirst } from '../workflows/stays/warnings.js';
 import { inviteReply } from './replies/stays.js';
 
@@ -35,7 +36,7 @@ export default [
     roles: ['company', 'staff'],
     body: addressInput,
     reply: inviteReply,
-    run: correctAddress,
+    run: correctInviteAddress,
     load: loadInvite,
   }),
 ];

@@ -34,11 +34,9 @@ export const personChangeInput = z
 
 /** `phones` and `base` are by the person's id. */
 export const phoneNumbersInput = z.object({
-  phones: z
-    .record(id, phone.nullable())
-    .refine((phones) => Object.keys(phones).length <= LIMITS.page, {
-      error: 'too_many',
-      params: { count: LIMITS.page },
-    }),
+  phones: z.record(id, phone.nullable()).refine((phones) => Object.keys(phones).length <= LIMITS.page, {
+    error: 'too_many',
+    params: { count: LIMITS.page },
+  }),
   base,
 });

@@ -52,7 +52,7 @@ export const inviteInput = z
     endNotBeforeStart,
   );
 
-export const addressInput = z.object({ email });
+export const addressInput = z.object({ email, base });
 
 /** `none` stands for what belongs to no company. */
 export const companyFilter = z.object({ companyId: id.or(z.literal('none')).optional() });

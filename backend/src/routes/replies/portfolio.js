@@ -21,6 +21,7 @@ export const roomRowReply = z.object({
   label: text,
   propertyId: text,
   propertyName: text,
+  city: text,
   contractCompanyId: maybeText,
   stays: z.array(roomStay),
   openReports: count,
@@ -28,7 +29,6 @@ export const roomRowReply = z.object({
 });
 
 export const roomDetailReply = roomRowReply.extend({
-  city: text,
   address: maybeText,
   companyName: maybeText,
 });

@@ -27,6 +27,7 @@ const ROOM_COLUMNS = [
   'rooms.propertyId',
   'rooms.contractCompanyId',
   'properties.name as propertyName',
+  'properties.city',
   'properties.sortKey as propertySortKey',
 ];
 
@@ -120,7 +121,7 @@ export async function loadPortfolioRoom(call, { id }) {
     .selectFrom('rooms')
     .innerJoin('properties', 'properties.id', 'rooms.propertyId')
     .leftJoin('companies', 'companies.id', 'rooms.contractCompanyId')
-    .select([...ROOM_COLUMNS, 'properties.city', 'properties.address', 'companies.name as companyName'])
+    .select([...ROOM_COLUMNS, 'properties.address', 'companies.name as companyName'])
     .where('rooms.id', '=', id)
     .where(visibleRooms(call.user))
     .executeTakeFirst();

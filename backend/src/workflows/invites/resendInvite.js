@@ -1,7 +1,6 @@
 import { inTurns } from '../../database/inTurns.js';
 import { lockRows, updateRow } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
-import { endAllSessions } from '../../services/auth/sessions.js';
 import { announcePerson } from '../../services/people/announcing.js';
 import { ofCompany } from '../../views/portfolio/filters.js';
 import { staysWithNames } from '../../records/stays.js';
@@ -28,7 +27,7 @@ export async function issueAfresh(call, { id, userId, email, companyId, mailId }
 }
 
 /** The lock keeps the person from signing in between the check and the change. */
-async function lockWaitingInvite(call, id) {
+export async function lockWaitingInvite(call, id) {
   await lockRows(call.db, 'users', call.db.selectFrom('invites').select('userId').where('id', '=', id));
   const invite = await loadInvite(call, id);
   if (call.user.role === 'company' && invite.role !== 'resident') throw new Refusal('forbidden');
@@ -38,49 +37,19 @@ async function lockWaitingInvite(call, id) {
 }
 
 export async function resendInvite(call, { id }) {
-  await issueAfresh(call, await lockWaitingInvite(call, id));
-  return id;
-}
-
-/** Whoever reads the new address gets the person's door codes, so a contact must be in charge of all their stays. */
-async function refuseForeignStays({ db, user }, userId) {
-  if (user.role === 'staff') return;
-  const stays = await db.selectFrom('stays').select('companyId').where('userId', '=', userId).execute();
-  if (stays.some(({ companyId }) => companyId !== user.companyId)) throw new Refusal('ask_operator');
-}
-
-async function refuseKnownAddress({ db, user }, email) {
-  const owner = await db
-    .selectFrom('users')
-    .select('companyId')
-    .where('email', '=', email)
-    .executeTakeFirst();
-  if (!owner) return;
-  throw new Refusal(
-    user.role === 'staff' || owner.companyId === user.companyId ? 'address_in_use' : 'ask_operator',
-  );
-}
-
-export async function correctAddress(call, { id, email }) {
   const invite = await lockWaitingInvite(call, id);
-  if (email !== invite.email) {
-    await refuseForeignStays(call, invite.userId);
-    await refuseKnownAddress(call, email);
-    await updateRow(call.db, 'users', invite.userId, { email, wrongCodes: 0 });
-    // A code that went to the wrong address must not open the account.
-    await endAllSessions(call, invite.userId);
-  }
-  if (invite.mailId) await issueAfresh(call, { ...invite, email });
-  else announcePerson(call, { id: invite.userId, companyId: invite.companyId });
+  if (!invite.email) throw new Refusal('no_address');
+  await issueAfresh(call, invite);
   return id;
 }
 
-/** The invites of people who have yet to sign in. */
+/** The invites of people who have an address and have yet to sign in. */
 export const waitingInvites = (db) =>
   db
     .selectFrom('invites')
     .innerJoin('users', 'users.id', 'invites.userId')
     .select(['invites.id', 'invites.userId', 'mailId', 'expiresAt', 'email', 'users.companyId'])
+    .where('email', 'is not', null)
     .where('activatedAt', 'is', null)
     .where('deactivatedAt', 'is', null);
 

@@ -1,9 +1,10 @@
 import { updateRow } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
 import { queueMail } from '../../mail/queue.js';
+import { refuseStaleEdit } from '../../records/edits.js';
 import { endAllSessions } from '../../services/auth/sessions.js';
 import { announcePerson } from '../../services/people/announcing.js';
-import { issueAfresh, waitingInvites } from '../invites/resendInvite.js';
+import { issueAfresh, lockWaitingInvite, waitingInvites } from '../invites/resendInvite.js';
 
 /** Whoever reads the new address gets the person's door codes, so a contact must be in charge of all their stays. */
 async function refuseUnlessInCharge({ db, user }, person) {
@@ -50,4 +51,12 @@ export async function changeAddress(call, person, email) {
   await endAllSessions(call, person.id);
   await (person.activatedAt ? tellBothAddresses(call, person, email) : redirectInvite(call, person));
   announcePerson(call, person);
+}
+
+export async function correctInviteAddress(call, { id, email, base }) {
+  const invite = await lockWaitingInvite(call, id);
+  refuseStaleEdit(invite, { email, base });
+  const person = { ...invite, id: invite.userId };
+  await (email === person.email ? redirectInvite(call, person) : changeAddress(call, person, email));
+  return id;
 }

@@ -70,12 +70,12 @@ async function keepFormerName(call, person) {
   await keepSignersName(call, person);
 }
 
-/** A person and their company's contact correct these. Who may change an address is up to `changeAddress`. */
-const CORRECTABLE = ['name', 'phone', 'email', 'base'];
+/** Who may change an address is up to `changeAddress`. */
+const FOR_STAFF = ['language', 'companyId', 'deactivated'];
 
 export async function changePerson(call, { id, ...changes }) {
   const person = await lockPerson(call, id);
-  if (call.user.role !== 'staff' && Object.keys(changes).some((field) => !CORRECTABLE.includes(field))) {
+  if (call.user.role !== 'staff' && FOR_STAFF.some((field) => field in changes)) {
     throw new Refusal('forbidden');
   }
   refuseStaleEdit(person, changes);
@@ -97,5 +97,10 @@ export async function changePerson(call, { id, ...changes }) {
   return id;
 }
 
-export const changePhoneNumbers = (call, { people }) =>
-  inTurns(people, (change) => changePerson(call, change));
+export const changePhoneNumbers = (call, { phones, base }) =>
+  inTurns(Object.entries(phones), async ([id, phone]) => {
+    const person = await lockPerson(call, id);
+    refuseStaleEdit({ [id]: person.phone }, { [id]: phone, base });
+    await updateRow(call.db, 'users', id, phoneColumns(phone));
+    announcePerson(call, person);
+  });

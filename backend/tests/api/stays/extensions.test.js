@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { DAY } from '@tenant-housing/common/rules/dates';
 import { refused } from '../../support/client.js';
 import { stayOf } from '../../support/home.js';
 import { startMailbox } from '../../support/mailbox.js';
@@ -106,4 +107,29 @@ test('the new end must be later than the present one', async () => {
   assert.deepEqual((await refused(asking, 400, 'invalid_input')).fields, {
     requestedEnd: { code: 'not_later' },
   });
+});
+
+test('the free part of a request can be accepted, with a comment', async () => {
+  const { resident, contact, room } = await server.addCrew();
+  await server.addResident(room, { start: day(15), end: day(30) });
+  const { id } = await ask(resident, 24);
+
+  await contact.post(`/extensions/${id}/accept`, { end: day(14), comment: 'Ola comes after that' });
+
+  const { end, extension } = await stayOf(resident);
+  assert.deepEqual([end, extension.status, extension.grantedEnd], [day(14), 'accepted', day(14)]);
+  assert.equal((await resident.get(`/cases/${id}`)).events.at(-1).comment, 'Ola comes after that');
+});
+
+test('a request whose day has passed is accepted only with a later day', async () => {
+  const { resident, contact } = await server.addCrew({ end: day(0) });
+  const { id } = await ask(resident, 1);
+  server.clock.advance(3 * DAY);
+
+  const { fields } = await refused(contact.send('POST', `/extensions/${id}/accept`), 400, 'invalid_input');
+  assert.deepEqual(fields, { end: { code: 'in_the_past' } });
+  await contact.post(`/extensions/${id}/accept`, { end: day(5) });
+
+  const stay = await stayOf(resident);
+  assert.deepEqual([stay.end, stay.doorCode], [day(5), '482916']);
 });
