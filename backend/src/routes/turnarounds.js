@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { read, write } from '../http/endpoints.js';
 import { countTurnarounds, listTurnarounds } from '../views/turnarounds/list.js';
 import { assignRooms, markCleaned } from '../workflows/turnarounds.js';
+import { caseRowReply } from './replies/cases.js';
 import { count, flag, listOf, maybeText, pageQuery, queryFlag, text } from './replies/parts.js';
 import { stayPlaceReply } from './replies/stays.js';
 
@@ -17,7 +18,7 @@ const turnaroundReply = stayPlaceReply.extend({
   isInspected: flag,
   isCleaned: flag,
   lock: z.enum(['in_use', 'due', 'changed', 'unchanged']),
-  lockJobId: maybeText,
+  lockJob: caseRowReply.nullable(),
   hasChecklist: flag,
   photosDue: count,
   nextArrival: maybeText,

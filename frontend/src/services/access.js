@@ -9,5 +9,10 @@ export const useFacts = (propertyId) =>
 export const useSaveFacts = (propertyId) =>
   useWrite((data) => ({ method: 'patch', url: `/properties/${propertyId}/facts`, data }));
 
+export const useLock = (roomId) => useResource(`/rooms/${roomId}/lock`, {}, { meta: { persist: false } });
+
+export const useLeaveLockUnchanged = (roomId) =>
+  useWrite((data) => ({ url: `/rooms/${roomId}/lock/unchanged`, data }));
+
 export const useChangeDoorCode = (roomId) =>
   useWrite((data) => ({ method: 'put', url: `/rooms/${roomId}/door-code`, data }));

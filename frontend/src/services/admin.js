@@ -2,6 +2,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { fold } from '@tenant-housing/common/text/fold';
 import { api } from './server/api';
+import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { usePagedList } from './server/usePagedList';
 import { useResource } from './server/useResource';
 import { useWrite } from './server/useWrite';
@@ -31,6 +32,10 @@ export async function findNamesake(resource, { id, name, ...filters }) {
 
 export const useIssueCode = (userId) => useWrite(() => ({ url: `/users/${userId}/sign-in-code` }));
 export const useErasePerson = (userId) => useWrite(() => ({ url: `/users/${userId}/erase` }));
+
+export const useLongDeparted = () => usePagedList('/long-departed', { limit: LIMITS.page }, notKept);
+export const useEraseLongDeparted = () =>
+  useWrite((userIds) => ({ url: '/long-departed/erase', data: { userIds } }));
 
 export const useFailedMails = () => usePagedList('/failed-mails', {}, { ...notKept, refetchInterval: 5000 });
 export const useHasFailedMail = () =>

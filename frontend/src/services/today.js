@@ -2,7 +2,7 @@ import { useDraft } from './forms/useDraft';
 import { usePagedList } from './server/usePagedList';
 import { useResource } from './server/useResource';
 
-export const useJobs = () => usePagedList('/today');
+export const useJobs = (filters) => usePagedList('/today', filters);
 
 const isComplete = (setup) => Boolean(setup) && Object.values(setup.taken).every(Boolean);
 

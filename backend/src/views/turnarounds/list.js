@@ -6,6 +6,8 @@ import { sql } from 'kysely';
 import { pageOf } from '../../database/paging.js';
 import { staysWithNames } from '../../records/stays.js';
 import { stayCases } from '../../services/cases/ofStay.js';
+import { caseRows } from '../../services/cases/reading.js';
+import { IS_OPEN_LOCK_JOB } from '../../services/locks/lockJobs.js';
 import {
   hasLockJob,
   needsCleaningAfter,
@@ -57,12 +59,6 @@ const detailsOf = ({ db, today }, stayIds) =>
     .select(sql`exists (select 1 from inspections where inspections."stayId" = stays.id)`.as('isInspected'))
     .select((eb) => [
       stayCases(eb, 'move_out').select('leavesAt').whereRef('cases.stayId', '=', 'stays.id').as('leavesAt'),
-      stayCases(eb, 'door_code')
-        .select('cases.id')
-        .whereRef('cases.roomId', '=', 'stays.roomId')
-        .where('isOpen', '=', 1)
-        .limit(1)
-        .as('lockJobId'),
     ])
     .where('stays.id', 'in', stayIds)
     .execute();
@@ -92,8 +88,17 @@ export async function listTurnarounds(call, { propertyId, mine, ...page }) {
     call,
     items.map(({ id }) => id),
   );
+  const jobs = await caseRows(call)
+    .where(IS_OPEN_LOCK_JOB)
+    .where(
+      'cases.roomId',
+      'in',
+      details.map(({ roomId }) => roomId),
+    )
+    .execute();
   const rowOf = (stay) => ({
     ...stay,
+    lockJob: jobs.find(({ roomId }) => roomId === stay.roomId) ?? null,
     lastDay: lastDayOf(stay, call.settings.timeZone),
     hasLeft: Boolean(stay.closedAt) || !isStillLivingThere(stay, call),
   });

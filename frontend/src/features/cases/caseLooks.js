@@ -26,7 +26,7 @@ export const STATUS_LOOKS = {
 export const iconOf = ({ type, serviceType }) => SERVICE_ICONS[serviceType] ?? CASE_KINDS[type].icon;
 
 /** A case's `title`, and a `subtitle` with what the title leaves out of its type, place and person. */
-export function headlineOf(record, t, reader) {
+export function headlineOf(record, t, reader, placeFirst = record.type === 'door_code') {
   const { type, status, serviceType, text, round } = record;
   // Residents see only their own cases.
   const reporterName = reader.role === 'resident' ? undefined : record.reporterName;
@@ -36,8 +36,11 @@ export function headlineOf(record, t, reader) {
   const person = reporterName?.replaceAll(' ', '\u00a0');
   if (CASE_KINDS[type].isWritten) {
     const service = serviceType && t(`reports.services.${serviceType}`);
-    return { title: text || service, subtitle: dotted([(text && service) || kind, place, person]) };
+    const sort = (text && service) || kind;
+    if (placeFirst) return { title: dotted([place, text || service]), subtitle: dotted([sort, person]) };
+    return { title: text || service, subtitle: dotted([sort, place, person]) };
   }
+  if (placeFirst) return { title: dotted([place, kind]), subtitle: person };
   return {
     title: dotted([kind, reporterName]),
     subtitle: dotted([place, round && status !== 'draft' && t('inbox.round', { round })]),

@@ -3,19 +3,14 @@ import { isOpenStatus } from '@tenant-housing/common/rules/cases';
 import { Button } from '../../components';
 import { useText } from '../../contexts/LanguageContext';
 import { useSession } from '../../contexts/SessionContext';
-import { DoorCodeForm } from '../home';
+import { LockJob } from '../locks';
 import { MoveOutReview } from '../moveOut';
 import { ExtensionDecision } from './components/ExtensionDecision';
 
 const ExtensionTask = ({ record, onDecided }) =>
   isOpenStatus(record.status) && <ExtensionDecision caseId={record.id} onDecided={onDecided} />;
 
-function DoorCodeTask({ record }) {
-  const navigation = useNavigation();
-  return (
-    isOpenStatus(record.status) && <DoorCodeForm roomId={record.roomId} onSaved={() => navigation.goBack()} />
-  );
-}
+const DoorCodeTask = ({ record }) => isOpenStatus(record.status) && <LockJob record={record} />;
 
 function MoveOutTask({ record: { stayId } }) {
   const { t } = useText();

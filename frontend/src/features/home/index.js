@@ -1,2 +1,2 @@
-export { DoorCodeForm } from './components/DoorCodeForm';
 export { CODE_INPUT } from './codeInput';
+export { letteringOf } from './spelling';

@@ -4,7 +4,7 @@ import { ListCard, ListRow, QueryState, Screen } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useRecord } from '../../../services/admin';
 import { useToday } from '../../../services/server/useToday';
-import { DoorCodeForm } from '../../home';
+import { DoorCodeForm } from '../../locks';
 import { BlockDialog } from '../../stays';
 import { ArchivedNotice, ArchiveRow } from '../components/ActionRow';
 import { EditRow } from '../components/EditRow';

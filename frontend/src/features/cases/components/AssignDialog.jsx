@@ -3,17 +3,17 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useAssign, useAssignees } from '../../../services/cases';
 
-export function AssignDialog({ record, onClose }) {
+/** A choice of staff member. `assign` is a write that takes their id, or null for nobody. */
+export function StaffDialog({ assigneeId, assign: { run, isPending, error }, onClose }) {
   const { t } = useText();
   const { user } = useSession();
   const query = useAssignees();
-  const { run, isPending, error } = useAssign(record.id);
 
   const choice = (id) => ({
     chevron: false,
     disabled: isPending,
-    'aria-current': id === record.assigneeId || undefined,
-    trailing: id === record.assigneeId && <Icon name="check" color="link" />,
+    'aria-current': id === assigneeId || undefined,
+    trailing: id === assigneeId && <Icon name="check" color="link" />,
     // A refusal shows in the footer.
     onPress: () => run(id).then(onClose, () => {}),
   });
@@ -45,3 +45,7 @@ export function AssignDialog({ record, onClose }) {
     </Dialog>
   );
 }
+
+export const AssignDialog = ({ record, onClose }) => (
+  <StaffDialog assigneeId={record.assigneeId} assign={useAssign(record.id)} onClose={onClose} />
+);

@@ -12,12 +12,12 @@ import { withWaiting } from '../withWaiting';
 import { CasePills } from './CasePills';
 
 /** One case in a list. With `entry`, it is a report that still waits in the outbox. `children` are more pills. */
-export function CaseRow({ item, entry, selected, onPress, ref, children }) {
+export function CaseRow({ item, entry, placeFirst, selected, onPress, ref, children }) {
   const styles = useStyles(makeStyles);
   const { t, format } = useText();
   const record = withWaiting(item, useUnsent());
   const unsent = entry ?? record.waiting.at(-1);
-  const { title, subtitle } = headlineOf(item, t, useSession().user);
+  const { title, subtitle } = headlineOf(item, t, useSession().user, placeFirst);
 
   function open() {
     if (!entry) outlineCase(item);

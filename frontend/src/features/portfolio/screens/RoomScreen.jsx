@@ -17,6 +17,7 @@ import { useSession } from '../../../contexts/SessionContext';
 import { usePortfolioRoom, useRoomCases, useRoomStays } from '../../../services/portfolio';
 import { useToday } from '../../../services/server/useToday';
 import { CaseRow } from '../../cases';
+import { LockRow } from '../../locks';
 import { BlockDialog, occupantName, STAY_LOOKS, StayPill } from '../../stays';
 import { RoomLabel } from '../components/RoomCard';
 
@@ -132,6 +133,7 @@ export function RoomScreen({ route, navigation }) {
             />
             {isStaff && (
               <ListCard>
+                <LockRow roomId={roomId} onPress={() => navigation.navigate('AdminRoom', { roomId })} />
                 {STAFF_LINKS.map(({ name, icon }) => (
                   <ListRow
                     key={name}

@@ -1,13 +1,18 @@
-import { Card, ListRow, Screen } from '../../../components';
+import { Card, ListRow, Row, Screen, Stack, useIsWide } from '../../../components';
+import { PageScroll } from '../../../components/screen/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
 import { useRoomsDue } from '../../../services/checklists';
 import { useClock } from '../../../services/timeEntries';
 import { useJobs } from '../../../services/today';
-import { ArrivalPill, PhotosDue } from '../../checklists';
-import { CaseRow } from '../../cases';
+import { PhotosDue } from '../../checklists';
 import { ClockFace } from '../components/ClockFace';
 import { GroupedList } from '../components/GroupedList';
+import { JobRow } from '../components/JobRow';
 import { SetupGuide } from '../components/SetupGuide';
+import { TurnaroundSummary } from '../components/TurnaroundSummary';
+
+const SIDE_COLUMN = { flexGrow: 0, flexBasis: '42%' };
+const SIDE_CONTENT = { gap: 12, padding: 20, paddingTop: 16, paddingLeft: 4 };
 
 function Clock({ clock, onOpen }) {
   const { t } = useText();
@@ -22,7 +27,8 @@ function Clock({ clock, onOpen }) {
 
 export function TodayScreen({ navigation }) {
   const { t } = useText();
-  const jobs = useJobs();
+  const jobs = useJobs({ fold: true });
+  const isWide = useIsWide();
   const clock = useClock();
   const roomsDue = useRoomsDue();
   const hasRoomsDue = roomsDue.length > 0;
@@ -33,32 +39,43 @@ export function TodayScreen({ navigation }) {
     onPress: () => navigation.navigate('Inbox'),
   };
 
+  const overview = (
+    <>
+      <SetupGuide />
+      {hasProperties && <Clock clock={clock} onOpen={() => navigation.navigate('Clock')} />}
+      <TurnaroundSummary />
+    </>
+  );
+  const photos = hasRoomsDue && <PhotosDue rooms={roomsDue} />;
+
   return (
     <Screen title={t('today.title')} scroll={false}>
-      <GroupedList
-        query={jobs}
-        header={
-          <>
-            <SetupGuide />
-            {hasProperties && <Clock clock={clock} onOpen={() => navigation.navigate('Clock')} />}
-          </>
-        }
-        after={hasRoomsDue && <PhotosDue rooms={roomsDue} />}
-        headingOf={({ group }) => t(`today.groups.${group}`)}
-        renderRow={(job) => (
-          <CaseRow item={job} onPress={() => navigation.navigate('Case', { id: job.id })}>
-            {job.type === 'door_code' && <ArrivalPill date={job.nextArrival} />}
-          </CaseRow>
+      <Row grow gap={0} align="stretch">
+        <Stack grow>
+          <GroupedList
+            fullWidth={isWide}
+            query={jobs}
+            header={<>{!isWide && overview}</>}
+            after={!isWide && photos}
+            headingOf={({ group }) => t(`today.groups.${group}`)}
+            renderRow={(job) => <JobRow job={job} />}
+            empty={
+              (isWide || !hasRoomsDue) && {
+                icon: 'check-all',
+                title: t('today.emptyTitle'),
+                message: t('today.emptyMessage'),
+                action: inbox,
+              }
+            }
+          />
+        </Stack>
+        {isWide && (
+          <PageScroll style={SIDE_COLUMN} contentContainerStyle={SIDE_CONTENT}>
+            {overview}
+            {photos}
+          </PageScroll>
         )}
-        empty={
-          !hasRoomsDue && {
-            icon: 'check-all',
-            title: t('today.emptyTitle'),
-            message: t('today.emptyMessage'),
-            action: inbox,
-          }
-        }
-      />
+      </Row>
     </Screen>
   );
 }

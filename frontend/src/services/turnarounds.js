@@ -1,0 +1,43 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { placeName } from '@tenant-housing/common/text/names';
+import { useEffect } from 'react';
+import { enqueue } from './outbox/outbox';
+import { useWaiting } from './outbox/useOutbox';
+import { queryClient } from './server/queryClient';
+import { usePagedList } from './server/usePagedList';
+import { resource, useResource } from './server/useResource';
+import { useWrite } from './server/useWrite';
+
+/** The rooms being vacated, with the taps on "Cleaned" that still wait, each as its room's `entry`. */
+export function useTurnarounds(filters) {
+  const query = usePagedList('/turnarounds', filters, { placeholderData: keepPreviousData });
+  const entries = new Map(useWaiting('roomCleaned', query).map((entry) => [entry.payload.stayId, entry]));
+  const items = query.items.map((room) => {
+    const entry = entries.get(room.id);
+    return entry ? { ...room, isCleaned: entry.payload.cleaned, entry } : room;
+  });
+  return { ...query, items };
+}
+
+export const useTurnaroundCounts = () => useResource('/turnarounds/counts').data?.properties ?? [];
+
+export const queueCleaned = (room, cleaned) =>
+  enqueue('roomCleaned', { stayId: room.id, cleaned, end: room.end }, { label: placeName(room) });
+
+export const useAssignRooms = (stayIds) =>
+  useWrite((assigneeId) => ({ url: '/turnaround-assignments', data: { stayIds, assigneeId } }));
+
+const INSPECTIONS_KEPT = 25;
+
+/** Keeps the checklists of the next rooms to inspect on the device. Each is fetched again when it is opened. */
+export function useMoveOutsAhead(rooms) {
+  const stayIds = rooms
+    .filter((room) => room.hasLeft && !room.isInspected)
+    .slice(0, INSPECTIONS_KEPT)
+    .map(({ id }) => id)
+    .join();
+  useEffect(() => {
+    for (const id of stayIds.split(',').filter(Boolean))
+      queryClient.prefetchQuery(resource(`/stays/${id}/move-out`));
+  }, [stayIds]);
+}
