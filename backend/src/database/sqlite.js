@@ -5,19 +5,27 @@ import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { sharedCommits } from './sharedCommits.js';
 
-/** The driver makes a row's object at half the speed that JavaScript makes it from a list of values. */
-function withQuickRows(statement) {
-  if (!statement.reader) return statement;
-  const names = statement.columns().map(({ name }) => name);
+function rowMaker(names) {
   const blank = Object.fromEntries(names.map((name) => [name, null]));
-  function toRow(values) {
+  return (values) => {
     const row = { ...blank };
     for (let index = 0; index < names.length; index++) row[names[index]] = values[index];
     return row;
-  }
+  };
+}
+
+/** The driver makes a row's object at half the speed that JavaScript makes it from a list of values. */
+function withQuickRows(statement) {
+  if (!statement.reader) return statement;
+  let toRow;
   return {
     reader: true,
-    all: (parameters) => statement.raw(true).all(parameters).map(toRow),
+    all(parameters) {
+      const rows = statement.raw(true).all(parameters);
+      // Only a run makes the connection notice the columns that a migration has added.
+      toRow ??= rowMaker(statement.columns().map(({ name }) => name));
+      return rows.map(toRow);
+    },
     iterate: (parameters) => statement.raw(false).iterate(parameters),
   };
 }
