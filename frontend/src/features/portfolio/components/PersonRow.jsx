@@ -73,7 +73,7 @@ export function PersonRow({ person, today, isStaff, selection }) {
     ));
   }
 
-  const openAccount = isStaff ? () => navigation.navigate('AdminPerson', { userId: person.id }) : undefined;
+  const openPerson = () => navigation.navigate('Person', { userId: person.id });
   const standing = <Standing {...{ person, stay, today }} />;
   const canBook = !stay && person.role === 'resident' && person.inviteState !== 'deactivated';
   return (
@@ -85,7 +85,7 @@ export function PersonRow({ person, today, isStaff, selection }) {
           subtitle={!isTable && stays.map(describe).join('\n')}
           trailing={isTable ? <Columns stays={stays}>{standing}</Columns> : standing}
           chevron={false}
-          onPress={stay ? () => navigation.navigate('Stay', { stayId: stay.id }) : openAccount}
+          onPress={stay ? () => navigation.navigate('Stay', { stayId: stay.id }) : openPerson}
           style={{ flex: 1, paddingVertical: 10 }}
         >
           <Text variant="caption">{dotted([person.email, isStaff && person.companyName])}</Text>
