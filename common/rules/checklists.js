@@ -1,3 +1,7 @@
+import { fold } from '../text/fold.js';
+
+export const isSameName = (one, other) => fold(one.trim()) === fold(other.trim());
+
 /** An item with its area and label in `language`, where it has them, and otherwise as they were written. */
 export const inLanguage = (item, language) => ({
   ...item,
@@ -7,7 +11,9 @@ export const inLanguage = (item, language) => ({
 
 /** The translations of the area that a reader of `language` knows as `area`, from an item already in it. */
 function areaWording(items, area, language) {
-  const sibling = items.find((item) => item.area === area || inLanguage(item, language).area === area);
+  const sibling = items.find(
+    (item) => isSameName(item.area, area) || isSameName(inLanguage(item, language).area, area),
+  );
   if (!sibling) return { area, translations: {} };
   const translations = Object.entries(sibling.translations ?? {}).map(([code, words]) => [
     code,
@@ -28,8 +34,12 @@ export function withKnownArea(wording, items, language) {
 /** `[{ area, items }]`, each area where its first item stands. */
 export function byArea(items) {
   const areas = new Map();
-  for (const item of items) areas.set(item.area, [...(areas.get(item.area) ?? []), item]);
-  return [...areas].map(([area, itemsOfArea]) => ({ area, items: itemsOfArea }));
+  for (const item of items) {
+    const key = item.area.toLowerCase();
+    if (!areas.has(key)) areas.set(key, { area: item.area, items: [] });
+    areas.get(key).items.push(item);
+  }
+  return [...areas.values()];
 }
 
 /** Whether staff should photograph the item: it has no photo, or was damaged or missing since. */

@@ -1,7 +1,9 @@
 import {
   checklistItemInput,
   checklistOrderInput,
+  photoWantedInput,
   referencePhotoInput,
+  templateChangeInput,
   templateInput,
   templateRoomsInput,
 } from '@tenant-housing/common/rules/inputs/checklists';
@@ -19,6 +21,7 @@ import {
   loadRoomChecklist,
   reorderItems,
   retireItem,
+  setPhotoWanted,
 } from '../services/checklists/items.js';
 import { addReferencePhoto } from '../services/checklists/references.js';
 import {
@@ -73,6 +76,12 @@ export default [
     body: referencePhotoInput,
     run: addReferencePhoto,
   }),
+  write('PUT /checklist-items/:id/photo-wanted', {
+    summary: 'Say whether a move-out asks for a photo of an item also when it is OK',
+    ...givesItem,
+    body: photoWantedInput,
+    run: setPhotoWanted,
+  }),
   write('POST /checklist-items/:id/retire', {
     summary: 'Leave an item out of the checklist of later stays',
     ...givesItem,
@@ -100,7 +109,7 @@ export default [
   write('PUT /checklist-templates/:id', {
     summary: 'Change a template, or make it the default for new rooms; no room changes',
     ...givesTemplate,
-    body: templateInput,
+    body: templateChangeInput,
     run: changeTemplate,
   }),
   write('POST /checklist-templates/:id/remove', {
@@ -114,7 +123,10 @@ export default [
     roles,
     status: 200,
     body: templateRoomsInput,
-    run: applyTemplate,
+    reply: z.object({ changedRoomCount: count }),
+    // There is no record, so the count is what a repeat is answered from.
+    run: async (call, input) => String(await applyTemplate(call, input)),
+    load: (call, changed) => ({ changedRoomCount: Number(changed) || 0 }),
   }),
   read('GET /reference-coverage', {
     summary: 'Rooms with the state of their reference photos, next arrival first',

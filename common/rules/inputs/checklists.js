@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { id, instant, language, line, name } from './fields.js';
+import { base, id, instant, language, line, name } from './fields.js';
 
 const area = line(LIMITS.label);
 const label = line(LIMITS.name);
@@ -13,18 +13,23 @@ export const wordingInput = z.object({
   area,
   label,
   translations: z.partialRecord(language, translation).optional(),
+  photoWanted: z.boolean().optional(),
 });
 
 export const checklistItemInput = wordingInput.extend({ referencePhotoKey: id.nullish() });
 
 export const referencePhotoInput = z.object({ referencePhotoKey: id, takenAt: instant.optional() });
 
+export const photoWantedInput = z.object({ photoWanted: z.boolean() });
+
 export const checklistOrderInput = z.object({ itemIds: z.array(id).max(LIMITS.checklistItems) });
 
 export const templateInput = z.object({
   name,
   items: z.array(wordingInput).min(1).max(LIMITS.checklistItems),
-  isDefault: z.boolean().default(false),
+  isDefault: z.boolean().optional(),
 });
+
+export const templateChangeInput = templateInput.partial().extend({ base });
 
 export const templateRoomsInput = z.object({ roomIds: z.array(id).min(1).max(LIMITS.templateRooms) });

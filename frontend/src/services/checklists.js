@@ -48,6 +48,13 @@ export const useAddItem = (roomId) => useWrite((data) => ({ url: `/rooms/${roomI
 
 export const useRetireItem = () => useWrite((itemId) => ({ url: `/checklist-items/${itemId}/retire` }));
 
+export const useSetPhotoWanted = (itemId) =>
+  useWrite((photoWanted) => ({
+    method: 'put',
+    url: `/checklist-items/${itemId}/photo-wanted`,
+    data: { photoWanted },
+  }));
+
 export const useReorderItems = (roomId) =>
   useWrite((itemIds) => ({ method: 'put', url: `/rooms/${roomId}/checklist-order`, data: { itemIds } }));
 
@@ -95,17 +102,24 @@ export const useSaveTemplate = () =>
 
 export const useRemoveTemplate = () => useWrite((id) => ({ url: `${TEMPLATES}/${id}/remove` }));
 
-/** `run(id, roomIds)` goes in batches, so that no request holds up the server. A repeat adds nothing twice. */
+/**
+ * `run(id, roomIds)` goes in batches, so that no request holds up the server, and resolves with a text that says
+ * what changed. A repeat adds nothing twice.
+ */
 export function useApplyTemplate() {
   const batch = useWrite(({ id, roomIds }) => ({ url: `${TEMPLATES}/${id}/apply`, data: { roomIds } }));
+  const { t } = useText();
   const [roomsDone, setRoomsDone] = useState(null);
 
   async function run(id, roomIds) {
+    let count = 0;
     try {
       for (let first = 0; first < roomIds.length; first += LIMITS.templateRooms) {
         setRoomsDone(first);
-        await batch.run({ id, roomIds: roomIds.slice(first, first + LIMITS.templateRooms) });
+        const some = roomIds.slice(first, first + LIMITS.templateRooms);
+        count += (await batch.run({ id, roomIds: some })).changedRoomCount;
       }
+      return count > 0 ? t('checklists.apply.done', { count }) : t('checklists.apply.nothingNew');
     } finally {
       setRoomsDone(null);
     }

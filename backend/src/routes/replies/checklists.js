@@ -28,7 +28,7 @@ export const templateReply = z.object({
   id: text,
   name: text,
   isDefault: flag,
-  items: z.array(z.object(wording)),
+  items: z.array(z.object({ ...wording, photoWanted: flag })),
 });
 
 export const coverageReply = z.object({

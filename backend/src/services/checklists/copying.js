@@ -1,40 +1,61 @@
 import { inLanguage } from '@tenant-housing/common/rules/checklists';
 import { LANGUAGES, LIMITS } from '@tenant-housing/common/rules/limits';
 import { fold } from '@tenant-housing/common/text/fold';
+import { sql } from 'kysely';
 import { prepared } from '../../database/prepared.js';
 import { lockRows, newId } from '../../database/rows.js';
 import { found, Refusal } from '../../errors.js';
 import { announceChecklists, recount } from './counts.js';
-import { loadTemplate } from './templates.js';
+import { loadTemplate, slotsOf } from './templates.js';
 import { loadWordings } from './wordings.js';
 
 const nameOf = ({ area, label }) => fold(`${area}\n${label}`);
-// Two wordings are the same item when they read the same in any language.
-const namesOf = (wording) => LANGUAGES.map((language) => nameOf(inLanguage(wording, language)));
+const namesOf = (wording) =>
+  [wording, ...LANGUAGES.map((language) => inLanguage(wording, language))].map(nameOf);
 
-const insertItems = prepared(({ db }, { ids, wordingIds, positions, ...shared }) =>
-  db
-    .insertInto('checklistItems')
-    .values(
-      ids.map((id, index) => ({ id, wordingId: wordingIds[index], position: positions[index], ...shared })),
-    ),
+/**
+ * Whether a room's item is the one that a template offers, perhaps written in another language. Shared translations
+ * alone do not make it so: a renamed item may still carry those of its old name.
+ */
+function isSameItem(inRoom, offered) {
+  const isTranslated = Object.values(inRoom.translations).some(({ label }) => label);
+  return (
+    namesOf(inRoom).includes(nameOf(offered)) || (!isTranslated && namesOf(offered).includes(nameOf(inRoom)))
+  );
+}
+
+const insertItems = prepared(({ db }, { ids, wordingIds, positions, photosWanted, ...shared }) =>
+  db.insertInto('checklistItems').values(
+    ids.map((id, index) => ({
+      id,
+      wordingId: wordingIds[index],
+      position: positions[index],
+      photoWanted: photosWanted[index],
+      ...shared,
+    })),
+  ),
 );
 
-async function appendItems({ db, now }, roomId, wordingIds, firstPosition) {
-  if (wordingIds.length === 0) return;
-  const ids = wordingIds.map(() => newId());
-  const positions = wordingIds.map((_, index) => firstPosition + index);
-  await insertItems({ db }, { ids, wordingIds, positions, roomId, createdAt: now });
+/** `wordings` are a template's items. */
+async function appendItems({ db, now }, roomId, wordings, firstPosition) {
+  if (wordings.length === 0) return;
+  const columns = {
+    ids: wordings.map(() => newId()),
+    wordingIds: wordings.map(({ id }) => id),
+    positions: wordings.map((_, index) => firstPosition + index),
+    photosWanted: wordings.map(({ photoWanted }) => Number(photoWanted)),
+  };
+  await insertItems({ db }, { ...columns, roomId, createdAt: now });
 }
 
 /** A new room starts with a copy of the default template, when there is one. */
 export async function giveDefaultChecklist(call, roomId) {
   const template = await call.db
     .selectFrom('checklistTemplates')
-    .select('wordingIds')
+    .select(['wordingIds', 'photoWantedIds'])
     .where('isDefault', '=', 1)
     .executeTakeFirst();
-  if (template) await appendItems(call, roomId, JSON.parse(template.wordingIds), 0);
+  if (template) await appendItems(call, roomId, slotsOf(template), 0);
   await recount(call, [roomId]);
 }
 
@@ -45,7 +66,7 @@ async function itemsByRoom({ db }, roomIds) {
     .leftJoin('checklistItems as items', (join) =>
       join.onRef('items.roomId', '=', 'rooms.id').on('items.retiredAt', 'is', null),
     )
-    .select(['rooms.id as roomId', 'wordingId', 'position'])
+    .select(['rooms.id as roomId', 'items.id', 'wordingId', 'position', 'photoWanted'])
     .where('rooms.id', 'in', roomIds)
     .execute();
   const rooms = new Map(rows.map(({ roomId }) => [roomId, []]));
@@ -54,7 +75,19 @@ async function itemsByRoom({ db }, roomIds) {
   return rooms;
 }
 
-/** Adds to each room the template's items that it lacks. What it has stays, photos and all. */
+async function togglePhotoWanted({ db }, itemIds) {
+  if (itemIds.length === 0) return;
+  await db
+    .updateTable('checklistItems')
+    .set('photoWanted', sql`1 - "photoWanted"`)
+    .where('id', 'in', itemIds)
+    .execute();
+}
+
+/**
+ * Adds to each room the template's items that it lacks, and gives those that it has the template's "photo wanted".
+ * It removes nothing. Gives the number of rooms that changed.
+ */
 export async function applyTemplate(call, { id, roomIds }) {
   const offered = (await loadTemplate(call, id)).items;
   await lockRows(call.db, 'rooms', roomIds);
@@ -62,18 +95,31 @@ export async function applyTemplate(call, { id, roomIds }) {
   const inUse = await loadWordings(call, [
     ...new Set([...rooms.values()].flat().map((item) => item.wordingId)),
   ]);
-  const names = new Map([...offered, ...inUse.values()].map((wording) => [wording.id, namesOf(wording)]));
+  const matches = new Map(
+    [...inUse].map(([wordingId, inRoom]) => [
+      wordingId,
+      offered.filter((wording) => isSameItem(inRoom, wording)),
+    ]),
+  );
 
+  let changedCount = 0;
   for (const [roomId, items] of rooms) {
-    const known = new Set(items.flatMap((item) => names.get(item.wordingId)));
-    const lacking = offered
-      .map((wording) => wording.id)
-      .filter((wordingId) => !names.get(wordingId).some((name) => known.has(name)));
+    const known = new Set(items.flatMap((item) => matches.get(item.wordingId)));
+    const lacking = offered.filter((wording) => !known.has(wording));
     if (items.length + lacking.length > LIMITS.checklistItems)
       throw new Refusal('checklist_full', { limit: LIMITS.checklistItems });
     await appendItems(call, roomId, lacking, Math.max(0, ...items.map(({ position }) => position)) + 1);
+
+    const differing = items.filter(
+      (item) => matches.get(item.wordingId)[0]?.photoWanted === !item.photoWanted,
+    );
+    await togglePhotoWanted(
+      call,
+      differing.map((item) => item.id),
+    );
+    if (lacking.length + differing.length > 0) changedCount++;
   }
   await recount(call, roomIds);
   announceChecklists(call, id);
-  return id;
+  return changedCount;
 }

@@ -22,6 +22,9 @@ const ITEMS_BY_AREA = {
   bathroom: ['shower', 'toilet', 'basin', 'mirror', 'tiles'],
 };
 
+// Where damage and dirt are most often disputed.
+const PHOTO_WANTED = ['mattress', 'floor', 'fridge', 'oven', 'shower'];
+
 /** The built-in template as input for `createTemplate`: written in `language`, translated into all six. */
 export async function furnishedRoomTemplate(language) {
   const translators = await Promise.all(LANGUAGES.map(async (code) => [code, await translatorFor(code)]));
@@ -33,7 +36,7 @@ export async function furnishedRoomTemplate(language) {
           { area: t(`checklists.areas.${area}`), label: t(`checklists.items.${item}`) },
         ]),
       );
-      return { ...translations[language], translations };
+      return { ...translations[language], translations, photoWanted: PHOTO_WANTED.includes(item) };
     }),
   );
   const t = await translatorFor(language);

@@ -3,7 +3,7 @@ import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { lockRows, newId, updateRow } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
 import { loadRoom, lockRoom } from '../../records/rooms.js';
-import { checklistChanged } from './counts.js';
+import { announceChecklists, checklistChanged } from './counts.js';
 import { currentChecklist, currentItem } from './reading.js';
 import { addReferencePhoto, findItem } from './references.js';
 import { storeWordings } from './wordings.js';
@@ -23,7 +23,7 @@ export async function loadItem(call, id) {
   return inLanguage(await currentItem(call, roomId, id), call.user.language);
 }
 
-export async function addItem(call, { id: roomId, referencePhotoKey, ...wording }) {
+export async function addItem(call, { id: roomId, referencePhotoKey, photoWanted = false, ...wording }) {
   const items = await lockChecklist(call, roomId);
   if (items.length >= LIMITS.checklistItems)
     throw new Refusal('checklist_full', { limit: LIMITS.checklistItems });
@@ -36,11 +36,19 @@ export async function addItem(call, { id: roomId, referencePhotoKey, ...wording 
     .where('roomId', '=', roomId);
   await call.db
     .insertInto('checklistItems')
-    .values({ id, roomId, wordingId, position, createdAt: call.now })
+    .values({ id, roomId, wordingId, position, photoWanted: Number(photoWanted), createdAt: call.now })
     .execute();
 
   if (referencePhotoKey) await addReferencePhoto(call, { id, referencePhotoKey });
   else await checklistChanged(call, roomId);
+  return id;
+}
+
+/** A move-out that has stored its checklist goes on asking for what it did. */
+export async function setPhotoWanted(call, { id, photoWanted }) {
+  const { roomId } = await findItem(call, id);
+  await updateRow(call.db, 'checklistItems', id, { photoWanted: Number(photoWanted) });
+  announceChecklists(call, roomId);
   return id;
 }
 

@@ -1,14 +1,23 @@
 import { lockInstallation, newId, updateRow } from '../../database/rows.js';
 import { found } from '../../errors.js';
+import { refuseStaleEdit } from '../../records/edits.js';
 import { announceChecklists } from './counts.js';
 import { loadWordings, storeWordings } from './wordings.js';
 
 const inUse = (db) => db.selectFrom('checklistTemplates').selectAll().where('removedAt', 'is', null);
 
+/** A stored template's items, each as its wording's `id` and `photoWanted`. */
+export function slotsOf({ wordingIds, photoWantedIds }) {
+  const wanted = JSON.parse(photoWantedIds);
+  return JSON.parse(wordingIds).map((id) => ({ id, photoWanted: wanted.includes(id) }));
+}
+
 async function withItems(call, templates) {
-  const idsOf = (template) => JSON.parse(template.wordingIds);
-  const wordings = await loadWordings(call, [...new Set(templates.flatMap(idsOf))]);
-  return templates.map((template) => ({ ...template, items: idsOf(template).map((id) => wordings.get(id)) }));
+  const wordings = await loadWordings(call, [...new Set(templates.flatMap(slotsOf).map(({ id }) => id))]);
+  return templates.map((template) => ({
+    ...template,
+    items: slotsOf(template).map((slot) => ({ ...wordings.get(slot.id), ...slot })),
+  }));
 }
 
 export const listTemplates = async (call) => ({
@@ -21,13 +30,24 @@ export async function loadTemplate(call, id) {
   return (await withItems(call, [template]))[0];
 }
 
+async function itemColumns(call, items) {
+  const ids = await storeWordings(call, items);
+  return {
+    wordingIds: JSON.stringify([...new Set(ids)]),
+    photoWantedIds: JSON.stringify(ids.filter((_, index) => items[index].photoWanted)),
+  };
+}
+
 /** Rooms hold copies, so no room changes with its template. */
-export async function changeTemplate(call, { id, name, items, isDefault }) {
+export async function changeTemplate(call, { id, ...changes }) {
   await lockInstallation(call.db);
-  await loadTemplate(call, id);
+  const stored = await loadTemplate(call, id);
+  refuseStaleEdit({ ...stored, items: stored.items.map(({ id: wordingId, ...item }) => item) }, changes);
+
+  const { name = stored.name, isDefault = stored.isDefault, items } = changes;
   if (isDefault) await call.db.updateTable('checklistTemplates').set('isDefault', 0).execute();
-  const wordingIds = JSON.stringify([...new Set(await storeWordings(call, items))]);
-  await updateRow(call.db, 'checklistTemplates', id, { name, wordingIds, isDefault: Number(isDefault) });
+  const columns = { name, isDefault: Number(isDefault), ...(items && (await itemColumns(call, items))) };
+  await updateRow(call.db, 'checklistTemplates', id, columns);
   announceChecklists(call, id);
   return id;
 }

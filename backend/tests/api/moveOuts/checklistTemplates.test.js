@@ -96,6 +96,57 @@ test('a template adds to many rooms only what each lacks, however often and at o
   assert.equal((await itemsIn(furnished))[0].referencePhotoKey, referencePhotoKey);
 });
 
+test('a renamed item reaches the rooms although it keeps its translations, and the reply says what changed', async (t) => {
+  const { staff, addRoom, labelsIn } = await installation(t);
+  const { id, items } = await staff.post('/checklist-templates/furnished-room');
+  const room = await addRoom();
+  const apply = async () =>
+    (await staff.post(`/checklist-templates/${id}/apply`, { roomIds: [room.id] })).changedRoomCount;
+  assert.equal(await apply(), 0);
+
+  const { en, ...translations } = items[0].translations;
+  await staff.put(`/checklist-templates/${id}`, { items: [{ ...en, label: 'Doorbell', translations }] });
+
+  assert.equal(await apply(), 1);
+  assert.ok((await labelsIn(room)).includes('Doorbell'));
+});
+
+test('the built-in template wants five photos, and staff choose their own by template or by room', async (t) => {
+  const { staff, addCrew, itemsIn } = await installation(t);
+  const template = await staff.post('/checklist-templates/furnished-room');
+  const { room, resident } = await addCrew();
+  const wanted = async () =>
+    (await resident.get(`/stays/${resident.stayId}/move-out`)).items
+      .filter((item) => item.photoWanted)
+      .map(({ label }) => label);
+  assert.deepEqual(await wanted(), ['Mattress', 'Floor', 'Fridge', 'Oven', 'Shower']);
+
+  const items = template.items.map((item) => ({
+    ...item,
+    photoWanted: ['Bed', 'Oven'].includes(item.label),
+  }));
+  await staff.put(`/checklist-templates/${template.id}`, { items });
+  await staff.post(`/checklist-templates/${template.id}/apply`, { roomIds: [room.id] });
+  await staff.put(`/checklist-items/${(await itemsIn(room))[1].id}/photo-wanted`, { photoWanted: true });
+
+  assert.deepEqual(await wanted(), ['Keys', 'Bed', 'Oven']);
+});
+
+test('an edit of a template leaves a colleague’s change alone, and is refused when it would overwrite it', async (t) => {
+  const { staff, addTemplate } = await installation(t);
+  const { id, name, items } = await addTemplate(['Oven'], { isDefault: true });
+  const address = `/checklist-templates/${id}`;
+  await staff.put(address, { items: wordings(['Oven', 'Sink']), base: { items } });
+
+  await refused(
+    staff.send('PUT', address, { items: wordings(['Hob']), base: { items } }),
+    409,
+    'changed_meanwhile',
+  );
+  const renamed = await staff.put(address, { name: 'Flat', base: { name } });
+  assert.deepEqual([renamed.name, renamed.items.length, renamed.isDefault], ['Flat', 2, true]);
+});
+
 test('a checklist has a limit', async (t) => {
   const { staff, addRoom, addTemplate } = await installation(t);
   await addTemplate(

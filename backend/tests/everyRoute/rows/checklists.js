@@ -11,6 +11,7 @@ export default [
   ['PUT /rooms/{id}/checklist-order', STAFF, room(({ item }) => ({ itemIds: [item.id] }))],
   onFresh('PATCH /checklist-items/{id}', STAFF, given.spareItem, (_, me) => ({ referencePhotoKey: me.photo })),
   onFresh('POST /checklist-items/{id}/retire', STAFF, given.spareItem),
+  onFresh('PUT /checklist-items/{id}/photo-wanted', STAFF, given.spareItem, () => ({ photoWanted: true })),
   ['POST /checklist-templates', STAFF, sending(() => TEMPLATE)],
   ['POST /checklist-templates/furnished-room', STAFF],
   onFresh('PUT /checklist-templates/{id}', STAFF, given.spareTemplate, () => TEMPLATE),

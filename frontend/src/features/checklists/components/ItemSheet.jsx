@@ -1,7 +1,8 @@
 import { Button, Dialog, ErrorBanner, Text } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
-import { useRetireItem } from '../../../services/checklists';
+import { useRetireItem, useSetPhotoWanted } from '../../../services/checklists';
+import { PhotoWantedSwitch } from './ItemDialog';
 
 const PICTURE = { width: '100%', aspectRatio: 4 / 3 };
 
@@ -9,6 +10,7 @@ const PICTURE = { width: '100%', aspectRatio: 4 / 3 };
 export function ItemSheet({ item, onClose }) {
   const { t } = useText();
   const { run, isPending, error } = useRetireItem();
+  const wish = useSetPhotoWanted(item.id);
   // A failure is shown from `error`.
   const retire = () => run(item.id).then(onClose, () => {});
   const footer = (
@@ -31,8 +33,13 @@ export function ItemSheet({ item, onClose }) {
           style={PICTURE}
         />
       )}
+      <PhotoWantedSwitch
+        value={item.photoWanted}
+        disabled={wish.isPending}
+        onChange={(isWanted) => wish.run(isWanted).catch(() => {})}
+      />
       <Text color="secondary">{t('checklists.room.retireHint')}</Text>
-      <ErrorBanner error={error} />
+      <ErrorBanner error={error ?? wish.error} />
     </Dialog>
   );
 }

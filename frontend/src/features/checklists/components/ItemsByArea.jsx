@@ -17,6 +17,7 @@ export function ItemsByArea({ items: all, onPress }) {
             key={item.id}
             leading={<Photo photo={item.referencePhotoKey} style={THUMBNAIL} />}
             title={item.label}
+            subtitle={item.photoWanted && t('moveOut.item.photoWanted')}
             onPress={() => onPress(item)}
           />
         ))}

@@ -33,6 +33,7 @@ function Arrows({ name, list, index, onChange }) {
 
 /** `items`, each with an `id`, by area. Areas move among areas, and items within theirs. */
 export function OrderEditor({ items, onChange, onPress }) {
+  const { t } = useText();
   const row = { ...useRoomForText(130), minHeight: 52 };
   const areas = byArea(items);
   const changeAreas = (next) => onChange(next.flatMap((group) => group.items));
@@ -49,6 +50,7 @@ export function OrderEditor({ items, onChange, onPress }) {
           <Row key={item.id} gap={0} wrap justify="flex-end" style={{ paddingRight: 4 }}>
             <ListRow
               title={item.label}
+              subtitle={item.photoWanted && t('moveOut.item.photoWanted')}
               chevron={false}
               onPress={onPress && (() => onPress(item))}
               trailing={onPress && <Icon name="pencil-outline" />}

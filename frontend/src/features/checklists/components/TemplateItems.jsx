@@ -2,8 +2,7 @@ import { inLanguage, withKnownArea } from '@tenant-housing/common/rules/checklis
 import { useState } from 'react';
 import { Button, Field } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { AppError } from '../../../utils/AppError';
-import { ItemDialog } from './ItemDialog';
+import { EditItemDialog, NewItemDialog } from './ItemDialog';
 import { OrderEditor } from './OrderEditor';
 
 const nameOf = ({ area, label }) => `${area}\n${label}`;
@@ -20,12 +19,11 @@ export function TemplateItems({ value: wordings, onChange, problem, draftKey }) 
     index,
   }));
   const isOther = (_, index) => index !== opened.index;
+  const ItemDialog = opened?.wording ? EditItemDialog : NewItemDialog;
   const close = () => setOpened(null);
 
   function save(typed) {
     const wording = withKnownArea(typed, wordings.filter(isOther), language);
-    if (wordings.filter(isOther).some((other) => nameOf(other) === nameOf(wording)))
-      throw new AppError('invalid_input', { fields: { label: { code: 'taken' } } });
     if (!opened.wording) return onChange([...wordings, wording]);
     return onChange(wordings.map((other, index) => (index === opened.index ? wording : other)));
   }
@@ -39,6 +37,7 @@ export function TemplateItems({ value: wordings, onChange, problem, draftKey }) 
     <>
       <Field
         problem={problem}
+        showValue={(theirs) => theirs.map((wording) => inLanguage(wording, language).label).join(', ')}
         error={problem && wordings.length === 0 ? t('checklists.templates.needsItem') : undefined}
       >
         <Button variant="tonal" icon="plus" label={t('checklists.item.add')} onPress={() => setOpened({})} />
@@ -50,11 +49,11 @@ export function TemplateItems({ value: wordings, onChange, problem, draftKey }) 
       />
       {opened && (
         <ItemDialog
-          item={opened.wording && opened}
+          item={opened}
           others={items.filter(isOther)}
           draftKey={`${draftKey}.${opened.id ?? 'new'}`}
           onSave={save}
-          onRemove={opened.wording && remove}
+          onRemove={remove}
           onClose={close}
         />
       )}

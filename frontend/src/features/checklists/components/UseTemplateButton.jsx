@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Menu, useAttempt } from '../../../components';
+import { Button, Menu, showToast, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useAddFurnishedRoom, useApplyTemplate, useTemplates } from '../../../services/checklists';
 
@@ -35,7 +35,7 @@ export function UseTemplateButton({ roomId, ...button }) {
         visible={isChoosing}
         title={t('checklists.room.useTemplate')}
         options={data?.items.length === 0 ? [builtIn] : own}
-        onChange={(id) => attempt(applyToRoom(id), t('checklists.apply.done', { count: 1 }))}
+        onChange={(id) => attempt(applyToRoom(id).then(showToast))}
         onClose={() => setChoosing(false)}
       />
     </>

@@ -33,8 +33,8 @@ function RoomChoice({ template, need, onDone }) {
   const add = (ids) => setChosen((current) => [...new Set([...current, ...ids])]);
   const drop = (id) => setChosen((current) => current.filter((other) => other !== id));
 
-  function finish() {
-    showToast(t('checklists.apply.done', { count: chosen.length }));
+  function finish(outcome) {
+    showToast(outcome);
     onDone();
   }
 

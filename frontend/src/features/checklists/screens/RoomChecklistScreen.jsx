@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button, EmptyState, QueryState, Row, Screen, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useAddItem, useReorderItems, useRoomChecklist } from '../../../services/checklists';
-import { ItemDialog } from '../components/ItemDialog';
+import { NewItemDialog } from '../components/ItemDialog';
 import { ItemsByArea } from '../components/ItemsByArea';
 import { ItemSheet } from '../components/ItemSheet';
 import { OrderEditor } from '../components/OrderEditor';
@@ -36,7 +36,8 @@ export function RoomChecklistScreen({ route, navigation }) {
   const { query, items } = useRoomChecklist(roomId);
   const addItem = useAddItem(roomId);
   const [isAdding, setAdding] = useState(false);
-  const [opened, setOpened] = useState(null);
+  const [openedId, setOpenedId] = useState(null);
+  const opened = items.find(({ id }) => id === openedId);
   // The items in their new order, until that is saved.
   const [order, setOrder] = useState(null);
 
@@ -83,7 +84,7 @@ export function RoomChecklistScreen({ route, navigation }) {
           onPress={() => navigation.navigate('ReferenceCapture', { roomId }, { pop: true })}
         />
       </Row>
-      <ItemsByArea items={items} onPress={setOpened} />
+      <ItemsByArea items={items} onPress={({ id }) => setOpenedId(id)} />
     </>
   );
 
@@ -98,14 +99,14 @@ export function RoomChecklistScreen({ route, navigation }) {
         {() => (order ? <OrderEditor items={order} onChange={setOrder} /> : overview)}
       </QueryState>
       {isAdding && (
-        <ItemDialog
+        <NewItemDialog
           others={items}
           draftKey={`checklistItem.${roomId}`}
           onSave={addItem.run}
           onClose={() => setAdding(false)}
         />
       )}
-      {opened && <ItemSheet item={opened} onClose={() => setOpened(null)} />}
+      {opened && <ItemSheet item={opened} onClose={() => setOpenedId(null)} />}
     </Screen>
   );
 }

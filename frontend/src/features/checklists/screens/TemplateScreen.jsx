@@ -2,70 +2,43 @@ import { templateInput } from '@tenant-housing/common/rules/inputs/checklists';
 import {
   Button,
   Card,
+  DraftNotice,
   ErrorBanner,
-  Row,
   Screen,
-  showToast,
+  submitAndClose,
   Switch,
   Text,
   TextField,
   useAttempt,
   useConfirm,
+  useDiscardOnLeave,
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useRemoveTemplate, useSaveTemplate } from '../../../services/checklists';
+import { useEditForm } from '../../../services/forms/useEditForm';
 import { useForm } from '../../../services/forms/useForm';
 import { TemplateItems } from '../components/TemplateItems';
 import { WithTemplate } from '../components/WithTemplate';
 
 const BLANK = { name: '', items: [], isDefault: false };
 
-function TemplateForm({ title, template, onDone }) {
+const draftKeyOf = (id = 'new') => `template.${id}`;
+
+function TemplateForm({ title, id, form, onDone, children }) {
   const { t } = useText();
-  const confirm = useConfirm();
-  const attempt = useAttempt();
-  const draftKey = `template.${template.id ?? 'new'}`;
-  const form = useForm({ schema: templateInput, initial: template, draftKey });
   const saving = useSaveTemplate();
-  const removal = useRemoveTemplate();
-
-  async function save() {
-    if (!(await form.submit((value) => saving.run({ ...value, id: template.id })))) return;
-    showToast(t('checklists.templates.saved'));
-    onDone();
-  }
-
-  async function remove() {
-    const isSure = await confirm({
-      title: t('checklists.templates.removeQuestion', { name: template.name }),
-      message: t('checklists.templates.roomsKeep'),
-      confirmLabel: t('checklists.remove'),
-      danger: true,
-    });
-    if (!isSure || !(await attempt(removal.run(template.id)))) return;
-    await form.reset();
-    onDone();
-  }
-
+  const send = (value) => saving.run({ ...value, id });
+  const save = () => submitAndClose({ form, send, done: t('checklists.templates.saved'), onClose: onDone });
   const footer = (
     <>
       <ErrorBanner error={form.error} />
-      <Row>
-        {form.isChanged && (
-          <Button
-            size="large"
-            variant="outline"
-            label={t('checklists.templates.revert')}
-            onPress={form.reset}
-          />
-        )}
-        <Button grow size="large" label={t('ui.save')} busy={form.isSubmitting} onPress={save} />
-      </Row>
+      <Button size="large" label={t('ui.save')} busy={form.isSubmitting} onPress={save} />
     </>
   );
 
   return (
     <Screen title={title} footer={footer}>
+      <DraftNotice form={form} />
       <Card>
         <TextField label={t('checklists.templates.name')} {...form.field('name')} />
         <Switch
@@ -74,33 +47,60 @@ function TemplateForm({ title, template, onDone }) {
           {...form.field('isDefault')}
         />
       </Card>
-      <TemplateItems {...form.field('items')} draftKey={draftKey} />
-      {Boolean(template.id) && (
-        <>
-          <Text variant="secondary">{t('checklists.templates.roomsKeep')}</Text>
-          <Button
-            variant="danger"
-            label={t('checklists.templates.remove')}
-            busy={removal.isPending}
-            onPress={remove}
-          />
-        </>
-      )}
+      <TemplateItems {...form.field('items')} draftKey={draftKeyOf(id)} />
+      {children}
     </Screen>
+  );
+}
+
+function NewTemplate(props) {
+  const form = useForm({ schema: templateInput, initial: BLANK, draftKey: draftKeyOf() });
+  return <TemplateForm {...props} form={form} />;
+}
+
+function StoredTemplate({ title, template, onDone }) {
+  const { t } = useText();
+  const confirm = useConfirm();
+  const attempt = useAttempt();
+  const removal = useRemoveTemplate();
+  const { id, name } = template;
+  const form = useEditForm({ schema: templateInput, stored: template, draftKey: draftKeyOf(id) });
+  useDiscardOnLeave({ ...form, isSubmitting: form.isSubmitting || removal.isPending });
+
+  async function remove() {
+    const isSure = await confirm({
+      title: t('checklists.templates.removeQuestion', { name }),
+      message: t('checklists.templates.roomsKeep'),
+      confirmLabel: t('checklists.remove'),
+      danger: true,
+    });
+    if (!isSure || !(await attempt(removal.run(id)))) return;
+    await form.reset();
+    onDone();
+  }
+
+  return (
+    <TemplateForm {...{ title, id, form, onDone }}>
+      <Text variant="secondary">{t('checklists.templates.roomsKeep')}</Text>
+      <Button
+        variant="danger"
+        label={t('checklists.templates.remove')}
+        busy={removal.isPending}
+        onPress={remove}
+      />
+    </TemplateForm>
   );
 }
 
 export function TemplateScreen({ route, navigation }) {
   const { t } = useText();
   const id = route.params?.id;
-  const title = id ? t('checklists.templates.edit') : t('checklists.templates.new');
-  const formOf = (template) => (
-    <TemplateForm title={title} template={template} onDone={() => navigation.popTo('Templates')} />
-  );
-  if (!id) return formOf(BLANK);
+  const onDone = () => navigation.popTo('Templates');
+  if (!id) return <NewTemplate title={t('checklists.templates.new')} onDone={onDone} />;
+  const title = t('checklists.templates.edit');
   return (
     <WithTemplate id={id} title={title}>
-      {formOf}
+      {(template) => <StoredTemplate {...{ title, template, onDone }} />}
     </WithTemplate>
   );
 }

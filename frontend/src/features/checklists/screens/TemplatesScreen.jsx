@@ -53,7 +53,7 @@ function TemplateCard({ template, onEdit, onApply }) {
             icon="star-outline"
             label={t('checklists.templates.makeDefault')}
             busy={save.isPending}
-            onPress={() => attempt(save.run({ ...template, isDefault: true }))}
+            onPress={() => attempt(save.run({ id: template.id, isDefault: true }))}
           />
         )}
       </Row>
