@@ -103,7 +103,7 @@ export function PersonRow({ person, today, isStaff, selection }) {
           <IconButton
             icon="account-cog-outline"
             label={`${t('stays.account')}: ${name}`}
-            onPress={openAccount}
+            onPress={() => navigation.navigate('AdminPerson', { userId: person.id })}
           />
         )}
       </Row>
