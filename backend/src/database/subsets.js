@@ -35,6 +35,9 @@ const casesBy = (db, index) =>
 export const casesInRooms = (db, roomIds) =>
   db.selectFrom(casesBy(db, 'cases_roomId_createdAt')).where('roomId', 'in', roomIds);
 
+/** For a count that takes in closed cases. In this order an index passes over other types and properties. */
+export const acrossHistory = (cases) => cases.orderBy('cases.activityAt', 'desc');
+
 /** Counts the inbox's open cases in one pass with no sort. A type and property may have several rows. */
 export const tallyOfOpenCases = (db) =>
   db

@@ -1,6 +1,6 @@
 import { INBOX_TYPES } from '@tenant-housing/common/rules/cases';
 import { sql } from 'kysely';
-import { IS_OPEN, tallyOfOpenCases } from '../../database/subsets.js';
+import { acrossHistory, IS_OPEN, tallyOfOpenCases } from '../../database/subsets.js';
 import { visibleCases } from '../../policies/cases.js';
 import { visibleProperties } from '../../policies/places.js';
 import { countCases, inboxCases } from '../../services/cases/unread.js';
@@ -45,8 +45,7 @@ export async function countInbox(call, { q, type, propertyId, state }) {
   const types = countsBy('type', groups, { propertyId });
   const narrowed = (more) => filtered(inboxCases(call, matches), user, { type, propertyId, state, ...more });
   const countWith = (more) => countCases(call, narrowed(more));
-  // The order leads through the list's index, which passes over other types and properties without their rows.
-  const countInHistory = (more) => countCases(call, narrowed(more).orderBy('cases.activityAt', 'desc'));
+  const countInHistory = (more) => countCases(call, acrossHistory(narrowed(more)));
 
   return {
     types: Object.fromEntries(INBOX_TYPES.map((one) => [one, types[one] ?? 0])),
