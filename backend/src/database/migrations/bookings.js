@@ -11,7 +11,7 @@ async function projects({ index, run }) {
   await run('alter table stays add column project text');
   // The folded project, for search and filters.
   await run('alter table stays add column "projectKey" text');
-  await index('stays', ['companyId', 'projectKey', 'project']);
+  await index('stays', ['companyId', 'projectKey', 'project'], { where: '"projectKey" is not null' });
 }
 
 async function arrivals({ run }) {
