@@ -13,7 +13,6 @@ const AUTHOR_FIELDS = new Map(
     returnNote: ['decidedBy'],
     comment: BY_AUTHOR,
     dispute: BY_AUTHOR,
-    reason: BY_AUTHOR,
   }),
 );
 const NOT_TYPED = ['searchText', 'closeReason'];

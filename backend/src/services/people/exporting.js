@@ -26,6 +26,7 @@ const ROWS_OF_OWN_STAYS = [
 const PROFILE_FIELDS = [
   'id',
   'name',
+  'formerNames',
   'email',
   'phone',
   'role',

@@ -37,12 +37,18 @@ test('no typed code reaches a contact, by any text or outlet, while the others r
   await answer(items[0], { condition: 'damaged', comment: TYPED });
   await submit();
   const findings = [{ itemId: items[1].id, condition: 'damaged', comment: TYPED }];
-  await staff.post(`${path}/inspections`, { comment: TYPED, findings });
+  const [finding] = (await staff.post(`${path}/inspections`, { comment: TYPED, findings })).findings;
+  await resident.post(`${path}/findings/${finding.id}/responses`, { agrees: false, comment: TYPED });
+  await staff.post(`${path}/findings/${finding.id}/withdraw`, { reason: TYPED });
+  const enquiry = await contact.post('/enquiries', { text: 'How do my people get in?' });
+  const stairs = await server.addDefect(staff, { propertyId: room.propertyId, text: TYPED });
+  for (const record of [enquiry, stairs]) await comment(staff, record, TYPED);
   server.clock.advance(2 * MINUTE);
   await server.sweep();
 
   for (const address of [
     ...['/inbox', '/inbox/export.csv', '/defects', `/defects/${defect.id}`, `/cases/${defect.id}`],
+    ...[`/cases/${enquiry.id}`, `/cases/${stairs.id}`],
     ...['/service-requests', `/service-requests/${request.id}`, `/cases/${extension.id}`],
     ...[stay, '/portfolio/rooms', '/portfolio/rooms.csv', `/portfolio/rooms/${room.id}/cases`, path],
   ]) {
