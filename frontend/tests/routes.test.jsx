@@ -41,7 +41,7 @@ beforeAll(async () => {
   paramsOf = {
     ...sharing(
       {},
-      `Home Reports ReportDefect RequestService Documents Messages Settings Outbox Updates Inbox Portfolio Arrivals
+      `Home Reports ReportDefect RequestService Documents Messages Settings Outbox Updates Inbox Enquiry Portfolio Arrivals
       People Invite InviteCrew ImportRooms Today Clock TimeEntries Threads More AdminProperties AdminCompanies
       AdminAccounts FailedMail ReferenceCoverage Templates NewTemplate ManageDocuments NewDocument`,
     ),

@@ -20,6 +20,7 @@ function Preparations({ routes, navigation }) {
   useEffect(() => {
     if (!screens) return undefined;
     const steps = [
+      screens.fetchReportPlacesAhead,
       ...routes.tabs.map((tab) => () => drawTab(navigation, tab.name)),
       // A screen's module runs when it is first asked for.
       ...routes.pushed.map((route) => () => screens[route.name]),

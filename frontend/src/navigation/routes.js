@@ -47,6 +47,7 @@ export const ROUTES = [
   forStaff('PropertyFacts', 'properties/:propertyId/facts'),
 
   forContactsAndStaff('Inbox', 'inbox'),
+  forRoles('company')('Enquiry', 'enquiry'),
 
   forContactsAndStaff('Invite', 'invite'),
   forContactsAndStaff('InviteCrew', 'invite-crew'),

@@ -34,6 +34,7 @@ export { DocumentOverviewScreen as DocumentOverview } from '../features/document
 export { CantGetInScreen as CantGetIn } from '../features/home/screens/CantGetInScreen';
 export { AskToExtendScreen as AskToExtend } from '../features/home/screens/AskToExtendScreen';
 export { PropertyFactsScreen as PropertyFacts } from '../features/home/screens/PropertyFactsScreen';
+export { EnquiryScreen as Enquiry } from '../features/inbox/screens/EnquiryScreen';
 export { InboxScreen as Inbox } from '../features/inbox/screens/InboxScreen';
 export { InviteScreen as Invite } from '../features/invites/screens/InviteScreen';
 export { InviteCrewScreen as InviteCrew } from '../features/invites/screens/InviteCrewScreen';
@@ -73,3 +74,4 @@ export { UpdatesScreen as Updates } from '../features/updates/screens/UpdatesScr
 export { FetchAhead } from '../features/home/components/FetchAhead';
 // So that all of the earlier part is shared, and arrives as one script.
 export { SignIn } from './signIn';
+export { fetchReportPlacesAhead } from '../services/reportPlaces';

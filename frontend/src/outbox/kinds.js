@@ -5,6 +5,7 @@
 //   texts     the fields that the outbox shows, and lets its owner edit after a refusal
 //   isUrgent  it does not wait for the others
 //   obsoleteOn  refusals that mean it is no longer wanted; only for a step that holds no words
+import { asksToBeLetIn } from '@tenant-housing/common/rules/cases';
 
 const post = (url, data) => ({ method: 'post', url, data });
 
@@ -18,7 +19,11 @@ export const KINDS = {
   request: {
     request: (request) => post('/service-requests', request),
     texts: ['note'],
-    isUrgent: (request) => request.urgent === true,
+    isUrgent: asksToBeLetIn,
+  },
+  enquiry: {
+    request: (enquiry) => post('/enquiries', enquiry),
+    texts: ['text'],
   },
   caseEvent: {
     request: ({ caseId, caseType, ...event }) =>

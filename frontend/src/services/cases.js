@@ -1,10 +1,12 @@
 import { useQueries } from '@tanstack/react-query';
 import { isOpenStatus } from '@tenant-housing/common/rules/cases';
-import { placeName } from '@tenant-housing/common/text/names';
+import { LIMITS } from '@tenant-housing/common/rules/limits';
+import { dotted, placeName } from '@tenant-housing/common/text/names';
 import { newId } from '../platform/device/ids';
 import { api } from './server/api';
 import { enqueue } from './outbox/outbox';
 import { queryClient, refreshQueriesSoon } from './server/queryClient';
+import { session } from './session/session';
 import { usePagedList } from './server/usePagedList';
 import { resource, useResource } from './server/useResource';
 import { useWrite } from './server/useWrite';
@@ -12,6 +14,8 @@ import { useWrite } from './server/useWrite';
 const CASES_KEPT = 3;
 
 export const useOwnReports = () => usePagedList('/reports');
+
+export const useLockOuts = () => usePagedList('/lock-outs');
 
 export const useCase = (id) => useResource(`/cases/${id}`);
 
@@ -33,13 +37,33 @@ export const outlineCase = (row) =>
   );
 
 /** A mark that does not arrive is sent again when the case next loads. */
-export const markCaseRead = (id, revision) =>
-  api.post(`/cases/${id}/read`, { revision, clientId: newId() }).then(refreshQueriesSoon, () => {});
+export const markCaseRead = (id, shown) =>
+  api.post(`/cases/${id}/read`, { ...shown, clientId: newId() }).then(refreshQueriesSoon, () => {});
 
 export const queueCaseEvent = (record, event) =>
-  enqueue('caseEvent', { ...event, caseId: record.id, caseType: record.type }, { label: placeName(record) });
+  enqueue(
+    'caseEvent',
+    { ...event, caseId: record.id, caseType: record.type },
+    { label: dotted([record.text.slice(0, LIMITS.label), placeName(record)]) },
+  );
+
+/** Staff's step rests on the status that they saw. A reporter calls a job off however far it has come. */
+export function queueStep(record, { to, reason }, words) {
+  const from =
+    session.get().user.role === 'staff' || !isOpenStatus(record.status) ? record.status : undefined;
+  return queueCaseEvent(record, { ...words, ...(to && { to, from, reason }) });
+}
 
 export const useAssignees = () => useResource('/assignees');
 
-export const useAssign = (id) =>
-  useWrite((assigneeId) => ({ method: 'put', url: `/cases/${id}/assignee`, data: { assigneeId } }));
+export const useAssign = ({ id, assigneeId: shown }) =>
+  useWrite((assigneeId) => ({
+    method: 'put',
+    url: `/cases/${id}/assignee`,
+    data: { assigneeId, base: { assigneeId: shown } },
+  }));
+
+export const useSetUrgent = (id) =>
+  useWrite((urgent) => ({ method: 'put', url: `/cases/${id}/urgent`, data: { urgent } }));
+
+export const useChase = (id) => useWrite(() => ({ url: `/cases/${id}/chase` }));

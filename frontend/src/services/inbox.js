@@ -1,4 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
+import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { api } from './server/api';
 import { downloadFile } from './server/downloads';
 import { usePagedList } from './server/usePagedList';
@@ -10,11 +11,19 @@ export const useInboxDecisions = (filters) => useInbox({ ...filters, needsDecisi
 
 export const useInboxUpdates = (filters) => useInbox({ ...filters, needsDecision: false });
 
+/** The rows with these ids, whatever the filters. */
+export const useInboxItems = (ids) =>
+  useResource(
+    '/inbox',
+    { ids: ids.slice(0, LIMITS.page).join(), limit: LIMITS.page },
+    { enabled: ids.length > 0, placeholderData: keepPreviousData, meta: { persist: false } },
+  ).data?.items ?? [];
+
 /** The last counts stay while the next load. They pass over every open item, so they are kept fresh only when shown. */
-export const useInboxCounts = ({ type, propertyId, state }, isShown) =>
+export const useInboxCounts = ({ q, type, propertyId, state }, isShown) =>
   useResource(
     '/inbox/counts',
-    { type, propertyId, state },
+    { q, type, propertyId, state },
     { placeholderData: keepPreviousData, enabled: isShown },
   ).data;
 

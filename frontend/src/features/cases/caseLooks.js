@@ -11,6 +11,7 @@ export const STATUS_LOOKS = {
   seen: { icon: 'eye-outline', tone: 'neutral' },
   in_progress: { icon: 'progress-wrench', tone: 'blue' },
   scheduled: { icon: 'calendar-check', tone: 'blue' },
+  answered: { icon: 'reply', tone: 'blue' },
   draft: { icon: 'pencil-outline', tone: 'neutral' },
   submitted: { icon: 'send', tone: 'blue' },
   returned: { icon: 'undo', tone: 'amber' },
@@ -23,7 +24,24 @@ export const STATUS_LOOKS = {
   withdrawn: DROPPED,
 };
 
-export const iconOf = ({ type, serviceType }) => SERVICE_ICONS[serviceType] ?? CASE_KINDS[type].icon;
+export const REASON_LOOKS = {
+  withdrawn: DROPPED,
+  duplicate: { icon: 'content-duplicate', tone: 'neutral' },
+  got_in: DONE,
+  not_fixed: { icon: 'backup-restore', tone: 'red' },
+  chased: { icon: 'bell-ring-outline', tone: 'amber' },
+  urgent: { icon: 'alarm-light', tone: 'red' },
+  not_urgent: { icon: 'alarm-light-off-outline', tone: 'neutral' },
+};
+
+export const iconOf = ({ type, serviceType, lockOut }) =>
+  lockOut ? 'key-alert-outline' : (SERVICE_ICONS[serviceType] ?? CASE_KINDS[type].icon);
+
+function placeOf(record, t, reader) {
+  if (!record.propertyName && record.companyName) return reader.role === 'staff' && record.companyName;
+  const isShared = record.propertyName && !record.roomLabel;
+  return isShared ? t('reports.sharedAreasOf', { property: record.propertyName }) : placeName(record);
+}
 
 /** A case's `title`, and a `subtitle` with what the title leaves out of its type, place and person. */
 export function headlineOf(record, t, reader, placeFirst = record.type === 'door_code') {
@@ -31,18 +49,20 @@ export function headlineOf(record, t, reader, placeFirst = record.type === 'door
   // Residents see only their own cases.
   const reporterName = reader.role === 'resident' ? undefined : record.reporterName;
   const kind = t(`updates.types.${type}`);
-  const place = placeName(record);
+  const place = placeOf(record, t, reader);
   // A line breaks before the name rather than inside it.
   const person = reporterName?.replaceAll(' ', '\u00a0');
   if (CASE_KINDS[type].isWritten) {
-    const service = serviceType && t(`reports.services.${serviceType}`);
+    const service = record.lockOut
+      ? t('inbox.lockOut.title')
+      : serviceType && t(`reports.services.${serviceType}`);
     const sort = (text && service) || kind;
     if (placeFirst) return { title: dotted([place, text || service]), subtitle: dotted([sort, person]) };
-    return { title: text || service, subtitle: dotted([sort, place, person]) };
+    return { title: text || service || kind, subtitle: dotted([sort, place, person]) };
   }
   if (placeFirst) return { title: dotted([place, kind]), subtitle: person };
   return {
     title: dotted([kind, reporterName]),
-    subtitle: dotted([place, round && status !== 'draft' && t('inbox.round', { round })]),
+    subtitle: dotted([place, round > 1 && status !== 'draft' && t('inbox.round', { round })]),
   };
 }

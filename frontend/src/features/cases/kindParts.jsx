@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { isOpenStatus } from '@tenant-housing/common/rules/cases';
+import { isLiveLockOut, isOpenStatus } from '@tenant-housing/common/rules/cases';
 import { Button } from '../../components';
 import { useText } from '../../contexts/LanguageContext';
 import { useSession } from '../../contexts/SessionContext';
 import { LockJob } from '../locks';
 import { MoveOutReview } from '../moveOut';
 import { ExtensionDecision } from './components/ExtensionDecision';
+import { LockOutActions } from './components/LockOutActions';
 
 const ExtensionTask = ({ record, onDecided }) =>
   isOpenStatus(record.status) && <ExtensionDecision caseId={record.id} onDecided={onDecided} />;
@@ -19,7 +20,11 @@ function MoveOutTask({ record: { stayId } }) {
   return <Button label={t('inbox.openMoveOut')} onPress={() => navigation.navigate('MoveOut', { stayId })} />;
 }
 
+const RequestTask = ({ record }) =>
+  useSession().user.role === 'staff' && isLiveLockOut(record) && <LockOutActions record={record} />;
+
 const PARTS = {
+  request: { Task: RequestTask },
   extension: { Task: ExtensionTask },
   door_code: { Task: DoorCodeTask },
   move_out: { Task: MoveOutTask, Review: MoveOutReview },

@@ -1,6 +1,7 @@
 // The order of the inbox's rows on screen. A row is `{ item, section, place }`, and sorts by the last two.
+// One that `isLeftOver` is no longer in the filtered list, and stays only so that nothing moves under the reader.
 
-export const SECTIONS = ['urgent', 'decisions', 'updates'];
+export const SECTIONS = ['lockOuts', 'urgent', 'chased', 'decisions', 'updates'];
 
 const rowOf = (item, section) => ({
   item,
@@ -18,7 +19,7 @@ function inOrder(one, other) {
 function latestRows(itemsBySection) {
   const rows = new Map();
   for (const section of SECTIONS) {
-    for (const item of itemsBySection[section])
+    for (const item of itemsBySection[section] ?? [])
       if (!rows.has(item.id)) rows.set(item.id, rowOf(item, section));
   }
   return rows;
@@ -26,7 +27,11 @@ function latestRows(itemsBySection) {
 
 /** Every row keeps its place and shows its latest state. Further pages join, and news waits. */
 function hold(shown, latest, newestShown) {
-  const rows = shown.map((row) => ({ ...row, item: latest.get(row.item.id)?.item ?? row.item }));
+  const rows = shown.map((row) => ({
+    ...row,
+    item: latest.get(row.item.id)?.item ?? row.item,
+    isLeftOver: !latest.has(row.item.id),
+  }));
   const known = new Set(shown.map(({ item }) => item.id));
   const isNews = ({ item }) => item.activityAt > newestShown;
   const all = [...latest.values()];
@@ -42,7 +47,8 @@ function follow(shown, latest, selectedId) {
   const rows = new Map(latest);
   for (const { item, section, place, wasOpened } of shown) {
     const isSelected = item.id === selectedId;
-    const now = latest.get(item.id) ?? (isSelected && { item: { ...item, unread: false }, section });
+    const now =
+      latest.get(item.id) ?? (isSelected && { item: { ...item, unread: false }, section, isLeftOver: true });
     if (now?.section === section && (isSelected || (wasOpened && !now.item.unread))) {
       rows.set(item.id, { ...now, place, wasOpened: true });
     }

@@ -1,15 +1,29 @@
 import { useMemo, useState } from 'react';
 import { useSession } from '../../contexts/SessionContext';
-import { useInbox, useInboxDecisions, useInboxUpdates } from '../../services/inbox';
+import { useInbox, useInboxDecisions, useInboxItems, useInboxUpdates } from '../../services/inbox';
 import { arrangeRows, NO_ROWS } from './arrangeRows';
 
-/** The inbox's three sections as one steady list of `rows`, with the `queries` behind it. */
+const sectionsOfRaised = (items) => ({
+  lockOuts: items.filter(({ urgent, lockOut }) => urgent && lockOut),
+  urgent: items.filter(({ urgent, lockOut }) => urgent && !lockOut),
+  chased: items.filter(({ urgent }) => !urgent),
+});
+
+/** The filtered list no longer says what became of a row that has left it, so those are asked for by id. */
+function useLatestOfLeftOvers(rows) {
+  const items = useInboxItems(rows.filter((row) => row.isLeftOver).map(({ item }) => item.id));
+  const latestOf = (item) =>
+    items.find(({ id, activityAt }) => id === item.id && activityAt >= item.activityAt);
+  return rows.map((row) => (row.isLeftOver ? { ...row, item: latestOf(row.item) ?? row.item } : row));
+}
+
+/** The inbox's sections as one steady list of `rows`, with the `queries` behind each. */
 export function useInboxRows(filters, { isHeld, selectedId }) {
   const isStaff = useSession().user.role === 'staff';
-  const urgent = useInbox({ ...filters, urgent: true }, { enabled: isStaff });
+  const raised = useInbox({ ...filters, raised: true }, { enabled: isStaff });
   const decisions = useInboxDecisions(filters);
   const updates = useInboxUpdates(filters);
-  const asked = isStaff ? [urgent, decisions, updates] : [decisions, updates];
+  const asked = isStaff ? [raised, decisions, updates] : [decisions, updates];
   // The first rows wait for all sections, so that none is pushed down by a slower one.
   const missing = asked.find((query) => query.data === undefined);
   const isLoaded = !missing;
@@ -17,18 +31,18 @@ export function useInboxRows(filters, { isHeld, selectedId }) {
   const input = useMemo(
     () =>
       isLoaded && {
-        items: { urgent: urgent.items, decisions: decisions.items, updates: updates.items },
+        items: { ...sectionsOfRaised(raised.items), decisions: decisions.items, updates: updates.items },
         options: { isHeld, selectedId },
       },
-    [isLoaded, urgent.items, decisions.items, updates.items, isHeld, selectedId],
+    [isLoaded, raised.items, decisions.items, updates.items, isHeld, selectedId],
   );
   const [shown, setShown] = useState({ ...NO_ROWS, input: false });
   if (input && input !== shown.input) setShown({ ...arrangeRows(shown, input.items, input.options), input });
 
   return {
-    rows: shown.rows,
+    rows: useLatestOfLeftOvers(shown.rows),
     waiting: shown.waiting,
-    queries: { urgent, decisions, updates },
+    queries: { lockOuts: raised, urgent: raised, chased: raised, decisions, updates },
     query: { ...(missing ?? updates), refetch: () => Promise.all(asked.map((query) => query.refetch())) },
   };
 }

@@ -1,6 +1,6 @@
 // How the outbox screen shows each kind: its icon, the step or type that it names, and where it leads.
 import { dotted } from '@tenant-housing/common/text/names';
-import { statusText } from '@tenant-housing/common/text/statuses';
+import { caseStatusText } from '@tenant-housing/common/text/statuses';
 
 const toReport = ({ roomId }, { role }) => (role === 'resident' ? '/reports' : roomId && `/rooms/${roomId}`);
 const toMoveOut = ({ stayId }) => stayId && `/stays/${stayId}/move-out`;
@@ -10,10 +10,14 @@ const toClock = () => '/clock';
 const LOOKS = {
   defect: { icon: 'wrench-outline', link: toReport },
   request: { icon: 'broom', link: toReport, detail: (t, { type }) => t(`reports.services.${type}`) },
+  enquiry: { icon: 'chat-question-outline', link: () => '/inbox' },
   caseEvent: {
     icon: 'comment-text-outline',
     link: ({ caseId }) => `/cases/${caseId}`,
-    detail: (t, { caseType, to }) => to && t('outbox.step', { status: statusText(t, caseType, to) }),
+    detail: (t, { caseType: type, to: status, reason, internal }) =>
+      internal
+        ? t('inbox.events.note')
+        : status && t('outbox.step', { status: caseStatusText(t, { type, status, reason }) }),
   },
   message: {
     icon: 'message-text-outline',

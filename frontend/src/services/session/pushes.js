@@ -1,10 +1,15 @@
-import { awaitsDecision, CASE_TYPES } from '@tenant-housing/common/rules/cases';
+import { awaitsDecision, CASE_TYPES, isJobType } from '@tenant-housing/common/rules/cases';
 
-/**
- * The push that a socket hint means for `user`, as `{ about, kind, status, link }`, or null.
- * Staff and contacts hear of new work only: every step of every case would drown it.
- */
-export function pushFor(user, event, { kind, id, status, by, threadUserId }) {
+/** Staff and contacts hear of what is said to them, and of their own cases. Every step of every case would drown that. */
+function concerns(user, { kind, about, byRole, reporterId, assigneeId }) {
+  if ([reporterId, assigneeId].includes(user.id)) return true;
+  const isComment = about === 'comment' || about === 'photos';
+  return user.role === 'staff' ? byRole !== 'staff' && (isComment || isJobType(kind)) : isComment;
+}
+
+/** The push that a socket hint means for `user`, as `{ about, kind, status, byName, link }`, or null. */
+export function pushFor(user, event, hint) {
+  const { kind, id, status, about, lockOut, by, byName, threadUserId } = hint;
   if (by === user.id) return null;
   const isResident = user.role === 'resident';
   if (event === 'message:new') {
@@ -14,7 +19,10 @@ export function pushFor(user, event, { kind, id, status, by, threadUserId }) {
   if (kind === 'notice') return { about: 'notice', link: '/updates' };
   if (!CASE_TYPES.includes(kind) || !status || status === 'draft') return null;
 
-  const link = `/cases/${id}`;
-  if (isResident) return { about: 'status', kind, status, link };
-  return event === 'inbox:new' || awaitsDecision(kind, status) ? { about: 'case', kind, link } : null;
+  const push = { about, kind, status, byName, link: `/cases/${id}` };
+  // The resident is told of an escalation by a notice.
+  if (isResident) return about === 'escalated' ? null : push;
+  if (event === 'inbox:new') return { ...push, about: lockOut ? 'lockOut' : 'case' };
+  if (about === 'status' && awaitsDecision(kind, status)) return { ...push, about: 'case' };
+  return concerns(user, hint) ? push : null;
 }

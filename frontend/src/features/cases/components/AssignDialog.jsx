@@ -47,5 +47,5 @@ export function StaffDialog({ assigneeId, assign: { run, isPending, error }, onC
 }
 
 export const AssignDialog = ({ record, onClose }) => (
-  <StaffDialog assigneeId={record.assigneeId} assign={useAssign(record.id)} onClose={onClose} />
+  <StaffDialog assigneeId={record.assigneeId} assign={useAssign(record)} onClose={onClose} />
 );

@@ -13,6 +13,8 @@ import { CaseRow } from './CaseRow';
 import { CaseTimeline } from './CaseTimeline';
 import { CommentForm } from './CommentForm';
 import { JobSteps } from './JobSteps';
+import { JobTools } from './JobTools';
+import { WaitBanner } from './WaitBanner';
 
 // A request's note can run to 500 characters, which is a paragraph and no longer a heading.
 const LONGEST_HEADING = LIMITS.defectText.max;
@@ -47,6 +49,7 @@ export function CaseActivity({ query, record, column, onOpen, onDecided }) {
           </Row>
         </Stack>
         {Boolean(record.text) && record.text !== title && <Text>{record.text}</Text>}
+        <WaitBanner record={record} />
         {Task && <Task record={record} onDecided={onDecided} />}
         {hasPhotos ? (
           <Row wrap gap={12} align="flex-start">
@@ -68,9 +71,11 @@ export function CaseActivity({ query, record, column, onOpen, onDecided }) {
           <CommentForm record={record} />
         </Card>
 
+        {user.role === 'staff' && <JobTools record={record} />}
+
         {user.role !== 'resident' && record.earlier.length > 0 && (
           <>
-            <SectionHeader title={t('inbox.earlier')} />
+            <SectionHeader title={record.roomId ? t('inbox.earlier') : t('inbox.earlierShared')} />
             <ListCard>
               {record.earlier.map((item) => (
                 <CaseRow key={item.id} item={item} onPress={() => onOpen(item.id)} />

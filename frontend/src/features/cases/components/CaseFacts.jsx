@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { CASE_KINDS } from '@tenant-housing/common/rules/caseKinds';
 import { isOpenStatus, REPORT_TYPES } from '@tenant-housing/common/rules/cases';
 import { placeName } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
+import { Linking } from 'react-native';
 import { Button, Icon, ListCard, ListRow } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
+import { telephoneLink } from '../../../utils/telephoneLink';
 import { partsOf } from '../kindParts';
 import { AssignDialog } from './AssignDialog';
-import { StepDialog } from './StepDialog';
+import { ScheduleDialog } from './ScheduleDialog';
 
 const Fact = ({ icon, label, value, action, onPress }) => (
   <ListRow
@@ -24,10 +25,10 @@ const Fact = ({ icon, label, value, action, onPress }) => (
 function useLinks(record) {
   const { t } = useText();
   const navigation = useNavigation();
-  const { role } = useSession().user;
+  const { id: readerId, role } = useSession().user;
   if (role === 'resident') return [];
 
-  const { stayId, roomId, reporterId, reporterName, events } = record;
+  const { stayId, roomId, reporterId, reporterName, reporterPhone, events } = record;
   const isStaff = role === 'staff';
   const isByResident = events.some(
     ({ byUserId, byRole }) => byUserId === reporterId && byRole === 'resident',
@@ -42,17 +43,25 @@ function useLinks(record) {
         value: isByResident ? reporterName : t('stays.title'),
         onPress: to('Stay', { stayId }),
       },
-    (isStaff || !stayId) && {
-      icon: 'door',
-      label: t('portfolio.columns.room'),
-      value: placeName(record),
-      onPress: to('Room', { roomId }),
-    },
+    roomId &&
+      (isStaff || !stayId) && {
+        icon: 'door',
+        label: t('portfolio.columns.room'),
+        value: placeName(record),
+        onPress: to('Room', { roomId }),
+      },
     isStaff &&
       isByResident && {
         icon: 'message-text-outline',
         value: t('inbox.writeTo', { name: reporterName }),
         onPress: to('Thread', { userId: reporterId }),
+      },
+    reporterPhone &&
+      reporterId !== readerId && {
+        icon: 'phone-outline',
+        label: reporterName,
+        value: t('home.help.call', { phone: reporterPhone }),
+        onPress: () => Linking.openURL(telephoneLink(reporterPhone)),
       },
   ];
 }
@@ -60,7 +69,8 @@ function useLinks(record) {
 export function CaseFacts({ record }) {
   const { t, format } = useText();
   const [dialog, setDialog] = useState(null);
-  const { type, location, preferredDate, scheduledDate, requestedEnd, assigneeName } = record;
+  const { type, location, requestedEnd, assigneeName } = record;
+  const { preferredDate, scheduledDate } = record.status === 'cancelled' ? {} : record;
   const isOpen = isOpenStatus(record.status);
   const mayPlan = useSession().user.role === 'staff' && isOpen;
   const isReport = REPORT_TYPES.includes(type);
@@ -68,7 +78,11 @@ export function CaseFacts({ record }) {
   const close = () => setDialog(null);
 
   const facts = [
-    location && { icon: 'map-marker-outline', label: t('reports.defect.location'), value: location },
+    location && {
+      icon: 'map-marker-outline',
+      label: record.roomId ? t('reports.defect.location') : t('reports.defect.sharedLocation'),
+      value: location,
+    },
     preferredDate && {
       icon: 'calendar-heart',
       label: t('reports.request.date'),
@@ -86,7 +100,7 @@ export function CaseFacts({ record }) {
       value: assigneeName ?? t('inbox.nobodyYet'),
       action: mayPlan && { label: t('inbox.assign'), onPress: () => setDialog('assign') },
     },
-    (scheduledDate || (mayPlan && isReport)) && {
+    (scheduledDate || (mayPlan && isReport && !record.lockOut)) && {
       icon: 'calendar-check-outline',
       label: t('inbox.columns.scheduled'),
       value: scheduledDate ? format.fullDate(scheduledDate) : t('inbox.noDateYet'),
@@ -104,14 +118,7 @@ export function CaseFacts({ record }) {
         ))}
       </ListCard>
       {dialog === 'assign' && <AssignDialog record={record} onClose={close} />}
-      {dialog === 'schedule' && (
-        <StepDialog
-          record={record}
-          step="schedule"
-          to={CASE_KINDS[type].steps.schedule?.to}
-          onClose={close}
-        />
-      )}
+      {dialog === 'schedule' && <ScheduleDialog record={record} onClose={close} />}
     </>
   );
 }

@@ -10,6 +10,7 @@ import { EntryPill } from '../../outbox';
 import { headlineOf, iconOf } from '../caseLooks';
 import { withWaiting } from '../withWaiting';
 import { CasePills } from './CasePills';
+import { ConversationPills } from './ConversationPills';
 
 /** One case in a list. With `entry`, it is a report that still waits in the outbox. `children` are more pills. */
 export function CaseRow({ item, entry, placeFirst, selected, onPress, ref, children }) {
@@ -50,6 +51,7 @@ export function CaseRow({ item, entry, placeFirst, selected, onPress, ref, child
         </Text>
         <Row wrap gap={4} style={styles.marks}>
           {!entry && <CasePills record={record} />}
+          {!entry && <ConversationPills record={record} />}
           {children}
           {unsent && <EntryPill entry={unsent} />}
           <Text variant="caption" align="right" style={styles.age}>

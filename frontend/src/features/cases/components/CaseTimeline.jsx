@@ -1,35 +1,41 @@
 import { CASE_KINDS } from '@tenant-housing/common/rules/caseKinds';
+import { happeningOf } from '@tenant-housing/common/rules/cases';
+import { dotted } from '@tenant-housing/common/text/names';
 import { statusText } from '@tenant-housing/common/text/statuses';
-import { Skeleton, Stack, Text, Timeline } from '../../../components';
+import { Card, Skeleton, Stack, Text, Timeline } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { EntryPill } from '../../outbox';
-import { STATUS_LOOKS } from '../caseLooks';
+import { REASON_LOOKS, STATUS_LOOKS } from '../caseLooks';
 import { CasePhotos } from './CasePhotos';
 
-function happening(
-  { from, to, assigns, assigneeName, scheduledDate, comment, photoKeys },
-  type,
-  { t, format },
-) {
-  if (assigns && from === to) {
-    const title = assigneeName
-      ? t('inbox.events.assigned', { name: assigneeName })
-      : t('inbox.events.unassigned');
-    return { icon: 'account-hard-hat-outline', tone: 'blue', title };
-  }
-  if (scheduledDate) {
-    return { ...STATUS_LOOKS.scheduled, title: t('inbox.scheduledFor', { date: format.day(scheduledDate) }) };
-  }
+const ASSIGNMENT = { icon: 'account-hard-hat-outline', tone: 'blue' };
+
+const LOOKS = {
+  ...REASON_LOOKS,
+  note: { icon: 'lock-outline', tone: 'amber' },
+  comment: { icon: 'comment-text-outline' },
+  photos: { icon: 'image-outline' },
+  assigned: ASSIGNMENT,
+  unassigned: ASSIGNMENT,
+  updated: { icon: 'update' },
+};
+
+function statusTitle({ from, to }, type, t) {
   const { openedAs } = CASE_KINDS[type];
-  if (!from && to === 'new' && openedAs) return { ...STATUS_LOOKS.new, title: t(`inbox.events.${openedAs}`) };
-  if (from !== to) {
-    const title = from === 'resolved' ? t('inbox.events.reopened') : statusText(t, type, to);
-    return { ...STATUS_LOOKS[to], title };
-  }
-  if (comment) return { icon: 'comment-text-outline', title: t('outbox.fields.comment') };
-  if (photoKeys.length > 0) return { icon: 'image-outline', title: t('outbox.photos.title') };
-  return { icon: 'update', title: t('inbox.events.updated') };
+  if (!from && to === 'new' && openedAs) return t(`inbox.events.${openedAs}`);
+  return from === 'resolved' ? t('inbox.events.reopened') : statusText(t, type, to);
+}
+
+function lookOf(event, type, { t, format }) {
+  const happening = happeningOf(event);
+  if (happening === 'status') return { ...STATUS_LOOKS[event.to], title: statusTitle(event, type, t) };
+  if (happening === 'scheduled')
+    return {
+      ...STATUS_LOOKS.scheduled,
+      title: t('inbox.scheduledFor', { date: format.day(event.scheduledDate) }),
+    };
+  return { ...LOOKS[happening], title: t(`inbox.events.${happening}`, { name: event.assigneeName }) };
 }
 
 const eventOf = (entry, user) => ({
@@ -41,6 +47,30 @@ const eventOf = (entry, user) => ({
   entry,
 });
 
+function EventContent({ event, title }) {
+  const { t } = useText();
+  const { comment, photoKeys, droppedStep, entry, internal } = event;
+  const content = (
+    <Stack gap={6}>
+      {Boolean(comment) && <Text>{comment}</Text>}
+      <CasePhotos photoKeys={photoKeys} title={title} />
+      {Boolean(droppedStep) && (
+        <Text variant="secondary" tone="amber">
+          {t('inbox.stepDropped', { step: t(`inbox.steps.${droppedStep}`) })}
+        </Text>
+      )}
+      {entry && <EntryPill entry={entry} />}
+    </Stack>
+  );
+  return internal ? (
+    <Card dense tone="amber">
+      {content}
+    </Card>
+  ) : (
+    content
+  );
+}
+
 /** What has happened to a case, oldest first, and after it what still waits in the outbox. */
 export function CaseTimeline({ record, isLoading }) {
   const text = useText();
@@ -49,19 +79,13 @@ export function CaseTimeline({ record, isLoading }) {
   const events = [...record.events, ...record.waiting.map((entry) => eventOf(entry, user))];
 
   const entries = events.map((event) => {
-    const look = happening(event, record.type, text);
+    const look = lookOf(event, record.type, text);
     return {
       ...look,
       key: event.id,
       time: format.recentTime(event.at),
-      detail: event.byName,
-      content: (
-        <Stack gap={6}>
-          {Boolean(event.comment) && <Text>{event.comment}</Text>}
-          <CasePhotos photoKeys={event.photoKeys} title={look.title} />
-          {event.entry && <EntryPill entry={event.entry} />}
-        </Stack>
-      ),
+      detail: dotted([event.byName, format.written(event.writtenAt, event.at)]),
+      content: <EventContent event={event} title={look.title} />,
     };
   });
 

@@ -1,35 +1,67 @@
 import { INBOX_TYPES } from '@tenant-housing/common/rules/cases';
 import { commentInput } from '@tenant-housing/common/rules/inputs/reports';
 import { useState } from 'react';
-import { Button, ErrorBanner, Row, Stack, TextField } from '../../../components';
+import { Button, Chip, ErrorBanner, Row, Stack, TextField } from '../../../components';
 import { PhotoField } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
+import { useTheme } from '../../../contexts/ThemeContext';
 import { queueCaseEvent } from '../../../services/cases';
+import { useDraft } from '../../../services/forms/useDraft';
 import { useForm } from '../../../services/forms/useForm';
 
 const INITIAL = { comment: '', photoKeys: [] };
 
-export function CommentForm({ record }) {
+function readersText(t, { role }, isInternal) {
+  if (isInternal) return t('inbox.note.hint');
+  return role === 'resident' ? t('inbox.ownCommentHint') : t('inbox.commentHint');
+}
+
+/** Staff choose between a reply and an internal note. `label` names the field of a reply. */
+export function CommentForm({ record, label }) {
   const { t } = useText();
-  const form = useForm({ schema: commentInput, initial: INITIAL, draftKey: `case:${record.id}:comment` });
+  const { user } = useSession();
+  const { tones } = useTheme();
+  const form = useForm({
+    schema: commentInput,
+    initial: INITIAL,
+    draftKey: `case:${record.id}:comment`,
+    staysOpen: true,
+  });
+  // The choice outlasts a restart and a send, so that no second note goes out as a reply.
+  const [isInternal, setInternal] = useDraft(`case:${record.id}:internal`, false);
   const [wantsPhotos, setWantsPhotos] = useState(false);
   const showsPhotos = wantsPhotos || form.values.photoKeys.length > 0;
-
-  const isResident = useSession().user.role === 'resident';
-  const hint = isResident ? t('inbox.ownCommentHint') : t('inbox.commentHint');
+  const hasOtherReaders = INBOX_TYPES.includes(record.type);
 
   async function send() {
-    if (await form.submit((event) => queueCaseEvent(record, event))) setWantsPhotos(false);
+    const queue = (event) => queueCaseEvent(record, { ...event, ...(isInternal && { internal: true }) });
+    if (await form.submit(queue)) setWantsPhotos(false);
   }
 
   return (
     <Stack gap={8}>
+      {user.role === 'staff' && hasOtherReaders && (
+        <Row wrap>
+          <Chip
+            icon="reply"
+            label={t('inbox.reply')}
+            selected={!isInternal}
+            onPress={() => setInternal(false)}
+          />
+          <Chip
+            icon="lock-outline"
+            label={t('inbox.events.note')}
+            selected={isInternal}
+            onPress={() => setInternal(true)}
+          />
+        </Row>
+      )}
       <TextField
         multiline
-        label={t('inbox.addComment')}
-        hint={INBOX_TYPES.includes(record.type) ? hint : undefined}
-        inputStyle={{ minHeight: 68 }}
+        label={isInternal ? t('inbox.note.add') : (label ?? t('inbox.addComment'))}
+        hint={hasOtherReaders ? readersText(t, user, isInternal) : undefined}
+        inputStyle={[{ minHeight: 68 }, isInternal && { backgroundColor: tones.amber.bg }]}
         {...form.field('comment')}
       />
       {showsPhotos && <PhotoField {...form.photoField('photoKeys')} />}
@@ -43,7 +75,13 @@ export function CommentForm({ record }) {
             onPress={() => setWantsPhotos(true)}
           />
         )}
-        <Button variant="tonal" icon="send" label={t('ui.send')} busy={form.isSubmitting} onPress={send} />
+        <Button
+          variant="tonal"
+          icon={isInternal ? 'lock-outline' : 'send'}
+          label={isInternal ? t('inbox.note.save') : t('ui.send')}
+          busy={form.isSubmitting}
+          onPress={send}
+        />
       </Row>
     </Stack>
   );

@@ -1,4 +1,4 @@
-import { stepsFrom } from '@tenant-housing/common/rules/cases';
+import { mayTake, stepsFrom } from '@tenant-housing/common/rules/cases';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, Row, useAttempt } from '../../../components';
@@ -6,24 +6,32 @@ import { usePageInsets } from '../../../components/screen/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { queueCaseEvent } from '../../../services/cases';
+import { queueStep } from '../../../services/cases';
 import { StepDialog } from './StepDialog';
 
 const BUTTONS = {
   cancel: { icon: 'close', variant: 'outline' },
+  withdraw: { icon: 'close', variant: 'outline' },
   start: { icon: 'progress-wrench', variant: 'outline' },
   resolve: { icon: 'check' },
   finish: { icon: 'check' },
+  close: { icon: 'check' },
+  gotIn: { icon: 'door-open' },
   reopen: { icon: 'undo', variant: 'outline' },
+  dispute: { icon: 'backup-restore', variant: 'outline' },
 };
 
-const stepsFor = (record, user) =>
-  stepsFrom(record)
-    .filter(({ name }) => name in BUTTONS)
-    .filter(({ byReporter }) => user.role === 'staff' || (byReporter && record.reporterId === user.id))
-    .map(({ name, to }) => ({ step: name, to, ...BUTTONS[name] }));
+const ONE_TAP_STEPS = ['start', 'gotIn'];
 
-/** The footer that moves a defect or request on. Starting takes one tap; the rest ask for a comment first. */
+function stepsFor(record, user) {
+  const isOffered = (step) =>
+    user.role === 'staff' ? step.by.includes('staff') : mayTake(step, record, user);
+  const steps = stepsFrom(record).filter((step) => step.name in BUTTONS && isOffered(step));
+  const gotIn = steps.find(({ name }) => name === 'gotIn');
+  return gotIn ? [gotIn] : steps;
+}
+
+/** The footer that moves a job on. Most steps ask for a comment first. */
 export function JobSteps({ record }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
@@ -32,30 +40,28 @@ export function JobSteps({ record }) {
   const steps = stepsFor(record, useSession().user);
   const [chosen, setChosen] = useState(null);
 
-  function take({ step, to }) {
-    if (step !== 'start') return setChosen({ step, to });
-    return attempt(queueCaseEvent(record, { to }));
-  }
+  const take = (step) =>
+    ONE_TAP_STEPS.includes(step.name) ? attempt(queueStep(record, step)) : setChosen(step);
 
   return (
     <>
       {steps.length > 0 && (
         <View style={styles.footer}>
           <Row wrap style={column}>
-            {steps.map(({ step, to, ...look }) => (
+            {steps.map((step) => (
               <Button
-                key={step}
+                key={step.name}
                 grow
                 size="large"
-                {...look}
-                label={t(`inbox.steps.${step}`)}
-                onPress={() => take({ step, to })}
+                {...BUTTONS[step.name]}
+                label={t(`inbox.steps.${step.name}`)}
+                onPress={() => take(step)}
               />
             ))}
           </Row>
         </View>
       )}
-      {chosen && <StepDialog record={record} {...chosen} onClose={() => setChosen(null)} />}
+      {chosen && <StepDialog record={record} step={chosen} onClose={() => setChosen(null)} />}
     </>
   );
 }

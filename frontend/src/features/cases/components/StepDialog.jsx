@@ -1,42 +1,39 @@
-import { caseEventInput, reopeningInput, schedulingInput } from '@tenant-housing/common/rules/inputs/reports';
-import { DateField, FormDialog, TextField } from '../../../components';
+import { caseEventInput, reopeningInput } from '@tenant-housing/common/rules/inputs/reports';
+import { caseStatusText } from '@tenant-housing/common/text/statuses';
+import { Banner, FormDialog, Text, TextField } from '../../../components';
 import { PhotoField } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
-import { queueCaseEvent } from '../../../services/cases';
+import { queueStep } from '../../../services/cases';
 import { useForm } from '../../../services/forms/useForm';
-import { useToday } from '../../../services/server/useToday';
 
-const SCHEMAS = { schedule: schedulingInput, reopen: reopeningInput };
+const CALLING_OFF = ['cancel', 'withdraw'];
 
-/** Takes a case one `step` on, to the status `to` if there is one, with a comment and what else that step takes. */
-export function StepDialog({ record, step, to, onClose }) {
+/** Takes a case one `step` on, with a comment and photos. */
+export function StepDialog({ record, step, onClose }) {
   const { t } = useText();
-  const today = useToday();
-  const isScheduling = step === 'schedule';
   const form = useForm({
-    schema: SCHEMAS[step] ?? caseEventInput,
-    initial: {
-      photoKeys: [],
-      ...(isScheduling && {
-        scheduledDate: record.scheduledDate ?? (record.preferredDate > today ? record.preferredDate : today),
-      }),
-    },
-    draftKey: `case:${record.id}:${step}`,
+    schema: step.needsComment ? reopeningInput : caseEventInput,
+    initial: { photoKeys: [] },
+    draftKey: `case:${record.id}:${step.name}`,
   });
-  const title = t(`inbox.steps.${step}`);
-
-  const send = (event) => queueCaseEvent(record, { ...event, to });
+  const title = t(`inbox.steps.${step.name}`);
+  const callsOff = CALLING_OFF.includes(step.name);
+  const isDuplicate = step.name === 'duplicate';
+  const send = ({ comment, photoKeys }) => queueStep(record, step, { comment, photoKeys });
 
   return (
-    <FormDialog {...{ title, form, send, onClose }} submitLabel={title} danger={step === 'cancel'}>
-      {isScheduling && <DateField label={t('inbox.date')} min={today} {...form.field('scheduledDate')} />}
+    <FormDialog {...{ title, form, send, onClose }} submitLabel={title} danger={callsOff}>
+      {!step.from.includes(record.status) && !form.isSubmitting && record.waiting.length === 0 && (
+        <Banner tone="amber" message={t('inbox.movedOn', { status: caseStatusText(t, record) })} />
+      )}
+      {isDuplicate && <Text color="secondary">{t('inbox.duplicateHint')}</Text>}
       <TextField
         multiline
         label={t('outbox.fields.comment')}
-        optional={step !== 'reopen'}
+        optional={!step.needsComment}
         {...form.field('comment')}
       />
-      {!isScheduling && step !== 'cancel' && (
+      {!callsOff && !isDuplicate && (
         <PhotoField optional label={t('outbox.photos.title')} {...form.photoField('photoKeys')} />
       )}
     </FormDialog>

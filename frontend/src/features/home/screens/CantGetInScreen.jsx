@@ -3,9 +3,9 @@ import { Button, Card, Screen, Stack, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { telephoneLink } from '../../../utils/telephoneLink';
+import { AskToBeLetIn } from '../../lockOuts';
 import { HouseFacts } from '../components/HouseFacts';
 import { OwnStay } from '../components/OwnStay';
-import { UrgentRequest } from '../components/UrgentRequest';
 
 function CallCard({ phone }) {
   const { t } = useText();
@@ -36,7 +36,7 @@ export function CantGetInScreen({ route }) {
       <OwnStay id={route.params.stayId}>
         {(stay) => (
           <>
-            <UrgentRequest stay={stay} />
+            <AskToBeLetIn stay={stay} />
             <HouseFacts stay={stay} forTheDoor />
           </>
         )}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { IconButton, Menu, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
+import { useSession } from '../../../contexts/SessionContext';
 import { exportInbox } from '../../../services/inbox';
 import { useMarkUpdatesRead } from '../../../services/updates';
 import { useToday } from '../../../services/server/useToday';
@@ -10,20 +11,20 @@ export function InboxActions({ filters }) {
   const { t } = useText();
   const attempt = useAttempt();
   const navigation = useNavigation();
+  const isContact = useSession().user.role === 'company';
   const today = useToday();
   const markAllRead = useMarkUpdatesRead();
   const [isOpen, setOpen] = useState(false);
 
   const actions = {
-    read: () => attempt(markAllRead.run(), t('inbox.allRead')),
-    defect: () => navigation.navigate('ReportDefect'),
+    read: () => attempt(markAllRead.run({ only: 'cases' }), t('inbox.allRead')),
     request: () => navigation.navigate('RequestService'),
     export: () => attempt(exportInbox(filters, `${t('navigation.tabs.Inbox')} ${today}.csv`)),
   };
   const options = [
     { value: 'read', icon: 'check-all', label: t('updates.markRead') },
-    { value: 'defect', icon: 'wrench-outline', label: t('reports.defect.title') },
-    { value: 'request', icon: 'broom', label: t('reports.request.title') },
+    // Staff have a button for it.
+    ...(isContact ? [{ value: 'request', icon: 'broom', label: t('reports.request.title') }] : []),
     { value: 'export', icon: 'tray-arrow-down', label: t('inbox.export') },
   ];
 

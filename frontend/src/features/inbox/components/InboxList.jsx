@@ -17,6 +17,7 @@ import { CaseRow } from '../../cases';
 import { SECTIONS } from '../arrangeRows';
 import { useHold } from '../useHold';
 import { useInboxRows } from '../useInboxRows';
+import { NewCaseButtons } from './NewCaseButtons';
 import { SectionBand } from './SectionBand';
 
 const STEPS = { ArrowDown: 1, ArrowUp: -1 };
@@ -26,13 +27,14 @@ const kindOf = (line) => line.kind;
 /** The list's lines: for each section a heading, its rows and, above the last section, a way to its next page. */
 function linesOf(rows, queries, allDecisions) {
   return SECTIONS.flatMap((section) => {
-    const items = rows.filter((row) => row.section === section).map(({ item }) => item);
+    const own = rows.filter((row) => row.section === section);
+    const items = own.map(({ item }) => item);
     if (items.length === 0) return [];
     const isOnTop = section !== 'updates';
     const hasMore = isOnTop && queries[section].hasNextPage;
     const count = hasMore
       ? section === 'decisions' && allDecisions
-      : isOnTop && queries[section].items.length;
+      : isOnTop && own.filter((row) => !row.isLeftOver).length;
     return [
       { id: section, kind: 'heading', section, count },
       ...items.map((item, index) => ({
@@ -58,7 +60,7 @@ export function InboxList({ filters, selectedId, selectedRef, onOpen, onClearFil
   // The filter bar keeps them fresh. Following the focus here would draw every row again as a case opens.
   const counts = useInboxCounts(filters, false);
   // The counts know nothing of these filters.
-  const allDecisions = !(filters.q || filters.unread || filters.assignee) && counts?.needsDecision;
+  const allDecisions = !(filters.unread || filters.assignee) && counts?.needsDecision;
 
   function moveSelection(event) {
     if (!isWide || !STEPS[event.key]) return;
@@ -135,6 +137,7 @@ export function InboxList({ filters, selectedId, selectedRef, onOpen, onClearFil
             <SkeletonList />
           </View>
         }
+        header={!isWide && <NewCaseButtons style={styles.aboveRows} />}
         empty={empty}
       />
       <View role="status" style={styles.news}>
@@ -153,6 +156,7 @@ export function InboxList({ filters, selectedId, selectedRef, onOpen, onClearFil
 
 const makeStyles = ({ radius, shadow }) => ({
   fill: { flex: 1 },
+  aboveRows: { marginBottom: 12 },
   belowTheLine: { paddingTop: 12 },
   news: { position: 'absolute', top: 8, alignSelf: 'center' },
   newsButton: { paddingHorizontal: 16, borderRadius: radius.round, ...shadow },

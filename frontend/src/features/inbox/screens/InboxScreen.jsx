@@ -7,6 +7,7 @@ import { nextDecision } from '../../../services/inbox';
 import { CaseDetail } from '../../cases';
 import { InboxFilters } from '../components/InboxFilters';
 import { InboxList } from '../components/InboxList';
+import { NewCaseButtons } from '../components/NewCaseButtons';
 import { NothingChosen } from '../components/NothingChosen';
 import { useInboxFilters } from '../useInboxFilters';
 import { usePaneKeys } from '../usePaneKeys';
@@ -55,6 +56,7 @@ export function InboxScreen({ route, navigation }) {
             onOpen={open}
             onClearFilters={clearFilters}
           />
+          {isWide && <NewCaseButtons style={styles.belowList} />}
         </View>
         {isWide && (
           <View ref={pane} tabIndex={selected ? 0 : undefined} style={styles.fill}>
@@ -73,5 +75,6 @@ export function InboxScreen({ route, navigation }) {
 const makeStyles = ({ colors }) => ({
   panes: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
+  belowList: { padding: 12, borderTopWidth: 1, borderColor: colors.divider },
   listPane: { width: 372, backgroundColor: colors.card, borderRightWidth: 1, borderColor: colors.divider },
 });

@@ -3,20 +3,22 @@ import { ChoiceGroup, Field, ListCard, ListRow } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { RoomPicker } from './RoomPicker';
 
+const keyOf = ({ stayId, roomId }) => `${stayId} ${roomId}`;
+
 export function PlaceField({ form }) {
   const { t } = useText();
   const [isPicking, setPicking] = useState(false);
   const { own } = form.places;
-  const { roomId, stayId, placeName } = form.values;
+  const { roomId, placeName } = form.values;
 
-  if (own?.length > 1) {
+  if (own) {
     return (
       <ChoiceGroup
         list
-        label={t('reports.room')}
-        options={own.map((place) => ({ value: place.stayId, label: place.placeName }))}
-        value={stayId}
-        onChange={(chosen) => form.set(own.find((place) => place.stayId === chosen))}
+        label={t('reports.place')}
+        options={own.map((place) => ({ value: keyOf(place), label: place.placeName }))}
+        value={keyOf(form.values)}
+        onChange={(chosen) => form.set(own.find((place) => keyOf(place) === chosen))}
       />
     );
   }
@@ -27,9 +29,9 @@ export function PlaceField({ form }) {
         <ListRow
           icon="door"
           tone="green"
-          overline={roomId && t('reports.room')}
+          overline={placeName && t('reports.place')}
           title={placeName ?? (roomId ? t('reports.chosenRoom') : t('reports.chooseRoom'))}
-          onPress={own ? undefined : () => setPicking(true)}
+          onPress={() => setPicking(true)}
         />
       </ListCard>
       {isPicking && <RoomPicker onChoose={form.set} onClose={() => setPicking(false)} />}

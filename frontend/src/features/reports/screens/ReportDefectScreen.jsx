@@ -13,6 +13,7 @@ export function ReportDefectScreen({ route }) {
     initial: { text: '', location: '', photoKeys: [] },
     roomId: route.params?.roomId,
   });
+  const isShared = Boolean(form.values.propertyId);
 
   return (
     <ReportForm title={t('reports.defect.title')} form={form}>
@@ -29,8 +30,8 @@ export function ReportDefectScreen({ route }) {
       />
       <TextField
         optional
-        label={t('reports.defect.location')}
-        placeholder={t('reports.defect.locationExample')}
+        label={isShared ? t('reports.defect.sharedLocation') : t('reports.defect.location')}
+        placeholder={isShared ? t('reports.defect.sharedExample') : t('reports.defect.locationExample')}
         {...form.field('location')}
       />
     </ReportForm>

@@ -1,18 +1,24 @@
 import { SERVICE_TYPES } from '@tenant-housing/common/rules/cases';
-import { serviceRequestInput } from '@tenant-housing/common/rules/inputs/reports';
+import { notPast, serviceRequestInput } from '@tenant-housing/common/rules/inputs/reports';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
-import { ChoiceGroup, DateField, TextField } from '../../../components';
+import { ChoiceGroup, DateField, Switch, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useToday } from '../../../services/server/useToday';
 import { SERVICE_ICONS } from '../../cases';
 import { ReportForm } from '../components/ReportForm';
 import { useReportForm } from '../useReportForm';
 
+// An urgent request for keys would be a lock-out, which has a screen of its own.
+const isUrgentRepair = ({ type, urgent }) => type === 'repair' && Boolean(urgent);
+
+const withoutHiddenFields = (request) =>
+  isUrgentRepair(request) ? { ...request, preferredDate: null } : { ...request, urgent: false };
+
 export function RequestServiceScreen({ route }) {
   const { t } = useText();
   const today = useToday();
   const form = useReportForm('request', {
-    schema: serviceRequestInput,
+    schema: serviceRequestInput.overwrite(withoutHiddenFields).check(notPast('preferredDate', today)),
     initial: { note: '' },
     roomId: route.params?.roomId,
   });
@@ -37,7 +43,12 @@ export function RequestServiceScreen({ route }) {
         hint={t('reports.length', { used: form.values.note.length, max: LIMITS.note })}
         {...form.field('note')}
       />
-      <DateField optional label={t('reports.request.date')} min={today} {...form.field('preferredDate')} />
+      {form.values.type === 'repair' && (
+        <Switch label={t('inbox.urgent')} hint={t('reports.request.urgentHint')} {...form.field('urgent')} />
+      )}
+      {!isUrgentRepair(form.values) && (
+        <DateField optional label={t('reports.request.date')} min={today} {...form.field('preferredDate')} />
+      )}
     </ReportForm>
   );
 }

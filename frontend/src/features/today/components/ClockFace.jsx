@@ -4,7 +4,7 @@ import { useTheme } from '../../../contexts/ThemeContext';
 import { stopClock } from '../../../services/timeEntries';
 import { EntryPill } from '../../outbox';
 import { stopwatchText } from '../durations';
-import { useNow } from '../useNow';
+import { useNow } from '../../../services/server/useNow';
 
 function Stopwatch({ since }) {
   const now = useNow();

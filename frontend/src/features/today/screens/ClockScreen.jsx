@@ -11,7 +11,7 @@ import { EntryRow } from '../components/EntryRow';
 import { PropertyStarts } from '../components/PropertyStarts';
 import { CorrectionDialog } from '../components/ShiftDialogs';
 import { durationText } from '../durations';
-import { useNow } from '../useNow';
+import { useNow } from '../../../services/server/useNow';
 
 function TodaysEntries({ entries }) {
   const { t } = useText();

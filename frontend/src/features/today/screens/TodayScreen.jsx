@@ -1,3 +1,4 @@
+import { isLiveLockOut } from '@tenant-housing/common/rules/cases';
 import { Card, ListRow, Row, Screen, Stack, useIsWide } from '../../../components';
 import { PageScroll } from '../../../components/screen/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
@@ -5,6 +6,7 @@ import { useRoomsDue } from '../../../services/checklists';
 import { useClock } from '../../../services/timeEntries';
 import { useJobs } from '../../../services/today';
 import { PhotosDue } from '../../checklists';
+import { LockOutAlerts } from '../../lockOuts';
 import { ClockFace } from '../components/ClockFace';
 import { GroupedList } from '../components/GroupedList';
 import { JobRow } from '../components/JobRow';
@@ -29,6 +31,8 @@ export function TodayScreen({ navigation }) {
   const { t } = useText();
   const jobs = useJobs({ fold: true });
   const isWide = useIsWide();
+  // These have their alerts above the list.
+  const listed = jobs.items.filter((job) => !isLiveLockOut(job));
   const clock = useClock();
   const roomsDue = useRoomsDue();
   const hasRoomsDue = roomsDue.length > 0;
@@ -54,12 +58,18 @@ export function TodayScreen({ navigation }) {
         <Stack grow>
           <GroupedList
             fullWidth={isWide}
-            query={jobs}
-            header={<>{!isWide && overview}</>}
+            query={{ ...jobs, items: listed }}
+            header={
+              <>
+                <LockOutAlerts />
+                {!isWide && overview}
+              </>
+            }
             after={!isWide && photos}
             headingOf={({ group }) => t(`today.groups.${group}`)}
             renderRow={(job) => <JobRow job={job} />}
             empty={
+              jobs.items.length === 0 &&
               (isWide || !hasRoomsDue) && {
                 icon: 'check-all',
                 title: t('today.emptyTitle'),

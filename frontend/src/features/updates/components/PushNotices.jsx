@@ -1,5 +1,4 @@
 import { useLinkTo, useNavigation } from '@react-navigation/native';
-import { statusText } from '@tenant-housing/common/text/statuses';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { showToast } from '../../../components/feedback/showToast';
@@ -7,14 +6,13 @@ import { useText } from '../../../contexts/LanguageContext';
 import { notifications } from '../../../platform/notifications/notifications';
 import { pushChannel } from '../../../platform/notifications/pushChannel';
 import { onSessionEnd } from '../../../services/session/session';
+import { newsTitle } from '../newsTitle';
 
 onSessionEnd(notifications.dismissAll);
 
-function titleOf({ about, kind, status }, t) {
-  if (about === 'case') return t(`updates.arrived.${kind}`);
-  if (about === 'status') return `${t(`updates.types.${kind}`)}: ${statusText(t, kind, status)}`;
-  return t(`updates.push.${about}`);
-}
+const NEWS = { tone: 'blue', icon: 'bell-ring-outline' };
+const ALARM = { tone: 'red', icon: 'key-alert-outline' };
+const TOAST_LOOKS = { lockOut: ALARM, escalated: ALARM };
 
 const isInSight = ({ link }, { name, params }) =>
   AppState.currentState === 'active' &&
@@ -28,10 +26,10 @@ export function PushNotices() {
 
   const show = useEffectEvent(async (push) => {
     if (isInSight(push, container.getCurrentRoute())) return;
-    const title = titleOf(push, t);
+    const title = newsTitle(push, t);
     if ((await notifications.permission()) === 'granted')
       await notifications.show({ title, link: push.link, channelName: t('updates.title') });
-    else showToast(title, { tone: 'blue', icon: 'bell-ring-outline' });
+    else showToast(title, TOAST_LOOKS[push.about] ?? NEWS);
   });
 
   useEffect(() => pushChannel.onReceive((push) => show(push)), []);

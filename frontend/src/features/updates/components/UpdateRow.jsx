@@ -1,10 +1,10 @@
 import { useLinkTo } from '@react-navigation/native';
 import { dotted } from '@tenant-housing/common/text/names';
-import { statusText } from '@tenant-housing/common/text/statuses';
 import { ListRow } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { isAboutCase } from '../../../services/updates';
-import { iconOf, STATUS_LOOKS } from '../../cases';
+import { iconOf, REASON_LOOKS, STATUS_LOOKS } from '../../cases';
+import { newsTitle } from '../newsTitle';
 
 function describe(update, { t, format }) {
   const { text, params } = update;
@@ -16,8 +16,8 @@ function describe(update, { t, format }) {
   const isOverdue = overdue && status === 'draft';
   return {
     icon: iconOf(params),
-    tone: isOverdue ? 'red' : STATUS_LOOKS[status].tone,
-    title: `${t(`updates.types.${type}`)}: ${statusText(t, type, isOverdue ? 'overdue' : status)}`,
+    tone: isOverdue ? 'red' : (REASON_LOOKS[params.about] ?? STATUS_LOOKS[status]).tone,
+    title: newsTitle({ ...params, kind: type, ...(isOverdue && { about: 'status', status: 'overdue' }) }, t),
     subtitle: dotted([summary, place]),
   };
 }

@@ -2,12 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { Button, PagedList, Row, Screen, Text, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
+import { useSession } from '../../../contexts/SessionContext';
 import { isAboutCase, useMarkUpdatesRead, useUnreadUpdates, useUpdates } from '../../../services/updates';
 import { UpdateRow } from '../components/UpdateRow';
 
 export function UpdatesScreen() {
   const { t } = useText();
   const attempt = useAttempt();
+  const hasInbox = useSession().user.role !== 'resident';
   const query = useUpdates();
   const unread = useUnreadUpdates();
   const markRead = useMarkUpdatesRead();
@@ -28,7 +30,7 @@ export function UpdatesScreen() {
         icon="check-all"
         label={t('updates.markRead')}
         busy={markRead.isPending}
-        onPress={() => attempt(markRead.run())}
+        onPress={() => attempt(markRead.run(hasInbox ? { only: 'notices' } : {}))}
       />
     </Row>
   );

@@ -1,17 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { serverNow } from '../../services/server/serverClock';
+import { serverNow } from './serverClock';
 
-/** The server's time, renewed each second while the screen shows. */
-export function useNow() {
+/** The server's time, renewed at each `interval` while the screen shows. */
+export function useNow(interval = 1000) {
   const [now, setNow] = useState(serverNow);
   const isFocused = useIsFocused();
   useEffect(() => {
     if (!isFocused) return undefined;
     const tick = () => setNow(serverNow());
     tick();
-    const timer = setInterval(tick, 1000);
+    const timer = setInterval(tick, interval);
     return () => clearInterval(timer);
-  }, [isFocused]);
+  }, [isFocused, interval]);
   return now;
 }

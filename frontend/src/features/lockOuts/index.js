@@ -1,0 +1,2 @@
+export { AskToBeLetIn } from './components/AskToBeLetIn';
+export { LockOutAlerts } from './components/LockOutAlerts';
