@@ -4,7 +4,7 @@ import { maskParams } from '../policies/masking/maskCodes.js';
 
 /**
  * Stores a mail with the write that causes it, so that a dead mail server loses nothing and fails no request.
- * Each part is `{ text, params, link }`, worded in the reader's language when the mail is sent. The first
+ * Each part is `{ text, params, link, advice }`, worded in the reader's language when the mail is sent. The first
  * may name another `language` for the whole mail.
  */
 export async function queueMail(call, userId, parts, { secretUntil = null } = {}) {

@@ -1,12 +1,17 @@
 import { onForeground } from './foreground';
 import { reloadApp } from './reload';
 
-async function register(serviceWorker) {
+/** Up to 1.2.0 the scope was /app/. That worker goes once `root` can take its place. */
+async function replaceNarrowScope(root) {
+  const nearest = await navigator.serviceWorker.getRegistration('/app/');
+  if (root.active && nearest && nearest.scope !== root.scope) await nearest.unregister();
+}
+
+async function register() {
   // The root scope lets the server's bare address open the app offline.
-  const registration = await serviceWorker.register('/app/service-worker.js', { scope: '/' });
-  // Up to 1.2.0 the scope was /app/. That worker goes once this one can take its place.
-  const nearest = await serviceWorker.getRegistration('/app/');
-  if (registration.active && nearest.scope !== registration.scope) await nearest.unregister();
+  const registration = await navigator.serviceWorker.register('/app/service-worker.js', { scope: '/' });
+  registration.installing?.addEventListener('statechange', () => replaceNarrowScope(registration));
+  await replaceNarrowScope(registration);
   await registration.update();
 }
 
@@ -20,7 +25,7 @@ export function watchReleases(onReady) {
     runningRelease = serviceWorker.controller;
   };
   // This fails without a connection, and is tried again at the next return to the app.
-  const check = () => register(serviceWorker).catch(() => {});
+  const check = () => register().catch(() => {});
   check();
   return onForeground(check);
 }

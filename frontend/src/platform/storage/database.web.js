@@ -5,6 +5,14 @@ const CONNECTION_LOST = ['InvalidStateError', 'UnknownError'];
 
 const under = (prefix) => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
 
+// A transaction that waits to commit by itself is frozen with its page in WebKit's back/forward cache, and there
+// blocks every later page.
+const committing = (work) => (store) => {
+  const result = work(store);
+  store.transaction.commit();
+  return result;
+};
+
 function inIndexedDb(name, storeName) {
   let connection = createStore(name, storeName);
 
@@ -12,11 +20,11 @@ function inIndexedDb(name, storeName) {
   async function transact(mode, work) {
     const used = connection;
     try {
-      return await used(mode, work);
+      return await used(mode, committing(work));
     } catch (error) {
       if (!CONNECTION_LOST.includes(error?.name)) throw error;
       if (connection === used) connection = createStore(name, storeName);
-      return connection(mode, work);
+      return connection(mode, committing(work));
     }
   }
 
