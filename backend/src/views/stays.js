@@ -5,7 +5,7 @@ import { withInvites } from '../services/invites/states.js';
 import { loadPerson } from '../services/people/directory.js';
 import { loadRoom } from '../records/rooms.js';
 import { readinessOf } from './portfolio/readiness.js';
-import { staysWithNames, withStatus } from '../records/stays.js';
+import { noteFor, staysWithNames, withStatus } from '../records/stays.js';
 import { mayUndoArrival } from '../services/stays/arrival.js';
 import { withAway } from '../services/stays/away.js';
 import { loadBookings } from '../services/stays/bookings.js';
@@ -45,6 +45,7 @@ export async function loadStayDetail(call, { id }) {
       .executeTakeFirst()) ?? null;
   return {
     ...withStatus(stay, call.today),
+    note: noteFor(call.user, stay),
     booking: visible.map((own) => withStatus(own, call.today)),
     mayUndoArrival: !stay.closedAt && Boolean(stay.arrivedBy) && mayUndoArrival(call.user, stay),
     person: await personOf(call, stay),

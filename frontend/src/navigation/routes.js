@@ -20,6 +20,7 @@ export const ROUTES = [
   forStaff('AdminCompany', 'admin/companies/:companyId'),
   forStaff('AdminAccounts', 'admin/people'),
   forStaff('AdminPerson', 'admin/people/:userId'),
+  forStaff('LongDeparted', 'admin/long-departed'),
   forStaff('FailedMail', 'admin/mail'),
 
   forEveryone('Case', 'cases/:id'),
@@ -84,6 +85,8 @@ export const ROUTES = [
   forContactsAndStaff('Stay', 'stays/:stayId'),
 
   forStaff('Today', 'today'),
+  forStaff('Jobs', 'jobs'),
+  forStaff('Turnarounds', 'turnarounds'),
   forStaff('Clock', 'clock'),
   forStaff('TimeEntries', 'time'),
 

@@ -1,4 +1,5 @@
 // What each route draws, under the route's name. Home is not here, since it must not wait for this part.
+export { LongDepartedScreen as LongDeparted } from '../features/admin/screens/LongDepartedScreen';
 export { MoreScreen as More } from '../features/admin/screens/MoreScreen';
 export {
   PropertiesScreen as AdminProperties,
@@ -66,6 +67,8 @@ export { ReportDefectScreen as ReportDefect } from '../features/reports/screens/
 export { RequestServiceScreen as RequestService } from '../features/reports/screens/RequestServiceScreen';
 export { SettingsScreen as Settings } from '../features/settings/screens/SettingsScreen';
 export { StayScreen as Stay } from '../features/stays/screens/StayScreen';
+export { JobsScreen as Jobs } from '../features/today/screens/JobsScreen';
+export { TurnaroundsScreen as Turnarounds } from '../features/today/screens/TurnaroundsScreen';
 export { TodayScreen as Today } from '../features/today/screens/TodayScreen';
 export { ClockScreen as Clock } from '../features/today/screens/ClockScreen';
 export { TimeEntriesScreen as TimeEntries } from '../features/today/screens/TimeEntriesScreen';

@@ -83,6 +83,15 @@ export const KINDS = {
     subject: ({ itemId }) => `checklist-items/${itemId}`,
     replaces: true,
   },
+  roomCleaned: {
+    request: ({ stayId, ...cleaning }) => ({
+      method: 'put',
+      url: `/stays/${stayId}/cleaned`,
+      data: cleaning,
+    }),
+    subject: ({ stayId }) => `turnarounds/${stayId}`,
+    replaces: true,
+  },
   clockStart: {
     request: (start) => post('/time-entries', start),
     subject: () => 'clock',

@@ -35,7 +35,6 @@ const markedCases = ({ db }) =>
     ])
     .select(['reason', 'chased', 'lockOut', 'escalatedAt', 'companies.name as company'])
     .select(['requestedEnd', 'users.name', 'rooms.label as room', 'properties.name as property'])
-    .select(['doorCode', 'entranceCode', 'wifiPassword'])
     .select((eb) => companyDecides(eb).as('companyDecides'))
     .where('newsAt', 'is not', null)
     .orderBy('newsAt')
@@ -69,12 +68,6 @@ const readersOf = ({ db }, audience) =>
     .where('deactivatedAt', 'is', null)
     .execute();
 
-/** People quote their codes when a lock fails, and mail is no place for one. */
-const withoutCodes = ({ text, doorCode, entranceCode, wifiPassword }) =>
-  [doorCode, entranceCode, wifiPassword]
-    .filter(Boolean)
-    .reduce((all, code) => all.replaceAll(code, '•••'), text);
-
 function subjectOf(record) {
   if (newsOf(record) === 'result') return record.status;
   if (isLiveLockOut(record)) return record.escalatedAt ? 'stillLockedOut' : 'lockOut';
@@ -86,7 +79,8 @@ function partOf(record) {
   const place = placeName({ propertyName: property, roomLabel: room }) || company;
   return {
     text: `inbox.mail.${subjectOf(record)}`,
-    params: { name, place, summary: withoutCodes(record), end: requestedEnd },
+    params: { name, place, summary: record.text, end: requestedEnd },
+    byUserId: record.reporterId,
     link: (newsOf(record) === 'result' && CASE_KINDS[type].ownLink?.(record)) || `/cases/${id}`,
   };
 }

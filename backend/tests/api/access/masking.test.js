@@ -41,7 +41,7 @@ test('no typed code reaches a contact, by any text or outlet, while the others r
   await resident.post(`${path}/findings/${finding.id}/responses`, { agrees: false, comment: TYPED });
   await staff.post(`${path}/findings/${finding.id}/withdraw`, { reason: TYPED });
   const enquiry = await contact.post('/enquiries', { text: 'How do my people get in?' });
-  const stairs = await server.addDefect(staff, { propertyId: room.propertyId, text: TYPED });
+  const stairs = await server.addDefect(contact, { propertyId: room.propertyId });
   for (const record of [enquiry, stairs]) await comment(staff, record, TYPED);
   server.clock.advance(2 * MINUTE);
   await server.sweep();

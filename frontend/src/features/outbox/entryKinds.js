@@ -29,6 +29,12 @@ const LOOKS = {
   moveInNote: { link: toMoveIn },
   moveInCheck: { link: toMoveIn },
   referencePhoto: { icon: 'camera-outline', link: () => '/reference' },
+  roomCleaned: {
+    icon: 'broom',
+    link: () => '/turnarounds',
+    detail: (t, { cleaned }) =>
+      cleaned ? t('portfolio.columns.roomCleaned') : t('stays.notReady.roomCleaned'),
+  },
   clockStart: { icon: 'timer-play-outline', link: toClock },
   clockStop: { icon: 'timer-stop-outline', link: toClock },
 };
