@@ -42,6 +42,7 @@ const DOMAINS = [
   'checklists',
   'invites',
   'stays',
+  'uploads.js',
   'photos.js',
 ];
 const unranked = readdirSync(new URL('backend/src/services', import.meta.url)).filter(

@@ -60,6 +60,8 @@ const STATUS_BY_CODE = {
   too_many_codes: 429,
   too_many_tries: 429,
   too_many_requests: 429,
+  too_many_uploads: 429,
+  too_many_unused_uploads: 429,
   unknown: 500,
   busy: 503,
 };

@@ -1,4 +1,5 @@
 import { buildApp } from './http/app.js';
+import { warnOfUntrustedProxy } from './http/proxyWarning.js';
 import { openSockets } from './http/sockets.js';
 import { createMailer } from './mail/mailer.js';
 import { createScheduler } from './scheduler/scheduler.js';
@@ -12,6 +13,7 @@ const BACKGROUND_GRACE = 20_000;
 export async function startServer(runtime, { logStream = process.stderr } = {}) {
   const { settings } = runtime;
   const app = await buildApp(runtime, { logStream });
+  if (!settings.trustProxy) app.addHook('onRequest', warnOfUntrustedProxy());
   runtime.log = app.log;
   runtime.mailer = createMailer(runtime, currentParts);
   runtime.sockets = await openSockets(app.server, runtime);

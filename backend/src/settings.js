@@ -29,7 +29,10 @@ const environmentSchema = z.object({
   S3_URL: url(/^https?$/, 'https://key:secret@host/bucket'),
   SMTP_URL: url(/^smtps?$/, 'smtp://user:password@host:587'),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
-  PUBLIC_URL: url(/^https?$/, 'https://housing.example.com'),
+  PUBLIC_URL: url(/^https?$/, 'https://housing.example.com').refine(
+    (address) => !address || /^\w+:\/\/[^/?#]+\/*$/.test(address),
+    'must have no path, as in https://housing.example.com: the server needs a host name of its own',
+  ),
   TIME_ZONE: z
     .string()
     .refine(isTimeZone, 'must be a zone such as Europe/Copenhagen')

@@ -7,6 +7,7 @@ import tar from 'tar-stream';
 import { appliedMigrations } from '../database/migrate.js';
 import { pictureName } from '../media/store.js';
 import { CHECKSUM, dataTables, FORMAT, MANIFEST, runningChecksum } from './format.js';
+import { stillNamed } from './missingPictures.js';
 
 // Small enough for one insert on both engines, at 32 columns a row.
 const BATCH_ROWS = 500;
@@ -78,5 +79,5 @@ export async function backUp({ database, store }, file, onProgress) {
   } finally {
     await filling;
   }
-  return totals;
+  return { ...totals, missing: await stillNamed(database.db, totals.missing) };
 }

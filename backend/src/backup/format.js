@@ -17,12 +17,11 @@ export function runningChecksum() {
   };
 }
 
+export const tableNames = async (db) => (await db.introspection.getTables()).map(({ name }) => name);
+
 /** The tables that hold data, as opposed to the schema's own record, events in passing, and what search makes again. */
 export async function dataTables(db) {
-  const tables = await db.introspection.getTables();
-  return tables
-    .map(({ name }) => name)
-    .filter(
-      (name) => !['migrations', 'socket_io_attachments'].includes(name) && !name.startsWith('wordIndex'),
-    );
+  return (await tableNames(db)).filter(
+    (name) => !['migrations', 'socket_io_attachments'].includes(name) && !name.startsWith('wordIndex'),
+  );
 }

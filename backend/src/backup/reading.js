@@ -9,23 +9,24 @@ export async function* archiveEntries(file) {
   const archive = tar.extract();
   // An error reaches the loop below, through the archive.
   pipeline(createReadStream(file, { highWaterMark: 1024 * 1024 }), archive, () => {});
-  for await (const entry of archive) yield [entry.header.name, await buffer(entry)];
+  for await (const entry of archive) yield [entry.header.name, await buffer(entry), entry.header.mtime];
 }
 
 async function manifestIfWhole(file) {
   const checksum = runningChecksum();
   let manifest;
+  let takenAt;
   let isWhole = false;
-  for await (const [name, bytes] of archiveEntries(file)) {
+  for await (const [name, bytes, writtenAt] of archiveEntries(file)) {
     if (isWhole) return null;
-    if (name === MANIFEST) manifest = bytes;
+    if (name === MANIFEST) [manifest, takenAt] = [bytes, writtenAt.toISOString()];
     if (name === CHECKSUM) isWhole = bytes.toString() === checksum.value();
     else checksum.add(name, bytes);
   }
-  return isWhole ? JSON.parse(manifest) : null;
+  return isWhole ? { ...JSON.parse(manifest), takenAt } : null;
 }
 
-/** Reads the whole archive before anything is restored from it, and gives its manifest. */
+/** Reads the whole archive before anything is restored from it, and gives its manifest with `takenAt`. */
 export async function verifyArchive(file) {
   const manifest = await manifestIfWhole(file).catch((error) => {
     if (error.syscall) throw error;

@@ -1,24 +1,13 @@
 import { basename } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { sql } from 'kysely';
-import { appliedMigrations, migrate } from '../database/migrate.js';
+import { migrate } from '../database/migrate.js';
 import { SetupError } from '../errors.js';
-import { dataTables } from './format.js';
+import { noteRestore } from '../services/installation.js';
+import { prepareEmptyPlace } from './emptyPlace.js';
 import { archiveEntries } from './reading.js';
 
 const PICTURES_AT_ONCE = 16;
-
-/** A database that a server has only been started on counts as empty, if its format is the backup's. */
-async function refuseUnlessEmpty(db, migrations) {
-  const notEmpty = new SetupError(
-    'This place already holds an installation. Restore into an empty DATA_DIR or database.',
-  );
-  if ((await appliedMigrations(db)).length > migrations.length) throw notEmpty;
-  await db.deleteFrom('installation').execute();
-  for (const table of await dataTables(db)) {
-    if (await db.selectFrom(table).selectAll().limit(1).executeTakeFirst()) throw notEmpty;
-  }
-}
 
 async function refuseBrokenReferences(db, engine) {
   // This also lets migrations follow: PostgreSQL alters no table while checks on it are pending.
@@ -28,13 +17,12 @@ async function refuseBrokenReferences(db, engine) {
 }
 
 /** Loads a verified archive in its own format, then migrates it. One transaction: all of it, or nothing. */
-export function restore({ database, store }, file, { migrations }, onProgress) {
+export function restore({ database, store }, file, { migrations, takenAt }, onProgress) {
   const { engine, transact } = database;
   // While a deferred check is open, SQLite searches the referring tables again for every row that it gets.
   if (engine === 'sqlite') database.stopCheckingReferences();
   return transact(async (db) => {
-    await migrate(db, engine, migrations);
-    await refuseUnlessEmpty(db, migrations);
+    await prepareEmptyPlace(db, engine, migrations);
     if (engine === 'postgres') await sql`set constraints all deferred`.execute(db);
 
     const totals = { rows: 0, pictures: 0 };
@@ -58,6 +46,7 @@ export function restore({ database, store }, file, { migrations }, onProgress) {
 
     await refuseBrokenReferences(db, engine);
     await migrate(db, engine);
+    await noteRestore(db, takenAt);
     return totals;
   });
 }

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { backUp } from '../backup/backUp.js';
+import { describeMissing } from '../backup/missingPictures.js';
 import { verifyArchive } from '../backup/reading.js';
 import { restore } from '../backup/restore.js';
 import { refuseNewerFormat } from '../database/migrate.js';
@@ -7,6 +8,7 @@ import { connectDatabase, connectIfInstalled } from '../database/open.js';
 import { SetupError } from '../errors.js';
 import { openStore } from '../media/store.js';
 import { readSettings } from '../settings.js';
+import { textsFor } from '../texts.js';
 
 const PROGRESS_INTERVAL = 2000;
 
@@ -31,12 +33,7 @@ export async function backupCommand(file) {
 
   const totals = await backUp({ database, store }, file, progressReporter()).finally(database.close);
   console.log(`Wrote ${counted(totals)} to ${file}.`);
-  if (totals.missing.length > 0) {
-    const examples = totals.missing.slice(0, 5).join(', ');
-    throw new SetupError(
-      `The backup lacks ${totals.missing.length} pictures that are not in the store, such as ${examples}.`,
-    );
-  }
+  if (totals.missing.length > 0) throw new SetupError(`The backup lacks ${describeMissing(totals.missing)}.`);
 }
 
 export async function restoreCommand(file) {
@@ -50,5 +47,8 @@ export async function restoreCommand(file) {
   const totals = await restore({ database, store }, file, manifest, progressReporter()).finally(
     database.close,
   );
+  const { t, format } = await textsFor('en', settings.timeZone);
+  const time = format.dateAndTime(manifest.takenAt);
   console.log(`Restored ${counted(totals)}.`);
+  console.log(`${t('today.restored.title', { time })}. ${t('today.restored.message')}`);
 }

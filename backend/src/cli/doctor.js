@@ -1,11 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { describeMissing, pictureKeys, stillNamed } from '../backup/missingPictures.js';
 import { appliedMigrations, refuseNewerFormat } from '../database/migrate.js';
 import { connectIfInstalled } from '../database/open.js';
-import { openTransport } from '../mail/transport.js';
+import { exposedFiles, sqliteFile } from '../database/sqliteFiles.js';
+import { probeRelay } from '../mail/probe.js';
+import { openTransport, sendInTime } from '../mail/transport.js';
 import { openStore, pictureName } from '../media/store.js';
 import { readSettings } from '../settings.js';
 import { missingPieces } from './advice.js';
+
+const TEST_MAIL = {
+  subject: 'Test mail from Tenant Housing',
+  text: 'Mail works. If this landed in spam, so will sign-in codes: check SPF and DKIM for the sender’s domain.',
+};
 
 /** Prints one line for a check. `run` gives what it found, or throws. */
 async function check(name, run) {
@@ -17,12 +25,15 @@ async function check(name, run) {
   }
 }
 
-async function checkDatabase({ engine, db }) {
+async function checkDatabase({ engine, db }, { dataDir }) {
   refuseNewerFormat(await appliedMigrations(db));
   if (engine === 'postgres') return 'PostgreSQL answers';
   const [{ quick_check: finding }] = (await sql`pragma quick_check(1)`.execute(db)).rows;
   if (finding !== 'ok') throw new Error(finding);
-  return 'the embedded database is sound';
+  const exposed = exposedFiles(sqliteFile(dataDir));
+  if (exposed.length > 0)
+    throw new Error(`other users of this machine can read it. Run: chmod 600 ${exposed.join(' ')}`);
+  return 'the embedded database is sound and private';
 }
 
 async function checkStore(settings, db) {
@@ -33,19 +44,28 @@ async function checkStore(settings, db) {
   await store.remove(name);
   if (readBack?.toString() !== name) throw new Error('a file did not read back as it was written');
 
-  const photo = await db?.selectFrom('media').select('key').limit(1).executeTakeFirst();
-  if (photo && !(await store.get(pictureName(photo.key))))
-    throw new Error('it lacks the pictures that the database names');
-  return 'a file was written, read and removed';
+  const keys = db ? await pictureKeys(db) : [];
+  const stored = new Set(await store.names());
+  const missing = await stillNamed(
+    db,
+    keys.filter((key) => !stored.has(pictureName(key))),
+  );
+  if (missing.length > 0) throw new Error(`the database names ${describeMissing(missing)}`);
+  return `a file was written, read and removed, and all ${keys.length} pictures are there`;
 }
 
-async function checkMail({ smtpUrl, mailFrom }) {
+async function checkMail({ smtpUrl, mailFrom }, mailTo) {
+  if (!smtpUrl) throw new Error('a test mail needs SMTP_URL');
   const transport = await openTransport(smtpUrl);
-  await transport.verify().finally(() => transport.close());
-  return `the server answers; the sender is ${mailFrom}`;
+  if (!mailTo) {
+    await probeRelay(transport, mailFrom);
+    return `the server takes mail from ${mailFrom} to other domains; --mail-to EMAIL sends one`;
+  }
+  await sendInTime(transport, { ...TEST_MAIL, from: mailFrom, to: mailTo }).finally(() => transport.close());
+  return `a test mail from ${mailFrom} is on its way to ${mailTo}`;
 }
 
-export async function doctor() {
+export async function doctor({ mailTo }) {
   let settings;
   let database;
   await check('settings', () => {
@@ -56,10 +76,10 @@ export async function doctor() {
 
   await check('database', async () => {
     database = await connectIfInstalled(settings);
-    return database ? checkDatabase(database) : 'empty, and set up at the first start';
+    return database ? checkDatabase(database, settings) : 'empty, and set up at the first start';
   });
   await check('store', () => checkStore(settings, database?.db));
-  if (settings.smtpUrl) await check('mail', () => checkMail(settings));
+  if (settings.smtpUrl || mailTo) await check('mail', () => checkMail(settings, mailTo));
 
   for (const advice of await missingPieces(settings, database?.db)) console.log(`note  ${advice}`);
   await database?.close();

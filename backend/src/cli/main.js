@@ -56,6 +56,7 @@ program
 program
   .command('doctor')
   .description('check settings, database, store and mail')
+  .option('--mail-to <email>', 'also send a test mail to this address')
   .action(from('doctor', 'doctor'));
 
 if (existsSync('.env')) process.loadEnvFile();

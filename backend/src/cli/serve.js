@@ -1,3 +1,4 @@
+import { lockFolder } from '../database/sqliteFiles.js';
 import { SetupError } from '../errors.js';
 import { openRuntime } from '../runtime.js';
 import { startServer } from '../server.js';
@@ -5,6 +6,15 @@ import { readSettings } from '../settings.js';
 import { missingPieces } from './advice.js';
 
 const STOP_PATIENCE = 30_000;
+
+/** Two servers on one SQLite folder would not hear each other's events, sign-outs included. */
+async function openAsOnlyServer(settings) {
+  if (!settings.databaseUrl) {
+    const lock = await lockFolder(settings.dataDir);
+    process.on('exit', () => lock.close());
+  }
+  return openRuntime(settings);
+}
 
 async function listen(runtime) {
   const server = await startServer(runtime).catch((error) => {
@@ -23,13 +33,13 @@ async function listen(runtime) {
 }
 
 export async function serve() {
-  const runtime = await openRuntime(readSettings(process.env));
+  const runtime = await openAsOnlyServer(readSettings(process.env));
   const advice = await missingPieces(runtime.settings, runtime.database.db);
   console.log([`Tenant Housing is ready at ${await listen(runtime)}`, ...advice].join('\n'));
 }
 
 export async function demo() {
-  const runtime = await openRuntime(readSettings(process.env, { demo: true }));
+  const runtime = await openAsOnlyServer(readSettings(process.env, { demo: true }));
   const { seedOnce } = await import('../demo/seed.js');
   await seedOnce(runtime);
   console.log(`The Tenant Housing demo is ready at ${await listen(runtime)}`);

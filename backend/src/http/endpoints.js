@@ -123,6 +123,7 @@ export const action = read;
  * A once-only write. `run(call, input)` gives the record's id, and `load(call, id, params)` reads it for the
  * reply, for a repeat too. Slow work goes in `prepare(call, input)`, which runs before the transaction and
  * gives `run` its input. `status` is that of a first answer: 201 for a POST and otherwise 200, unless given.
+ * `unprepare(call, prepared)` undoes the slow work when another copy of the request got there first.
  * A `queued` write, which the outbox may send late, takes `writtenAt` and finds it in `call.writtenAt`.
  */
 export const write = (address, options) => (runtime) => {
@@ -143,10 +144,11 @@ export const write = (address, options) => (runtime) => {
       }
 
       let input = inputOf(request);
+      let prepared;
       // A repeat answers with the stored record whatever it holds now, so it skips validation and preparation.
       if ((validationError || prepare) && !(await earlierWrite(startCall(runtime, user), key))) {
         if (validationError) throw validationError;
-        input = await prepare(startCall(runtime, user), input);
+        input = prepared = await prepare(startCall(runtime, user), input);
       }
 
       const { repeated, stepDropped, record } = await writeOnce(runtime, user, {
@@ -154,6 +156,7 @@ export const write = (address, options) => (runtime) => {
         run: (call) => run(Object.assign(call, { writtenAt: timeOfWriting(call, input) }), input),
         load: async (call, recordId) => maskForReader(call, await load(call, recordId, params)),
       });
+      if (repeated && prepared) await options.unprepare?.(startCall(runtime, user), prepared);
       reply.code(repeated ? 200 : status);
       return replyFor(user, { ...record, stepDropped, clientId: key.clientId });
     },

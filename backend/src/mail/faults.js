@@ -1,6 +1,6 @@
 // Enhanced status codes (RFC 3463) for a bad address, a mailbox's state and a message's size, and the usual words.
 const ABOUT_THIS_MAIL =
-  /\b[45]\.(1\.(1|2|3|6|10)|2\.[123]|3\.4)\b|mailbox (is )?full|user unknown|no such user/i;
+  /\b[45]\.(1\.(1|2|3|6|10)|2\.[123]|3\.4)\b|mailbox (is )?full|user unknown|no such user|gr[ae]ylist/i;
 // A sending quota, a rate limit, or a server that will not carry our mail.
 const ABOUT_THE_SENDER = /^(421|530)|\b[45]\.4\.5\b|quota|limit|too many|relay|authenticat|sender/i;
 

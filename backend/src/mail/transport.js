@@ -35,5 +35,5 @@ export async function sendInTime(transport, message, controller = new AbortContr
   }
 }
 
-export const noAnswer = () =>
+const noAnswer = () =>
   Object.assign(new Error('The mail server did not answer in time'), { code: 'NO_ANSWER' });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { read, write } from '../http/endpoints.js';
-import { listFailedMails, loadMail, retryMail } from '../services/failedMail.js';
+import { listFailedMails, loadMail, retryMails } from '../services/failedMail.js';
 import { count, flag, listOf, maybeText, pageQuery, stored, text } from './replies/parts.js';
 
 const roles = ['staff'];
@@ -25,12 +25,18 @@ export default [
     reply: listOf(mailReply).extend({ hasMailServer: flag }),
     load: listFailedMails,
   }),
+  write('POST /failed-mails/retry', {
+    summary: 'Try all undelivered mails again now',
+    roles,
+    status: 200,
+    run: retryMails,
+  }),
   write('POST /failed-mails/:id/retry', {
     summary: 'Try a mail again now',
     roles,
     status: 200,
     reply: z.object({ id: text }),
-    run: retryMail,
+    run: retryMails,
     load: loadMail,
   }),
 ];

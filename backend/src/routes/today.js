@@ -1,6 +1,7 @@
 import { CASE_TYPES } from '@tenant-housing/common/rules/cases';
 import { z } from 'zod';
-import { read } from '../http/endpoints.js';
+import { read, write } from '../http/endpoints.js';
+import { markRestoreChecked, restoredFrom } from '../services/installation.js';
 import { describeSetup } from '../views/firstSteps.js';
 import { JOB_GROUPS, listJobs } from '../views/today.js';
 import { caseRowReply } from './replies/cases.js';
@@ -18,8 +19,17 @@ export default [
     }),
     reply: listOf(
       caseRowReply.extend({ group: z.enum(JOB_GROUPS), nextArrival: maybeText, alike: count.nullable() }),
-    ),
-    load: listJobs,
+    ).extend({ restoredFrom: maybeText }),
+    load: async (call, input) => ({
+      ...(await listJobs(call, input)),
+      restoredFrom: await restoredFrom(call),
+    }),
+  }),
+  write('POST /today/restore-checked', {
+    summary: 'Say that what changed since the restored backup has been checked',
+    roles: ['staff'],
+    status: 200,
+    run: markRestoreChecked,
   }),
   read('GET /setup', {
     summary: 'Which of a new installation’s first steps have been taken',

@@ -1,5 +1,4 @@
 import { pageOf } from '../database/paging.js';
-import { updateRow } from '../database/rows.js';
 import { IS_UNSENT } from '../database/subsets.js';
 import { found } from '../errors.js';
 import { publish } from '../events/hints.js';
@@ -27,12 +26,18 @@ export async function listFailedMails({ db, settings }, page) {
 export const loadMail = async ({ db }, id) =>
   found(await shownMails(db).where('mails.id', '=', id).executeTakeFirst());
 
-export async function retryMail(call, { id }) {
-  // One with no error is sent, or is on its way at this moment.
-  if ((await loadMail(call, id)).lastError) {
-    await updateRow(call.db, 'mails', id, { status: 'waiting', lastError: null, nextAttemptAt: call.now });
-    call.afterCommit.push(({ mailer }) => mailer.deliver());
-    publish(call, 'status:changed', { staff: true }, { kind: 'mail', id });
-  }
+/** Tries the mail `id` again now, or all that are stuck. */
+export async function retryMails(call, { id }) {
+  await call.db
+    .updateTable('mails')
+    .set({ status: 'waiting', lastError: null, nextAttemptAt: call.now })
+    .where(IS_UNSENT)
+    .where('secretUntil', 'is', null)
+    // One with no error may be on its way at this moment.
+    .where('lastError', 'is not', null)
+    .$if(Boolean(id), (all) => all.where('id', '=', id))
+    .execute();
+  call.afterCommit.push(({ mailer }) => mailer.retryNow());
+  publish(call, 'status:changed', { staff: true }, { kind: 'mail', id });
   return id;
 }

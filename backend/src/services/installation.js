@@ -1,3 +1,7 @@
+import { publish } from '../events/hints.js';
+
+const RESTORED_FROM = 'restoredFrom';
+
 const SAMPLE_ADDRESSES = ['resident', 'leaving', 'arriving', 'company', 'staff'].map(
   (handle) => `${handle}@example.com`,
 );
@@ -15,4 +19,26 @@ export async function describeInstallation({ db, settings: { timeZone, dutyPhone
     samples.filter(({ email }) => email === address),
   );
   return { timeZone, dutyPhone, demo, sampleAccounts };
+}
+
+export const noteRestore = (db, backupTakenAt) =>
+  db
+    .insertInto('installation')
+    .values({ key: RESTORED_FROM, value: backupTakenAt })
+    .onConflict((conflict) => conflict.column('key').doUpdateSet({ value: backupTakenAt }))
+    .execute();
+
+/** When the restored backup was taken, until staff have checked what changed since. Otherwise null. */
+export async function restoredFrom({ db }) {
+  const row = await db
+    .selectFrom('installation')
+    .select('value')
+    .where('key', '=', RESTORED_FROM)
+    .executeTakeFirst();
+  return row?.value ?? null;
+}
+
+export async function markRestoreChecked(call) {
+  await call.db.deleteFrom('installation').where('key', '=', RESTORED_FROM).execute();
+  publish(call, 'status:changed', { staff: true }, { kind: 'restore' });
 }

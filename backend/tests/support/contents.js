@@ -14,6 +14,8 @@ export async function contentsOf(environment) {
       .map((row) => JSON.stringify(row))
       .sort();
   }
+  // A restore adds this to what it was given.
+  contents.installation = contents.installation.filter((row) => JSON.parse(row).key !== 'restoredFrom');
   for (const { key } of await db.selectFrom('media').select('key').execute()) {
     contents.pictures[key] = createHash('sha256')
       .update(await store.get(pictureName(key)))

@@ -3,8 +3,13 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { eventually } from './waiting.js';
 
-/** A real SMTP server on loopback. It refuses every recipient whose address starts with `unknown`. */
-export async function startMailbox() {
+export const smtpRefusal = (responseCode, text) => Object.assign(new Error(text), { responseCode });
+
+/**
+ * A real SMTP server on loopback. It refuses every recipient whose address starts with `unknown`.
+ * `overrides` are options of smtp-server.
+ */
+export async function startMailbox(overrides) {
   const mails = [];
   let server;
   let port = 0;
@@ -16,14 +21,13 @@ export async function startMailbox() {
       disableReverseLookup: true,
       closeTimeout: 1,
       onRcptTo: ({ address }, session, done) =>
-        done(
-          address.startsWith('unknown') && Object.assign(new Error('No such user'), { responseCode: 550 }),
-        ),
+        done(address.startsWith('unknown') && smtpRefusal(550, 'No such user')),
       onData: (stream, { envelope }, done) =>
         simpleParser(stream).then(({ subject, text, headers }) => {
           mails.push({ to: envelope.rcptTo.map(({ address }) => address).join(), subject, text, headers });
           done();
         }, done),
+      ...overrides,
     });
     // A client that is killed resets its connection.
     server.on('error', () => {});

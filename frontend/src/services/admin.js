@@ -40,4 +40,5 @@ export const useEraseLongDeparted = () =>
 export const useFailedMails = () => usePagedList('/failed-mails', {}, { ...notKept, refetchInterval: 5000 });
 export const useHasFailedMail = () =>
   useResource('/failed-mails', { limit: 1 }, notKept).data?.items.length > 0;
+export const useRetryAllMail = () => useWrite(() => ({ url: '/failed-mails/retry' }));
 export const useRetryMail = (id) => useWrite(() => ({ url: `/failed-mails/${id}/retry` }));

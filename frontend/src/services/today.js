@@ -1,8 +1,11 @@
 import { useDraft } from './forms/useDraft';
 import { usePagedList } from './server/usePagedList';
 import { useResource } from './server/useResource';
+import { useWrite } from './server/useWrite';
 
 export const useJobs = (filters) => usePagedList('/today', filters);
+
+export const useMarkRestoreChecked = () => useWrite(() => ({ url: '/today/restore-checked' }));
 
 const isComplete = (setup) => Boolean(setup) && Object.values(setup.taken).every(Boolean);
 

@@ -7,6 +7,7 @@ import { firstRelease } from './firstRelease/index.js';
 import { lateWork } from './lateWork.js';
 import { listIndexes } from './listIndexes.js';
 import { plainIndexes } from './plainIndexes.js';
+import { pruning } from './pruning.js';
 import { roomCheck } from './roomCheck.js';
 import { wordIndex } from './wordIndex.js';
 
@@ -17,6 +18,7 @@ export const MIGRATIONS = {
   '003-word-index': wordIndex,
   '004-list-indexes': listIndexes,
   '005-entrance-change': entranceChange,
+  '006-pruning': pruning,
   '007-access': access,
   '008-late-work': lateWork,
   '009-bookings': bookings,

@@ -2,45 +2,21 @@
 import { lockRows, updateRow } from '../../database/rows.js';
 import { ERASED_NAME } from '../../erasedName.js';
 import { Refusal } from '../../errors.js';
-import { pictureName, thumbnailName } from '../../media/store.js';
 import { announcePerson } from '../../services/people/announcing.js';
+import { discardUnused } from '../../services/uploads.js';
 import { longDeparted } from '../../views/longDeparted.js';
 import { eraseMentions, eraseStayNotes } from './eraseMentions.js';
 import { deactivate, lockPerson, openStaysOf } from './changePerson.js';
 
 /** Message photos, signatures and unused uploads. A picture that another record also shows stays with that. */
-async function removePrivatePhotos({ db, afterCommit }, userId) {
-  const unlinked = await db
+async function removePrivatePhotos(call, userId) {
+  const unlinked = await call.db
     .deleteFrom('mediaLinks')
     .where((eb) => eb.and([eb('ownerKind', '=', 'person'), eb('ownerId', '=', userId)]))
     .returning('key')
     .execute();
-  const removed = await db
-    .deleteFrom('media')
-    .where((eb) =>
-      eb.or([
-        eb('uploaderId', '=', userId),
-        eb(
-          'key',
-          'in',
-          unlinked.map(({ key }) => key),
-        ),
-      ]),
-    )
-    .where((eb) =>
-      eb.not(
-        eb.exists(eb.selectFrom('mediaLinks').select('key').whereRef('mediaLinks.key', '=', 'media.key')),
-      ),
-    )
-    .returning('key')
-    .execute();
-
-  const files = removed.flatMap(({ key }) => [pictureName(key), thumbnailName(key)]);
-  afterCommit.push(({ store, log }) =>
-    Promise.all(files.map(store.remove)).catch((err) =>
-      log.error({ err, files }, 'Erased pictures are still in the store'),
-    ),
-  );
+  const keys = unlinked.map(({ key }) => key);
+  await discardUnused(call, (eb) => eb('uploaderId', '=', userId).or('key', 'in', keys));
 }
 
 /** Gives the person as they were. */

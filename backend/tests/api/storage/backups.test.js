@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFile, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { after, before, test } from 'node:test';
 import { connectDatabase } from '../../../src/database/open.js';
@@ -18,6 +18,7 @@ const source = await place();
 const file = join(source.DATA_DIR, 'backup.tar');
 let staff;
 let reportsBefore;
+let secondOfBackup;
 
 before(async () => {
   const server = await startProcess('serve', source);
@@ -25,6 +26,7 @@ before(async () => {
   const load = keepReporting(() => staff, (await addRoomAs(staff)).id, { devices: 2 });
   await eventually(() => load.acknowledged.length >= 20);
 
+  secondOfBackup = new Date().setMilliseconds(0);
   reportsBefore = [...load.acknowledged];
   const { code, output } = await runCommand(['backup', file], source);
   await load.stop();
@@ -32,9 +34,11 @@ before(async () => {
   assert.equal(code, 0, output);
 });
 
-test('a backup taken under load restores whole, sessions included', async (t) => {
+test('a backup taken under load restores whole, sessions included, and says how old it is', async (t) => {
   const target = await place();
-  assert.equal((await runCommand(['restore', file], target)).code, 0);
+  const { code, output } = await runCommand(['restore', file], target);
+  assert.equal(code, 0);
+  assert.match(output, /backup taken \d+\s\w+\s\d{4}.*Check the locks and accounts/);
   const server = await startProcess('serve', target);
   t.after(() => server.stop());
 
@@ -49,6 +53,11 @@ test('a backup taken under load restores whole, sessions included', async (t) =>
     photoKeys: [key],
   } of defects)
     assert.equal(copy.pictures[key], original.pictures[key] ?? 'missing');
+
+  const takenAt = new Date((await restored.get('/today')).restoredFrom);
+  assert.ok(takenAt >= secondOfBackup && takenAt <= (await stat(file)).mtime);
+  await restored.post('/today/restore-checked');
+  assert.equal((await restored.get('/today')).restoredFrom, null);
 });
 
 test('restore refuses a place that is not empty, and backup an existing file', async () => {

@@ -1,14 +1,18 @@
 import assert from 'node:assert/strict';
+import { chmod, readdir, stat } from 'node:fs/promises';
+import { join } from 'node:path';
 import { test } from 'node:test';
 import { connectDatabase } from '../../../src/database/open.js';
+import { openStore, pictureName } from '../../../src/media/store.js';
 import { readSettings } from '../../../src/settings.js';
 import { clientFor, refused } from '../../support/client.js';
 import { firstStaff, runCommand, startProcess } from '../../support/command.js';
 import { emptyInstallation } from '../../support/database.js';
-import { startMailbox } from '../../support/mailbox.js';
+import { smtpRefusal, startMailbox } from '../../support/mailbox.js';
+import { eventually } from '../../support/waiting.js';
 
-async function installation(t) {
-  const { environment, remove } = await emptyInstallation();
+async function installation(t, options) {
+  const { environment, remove } = await emptyInstallation(options);
   const started = [];
   t.after(async () => {
     await Promise.all(started.map((server) => server.stop()));
@@ -43,8 +47,10 @@ test('serve starts with nothing, says what to add, and invite-staff works while 
     runCommand(['invite-staff', 'ana@example.com', '--name', 'Ana'], environment),
     /not staff/,
   );
+  const elsewhere = { ...(await installation(t)).environment, PORT: new URL(server.url).port };
+  await assertFails(runCommand(['serve'], elsewhere), /Port \d+ is in use/);
+  await server.stop();
   await assertFails(runCommand(['demo'], environment), /real installation/);
-  await assertFails(runCommand(['serve'], { ...environment, PORT: new URL(server.url).port }), /in use/);
 });
 
 test('the demo seeds once, keeps changes over a restart, and never opens as the real server', async (t) => {
@@ -61,13 +67,17 @@ test('the demo seeds once, keeps changes over a restart, and never opens as the 
   const staff = await second.signIn('staff@example.com');
   await staff.get(`/service-requests/${id}`);
   assert.equal((await staff.get('/portfolio/rooms')).items.length, 40);
+  await second.stop();
   await assertFails(runCommand(['serve'], environment), /sample data/);
 });
 
 test('processes that start together migrate once, and a newer release’s database is refused', async (t) => {
   const { environment, start } = await installation(t);
-  const servers = await Promise.all([start('serve'), start('serve'), start('serve')]);
-  for (const server of servers) assert.deepEqual(await clientFor(server.url).get('/health'), { ready: true });
+  const invite = (name) => runCommand(['invite-staff', `${name}@example.com`, '--name', name], environment);
+  const [server, ...commands] = await Promise.all([start('serve'), invite('sanne'), invite('mikkel')]);
+  assert.deepEqual(await clientFor(server.url).get('/health'), { ready: true });
+  for (const { code, output } of commands) assert.equal(code, 0, output);
+  await server.stop();
 
   const database = await connectDatabase(readSettings(environment));
   await database.transact((db) => db.insertInto('migrations').values({ name: '999-later' }).execute());
@@ -92,6 +102,75 @@ test('doctor passes a sound set-up, and names the part that fails', async (t) =>
   );
 });
 
+test('one server has an SQLite folder, keeps its files private, and doctor misses none of them', async (t) => {
+  const { environment, start } = await installation(t, { onPostgres: false });
+  const inFolder = (name) => join(environment.DATA_DIR, name);
+  async function openToOthers() {
+    const names = await readdir(environment.DATA_DIR, { recursive: true });
+    const stats = await Promise.all(names.map((name) => stat(inFolder(name))));
+    return names.filter((name, index) => stats[index].mode & 0o077);
+  }
+  await chmod(environment.DATA_DIR, 0o755);
+  const server = await start('serve');
+  const staff = await firstStaff(server, environment);
+  const keys = [await staff.upload(), await staff.upload(), await staff.upload()].sort();
+  assert.deepEqual(await openToOthers(), []);
+  await assertFails(runCommand(['serve'], environment), /in use by another server/);
+
+  await server.stop('SIGKILL');
+  for (const name of ['housing.sqlite', 'housing.sqlite-wal']) await chmod(inFolder(name), 0o644);
+  await (await openStore(readSettings(environment))).remove(pictureName(keys[1]));
+  await assertFails(
+    runCommand(['doctor'], environment),
+    new RegExp(`FAIL +database: other users.*\\nFAIL +store: .* 1 pictures .*${keys[1]}`),
+  );
+  await start('serve');
+  assert.deepEqual(await openToOthers(), []);
+});
+
+test('serve says that its address is plain HTTP, and that a proxy is not trusted', async (t) => {
+  const { environment, start } = await installation(t);
+  environment.PUBLIC_URL = 'http://rooms.example.com/';
+  const server = await start('serve');
+  await clientFor(server.url).get('/health');
+  assert.match(server.output(), /plain HTTP/);
+  assert.doesNotMatch(server.output(), /TRUST_PROXY/);
+
+  await clientFor(server.url, null, { 'x-forwarded-for': '203.0.113.9' }).get('/health');
+  await eventually(() => server.output().includes('TRUST_PROXY is not set'));
+});
+
+test('doctor finds a mail server that will not carry our mail, and sends a test mail only when asked', async (t) => {
+  const { environment } = await installation(t);
+  const logins = [];
+  const mailbox = await startMailbox({
+    authOptional: false,
+    allowInsecureAuth: true,
+    onAuth({ username }, session, done) {
+      logins.push(username);
+      done(null, { user: username });
+    },
+    onRcptTo: (address, { user }, done) =>
+      done(user === 'local' && smtpRefusal(554, '5.7.1 Relay access denied')),
+  });
+  t.after(mailbox.stop);
+  const doctor = (host, ...args) =>
+    runCommand(['doctor', ...args], { ...environment, SMTP_URL: mailbox.url.replace('127.0.0.1', host) });
+
+  await assertFails(doctor('127.0.0.1'), /FAIL +mail: .*530/);
+  await assertFails(doctor('local:secret@127.0.0.1'), /FAIL +mail: .*Relay access denied/);
+  // 0.0.0.0 reaches the same mailbox, but does not count as loopback.
+  await assertFails(doctor('remote:secret@0.0.0.0'), /FAIL +mail: .*STARTTLS/);
+  assert.deepEqual(logins, ['local']);
+
+  assert.equal((await doctor('housing:secret@127.0.0.1')).code, 0);
+  assert.equal((await doctor('housing:secret@127.0.0.1', '--mail-to', 'sanne@example.com')).code, 0);
+  assert.deepEqual(
+    mailbox.mails.map(({ to }) => to),
+    ['sanne@example.com'],
+  );
+});
+
 test('a mistake on the command line gets a plain sentence', async () => {
   await assertFails(
     runCommand(['invite-staff', 'sanne', '--name', 'Sanne']),
@@ -99,6 +178,10 @@ test('a mistake on the command line gets a plain sentence', async () => {
   );
   await assertFails(runCommand(['invite-staff', 'sanne@example.com']), /--name/);
   await assertFails(runCommand(['serve'], { PORT: 'eighty' }), /PORT must be a whole number/);
+  await assertFails(
+    runCommand(['serve'], { PUBLIC_URL: 'https://example.com/app' }),
+    /PUBLIC_URL must have no path/,
+  );
   await assertFails(runCommand(['restore', 'no-such-file.tar']), /no such file/);
   assert.match((await runCommand(['backup', '--help'])).output, /Usage: tenant-housing backup[^]*DATA_DIR/);
 });

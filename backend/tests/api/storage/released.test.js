@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { runCommand } from '../../support/command.js';
+import { clientFor } from '../../support/client.js';
+import { runCommand, startProcess } from '../../support/command.js';
 import { emptyInstallation } from '../../support/database.js';
 import { releases, serverOn, serverOnStoredData } from '../../support/released.js';
 
@@ -26,10 +27,13 @@ for (const release of releases()) {
     await assertAnswersAsBefore(await serverOnStoredData(t, release), release);
   });
 
-  test(`a backup of ${release.version} restores whole`, async (t) => {
+  test(`a backup of ${release.version} restores whole, also where today’s server has been started`, async (t) => {
     const server = await serverOn(t, release, emptyInstallation(), async (environment) => {
+      const started = await startProcess('serve', environment);
       const { code, output } = await runCommand(['restore', join(release.folder, 'backup.tar')], environment);
-      assert.equal(code, 0, output);
+      const known = { email: release.replies[0].email };
+      const { status } = await clientFor(started.url).send('POST', '/auth/code', known).finally(started.stop);
+      assert.deepEqual([code, status], [0, 200], output);
     });
     await assertAnswersAsBefore(server, release);
   });

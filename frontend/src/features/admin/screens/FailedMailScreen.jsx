@@ -12,7 +12,7 @@ import {
   useAttempt,
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { useFailedMails, useRetryMail } from '../../../services/admin';
+import { useFailedMails, useRetryAllMail, useRetryMail } from '../../../services/admin';
 
 function MailRow({ mail, onOpenPerson }) {
   const { t, format } = useText();
@@ -58,6 +58,20 @@ function MailRow({ mail, onOpenPerson }) {
   );
 }
 
+function RetryAll() {
+  const { t } = useText();
+  const attempt = useAttempt();
+  const retry = useRetryAllMail();
+  return (
+    <Button
+      icon="refresh"
+      label={t('admin.mail.retryAll')}
+      busy={retry.isPending}
+      onPress={() => attempt(retry.run(), t('admin.mail.retrying'))}
+    />
+  );
+}
+
 export function FailedMailScreen({ navigation }) {
   const { t } = useText();
   const query = useFailedMails();
@@ -68,7 +82,11 @@ export function FailedMailScreen({ navigation }) {
         joined
         query={query}
         header={
-          lacksServer && <Banner tone="amber" icon="email-off-outline" message={t('admin.mail.noServer')} />
+          lacksServer ? (
+            <Banner tone="amber" icon="email-off-outline" message={t('admin.mail.noServer')} />
+          ) : (
+            query.items.length > 1 && <RetryAll />
+          )
         }
         renderItem={({ item }) => (
           <MailRow
