@@ -1,3 +1,4 @@
+import { DAY, later } from '@tenant-housing/common/rules/dates';
 import { pageOf } from '../database/paging.js';
 import { visiblePeople } from '../policies/people.js';
 import { visibleStays } from '../policies/stays.js';
@@ -32,6 +33,10 @@ async function personOf(call, stay) {
   return (await withInvites(call, people))[0] ?? null;
 }
 
+/** A slip is noticed soon, so only a recent mark is offered for taking back. */
+const wasJustMarked = ({ arrivedAt, arrivedBy }, now) =>
+  Boolean(arrivedBy) && arrivedAt > later(now, -3 * DAY);
+
 export async function loadStayDetail(call, { id }) {
   const [{ stay, booking }] = await loadBookings(call, [id]);
   const visible = booking.filter(({ isHidden }) => !isHidden);
@@ -47,7 +52,7 @@ export async function loadStayDetail(call, { id }) {
     ...withStatus(stay, call.today),
     note: noteFor(call.user, stay),
     booking: visible.map((own) => withStatus(own, call.today)),
-    mayUndoArrival: !stay.closedAt && Boolean(stay.arrivedBy) && mayUndoArrival(call.user, stay),
+    mayUndoArrival: !stay.closedAt && wasJustMarked(stay, call.now) && mayUndoArrival(call.user, stay),
     person: await personOf(call, stay),
     readiness: (await readinessOf(call, [id])).get(id) ?? null,
     previous: visible[index - 1] ?? (await linked('stays.id', stay.previousStayId)),

@@ -42,12 +42,15 @@ function remedyFor({ stay, start, end }, conflict) {
     : null;
 }
 
-function describeChange(wanted, plan) {
+function describeChange(wanted, plan, moving) {
   const { refusal, warnings, away = [] } = plan;
   const { stay, start, end } = wanted;
   const conflict = refusal?.code === 'stay_overlap' ? refusal.details : null;
   const problem = Object.values(refusal?.fields ?? {})[0]?.code ?? refusal?.code ?? null;
-  const remedy = conflict && changesOf(plan).length === 1 ? remedyFor(wanted, conflict) : null;
+  const remedy =
+    conflict && changesOf(plan).length === 1 && !(conflict.onlyChangeover && moving.has(conflict.stayId))
+      ? remedyFor(wanted, conflict)
+      : null;
   return {
     ...stay,
     bookingId: plan.before[0].id,
@@ -73,8 +76,11 @@ export async function previewChanges(call, { stayIds, ...change }) {
   const plans = planChanges(call, wanted, change.rotation);
   reviewPlans(call, plans, await loadNeighbours(call, plans));
   await markWarnings(call, plans);
+  const moving = new Set(
+    plans.flatMap((plan) => (plan.refusal ? [] : changesOf(plan))).map(({ after }) => after.id),
+  );
   const planOf = new Map(plans.map((plan) => [plan.before, plan]));
-  return { rows: wanted.map((dates) => describeChange(dates, planOf.get(dates.booking))) };
+  return { rows: wanted.map((dates) => describeChange(dates, planOf.get(dates.booking), moving)) };
 }
 
 export async function applyChanges(call, { changes, rotation }) {

@@ -21,10 +21,14 @@ const NOTICES = {
   staff: 'stays.notices.closed',
 };
 
-/** A request to extend is about the end that the stay had when it was made. */
-export async function withdrawExtension(call, stay) {
-  const request = await findOpenCaseOfStay(call, stay.id, 'extension');
-  if (request) await moveCase(call, request, { to: 'withdrawn' });
+const lastDay = (stays) => stays.findLast(({ closedAt }) => !closedAt)?.end;
+
+/** A request to extend is about the last day that the booking had when it was made. */
+export async function withdrawExtension(call, stays) {
+  for (const { id } of stays) {
+    const request = await findOpenCaseOfStay(call, id, 'extension');
+    if (request) await moveCase(call, request, { to: 'withdrawn' });
+  }
 }
 
 function recordHistory(call, plan, { before, after }) {
@@ -79,8 +83,9 @@ export async function drawConsequences(call, plan) {
     if (after.userId && (before || after.start <= call.today)) await reviewLock(call, after.roomId, before);
     if (!before) continue;
     await followStayChange(call, after, before.end);
-    if (after.closedAt || after.end !== before.end) await withdrawExtension(call, after);
+    if (after.closedAt) await withdrawExtension(call, [after]);
   }
+  if (lastDay(plan.after) !== lastDay(plan.before)) await withdrawExtension(call, plan.before);
   const [first] = plan.after;
   const isPostponed = plan.before[0]?.start <= call.today && first.start > call.today;
   if (isPostponed) await storeArrival(call, plan.after, NOT_ARRIVED);

@@ -13,11 +13,12 @@ import { conflictAmong, openStaysIn } from '../../services/stays/vacancy.js';
 
 /** A new request replaces one that is still waiting. */
 export async function askToExtend(call, { id, requestedEnd, note }) {
-  const stay = (await lockOpenBooking(call, id)).booking.at(-1);
+  const { booking } = await lockOpenBooking(call, id);
+  const stay = booking.at(-1);
   if (stay.closedAt) throw new Refusal('stay_closed');
   if (requestedEnd <= stay.end || requestedEnd < call.today) throw invalidField('requestedEnd', 'not_later');
 
-  await withdrawExtension(call, stay);
+  await withdrawExtension(call, booking);
   const request = await createCase(call, {
     type: 'extension',
     roomId: stay.roomId,
@@ -76,6 +77,6 @@ export async function declineExtension(call, { id, comment }) {
 }
 
 export async function takeBackExtension(call, { id }) {
-  await withdrawExtension(call, (await lockWaiting(call, id)).stay);
+  await withdrawExtension(call, (await lockWaiting(call, id)).booking);
   return id;
 }

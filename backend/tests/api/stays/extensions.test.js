@@ -121,6 +121,20 @@ test('the free part of a request can be accepted, with a comment', async () => {
   assert.equal((await resident.get(`/cases/${id}`)).events.at(-1).comment, 'Ola comes after that');
 });
 
+test('a request outlives a room change, and accepting it extends the new room', async () => {
+  const { company, resident, contact } = await server.addCrew();
+  const { id } = await ask(resident, 24);
+  const url = `/stays/${resident.stayId}`;
+  await contact.post(`${url}/move`, { roomId: (await server.addRoom({ company })).id, date: day(4) });
+
+  await contact.post(`/extensions/${id}/accept`);
+
+  assert.deepEqual(
+    (await contact.get(url)).booking.map(({ end }) => end),
+    [day(4), day(24)],
+  );
+});
+
 test('a request whose day has passed is accepted only with a later day', async () => {
   const { resident, contact } = await server.addCrew({ end: day(0) });
   const { id } = await ask(resident, 1);
