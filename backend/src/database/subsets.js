@@ -19,8 +19,9 @@ const notOfOtherKinds = CASE_TYPES.filter((type) => !INBOX_TYPES.includes(type))
   (type) => sql`cases.type <> ${sql.lit(type)}`,
 );
 
-/** What the inbox shows: its kinds of case, and a draft only once it is overdue. */
-export const IN_INBOX = sql`(${sql.join(notOfOtherKinds, sql` and `)} and (cases.status <> 'draft' or cases.overdue = 1))`;
+/** What the inbox shows: its kinds of case, and a draft only once it is overdue or damage was found. */
+export const IN_INBOX = sql`(${sql.join(notOfOtherKinds, sql` and `)} and (cases.status <> 'draft' or cases.overdue = 1 or cases."findingCount" > 0))`;
+export const HAS_FINDINGS = sql`cases."findingCount" > 0`;
 export const IS_OPEN = sql`cases."isOpen" = 1`;
 export const IS_URGENT = sql`(cases.urgent = 1 and ${IS_OPEN})`;
 export const IS_RAISED = sql`(${IS_OPEN} and (cases.urgent = 1 or cases.chased = 1))`;

@@ -10,6 +10,7 @@ import {
   returnInput,
   submissionInput,
 } from '@tenant-housing/common/rules/inputs/moveOuts';
+import { inboxFilters } from '@tenant-housing/common/rules/inputs/reports';
 import { read, write } from '../http/endpoints.js';
 import { loadCase } from '../services/cases/reading.js';
 import { answerItem, cancelEarlyStart, startMoveOut, submitMoveOut } from '../services/moveOuts/answering.js';
@@ -18,9 +19,17 @@ import { loadEntry, loadEvidence } from '../services/moveOuts/evidence.js';
 import { addInspection, respondToFinding, withdrawFinding } from '../services/moveOuts/findings.js';
 import { turnItemIntoDefect } from '../services/moveOuts/itemDefects.js';
 import { addMoveInNote, finishMoveInCheck } from '../services/moveOuts/moveIn.js';
+import { listApprovable } from '../views/inbox/approvable.js';
 import { approveSeveral, loadApprovals } from '../workflows/moveOuts/approveSeveral.js';
 import { defectReply } from './replies/cases.js';
-import { answerReply, approvalsReply, moveInNoteReply, moveOutReply } from './replies/moveOuts.js';
+import {
+  answerReply,
+  approvableReply,
+  approvalsReply,
+  moveInNoteReply,
+  moveOutReply,
+} from './replies/moveOuts.js';
+import { listOf } from './replies/parts.js';
 
 /** A step that changes the move-out, and answers with all of it. */
 const step = (name, options) =>
@@ -74,6 +83,13 @@ export default [
     roles: ['company', 'staff'],
     body: approvalInput,
     run: approveMoveOut,
+  }),
+  read('GET /move-out-approvals', {
+    summary: 'Up to 50 clean move-outs whose residents have left, with their photos and comments',
+    roles: ['company', 'staff'],
+    query: inboxFilters.pick({ propertyId: true }),
+    reply: listOf(approvableReply),
+    load: listApprovable,
   }),
   write('POST /move-out-approvals', {
     summary: 'Approve several clean move-outs whose residents have left, and say what became of each',

@@ -71,6 +71,8 @@ export const inboxFilters = z
     urgent: flag,
     raised: flag,
     needsDecision: flag,
+    stillThere: flag,
+    damageFound: flag,
     assignee: z.enum(['me', 'none']),
   })
   .partial();

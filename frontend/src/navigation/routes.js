@@ -64,6 +64,7 @@ export const ROUTES = [
   forThoseWhoFillIn('MoveOutSummary', 'stays/:stayId/move-out/summary'),
   forStaff('Inspection', 'stays/:stayId/move-out/inspection'),
   forStaff('InspectionItem', 'stays/:stayId/move-out/inspection/:itemId'),
+  forContactsAndStaff('ApproveTogether', 'move-out-approvals'),
   forResidents('MoveInCheck', 'stays/:stayId/move-in'),
   forResidents('MoveInNote', 'stays/:stayId/move-in/:itemId'),
 

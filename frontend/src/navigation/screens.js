@@ -51,6 +51,7 @@ export { ItemScreen as MoveOutItem } from '../features/moveOut/screens/ItemScree
 export { SummaryScreen as MoveOutSummary } from '../features/moveOut/screens/SummaryScreen';
 export { InspectionScreen as Inspection } from '../features/moveOut/screens/InspectionScreen';
 export { InspectionItemScreen as InspectionItem } from '../features/moveOut/screens/InspectionItemScreen';
+export { ApproveTogetherScreen as ApproveTogether } from '../features/moveOut/screens/ApproveTogetherScreen';
 export { MoveInCheckScreen as MoveInCheck } from '../features/moveOut/screens/MoveInCheckScreen';
 export { MoveInNoteScreen as MoveInNote } from '../features/moveOut/screens/MoveInNoteScreen';
 export { OutboxScreen as Outbox } from '../features/outbox/screens/OutboxScreen';

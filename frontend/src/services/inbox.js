@@ -5,9 +5,15 @@ import { downloadFile } from './server/downloads';
 import { usePagedList } from './server/usePagedList';
 import { useResource } from './server/useResource';
 
+const DUE = { needsDecision: true, stillThere: false };
+
 export const useInbox = (filters, options) => usePagedList('/inbox', filters, options);
 
-export const useInboxDecisions = (filters) => useInbox({ ...filters, needsDecision: true, limit: 20 });
+export const useInboxDecisions = (filters) => useInbox({ ...filters, ...DUE, limit: 20 });
+
+/** Move-outs that are submitted while their residents still live there. */
+export const useInboxNotLeft = (filters) =>
+  useInbox({ ...filters, needsDecision: true, stillThere: true, limit: 20 });
 
 export const useInboxUpdates = (filters) => useInbox({ ...filters, needsDecision: false });
 
@@ -33,7 +39,7 @@ export const exportInbox = (filters, name) => downloadFile('/inbox/export.csv', 
 
 /** The decision that has waited longest, other than the one just made. Without a connection there is none. */
 export async function nextDecision(decidedId, filters) {
-  const params = { ...filters, needsDecision: true, limit: 2 };
+  const params = { ...filters, ...DUE, limit: 2 };
   const page = await api.get('/inbox', { params }).catch(() => null);
   return page?.items.find(({ id }) => id !== decidedId);
 }

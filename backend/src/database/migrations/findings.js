@@ -63,6 +63,17 @@ function tallyStoredMoveOuts({ run, engine }) {
     where type = 'move_out'`);
 }
 
+async function indexDamage({ run, index }) {
+  const where = '"findingCount" > 0';
+  await index('cases', ['activityAt', 'id'], { where, name: 'cases_damage' });
+  await index('cases', ['companyId', 'activityAt', 'id'], { where, name: 'cases_company_damage' });
+  await run('drop index cases_tally');
+  await index('cases', ['overdue', 'propertyId', 'type', 'companyId'], {
+    where: `"isOpen" = 1 and type <> 'door_code' and (status <> 'draft' or overdue = 1 or ${where})`,
+    name: 'cases_tally',
+  });
+}
+
 export async function findings(tools) {
   const { run } = tools;
   await addFindings(tools);
@@ -94,6 +105,7 @@ export async function findings(tools) {
     leavesAt: 'text',
   });
   await tallyStoredMoveOuts(tools);
+  await indexDamage(tools);
 
   await run(`update "moveOutRounds" set "submittedByName" =
     (select name from users where users.id = "submittedBy" and "erasedAt" is null)`);

@@ -84,6 +84,21 @@ export const moveOutReply = z.object({
   photoDates: z.record(text, text),
 });
 
+export const approvableReply = z.object({
+  id: text,
+  stayId: text,
+  stay: stayReply,
+  round: count,
+  revision: count,
+  leavesAt: text,
+  inspectedAt: maybeText,
+  itemCount: count,
+  photoCount: count,
+  skippedPhotoCount: count,
+  answers: z.array(answerReply.extend({ item: checklistItemReply })),
+  inspections: z.array(inspectionReply),
+});
+
 export const approvalsReply = z.object({
   items: z.array(
     z.object({

@@ -2,6 +2,7 @@
 import { updateRow } from '../../database/rows.js';
 import { found } from '../../errors.js';
 import { notify } from '../../events/notices.js';
+import { queueMail } from '../../mail/queue.js';
 import { activeContacts } from '../../policies/decisions.js';
 import { announceStay } from '../../records/stays.js';
 import { moveCase } from '../cases/lifecycle.js';
@@ -12,15 +13,23 @@ import { lockMoveOut, openDraft } from './state.js';
 import { addStatement } from './statements.js';
 import { storeTally } from './tally.js';
 
-/** Tells the resident and the company's contacts. The resident gets a `mail` even with mail off: they may be gone. */
-async function tellParties(call, stay, text, { mail = false } = {}) {
-  const notice = moveOutNotice(text, stay);
-  await notify(call, stay.userId, { ...notice, mail });
-  const contacts = await activeContacts(call.db)
+const partiesOf = ({ db }, stay) =>
+  db
+    .selectFrom('users')
     .select(['id', 'wantsMail'])
-    .where('companyId', '=', stay.companyId)
+    .where('id', '=', stay.userId)
+    .where('deactivatedAt', 'is', null)
+    .unionAll(activeContacts(db).select(['id', 'wantsMail']).where('companyId', '=', stay.companyId))
     .execute();
-  for (const { id, wantsMail } of contacts) await notify(call, id, { ...notice, mail: mail && wantsMail });
+
+/** Tells the resident and the company's contacts. The bell is spared what the move-out's own row says. */
+async function tellParties(call, { stay, record }, text, { mail = false } = {}) {
+  const notice = moveOutNotice(text, stay);
+  const hasRow = record && (record.status !== 'draft' || record.overdue);
+  for (const { id, wantsMail } of await partiesOf(call, stay)) {
+    if (!hasRow) await notify(call, id, notice);
+    if (mail && wantsMail) await queueMail(call, id, [notice]);
+  }
 }
 
 /** Puts `event` on the move-out's timeline, and brings its inbox row up to date. */
@@ -53,15 +62,20 @@ export async function addInspection(call, input) {
   });
 
   let { record } = moveOut;
-  if (findings?.length > 0) {
+  const isDamageFound = findings?.length > 0;
+  if (isDamageFound) {
     await addFindings(call, stay, inspectionId, findings);
     // Damage needs a row in the inbox, also when nobody ever began the move-out.
     record ??= await openDraft(call, moveOut, stay.closedAt && { status: 'withdrawn' });
-    await tellParties(call, stay, 'moveOut.notices.damageFound', { mail: true });
+    await tellParties(call, { stay, record }, 'moveOut.notices.damageFound', { mail: true });
   } else {
-    await tellParties(call, stay, findings ? 'moveOut.notices.nothingFound' : 'moveOut.notices.inspected');
+    await tellParties(call, moveOut, findings ? 'moveOut.notices.nothingFound' : 'moveOut.notices.inspected');
   }
-  await recordOnCase(call, { stay, record }, { comment, photoKeys });
+  await recordOnCase(
+    call,
+    { stay, record },
+    { comment, photoKeys, reason: isDamageFound ? 'damage_found' : 'inspected' },
+  );
   return id;
 }
 
@@ -87,7 +101,11 @@ export async function respondToFinding(call, input) {
   });
   if (!input.agrees && !finding.withdrawnAt)
     await notify(call, finding.byUserId, moveOutNotice('moveOut.notices.disputed', stay));
-  await recordOnCase(call, moveOut, { comment: input.comment, photoKeys: input.photoKeys });
+  await recordOnCase(call, moveOut, {
+    comment: input.comment,
+    photoKeys: input.photoKeys,
+    reason: input.agrees ? 'damage_agreed' : 'damage_disputed',
+  });
   return stay.id;
 }
 
@@ -101,9 +119,9 @@ export async function withdrawFinding(call, input) {
       withdrawnBy: call.user.id,
       withdrawReason: input.reason,
     });
-    await tellParties(call, stay, 'moveOut.notices.findingWithdrawn', { mail: true });
+    await tellParties(call, moveOut, 'moveOut.notices.findingWithdrawn', { mail: true });
   }
-  await recordOnCase(call, moveOut, { comment: input.reason });
+  await recordOnCase(call, moveOut, { comment: input.reason, reason: 'damage_withdrawn' });
   return stay.id;
 }
 

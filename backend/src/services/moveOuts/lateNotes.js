@@ -53,7 +53,7 @@ export async function roundOfLateNote(call, moveOut, round) {
 export async function addLateNote(call, stay, columns) {
   await dropStep(call, moveOutNotice('moveOut.notices.lateNotes', stay));
   const id = await insertStatement(call, 'moveOutAnswers', stay, { ...columns, isLate: 1 });
-  await moveCase(call, (await moveOutOf(call, stay)).record, {});
+  await moveCase(call, (await moveOutOf(call, stay)).record, { reason: 'late_note' });
   await storeTally(call, stay);
   return id;
 }

@@ -4,6 +4,7 @@ import { acrossHistory, IS_OPEN, tallyOfOpenCases } from '../../database/subsets
 import { visibleCases } from '../../policies/cases.js';
 import { visibleProperties } from '../../policies/places.js';
 import { countCases, inboxCases } from '../../services/cases/unread.js';
+import { APPROVABLE } from './approvable.js';
 import { filtered } from './filters.js';
 import { searchedCases } from './search.js';
 
@@ -43,7 +44,7 @@ export async function countInbox(call, { q, type, propertyId, state }) {
     q ? tallyOfMatches(call, matches) : tallyOfOpenCases(db).where(visibleCases(user))
   ).execute();
   const types = countsBy('type', groups, { propertyId });
-  const narrowed = (more) => filtered(inboxCases(call, matches), user, { type, propertyId, state, ...more });
+  const narrowed = (more) => filtered(inboxCases(call, matches), call, { type, propertyId, state, ...more });
   const countWith = (more) => countCases(call, narrowed(more));
   const countInHistory = (more) => countCases(call, acrossHistory(narrowed(more)));
 
@@ -54,6 +55,9 @@ export async function countInbox(call, { q, type, propertyId, state }) {
     closed: await countInHistory({ state: 'closed' }),
     unread: await countInHistory({ unread: true }),
     needsDecision: await countWith({ needsDecision: true }),
+    stillThere: await countWith({ needsDecision: true, stillThere: true }),
+    approvable: await countWith(APPROVABLE),
+    damageFound: await countWith({ damageFound: true, state: undefined }),
     ...(user.role === 'staff' && {
       mine: await countWith({ assignee: 'me' }),
       unassigned: await countWith({ assignee: 'none' }),

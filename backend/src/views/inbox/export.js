@@ -1,4 +1,5 @@
 import { dateIn } from '@tenant-housing/common/rules/dates';
+import { dotted } from '@tenant-housing/common/text/names';
 import { caseStatusText } from '@tenant-housing/common/text/statuses';
 import { csvStream } from '../../exports/csv.js';
 import { maskForReader } from '../../policies/masking/maskCodes.js';
@@ -12,7 +13,8 @@ const COLUMNS = {
   property: (item) => item.propertyName,
   room: (item) => item.roomLabel,
   person: (item) => item.reporterName,
-  status: (item, { t }) => caseStatusText(t, item),
+  status: (item, { t }) =>
+    dotted([caseStatusText(t, item), item.findingCount > 0 && t('moveOut.findings.title')]),
   assignee: (item) => item.assigneeName,
   scheduled: (item) => item.scheduledDate,
   created: (item, { dayOf }) => dayOf(item.createdAt),

@@ -1,12 +1,20 @@
-import { IS_OPEN, IS_RAISED, IS_URGENT, ofCaseType } from '../../database/subsets.js';
+import { sql } from 'kysely';
+import { HAS_FINDINGS, IS_OPEN, IS_RAISED, IS_URGENT, ofCaseType } from '../../database/subsets.js';
 import { decidableCases } from '../../policies/decisions.js';
 import { onlyUnreadBy } from '../../services/cases/unread.js';
 
 const awaitsDecisionBy = (user) => (eb) =>
   eb.and([eb('cases.waitingSince', 'is not', null), decidableCases(user)(eb)]);
 
+/** `isStillLivingThere` as a filter. A departure is an instant, or a date that lasts to its end. */
+const isStillThere = ({ now, today }) => sql`(
+  cases."leavesAt" is not null and
+  case when length(cases."leavesAt") > 10 then cases."leavesAt" > ${now} else cases."leavesAt" >= ${today} end
+)`;
+
 /** Narrows a query on `cases` by the inbox's filters, search aside. */
-export function filtered(query, user, filters) {
+export function filtered(query, call, filters) {
+  const { user } = call;
   const { type, propertyId, unread, urgent, raised, ids, assignee, needsDecision } = filters;
   // "Mine" is about work to do, unless closed items are asked for.
   const state = filters.state ?? (assignee === 'me' && 'open');
@@ -22,5 +30,10 @@ export function filtered(query, user, filters) {
   if (assignee === 'none') query = query.where('cases.assigneeId', 'is', null).where(IS_OPEN);
   if (needsDecision === true) query = query.where(awaitsDecisionBy(user));
   if (needsDecision === false) query = query.where((eb) => eb.not(awaitsDecisionBy(user)(eb)));
+  if (filters.damageFound) query = query.where(HAS_FINDINGS);
+  if (filters.isClean)
+    query = query.where('cases.exceptionCount', '=', 0).where('cases.findingCount', '=', 0);
+  if (filters.stillThere === true) query = query.where(isStillThere(call));
+  if (filters.stillThere === false) query = query.where(sql`not ${isStillThere(call)}`);
   return query;
 }

@@ -9,11 +9,13 @@ const LONGEST_WAITING = { waitingSince: 'cases.waitingSince', id: 'cases.id' };
 const orderOf = ({ needsDecision }) => (needsDecision ? [LONGEST_WAITING, 'asc'] : [NEWEST_ACTIVITY, 'desc']);
 
 function pagesOf(casesOf) {
-  const listed = (call, filters, cases) => filtered(casesOf(call, cases).where(IN_INBOX), call.user, filters);
+  const listed = (call, filters, cases) => filtered(casesOf(call, cases).where(IN_INBOX), call, filters);
   const readPage = preparedPages(listed, orderOf);
   return async (call, { q, ...input }) => {
     const [order, direction] = orderOf(input);
-    if (!q) return input.ids ? pageOf(listed(call, input), input, order, direction) : readPage(call, input);
+    // Ids and the time of day would each make a query of their own in the cache.
+    const isOneOff = input.ids || input.stillThere !== undefined;
+    if (!q) return isOneOff ? pageOf(listed(call, input), input, order, direction) : readPage(call, input);
     const matches = listed(call, input, await searchedCases(call, q));
     const sources = (await bestFirst(call, matches, q)).map((query) => ({ query, order }));
     return chainedPageOf(sources, input, direction);

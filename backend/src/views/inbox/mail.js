@@ -33,7 +33,7 @@ const markedCases = ({ db }) =>
       'reporterId',
       'stayId',
     ])
-    .select(['reason', 'chased', 'lockOut', 'escalatedAt', 'companies.name as company'])
+    .select(['reason', 'findingCount', 'chased', 'lockOut', 'escalatedAt', 'companies.name as company'])
     .select(['requestedEnd', 'users.name', 'rooms.label as room', 'properties.name as property'])
     .select((eb) => companyDecides(eb).as('companyDecides'))
     .where('newsAt', 'is not', null)
@@ -69,6 +69,7 @@ const readersOf = ({ db }, audience) =>
     .execute();
 
 function subjectOf(record) {
+  if (record.status === 'approved' && record.findingCount > 0) return 'approvedWithDamage';
   if (newsOf(record) === 'result') return record.status;
   if (isLiveLockOut(record)) return record.escalatedAt ? 'stillLockedOut' : 'lockOut';
   return record.chased ? 'chased' : (record.reason ?? record.type);

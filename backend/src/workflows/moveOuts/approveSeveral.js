@@ -5,6 +5,7 @@ import { lockRows, newId } from '../../database/rows.js';
 import { mayDecide } from '../../policies/decisions.js';
 import { visibleStays } from '../../policies/stays.js';
 import { staysWithNames } from '../../records/stays.js';
+import { markRead } from '../../services/cases/unread.js';
 import { lockMoveOut } from '../../services/moveOuts/state.js';
 import { approveMoveOut } from './decideRound.js';
 
@@ -33,8 +34,12 @@ export async function approveSeveral(call, { items }) {
   );
 
   await inTurns([...byStay], async ([stayId, seen]) => {
-    const obstacle = await obstacleTo(call, await lockMoveOut(call, stayId), seen);
-    if (!obstacle) await approveMoveOut(call, { id: stayId, round: seen.round });
+    const moveOut = await lockMoveOut(call, stayId);
+    const obstacle = await obstacleTo(call, moveOut, seen);
+    if (!obstacle) {
+      await markRead(call, moveOut.record, { revision: moveOut.record.revision, noteAt: null });
+      await approveMoveOut(call, { id: stayId, round: seen.round });
+    }
     await db
       .insertInto('approvalOutcomes')
       .values({ batchId, stayId, outcome: obstacle ?? 'approved' })

@@ -57,6 +57,39 @@ test('damage found weeks after approval reaches Home, the mail and page 1, and e
   );
 });
 
+test('damage has its own state and filter in the inbox, also on a stay whose move-out nobody began', async () => {
+  const [approved, running, closed] = [
+    await approvedCrew(),
+    await addLeavingCrew(server),
+    await addLeavingCrew(server),
+  ];
+  await staff.post(`/stays/${closed.resident.stayId}/close`, { reason: 'Left without notice' });
+
+  for (const crew of [approved, running, closed]) {
+    const { contact, resident } = crew;
+    assert.deepEqual((await contact.get('/inbox?damageFound=true')).items, []);
+    await findBurn(crew);
+    const { items } = await contact.get('/inbox?damageFound=true');
+    assert.deepEqual(
+      items.map((row) => [row.stayId, row.findingCount, row.unread]),
+      [[resident.stayId, 1, true]],
+    );
+    assert.equal((await contact.get('/inbox/counts')).damageFound, 1);
+    assert.match(String(await contact.get('/inbox/export.csv')), /Damage found/);
+    assert.ok((await resident.get('/updates')).items.some(({ params }) => params.about === 'damage_found'));
+  }
+});
+
+test('the mail about an approval says so when damage was found before it', async () => {
+  const crew = await addLeavingCrew(server);
+  await crew.submit();
+  await findBurn(crew);
+  await crew.contact.post(`${crew.path}/approve`, { round: 1 });
+  server.clock.advance(DAY);
+  await server.sweep();
+  await mailbox.take(crew.resident.email, /approved, but damage was found/);
+});
+
 test('a withdrawn finding stops counting, stays in the report, and still takes a response on its way', async () => {
   const crew = await approvedCrew();
   const { resident, path } = crew;
@@ -131,6 +164,17 @@ test('approving several takes the clean and departed, and names each that is lef
   await staff.post(`${inspected.path}/inspections`, { comment: 'Smells of smoke' });
   await contact.post(`${approved.path}/approve`, { round: 1 });
   await contact.patch(`/stays/${extended.seen.stayId}`, { end: day(4) });
+
+  const offered = (await contact.get('/move-out-approvals')).items.map(({ stay }) => stay.userName);
+  const waiting = (await contact.get('/inbox?needsDecision=true&stillThere=true')).items;
+  assert.deepEqual(offered, ['Ana', 'Dan']);
+  assert.deepEqual(
+    waiting.map((row) => [row.reporterName, row.leavesAt]),
+    [
+      ['Fay', day(4)],
+      ['Gus', day(0)],
+    ],
+  );
 
   const request = { clientId: 'friday', items: crew.map(({ seen }) => seen) };
   const reply = await contact.post('/move-out-approvals', request);

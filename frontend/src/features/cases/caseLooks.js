@@ -1,5 +1,6 @@
 import { CASE_KINDS } from '@tenant-housing/common/rules/caseKinds';
 import { dotted, placeName } from '@tenant-housing/common/text/names';
+import { EVENT_LOOKS } from '../moveOut';
 
 export const SERVICE_ICONS = { cleaning: 'broom', repair: 'hammer-wrench', keys: 'key-variant' };
 
@@ -25,6 +26,7 @@ export const STATUS_LOOKS = {
 };
 
 export const REASON_LOOKS = {
+  ...EVENT_LOOKS,
   withdrawn: DROPPED,
   duplicate: { icon: 'content-duplicate', tone: 'neutral' },
   got_in: DONE,

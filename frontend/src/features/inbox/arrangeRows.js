@@ -1,18 +1,21 @@
 // The order of the inbox's rows on screen. A row is `{ item, section, place }`, and sorts by the last two.
 // One that `isLeftOver` is no longer in the filtered list, and stays only so that nothing moves under the reader.
 
-export const SECTIONS = ['lockOuts', 'urgent', 'chased', 'decisions', 'updates'];
+export const SECTIONS = ['lockOuts', 'urgent', 'chased', 'decisions', 'notLeft', 'updates'];
+
+/** These sections go earliest first, by this field. The others go by their newest activity. */
+const EARLIEST_FIRST = { decisions: 'waitingSince', notLeft: 'leavesAt' };
 
 const rowOf = (item, section) => ({
   item,
   section,
-  place: `${section === 'decisions' ? item.waitingSince : item.activityAt} ${item.id}`,
+  place: `${item[EARLIEST_FIRST[section] ?? 'activityAt']} ${item.id}`,
 });
 
 function inOrder(one, other) {
   if (one.section !== other.section) return SECTIONS.indexOf(one.section) - SECTIONS.indexOf(other.section);
   const oldestFirst = one.place < other.place ? -1 : 1;
-  return one.section === 'decisions' ? oldestFirst : -oldestFirst;
+  return EARLIEST_FIRST[one.section] ? oldestFirst : -oldestFirst;
 }
 
 /** The sections load apart, so for a moment an item can be in two. It gets one row, in the first. */

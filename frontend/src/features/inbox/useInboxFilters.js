@@ -3,7 +3,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useDraft } from '../../services/forms/useDraft';
 
-const NAMES = ['q', 'type', 'propertyId', 'state', 'unread', 'assignee'];
+const NAMES = ['q', 'type', 'propertyId', 'state', 'unread', 'assignee', 'damageFound'];
 const NONE = {};
 
 const isValid = (name, value) => Boolean(value) && inboxFilters.shape[name].safeParse(value).success;

@@ -1,6 +1,12 @@
 import { useMemo, useState } from 'react';
 import { useSession } from '../../contexts/SessionContext';
-import { useInbox, useInboxDecisions, useInboxItems, useInboxUpdates } from '../../services/inbox';
+import {
+  useInbox,
+  useInboxDecisions,
+  useInboxItems,
+  useInboxNotLeft,
+  useInboxUpdates,
+} from '../../services/inbox';
 import { arrangeRows, NO_ROWS } from './arrangeRows';
 
 const sectionsOfRaised = (items) => ({
@@ -22,8 +28,9 @@ export function useInboxRows(filters, { isHeld, selectedId }) {
   const isStaff = useSession().user.role === 'staff';
   const raised = useInbox({ ...filters, raised: true }, { enabled: isStaff });
   const decisions = useInboxDecisions(filters);
+  const notLeft = useInboxNotLeft(filters);
   const updates = useInboxUpdates(filters);
-  const asked = isStaff ? [raised, decisions, updates] : [decisions, updates];
+  const asked = [...(isStaff ? [raised] : []), decisions, notLeft, updates];
   // The first rows wait for all sections, so that none is pushed down by a slower one.
   const missing = asked.find((query) => query.data === undefined);
   const isLoaded = !missing;
@@ -31,10 +38,15 @@ export function useInboxRows(filters, { isHeld, selectedId }) {
   const input = useMemo(
     () =>
       isLoaded && {
-        items: { ...sectionsOfRaised(raised.items), decisions: decisions.items, updates: updates.items },
+        items: {
+          ...sectionsOfRaised(raised.items),
+          decisions: decisions.items,
+          notLeft: notLeft.items,
+          updates: updates.items,
+        },
         options: { isHeld, selectedId },
       },
-    [isLoaded, raised.items, decisions.items, updates.items, isHeld, selectedId],
+    [isLoaded, raised.items, decisions.items, notLeft.items, updates.items, isHeld, selectedId],
   );
   const [shown, setShown] = useState({ ...NO_ROWS, input: false });
   if (input && input !== shown.input) setShown({ ...arrangeRows(shown, input.items, input.options), input });
@@ -42,7 +54,7 @@ export function useInboxRows(filters, { isHeld, selectedId }) {
   return {
     rows: useLatestOfLeftOvers(shown.rows),
     waiting: shown.waiting,
-    queries: { lockOuts: raised, urgent: raised, chased: raised, decisions, updates },
+    queries: { lockOuts: raised, urgent: raised, chased: raised, decisions, notLeft, updates },
     query: { ...(missing ?? updates), refetch: () => Promise.all(asked.map((query) => query.refetch())) },
   };
 }

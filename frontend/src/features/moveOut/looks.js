@@ -18,3 +18,13 @@ export const STANCE_LOOKS = {
   agrees: { icon: 'check-circle-outline', tone: 'green' },
   disagrees: { icon: 'comment-alert-outline', tone: 'purple' },
 };
+
+/** What happens to a move-out without changing its status. */
+export const EVENT_LOOKS = {
+  late_note: { icon: 'clock-outline', tone: 'neutral' },
+  inspected: { icon: 'clipboard-search-outline', tone: 'blue' },
+  damage_found: DAMAGE_FOUND,
+  damage_agreed: STANCE_LOOKS.agrees,
+  damage_disputed: STANCE_LOOKS.disagrees,
+  damage_withdrawn: { icon: 'undo', tone: 'neutral' },
+};

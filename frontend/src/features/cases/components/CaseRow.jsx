@@ -6,6 +6,7 @@ import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { outlineCase } from '../../../services/cases';
 import { useUnsent } from '../../../services/outbox/useOutbox';
+import { RowFacts } from '../../moveOut';
 import { EntryPill } from '../../outbox';
 import { headlineOf, iconOf } from '../caseLooks';
 import { withWaiting } from '../withWaiting';
@@ -49,6 +50,7 @@ export function CaseRow({ item, entry, placeFirst, selected, onPress, ref, child
         <Text variant="secondary" numberOfLines={2}>
           {subtitle}
         </Text>
+        {item.status === 'submitted' && Boolean(item.leavesAt) && <RowFacts record={item} />}
         <Row wrap gap={4} style={styles.marks}>
           {!entry && <CasePills record={record} />}
           {!entry && <ConversationPills record={record} />}

@@ -99,6 +99,16 @@ export function InboxFilters({ filters, onChange }) {
           {...menu('propertyId', [{ label: t('inbox.allProperties') }, ...properties])}
         />
         <Chip label={counted(t('ui.unread'), capped(counts?.unread))} {...toggle('unread', 'true')} />
+        {Boolean(counts?.damageFound || filters.damageFound) && (
+          <Chip
+            label={counted(t('moveOut.findings.title'), capped(counts?.damageFound))}
+            selected={Boolean(filters.damageFound)}
+            // Most damage is found on move-outs that are closed.
+            onPress={() =>
+              onChange({ damageFound: filters.damageFound ? undefined : 'true', state: undefined })
+            }
+          />
+        )}
         {isStaff && (
           <Chip label={counted(t('inbox.mine'), capped(counts?.mine))} {...toggle('assignee', 'me')} />
         )}

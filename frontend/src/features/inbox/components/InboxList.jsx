@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import {
@@ -25,18 +26,19 @@ const STEPS = { ArrowDown: 1, ArrowUp: -1 };
 const kindOf = (line) => line.kind;
 
 /** The list's lines: for each section a heading, its rows and, above the last section, a way to its next page. */
-function linesOf(rows, queries, allDecisions) {
+function linesOf(rows, queries, totals, approvable) {
   return SECTIONS.flatMap((section) => {
     const own = rows.filter((row) => row.section === section);
     const items = own.map(({ item }) => item);
     if (items.length === 0) return [];
     const isOnTop = section !== 'updates';
     const hasMore = isOnTop && queries[section].hasNextPage;
-    const count = hasMore
-      ? section === 'decisions' && allDecisions
-      : isOnTop && own.filter((row) => !row.isLeftOver).length;
+    const count = hasMore ? totals?.[section] : isOnTop && own.filter((row) => !row.isLeftOver).length;
     return [
       { id: section, kind: 'heading', section, count },
+      ...(section === 'decisions' && approvable > 1
+        ? [{ id: 'together', kind: 'together', count: approvable }]
+        : []),
       ...items.map((item, index) => ({
         id: item.id,
         kind: 'row',
@@ -52,6 +54,7 @@ function linesOf(rows, queries, allDecisions) {
 export function InboxList({ filters, selectedId, selectedRef, onOpen, onClearFilters }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
+  const navigation = useNavigation();
   const isWide = useIsWide();
   const list = useRef();
   const idToFocus = useRef();
@@ -60,7 +63,10 @@ export function InboxList({ filters, selectedId, selectedRef, onOpen, onClearFil
   // The filter bar keeps them fresh. Following the focus here would draw every row again as a case opens.
   const counts = useInboxCounts(filters, false);
   // The counts know nothing of these filters.
-  const allDecisions = !(filters.unread || filters.assignee) && counts?.needsDecision;
+  const isCounted = counts && !(filters.unread || filters.assignee || filters.damageFound);
+  const totals = isCounted
+    ? { decisions: counts.needsDecision - counts.stillThere, notLeft: counts.stillThere }
+    : undefined;
 
   function moveSelection(event) {
     if (!isWide || !STEPS[event.key]) return;
@@ -88,6 +94,16 @@ export function InboxList({ filters, selectedId, selectedRef, onOpen, onClearFil
   function renderLine({ item: { kind, section, count, item, first, last }, index }) {
     if (kind === 'heading')
       return <SectionBand title={t(`inbox.sections.${section}`)} count={count} isFirst={index === 0} />;
+    if (kind === 'together')
+      return (
+        <Button
+          variant="tonal"
+          icon="check-all"
+          label={t('moveOut.together.offer', { number: count })}
+          onPress={() => navigation.navigate('ApproveTogether', { propertyId: filters.propertyId })}
+          style={isWide ? styles.amongRows : styles.aboveRows}
+        />
+      );
     if (kind === 'more') return <LoadMore query={queries[section]} />;
     const row = (
       <CaseRow
@@ -126,7 +142,7 @@ export function InboxList({ filters, selectedId, selectedRef, onOpen, onClearFil
       <PagedList
         ref={list}
         query={query}
-        items={linesOf(rows, queries, allDecisions)}
+        items={linesOf(rows, queries, totals, filters.q ? 0 : counts?.approvable)}
         getItemType={kindOf}
         renderItem={renderLine}
         onScroll={hold.onScroll}
@@ -156,6 +172,7 @@ export function InboxList({ filters, selectedId, selectedRef, onOpen, onClearFil
 
 const makeStyles = ({ radius, shadow }) => ({
   fill: { flex: 1 },
+  amongRows: { margin: 12, marginBottom: 4 },
   aboveRows: { marginBottom: 12 },
   belowTheLine: { paddingTop: 12 },
   news: { position: 'absolute', top: 8, alignSelf: 'center' },
