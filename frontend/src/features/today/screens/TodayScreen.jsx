@@ -10,6 +10,7 @@ import { LockOutAlerts } from '../../lockOuts';
 import { ClockFace } from '../components/ClockFace';
 import { GroupedList } from '../components/GroupedList';
 import { JobRow } from '../components/JobRow';
+import { RestoreNotice } from '../components/RestoreNotice';
 import { SetupGuide } from '../components/SetupGuide';
 import { TurnaroundSummary } from '../components/TurnaroundSummary';
 
@@ -45,6 +46,7 @@ export function TodayScreen({ navigation }) {
 
   const overview = (
     <>
+      <RestoreNotice backupTakenAt={jobs.data?.pages[0].restoredFrom} />
       <SetupGuide />
       {hasProperties && <Clock clock={clock} onOpen={() => navigation.navigate('Clock')} />}
       <TurnaroundSummary />
