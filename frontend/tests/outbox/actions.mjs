@@ -6,17 +6,25 @@ import { localPhoto } from '../../src/utils/localPhotos.js';
 
 const UNSTORABLE = '\u0000';
 const SUBMITTED = 'Action: submit';
+const CALLING_OFF = {
+  request: { from: 'new', to: 'cancelled' },
+  defect: { from: 'new', to: 'resolved', reason: 'withdrawn' },
+};
 const pictures = {};
 
-/** A resident with a report to comment on, and a move-out of two items to fill in. */
+/** A resident with two reports to comment on, and a move-out of two items to fill in. */
 export async function addPerson(server, propertyId) {
   const room = await server.addRoom({ propertyId });
   const addItem = async (label) =>
     (await server.staff.post(`/rooms/${room.id}/checklist-items`, { area: 'Room', label })).id;
   const itemIds = [await addItem('Bed'), await addItem('Oven')];
   const person = await server.addResident(room, { end: server.day(3) });
-  const { id: caseId } = await person.post('/service-requests', { roomId: room.id, type: 'repair' });
-  return { ...person, caseId, itemIds };
+  const caseIds = {
+    request: (await person.post('/service-requests', { roomId: room.id, type: 'repair' })).id,
+    defect: (await server.addDefect(person)).id,
+  };
+  const news = Object.fromEntries(Object.values(caseIds).map((id) => [id, { made: 0, shown: 0 }]));
+  return { ...person, caseIds, itemIds, news };
 }
 
 /** Gives `nextAction(person, theirEarlierActions)`. Each has its `mark` in its text, and photos told apart by width. */
@@ -35,7 +43,10 @@ export function createActions({ random, photoBytes }) {
   const reports = [
     ({ roomId }, text, photoKeys) => ['defect', { roomId, text, photoKeys }],
     ({ roomId }, note) => ['request', { roomId, type: 'keys', note, urgent: random.chance(0.5) }],
-    ({ caseId }, comment, photoKeys) => ['caseEvent', { caseId, caseType: 'request', comment, photoKeys }],
+    ...Object.entries(CALLING_OFF).map(([caseType, step]) => ({ caseIds }, comment, photoKeys) => [
+      'caseEvent',
+      { caseId: caseIds[caseType], caseType, comment, photoKeys, ...(random.chance(0.5) && step) },
+    ]),
     (_, text, [photoKey]) => ['message', { text, photoKey }],
   ];
   const answer = ({ stayId, itemIds }, comment, photoKeys) => [
@@ -72,22 +83,26 @@ export function createActions({ random, photoBytes }) {
 
 export const corrected = (payload) => JSON.parse(JSON.stringify(payload).replace('\\u0000', ''));
 
-/** All that the server holds from `person`, as `{ mark, at, photoKeys }`. A late answer is no answer. */
+/** All that the server holds from `person`, as `{ mark, at, photoKeys, cameLate }`. */
 export async function recordsOf(person) {
-  const [defects, requests, messages, { events }, moveOut] = await Promise.all([
+  const [defects, requests, messages, moveOut, ...cases] = await Promise.all([
     person.get('/defects'),
     person.get('/service-requests'),
     person.get(`/threads/${person.id}/messages`),
-    person.get(`/service-requests/${person.caseId}`),
     person.get(`/stays/${person.stayId}/move-out`),
+    ...Object.values(person.caseIds).map((id) => person.get(`/cases/${id}`)),
   ]);
-  const answers = moveOut.answers.filter(({ isLate }) => !isLate);
-  const submission = moveOut.submittedAt ? [{ text: SUBMITTED, at: moveOut.submittedAt }] : [];
+  const events = cases.flatMap((record) => record.events);
+  const firstRound = moveOut.rounds.find(({ round }) => round === 1) ?? moveOut;
+  const answers = [...firstRound.answers, ...(firstRound.lateNotes ?? [])];
+  const submission =
+    firstRound.submittedByName === person.name ? [{ text: SUBMITTED, at: firstRound.submittedAt }] : [];
   return [...defects.items, ...requests.items, ...messages.items, ...events, ...answers, ...submission]
     .map((record) => ({
       mark: record.text ?? record.note ?? record.comment,
       at: record.createdAt ?? record.sentAt ?? record.at,
       photoKeys: [record.photoKeys ?? record.photoKey ?? []].flat(),
+      cameLate: (record.droppedStep && 'droppedStep') || (record.isLate && 'lateNote'),
     }))
     .filter(({ mark }) => mark?.startsWith('Action'));
 }

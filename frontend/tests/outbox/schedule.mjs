@@ -1,4 +1,5 @@
-// One seeded day in the field: one or two people use a device on which everything goes wrong. Then all is mended.
+// One seeded day in the field: one or two people use a device on which everything goes wrong, while staff act on
+// the same records. Then all is mended.
 import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { HOUR, MINUTE } from '@tenant-housing/common/rules/dates';
@@ -6,9 +7,10 @@ import { isUnsent } from '../../src/outbox/order.js';
 import { addPerson, corrected, createActions, recordsOf } from './actions.mjs';
 import { createDevice } from './device.mjs';
 import { createNetwork } from './faultyLink.mjs';
-import { assertAccountedFor, assertIntact, entriesInSight } from './verdict.mjs';
+import { createSecondActor } from './secondActor.mjs';
+import { assertAccountedFor, assertIntact, assertNewsUnread, entriesInSight } from './verdict.mjs';
 
-const STEPS = 20;
+const STEPS = 24;
 
 function seededRandom(seed) {
   let drawn = 0;
@@ -24,6 +26,7 @@ export async function runSchedule({ server, propertyId, seed, count }) {
   const device = createDevice();
   const network = createNetwork({ url: server.url, random, photoBytes, count });
   const nextAction = createActions({ random, photoBytes });
+  const actOn = createSecondActor({ server, random, count });
   const people = [await addPerson(server, propertyId)];
   if (random.chance(1 / 3)) people.push(await addPerson(server, propertyId));
   const actions = [];
@@ -57,6 +60,15 @@ export async function runSchedule({ server, propertyId, seed, count }) {
     action.entry = await device.unlessKilled(adding);
   }
 
+  /** The read mark is held up on its way, so that staff may act before it arrives. */
+  async function lookAtCase() {
+    const reader = person;
+    const id = random.pick(Object.values(reader.caseIds));
+    const { revision } = await reader.get(`/cases/${id}`);
+    reader.news[id].shown = reader.news[id].made;
+    network.delayed.push(() => reader.post(`/cases/${id}/read`, { revision }));
+  }
+
   function changeUser() {
     const other = people.find((user) => user !== person);
     if (!other) return;
@@ -66,6 +78,8 @@ export async function runSchedule({ server, propertyId, seed, count }) {
 
   const steps = [
     ...Array(8).fill(act),
+    ...Array(3).fill(() => actOn(person)),
+    lookAtCase,
     () => device.passTime(random.pick([10_000, 5 * MINUTE, 2 * HOUR])),
     () => device.passTime(2 * HOUR),
     () => (network.isDown = !network.isDown),
@@ -105,6 +119,8 @@ export async function runSchedule({ server, propertyId, seed, count }) {
     const records = await recordsOf(user);
     assertAccountedFor(own, records, []);
     await assertIntact(own, records, steppedAside);
+    await assertNewsUnread(user);
+    for (const { cameLate } of records) if (cameLate) count(cameLate);
   }
 }
 
@@ -112,7 +128,9 @@ export async function runSchedule({ server, propertyId, seed, count }) {
 async function mend(outbox, device, count) {
   const stuck = () => outbox.entries.get().find(({ state }) => state === 'attention');
   for (let round = 0; stuck() && round < 2 * STEPS; round++) {
-    const { clientId, payload, wasRefused } = stuck();
+    const { clientId, payload, wasRefused, lastError } = stuck();
+    if (wasRefused)
+      assert.notDeepEqual(corrected(payload), payload, `Sound work was refused: ${lastError.code}`);
     count(wasRefused ? 'refused' : 'gaveUp');
     await (wasRefused ? outbox.edit(clientId, corrected(payload)) : outbox.retry(clientId));
     await device.settle();

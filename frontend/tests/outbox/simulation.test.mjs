@@ -7,9 +7,9 @@ import { runSchedule } from './schedule.mjs';
 
 const SCHEDULES = Number(process.env.SCHEDULES ?? 200);
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
-const KINDS_OF_TROUBLE = 15;
+const KINDS_OF_TROUBLE = 22;
 
-test(`nothing is lost, doubled or reordered in ${SCHEDULES} schedules of faults`, async (t) => {
+test(`nothing is lost, doubled, reordered or read unseen in ${SCHEDULES} schedules of faults`, async (t) => {
   const server = await startServer();
   t.after(server.stop);
   const { id: propertyId } = await server.addProperty();

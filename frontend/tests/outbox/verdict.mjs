@@ -8,9 +8,16 @@ export const entriesInSight = (entries) => [
   ...heldBack(entries),
 ];
 
-/** The accepted actions, but for answers that a later one, in `isPresent`'s word, has overwritten. */
+/** The accepted actions, but for answers that a later one, in `isPresent`'s word, has overwritten, and a submit whose round has ended. */
 const standing = (actions, isPresent) =>
-  actions.filter(({ entry, payload: { itemId } }, index) => {
+  actions.filter((action, index) => {
+    const {
+      entry,
+      kind,
+      person,
+      payload: { itemId },
+    } = action;
+    if (kind === 'moveOutSubmit' && person.isOvertaken && !isPresent(action)) return false;
     const overwrites = (later) => itemId && later.payload.itemId === itemId && isPresent(later);
     return entry && !actions.slice(index + 1).some(overwrites);
   });
@@ -46,9 +53,17 @@ export async function assertIntact(actions, records, steppedAside) {
   }
 
   const inLine = arrived.filter(({ entry }) => !isUrgent(entry) && !steppedAside.has(entry.clientId));
-  const onOneCase = arrived.filter(({ kind }) => kind === 'caseEvent');
-  for (const ordered of [inLine, onOneCase]) {
+  const onCase = (type) => arrived.filter(({ payload }) => payload.caseType === type);
+  for (const ordered of [inLine, onCase('request'), onCase('defect')]) {
     const times = ordered.map((action) => recordOf(action).at);
     assert.deepEqual(times, times.toSorted(), `Order of ${ordered.map(({ mark }) => mark)}`);
+  }
+}
+
+/** A case is unread exactly when staff have changed it since its reporter last looked, whatever the outbox sent later. */
+export async function assertNewsUnread(person) {
+  for (const [caseId, { made, shown }] of Object.entries(person.news)) {
+    const { type, unread } = await person.get(`/cases/${caseId}`);
+    assert.equal(unread, made > shown, `Unread mark of the ${type}, with ${shown} of ${made} changes shown`);
   }
 }
