@@ -121,6 +121,7 @@ test('by keyboard alone, a resident moves to another room, and has both on the d
   await pressByKeyboard(page.getByRole('radio', { name: 'Havnehuset 103' }), 'Space');
   await becomes(() => page.getByRole('radio').count(), 1);
   await pressByKeyboard(buttonWith(page, /^Move$/));
+  await pressByKeyboard(buttonWith(page, 'Yes, go ahead'));
 
   await buttonWith(page, /Before this stay.*Havnehuset 101/).waitFor();
   await assertAccessible(page);

@@ -35,9 +35,10 @@ const planChanges = (call, wanted, rotation) =>
   }));
 
 /** The nearest change that would fit, if there is one. */
-function remedyFor({ stay, start, end }, conflict) {
+function remedyFor({ stay, start, end }, conflict, { away }) {
   if (conflict.onlyChangeover) return { start, end, endEarlierStay: true };
-  return conflict.lastFreeDate > stay.end
+  // A rotation is worth having also where the stay cannot be extended at all.
+  return (away ? conflict.lastFreeDate >= stay.end : conflict.lastFreeDate > stay.end)
     ? { start, end: conflict.lastFreeDate, endEarlierStay: false }
     : null;
 }
@@ -49,7 +50,7 @@ function describeChange(wanted, plan, moving) {
   const problem = Object.values(refusal?.fields ?? {})[0]?.code ?? refusal?.code ?? null;
   const remedy =
     conflict && changesOf(plan).length === 1 && !(conflict.onlyChangeover && moving.has(conflict.stayId))
-      ? remedyFor(wanted, conflict)
+      ? remedyFor(wanted, conflict, plan)
       : null;
   return {
     ...stay,

@@ -15,8 +15,8 @@ export async function submitAndClose({ form, send, done, onClose }, extra) {
   onClose();
 }
 
-/** A dialog around one form. Closing an edit discards it, after a question. With `explainsError`, its children show the refusal. */
-export function FormDialog({ title, submitLabel, danger, explainsError, children, ...submission }) {
+/** A dialog around one form. Closing an edit discards it, after a question. With `explainsError`, its children show the refusal. A `summary` stays in sight above the button. */
+export function FormDialog({ title, submitLabel, danger, explainsError, summary, children, ...submission }) {
   const { t } = useText();
   const { form, onClose } = submission;
   const submit = () => submitAndClose(submission);
@@ -38,6 +38,7 @@ export function FormDialog({ title, submitLabel, danger, explainsError, children
       onSubmit={submit}
       footer={
         <>
+          {summary}
           {!explainsError && <ErrorBanner error={form.error} />}
           <Button
             size="large"

@@ -1,6 +1,7 @@
 import { phoneNumbersInput } from '@tenant-housing/common/rules/inputs/accounts';
 import { projectInput } from '@tenant-housing/common/rules/inputs/stays';
-import { FormDialog, QueryState, SkeletonList, Text } from '../../../components';
+import { useState } from 'react';
+import { Checkbox, FormDialog, QueryState, SkeletonList, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useEditForm } from '../../../services/forms/useEditForm';
 import { useForm } from '../../../services/forms/useForm';
@@ -8,23 +9,27 @@ import { usePhoneNumbers, useSetPhoneNumbers } from '../../../services/people';
 import { useSetProject } from '../../../services/stays';
 import { PhoneField, ProjectField } from '../../invites';
 
+const namedProject = projectInput.refine(({ project }) => project, { path: ['project'], error: 'required' });
+
 export function BulkProjectDialog({ stayIds, onClose, onChanged }) {
   const { t } = useText();
   const { run } = useSetProject();
-  const form = useForm({ schema: projectInput, initial: { project: '' } });
+  const [isClearing, setClearing] = useState(false);
+  const form = useForm({ schema: isClearing ? projectInput : namedProject, initial: { project: '' } });
   const count = stayIds.length;
-  const isClearing = !form.values.project.trim();
   return (
     <FormDialog
       {...{ form, onClose }}
       title={t('stays.project.title')}
-      danger={isClearing}
-      submitLabel={isClearing ? t('stays.project.clear') : t('stays.bulk.submit', { count })}
-      send={({ project }) => run({ stayIds, project }).then(onChanged)}
+      submitLabel={t('stays.bulk.submit', { count })}
+      send={({ project }) => run({ stayIds, project: isClearing ? null : project }).then(onChanged)}
       done={t('stays.bulk.done', { count })}
     >
       <Text color="secondary">{t('stays.select.count', { count })}</Text>
-      <ProjectField hint={t('stays.project.hint')} {...form.field('project')} />
+      {!isClearing && (
+        <ProjectField optional={false} hint={t('stays.project.hint')} {...form.field('project')} />
+      )}
+      <Checkbox label={t('stays.project.clear')} value={isClearing} onChange={setClearing} />
     </FormDialog>
   );
 }

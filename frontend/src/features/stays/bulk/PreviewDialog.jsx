@@ -2,6 +2,7 @@ import { useState } from 'react';
 import {
   Button,
   Dialog,
+  ErrorBanner,
   QueryState,
   SectionHeader,
   showToast,
@@ -11,7 +12,6 @@ import {
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useApplyChanges, useChangePreview } from '../../../services/stays';
-import { RefusalBanner } from '../components/RefusalBanner';
 import { PreviewRow } from './PreviewRow';
 
 const countBookings = (rows) => new Set(rows.map(({ bookingId }) => bookingId)).size;
@@ -62,7 +62,7 @@ export function PreviewDialog({ title, plan, onClose, onChanged, children }) {
       onClose={onClose}
       footer={
         <>
-          <RefusalBanner error={chosen.planKey === planKey && change.error} />
+          <ErrorBanner error={chosen.planKey === planKey && change.error} />
           <Text variant="caption" align="center">
             {leftOut > 0 ? t('stays.bulk.leftOut', { count: leftOut }) : t('stays.bulk.promise')}
           </Text>

@@ -21,8 +21,11 @@ export function PreviewRow({ row, takesRemedy, onTakeRemedy }) {
   const text = useText();
   const { t, format } = text;
   const problemText = useProblemText();
-  const { problem, remedy, conflict, warnings, away } = row;
+  const { problem, remedy, conflict, warnings } = row;
   const dates = takesRemedy ? remedy : row;
+  const away = row.away
+    .filter(({ start }) => start <= dates.end)
+    .map(({ start, end }) => ({ start, end: end < dates.end ? end : dates.end }));
   const isStopped = problem && !takesRemedy;
   const hasNewDates = dates.start !== row.oldStart || dates.end !== row.oldEnd;
   const goingAhead =

@@ -8,7 +8,6 @@ import { Banner, DateField, FormDialog, Text, TextField } from '../../../compone
 import { useText } from '../../../contexts/LanguageContext';
 import { useCancelStay, useCloseStay, useRecordDeparture, useRecordNoShow } from '../../../services/stays';
 import { useForm } from '../../../services/forms/useForm';
-import { RefusalBanner } from '../components/RefusalBanner';
 import { StayLine } from '../components/StayLine';
 import { neighboursOf } from '../looks';
 
@@ -79,7 +78,6 @@ export function CancelDialog({ title, stay: present, today, onReplaced, onClose 
     <FormDialog
       {...{ title, form, onClose }}
       danger
-      explainsError
       submitLabel={title}
       send={() => run().then(() => isMove && onReplaced(previous.id))}
       done={isMove ? t('stays.cancel.calledOff') : t('stays.history.cancelled')}
@@ -87,7 +85,6 @@ export function CancelDialog({ title, stay: present, today, onReplaced, onClose 
       <StayLine stay={stay} />
       <Text color="secondary">{sentences.filter(Boolean).join(' ')}</Text>
       <LaterMoves stay={stay} />
-      <RefusalBanner error={form.error} />
     </FormDialog>
   );
 }

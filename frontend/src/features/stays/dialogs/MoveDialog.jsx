@@ -23,10 +23,15 @@ export function MoveDialog({ title, stay, today, initial: wished, onReplaced, on
   const { date, roomId } = form.values;
   const send = async (input) => onReplaced((await move(input)).id);
   const submission = { form, send, done: t('stays.move.done', { name: stay.userName }), onClose };
-  const isOverlap = form.error?.code === 'stay_overlap';
+  const isChangeover = Boolean(form.error?.details?.onlyChangeover);
 
   return (
-    <FormDialog title={title} submitLabel={t('stays.move.submit')} explainsError={isOverlap} {...submission}>
+    <FormDialog
+      title={title}
+      submitLabel={t('stays.move.submit')}
+      explainsError={isChangeover}
+      {...submission}
+    >
       <StayLine stay={stay} />
       {next && (
         <Banner
@@ -41,14 +46,6 @@ export function MoveDialog({ title, stay, today, initial: wished, onReplaced, on
         max={end}
         {...form.field('date')}
       />
-      {isOverlap && (
-        <OverlapNotice
-          refusal={form.error}
-          end={form.error.details.roomId === roomId ? end : undefined}
-          onChangeDates={({ start }) => form.set({ date: start })}
-          onEndEarlierStay={() => submitAndClose(submission, { endEarlierStay: true })}
-        />
-      )}
       <RoomPicker
         start={date}
         end={end}
@@ -58,6 +55,15 @@ export function MoveDialog({ title, stay, today, initial: wished, onReplaced, on
         error={form.problems.roomId && t('problems.same_room')}
         onChange={(chosen) => form.set({ roomId: chosen })}
       />
+      {isChangeover && (
+        <OverlapNotice
+          refusal={form.error}
+          start={date}
+          end={end}
+          onChangeDates={({ start }) => form.set({ date: start })}
+          onEndEarlierStay={() => submitAndClose(submission, { endEarlierStay: true })}
+        />
+      )}
       {question}
     </FormDialog>
   );

@@ -18,7 +18,6 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useForm } from '../../../services/forms/useForm';
 import { STEADY, usePortfolioRooms } from '../../../services/portfolio';
 import { useStay, useSwapRooms } from '../../../services/stays';
-import { RefusalBanner } from '../components/RefusalBanner';
 import { StayLine } from '../components/StayLine';
 
 const swapFormInput = z.object({ otherStayId: id, date: dateField });
@@ -70,7 +69,7 @@ function Outcome({ stays, date }) {
   );
   const codesEnd =
     stays.some(({ start }) => start < date) && t('stays.swap.hint', { date: format.day(addDays(date, -1)) });
-  return <Banner icon="swap-horizontal" title={lines.join('\n')} message={codesEnd} />;
+  return <Banner icon="swap-horizontal" message={[...lines, codesEnd].filter(Boolean).join('\n')} />;
 }
 
 export function SwapDialog({ title, stay: present, today, initial, onReplaced, onClose }) {
@@ -95,13 +94,16 @@ export function SwapDialog({ title, stay: present, today, initial, onReplaced, o
       {...{ title, form, send, onClose }}
       submitLabel={t('stays.swap.submit')}
       done={t('stays.swap.done')}
-      explainsError
+      summary={
+        partner &&
+        !form.error &&
+        fits(stay) &&
+        fits(partner) && <Outcome stays={[stay, partner]} date={date} />
+      }
     >
       <StayLine stay={stay} />
       {givenPartner && <StayLine stay={givenPartner} />}
       <DateField label={t('stays.swap.date')} min={stay.start} max={stay.end} {...form.field('date')} />
-      {partner && fits(stay) && fits(partner) && <Outcome stays={[stay, partner]} date={date} />}
-      <RefusalBanner error={form.error} />
       {!initial?.otherStayId && <PartnerPicker stay={stay} date={date} {...form.field('otherStayId')} />}
       {question}
     </FormDialog>

@@ -28,11 +28,13 @@ import { Readiness } from '../components/Readiness';
 import { StayActions } from '../components/StayActions';
 import { StayHistory } from '../components/StayHistory';
 import { StayPill } from '../components/StayPill';
+import { neighboursOf } from '../looks';
 
 function Overview({ stay, today }) {
   const { t, format } = useText();
   const { person, readiness, userName, start } = stay;
   const end = lastDayOf(stay, useSession().settings.timeZone);
+  const next = stay.closedAt ? undefined : neighboursOf(stay).next;
   const days = daysBetween(start, end) + 1;
   const isUnderWay = stay.status !== 'closed' && start <= today && today <= end;
   return (
@@ -66,6 +68,15 @@ function Overview({ stay, today }) {
           <Text variant="secondary">{t('stays.bookedUntil', { date: format.date(stay.end) })}</Text>
         )}
       </Stack>
+      {next?.start >= today && (
+        <Banner
+          icon="swap-horizontal"
+          message={t('stays.move.planned', {
+            room: placeName(next),
+            period: format.period(next.start, next.end),
+          })}
+        />
+      )}
       <ArrivalButtons stay={stay} />
       {Boolean(stay.note) && <Banner tone="neutral" icon="note-text-outline" message={stay.note} />}
       {readiness && <Divider />}

@@ -1,0 +1,155 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { becomes } from '../backend/tests/support/waiting.js';
+import { startApp } from './support/app.js';
+import { LAPTOP } from './support/browser.js';
+import { button, buttonWith, shown } from './support/finding.js';
+import { assertAccessible } from './support/looking.js';
+import { goTo } from './support/screens.js';
+
+let app;
+before(async () => {
+  app = await startApp({ at: '2027-01-04T09:00:00Z' });
+});
+after(() => app.stop());
+
+/** A company with rooms 101 and up in Havnehuset, and one resident to each of `people`. */
+async function house(people) {
+  const company = await app.addCompany();
+  const { id: propertyId } = await app.addProperty({ name: 'Havnehuset' });
+  const residents = [];
+  for (const [index, person] of people.entries()) {
+    const room = await app.addRoom({ company, propertyId, label: String(101 + index) });
+    residents.push(await app.addResident(room, person));
+  }
+  return { residents, contact: await app.addContact(company) };
+}
+
+const dialogOf = (page) => page.getByRole('dialog').last();
+
+async function selectAll(page, count) {
+  await buttonWith(page, 'Select stays').click();
+  await button(page, `Select ${count} shown`).click();
+}
+
+test('a crew of 20: a shift into the past is questioned, a lost reply extends once, and a rotation takes three clicks', async () => {
+  const crew = Array.from({ length: 20 }, () => ({ start: '2027-01-06', end: '2027-01-31' }));
+  const { contact, residents } = await house(crew);
+  const stays = () => Promise.all(residents.map(({ stayId }) => contact.get(`/stays/${stayId}`)));
+  const all = async (field) =>
+    [...new Set((await stays()).map((stay) => JSON.stringify(stay[field])))].map(JSON.parse);
+  const page = await app.open(contact, '/arrivals', LAPTOP);
+
+  await selectAll(page, 20);
+  await button(page, 'Change dates').click();
+  await buttonWith(page, 'Shift earlier').click();
+  await shown(page, /gets the door code for Havnehuset 1\d\d at once/).waitFor();
+  await button(page, 'Change 20 stays').click();
+  await shown(
+    page.getByRole('dialog', { name: 'Check this first' }),
+    '30 Dec 2026, has already passed',
+  ).waitFor();
+  await assertAccessible(page);
+  await button(dialogOf(page), 'Back').click();
+  assert.deepEqual(await all('start'), ['2027-01-06']);
+
+  await buttonWith(page, 'Extend').click();
+  await shown(page, '6 Jan – 7 Feb').waitFor();
+  await page
+    .context()
+    .route('**/stay-changes', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  const laterPreview = page.waitForResponse(
+    async (reply) => reply.url().endsWith('/preview') && (await reply.text()).includes('2027-02-14'),
+  );
+  await button(page, 'Change 20 stays').click();
+  await dialogOf(page).getByRole('alert').waitFor();
+  await laterPreview;
+  await button(page, 'Change 20 stays').click();
+  await shown(page, '20 stays changed').waitFor();
+  assert.deepEqual(await all('end'), ['2027-02-07']);
+
+  await selectAll(page, 20);
+  await button(page, 'Rotation').click();
+  await buttonWith(page, '13 weeks').click();
+  await shown(page, 'Away: 27 Jan – 2 Feb, 24 Feb – 2 Mar, 24 Mar – 30 Mar').waitFor();
+  await button(page, 'Change 20 stays').click();
+  await becomes(() => all('end'), ['2027-04-04']);
+  assert.ok((await stays()).every(({ away }) => away.length === 3));
+});
+
+test('a coordinator’s day: a swap, a no-show replaced by name alone, and a departed person’s move-out', async () => {
+  const { contact, residents } = await house([
+    { name: 'Piotr Nowak' },
+    { name: 'Elena Dumitru' },
+    { name: 'Viktor Hansen', start: app.day(0), project: 'Quay 4' },
+    { name: 'Paolo Greco', end: app.day(-3) },
+  ]);
+  const [piotr, elena, viktor, paolo] = residents;
+  const moveOut = `/stays/${paolo.stayId}/move-out`;
+  const oven = await app.staff.post(`/rooms/${paolo.roomId}/checklist-items`, {
+    area: 'Kitchen',
+    label: 'Oven',
+  });
+  await paolo.put(`${moveOut}/answers/${oven.id}`, { condition: 'damaged', comment: 'The door is loose' });
+  await contact.post(`${moveOut}/approve`, { round: (await paolo.post(`${moveOut}/submit`)).round });
+  const page = await app.open(contact, `/stays/${piotr.stayId}`);
+
+  await button(page, 'Swap rooms').click();
+  await page.getByLabel('First day in the new rooms').fill('2027-01-08');
+  await page.getByRole('radio', { name: /^Elena Dumitru/ }).click();
+  await shown(page, 'Their old door codes end on 7 Jan').waitFor();
+  await button(page, 'Swap').click();
+  await buttonWith(page, /Before this stay.*Havnehuset 101/).waitFor();
+  const { following } = await contact.get(`/stays/${elena.stayId}`);
+  assert.deepEqual([following.roomLabel, following.start], ['101', '2027-01-08']);
+
+  await goTo(page, `/stays/${viktor.stayId}`);
+  await button(page, 'No-show: Viktor Hansen').click();
+  await button(page, 'Record a no-show').click();
+  await button(page, 'Replace the person').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Adam Sobczak');
+  await page.getByRole('textbox', { name: 'Phone' }).fill('+48 601 234 567');
+  await button(page, 'Save stay').click();
+  await button(page, 'Yes, go ahead').click();
+  await button(page, 'Arrived: Adam Sobczak').click();
+  await shown(page, 'Arrival confirmed').waitFor();
+  await button(page, 'Call Adam Sobczak: +48 601 234 567').waitFor();
+  await buttonWith(page, /Project.*Quay 4/).waitFor();
+
+  await goTo(page, '/people');
+  await shown(page, 'Paolo Greco').click();
+  await page.getByRole('heading', { name: 'Reports and move-outs' }).waitFor();
+  await assertAccessible(page);
+  await buttonWith(page, /Move-out/).click();
+  await shown(page, 'The door is loose').waitFor();
+});
+
+test('a resident says offline that they have arrived, sees what is coming, and gets the free part of an extension', async () => {
+  const { contact, residents } = await house([{ start: app.day(0), end: '2027-01-20' }]);
+  const [resident] = residents;
+  const room = { id: resident.roomId };
+  await app.addResident(room, { start: '2027-01-25', end: '2027-01-31' });
+  await app.addResident(room, { email: resident.email, start: '2027-03-01', end: '2027-03-20' });
+  const request = await resident.post(`/stays/${resident.stayId}/extensions`, { requestedEnd: '2027-02-03' });
+
+  const desk = await app.open(contact, `/cases/${request.id}`, LAPTOP);
+  await button(desk, 'Accept until 24 Jan').click();
+  await button(desk, 'Accept until 24 Jan').waitFor({ state: 'hidden' });
+  await goTo(desk, `/stays/${resident.stayId}`);
+  await button(desk, 'Away periods').click();
+  await desk.getByLabel('First day').fill('2027-01-11');
+  await desk.getByLabel('Last day').fill('2027-01-13');
+  await button(desk, 'Save').click();
+
+  const page = await app.open(resident, '/home');
+  await shown(page, 'Your stay is extended to 24 Jan.').waitFor();
+  await shown(page, '11 Jan – 13 Jan').waitFor();
+  await buttonWith(page, /^1 Mar – 20 Mar/).waitFor();
+  await becomes(() => page.getByRole('heading', { name: 'Room 101' }).count(), 1);
+
+  await page.context().setOffline(true);
+  await button(page, 'I have arrived').click();
+  await button(page, 'I have arrived').waitFor({ state: 'hidden' });
+  await page.context().setOffline(false);
+  await shown(desk, 'Arrival confirmed').waitFor();
+});
