@@ -4,7 +4,6 @@ import {
   defect,
   MANAGERS,
   onFresh,
-  OWNER,
   RESIDENTS_AND_STAFF,
   plain,
   request,
@@ -15,6 +14,8 @@ import {
 } from '../rowParts.js';
 
 const freshDefect = ({ server, owner }) => server.addDefect(owner);
+
+const contactsDefect = ({ server, contact, room }) => server.addDefect(contact, { roomId: room.id });
 
 // prettier-ignore
 export default [
@@ -31,7 +32,7 @@ export default [
   ['PUT /cases/{id}/assignee', STAFF, defect(({ staff }) => ({ assigneeId: staff.id }))],
   ['PUT /cases/{id}/urgent', STAFF, request(() => ({ urgent: true }))],
   onFresh('POST /cases/{id}/chase', ['contact'], freshDefect),
-  onFresh('POST /defects/{id}/withdraw', OWNER, freshDefect),
+  onFresh('POST /defects/{id}/withdraw', ['contact'], contactsDefect),
   ['GET /cases/{id}', ['neighbour', 'contact', 'staff'], ({ duplicate }) => ({ id: duplicate.id })],
   ['GET /cases/{id}', ['contact', 'staff'], ({ enquiry }) => ({ id: enquiry.id })],
   ['POST /enquiries', ['contact', 'otherCompany', 'nextCompany'], sending(() => ({ text: 'Any rooms in May?' }))],
