@@ -52,6 +52,7 @@ test('acceptance check 9: an invited colleague shows in the portfolio, and overl
   await page.getByRole('radio', { name: 'Birkely 1' }).click();
   await assertAccessible(page);
   await buttonWith(page, 'Send invite').click();
+  await buttonWith(page, 'Yes, go ahead').click();
   await page.waitForURL('**/app/portfolio*');
   await buttonWith(page, /Birkely/).click();
   await page.getByRole('main').getByText('Ana Popescu').first().waitFor();
@@ -64,8 +65,8 @@ test('acceptance check 9: an invited colleague shows in the portfolio, and overl
 
   await page.getByLabel('First day', { exact: true }).fill('2030-03-20');
   await buttonWith(page, 'Send invite').click();
-  await buttonWith(page, 'End that stay on 19 Mar and invite').click();
-  await shown(page, 'Invite sent to Jan Lis').waitFor();
+  await buttonWith(page, 'End that stay on 19 Mar and go ahead').click();
+  await shown(page, 'The mail to Jan Lis waits until a mail server is set up').waitFor();
   assert.deepEqual(
     (await stays()).map(({ end }) => end),
     ['2030-03-19', '2030-03-30'],

@@ -18,9 +18,26 @@ test('an invite into a room on its changeover day offers to end the earlier stay
   await screen.findByText(/Jonas Weber has the room/);
   await press(/^End that stay/);
 
-  await screen.findByText('Invite sent to Ana Popescu');
+  await screen.findByText(/The mail to Ana Popescu waits/);
   const { stays } = await contact.get(`/portfolio/rooms/${room.id}`);
   expect(stays.map((stay) => stay.end)).toEqual([await server.day(9), end]);
+});
+
+test('an invite with a colleague’s address says whose it is before it books', async () => {
+  const { contact, room, resident } = await server.addCrew({ name: 'Jonas Weber' });
+  await openApp(
+    contact,
+    `/invite?roomId=${room.id}&start=${await server.day(20)}&end=${await server.day(30)}`,
+  );
+
+  await type('Name', 'Ana Popescu');
+  await type('E-mail', resident.email);
+  await press('Send invite');
+  await screen.findByText(/belongs to Jonas Weber/);
+  expect((await contact.get(`/portfolio/rooms/${room.id}`)).stays).toHaveLength(1);
+  await press('Yes, go ahead');
+
+  await screen.findByText('Room booked for Jonas Weber');
 });
 
 test('a pasted crew and its corrections survive a kill, and are then sent', async () => {

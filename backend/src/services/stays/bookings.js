@@ -34,6 +34,7 @@ export async function loadBookings(call, stayIds) {
     .select(['rooms.contractCompanyId', isBookable, stayVisibility(user)])
     .where(ofTheSamePeople(db, stayIds))
     .orderBy('start')
+    .orderBy('end')
     .orderBy('stays.id')
     .execute();
   const stays = (await withAway(call, rows)).map((stay) => ({ ...stay, isHidden: !stay.isVisible }));

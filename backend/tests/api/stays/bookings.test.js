@@ -219,6 +219,23 @@ test('a swap ends both stays the day before and tells both, once, and swapping b
   assert.deepEqual(await staysOf(other), [stayIn(otherRoom, -5, 30)]);
 });
 
+test('a swap on the day of a planned move keeps the rooms in order', async () => {
+  const { company, contact, resident, room, second, url } = await plannedMove();
+  const third = await server.addRoom({ company });
+  const other = await server.addResident(third);
+  await contact.post('/stay-swaps', { stayIds: [resident.stayId, other.stayId], date: day(4) });
+  await contact.patch(url, { end: day(12), wholeBooking: true });
+  const { booking } = await contact.get(url);
+  assert.deepEqual(
+    booking.map(({ roomId, end }) => [roomId, end]),
+    [
+      [room.id, day(3)],
+      [third.id, day(4)],
+      [second.id, day(12)],
+    ],
+  );
+});
+
 test('a swap that runs into a later booking changes nothing', async () => {
   const { company, contact, resident, room } = await server.addCrew();
   const other = await server.addResident(await server.addRoom({ company }), period(-5, 30));
