@@ -126,7 +126,7 @@ describe('services that fail', { concurrency: true }, () => {
 
     network.hang();
     const stuck = staff.send('POST', '/media', { file });
-    await staff.get('/me');
+    await eventually(network.isHoldingData);
     assert.equal(await server.stop(), 0);
     assertBusy(await stuck);
   });

@@ -28,6 +28,7 @@ export async function faultyNetworkTo(serviceUrl) {
       silenceOpenConnections();
       serve = () => {};
     },
+    isHoldingData: () => [...sockets].some(({ readableLength }) => readableLength > 0),
     answerWith(text) {
       dropConnections();
       serve = (client) => client.once('data', () => client.end(text));

@@ -15,6 +15,7 @@ export function keepReporting(connect, roomId, { devices = 6 } = {}) {
   const acknowledged = [];
   const unexpected = [];
   let isStopping = false;
+  let patience;
 
   async function untilAcknowledged(path, body) {
     const write = { ...body, clientId: randomUUID() };
@@ -25,6 +26,7 @@ export function keepReporting(connect, roomId, { devices = 6 } = {}) {
       if (answer?.status < 300) return answer.body;
       if (answer && answer.status !== 503) unexpected.push(answer.body);
       if (isStopping && unexpected.length > 0) assert.deepEqual(unexpected, []);
+      patience?.throwIfAborted();
       await new Promise((resolve) => setTimeout(resolve, 40));
     }
   }
@@ -43,6 +45,7 @@ export function keepReporting(connect, roomId, { devices = 6 } = {}) {
     acknowledged,
     async stop() {
       isStopping = true;
+      patience = AbortSignal.timeout(60_000);
       await working;
       assert.deepEqual(unexpected, []);
     },
