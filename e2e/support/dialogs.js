@@ -21,7 +21,7 @@ const OPENERS = {
     Threads: ['messages.new'],
     MoveOut: ['moveOut.staff.makeDefect'],
     Stay: ['stays.actions.close'],
-    TimeEntries: ['today.entries.period', 'today.hoursAndMinutes'],
+    TimeEntries: ['today.entries.period', 'today.hoursAndMinutes', 'today.missed.title'],
   },
   company: {
     Inbox: ['inbox.actions', 'inbox.columns.status'],

@@ -38,6 +38,7 @@ export function ViewerControls({ hint, photos, index, onChoose, zoom, children }
           </ThumbnailRow>
           <Row gap={0} style={styles.zoom}>
             <IconButton
+              repeatable
               icon="minus"
               color="text"
               label={t('checklists.viewer.zoomOut')}
@@ -47,6 +48,7 @@ export function ViewerControls({ hint, photos, index, onChoose, zoom, children }
               {`${Math.round(zoom.restingScale * 100)}%`}
             </Text>
             <IconButton
+              repeatable
               icon="plus"
               color="text"
               label={t('checklists.viewer.zoomIn')}

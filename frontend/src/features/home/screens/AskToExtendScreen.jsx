@@ -6,6 +6,7 @@ import {
   Card,
   Chip,
   DateField,
+  DraftNotice,
   ErrorBanner,
   Row,
   Screen,
@@ -39,6 +40,7 @@ function Fields({ stay, form }) {
 
   return (
     <Card style={{ gap: 16 }}>
+      <DraftNotice form={form} />
       <Stack gap={2}>
         <Text variant="section">{t('home.extend.endsNow', { date: format.date(stay.end) })}</Text>
         <Text color="secondary">

@@ -1,5 +1,5 @@
 import { moveInNoteInput } from '@tenant-housing/common/rules/inputs/moveOuts';
-import { Button, ErrorBanner, Field, Screen, TextField } from '../../../components';
+import { Button, DraftNotice, ErrorBanner, Field, Screen, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { enqueue } from '../../../services/outbox/outbox';
 import { useForm } from '../../../services/forms/useForm';
@@ -28,6 +28,7 @@ function MoveInNote({ moveOut: { stayId, photoDates }, item, navigation }) {
         <Button size="large" label={t('moveOut.moveIn.save')} busy={form.isSubmitting} onPress={send} />
       }
     >
+      <DraftNotice form={form} />
       <Field error={problem && t('outbox.photos.needed')}>
         <PhotoEditor {...{ item, photos, photoDates }} {...photoField} />
       </Field>

@@ -1,5 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button, EmptyState, ErrorBanner, QueryState, Screen, showToast, Stack } from '../../../components';
+import {
+  Button,
+  DraftNotice,
+  EmptyState,
+  ErrorBanner,
+  QueryState,
+  Screen,
+  showToast,
+  Stack,
+} from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { enqueue } from '../../../services/outbox/outbox';
 import { useIsOnline } from '../../../services/server/useConnection';
@@ -51,6 +60,7 @@ export function ReportForm({ title, form, children }) {
   return (
     <Screen title={title} footer={footer}>
       <Stack gap={16}>
+        <DraftNotice form={form} />
         <PlaceField form={form} />
         {children}
       </Stack>
