@@ -13,6 +13,7 @@ export function WeekButtons({ firstDay, todaysWeek, onChange }) {
   return (
     <Row gap={0} style={styles.group}>
       <IconButton
+        repeatable
         icon="chevron-left"
         color="text"
         label={t('portfolio.timeline.earlier')}
@@ -22,6 +23,7 @@ export function WeekButtons({ firstDay, todaysWeek, onChange }) {
         <Text variant="button">{t('portfolio.timeline.today')}</Text>
       </Touchable>
       <IconButton
+        repeatable
         icon="chevron-right"
         color="text"
         label={t('portfolio.timeline.later')}
