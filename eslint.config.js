@@ -67,6 +67,8 @@ const appLayers = oneWay('frontend/src', [
 const notInHermes = 'Hermes, the engine on phones, lacks this.';
 const hermesRules = {
   'no-restricted-globals': ['error', { name: 'crypto', message: notInHermes }],
+  // With this option Hermes can write 00:30 as 24:30. Use `hourCycle`.
+  'id-denylist': ['error', 'hour12'],
   'no-restricted-properties': [
     'error',
     { property: 'toSorted', message: notInHermes },
