@@ -7,7 +7,7 @@ const pause = (milliseconds) => new Promise((resolve) => setTimeout(resolve, mil
 
 async function untilPlaying(video) {
   const giveUpAt = performance.now() + START_TIMEOUT;
-  while (video.paused || video.readyState < video.HAVE_ENOUGH_DATA) {
+  while (video.paused || video.readyState < video.HAVE_CURRENT_DATA) {
     if (performance.now() > giveUpAt) throw new Error('The camera shows no picture.');
     await pause(30);
   }
@@ -24,4 +24,15 @@ export async function prepareLiveView(frame) {
   const nextFrame = new Promise((resolve) => video.requestVideoFrameCallback?.(resolve));
   await Promise.race([nextFrame, pause(FRAME_TIMEOUT)]);
   await untilPlaying(video);
+}
+
+/** Not expo-camera's own, which demands a ready state that WebKit may never reach with a camera. */
+export async function takePicture({ frame }) {
+  const video = frame.querySelector('video');
+  const canvas = Object.assign(document.createElement('canvas'), {
+    width: video.videoWidth,
+    height: video.videoHeight,
+  });
+  canvas.getContext('2d').drawImage(video, 0, 0);
+  return { uri: canvas.toDataURL('image/jpeg') };
 }

@@ -1,7 +1,7 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 import { onForeground } from '../../../platform/lifecycle/foreground';
-import { prepareLiveView } from '../../../platform/photos/liveView';
+import { prepareLiveView, takePicture } from '../../../platform/photos/liveView';
 import { keepPhoto } from '../../../services/photos/photos';
 
 function statusOf(permission, viewStatus) {
@@ -31,7 +31,7 @@ export function useLiveCamera({ picker, onPhoto }) {
   async function shoot() {
     if (status !== 'live') return picker.fromCamera();
     setShot({ isBusy: true, error: null });
-    const picture = await camera.current.takePictureAsync({ imageType: 'jpg' }).catch(fail);
+    const picture = await takePicture({ camera: camera.current, frame: frame.current }).catch(fail);
     try {
       if (picture) await onPhoto(await keepPhoto(picture.uri));
       setShot({ isBusy: false, error: null });

@@ -92,7 +92,6 @@ const Dashboard = memo(function Dashboard({ data, dataUpdatedAt, navigation }) {
         </StayCards>
       ))}
       {isOnTheWay && isUpcoming && <HouseFacts stay={stay} />}
-      {isCodeDrawn && !stay.closedAt && <HomeScreenOffer />}
     </>
   );
   const second = (
@@ -102,6 +101,7 @@ const Dashboard = memo(function Dashboard({ data, dataUpdatedAt, navigation }) {
         items={pending}
         stays={stays}
       />
+      {!stay.closedAt && <HomeScreenOffer />}
       <QuickActions stay={stay} />
       <ComingUp entries={comingUp} />
       {!isOnTheWay && (
