@@ -73,7 +73,7 @@ test('each state of a stay has its card and its next step', async (t) => {
   await daysLater(7);
   await sees('Your door code ends at 23:59', 'Start move-out', { code: true });
   await daysLater(1);
-  await sees('Move-out overdue', 'Start move-out', { code: false });
+  await sees('Checklist is late', 'Start move-out', { code: false });
 
   const path = `/stays/${stayId}/move-out`;
   const { items } = await resident.get(path);

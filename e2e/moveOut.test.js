@@ -29,7 +29,7 @@ test('acceptance check 7: a returned move-out shows its note, and can be edited 
   await shown(phone, 'Waiting for a decision').waitFor();
 
   const review = await app.open(contact, path);
-  await button(review, '3 items marked OK').click();
+  await button(review, /^3 items marked OK/).click();
   await flag(review, 'Oven').click();
   await assertAccessible(review);
   await button(review, 'Return').click();
@@ -138,7 +138,7 @@ test('30 items with 30 photos are done offline across a reload, returned, resubm
 
   const review = await app.open(contact, path, LAPTOP);
   await flag(review, 'Item 4').click();
-  await button(review, '29 items marked OK').click();
+  await button(review, /^29 items marked OK/).click();
   await flag(review, 'Item 20').click();
   await review.getByLabel('Return note').fill('Two things to clean');
   await button(review, 'Return with 2 flags').click();
