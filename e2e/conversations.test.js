@@ -72,6 +72,25 @@ test('a lock-out runs from the first tap to "I am in now", and a second one ends
   await button(door, 'Send again').waitFor();
 });
 
+test('a lock-out that waited offline for two days raises no alarm, and another can be sent', async (t) => {
+  const { resident } = await app.addCrew();
+  const door = await open(t, resident, `/stays/${resident.stayId}/help`, { hasTestClock: true });
+  await button(door, 'Send urgent request').waitFor();
+  await door.context().setOffline(true);
+  await button(door, 'Send urgent request').click();
+  await shown(door, 'Your request has not gone yet').waitFor();
+
+  app.clock.advance(2 * DAY);
+  await door.clock.fastForward(2 * DAY);
+  await button(door, 'Send urgent request').waitFor();
+  await door.context().setOffline(false);
+  await shown(door, 'it raised no alarm').waitFor();
+  await shown(door, /Written \d/).waitFor();
+  await button(door, 'Send again').click();
+  await shown(door, 'Staff have your request').waitFor();
+  assert.equal((await staff.get('/lock-outs')).items.length, 1);
+});
+
 test('a contact asks the operator and chases, and only a reply ends the wait', async (t) => {
   const { contact } = await app.addCrew();
   const office = await open(t, contact, '/inbox', LAPTOP);

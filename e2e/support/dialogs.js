@@ -17,7 +17,7 @@ const OPENERS = {
     ReferenceCapture: ['checklists.items.door', 'checklists.capture.start'],
     RoomChecklist: ['checklists.room.useTemplate'],
     Template: ['checklists.items.door'],
-    Case: ['inbox.assign', 'inbox.steps.schedule', 'inbox.steps.resolve'],
+    Case: ['inbox.assign', 'inbox.steps.schedule', 'inbox.steps.resolve', 'inbox.steps.duplicate'],
     Threads: ['messages.new'],
     MoveOut: ['moveOut.staff.makeDefect'],
     Stay: ['stays.actions.close'],

@@ -15,7 +15,7 @@ const NEW_COLUMNS = {
     // The time of the latest internal note.
     noteAt: 'text',
     unansweredSince: 'text',
-    // The role of whoever waits for staff's answer.
+    // The role of whoever has waited longest for staff's answer.
     askedBy: 'text',
     chased: 'integer not null default 0',
   },
@@ -47,7 +47,7 @@ async function fillCases({ run }) {
   await run(`update cases set "unansweredSince" = coalesce(${answeredAt}, "createdAt"), "askedBy" = (
       select role from "statusEvents" as asking join users on users.id = asking."byUserId"
       where asking."targetId" = cases.id and role <> 'staff' and asking.at > coalesce(${answeredAt}, '')
-      order by asking.at desc limit 1
+      order by asking.at limit 1
     ) where "isOpen" = 1 and type in ('defect', 'request')`);
 }
 

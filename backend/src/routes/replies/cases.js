@@ -100,6 +100,7 @@ export const caseReply = caseRowReply.extend({
   preferredDate: maybeText,
   reporterPhone: maybeText,
   companyId: maybeText,
+  grantedEnd: maybeText,
   escalatedAt: maybeText,
   writtenAt: maybeText,
   createdAt: text,

@@ -21,5 +21,8 @@ export function waitAfter(call, record, event) {
   if (!isOpenStatus(event.to)) return NOBODY_WAITS;
   if (user.role === 'staff') return { ...NOBODY_WAITS, unansweredSince: now };
   const waitsAlready = record.askedBy || stalledDays(record, call) > 0;
-  return { askedBy: user.role, unansweredSince: waitsAlready ? record.unansweredSince : now };
+  return {
+    askedBy: record.askedBy ?? user.role,
+    unansweredSince: waitsAlready ? record.unansweredSince : now,
+  };
 }

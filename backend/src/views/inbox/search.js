@@ -29,7 +29,8 @@ export async function searchedCases({ db, user }, search) {
     return [
       types.length > 0 && { where: ofCaseType(...types) },
       services.length > 0 && { where: sql`cases."serviceType" in (${sql.join(services)})` },
-      { column: 'cases.id', among: commentedWith({ db, user }, word) },
+      // Nearly every comment holds a given letter.
+      word.length > 1 && { column: 'cases.id', among: commentedWith({ db, user }, word) },
       { column: 'cases.reporterId', among: rowsWith(db, 'users', word).select('id') },
       { column: 'cases.roomId', among: rowsWith(db, 'rooms', word).select('id') },
       { column: 'cases.propertyId', among: rowsWith(db, 'properties', word).select('id') },

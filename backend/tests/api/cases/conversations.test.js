@@ -236,7 +236,7 @@ test('only staff’s visible answer ends a wait, and a contact chases once a day
   await staff.put(`/cases/${defect.id}/assignee`, { assigneeId: staff.id });
   await say(staff, defect, { comment: 'Low priority', internal: true });
   await say(contact, defect, { comment: 'Any news?' });
-  assertHas(await look(contact, defect), { askedBy: 'company', unansweredSince: defect.createdAt });
+  assertHas(await look(contact, defect), { askedBy: 'resident', unansweredSince: defect.createdAt });
   assert.deepEqual(await raised(), []);
 
   assertHas(await contact.post(chase), { chased: true, unansweredSince: defect.createdAt });
@@ -248,7 +248,7 @@ test('only staff’s visible answer ends a wait, and a contact chases once a day
 
   clock.advance(DAY);
   const again = await contact.post(chase);
-  assert.equal(again.unansweredSince, again.activityAt);
+  assertHas(again, { askedBy: 'company', unansweredSince: again.activityAt });
   await say(staff, defect, { to: 'resolved' });
   assertHas(await look(contact, defect), { unansweredSince: null, chased: false });
   await refused(contact.send('POST', chase), 409, 'status_not_allowed');

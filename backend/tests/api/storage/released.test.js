@@ -35,11 +35,21 @@ async function assertBooksByNameAlone(server) {
   );
 }
 
+/** A case once needed a room, and its comments were not searched. */
+async function assertTakesCasesWithoutRoom(server) {
+  const contact = await server.signIn('person4@example.com');
+  const [{ propertyId, unansweredSince, activityAt }] = (await contact.get('/inbox?q=my+way')).items;
+  assert.equal(unansweredSince, activityAt);
+  assert.equal((await contact.post('/service-requests', { propertyId, type: 'cleaning' })).roomId, null);
+  assert.equal((await contact.post('/enquiries', { text: 'More rooms?' })).propertyId, null);
+}
+
 for (const release of releases()) {
   test(`the database and pictures of ${release.version} open whole`, async (t) => {
     const server = await serverOnStoredData(t, release);
     await assertAnswersAsBefore(server, release);
     await assertBooksByNameAlone(server);
+    await assertTakesCasesWithoutRoom(server);
   });
 
   test(`a backup of ${release.version} restores whole, also where today’s server has been started`, async (t) => {
@@ -52,5 +62,6 @@ for (const release of releases()) {
     });
     await assertAnswersAsBefore(server, release);
     await assertBooksByNameAlone(server);
+    await assertTakesCasesWithoutRoom(server);
   });
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isOpenStatus, REPORT_TYPES } from '@tenant-housing/common/rules/cases';
+import { isLiveLockOut, isOpenStatus, REPORT_TYPES } from '@tenant-housing/common/rules/cases';
 import { placeName } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import { Linking } from 'react-native';
@@ -21,7 +21,7 @@ const Fact = ({ icon, label, value, action, onPress }) => (
   />
 );
 
-/** The ways from a case to where it is often settled: its stay, its room, and the resident's thread. */
+/** The ways from a case to where it is often settled: the resident, their stay and their room. */
 function useLinks(record) {
   const { t } = useText();
   const navigation = useNavigation();
@@ -35,12 +35,16 @@ function useLinks(record) {
   );
   const to = (screen, params) => () => navigation.navigate(screen, params);
   return [
+    isByResident && {
+      icon: 'account-outline',
+      value: reporterName,
+      onPress: to('Person', { userId: reporterId }),
+    },
     // A review has this link above it.
     stayId &&
       !partsOf(record).Review && {
         icon: 'bed-outline',
-        label: isByResident && t('stays.title'),
-        value: isByResident ? reporterName : t('stays.title'),
+        value: t('stays.title'),
         onPress: to('Stay', { stayId }),
       },
     roomId &&
@@ -56,10 +60,12 @@ function useLinks(record) {
         value: t('inbox.writeTo', { name: reporterName }),
         onPress: to('Thread', { userId: reporterId }),
       },
+    // A lock-out has a call button under its title.
     reporterPhone &&
+      !(isStaff && isLiveLockOut(record)) &&
       reporterId !== readerId && {
         icon: 'phone-outline',
-        label: reporterName,
+        label: !isByResident && reporterName,
         value: t('home.help.call', { phone: reporterPhone }),
         onPress: () => Linking.openURL(telephoneLink(reporterPhone)),
       },
@@ -69,7 +75,7 @@ function useLinks(record) {
 export function CaseFacts({ record }) {
   const { t, format } = useText();
   const [dialog, setDialog] = useState(null);
-  const { type, location, requestedEnd, assigneeName } = record;
+  const { type, location, requestedEnd, grantedEnd, assigneeName } = record;
   const { preferredDate, scheduledDate } = record.status === 'cancelled' ? {} : record;
   const isOpen = isOpenStatus(record.status);
   const mayPlan = useSession().user.role === 'staff' && isOpen;
@@ -94,6 +100,11 @@ export function CaseFacts({ record }) {
         label: t('inbox.requestedEnd'),
         value: format.fullDate(requestedEnd),
       },
+    grantedEnd && {
+      icon: 'calendar-check',
+      label: t('inbox.grantedEnd'),
+      value: format.fullDate(grantedEnd),
+    },
     (assigneeName || mayPlan || (isReport && isOpen)) && {
       icon: 'account-hard-hat-outline',
       label: t('inbox.columns.assignee'),

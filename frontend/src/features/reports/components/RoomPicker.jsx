@@ -8,6 +8,8 @@ import { placesIn } from '../usePlaces';
 
 const SHOWN = 30;
 
+const sharedAreasFirst = (one, other) => Boolean(one.roomId) - Boolean(other.roomId);
+
 /** Names of places are searched on the device, so that this works offline. The server adds a person's room. */
 function useMatches(properties, search) {
   const { t } = useText();
@@ -24,7 +26,8 @@ function useMatches(properties, search) {
   const words = fold(search).split(' ');
   return places
     .filter(([name, { roomId }]) => foundIds.has(roomId) || words.every((word) => name.includes(word)))
-    .map(([, place]) => place);
+    .map(([, place]) => place)
+    .sort(sharedAreasFirst);
 }
 
 export function RoomPicker({ onChoose, onClose }) {
