@@ -22,7 +22,7 @@ test('with no mail server, staff see the stuck invite and hand over a code that 
   const staff = await app.open(app.staff, '/admin/mail');
   await shown(staff, /No mail server is set up/).waitFor();
   await button(staff, /^Ana Popescu/).click();
-  await button(staff, 'Correct address: Ana Popescu').waitFor();
+  await button(staff, 'Change e-mail address: Ana Popescu').waitFor();
   await confirmed(staff, 'Issue a sign-in code');
   const code = await shown(staff, /^\d{6}$/).textContent();
   await assertAccessible(staff);

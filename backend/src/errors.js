@@ -37,6 +37,7 @@ const STATUS_BY_CODE = {
   stay_continues: 409,
   stay_not_begun: 409,
   stay_over: 409,
+  night_without_room: 409,
   needs_confirmation: 409,
   no_address: 409,
   other_role: 409,

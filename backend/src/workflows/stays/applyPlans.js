@@ -17,7 +17,7 @@ async function planChangeovers(call, plans, staysByRoom) {
     const earlier = (staysByRoom.get(arriving.roomId) ?? [])
       .filter(({ id }) => !planned.has(id))
       .find((stay) => !arriving.closedAt && canLeaveEarlyFor(stay, arriving));
-    if (earlier) changeovers.push(planChangeover((await loadBookings(call, [earlier.id]))[0].stay, arriving));
+    if (earlier) changeovers.push(planChangeover((await loadBookings(call, [earlier.id]))[0], arriving));
   }
   return changeovers;
 }

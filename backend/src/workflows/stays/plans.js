@@ -229,9 +229,10 @@ export function planSwap(call, sides, date) {
 }
 
 /** The resident whose last day is the first of the `arriving` stay leaves the day before. */
-export const planChangeover = (stay, arriving) => ({
-  kind: 'changeover',
-  before: [stay],
-  after: [{ ...stay, end: addDays(arriving.start, -1) }],
-  arriving,
-});
+export function planChangeover(chosen, arriving) {
+  const { stay } = chosen;
+  const [next] = around(chosen).later;
+  if (next?.start === addDays(stay.end, 1)) throw new Refusal('night_without_room', { name: stay.userName });
+  const shortened = { ...stay, end: addDays(arriving.start, -1) };
+  return { kind: 'changeover', before: [stay], after: [shortened], arriving };
+}

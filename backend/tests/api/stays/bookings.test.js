@@ -236,6 +236,14 @@ test('a swap on the day of a planned move keeps the rooms in order', async () =>
   );
 });
 
+test('a changeover never takes the last night before a swap', async () => {
+  const { company, contact, resident, room } = await server.addCrew();
+  const other = await server.addResident(await server.addRoom({ company }));
+  await contact.post('/stay-swaps', { stayIds: [resident.stayId, other.stayId], date: day(4) });
+  const invite = { ...byName('Ola Lis'), ...stayIn(room, 3, 3), endEarlierStay: true };
+  await refused(contact.send('POST', '/invites', invite), 409, 'night_without_room');
+});
+
 test('a swap that runs into a later booking changes nothing', async () => {
   const { company, contact, resident, room } = await server.addCrew();
   const other = await server.addResident(await server.addRoom({ company }), period(-5, 30));
