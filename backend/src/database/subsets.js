@@ -48,6 +48,9 @@ export const tallyOfOpenCases = (db) =>
     .where(IS_OPEN)
     .groupBy(['overdue', 'propertyId', 'type']);
 
+/** For a query on `stays as lived`. */
+export const WAS_NOT_CANCELLED = sql`coalesce(lived."closeReason", '') <> 'cancelled'`;
+
 export const IS_UNSENT = sql`mails.status <> 'sent'`;
 
 export const MAY_BE_UNUSED = sql`media."mayBeUnused" = 1`;

@@ -33,6 +33,8 @@ export const longDeparted = ({ db, now }) =>
     .select(LAST_CLOSED_AT.as('lastClosedAt'))
     .where('role', '=', 'resident')
     .where('erasedAt', 'is', null)
+    // Spares reading the stays of all who came since.
+    .where('users.createdAt', '<', later(now, -TWO_YEARS))
     .where(LAST_CLOSED_AT, '<', later(now, -TWO_YEARS))
     .where(sql`not ${HAS_OPEN_CASE} and not ${HAS_DISPUTE}`)
     .where(

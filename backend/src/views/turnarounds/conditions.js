@@ -1,5 +1,6 @@
 // What Today, arrival readiness and the list of rooms to turn around all ask of a room between two stays.
 import { sql } from 'kysely';
+import { WAS_NOT_CANCELLED } from '../../database/subsets.js';
 import { IS_OPEN_LOCK_JOB } from '../../services/locks/lockJobs.js';
 
 /** The first day of the room's next resident. One who has moved in counts too: the last one may know their code. */
@@ -13,7 +14,7 @@ export const nextArrivalAfter = (table, stayColumn, today) => sql`(
 export const ofLastResident = (roomColumn, column, filter) => sql`(
   select ${column} from stays as lived
   where lived."roomId" = ${sql.ref(roomColumn)} and lived."userId" is not null and ${filter}
-    and (lived."closedAt" is null or (lived."closeReason" <> 'cancelled' and lived."closedAt" >= lived.start))
+    and ${WAS_NOT_CANCELLED} and coalesce(lived."closedAt", '9999') >= lived.start
   order by lived.start desc, lived.id desc limit 1
 )`;
 

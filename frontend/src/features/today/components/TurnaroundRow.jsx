@@ -26,7 +26,7 @@ function Step({ room, icon, tone, label, onPress, ...props }) {
     <Frame
       {...(onPress && { onPress, 'aria-label': `${label}, ${placeName(room)}` })}
       {...props}
-      style={[styles.step, onPress && styles.pressable, useRoomForText(132)]}
+      style={[styles.step, onPress && styles.pressable, useRoomForText(126)]}
     >
       <Icon name={icon} size={20} tone={tone} />
       <Text variant="secondary" weight="semibold" tone={tone}>
