@@ -9,7 +9,10 @@ export const MOVE_OUT_WINDOW_DAYS = 7;
 export const HELP_AFTER_CLOSING_DAYS = 14;
 /** How far ahead the portfolio counts a stay as arriving or leaving. */
 export const SOON_DAYS = 7;
+/** How far ahead arrivals are listed, and marked when they are not ready. */
 export const ARRIVALS_AHEAD_DAYS = 30;
+/** What People and Arrivals can be sorted by. */
+export const STAY_SORTS = ['name', 'room', 'start', 'end', 'project'];
 /** The extensions that a form offers at one tap. */
 export const USUAL_WEEKS = [1, 2, 4];
 export const READINESS_CHECKS = [
@@ -19,6 +22,10 @@ export const READINESS_CHECKS = [
   'doorCodeChanged',
   'roomCleaned',
 ];
+
+/** The checks that apply to an arrival. */
+export const checksOf = ({ notNeeded = [] }) =>
+  READINESS_CHECKS.filter((check) => !notNeeded.includes(check));
 
 export function stayStatus(stay, today) {
   if (stay.closedAt) return 'closed';

@@ -1,11 +1,15 @@
 import { addressInput, companyFilter, inviteInput } from '@tenant-housing/common/rules/inputs/stays';
+import { id } from '@tenant-housing/common/rules/inputs/fields';
+import { z } from 'zod';
 import { write } from '../http/endpoints.js';
 import { loadInvite } from '../services/invites/invites.js';
 import { invitePerson } from '../workflows/invites/invitePerson.js';
-import { resendInvite, sendHeldInvites } from '../workflows/invites/resendInvite.js';
+import { resendInvite, resendInvites, sendHeldInvites } from '../workflows/invites/resendInvite.js';
 import { correctInviteAddress } from '../workflows/people/changeAddress.js';
 import { askingFirst } from '../workflows/stays/warnings.js';
 import { inviteReply } from './replies/stays.js';
+
+const MOST_RESENT_TOGETHER = 5000;
 
 export default [
   write('POST /invites', {
@@ -23,6 +27,13 @@ export default [
     reply: inviteReply,
     run: resendInvite,
     load: loadInvite,
+  }),
+  write('POST /invites/resend', {
+    summary: 'Send several invites again, skipping those that are accepted or held back',
+    roles: ['company', 'staff'],
+    status: 200,
+    body: z.object({ inviteIds: z.array(id).min(1).max(MOST_RESENT_TOGETHER) }),
+    run: resendInvites,
   }),
   write('POST /invites/send-held', {
     summary: 'Send every invite that is held back, or those of one company',

@@ -1,5 +1,7 @@
-import { date, id, language } from '@tenant-housing/common/rules/inputs/fields';
+import { date, id, language, line } from '@tenant-housing/common/rules/inputs/fields';
 import { companyFilter } from '@tenant-housing/common/rules/inputs/stays';
+import { LIMITS } from '@tenant-housing/common/rules/limits';
+import { STAY_SORTS } from '@tenant-housing/common/rules/stays';
 import { z } from 'zod';
 import { CSV_TYPE } from '../exports/csv.js';
 import { download, read } from '../http/endpoints.js';
@@ -13,7 +15,7 @@ import { caseRowReply } from './replies/cases.js';
 import { listOf, pageQuery, queryFlag, searchQuery } from './replies/parts.js';
 import {
   arrivalReply,
-  personRowReply,
+  peopleReply,
   roomDetailReply,
   roomRowReply,
   summaryReply,
@@ -22,14 +24,14 @@ import { managedStayReply } from './replies/stays.js';
 
 const roles = ['company', 'staff'];
 
-const company = companyFilter.shape;
-const scope = { ...company, propertyId: id.optional() };
+const scope = { ...companyFilter.shape, propertyId: id.optional(), project: line(LIMITS.name, 0).optional() };
 const search = { q: searchQuery.shape.q };
 const freePeriod = { freeFrom: date.optional(), freeTo: date.optional() };
 const states = { occupied: queryFlag, vacant: queryFlag, arriving: queryFlag, leaving: queryFlag };
 const roomFilters = { ...scope, ...search, ...freePeriod, ...states, from: date.optional() };
-const arrivalFilters = { ...scope, ...search };
-const peopleFilters = { ...company, ...search, notAccepted: queryFlag };
+const sorting = { sort: z.enum(STAY_SORTS).optional(), order: z.enum(['asc', 'desc']).optional() };
+const arrivalFilters = { ...scope, ...search, ...sorting, notAccepted: queryFlag };
+const peopleFilters = { ...arrivalFilters, tonight: queryFlag, noPhone: queryFlag };
 
 const csv = (list, filters, load) =>
   download(`GET /portfolio/${list}.csv`, {
@@ -83,7 +85,7 @@ export default [
     load: listRoomCases,
   }),
   read('GET /portfolio/arrivals', {
-    summary: 'List the coming arrivals with their readiness, those not ready first',
+    summary: 'List coming and unconfirmed arrivals: those due first, then those not ready',
     roles,
     query: pageQuery.extend(arrivalFilters),
     reply: listOf(arrivalReply),
@@ -93,7 +95,7 @@ export default [
     summary: 'List people with their stays and the state of their invite',
     roles,
     query: pageQuery.extend(peopleFilters),
-    reply: listOf(personRowReply),
+    reply: peopleReply,
     load: listPeople,
   }),
   csv('rooms', roomFilters, exportRooms),

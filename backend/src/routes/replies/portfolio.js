@@ -1,9 +1,9 @@
 import { STAY_STATUSES } from '@tenant-housing/common/rules/stays';
 import { z } from 'zod';
-import { count, maybeText, text } from './parts.js';
-import { inviteStateReply, readinessReply, stayPlaceReply, stayReply } from './stays.js';
+import { count, listOf, maybeText, text } from './parts.js';
+import { inviteStateReply, managedStayReply, readinessReply } from './stays.js';
 
-/** `id` is null for a stay that the reader may not see, and `userId` for a block. */
+/** `id` is null for a stay that the reader may not see, and `userId` for a block. One that closed early ends then. */
 const roomStay = z.object({
   id: maybeText,
   userId: maybeText,
@@ -14,6 +14,7 @@ const roomStay = z.object({
   note: maybeText.optional(),
   closedOn: maybeText.optional(),
   readiness: readinessReply.optional(),
+  ...managedStayReply.pick({ project: true, away: true, arrivedAt: true, hasMovedIn: true }).partial().shape,
 });
 
 export const roomRowReply = z.object({
@@ -48,14 +49,23 @@ export const summaryReply = counts.extend({
   ),
 });
 
-export const arrivalReply = stayPlaceReply.extend({ readiness: readinessReply.nullable() });
+export const arrivalReply = managedStayReply.extend({
+  phone: maybeText,
+  readiness: readinessReply.nullable(),
+});
 
-export const personRowReply = inviteStateReply.extend({
+const personRowReply = inviteStateReply.extend({
   id: text,
   name: text,
   email: maybeText,
+  phone: maybeText,
   role: text,
   language: text,
   companyName: maybeText,
-  stays: z.array(stayReply),
+  stays: z.array(managedStayReply),
+});
+
+/** The first page of those in the house tonight has `headcounts`. */
+export const peopleReply = listOf(personRowReply).extend({
+  headcounts: z.array(z.object({ propertyId: text, people: count, unconfirmed: count })).optional(),
 });

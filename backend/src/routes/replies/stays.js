@@ -59,9 +59,11 @@ export const inviteStateReply = z.object({
   ]),
 });
 
-export const readinessReply = inviteStateReply.extend(
-  Object.fromEntries(READINESS_CHECKS.map((check) => [check, flag])),
-);
+/** `notNeeded` names the checks that do not apply, such as signing where there are no documents. */
+export const readinessReply = inviteStateReply.extend({
+  ...Object.fromEntries(READINESS_CHECKS.map((check) => [check, flag])),
+  notNeeded: z.array(z.enum(READINESS_CHECKS)),
+});
 
 export const stayPlaceReply = stayReply.pick({
   id: true,

@@ -1,5 +1,5 @@
 // Each list of the portfolio as a CSV file, with the filters that the list takes.
-import { READINESS_CHECKS } from '@tenant-housing/common/rules/stays';
+import { checksOf, READINESS_CHECKS } from '@tenant-housing/common/rules/stays';
 import { csvStream } from '../../exports/csv.js';
 import { maskForReader } from '../../policies/masking/maskCodes.js';
 import { translatorFor } from '../../texts.js';
@@ -54,7 +54,8 @@ export const exportArrivals = exportOf(
   listArrivals,
   ['name', 'property', 'room', 'start', 'end', ...READINESS_CHECKS],
   (t, stay) => {
-    const answer = (check) => [check, stay.readiness?.[check] ? t('portfolio.yes') : t('portfolio.no')];
-    return [{ ...placeOf(stay), name: stay.userName, ...Object.fromEntries(READINESS_CHECKS.map(answer)) }];
+    const answer = (check) => [check, stay.readiness[check] ? t('portfolio.yes') : t('portfolio.no')];
+    const checks = stay.readiness ? checksOf(stay.readiness) : [];
+    return [{ ...placeOf(stay), name: stay.userName, ...Object.fromEntries(checks.map(answer)) }];
   },
 );

@@ -1,44 +1,132 @@
-import { pageOf } from '../../database/paging.js';
-import { holdsWords } from '../../database/search.js';
+import { sql } from 'kysely';
+import { chainedPageOf } from '../../database/paging.js';
+import { contains } from '../../database/rows.js';
+import { searchWords } from '../../database/search.js';
 import { groupBy } from '../../groupBy.js';
 import { visiblePeople } from '../../policies/people.js';
 import { visibleStays } from '../../policies/stays.js';
-import { withInvites } from '../../services/invites/states.js';
 import { staysWithNames, withStatus } from '../../records/stays.js';
-import { ofCompany } from './filters.js';
+import { withInvites } from '../../services/invites/states.js';
+import { withAway } from '../../services/stays/away.js';
+import { hasPhoneNumber, liveStays, ofCompany, ofProject } from './filters.js';
+import { sortedBy } from './sorting.js';
 
-const openStaysOf = ({ db, user }, people) =>
-  staysWithNames(db)
-    .where('stays.userId', 'in', people)
-    .where('closedAt', 'is', null)
-    .where(visibleStays(user))
-    .orderBy('start')
-    .execute();
+const BY_NAME = { searchText: 'users.searchText', id: 'users.id' };
 
-/** People by name, each with their open stays and the state of their invite. */
-export async function listPeople(call, { companyId, notAccepted, q, ...page }) {
-  const query = call.db
-    .selectFrom('users')
-    .leftJoin('companies', 'companies.id', 'users.companyId')
-    .select(['users.id', 'users.name', 'email', 'role', 'language', 'searchText'])
-    .select(['activatedAt', 'deactivatedAt', 'companies.name as companyName'])
+// On the day of a room change, the night is spent in the new room.
+const isSleptIn = (today) => sql`(stays.start <= ${today} and stays."end" >= ${today} and not exists (
+  select 1 from "awayPeriods" as away
+  where away."stayId" = stays.id and away.start <= ${today} and away."end" >= ${today}
+) and (stays."end" > ${today} or not exists (
+  select 1 from stays as moved
+  where moved."previousStayId" = stays.id and moved."userId" = stays."userId"
+    and moved."closedAt" is null and moved.start <= ${today}
+)))`;
+
+const isStayAskedFor =
+  ({ db, today }, { propertyId, project, tonight }) =>
+  (eb) =>
+    eb.and(
+      [
+        ofProject(project)(eb),
+        propertyId &&
+          eb('stays.roomId', 'in', db.selectFrom('rooms').select('id').where('propertyId', '=', propertyId)),
+        tonight && isSleptIn(today),
+      ].filter(Boolean),
+    );
+
+const staysAskedFor = (call, filters) => liveStays(call).where(isStayAskedFor(call, filters));
+
+const matchesSearch = (call, search) => (eb) => {
+  const inProject = (word) =>
+    liveStays(call).select('stays.userId').where(contains('stays.projectKey', word));
+  const holds = (word) =>
+    eb.or([
+      contains('users.searchText', word),
+      contains('users.email', word),
+      eb('users.id', 'in', inProject(word)),
+    ]);
+  return eb.or([eb.and(searchWords(search).map(holds)), hasPhoneNumber(search)]);
+};
+
+const withPersonFilters = (call, query, { companyId, notAccepted, noPhone, q }) =>
+  query
     .where(visiblePeople(call.user))
-    .where('erasedAt', 'is', null)
+    .where('users.erasedAt', 'is', null)
     .$if(Boolean(companyId), (all) => all.where(ofCompany('users.companyId', companyId)))
     .$if(Boolean(notAccepted), (all) =>
       all.where('activatedAt', 'is', null).where('deactivatedAt', 'is', null),
     )
-    .where(holdsWords(q, ['searchText', 'email']));
-  const { items, next } = await pageOf(query, page, { searchText: 'users.searchText', id: 'users.id' });
+    .$if(Boolean(noPhone), (all) => all.where('users.phone', 'is', null))
+    .$if(Boolean(q), (all) => all.where(matchesSearch(call, q)));
 
-  const stays = await openStaysOf(
-    call,
-    items.map(({ id }) => id),
-  );
+/** Each person once, joined with the first of their stays that the filters ask for. */
+function peopleByFirstStay(call, filters) {
+  const own = staysAskedFor(call, filters).select(['stays.id', 'stays.userId', 'stays.start']);
+  const stays = staysAskedFor(call, filters)
+    .innerJoin('users', 'users.id', 'stays.userId')
+    .innerJoin('rooms', 'rooms.id', 'stays.roomId')
+    .innerJoin('properties', 'properties.id', 'rooms.propertyId').where(sql`not exists (
+      select 1 from ${own} as earlier
+      where earlier."userId" = stays."userId" and (earlier.start, earlier.id) < (stays.start, stays.id)
+    )`);
+  return withPersonFilters(call, stays, filters);
+}
+
+/** Sorted by anything but the name, people without a stay come last. */
+function sourcesOf(call, filters) {
+  const { propertyId, project, tonight, sort = tonight ? 'room' : 'name' } = filters;
+  const needsStay = propertyId || project || tonight;
+  const people = withPersonFilters(call, call.db.selectFrom('users').select(Object.values(BY_NAME)), filters);
+  if (sort === 'name' && !needsStay) return [{ query: people, order: BY_NAME }];
+
+  const housed = sortedBy(call.db, peopleByFirstStay(call, filters).select('users.id'), sort);
+  const ownStays = liveStays(call).select('stays.id').whereRef('stays.userId', '=', 'users.id');
+  const others = { query: people.where(({ not, exists }) => not(exists(ownStays))), order: BY_NAME };
+  return needsStay ? [housed] : [housed, others];
+}
+
+async function describePeople(call, ids, filters) {
+  const people = await call.db
+    .selectFrom('users')
+    .leftJoin('companies', 'companies.id', 'users.companyId')
+    .select(['users.id', 'users.name', 'email', 'users.phone', 'role', 'language'])
+    .select(['activatedAt', 'deactivatedAt', 'companies.name as companyName'])
+    .where('users.id', 'in', ids)
+    .execute();
+  const stays = await staysWithNames(call.db)
+    .where('stays.userId', 'in', ids)
+    .where('closedAt', 'is', null)
+    .where(visibleStays(call.user))
+    .where(isStayAskedFor(call, filters))
+    .orderBy('start')
+    .orderBy('stays.id')
+    .execute();
   const byPerson = groupBy(
-    stays.map((stay) => withStatus(stay, call.today)),
+    (await withAway(call, stays)).map((stay) => withStatus(stay, call.today)),
     ({ userId }) => userId,
   );
-  const people = await withInvites(call, items);
-  return { items: people.map((person) => ({ ...person, stays: byPerson.get(person.id) ?? [] })), next };
+  const byId = new Map((await withInvites(call, people)).map((person) => [person.id, person]));
+  return ids.map((id) => ({ ...byId.get(id), stays: byPerson.get(id) ?? [] }));
+}
+
+const countByProperty = (call, filters) =>
+  peopleByFirstStay(call, filters)
+    .select([
+      'rooms.propertyId',
+      sql`count(*)`.as('people'),
+      sql`count(*) - count(stays."arrivedAt")`.as('unconfirmed'),
+    ])
+    .groupBy('rooms.propertyId')
+    .execute();
+
+/** People, each with the state of their invite and those of their open stays that the filters ask for. */
+export async function listPeople(call, filters) {
+  const { items, next } = await chainedPageOf(sourcesOf(call, filters), filters, filters.order);
+  const ids = items.map(({ id }) => id);
+  return {
+    items: await describePeople(call, ids, filters),
+    next,
+    headcounts: filters.tonight && !filters.after ? await countByProperty(call, filters) : undefined,
+  };
 }

@@ -3,12 +3,16 @@ import { ARRIVALS_AHEAD_DAYS } from '@tenant-housing/common/rules/stays';
 import { sql } from 'kysely';
 import { chainedPageOf } from '../../database/paging.js';
 import { holdsWords } from '../../database/search.js';
+import { visiblePeople } from '../../policies/people.js';
 import { visibleStays } from '../../policies/stays.js';
+import { staysWithNames, withStatus } from '../../records/stays.js';
+import { withAway } from '../../services/stays/away.js';
 import { hasCompleteReferences } from './referenceCoverage.js';
 import { hasUnsignedDocuments } from '../../services/documents/reading.js';
 import { withInvites } from '../../services/invites/states.js';
 import { hasLockJob, needsCleaningAfter, ofLastResident } from '../turnarounds/conditions.js';
-import { ofCompany } from './filters.js';
+import { hasPhoneNumber, ofCompany, ofProject } from './filters.js';
+import { sortedBy } from './sorting.js';
 
 /** No job to change the code is open or was given up, and nobody who knows it lives there before this arrival. */
 const isDoorCodeChanged = (today) => sql`(not exists (
@@ -36,48 +40,96 @@ const checksOn = (today) => ({
   photosTaken: sql`${hasCompleteReferences}`,
 });
 
-const comingStays = ({ db, user, today }) =>
+// Someone who is booked by name alone cannot sign in.
+const NEEDS_ADDRESS = ['inviteAccepted', 'documentsSigned'];
+
+const isReadyOn = (today) =>
+  sql.join(
+    Object.entries(checksOn(today)).map(([name, check]) =>
+      NEEDS_ADDRESS.includes(name) ? sql`(users.email is null or ${check})` : check,
+    ),
+    sql` and `,
+  );
+
+const hasDocuments = sql`exists (
+  select 1 from documents where documents."propertyId" = rooms."propertyId" and documents."archivedAt" is null
+)`;
+
+function checksNotNeeded({ email, hasDocuments }) {
+  if (!email) return NEEDS_ADDRESS;
+  return hasDocuments ? [] : ['documentsSigned'];
+}
+
+const residentsStays = ({ db, user }) =>
   db
     .selectFrom('stays')
     .innerJoin('rooms', 'rooms.id', 'stays.roomId')
     .innerJoin('users', 'users.id', 'stays.userId')
     .where('stays.closedAt', 'is', null)
-    .where('stays.start', '>=', today)
     .where(visibleStays(user));
 
 /** A Map from those of the stays that are still to come to their checks and the state of their invite. */
 export async function readinessOf(call, stayIds) {
-  const rows = await comingStays(call)
-    .select(['stays.id as stayId', 'users.id', 'activatedAt', 'deactivatedAt'])
-    .select(Object.entries(checksOn(call.today)).map(([name, check]) => check.as(name)))
+  const rows = await residentsStays(call)
+    .select(['stays.id as stayId', 'users.id', 'users.email', 'activatedAt', 'deactivatedAt'])
+    .select(Object.entries({ ...checksOn(call.today), hasDocuments }).map(([name, check]) => check.as(name)))
     .where('stays.id', 'in', stayIds)
+    .where('stays.start', '>=', call.today)
     .execute();
-  return new Map((await withInvites(call, rows)).map((row) => [row.stayId, row]));
+  return new Map(
+    (await withInvites(call, rows)).map((row) => [row.stayId, { ...row, notNeeded: checksNotNeeded(row) }]),
+  );
 }
 
-/** The coming weeks' arrivals: those not ready first, and then by date. */
-export async function listArrivals(call, { propertyId, companyId, q, ...page }) {
-  const isReady = sql.join(Object.values(checksOn(call.today)), sql` and `);
-  const arrivals = comingStays(call)
+const SEARCHED = ['users.searchText', 'rooms.searchText', 'properties.searchText', 'stays.projectKey'];
+
+/** Unless sorted, those who are due come first, then those not ready, and each group by date. */
+function sourcesOf(call, { propertyId, companyId, project, notAccepted, q, sort }) {
+  const { db, user, today } = call;
+  const stays = residentsStays(call)
     .innerJoin('properties', 'properties.id', 'rooms.propertyId')
-    .select(['stays.id', 'stays.roomId', 'stays.userId', 'stays.start', 'stays.end'])
-    .select(['users.name as userName', 'rooms.label as roomLabel', 'properties.name as propertyName'])
-    .where('stays.start', '<=', addDays(call.today, ARRIVALS_AHEAD_DAYS))
+    .select(['stays.id', 'stays.start'])
+    .where(ofProject(project))
     .$if(Boolean(propertyId), (all) => all.where('rooms.propertyId', '=', propertyId))
     .$if(Boolean(companyId), (all) => all.where(ofCompany('stays.companyId', companyId)))
-    .where(holdsWords(q, ['users.searchText', 'rooms.searchText', 'properties.searchText']));
+    .$if(Boolean(notAccepted), (all) => all.where('users.activatedAt', 'is', null))
+    .$if(Boolean(q), (all) =>
+      all.where((eb) =>
+        eb.or([holdsWords(q, SEARCHED)(eb), eb.and([hasPhoneNumber(q), visiblePeople(user)(eb)])]),
+      ),
+    );
+  const until = (date) =>
+    stays
+      .where('stays.start', '<=', date)
+      .where(sql`(stays.start >= ${today} or (stays."arrivedAt" is null and stays."end" >= ${today}))`);
+  const horizon = addDays(today, ARRIVALS_AHEAD_DAYS);
+  if (sort) return [sortedBy(db, until(horizon), sort)];
 
-  const order = { start: 'stays.start', id: 'stays.id' };
+  const coming = until(horizon).where('stays.start', '>', today);
+  const isReady = isReadyOn(today);
+  return [until(today), coming.where(sql`not (${isReady})`), coming.where(sql`(${isReady}) is true`)].map(
+    (query) => ({
+      query,
+      order: { start: 'stays.start', id: 'stays.id' },
+    }),
+  );
+}
+
+/** The coming weeks' arrivals, and earlier ones that nobody has confirmed. */
+export async function listArrivals(call, filters) {
   const { items, next } = await chainedPageOf(
-    [sql`not (${isReady})`, sql`(${isReady}) is true`].map((rank) => ({
-      query: arrivals.where(rank),
-      order,
-    })),
-    page,
+    sourcesOf(call, filters),
+    filters,
+    filters.sort && filters.order,
   );
-  const readiness = await readinessOf(
-    call,
-    items.map(({ id }) => id),
-  );
-  return { items: items.map((stay) => ({ ...stay, readiness: readiness.get(stay.id) ?? null })), next };
+  const ids = items.map(({ id }) => id);
+  const stays = await staysWithNames(call.db)
+    .select((eb) =>
+      eb.case().when(visiblePeople(call.user)(eb)).then(eb.ref('users.phone')).end().as('phone'),
+    )
+    .where('stays.id', 'in', ids)
+    .execute();
+  const byId = new Map((await withAway(call, stays)).map((stay) => [stay.id, withStatus(stay, call.today)]));
+  const readiness = await readinessOf(call, ids);
+  return { items: ids.map((id) => ({ ...byId.get(id), readiness: readiness.get(id) ?? null })), next };
 }

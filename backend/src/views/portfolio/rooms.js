@@ -1,6 +1,6 @@
 import { REPORT_TYPES } from '@tenant-housing/common/rules/cases';
 import { addDays, dateIn } from '@tenant-housing/common/rules/dates';
-import { SOON_DAYS, stayStatus } from '@tenant-housing/common/rules/stays';
+import { ARRIVALS_AHEAD_DAYS, hasMovedIn, lastDayOf, stayStatus } from '@tenant-housing/common/rules/stays';
 import { pageOf } from '../../database/paging.js';
 import { casesInRooms } from '../../database/subsets.js';
 import { found } from '../../errors.js';
@@ -8,6 +8,7 @@ import { groupBy } from '../../groupBy.js';
 import { visibleCases } from '../../policies/cases.js';
 import { visibleRooms } from '../../policies/places.js';
 import { caseRows } from '../../services/cases/reading.js';
+import { withAway } from '../../services/stays/away.js';
 import { loadRoom } from '../../records/rooms.js';
 import { noteFor, stayVisibility } from '../../records/stays.js';
 import { roomsMatching } from './filters.js';
@@ -39,6 +40,8 @@ function asShown({ user, today, settings }, stay) {
   return {
     ...stay,
     status,
+    end: lastDayOf(stay, settings.timeZone),
+    hasMovedIn: hasMovedIn(stay, today),
     note: noteFor(user, stay),
     closedOn: stay.closedAt && dateIn(settings.timeZone, stay.closedAt),
   };
@@ -50,17 +53,8 @@ async function staysOf(call, roomIds, from) {
   const stays = await db
     .selectFrom('stays')
     .leftJoin('users', 'users.id', 'stays.userId')
-    .select([
-      'stays.id',
-      'roomId',
-      'userId',
-      'start',
-      'end',
-      'note',
-      'staffNote',
-      'moveOutStatus',
-      'closedAt',
-    ])
+    .select(['stays.id', 'roomId', 'userId', 'start', 'end', 'note', 'staffNote', 'project'])
+    .select(['moveOutStatus', 'closedAt', 'closeReason', 'arrivedAt', 'doorCodeSentAt'])
     .select(['users.name as userName', stayVisibility(user)])
     .where('roomId', 'in', roomIds)
     .where('end', '>=', from < today ? from : today)
@@ -70,7 +64,7 @@ async function staysOf(call, roomIds, from) {
     })
     .orderBy('start')
     .execute();
-  return stays
+  return (await withAway(call, stays))
     .filter((stay) => stay.isVisible || (!stay.closedAt && stay.end >= today))
     .map((stay) => asShown(call, stay));
 }
@@ -87,8 +81,8 @@ const byRoom = (rows) => groupBy(rows, ({ roomId }) => roomId);
 async function withOccupancy(call, rooms, from) {
   const ids = rooms.map(({ id }) => id);
   const stays = await staysOf(call, ids, from);
-  const soon = addDays(call.today, SOON_DAYS);
-  const arriving = stays.filter(({ id, start }) => id && call.today <= start && start <= soon);
+  const horizon = addDays(call.today, ARRIVALS_AHEAD_DAYS);
+  const arriving = stays.filter(({ id, start }) => id && call.today <= start && start <= horizon);
   const readiness = await readinessOf(
     call,
     arriving.map(({ id }) => id),

@@ -20,7 +20,7 @@ export async function summarize(call, filters) {
     .select((eb) => [
       'rooms.propertyId',
       sql`count(distinct rooms.id)`.as('rooms'),
-      ...Object.entries(STAY_STATES).map(([state, holds]) => roomsWhere(holds(eb, call)).as(state)),
+      ...Object.entries(STAY_STATES).map(([state, holds]) => roomsWhere(holds(eb, call, filters)).as(state)),
       ...(period ? [roomsWhere(takes(eb, period)).as('taken')] : []),
     ])
     .groupBy('rooms.propertyId');

@@ -1,6 +1,7 @@
 import { inTurns } from '../../database/inTurns.js';
 import { lockRows, updateRow } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
+import { visiblePeople } from '../../policies/people.js';
 import { announcePerson } from '../../services/people/announcing.js';
 import { ofCompany } from '../../views/portfolio/filters.js';
 import { staysWithNames } from '../../records/stays.js';
@@ -52,6 +53,22 @@ export const waitingInvites = (db) =>
     .where('email', 'is not', null)
     .where('activatedAt', 'is', null)
     .where('deactivatedAt', 'is', null);
+
+export async function resendInvites(call, { inviteIds }) {
+  const { db, user } = call;
+  const asked = (invites) => invites.where('invites.id', 'in', inviteIds).where(visiblePeople(user));
+  const people = await asked(db.selectFrom('invites').innerJoin('users', 'users.id', 'invites.userId'))
+    .select(['users.id', 'users.role'])
+    .execute();
+  if (people.length < new Set(inviteIds).size) throw new Refusal('not_found');
+  if (user.role === 'company' && people.some(({ role }) => role !== 'resident'))
+    throw new Refusal('forbidden');
+
+  const userIds = people.map(({ id }) => id);
+  await lockRows(db, 'users', userIds);
+  const invites = await asked(waitingInvites(db)).where('mailId', 'is not', null).execute();
+  await inTurns(invites, (invite) => issueAfresh(call, invite));
+}
 
 /** One invite to each person who has never been mailed one, unless it was to a room and they have no stay left. */
 export async function sendHeldInvites(call, { companyId }) {

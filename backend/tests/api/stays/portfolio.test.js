@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { DAY } from '@tenant-housing/common/rules/dates';
 import { freePeriods, isoWeek, mondayOf } from '@tenant-housing/common/rules/timeline';
 import { refused } from '../../support/client.js';
 import { startServer } from '../../support/server.js';
@@ -162,6 +163,120 @@ test('an arrival is ready after five steps, and those not ready come first', asy
     [first.items[0].userName, second.items[0].userName, second.next],
     ['mihai', 'ioana', null],
   );
+});
+
+const namesIn = async (contact, path) =>
+  (await contact.get(`/portfolio/${path}`)).items.map(({ name, userName }) => name ?? userName);
+
+test('an arrival needs no signature without documents, and no invite when booked by name alone', async () => {
+  const { rooms, contact } = await house(['1', '2']);
+  const oven = { area: 'Kitchen', label: 'Oven', referencePhotoKey: await server.staff.upload() };
+  await server.staff.post(`/rooms/${rooms[1].id}/checklist-items`, oven);
+  await contact.post('/invites', { name: 'Adam', language: 'pl', roomId: rooms[1].id, ...period(2, 40) });
+  await server.addResident(rooms[2], { name: 'Bea', ...period(30, 40) });
+
+  const arrivals = (await contact.get('/portfolio/arrivals')).items;
+  assert.deepEqual(
+    arrivals.map(({ userName, readiness }) => [userName, readiness.notNeeded]),
+    [
+      ['Bea', ['documentsSigned']],
+      ['Adam', ['inviteAccepted', 'documentsSigned']],
+    ],
+  );
+  const onTimeline = (await contact.get('/portfolio/rooms')).items[1].stays[0];
+  assert.deepEqual(onTimeline.readiness, arrivals[0].readiness);
+});
+
+test('tonight’s list has each person once, in the room they sleep in, and nobody who is away', async () => {
+  const { property, rooms, contact } = await house(['1', '2', '3', '4', '5', '6']);
+  const mover = await server.addResident(rooms[1], { name: 'Mover' });
+  await contact.post(`/stays/${mover.stayId}/move`, { roomId: rooms[6].id, date: day(0) });
+  const away = await server.addResident(rooms[2], { name: 'Away' });
+  await contact.put(`/stays/${away.stayId}/away`, { periods: [period(0, 3)] });
+  await server.addResident(rooms[3], { name: 'Unconfirmed', ...period(0, 9) });
+  await server.addResident(rooms[4], { name: 'Last night', ...period(-5, 0) });
+  await server.addResident(rooms[4], { name: 'Tomorrow', ...period(1, 9) });
+  const absent = await server.addResident(rooms[5], { name: 'No-show', ...period(0, 9) });
+  await contact.post(`/stays/${absent.stayId}/no-show`);
+
+  const { items, headcounts } = await contact.get('/portfolio/people?tonight=true');
+  assert.deepEqual(
+    items.map(({ name, stays }) => `${name} ${stays.map(({ roomLabel }) => roomLabel)}`),
+    ['Unconfirmed 3', 'Last night 4', 'Mover 6'],
+  );
+  assert.deepEqual(headcounts, [{ propertyId: property.id, people: 3, unconfirmed: 1 }]);
+  assert.deepEqual((await contact.get('/portfolio/rooms')).items[1].stays[0].away, [period(0, 3)]);
+});
+
+test('people and arrivals are sorted across pages, and found by project and phone number', async () => {
+  const { rooms, contact, find } = await house(['2', '9', '10']);
+  const ana = await server.addResident(rooms[10], { name: 'Ana', phone: '+48 601 234 567', ...period(2, 9) });
+  await server.addResident(rooms[2], { name: 'Bo', project: 'Thor', ...period(3, 7) });
+  await server.addResident(rooms[9], { name: 'Cy', project: 'Ærø Quay', ...period(1, 8) });
+  await server.addResident(rooms[2], { name: 'Ana', email: ana.email, ...period(50, 60) });
+
+  async function oneByOne(path, after = '') {
+    const { items, next } = await contact.get(`/portfolio/${path}&limit=1${after}`);
+    return [items[0].name ?? items[0].userName, ...(next ? await oneByOne(path, `&after=${next}`) : [])];
+  }
+  const orders = { room: 'Bo Cy Ana', start: 'Cy Ana Bo', end: 'Bo Cy Ana', project: 'Cy Bo Ana' };
+  for (const [sort, order] of Object.entries(orders)) {
+    const names = order.split(' ');
+    assert.deepEqual(await oneByOne(`arrivals?sort=${sort}`), names);
+    assert.deepEqual(await oneByOne(`people?sort=${sort}&order=desc`), [...names.toReversed(), contact.name]);
+  }
+
+  for (const list of ['people', 'arrivals']) {
+    assert.deepEqual(await namesIn(contact, `${list}?project=THOR`), ['Bo']);
+    assert.deepEqual(await namesIn(contact, `${list}?q=quay cy`), ['Cy']);
+    assert.deepEqual(await namesIn(contact, `${list}?q=%2B4860123-45`), ['Ana']);
+  }
+  assert.deepEqual(await namesIn(contact, 'people?noPhone=true&sort=room'), ['Bo', 'Cy', contact.name]);
+  assert.deepEqual([await find('project=thor'), await find('q=quay')], [['2'], ['9']]);
+  assert.equal((await contact.get('/portfolio/summary?project=Thor')).arriving, 1);
+});
+
+test('resending to several skips whoever has accepted or is held back', async () => {
+  const { rooms, contact } = await house(['1', '2', '3']);
+  const invite = (name, room, more) =>
+    server.staff.post('/invites', {
+      name,
+      email: `${name}@resend.example.com`,
+      language: 'en',
+      roomId: room.id,
+      ...period(0, 40),
+      ...more,
+    });
+  const invites = [
+    await invite('accepted', rooms[1]),
+    await invite('held', rooms[2], { holdBack: true }),
+    await invite('late', rooms[3]),
+  ];
+  const inviteIds = invites.map(({ id }) => id);
+  await server.signIn(invites[0].email);
+  server.clock.advance(15 * DAY);
+  const states = async () =>
+    (await contact.get('/portfolio/people?q=resend')).items.map(({ inviteState }) => inviteState);
+  assert.deepEqual(await states(), ['accepted', 'held_back', 'expired']);
+
+  await contact.post('/invites/resend', { inviteIds });
+  assert.deepEqual(await states(), ['accepted', 'held_back', 'pending']);
+});
+
+test('a stay that closed early ends on that day in the timeline', async () => {
+  const { resident, contact } = await server.addCrew();
+  await server.staff.post(`/stays/${resident.stayId}/close`, { reason: 'Project over' });
+  assert.equal((await contact.get(`/portfolio/rooms?from=${day(-7)}`)).items[0].stays[0].end, day(0));
+});
+
+test('an arrival stays at the top of the list until someone confirms it', async () => {
+  const { rooms, contact } = await house(['1', '2']);
+  await server.addResident(rooms[1], { name: 'Coming', ...period(5, 9) });
+  const late = await server.addResident(rooms[2], { name: 'Late', ...period(0, 9) });
+  server.clock.advance(DAY);
+  assert.deepEqual(await namesIn(contact, 'arrivals'), ['Late', 'Coming']);
+  await contact.post(`/stays/${late.stayId}/arrived`);
+  assert.deepEqual(await namesIn(contact, 'arrivals'), ['Coming']);
 });
 
 test('an export holds the filtered view, in the form that Excel reads in that language, with formulas as text', async () => {

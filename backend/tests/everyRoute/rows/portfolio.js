@@ -6,6 +6,8 @@ export default [
   ...plain(MANAGERS, 'GET /portfolio/rooms.csv', 'GET /portfolio/arrivals.csv', 'GET /portfolio/people.csv'),
   ['GET /portfolio/rooms', MANAGERS, ({ day }) => ({ query: { from: day(-30) } })],
   ['GET /portfolio/people', MANAGERS, (house) => ({ query: { companyId: house.company.id } })],
+  ['GET /portfolio/people', MANAGERS, () => ({ query: { tonight: true } })],
+  ['GET /portfolio/arrivals', MANAGERS, () => ({ query: { sort: 'room' } })],
   ['GET /portfolio/rooms/{id}', COMPANY_AND_STAFF, room(), roomOnly],
   ['GET /portfolio/rooms/{id}/stays', COMPANY_AND_STAFF, room(), roomOnly],
   ['GET /portfolio/rooms/{id}/cases', COMPANY_AND_STAFF, room(), roomOnly],

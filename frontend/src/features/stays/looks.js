@@ -1,5 +1,5 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
-import { READINESS_CHECKS, SOON_DAYS } from '@tenant-housing/common/rules/stays';
+import { checksOf, SOON_DAYS } from '@tenant-housing/common/rules/stays';
 
 /** Each is worded at `portfolio.states.<state>`. */
 export const STAY_LOOKS = {
@@ -22,7 +22,7 @@ export function stayState(stay, today) {
 /** A block goes by its note, and another company's stay by nothing. */
 export const occupantName = (t, stay) => stay.userName ?? stay.note ?? t('portfolio.states.blocked');
 
-export const isReady = (readiness) => READINESS_CHECKS.every((check) => readiness[check]);
+export const isReady = (readiness) => checksOf(readiness).every((check) => readiness[check]);
 
 export const canSelect = (stay) => Boolean(stay.userId) && stay.status !== 'closed';
 

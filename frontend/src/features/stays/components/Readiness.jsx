@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { READINESS_CHECKS } from '@tenant-housing/common/rules/stays';
+import { checksOf } from '@tenant-housing/common/rules/stays';
 import { Button, Icon, Row, Stack, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
@@ -28,24 +28,25 @@ function Check({ check, readiness }) {
   );
 }
 
-/** The four things that make an arrival go well, and what this reader can do about them. */
+/** What makes an arrival go well, and what this reader can do about them. */
 export function Readiness({ readiness, name, roomId, title }) {
   const { t } = useText();
   const navigation = useNavigation();
   const isStaff = useSession().user.role === 'staff';
-  const done = READINESS_CHECKS.filter((check) => readiness[check]).length;
+  const checks = checksOf(readiness);
+  const done = checks.filter((check) => readiness[check]).length;
   return (
     <Stack gap={6}>
       <Row justify="space-between" wrap>
         <Text variant="secondary" weight="semibold" color="text">
           {title || t('stays.beforeArrival')}
         </Text>
-        <Text variant="secondary">{t('stays.readyCount', { done, total: READINESS_CHECKS.length })}</Text>
+        <Text variant="secondary">{t('stays.readyCount', { done, total: checks.length })}</Text>
       </Row>
       {isReady(readiness) ? (
         <Done>{t('stays.allReady')}</Done>
       ) : (
-        READINESS_CHECKS.map((check) => <Check key={check} check={check} readiness={readiness} />)
+        checks.map((check) => <Check key={check} check={check} readiness={readiness} />)
       )}
       <InviteActions invite={readiness} name={name} style={{ marginTop: 4 }} />
       {isStaff && !readiness.photosTaken && (
