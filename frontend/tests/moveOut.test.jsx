@@ -57,6 +57,34 @@ test('the bell leads a resident to a returned move-out with its comments, and is
   await waitFor(async () => expect(await resident.get('/updates/count')).toEqual({ unread: 0 }));
 });
 
+test('two move-in checks on one day each name their room', async () => {
+  const { company, room, resident } = await addLeavingCrew();
+  const other = await server.addRoom({ company });
+  const { name, email } = resident;
+  const dates = { start: await server.day(0), end: await server.day(30) };
+  await server.staff.post('/invites', { name, email, language: 'en', roomId: other.id, ...dates });
+  await openApp(resident, '/home');
+
+  for (const { label } of [room, other]) await screen.findByText(new RegExp(`^Move-in check · .* ${label}$`));
+});
+
+test('staff who answer beside the resident start from none of the resident’s words', async () => {
+  const { resident, items, path } = await addLeavingCrew();
+  await resident.put(`${path}/answers/${items[0].id}`, { condition: 'ok', comment: 'Just cleaned' });
+  await openApp(server.staff, `${path}/items/${items[0].id}`);
+  await screen.findByText('“Just cleaned”');
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Damaged' }));
+
+  await waitFor(async () => {
+    const { answers, staffAnswers } = await resident.get(path);
+    expect([...answers, ...staffAnswers].map(({ condition, comment }) => [condition, comment])).toEqual([
+      ['ok', 'Just cleaned'],
+      ['damaged', null],
+    ]);
+  });
+});
+
 test('a contact flags an item and returns the move-out', async () => {
   const { resident, contact, items, path } = await addLeavingCrew();
   await resident.put(`${path}/answers/${items[0].id}`, { condition: 'missing' });

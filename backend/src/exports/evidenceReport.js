@@ -51,6 +51,7 @@ function findingBlocks({ item, findings }, texts) {
   });
 }
 
+/** An inspection that has nothing to add to its findings is left out. */
 function inspectionBlocks(entry, { findings, photoDates }, texts) {
   const { t } = texts;
   const pictures = picturesOf([{ entry, label: t('checklists.report.inspection') }], photoDates, texts);
@@ -58,6 +59,7 @@ function inspectionBlocks(entry, { findings, photoDates }, texts) {
     label: t('moveOut.inspection.nothingFound'),
     tone: 'green',
   };
+  if (!pill && !entry.comment && pictures.length === 0) return [];
   return [
     { kind: 'subheading', text: signatureOf(entry, texts), pill },
     entry.comment && { kind: 'paragraph', text: entry.comment },

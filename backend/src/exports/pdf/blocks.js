@@ -5,7 +5,7 @@ const LABEL_WIDTH = 130;
 const ROW_HEIGHT = 28;
 const SUBHEADING_HEIGHT = 34;
 const MOST_KEPT = 340;
-const PICTURE = { height: 120, minWidth: 99, maxWidth: 240, gap: 8, captionHeight: 34 };
+const PICTURE = { height: 120, heightForFour: 88, minWidth: 99, maxWidth: 240, gap: 8, captionHeight: 34 };
 const PILL = { height: 17, padding: 8 };
 
 function makeRoom(pdf, height) {
@@ -41,15 +41,15 @@ function drawPill(pdf, { label, tone }, top) {
   return width;
 }
 
-function drawPicture(pdf, { image, instead, caption }, { left, top, width }) {
+function drawPicture(pdf, { image, instead, caption }, { left, top, width, height }) {
   if (image) {
-    pdf.image(image, left, top, { fit: [width, PICTURE.height] });
+    pdf.image(image, left, top, { fit: [width, height] });
   } else {
-    pdf.rect(left, top, width, PICTURE.height).fill(TONES.neutral.bg);
+    pdf.rect(left, top, width, height).fill(TONES.neutral.bg);
     const centred = { width: width - 12, align: 'center' };
-    inStyle(pdf, 'caption').text(instead, left + 6, top + PICTURE.height / 2 - 8, centred);
+    inStyle(pdf, 'caption').text(instead, left + 6, top + height / 2 - 8, centred);
   }
-  inStyle(pdf, 'caption').text(caption ?? '', left, top + PICTURE.height + 3, { width, lineGap: 0 });
+  inStyle(pdf, 'caption').text(caption ?? '', left, top + height + 3, { width, lineGap: 0 });
 }
 
 export const BLOCKS = {
@@ -110,19 +110,20 @@ export const BLOCKS = {
 
   /** `{ pictures: [{ jpeg, caption? }] }`, side by side and uncropped. One with no `jpeg` shows its text `instead`. */
   pictures(pdf, { pictures }) {
+    const height = pictures.length > 3 ? PICTURE.heightForFour : PICTURE.height;
     let left = Infinity;
     let top;
     let bottom = pdf.y;
     for (const picture of pictures) {
       const image = picture.jpeg && pdf.openImage(Buffer.from(picture.jpeg));
-      const natural = image ? (PICTURE.height * image.width) / image.height : 0;
+      const natural = image ? (height * image.width) / image.height : 0;
       const width = Math.min(PICTURE.maxWidth, Math.max(PICTURE.minWidth, natural));
       if (left + width > MARGIN + WIDTH) {
         pdf.y = bottom;
-        makeRoom(pdf, PICTURE.height + PICTURE.captionHeight);
+        makeRoom(pdf, height + PICTURE.captionHeight);
         [left, top, bottom] = [MARGIN, pdf.y, pdf.y];
       }
-      drawPicture(pdf, { ...picture, image }, { left, top, width });
+      drawPicture(pdf, { ...picture, image }, { left, top, width, height });
       left += width + PICTURE.gap;
       bottom = Math.max(bottom, pdf.y + 6);
     }

@@ -4,7 +4,9 @@ import { awaitsDecision, CASE_TYPES, isJobType } from '@tenant-housing/common/ru
 function concerns(user, { kind, about, byRole, reporterId, assigneeId }) {
   if ([reporterId, assigneeId].includes(user.id)) return true;
   const isComment = about === 'comment' || about === 'photos';
-  return user.role === 'staff' ? byRole !== 'staff' && (isComment || isJobType(kind)) : isComment;
+  return user.role === 'staff'
+    ? byRole !== 'staff' && (isComment || isJobType(kind))
+    : isComment || about === 'damage_found';
 }
 
 /** The push that a socket hint means for `user`, as `{ about, kind, status, byName, link }`, or null. */

@@ -1,36 +1,29 @@
 import { tallyOf } from '@tenant-housing/common/rules/evidence';
 import { dotted } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
-import { Banner, Card, Icon, ListCard, ListRow, Pill, Row, SectionHeader, Text } from '../../../components';
+import { Banner, Card, Icon, ListCard, ListRow, Row, SectionHeader, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { DAMAGE_FOUND } from '../looks';
 import { useIsRoomy } from '../useIsRoomy';
-import { ItemEvidence, SkippedPhotoPill } from './ItemEvidence';
+import { ItemEvidence, WarningPill } from './ItemEvidence';
 import { ItemViewer } from './ItemViewer';
 import { Thumbnails } from './Thumbnails';
 
 const PREVIEWED = 3;
 
-const hasRemarks = ({ answers, others, moveInNotes, isFlagged }) =>
-  isFlagged || Boolean(answers[0]?.comment || answers[1]) || others.length + moveInNotes.length > 0;
+// A finding already shows the item's move-in notes.
+const hasRemarks = ({ answers, others, moveInNotes, isFlagged, isDamageFound }) =>
+  Boolean(isFlagged || answers[0]?.comment || answers[1] || others[0] || (moveInNotes[0] && !isDamageFound));
 const hasPhotos = (row) => row.photoKeys.length > 0;
 
 /** An item of which there is nothing to show. It opens its reference photo. */
 function ItemLine({ row, flag }) {
-  const { t } = useText();
   const { item } = row;
   const [isViewing, setViewing] = useState(false);
   return (
     <Row role="group" aria-label={item.label} gap={0} style={{ paddingRight: 8 }}>
       <ListRow
         title={item.label}
-        trailing={
-          row.isDamageFound ? (
-            <Pill {...DAMAGE_FOUND} label={t('moveOut.findings.title')} />
-          ) : (
-            <SkippedPhotoPill row={row} />
-          )
-        }
+        trailing={<WarningPill row={row} />}
         chevron={false}
         onPress={item.referencePhotoKey ? () => setViewing(true) : undefined}
         style={{ flex: 1 }}

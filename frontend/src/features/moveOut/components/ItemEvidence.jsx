@@ -1,6 +1,7 @@
 import { dotted } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import { Button, Card, Pill, Row, Stack, Text } from '../../../components';
+import { DAMAGE_FOUND } from '../looks';
 import { useIsRoomy } from '../useIsRoomy';
 import { useMoveOutText } from '../useMoveOutText';
 import { ConditionPill } from './ConditionPill';
@@ -8,8 +9,10 @@ import { ItemViewer } from './ItemViewer';
 import { AnswerNote, Dispute, MoveInNotes } from './Note';
 import { PhotoPair } from './PhotoPair';
 
-export function SkippedPhotoPill({ row }) {
+/** What speaks against taking an item's answer at its word. */
+export function WarningPill({ row }) {
   const { t } = useMoveOutText();
+  if (row.isDamageFound) return <Pill {...DAMAGE_FOUND} label={t('moveOut.findings.title')} />;
   return (
     row.isPhotoSkipped && (
       <Pill icon="camera-off-outline" tone="amber" label={t('moveOut.review.photoSkipped')} />
@@ -68,7 +71,7 @@ export function ItemEvidence({ row, photoDates, size = 'thumb', flag, action }) 
           {item.label}
         </Text>
         <ConditionPill condition={condition} />
-        <SkippedPhotoPill row={row} />
+        <WarningPill row={row} />
         {replaced && <Pill icon="swap-horizontal" tone="blue" label={t('moveOut.review.changed')} />}
       </Row>
       <Text variant="caption">

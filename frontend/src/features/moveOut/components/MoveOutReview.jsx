@@ -40,7 +40,7 @@ function Heading({ moveOut: { stay, status, rounds, departure, inspections } }) 
   return (
     <Row gap={12} wrap>
       <Avatar name={stay.userName} />
-      <Stack gap={0} needs={130}>
+      <Stack gap={0} needs={200}>
         <Text variant={isRoomy ? 'title' : 'rowTitle'} heading={2}>
           {isRoomy ? `${t('moveOut.title')} · ${stay.userName}` : stay.userName}
         </Text>
