@@ -10,10 +10,12 @@ export const isAboutThisMail = ({ response }) => ABOUT_THIS_MAIL.test(response);
  * What a failed send means: `refused` for good, `delayed` for this mail alone, or `server` when the next mail
  * would fare no better.
  */
-export function faultOf(error) {
+export function faultOf(error, { attempts }) {
   const { code, command, response, responseCode } = error;
   if (!['RCPT TO', 'DATA'].includes(command))
     return !code || ['NO_ANSWER', 'EMESSAGE'].includes(code) || command === 'API' ? 'delayed' : 'server';
-  if (ABOUT_THE_SENDER.test(response) && !isAboutThisMail(error)) return 'server';
+  // The words may be about one address after all, so each mail holds up the others only once.
+  if (ABOUT_THE_SENDER.test(response) && !isAboutThisMail(error))
+    return attempts === 0 ? 'server' : 'delayed';
   return responseCode >= 500 ? 'refused' : 'delayed';
 }

@@ -35,7 +35,7 @@ export function createMailer(runtime, currentParts) {
     updateRow(db, 'mails', mail.id, { attempts: mail.attempts + 1, ...changes });
 
   function recordFailure(mail, error) {
-    const fault = faultOf(error);
+    const fault = faultOf(error, mail);
     if (fault === 'server') backOff.fail(error);
     // A mail server may quote the message in its answer, so the answer about a secret mail is not kept.
     const lastError = mail.secretUntil ? (error.code ?? 'refused') : error.message.slice(0, 300);

@@ -95,6 +95,17 @@ test('a full mailbox or a greylisted address holds up no other, and staff retry 
   assert.deepEqual(invited(), ['0', '1', '2']);
 });
 
+test('one address that is always refused in a quota’s words does not keep the rest waiting', async (t) => {
+  const recipient = (address) => address.includes('odd') && smtpRefusal(550, 'Limit reached');
+  const { invite, pass, invited } = await start(t, { recipient });
+  await invite('odd');
+  for (let round = 0; round < 8; round++) await pass(10 * MINUTE);
+
+  await invite('next');
+  await pass(0);
+  assert.deepEqual(invited(), ['next']);
+});
+
 test('after three months, and from the held ones, only invites that still apply go out', async (t) => {
   const { server, mailbox, invite, pass, invited } = await start(t, {});
   await pass(0);

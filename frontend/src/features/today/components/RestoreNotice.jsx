@@ -1,4 +1,4 @@
-import { Banner, useAttempt, useConfirm } from '../../../components';
+import { Banner, Button, Row, useAttempt, useConfirm } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useMarkRestoreChecked } from '../../../services/today';
 
@@ -21,7 +21,10 @@ export function RestoreNotice({ backupTakenAt }) {
       tone="amber"
       title={t('today.restored.title', { time: format.dateAndTime(backupTakenAt) })}
       message={t('today.restored.message')}
-      action={{ label, busy: marking.isPending, onPress: markChecked }}
-    />
+    >
+      <Row style={{ marginTop: 6 }}>
+        <Button variant="outline" label={label} busy={marking.isPending} onPress={markChecked} />
+      </Row>
+    </Banner>
   );
 }
