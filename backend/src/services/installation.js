@@ -2,7 +2,7 @@ import { publish } from '../events/hints.js';
 
 const RESTORED_FROM = 'restoredFrom';
 
-const SAMPLE_ADDRESSES = ['resident', 'leaving', 'arriving', 'company', 'staff'].map(
+const SAMPLE_ADDRESSES = ['resident', 'company', 'staff', 'arriving', 'stefan', 'leaving', 'paolo'].map(
   (handle) => `${handle}@example.com`,
 );
 
