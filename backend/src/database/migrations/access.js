@@ -68,6 +68,7 @@ async function turnarounds({ table, index, run }) {
   // Holds all that finding a room's last resident asks of a stay. Being partial, it draws no other query.
   await index('stays', ['roomId', 'start', 'id', 'end', 'userId', 'closedAt', 'closeReason'], {
     name: 'stays_room_history',
+    where: `coalesce("closeReason", '') <> 'cancelled'`,
   });
   // Rooms that were vacated before now are not waiting to be marked as cleaned.
   await run(`insert into installation select 'cleaningCountsFrom', '${new Date().toISOString()}'
