@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { DAY } from '@tenant-housing/common/rules/dates';
 import { becomes } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
@@ -75,6 +76,18 @@ test('a crew of 20: a shift into the past is questioned, a lost reply extends on
   await button(page, 'Change 20 stays').click();
   await becomes(() => all('end'), ['2027-04-04']);
   assert.ok((await stays()).every(({ away }) => away.length === 3));
+
+  await selectAll(page, 20);
+  await button(page, 'Project').click();
+  await dialogOf(page).getByRole('textbox').fill('Quay 4');
+  await button(page, 'Change 20 stays').click();
+  await becomes(() => all('project'), ['Quay 4']);
+
+  await selectAll(page, 20);
+  await button(page, 'Phone numbers').click();
+  await page.getByRole('textbox', { name: residents[0].name, exact: true }).fill('20 30 40 50');
+  await button(page, 'Save').click();
+  await becomes(async () => (await contact.get(`/users/${residents[0].id}`)).phone, '20 30 40 50');
 });
 
 test('a coordinator’s day: a swap, a no-show replaced by name alone, and a departed person’s move-out', async () => {
@@ -116,6 +129,12 @@ test('a coordinator’s day: a swap, a no-show replaced by name alone, and a dep
   await button(page, 'Call Adam Sobczak: +48 601 234 567').waitFor();
   await buttonWith(page, /Project.*Quay 4/).waitFor();
 
+  await buttonWith(page, /^Person.*Adam Sobczak/).click();
+  await button(page, 'Edit name and contact details').click();
+  await page.getByRole('textbox', { name: 'E-mail' }).fill('adam@example.com');
+  await button(page, 'Save').click();
+  await button(page, 'Resend: Adam Sobczak').waitFor();
+
   await goTo(page, '/people');
   await shown(page, 'Paolo Greco').click();
   await page.getByRole('heading', { name: 'Reports and move-outs' }).waitFor();
@@ -152,4 +171,17 @@ test('a resident says offline that they have arrived, sees what is coming, and g
   await button(page, 'I have arrived').waitFor({ state: 'hidden' });
   await page.context().setOffline(false);
   await shown(desk, 'Arrival confirmed').waitFor();
+});
+
+test('a request to extend whose day has passed asks for a later one', async () => {
+  const { contact, resident } = await app.addCrew({ end: app.day(0) });
+  const { id } = await resident.post(`/stays/${resident.stayId}/extensions`, { requestedEnd: app.day(1) });
+  app.clock.advance(3 * DAY);
+  const page = await app.open(contact, `/cases/${id}`);
+
+  await shown(page, 'The day that was asked for has passed').waitFor();
+  await page.getByLabel('New last day').fill(app.day(5));
+  await button(page, 'Accept').click();
+  await button(page, 'Yes, go ahead').click();
+  await becomes(async () => (await contact.get(`/stays/${resident.stayId}`)).end, app.day(5));
 });

@@ -28,6 +28,7 @@ async function invite(page, name, email, book) {
   await field(page, 'E-mail').fill(email);
   await book?.();
   await button(page, 'Send invite').click();
+  if (book) await button(page, 'Yes, go ahead').click();
   await shown(page, `Invite sent to ${name}`).waitFor();
 }
 
