@@ -207,3 +207,13 @@ test('the picker accounts for every photo, and a report that waits offline can b
   await button(page.getByRole('dialog'), 'Don’t send').click();
   await shown(page, 'Everything is sent').waitFor();
 });
+
+test('a double click on "Send a new code" spends one code', async () => {
+  const { resident } = await app.addCrew();
+  const page = await app.open(null, `/sign-in?email=${resident.email}`, LAPTOP);
+  let asked = 0;
+  page.on('request', (request) => request.url().endsWith('/auth/code') && asked++);
+  await button(page, 'I already have a code').click();
+  await Promise.all([page.waitForResponse('**/auth/code'), button(page, 'Send a new code').dblclick()]);
+  assert.equal(asked, 1);
+});

@@ -6,7 +6,7 @@ import { Field } from '../../../components/forms/Field';
 import { Row } from '../../../components/screen/Layout';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/feedback/showToast';
-import { useAttempt } from '../../../components/feedback/useAttempt';
+import { useBusyAttempt } from '../../../components/feedback/useAttempt';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext';
@@ -22,7 +22,7 @@ export function CodeStep({ email, mailed, onMailed, onBack }) {
   const styles = useStyles(makeStyles);
   const { colors } = useTheme();
   const { t, language, errorText } = useText();
-  const attempt = useAttempt();
+  const [isResending, attempt] = useBusyAttempt();
   const { settings } = useSession();
   const signIn = useSignIn();
   const input = useRef(null);
@@ -99,7 +99,12 @@ export function CodeStep({ email, mailed, onMailed, onBack }) {
         onPress={() => check(code)}
       />
       <Row wrap justify="center" gap={0}>
-        <Button variant="text" label={t('auth.resend')} onPress={() => attempt(resend())} />
+        <Button
+          variant="text"
+          label={t('auth.resend')}
+          busy={isResending}
+          onPress={() => attempt(resend())}
+        />
         <Button variant="text" label={t('auth.otherEmail')} onPress={onBack} />
       </Row>
     </>
