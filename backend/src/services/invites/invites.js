@@ -3,6 +3,7 @@ import { INVITE_DAYS } from '@tenant-housing/common/rules/limits';
 import { found } from '../../errors.js';
 import { queueMail } from '../../mail/queue.js';
 import { visiblePeople } from '../../policies/people.js';
+import { staysWithNames } from '../../records/stays.js';
 
 export const inviteExpiry = (now) => later(now, INVITE_DAYS * DAY);
 
@@ -10,6 +11,18 @@ export function inviteStatus({ activatedAt, expiresAt }, now) {
   if (activatedAt) return 'accepted';
   return expiresAt > now ? 'pending' : 'expired';
 }
+
+/** A person's stays that have neither closed nor ended, the earliest first. */
+export const staysLeftTo = ({ db, today }, userId) =>
+  staysWithNames(db)
+    .where('userId', '=', userId)
+    .where('closedAt', 'is', null)
+    .where('end', '>=', today)
+    .orderBy('start');
+
+/** A filter on `invites`. One to a room has lost its point when the person has no stay left. */
+export const stillApplies = (call) => (eb) =>
+  eb('invites.stayId', 'is', null).or(eb.exists(staysLeftTo(call, eb.ref('invites.userId'))));
 
 /** `booking` is `{ room, property, start, end }`, or nothing for an invite without a room. */
 export function mailInvite(call, person, booking) {

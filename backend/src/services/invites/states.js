@@ -1,11 +1,11 @@
 import { visiblePeople } from '../../policies/people.js';
-import { inviteStatus } from './invites.js';
+import { inviteStatus, stillApplies } from './invites.js';
 
 function stateOf(person, invite, now) {
   if (person.deactivatedAt) return 'deactivated';
   if (person.activatedAt) return 'accepted';
   if (invite?.visibleId && !invite.email) return 'no_address';
-  if (!invite?.mailId) return 'held_back';
+  if (!invite?.mailId) return !invite || invite.applies ? 'held_back' : 'expired';
   // Also a mail that is still being tried: whoever waits for the person should know.
   if (invite.lastError) return 'mail_failed';
   return inviteStatus(invite, now);
@@ -15,14 +15,15 @@ function stateOf(person, invite, now) {
  * Adds `inviteState` to people, who need `id`, `activatedAt` and `deactivatedAt`. An invite that still waits, and
  * that the user may act on, also gives its `inviteId` and `inviteEmail`.
  */
-export async function withInvites({ db, now, user }, people) {
+export async function withInvites(call, people) {
+  const { db, now, user } = call;
   const waiting = people.filter(({ activatedAt }) => !activatedAt).map(({ id }) => id);
   const invites = await db
     .selectFrom('invites')
     .leftJoin('mails', 'mails.id', 'invites.mailId')
     .leftJoin('users', (join) => join.onRef('users.id', '=', 'invites.userId').on(visiblePeople(user)))
     .select(['invites.id', 'invites.userId', 'mailId', 'expiresAt', 'mails.lastError', 'users.email'])
-    .select('users.id as visibleId')
+    .select((eb) => ['users.id as visibleId', stillApplies(call)(eb).as('applies')])
     .where('invites.userId', 'in', waiting)
     .orderBy((eb) => eb('mailId', 'is not', null))
     .orderBy('expiresAt')

@@ -1,9 +1,8 @@
 // A mail may wait for months, for a mail server or for this one. What it says must still hold when it goes.
 import { DAY, later } from '@tenant-housing/common/rules/dates';
 import { startCall, transact } from '../../database/write.js';
-import { inviteExpiry } from '../../services/invites/invites.js';
+import { inviteExpiry, staysLeftTo } from '../../services/invites/invites.js';
 import { bookingOf } from '../../services/stays/residentNotices.js';
-import { staysAhead } from './resendInvite.js';
 
 const NEWS_LIFE = 30 * DAY;
 
@@ -29,7 +28,7 @@ export async function currentParts(runtime, mail) {
   const [part] = parts;
   if (!part.params?.room) return invite.expiresAt > now ? parts : null;
 
-  const stays = await staysAhead(call, mail.userId).execute();
+  const stays = await staysLeftTo(call, mail.userId).execute();
   const stay = stays.find(({ id }) => id === invite.stayId) ?? stays[0];
   if (!stay) {
     await changeInvite(runtime, invite, { mailId: null });

@@ -4,22 +4,19 @@ import { Refusal } from '../../errors.js';
 import { visiblePeople } from '../../policies/people.js';
 import { announcePerson } from '../../services/people/announcing.js';
 import { ofCompany } from '../../views/portfolio/filters.js';
-import { staysWithNames } from '../../records/stays.js';
 import { bookingOf } from '../../services/stays/residentNotices.js';
-import { inviteExpiry, loadInvite, mailInvite } from '../../services/invites/invites.js';
-
-/** A person's stays that have neither closed nor ended, the earliest first. */
-export const staysAhead = ({ db, today }, userId) =>
-  staysWithNames(db)
-    .where('userId', '=', userId)
-    .where('closedAt', 'is', null)
-    .where('end', '>=', today)
-    .orderBy('start');
+import {
+  inviteExpiry,
+  loadInvite,
+  mailInvite,
+  staysLeftTo,
+  stillApplies,
+} from '../../services/invites/invites.js';
 
 /** Starts the invite's 14 days again and mails it, in place of any mail that never got through. */
 export async function issueAfresh(call, { id, userId, email, companyId, mailId }) {
   await call.db.deleteFrom('mails').where('id', '=', mailId).where('status', '!=', 'sent').execute();
-  const stay = await staysAhead(call, userId).executeTakeFirst();
+  const stay = await staysLeftTo(call, userId).executeTakeFirst();
   await updateRow(call.db, 'invites', id, {
     mailId: await mailInvite(call, { id: userId, email }, stay && bookingOf(stay)),
     expiresAt: inviteExpiry(call.now),
@@ -70,17 +67,11 @@ export async function resendInvites(call, { inviteIds }) {
   await inTurns(invites, (invite) => issueAfresh(call, invite));
 }
 
-/** One invite to each person who has never been mailed one, unless it was to a room and they have no stay left. */
+/** One invite to each person who has never been mailed one, if it still applies. */
 export async function sendHeldInvites(call, { companyId }) {
   const invites = await waitingInvites(call.db)
     .$if(Boolean(companyId), (all) => all.where(ofCompany('users.companyId', companyId)))
-    .where((eb) =>
-      eb.or([
-        eb('mailId', 'is not', null),
-        eb('invites.stayId', 'is', null),
-        eb.exists(staysAhead(call, eb.ref('invites.userId'))),
-      ]),
-    )
+    .where((eb) => eb('mailId', 'is not', null).or(stillApplies(call)(eb)))
     .orderBy((eb) => eb('mailId', 'is not', null))
     .execute();
   const onePerPerson = new Map(invites.map((invite) => [invite.userId, invite]));

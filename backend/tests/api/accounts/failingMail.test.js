@@ -134,6 +134,11 @@ test('after three months, and from the held ones, only invites that still apply 
   await pass(10 * MINUTE);
   assert.deepEqual(invited(), ['ahead', 'heldahead']);
   assert.deepEqual(mailbox.to('crew.cancelledfalse@example.com'), []);
+  const { items } = await server.staff.get('/portfolio/people');
+  assert.deepEqual(
+    items.filter(({ inviteState }) => inviteState === 'held_back'),
+    [],
+  );
   const state = async () => (await server.staff.get(`/stays/${ahead.stayId}`)).person.inviteState;
   assert.equal(await state(), 'pending');
 
