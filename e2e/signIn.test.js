@@ -35,6 +35,30 @@ test('acceptance check 1: an uninvited address is turned away, and no account is
   );
 });
 
+test('after a stranger’s wrong tries the screen says that a link was sent, and a press on its page signs in', async () => {
+  const { email } = await app.addResident();
+  for (let round = 0; round < 4; round++) {
+    await app.nobody.post('/auth/code', { email });
+    for (let guess = 0; guess < 5; guess++)
+      await app.nobody.send('POST', '/auth/verify', { email, code: '000000' });
+  }
+  const asking = await app.open(null, `/sign-in?email=${email}`);
+  await button(asking, /^Send .*code/).click();
+  await shown(asking, `we sent ${email} a link instead of a code`).waitFor();
+  await assertAccessible(asking);
+  const [link, path] = (await mailbox.take(email, /this link instead/)).text.match(/http\S+\/app(\S+)/);
+
+  const page = await app.open(null, path);
+  await shown(page, `This link signs you in as ${email}`).waitFor();
+  await page.reload();
+  await button(page, 'Sign in').click();
+  await page.waitForURL('**/app/home');
+
+  await asking.getByLabel('Or paste the link here').fill(link);
+  await button(asking, 'Sign in').click();
+  await shown(asking, 'This link has been used or has expired').waitFor();
+});
+
 test('an invite link fills in the address, a wrong code is refused, and the mailed one signs in', async () => {
   const email = 'ewa@example.com';
   await app.staff.post('/invites', { name: 'Ewa Kowalska', email, language: 'en', role: 'resident' });
