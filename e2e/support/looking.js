@@ -37,7 +37,7 @@ export async function violations(page, runOnly = WCAG_22_AA) {
   );
 }
 
-/** The controls that are smaller than a thumb. */
+/** The controls that are smaller than a thumb or, with a mouse, than WCAG's 24 px. */
 export const smallTargets = (page) =>
   page.evaluate(
     (selector) =>
@@ -45,7 +45,10 @@ export const smallTargets = (page) =>
         .filter((control) => control.checkVisibility({ visibilityProperty: true }))
         .filter((control) => getComputedStyle(control).display !== 'inline')
         .map((control) => [control.ariaLabel ?? control.textContent, control.getBoundingClientRect()])
-        .filter(([, { width, height }]) => Math.round(Math.min(width, height)) < 44)
+        .filter(
+          ([, { width, height }]) =>
+            Math.round(Math.min(width, height)) < (matchMedia('(pointer: fine)').matches ? 24 : 44),
+        )
         .map(([name, { width, height }]) => `${name} is ${Math.round(width)} by ${Math.round(height)}`),
     CONTROLS,
   );

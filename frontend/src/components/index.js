@@ -4,6 +4,7 @@ export { Card, CardSlice, ListCard } from './Card';
 export { Chip, ChipRow, MenuChip } from './controls/Chip';
 export { useConfirm } from './dialogs/Confirm';
 export { describeWarning, useAskFirst } from './dialogs/useAskFirst';
+export { Dense, useControlHeight } from './controls/density';
 export { Dialog } from './dialogs/Dialog';
 export { EmptyState } from './feedback/EmptyState';
 export { ErrorBanner } from './feedback/ErrorBanner';

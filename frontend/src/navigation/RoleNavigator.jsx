@@ -13,6 +13,7 @@ import { routesOf } from './menus';
 import { PrepareScreens } from './PrepareScreens';
 import { RouteScreen } from './RouteScreen';
 import { pushedScreenLayout, tabScreenLayout } from './ScreenFrame';
+import { sectionOf } from './sections';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
 
@@ -31,8 +32,12 @@ const reachingTabs = (tabs) => (router) => ({
 
 function Shell({ routes, state, navigation, children }) {
   const isShortcut = (name) => routes.shortcuts.some((shortcut) => shortcut.name === name);
-  const shortcut = state.routes.findLast(({ name }) => isShortcut(name));
-  const current = shortcut?.name ?? getFocusedRouteNameFromRoute(state.routes[0]) ?? routes.tabs[0].name;
+  const current = sectionOf(
+    state.routes.map((route) =>
+      route.name === TABS ? (getFocusedRouteNameFromRoute(route) ?? routes.tabs[0].name) : route.name,
+    ),
+    [...routes.tabs, ...routes.shortcuts].map(({ name }) => name),
+  );
   const open = (name) => navigation.navigate(name, undefined, isShortcut(name) ? BACK_TO_IT : {});
   return (
     <View style={styles.shell}>

@@ -7,6 +7,7 @@ const tab = (name, icon, activeIcon, useBadge) => ({ name, icon, activeIcon, use
 
 const inbox = tab('Inbox', 'inbox-full-outline', 'inbox-full', useUnreadInbox);
 const portfolio = tab('Portfolio', 'office-building-outline', 'office-building');
+const arrivals = tab('Arrivals', 'login', 'login');
 const people = tab('People', 'account-group-outline', 'account-group');
 const settings = tab('Settings', 'cog-outline', 'cog');
 
@@ -22,6 +23,7 @@ const MENUS = {
   },
   company: {
     tabs: [portfolio, inbox, people, settings],
+    shortcuts: [arrivals],
     action: { name: 'Invite', icon: 'plus' },
   },
   staff: {
@@ -32,7 +34,7 @@ const MENUS = {
       tab('More', 'dots-horizontal-circle-outline', 'dots-horizontal-circle'),
     ],
     // The sidebar has room for what a phone keeps under More.
-    shortcuts: [portfolio, people, tab('ReferenceCoverage', 'camera-outline', 'camera')],
+    shortcuts: [portfolio, people, arrivals, tab('ReferenceCoverage', 'camera-outline', 'camera')],
     action: { name: 'Clock', icon: 'timer-outline' },
   },
 };

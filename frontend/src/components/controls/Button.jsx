@@ -3,6 +3,7 @@ import { useStyles, useTheme } from '../../contexts/ThemeContext';
 import { TARGET } from '../../styles/layout';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { useControlHeight } from './density';
 import { Touchable } from './Touchable';
 
 const inks = ({ colors, tones }) => ({
@@ -17,13 +18,21 @@ const inks = ({ colors, tones }) => ({
 export function Button({ label, icon, variant = 'primary', size, busy, grow, onPress, style, ...props }) {
   const styles = useStyles(makeStyles);
   const ink = inks(useTheme())[variant];
+  const minHeight = useControlHeight();
   const isLarge = size === 'large';
   return (
     <Touchable
       aria-busy={busy}
       onPress={busy ? undefined : onPress}
       {...props}
-      style={[styles.button, styles[variant], isLarge && styles.large, grow && styles.grow, style]}
+      style={[
+        styles.button,
+        { minHeight },
+        styles[variant],
+        isLarge && styles.large,
+        grow && styles.grow,
+        style,
+      ]}
     >
       {busy ? <ActivityIndicator aria-hidden color={ink} /> : icon && <Icon name={icon} color={ink} />}
       <Text variant={isLarge ? 'section' : 'button'} color={ink} align="center">
@@ -35,7 +44,6 @@ export function Button({ label, icon, variant = 'primary', size, busy, grow, onP
 
 const makeStyles = ({ colors, tones, radius }) => ({
   button: {
-    minHeight: TARGET,
     minWidth: TARGET,
     maxWidth: '100%',
     flexDirection: 'row',

@@ -1,26 +1,39 @@
 import { useState } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
-import { useStyles } from '../../contexts/ThemeContext';
+import { useStyles, useTheme } from '../../contexts/ThemeContext';
 import { useTextScale } from '../../platform/layout/textScale';
 import { TARGET, useIsWide } from '../../styles/layout';
 import { Icon } from '../Icon';
+import { useControlHeight } from './density';
 import { ignoreSecondTap } from './ignoreSecondTap';
 import { Menu } from './Menu';
 import { Text } from '../Text';
 
-function ChipFrame({ label, icon, trailingIcon, isOn, onPress, ...props }) {
+function ChipFrame({ label, icon, trailingIcon, isOn, tone: ownTone, onPress, ...props }) {
   const styles = useStyles(makeStyles);
   const maxWidth = 260 * useTextScale();
-  const tone = isOn ? 'green' : 'neutral';
+  const { tones } = useTheme();
+  const minHeight = useControlHeight();
+  const tone = ownTone ?? (isOn ? 'green' : 'neutral');
+  const { bg, fg } = tones[tone];
   return (
     <Pressable
       role="button"
       onPress={ignoreSecondTap(onPress)}
       {...props}
-      style={[styles.target, { maxWidth }]}
+      style={[styles.target, { maxWidth, minHeight }]}
     >
       {({ pressed, hovered }) => (
-        <View style={[styles.chip, hovered && styles.hovered, isOn && styles.on, pressed && styles.pressed]}>
+        <View
+          style={[
+            styles.chip,
+            { minHeight: Math.min(36, minHeight) },
+            hovered && styles.hovered,
+            isOn && styles.on,
+            ownTone && { backgroundColor: bg, borderColor: isOn || hovered ? fg : bg },
+            pressed && styles.pressed,
+          ]}
+        >
           {icon && <Icon name={icon} size={16} tone={tone} />}
           <Text variant="secondary" weight="semibold" tone={tone} numberOfLines={1}>
             {label}
@@ -90,9 +103,8 @@ export function ChipRow({ children }) {
 }
 
 const makeStyles = ({ colors, tones, radius }) => ({
-  target: { minHeight: TARGET, justifyContent: 'center', borderRadius: radius.round },
+  target: { justifyContent: 'center', borderRadius: radius.round },
   chip: {
-    minHeight: 36,
     minWidth: TARGET,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,20 +1,21 @@
 import { useStyles } from '../../contexts/ThemeContext';
-import { TARGET } from '../../styles/layout';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
+import { useControlHeight } from './density';
 import { Touchable } from './Touchable';
 
 /** `label` is its only name for a screen reader, so it should also tell the `badge` count. A browser shows it under the mouse. */
 export function IconButton({ icon, label, color = 'secondary', badge, outlined, style, ...props }) {
   const styles = useStyles(makeStyles);
+  const size = useControlHeight();
   return (
     <Touchable
       aria-label={label}
       title={label}
       {...props}
-      style={[styles.button, outlined && styles.outlined, style]}
+      style={[styles.button, { minWidth: size, minHeight: size }, outlined && styles.outlined, style]}
     >
-      <Icon name={icon} size={24} color={color} />
+      <Icon name={icon} size={Math.min(24, size - 12)} color={color} />
       <Badge count={badge} ring="onBrand" style={styles.badge} />
     </Touchable>
   );
@@ -22,8 +23,6 @@ export function IconButton({ icon, label, color = 'secondary', badge, outlined, 
 
 const makeStyles = ({ colors, radius }) => ({
   button: {
-    minWidth: TARGET,
-    minHeight: TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

@@ -4,6 +4,7 @@ import { useText } from '../../contexts/LanguageContext';
 import { useStyles, useTheme } from '../../contexts/ThemeContext';
 import { useControl } from '../forms/Field';
 import { Icon } from '../Icon';
+import { useControlHeight } from './density';
 import { IconButton } from './IconButton';
 
 const TYPING_PAUSE = 250;
@@ -14,6 +15,7 @@ export function SearchBar({ label, value = '', onChange, style }) {
   const { colors } = useTheme();
   const { t } = useText();
   const control = useControl({});
+  const minHeight = useControlHeight();
   // What is typed but not yet handed on.
   const [typed, setTyped] = useState(null);
   const text = typed ?? value;
@@ -45,7 +47,13 @@ export function SearchBar({ label, value = '', onChange, style }) {
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={100}
-        style={[control.style, control.textStyle, styles.input, text !== '' && styles.clearable]}
+        style={[
+          control.style,
+          control.textStyle,
+          styles.input,
+          { minHeight },
+          text !== '' && styles.clearable,
+        ]}
       />
       <Icon name="magnify" style={styles.icon} />
       {text !== '' && (
@@ -62,7 +70,7 @@ export function SearchBar({ label, value = '', onChange, style }) {
 
 const makeStyles = () => ({
   bar: { justifyContent: 'center' },
-  input: { paddingLeft: 40 },
+  input: { paddingLeft: 40, paddingVertical: 6 },
   clearable: { paddingRight: 44 },
   icon: { position: 'absolute', left: 12, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },

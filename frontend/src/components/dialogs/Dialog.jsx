@@ -6,7 +6,8 @@ import { useStyles } from '../../contexts/ThemeContext';
 import { submitOnEnter } from '../../platform/inputs/enterKey';
 import { useDialogFocus } from '../../platform/inputs/focus';
 import { useFieldInView } from '../../platform/inputs/useFieldInView';
-import { ANY_WAY_UP, useIsTextLarge, useIsWide } from '../../styles/layout';
+import { ANY_WAY_UP, TARGET, useIsTextLarge, useIsWide } from '../../styles/layout';
+import { ControlHeight } from '../controls/density';
 import { IconButton } from '../controls/IconButton';
 import { ignoreSecondTap } from '../controls/ignoreSecondTap';
 import { Row } from '../screen/Layout';
@@ -17,7 +18,12 @@ import { Text } from '../Text';
  * In a browser, Enter in one of its fields calls `onSubmit`.
  */
 export function Dialog({ visible, ...props }) {
-  return visible ? <OpenDialog {...props} /> : null;
+  if (!visible) return null;
+  return (
+    <ControlHeight value={TARGET}>
+      <OpenDialog {...props} />
+    </ControlHeight>
+  );
 }
 
 function OpenDialog({ title, onClose, onSubmit, footer, children }) {

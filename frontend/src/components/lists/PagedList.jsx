@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { View } from 'react-native';
 import { LongList } from '../../platform/layout/LongList';
 import { CardSlice } from '../Card';
@@ -8,6 +9,12 @@ import { hasContent, QueryPlaceholder, StaleNotice } from '../feedback/QueryStat
 import { usePageInsets, useRefreshControl } from '../screen/scrolling';
 
 const keyById = (item) => item.id;
+
+const TableRow = ({ children }) => (
+  <View role="row">
+    <View role="cell">{children}</View>
+  </View>
+);
 
 /**
  * The rows of a `usePagedList` query, in a `<Screen scroll={false}>`.
@@ -33,6 +40,8 @@ export function PagedList({
   const isLoaded = hasContent(query);
   const rows = items ?? (isLoaded ? query.items : []);
   const column = flush ? undefined : insets.column;
+  // The body of a table may hold only rows.
+  const Edge = props.role === 'rowgroup' ? TableRow : Fragment;
 
   function renderRow(row) {
     const isLast = row.index === rows.length - 1;
@@ -57,23 +66,29 @@ export function PagedList({
       onEndReached={query.isError ? undefined : query.loadMore}
       refreshControl={refreshControl}
       ListHeaderComponent={
-        <Stack style={[column, !flush && { paddingTop: insets.top, paddingBottom: header ? 12 : 0 }]}>
-          {header}
-          {isLoaded && (
-            <StaleNotice
-              query={query}
-              style={flush ? { marginVertical: 6 } : { marginBottom: header ? 0 : 8 }}
-            />
-          )}
-        </Stack>
+        <Edge>
+          <Stack style={[column, !flush && { paddingTop: insets.top, paddingBottom: header ? 12 : 0 }]}>
+            {header}
+            {isLoaded && (
+              <StaleNotice
+                query={query}
+                style={flush ? { marginVertical: 6 } : { marginBottom: header ? 0 : 8 }}
+              />
+            )}
+          </Stack>
+        </Edge>
       }
       ListFooterComponent={
-        <View style={[insets.column, { paddingTop: rows.length > 0 ? 12 : 0, paddingBottom: insets.bottom }]}>
-          {!isLoaded && <QueryPlaceholder query={query} skeleton={skeleton} />}
-          {isLoaded && rows.length === 0 && !query.hasNextPage && empty && <EmptyState {...empty} />}
-          <LoadMore query={query} />
-          {isLoaded && !query.hasNextPage && after}
-        </View>
+        <Edge>
+          <View
+            style={[insets.column, { paddingTop: rows.length > 0 ? 12 : 0, paddingBottom: insets.bottom }]}
+          >
+            {!isLoaded && <QueryPlaceholder query={query} skeleton={skeleton} />}
+            {isLoaded && rows.length === 0 && !query.hasNextPage && empty && <EmptyState {...empty} />}
+            <LoadMore query={query} />
+            {isLoaded && !query.hasNextPage && after}
+          </View>
+        </Edge>
       }
       {...props}
     />

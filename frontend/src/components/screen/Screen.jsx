@@ -40,7 +40,7 @@ export function Screen({
   const safeArea = useSafeAreaInsets();
   const isAboveTabBar = !useIsWide() && chrome.isTab;
   const homeBar = isAboveTabBar ? 0 : safeArea.bottom;
-  const goBack = onBack ?? (chrome.canGoBack ? () => navigation.goBack() : undefined);
+  const goBack = onBack ?? (chrome.canGoBack ? () => navigation.pop() : undefined);
   const ownScrollRef = useRef(null);
   const scroller = scrollRef ?? ownScrollRef;
 

@@ -1,8 +1,8 @@
 export { ArrivalButtons } from './components/ArrivalButtons';
 export { InviteActions, InvitePill } from './components/InviteState';
-export { Readiness } from './components/Readiness';
+export { MissingChecks, Readiness } from './components/Readiness';
 export { StayPill } from './components/StayPill';
 export { BlockDialog } from './dialogs/BlockDialog';
 export { StayDialog } from './dialogs/StayDialog';
-export { canSelect, isReady, occupantName, STAY_LOOKS, stayState } from './looks';
+export { canSelect, isAwaited, isReady, listPeriods, occupantName, STAY_LOOKS, stayState } from './looks';
 export { SelectChip, useSelectionBar, useStaySelection } from './bulk/Selection';

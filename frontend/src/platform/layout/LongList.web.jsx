@@ -33,6 +33,7 @@ const Row = memo(function Row({ renderItem, item, index }) {
 
 export function LongList({
   ref,
+  role,
   data,
   renderItem,
   keyExtractor,
@@ -92,7 +93,14 @@ export function LongList({
   useImperativeHandle(ref, () => ({ scrollToOffset: ({ offset }) => virtualizer.scrollToOffset(offset) }));
 
   return (
-    <ScrollView ref={scroller} tabIndex={0} onScroll={onScroll} scrollEventThrottle={16} style={NO_ANCHORING}>
+    <ScrollView
+      ref={scroller}
+      role={role}
+      tabIndex={0}
+      onScroll={onScroll}
+      scrollEventThrottle={16}
+      style={NO_ANCHORING}
+    >
       <div ref={virtualizer.measureElement} data-index={0} style={COLUMN}>
         {ListHeaderComponent}
       </div>

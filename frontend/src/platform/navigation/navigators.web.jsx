@@ -1,12 +1,8 @@
 // In a browser the libraries' navigators bring headers, animation and measuring that the app has no use for,
 // and take covered screens out of the layout, which sends their lists back to the top.
-import {
-  createNavigatorFactory,
-  StackRouter,
-  TabRouter,
-  useNavigationBuilder,
-} from '@react-navigation/native';
+import { createNavigatorFactory, useNavigationBuilder } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
+import { StackRouterWithUndo, TabRouterWithUndo } from './paramsHistory';
 
 /** The styles in index.html hide all scenes but the current one. */
 function Scenes({ state, descriptors, isLoaded = () => true }) {
@@ -25,7 +21,7 @@ function Scenes({ state, descriptors, isLoaded = () => true }) {
 }
 
 function StackNavigator(options) {
-  const { state, descriptors, render } = useNavigationBuilder(StackRouter, options);
+  const { state, descriptors, render } = useNavigationBuilder(StackRouterWithUndo, options);
   return render(<Scenes state={state} descriptors={descriptors} />);
 }
 
@@ -39,7 +35,7 @@ function TabScenes({ state, descriptors }) {
 }
 
 function TabNavigator({ tabBar, ...options }) {
-  const { state, descriptors, navigation, render } = useNavigationBuilder(TabRouter, options);
+  const { state, descriptors, navigation, render } = useNavigationBuilder(TabRouterWithUndo, options);
   return render(
     <>
       <TabScenes state={state} descriptors={descriptors} />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Pill, Row, useAttempt } from '../../../components';
+import { Button, IconButton, Pill, Row, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useResendInvite } from '../../../services/stays';
 import { announceInvite } from '../../invites';
@@ -20,8 +20,16 @@ export function InvitePill({ state }) {
   return <Pill {...LOOKS[state]} label={t(`stays.invite.${state}`)} />;
 }
 
-/** Resend and Correct address, until `invite` is accepted. */
-export function InviteActions({ invite: { inviteId, inviteState, inviteEmail }, name, style }) {
+function Action({ name, compact, ...button }) {
+  const { icon, label, busy, onPress } = button;
+  const fullLabel = `${label}: ${name}`;
+  if (compact)
+    return <IconButton icon={icon} label={fullLabel} aria-busy={busy} onPress={busy ? undefined : onPress} />;
+  return <Button {...button} aria-label={fullLabel} />;
+}
+
+/** Resend and Correct address, until `invite` is accepted. `compact` shows them as icons. */
+export function InviteActions({ invite: { inviteId, inviteState, inviteEmail }, name, compact, style }) {
   const { t } = useText();
   const attempt = useAttempt();
   const resend = useResendInvite(inviteId);
@@ -33,21 +41,22 @@ export function InviteActions({ invite: { inviteId, inviteState, inviteEmail }, 
   const addressLabel = inviteEmail ? t('stays.address.title') : t('stays.address.add');
 
   return (
-    <Row wrap style={style}>
+    <Row wrap gap={compact ? 0 : 8} style={style}>
       {Boolean(inviteEmail) && (
-        <Button
+        <Action
+          {...{ name, compact }}
           variant="tonal"
           icon="email-fast-outline"
           label={sendLabel}
-          aria-label={`${sendLabel}: ${name}`}
           busy={resend.isPending}
           onPress={send}
         />
       )}
-      <Button
+      <Action
+        {...{ name, compact }}
         variant="text"
+        icon={compact && 'email-edit-outline'}
         label={addressLabel}
-        aria-label={`${addressLabel}: ${name}`}
         onPress={() => setCorrecting(true)}
       />
       {isCorrecting && (

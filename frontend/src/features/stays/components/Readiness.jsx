@@ -28,7 +28,12 @@ function Check({ check, readiness }) {
   );
 }
 
-/** What makes an arrival go well, and what this reader can do about them. */
+export const MissingChecks = ({ readiness }) =>
+  checksOf(readiness)
+    .filter((check) => !readiness[check])
+    .map((check) => <Check key={check} check={check} readiness={readiness} />);
+
+/** What makes an arrival go well, and what this reader can do about it. */
 export function Readiness({ readiness, name, roomId, title }) {
   const { t } = useText();
   const navigation = useNavigation();

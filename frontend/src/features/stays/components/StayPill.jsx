@@ -2,7 +2,7 @@ import { daysBetween } from '@tenant-housing/common/rules/dates';
 import { statusText } from '@tenant-housing/common/text/statuses';
 import { Pill } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { STAY_LOOKS, stayState } from '../looks';
+import { isAwaited, STAY_LOOKS, stayState } from '../looks';
 
 /** How a stay stands, as said of its resident or, with `ofRoom`, of its room. */
 export function StayPill({ stay, today, ofRoom }) {
@@ -17,8 +17,12 @@ export function StayPill({ stay, today, ofRoom }) {
   if (state !== 'past' && stay.away?.some(({ start, end }) => start <= today && today <= end)) {
     return <Pill icon="bag-suitcase-outline" label={t('stays.away.name')} />;
   }
-  if (state === 'occupied' && stay.start === today && !stay.arrivedAt) {
-    return <Pill {...STAY_LOOKS.arriving} label={t('stays.arrivesToday')} />;
+  if (state !== 'past' && isAwaited(stay, today)) {
+    return stay.start === today ? (
+      <Pill {...STAY_LOOKS.arriving} label={t('stays.arrivesToday')} />
+    ) : (
+      <Pill icon="account-question-outline" tone="amber" label={t('portfolio.arrivals.unconfirmed')} />
+    );
   }
   if (state === 'occupied' && !ofRoom) return <Pill {...STAY_LOOKS.occupied} label={t('stays.staying')} />;
   const label =

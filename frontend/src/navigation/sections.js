@@ -1,0 +1,33 @@
+// Which entry of the sidebar a screen belongs to, by how its address begins. The first match counts.
+import { ROUTES } from './routes';
+
+const LISTS = ['Portfolio', 'Arrivals', 'People'];
+const CASES = ['Inbox', 'Reports', 'Today'];
+
+// With several, it is the one that the user came from, or else the first that their role has.
+const SECTIONS = [
+  ['stays/:stayId/move-out', ['Home', ...CASES, ...LISTS]],
+  ['stays', ['Home', ...LISTS]],
+  ['rooms/:roomId/', ['ReferenceCoverage']],
+  ['rooms', ['Portfolio']],
+  ['portfolio', ['Portfolio']],
+  ['invite', LISTS],
+  ['people', ['People']],
+  ['templates', ['More', 'ReferenceCoverage']],
+  ['threads', ['Threads']],
+  ['documents', ['Home']],
+  ...['cases', 'enquiry', 'move-out-approvals', 'report', 'request'].map((start) => [start, CASES]),
+  ...['jobs', 'turnarounds', 'clock'].map((start) => [start, ['Today']]),
+  ['updates', []],
+  ['outbox', []],
+  ['', ['More']],
+];
+
+/** The entry to mark, among the sidebar's `entries`, for the `screens` on the stack from the bottom up. */
+export const sectionOf = (screens, entries) =>
+  screens.reduce((cameFrom, screen) => {
+    if (entries.includes(screen)) return screen;
+    const { path } = ROUTES.find(({ name }) => name === screen);
+    const [, sections] = SECTIONS.find(([start]) => path.startsWith(start));
+    return sections.includes(cameFrom) ? cameFrom : sections.find((section) => entries.includes(section));
+  }, undefined);
