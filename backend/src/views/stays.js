@@ -39,8 +39,7 @@ const wasJustMarked = ({ arrivedAt, arrivedBy }, now) =>
 
 export async function loadStayDetail(call, { id }) {
   const [{ stay, booking }] = await loadBookings(call, [id]);
-  const visible = booking.filter(({ isHidden }) => !isHidden);
-  const index = visible.indexOf(stay);
+  const index = booking.indexOf(stay);
   // Outside its booking, a stay is linked to the one that it replaced, or that replaced it.
   const linked = async (column, value) =>
     (await staysWithNames(call.db)
@@ -51,15 +50,15 @@ export async function loadStayDetail(call, { id }) {
   return {
     ...withStatus(stay, call.today),
     note: noteFor(call.user, stay),
-    booking: visible.map((own) => withStatus(own, call.today)),
+    booking: booking.map((own) => withStatus(own, call.today)),
     mayUndoArrival: !stay.closedAt && wasJustMarked(stay, call.now) && mayUndoArrival(call.user, stay),
     person: await personOf(call, stay),
     readiness: (await readinessOf(call, [id])).get(id) ?? null,
-    previous: visible[index - 1] ?? (await linked('stays.id', stay.previousStayId)),
+    previous: booking[index - 1] ?? (await linked('stays.id', stay.previousStayId)),
     following:
       stay.closeReason === 'cancelled'
         ? await linked('stays.previousStayId', id)
-        : (visible[index + 1] ?? null),
+        : (booking[index + 1] ?? null),
     history: await historyOf(call, id),
   };
 }

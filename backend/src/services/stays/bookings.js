@@ -25,8 +25,8 @@ const ofTheSamePeople = (db, stayIds) => (eb) =>
   ]);
 
 /**
- * `{ stay, booking }` for each of the ids, all of which the user must be able to see. The booking's other stays
- * may be `isHidden` from them. A cancelled stay is a booking of its own.
+ * `{ stay, booking }` for each of the ids, all of which the user must be able to see. Another company's part of a
+ * booking is left out. A cancelled stay is a booking of its own.
  */
 export async function loadBookings(call, stayIds) {
   const { db, user } = call;
@@ -37,10 +37,18 @@ export async function loadBookings(call, stayIds) {
     .orderBy('end')
     .orderBy('stays.id')
     .execute();
-  const stays = (await withAway(call, rows)).map((stay) => ({ ...stay, isHidden: !stay.isVisible }));
+  const stays = await withAway(call, rows);
   const byId = new Map(stays.map((stay) => [stay.id, { stay, booking: [stay] }]));
-  for (const booking of bookingsAmong(stays)) {
-    for (const stay of booking) byId.set(stay.id, { stay, booking });
+  for (const whole of bookingsAmong(stays)) {
+    const booking = whole.filter(({ isVisible }) => isVisible);
+    const isHidden = (other) => Boolean(other) && !other.isVisible && !other.closedAt;
+    for (const [index, stay] of whole.entries()) {
+      Object.assign(stay, {
+        followsHidden: isHidden(whole[index - 1]),
+        leadsToHidden: isHidden(whole[index + 1]),
+      });
+      byId.set(stay.id, { stay, booking });
+    }
   }
   return stayIds.map((id) => found(byId.get(id)?.stay.isVisible && byId.get(id)));
 }

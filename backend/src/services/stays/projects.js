@@ -17,7 +17,7 @@ export const projectColumns = (project) => ({
 export async function setProject(call, { stayIds, project }) {
   const stays = [...new Set((await lockBookings(call, stayIds)).flatMap(({ booking }) => booking))];
   const columns = projectColumns(project);
-  const changing = stays.filter((stay) => !stay.isHidden && stay.project !== columns.project);
+  const changing = stays.filter((stay) => stay.project !== columns.project);
   await inTurns(changing, async (stay) => {
     if (!mayChange(call.user, stay)) throw new Refusal('forbidden');
     await updateRow(call.db, 'stays', stay.id, columns);

@@ -20,6 +20,11 @@ const DATE_FIELDS = { left: 'lastNight', moved: 'date', swapped: 'date' };
 /** What has been lived is not a contact's to undo. */
 function refusalForContact(today, plan, before, after) {
   const isCancelled = after.closeReason === 'cancelled';
+  // Where staff moved the person from or to another company's room, that day is not this company's to change.
+  const movesHandover =
+    (before.leadsToHidden && (isCancelled || after.end !== before.end || plan.entered)) ||
+    (before.followsHidden && after.start !== before.start);
+  if (movesHandover) return new Refusal('forbidden');
   const wasUsed = before.start <= today && (before.roomCheckedAt || before.moveOutStatus);
   if (isCancelled ? wasUsed : after.start !== before.start && hasMovedIn(before, today)) {
     return new Refusal('stay_begun');
@@ -32,7 +37,7 @@ function refusalForContact(today, plan, before, after) {
 
 function refusalOfChange({ user, today }, plan, before, after) {
   if (before.closedAt) return new Refusal('stay_closed');
-  if (before.isHidden || !mayChange(user, before)) return new Refusal('forbidden');
+  if (!mayChange(user, before)) return new Refusal('forbidden');
   if (after.end < after.start)
     return invalidField(after.end === before.end ? 'start' : 'end', 'end_before_start');
 

@@ -132,6 +132,25 @@ test('a contact undoes a booking until the resident has arrived, has the code, o
   }
 });
 
+test('a contact neither sees nor changes the part of a booking that staff moved to another company', async () => {
+  const { contact, resident } = await server.addCrew();
+  const url = `/stays/${resident.stayId}`;
+  const elsewhere = await server.addRoom({ company: await server.addCompany() });
+  await staff.post(`${url}/move`, { roomId: elsewhere.id, date: day(4) });
+
+  const preview = await contact.post('/stay-changes/preview', {
+    stayIds: [resident.stayId],
+    mode: 'extend',
+    days: 7,
+  });
+  assert.deepEqual(
+    preview.rows.map(({ problem }) => problem),
+    ['forbidden'],
+  );
+  assert.doesNotMatch(JSON.stringify([preview, await contact.get(url)]), new RegExp(elsewhere.id));
+  await refused(contact.send('PATCH', url, { end: day(20), wholeBooking: true }), 403, 'forbidden');
+});
+
 test('a contact backdates an end by at most 7 days', async () => {
   const { contact, resident } = await server.addCrew();
   const url = `/stays/${resident.stayId}`;
