@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
+import console from 'node:console';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath, URL } from 'node:url';
+import { Parser } from 'acorn';
+import jsx from 'acorn-jsx';
 import { LANGUAGES } from '../rules/limits.js';
 import { createFormats } from '../text/formats.js';
 import { statusText } from '../text/statuses.js';
@@ -25,13 +28,13 @@ for (const language of LANGUAGES)
 const english = new Map(flatten(locales.en));
 const keys = [...english.keys()];
 
-const source = ['backend/src', 'frontend/src', 'common/rules', 'common/text']
+const sourceFiles = ['backend/src', 'frontend/src', 'common/rules', 'common/text']
   .flatMap((folder) =>
     readdirSync(join(root, folder), { recursive: true }).map((file) => join(root, folder, file)),
   )
   .filter((file) => /\.jsx?$/.test(file))
-  .map((file) => readFileSync(file, 'utf8'))
-  .join('\n');
+  .map((file) => readFileSync(file, 'utf8'));
+const source = sourceFiles.join('\n');
 
 const areas = Object.keys(locales.en).join('|');
 const matches = (pattern) => [
@@ -79,6 +82,42 @@ test('every key that the code asks for has a text', () => {
     [...refusals, ...problems].filter((key) => !english.has(key)),
     [],
   );
+});
+
+function callsOfT(node, calls = []) {
+  if (node.type === 'CallExpression' && (node.callee.property ?? node.callee).name === 't') calls.push(node);
+  for (const child of Object.values(node)) if (child && typeof child === 'object') callsOfT(child, calls);
+  return calls;
+}
+
+const literalsIn = (node) =>
+  node.type === 'ConditionalExpression'
+    ? [node.consequent, node.alternate].flatMap(literalsIn)
+    : [node.value];
+
+// Keys and params that are put together at run time are checked by the translator, in every other test.
+test('every text that the code names gets the values that it names', () => {
+  const parser = Parser.extend(jsx());
+  const checks = sourceFiles
+    .flatMap((code) => callsOfT(parser.parse(code, { ecmaVersion: 'latest', sourceType: 'module' })))
+    .flatMap(({ arguments: [key, params = { properties: [] }] }) => {
+      if (!params.properties?.every(({ type }) => type === 'Property')) return [];
+      const given = params.properties.map((property) => `%{${property.key.name}}`);
+      return literalsIn(key)
+        .filter((name) => english.has(name))
+        .flatMap((name) => placeholdersOf(english.get(name)).map((needed) => ({ name, needed, given })));
+    });
+  assert.ok(checks.length > 100);
+  assert.deepEqual(
+    checks.filter(({ needed, given }) => !given.includes(needed)),
+    [],
+  );
+});
+
+test('a value that is missing is logged', (t) => {
+  const log = t.mock.method(console, 'error', () => {});
+  createTranslator('en', { line: 'Ended on %{end}.' })('line', { value: 'Monday' });
+  assert.deepEqual(log.mock.calls[0].arguments, ['No value for %{end} in: Ended on %{end}.']);
 });
 
 test('every text is used', () => {

@@ -1,3 +1,4 @@
+/* global console */
 import { I18n, useMakePlural as withPluralRule } from 'i18n-js';
 import { da, de, en, it, pl, ro } from 'make-plural/plurals';
 
@@ -13,6 +14,12 @@ const DAY_WITH_A_VOWEL = /^(1|8|11) /;
 /** An abbreviation such as the Danish "8. jan." also ends its sentence. */
 const withStop = (value, stop) => (value.endsWith('.') ? value : value + stop);
 
+/** The reader still gets the rest of the text. The logged error fails whichever test meets it. */
+function missingValue(text, param) {
+  console.error(`No value for %{${param}} in: ${text}`);
+  return '';
+}
+
 /** `t(key, params)` for one language's texts. `count` picks the plural form. */
 export function createTranslator(language, texts) {
   const i18n = new I18n({}, { locale: language });
@@ -22,7 +29,7 @@ export function createTranslator(language, texts) {
   // One pass, so that a user's text that looks like a placeholder stays text.
   i18n.interpolate = (_, text, params) =>
     text.replace(/(\b\w+ |)%\{(\w+)\}(\.?)/g, (__, wordBefore, param, stop) => {
-      const value = `${params[param] ?? ''}`;
+      const value = `${params[param] ?? missingValue(text, param)}`;
       const elided = DAY_WITH_A_VOWEL.test(value) && ELIDED[language]?.[wordBefore];
       return (elided || wordBefore) + withStop(value, stop);
     });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { picture } from './pictures.js';
+import { wordRows } from './textValues.js';
 
 function encode(body) {
   if (!body.file) return { body: JSON.stringify(body), headers: { 'content-type': 'application/json' } };
@@ -32,6 +33,7 @@ export function clientFor(url, token, ownHeaders) {
   const succeeding = (method) => async (path, body) => {
     const answer = await send(method, path, body);
     assert.ok(answer.status < 300, `${method} ${path} gave ${answer.status}: ${JSON.stringify(answer.body)}`);
+    if (path.includes('-imports/')) wordRows(answer.body.rows);
     return answer.body;
   };
 

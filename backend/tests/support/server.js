@@ -10,6 +10,7 @@ import { builders } from './builders.js';
 import { clientFor } from './client.js';
 import { emptyInstallation } from './database.js';
 import { listenAs } from './sockets.js';
+import { assertTextsHadValues, wordStoredNotices } from './textValues.js';
 
 /** A clock that runs, and that a test can set or move on. */
 function movableClock(start) {
@@ -69,8 +70,9 @@ export async function startServer({ environment, at, demo = false } = {}) {
     signIn,
     ...builders({ staff, signIn, day }),
     async stop() {
-      await stop();
+      await wordStoredNotices(runtime.database.db).finally(stop);
       await installation.remove();
+      assertTextsHadValues();
       assert.deepEqual(
         logLines.filter((line) => JSON.parse(line).level >= 50),
         [],

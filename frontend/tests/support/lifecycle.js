@@ -6,3 +6,11 @@ configure({ asyncUtilTimeout: 30_000 });
 beforeEach(() => {
   global.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// The translator logs each value that a text names and does not get.
+const missingValues = [];
+const logError = console.error;
+console.error = (message, ...rest) =>
+  /^No value for/.test(message) ? missingValues.push(message) : logError(message, ...rest);
+
+afterEach(() => expect([...new Set(missingValues.splice(0))]).toEqual([]));

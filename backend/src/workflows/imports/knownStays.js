@@ -84,7 +84,7 @@ export async function matchKnownStays(call, entries, roomById, readBookings) {
     entry.cutFrom = covering.map((stay) => entryByStay.get(stay)).find((other) => other !== entry);
     entry.keepsEnd = entry.end === call.today;
     if (stays.length > 0) compare(call, entry, stays, roomById);
-    else if (entry.end < call.today) addError(entry, 'end', 'in_the_past', { value: entry.end });
+    else if (entry.end < call.today) addError(entry, 'end', 'in_the_past', { end: entry.end });
     else entry.action = entry.knownStays.length > 0 ? 'rotation' : 'new';
   }
 
