@@ -107,8 +107,8 @@ describe(
         const dialogChecks = [...IN_BOTH_SCHEMES, focusFaults];
         const whenSmall = await tour(page, { screens, checks: IN_BOTH_SCHEMES, dialogs, dialogChecks });
         await page.setViewportSize(PHONE.viewport);
-        await setSafeArea(page, UPRIGHT);
         await doubleTextSize(page);
+        await setSafeArea(page, UPRIGHT);
         const withLargeText = await tour(page, { screens, checks: [...FITTING, outsideSafeArea], dialogs });
         assert.deepEqual({ whenSmall, withLargeText }, { whenSmall: [], withLargeText: [] });
       });

@@ -96,7 +96,10 @@ test('a dialog closes on Escape and hands the focus back; signing out forgets th
 });
 
 test('on a phone held sideways nothing lies under the notch, with tabs or with the sidebar', async () => {
-  const page = await app.open(app.staff, '/settings', { viewport: { width: 844, height: 390 } });
+  const page = await app.open(app.staff, '/settings', {
+    viewport: { width: 844, height: 390 },
+    reducedMotion: 'reduce',
+  });
   await heading(page, 'Settings').waitFor();
   assert.notDeepEqual(await outsideSafeArea(page, SIDEWAYS), []);
   await setSafeArea(page, SIDEWAYS);

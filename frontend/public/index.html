@@ -114,7 +114,8 @@
         }
       }
       @media (prefers-reduced-motion: reduce) {
-        * {
+        /* Not the body's own children: one of them reports new safe areas by its transition. */
+        body > * * {
           animation: none !important;
           transition: none !important;
         }
