@@ -25,7 +25,7 @@ export { ListRow } from './lists/ListRow';
 export { LoadMore } from './lists/LoadMore';
 export { Menu } from './controls/Menu';
 export { PagedList } from './lists/PagedList';
-export { PhoneLink } from './controls/PhoneLink';
+export { PhoneLink, useCall } from './controls/PhoneLink';
 export { Pill } from './Pill';
 export { ProgressBar } from './ProgressBar';
 export { ErrorState, hasContent, QueryState } from './feedback/QueryState';

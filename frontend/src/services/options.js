@@ -29,3 +29,6 @@ export const useEveryPropertyOption = () => [
 ];
 
 export const useCompanyOptions = (options) => asOptions(useWholeList('/companies', {}, options));
+
+export const useProjectOptions = (companyId) =>
+  useWholeList('/projects', { companyId }).items.map(({ name }) => ({ value: name, label: name }));

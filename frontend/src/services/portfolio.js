@@ -1,4 +1,6 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, useQueries } from '@tanstack/react-query';
+import { LIMITS } from '@tenant-housing/common/rules/limits';
+import { api } from './server/api';
 import { usePagedList } from './server/usePagedList';
 import { useResource } from './server/useResource';
 
@@ -11,6 +13,26 @@ export const usePortfolioSummary = (filters) => useResource('/portfolio/summary'
 export const usePortfolioRooms = (filters, options) => usePagedList('/portfolio/rooms', filters, options);
 export const useArrivals = (filters) => usePagedList('/portfolio/arrivals', filters, STEADY);
 export const usePortfolioPeople = (filters) => usePagedList('/portfolio/people', filters, STEADY);
+
+/** All pages of the list of `rooms`, `arrivals` or `people`. */
+export async function fetchWholeList(list, filters, after) {
+  const { items, next } = await api.get(`/portfolio/${list}`, {
+    params: { ...filters, limit: LIMITS.page, after },
+  });
+  return next ? [...items, ...(await fetchWholeList(list, filters, next))] : items;
+}
+
+const dataOfEach = (queries) => queries.map(({ data }) => data);
+
+/** For each of the properties, its rooms once they are loaded. */
+export const useRoomsOfProperties = (propertyIds, filters) =>
+  useQueries({
+    queries: propertyIds.map((propertyId) => ({
+      queryKey: ['/portfolio/rooms', 'whole', { ...filters, propertyId }],
+      queryFn: () => fetchWholeList('rooms', { ...filters, propertyId }),
+    })),
+    combine: dataOfEach,
+  });
 
 export const usePortfolioRoom = (id) =>
   useResource(`/portfolio/rooms/${id}`, undefined, { enabled: Boolean(id) });

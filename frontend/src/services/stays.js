@@ -32,6 +32,7 @@ export const useCancelStay = writeTo('post', (id) => `/stays/${id}/cancel`);
 export const useCloseStay = writeTo('post', (id) => `/stays/${id}/close`);
 export const useBlockRoom = writeTo('post', (id) => `/rooms/${id}/blocks`);
 export const useResendInvite = writeTo('post', (id) => `/invites/${id}/resend`);
+export const useResendInvites = writeTo('post', () => '/invites/resend');
 export const useCorrectAddress = writeTo('patch', (id) => `/invites/${id}`);
 export const useSendHeldInvites = writeTo('post', () => '/invites/send-held');
 export const useApplyChanges = writeTo('post', () => '/stay-changes');

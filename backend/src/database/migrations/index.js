@@ -9,6 +9,7 @@ import { listIndexes } from './listIndexes.js';
 import { plainIndexes } from './plainIndexes.js';
 import { pruning } from './pruning.js';
 import { roomCheck } from './roomCheck.js';
+import { stayLists } from './stayLists.js';
 import { wordIndex } from './wordIndex.js';
 
 /** In order. A released migration never changes: add the next one. */
@@ -25,4 +26,5 @@ export const MIGRATIONS = {
   '010-conversations': conversations,
   '011-findings': findings,
   '012-plain-indexes': plainIndexes,
+  '013-stay-lists': stayLists,
 };

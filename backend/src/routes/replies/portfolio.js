@@ -65,7 +65,7 @@ const personRowReply = inviteStateReply.extend({
   stays: z.array(managedStayReply),
 });
 
-/** The first page of those in the house tonight has `headcounts`. */
+/** Tonight's list by room has `headcounts`, for the whole of each property on the page. */
 export const peopleReply = listOf(personRowReply).extend({
   headcounts: z.array(z.object({ propertyId: text, people: count, unconfirmed: count })).optional(),
 });

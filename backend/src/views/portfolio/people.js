@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { chainedPageOf } from '../../database/paging.js';
 import { contains } from '../../database/rows.js';
-import { searchWords } from '../../database/search.js';
+import { searchWords, underParents } from '../../database/search.js';
 import { groupBy } from '../../groupBy.js';
 import { visiblePeople } from '../../policies/people.js';
 import { visibleStays } from '../../policies/stays.js';
@@ -35,7 +35,7 @@ const isStayAskedFor =
       ].filter(Boolean),
     );
 
-const staysAskedFor = (call, filters) => liveStays(call).where(isStayAskedFor(call, filters));
+const staysAskedFor = (call, filters, stays) => liveStays(call, stays).where(isStayAskedFor(call, filters));
 
 const matchesSearch = (call, search) => (eb) => {
   const inProject = (word) =>
@@ -60,30 +60,39 @@ const withPersonFilters = (call, query, { companyId, notAccepted, noPhone, q }) 
     .$if(Boolean(noPhone), (all) => all.where('users.phone', 'is', null))
     .$if(Boolean(q), (all) => all.where(matchesSearch(call, q)));
 
+/** Sorted by room, the list goes house by house and stops when the page is full. */
+const staysToSort = (db, sort) =>
+  sort === 'room'
+    ? underParents(db, 'rooms', 'properties', 'rooms.propertyId')
+        .crossJoin('stays')
+        .whereRef('stays.roomId', '=', 'rooms.id')
+    : db.selectFrom('stays');
+
 /** Each person once, joined with the first of their stays that the filters ask for. */
 function peopleByFirstStay(call, filters) {
   const own = staysAskedFor(call, filters).select(['stays.id', 'stays.userId', 'stays.start']);
-  const stays = staysAskedFor(call, filters)
-    .innerJoin('users', 'users.id', 'stays.userId')
-    .innerJoin('rooms', 'rooms.id', 'stays.roomId')
-    .innerJoin('properties', 'properties.id', 'rooms.propertyId').where(sql`not exists (
+  const stays = staysAskedFor(call, filters, staysToSort(call.db, filters.sort))
+    .crossJoin('users')
+    .whereRef('users.id', '=', 'stays.userId').where(sql`not exists (
       select 1 from ${own} as earlier
-      where earlier."userId" = stays."userId" and (earlier.start, earlier.id) < (stays.start, stays.id)
+      where earlier."userId" = users.id and (earlier.start, earlier.id) < (stays.start, stays.id)
     )`);
   return withPersonFilters(call, stays, filters);
 }
 
 /** Sorted by anything but the name, people without a stay come last. */
 function sourcesOf(call, filters) {
-  const { propertyId, project, tonight, sort = tonight ? 'room' : 'name' } = filters;
+  const { propertyId, project, tonight, sort } = filters;
   const needsStay = propertyId || project || tonight;
   const people = withPersonFilters(call, call.db.selectFrom('users').select(Object.values(BY_NAME)), filters);
-  if (sort === 'name' && !needsStay) return [{ query: people, order: BY_NAME }];
+  const ownStays = staysAskedFor(call, filters).select('stays.id').whereRef('stays.userId', '=', 'users.id');
+  if (sort === 'name' && !propertyId && !project) {
+    return [{ query: tonight ? people.where(({ exists }) => exists(ownStays)) : people, order: BY_NAME }];
+  }
 
   const housed = sortedBy(call.db, peopleByFirstStay(call, filters).select('users.id'), sort);
-  const ownStays = liveStays(call).select('stays.id').whereRef('stays.userId', '=', 'users.id');
   const others = { query: people.where(({ not, exists }) => not(exists(ownStays))), order: BY_NAME };
-  return needsStay ? [housed] : [housed, others];
+  return needsStay ? housed : [...housed, others];
 }
 
 async function describePeople(call, ids, filters) {
@@ -110,8 +119,9 @@ async function describePeople(call, ids, filters) {
   return ids.map((id) => ({ ...byId.get(id), stays: byPerson.get(id) ?? [] }));
 }
 
-const countByProperty = (call, filters) =>
+const countByProperty = (call, filters, people) =>
   peopleByFirstStay(call, filters)
+    .where('properties.id', 'in', [...new Set(people.flatMap(({ stays }) => stays[0]?.propertyId ?? []))])
     .select([
       'rooms.propertyId',
       sql`count(*)`.as('people'),
@@ -121,12 +131,15 @@ const countByProperty = (call, filters) =>
     .execute();
 
 /** People, each with the state of their invite and those of their open stays that the filters ask for. */
-export async function listPeople(call, filters) {
-  const { items, next } = await chainedPageOf(sourcesOf(call, filters), filters, filters.order);
-  const ids = items.map(({ id }) => id);
+export async function listPeople(call, asked) {
+  const filters = { ...asked, sort: asked.sort ?? (asked.tonight ? 'room' : 'name') };
+  const page = await chainedPageOf(sourcesOf(call, filters), filters, filters.order);
+  const ids = page.items.map(({ id }) => id);
+  const items = await describePeople(call, ids, filters);
+  const isByProperty = filters.tonight && filters.sort === 'room';
   return {
-    items: await describePeople(call, ids, filters),
-    next,
-    headcounts: filters.tonight && !filters.after ? await countByProperty(call, filters) : undefined,
+    ...page,
+    items,
+    headcounts: isByProperty ? await countByProperty(call, filters, items) : undefined,
   };
 }

@@ -103,7 +103,7 @@ function sourcesOf(call, { propertyId, companyId, project, notAccepted, q, sort 
       .where('stays.start', '<=', date)
       .where(sql`(stays.start >= ${today} or (stays."arrivedAt" is null and stays."end" >= ${today}))`);
   const horizon = addDays(today, ARRIVALS_AHEAD_DAYS);
-  if (sort) return [sortedBy(db, until(horizon), sort)];
+  if (sort) return sortedBy(db, until(horizon), sort);
 
   const coming = until(horizon).where('stays.start', '>', today);
   const isReady = isReadyOn(today);

@@ -11,15 +11,27 @@ const SORT_KEYS = {
   },
   start: { startKey: sql.ref('stays.start'), ...BY_NAME },
   end: { endKey: sql.ref('stays.end'), ...BY_NAME },
-  // Stays without a project come last.
-  project: { projectKey: sql`coalesce('0' || stays."projectKey", '1')`, ...BY_NAME },
+  project: { projectKey: sql.ref('stays.projectKey'), ...BY_NAME },
 };
 
-/** The `{ query, order }` to page by, for a query that joins stays, users, rooms and properties and selects an `id`. */
-export function sortedBy(db, rows, sort) {
+function sourceOf(db, rows, sort) {
   const keys = Object.entries(SORT_KEYS[sort]);
   return {
     query: db.selectFrom(rows.select(keys.map(([name, key]) => key.as(name))).as('listed')).selectAll(),
     order: Object.fromEntries([...keys.map(([name]) => name), 'id'].map((name) => [name, `listed.${name}`])),
   };
+}
+
+/**
+ * The sources for `chainedPageOf`, from a query that selects an `id` and joins the tables that the sort needs.
+ * Stays without a project come last.
+ */
+export function sortedBy(db, rows, sort) {
+  // The open bounds let SQLite read the stays from an index in that order.
+  if (sort === 'start') return [sourceOf(db, rows.where('stays.start', '>', ''), sort)];
+  if (sort !== 'project') return [sourceOf(db, rows, sort)];
+  return [
+    sourceOf(db, rows.where('stays.projectKey', '>', ''), sort),
+    sourceOf(db, rows.where('stays.projectKey', 'is', null), 'name'),
+  ];
 }

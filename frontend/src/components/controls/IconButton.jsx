@@ -15,7 +15,7 @@ export function IconButton({ icon, label, color = 'secondary', badge, outlined, 
       {...props}
       style={[styles.button, { minWidth: size, minHeight: size }, outlined && styles.outlined, style]}
     >
-      <Icon name={icon} size={Math.min(24, size - 12)} color={color} />
+      <Icon name={icon} size={Math.min(24, size - 8)} color={color} />
       <Badge count={badge} ring="onBrand" style={styles.badge} />
     </Touchable>
   );

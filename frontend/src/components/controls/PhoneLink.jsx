@@ -4,18 +4,26 @@ import { telephoneLink } from '../../utils/telephoneLink';
 import { useAttempt } from '../feedback/useAttempt';
 import { Button } from './Button';
 
-/** A person's number, which a tap calls. Without a number it is nothing. */
-export function PhoneLink({ phone, name, style }) {
+/** The props of a control that calls a person. */
+export function useCall({ phone, name }) {
   const { t } = useText();
   const attempt = useAttempt();
+  return {
+    'aria-label': t('stays.person.call', { name, phone }),
+    onPress: () => attempt(Linking.openURL(telephoneLink(phone))),
+  };
+}
+
+/** A person's number, which a tap calls. Without a number it is nothing. */
+export function PhoneLink({ phone, name, style }) {
+  const call = useCall({ phone, name });
   if (!phone) return null;
   return (
     <Button
       variant="text"
       icon="phone-outline"
       label={phone}
-      aria-label={t('stays.person.call', { name, phone })}
-      onPress={() => attempt(Linking.openURL(telephoneLink(phone)))}
+      {...call}
       style={[{ alignSelf: 'flex-start', marginHorizontal: -8 }, style]}
     />
   );

@@ -4,8 +4,8 @@ import { useIsWide } from '../../components';
 import { STEADY, usePortfolioRooms, usePortfolioSummary } from '../../services/portfolio';
 import { useToday } from '../../services/server/useToday';
 import { canSelect } from '../stays';
-import { filtersOf, freePeriodOf } from './filters';
-import { firstDayShown } from './timeline/scale';
+import { filtersOf, freePeriodOf, isOfProject } from './filters';
+import { firstDayShown, lastDayShown } from './timeline/scale';
 
 const ROOMS_AT_A_TIME = 100;
 
@@ -27,23 +27,24 @@ export function usePortfolio(route, { isSelecting, isPlacingCrew, proposals }) {
   const today = useToday();
   const isWide = useIsWide();
   const filters = filtersOf(route);
-  const { show, q, companyId, propertyId, freeFrom, freeTo, week } = filters;
+  const { show, q, companyId, propertyId, project, freeFrom, freeTo, week, zoom = 'weeks' } = filters;
   const period = freePeriodOf(filters);
-  const isFiltered = Boolean(show || q || period);
+  const isFiltered = Boolean(show || q || period || project);
   const view = viewOf(filters, { isWide, needsRooms: isFiltered || isSelecting });
-  const firstDay = firstDayShown({ week, period: period ?? proposals[0], today });
+  const firstDay = firstDayShown({ week, period: period ?? proposals[0], today, zoom });
 
-  const scope = { companyId, propertyId };
+  const scope = { companyId, propertyId, project };
   const free = period && { freeFrom, freeTo };
   const roomParams = { ...scope, q, ...(show && { [show]: true }), ...(!isPlacingCrew && free) };
   const summary = usePortfolioSummary({ ...scope, ...free });
+  const roomQuery = { ...roomParams, from: view === 'timeline' ? firstDay : undefined };
   const rooms = usePortfolioRooms(
-    { ...roomParams, from: view === 'timeline' ? firstDay : undefined, limit: ROOMS_AT_A_TIME },
+    { ...roomQuery, limit: ROOMS_AT_A_TIME },
     { ...STEADY, enabled: view !== 'properties' },
   );
   const selectable = (isSelecting ? rooms.items : [])
     .flatMap(({ stays }) => stays)
-    .filter((stay) => canSelect(stay) && isMeant(stay, show, today));
+    .filter((stay) => canSelect(stay) && isOfProject(stay, project) && isMeant(stay, show, today));
 
   return {
     today,
@@ -53,7 +54,9 @@ export function usePortfolio(route, { isSelecting, isPlacingCrew, proposals }) {
     isFiltered,
     view,
     firstDay,
-    roomParams,
+    zoom,
+    roomQuery,
+    exportParams: { ...roomQuery, to: roomQuery.from && lastDayShown(firstDay, zoom) },
     summary,
     rooms,
     selectable,

@@ -24,6 +24,9 @@ export const occupantName = (t, stay) => stay.userName ?? stay.note ?? t('portfo
 
 export const isReady = (readiness) => checksOf(readiness).every((check) => readiness[check]);
 
+/** The stay is still to come, and something is missing for it. */
+export const needsWork = ({ readiness }) => Boolean(readiness) && !isReady(readiness);
+
 export const canSelect = (stay) => Boolean(stay.userId) && stay.status !== 'closed';
 
 /** It has begun, and nobody has said that the resident is there. */

@@ -3,7 +3,8 @@ import { IconButton, MenuChip, SearchBar, useBusyAttempt } from '../../../compon
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { downloadFile } from '../../../services/server/downloads';
-import { useCompanyOptions } from '../../../services/options';
+import { useCompanyOptions, useProjectOptions } from '../../../services/options';
+import { usePortfolioSummary } from '../../../services/portfolio';
 import { useToday } from '../../../services/server/useToday';
 import { NO_FILTERS } from '../filters';
 
@@ -29,10 +30,55 @@ export function CompanyChip({ filters, onChange }) {
         ...companies,
       ]}
       value={filters.companyId}
-      onChange={(companyId) => onChange({ companyId })}
+      onChange={(companyId) => onChange({ companyId, propertyId: undefined, project: undefined })}
     />
   );
 }
+
+export function PropertyChip({ filters: { companyId, propertyId }, onChange }) {
+  const { t } = useText();
+  const properties = usePortfolioSummary({ companyId }).data?.properties ?? [];
+  if (properties.length < 2 && !propertyId) return null;
+  return (
+    <MenuChip
+      label={t('portfolio.columns.property')}
+      options={[
+        { value: undefined, label: t('portfolio.allProperties') },
+        ...properties.map(({ id, name, city }) => ({ value: id, label: name, detail: city })),
+      ]}
+      value={propertyId}
+      onChange={(chosen) => onChange({ propertyId: chosen })}
+    />
+  );
+}
+
+function ProjectChip({ filters: { companyId, project }, onChange }) {
+  const { t } = useText();
+  const known = useProjectOptions(companyId);
+  // A link may name a project that has since been renamed.
+  const projects =
+    !project || known.some(({ value }) => value === project)
+      ? known
+      : [{ value: project, label: project }, ...known];
+  if (projects.length === 0) return null;
+  return (
+    <MenuChip
+      label={t('stays.project.title')}
+      options={[{ value: undefined, label: t('portfolio.allProjects') }, ...projects]}
+      value={project}
+      onChange={(chosen) => onChange({ project: chosen })}
+    />
+  );
+}
+
+/** Company, property and project. A property's own screen offers only the last. */
+export const ScopeChips = ({ isOneProperty, ...props }) => (
+  <>
+    {!isOneProperty && <CompanyChip {...props} />}
+    {!isOneProperty && <PropertyChip {...props} />}
+    <ProjectChip {...props} />
+  </>
+);
 
 /** `list` is `rooms`, `arrivals` or `people`, and `params` are those that it is listed with. */
 export function ExportButton({ list, params }) {

@@ -1,6 +1,6 @@
 import { periodInput } from '@tenant-housing/common/rules/inputs/stays';
 import { useState } from 'react';
-import { Button, Chip, Dialog, IconButton, Row, useIsWide } from '../../../components';
+import { Button, Chip, Dialog, IconButton, Row, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useForm } from '../../../services/forms/useForm';
 import { useToday } from '../../../services/server/useToday';
@@ -25,10 +25,21 @@ function PeriodDialog({ period, onChoose, onClose }) {
   );
 }
 
-/** "Free from … to …": a button beside the search when wide, and a chip on a phone. */
+export function FreeCount({ period, summary }) {
+  const { t, format } = useText();
+  if (!period || !summary.data || summary.isPlaceholderData) return null;
+  return (
+    <Text role="status" weight="semibold" tone="purple">
+      {t('portfolio.free.count', {
+        count: summary.data.free,
+        period: format.period(period.start, period.end),
+      })}
+    </Text>
+  );
+}
+
 export function FreePeriod({ period, onChange }) {
   const { t, format } = useText();
-  const isWide = useIsWide();
   const [isOpen, setOpen] = useState(false);
   const control = {
     icon: 'calendar-search',
@@ -45,11 +56,7 @@ export function FreePeriod({ period, onChange }) {
 
   return (
     <Row gap={0}>
-      {isWide ? (
-        <Button variant={period ? 'tonal' : 'outline'} {...control} />
-      ) : (
-        <Chip selected={Boolean(period)} {...control} />
-      )}
+      <Chip selected={Boolean(period)} {...control} />
       {period && <IconButton icon="close" label={t('portfolio.free.clear')} onPress={() => choose({})} />}
       {isOpen && <PeriodDialog period={period} onChoose={choose} onClose={() => setOpen(false)} />}
     </Row>

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { addDays } from '@tenant-housing/common/rules/dates';
+import { overlaps, SOON_DAYS } from '@tenant-housing/common/rules/stays';
 import { freePeriods } from '@tenant-housing/common/rules/timeline';
-import { nameOfRoom } from '@tenant-housing/common/text/names';
+import { dotted, nameOfRoom } from '@tenant-housing/common/text/names';
 import { View } from 'react-native';
 import {
   Button,
@@ -17,7 +19,7 @@ import {
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { canSelect, isReady, occupantName, Readiness, STAY_LOOKS, StayPill } from '../../stays';
+import { canSelect, needsWork, occupantName, Readiness, STAY_LOOKS, StayPill } from '../../stays';
 
 export function RoomLabel({ label }) {
   const styles = useStyles(makeStyles);
@@ -49,11 +51,10 @@ function Decision({ decision }) {
   );
 }
 
-function Details({ room, current, today, period, showsProperty }) {
+function Details({ room, current, arrival, today, period, showsProperty }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   const navigation = useNavigation();
-  const arrival = room.stays.find(({ readiness }) => readiness);
   // In a grid, one tall card would leave its neighbours half empty, so there it is a line among the facts.
   const checked = !useIsWide() && arrival;
   const offered = period ?? (!current && !arrival && freePeriods(room.stays, today)[0]);
@@ -84,28 +85,42 @@ function Details({ room, current, today, period, showsProperty }) {
   );
 }
 
-/** Who is in the room, or about to be. `period` is the one that the list was asked to find free rooms for. */
-export function RoomCard({ room, today, period, showsProperty, selection }) {
+export function vacancyText({ start, end }, today, { t, format }) {
+  if (start > today) {
+    return end
+      ? t('portfolio.free.period', { period: format.period(start, end) })
+      : t('portfolio.free.from', { date: format.day(start) });
+  }
+  return end ? t('portfolio.free.until', { date: format.day(end) }) : t('portfolio.free.unbooked');
+}
+
+/** Who is in the room, or about to be. One that is free in the `asked` period is described as it will be then. */
+export function RoomCard({ room, today, period: asked, showsProperty, selection }) {
   const styles = useStyles(makeStyles);
   const { t, format } = useText();
   const navigation = useNavigation();
-  const current = room.stays.find(({ start }) => start <= today);
-  const next = room.stays.find(({ start }) => start > today);
-  const lead = current ?? (next?.readiness && next);
+  const period = asked && !room.stays.some((stay) => overlaps(stay, asked)) ? asked : undefined;
+  const day = period?.start ?? today;
+  const current = room.stays.find(({ start, end }) => start <= day && day <= end);
+  const next = room.stays.find(({ start }) => start > day);
+  const arrival =
+    !period && room.stays.find(({ readiness, start }) => readiness && start <= addDays(today, SOON_DAYS));
+  const lead = current ?? arrival;
   const datesOf = (stay) => format.period(stay.start, stay.end);
-  const freeUntil = freePeriods(room.stays, today)[0].end;
-  const vacancy = freeUntil
-    ? t('portfolio.free.until', { date: format.day(freeUntil) })
-    : t('portfolio.free.unbooked');
+  const vacancy = vacancyText(
+    freePeriods(room.stays, today).find(({ end }) => !(end < day)),
+    today,
+    { t, format },
+  );
   const isWide = useIsWide();
-  const isLate = room.stays.some(({ readiness }) => readiness && !isReady(readiness));
+  const isLate = room.stays.some((stay) => needsWork(stay) && (isWide || stay !== arrival));
   const facts = [
     next &&
       next !== lead && {
         icon: 'arrow-right-bottom',
         text: t('portfolio.next', { name: occupantName(t, next), period: datesOf(next) }),
       },
-    isWide && isLate && { icon: 'alert-circle', tone: 'amber', text: t('portfolio.arrivals.needsWork') },
+    !period && isLate && { icon: 'alert-circle', tone: 'amber', text: t('portfolio.arrivals.needsWork') },
     room.openReports > 0 && {
       icon: 'wrench-outline',
       tone: 'red',
@@ -119,7 +134,7 @@ export function RoomCard({ room, today, period, showsProperty, selection }) {
         leading={<RoomLabel label={room.label} />}
         overline={showsProperty && room.propertyName}
         title={lead ? occupantName(t, lead) : t('portfolio.noOccupant')}
-        subtitle={lead ? datesOf(lead) : vacancy}
+        subtitle={lead ? dotted([datesOf(lead), lead.project]) : vacancy}
         trailing={
           lead ? (
             <StayPill ofRoom stay={lead} today={today} />
@@ -156,7 +171,7 @@ export function RoomCard({ room, today, period, showsProperty, selection }) {
             />
           ))
       ) : (
-        <Details {...{ room, current, today, period, showsProperty }} />
+        <Details {...{ room, current, arrival, today, period, showsProperty }} />
       )}
     </Card>
   );

@@ -1,5 +1,5 @@
 import { SOON_DAYS } from '@tenant-housing/common/rules/stays';
-import { Chip, Row, StatTile, useIsWide } from '../../../components';
+import { Chip, Row, StatTile } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { STAY_LOOKS } from '../../stays';
 import { ROOM_STATES } from '../filters';
@@ -15,7 +15,7 @@ export function StateTiles({ counts, show, onChange }) {
     leaving: soon,
   };
   return (
-    <Row wrap gap={useIsWide() ? 12 : 8}>
+    <Row wrap>
       {ROOM_STATES.map((state) => (
         <StatTile
           key={state}
@@ -40,6 +40,22 @@ export function StateChips({ counts, show, onChange }) {
       label={`${t(`portfolio.counts.${state}`)} ${counts?.[state] ?? ''}`}
       selected={(show ?? 'rooms') === state}
       onPress={() => onChange({ show: state === 'rooms' ? undefined : state })}
+    />
+  ));
+}
+
+/** The same filters over the timeline, in the colours of its bars. */
+export function StatePills({ counts, show, onChange }) {
+  const { t } = useText();
+  return ROOM_STATES.map((state) => (
+    <Chip
+      key={state}
+      tone={STAY_LOOKS[state].tone}
+      label={
+        counts ? t(`portfolio.pills.${state}`, { count: counts[state] }) : t(`portfolio.counts.${state}`)
+      }
+      selected={show === state}
+      onPress={() => onChange({ show: show === state ? undefined : state })}
     />
   ));
 }

@@ -1,90 +1,20 @@
 import { useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Button, Chip, ChipRow, Row, Screen, Stack, useIsWide } from '../../../components';
+import { Row, Screen, useIsWide } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { CrewPanel } from '../../invites';
-import { SelectChip, useSelectionBar, useStaySelection } from '../../stays';
-import { ArrivalsChip } from '../components/ArrivalsChip';
+import { useSelectionBar, useStaySelection } from '../../stays';
 import { CardList } from '../components/CardList';
-import { CompanyChip, ExportButton, noMatches, Search } from '../components/Controls';
-import { FreePeriod } from '../components/FreePeriod';
-import { StateChips, StateTiles } from '../components/StateFilters';
-import { NO_FILTERS } from '../filters';
+import { ExportButton, noMatches } from '../components/Controls';
+import { PhoneControls, WideControls } from '../components/PortfolioControls';
+import { filterChanger } from '../filters';
 import { RoomTimeline } from '../timeline/RoomTimeline';
-import { firstDayShown } from '../timeline/scale';
-import { WeekButtons } from '../timeline/WeekButtons';
 import { usePortfolio } from '../usePortfolio';
 
 const PANEL_WIDTH = 342;
 const PANEL_FITS_FROM = 1240;
-
-function PhoneControls({ portfolio, selection, onChange }) {
-  const { t } = useText();
-  const { filters, scope, period, summary } = portfolio;
-  const states = { counts: summary.data, show: filters.show, onChange };
-  return (
-    <>
-      {scope.propertyId ? (
-        <ChipRow>
-          <StateChips {...states} />
-        </ChipRow>
-      ) : (
-        <>
-          <StateTiles {...states} />
-          <Search label={t('portfolio.search')} {...{ filters, onChange }} />
-        </>
-      )}
-      <ChipRow>
-        {!scope.propertyId && <CompanyChip {...{ filters, onChange }} />}
-        <FreePeriod {...{ period, onChange }} />
-        <ArrivalsChip scope={scope} />
-        <SelectChip selection={selection} />
-      </ChipRow>
-    </>
-  );
-}
-
-function WideControls({ portfolio, selection, onChange, crewButton, isPlacingCrew, children }) {
-  const styles = useStyles(makeStyles);
-  const { t } = useText();
-  const { filters, scope, period, summary, view, firstDay, today } = portfolio;
-  const viewChip = (name, icon, alsoChanges) => (
-    <Chip
-      icon={icon}
-      label={t(`portfolio.lists.${name}`)}
-      selected={view === name}
-      onPress={() => onChange({ view: name, ...alsoChanges })}
-    />
-  );
-  return (
-    <Stack style={styles.controls}>
-      <StateTiles counts={summary.data} show={filters.show} onChange={onChange} />
-      <Row wrap>
-        <Search label={t('portfolio.search')} {...{ filters, onChange }} style={styles.search} />
-        <FreePeriod {...{ period, onChange }} />
-        {view === 'timeline' && (
-          <WeekButtons
-            {...{ firstDay, onChange }}
-            todaysWeek={period || isPlacingCrew ? firstDayShown({ today }) : undefined}
-          />
-        )}
-        <Button icon="account-group" label={t('crew.crew.title')} {...crewButton} />
-      </Row>
-      <ChipRow>
-        {viewChip('timeline', 'chart-gantt')}
-        {viewChip('rooms', 'format-list-bulleted')}
-        {!scope.propertyId && viewChip('properties', 'office-building-outline', NO_FILTERS)}
-        <View style={styles.fill} />
-        {!scope.propertyId && <CompanyChip {...{ filters, onChange }} />}
-        <ArrivalsChip scope={scope} />
-        <SelectChip selection={selection} />
-      </ChipRow>
-      {children}
-    </Stack>
-  );
-}
 
 export function PortfolioScreen({ route, navigation }) {
   const styles = useStyles(makeStyles);
@@ -98,10 +28,10 @@ export function PortfolioScreen({ route, navigation }) {
   const panelOpener = useRef(null);
   const isPlacingCrew = wantsPanel && panelFits;
   const portfolio = usePortfolio(route, { isSelecting: selection.isOn, isPlacingCrew, proposals });
-  const { view, scope, summary, rooms, today, period, firstDay } = portfolio;
+  const { view, scope, summary, rooms, today, period } = portfolio;
 
   const selectionBar = useSelectionBar(selection, portfolio.selectable);
-  const onChange = (changed) => navigation.setParams(changed);
+  const onChange = filterChanger({ route, navigation });
   const crewButton = {
     ref: panelOpener,
     variant: isPlacingCrew ? 'tonal' : 'primary',
@@ -112,8 +42,9 @@ export function PortfolioScreen({ route, navigation }) {
     setWantsPanel(false);
     panelOpener.current?.focus();
   }
-  const controls = { portfolio, selection, onChange };
-  const property = scope.propertyId && summary.data?.properties.find(({ id }) => id === scope.propertyId);
+  const isOneProperty = route.name === 'PortfolioProperty';
+  const controls = { portfolio, selection, onChange, isOneProperty };
+  const property = isOneProperty && summary.data?.properties.find(({ id }) => id === scope.propertyId);
   const noRooms = {
     icon: 'office-building-outline',
     title: t('portfolio.empty.noRooms'),
@@ -123,13 +54,7 @@ export function PortfolioScreen({ route, navigation }) {
       onPress: () => navigation.navigate('AdminProperties'),
     },
   };
-  const list = {
-    rooms,
-    today,
-    period,
-    selection,
-    empty: portfolio.isFiltered ? noMatches(t, onChange) : noRooms,
-  };
+  const empty = portfolio.isFiltered ? noMatches(t, onChange) : noRooms;
 
   return (
     <Screen
@@ -137,7 +62,7 @@ export function PortfolioScreen({ route, navigation }) {
       fullWidth
       title={property?.name ?? t('portfolio.title')}
       subtitle={property ? property.address || property.city : !isWide && user.companyName}
-      right={<ExportButton list="rooms" params={portfolio.roomParams} />}
+      right={<ExportButton list="rooms" params={portfolio.exportParams} />}
       footer={selectionBar.footer}
     >
       <Row gap={0} align="stretch" grow>
@@ -149,12 +74,11 @@ export function PortfolioScreen({ route, navigation }) {
           )}
           {view === 'timeline' ? (
             <View style={styles.timeline}>
-              <RoomTimeline {...list} {...{ firstDay, proposals }} summary={summary.data} />
+              <RoomTimeline {...{ portfolio, proposals, selection, empty }} />
             </View>
           ) : (
             <CardList
-              {...list}
-              summary={summary}
+              {...{ rooms, summary, today, period, selection, empty }}
               showsRooms={view === 'rooms'}
               showsProperty={!scope.propertyId}
               companyId={scope.companyId}
@@ -179,8 +103,6 @@ export function PortfolioScreen({ route, navigation }) {
 
 const makeStyles = ({ colors }) => ({
   fill: { flex: 1 },
-  controls: { paddingTop: 16, paddingHorizontal: 20 },
-  search: { flexGrow: 1, flexBasis: 160 },
-  timeline: { flex: 1, paddingTop: 12, paddingHorizontal: 20, paddingBottom: 16 },
+  timeline: { flex: 1, paddingVertical: 8, paddingHorizontal: 20 },
   panel: { width: PANEL_WIDTH, borderLeftWidth: 1, borderColor: colors.divider },
 });

@@ -1,5 +1,6 @@
+import { lastDayOf } from '@tenant-housing/common/rules/stays';
 import { freePeriods } from '@tenant-housing/common/rules/timeline';
-import { nameOfRoom } from '@tenant-housing/common/text/names';
+import { dotted, nameOfRoom } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import {
   Button,
@@ -19,7 +20,7 @@ import { useToday } from '../../../services/server/useToday';
 import { CaseRow } from '../../cases';
 import { LockRow } from '../../locks';
 import { BlockDialog, occupantName, STAY_LOOKS, StayPill } from '../../stays';
-import { RoomLabel } from '../components/RoomCard';
+import { RoomLabel, vacancyText } from '../components/RoomCard';
 
 const STAFF_LINKS = [
   { name: 'ReferenceCapture', icon: 'camera-outline' },
@@ -32,9 +33,7 @@ function Overview({ room, today, isStaff, navigation }) {
   const [isBlocking, setBlocking] = useState(false);
   const current = room.stays.find(({ start }) => start <= today);
   const [free] = freePeriods(room.stays, today);
-  const vacancy = free.end
-    ? t('portfolio.free.period', { period: format.period(free.start, free.end) })
-    : t('portfolio.free.from', { date: format.day(free.start) });
+  const vacancy = vacancyText(free, today, { t, format });
   const vacant = <Pill {...STAY_LOOKS.vacant} label={t('portfolio.states.vacant')} />;
   return (
     <Card>
@@ -87,7 +86,8 @@ function Overview({ room, today, isStaff, navigation }) {
 
 export function RoomScreen({ route, navigation }) {
   const { t, format } = useText();
-  const isStaff = useSession().user.role === 'staff';
+  const { user, settings } = useSession();
+  const isStaff = user.role === 'staff';
   const today = useToday();
   const { roomId } = route.params;
   const query = usePortfolioRoom(roomId);
@@ -113,7 +113,10 @@ export function RoomScreen({ route, navigation }) {
                 <ListRow
                   key={stay.id}
                   title={occupantName(t, stay)}
-                  subtitle={format.fullPeriod(stay.start, stay.end)}
+                  subtitle={dotted([
+                    format.fullPeriod(stay.start, lastDayOf(stay, settings.timeZone)),
+                    stay.project,
+                  ])}
                   trailing={<StayPill stay={stay} today={today} />}
                   onPress={() => navigation.navigate('Stay', { stayId: stay.id })}
                 />

@@ -1,83 +1,84 @@
 import { View } from 'react-native';
-import { Icon, Text, Touchable } from '../../../components';
+import { Icon, Text } from '../../../components';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext';
-import { ROW_HEIGHT } from './scale';
+import { spanOf } from './scale';
 
-const ROOM_FOR_ICON_ALONE = 24;
-const ROOM_FOR_TEXT = { stay: 60, proposal: 60, gap: 44 };
-const ROOM_FOR_ICON = 76;
-const ROOM_FOR_DETAIL = 230;
+const ROOM_FOR_ICON_ALONE = 20;
+const ROOM_FOR_TEXT = 44;
+const ROOM_FOR_BOTH = 70;
 
-/** A period on a room's row, at the `place` that the scale gives. `kind` is `stay`, `gap` or `proposal`. */
-export function Bar({ place, kind, tone, icon, text, detail, label, ...props }) {
+/** The style of what holds a bar, at the `place` that the scale gives. */
+export const slotAt = (place) => ({
+  position: 'absolute',
+  top: 0,
+  bottom: 0,
+  borderRadius: 8,
+  outlineOffset: -2,
+  ...spanOf(place),
+});
+
+/** As much of the icon, the text and its detail as the `span` has room for. */
+export function BarText({ span, tone, icon, text, detail }) {
   const styles = useStyles(makeStyles);
-  const { colors, tones, dark } = useTheme();
-  const { left, width, isCutBefore, isCutAfter } = place;
-  const isChecked = props['aria-checked'];
-  const [Frame, role] = props.onPress ? [Touchable, props.role] : [View, 'img'];
-  const hasText = width >= ROOM_FOR_TEXT[kind];
-  const hasIcon =
-    icon && (hasText ? props.role === 'checkbox' || width >= ROOM_FOR_ICON : width >= ROOM_FOR_ICON_ALONE);
-  const colours = {
-    stay: { backgroundColor: tones[tone].bg, borderColor: isChecked ? tones[tone].fg : tones[tone].border },
-    // Filled at night, what is empty would outshine what is booked.
-    gap: dark
-      ? { backgroundColor: colors.card, borderColor: tones[tone].border }
-      : { backgroundColor: tones[tone].bg, borderColor: tones[tone].bg },
-    proposal: { borderColor: tones[tone].fg },
-  };
-
+  const hasText = span.width >= (icon ? ROOM_FOR_BOTH : ROOM_FOR_TEXT);
   return (
-    <Frame {...props} role={role} aria-label={label} style={[styles.target, { left, width }]}>
-      <View
-        style={[
-          styles.bar,
-          styles[kind],
-          colours[kind],
-          !hasText && styles.tiny,
-          isCutBefore && styles.cutBefore,
-          isCutAfter && styles.cutAfter,
-        ]}
-      >
-        {hasIcon && <Icon name={icon} size={16} tone={tone} />}
-        {hasText && (
-          <Text variant={kind === 'gap' ? 'caption' : 'pill'} tone={tone} numberOfLines={1}>
-            {text}
-          </Text>
-        )}
-        {Boolean(detail) && width >= ROOM_FOR_DETAIL && (
-          <Text variant="caption" tone={tone} numberOfLines={1} style={styles.detail}>
-            {detail}
-          </Text>
-        )}
-      </View>
-    </Frame>
+    <View style={[styles.texts, !hasText && styles.iconAlone, span]}>
+      {icon && span.width >= ROOM_FOR_ICON_ALONE && <Icon name={icon} size={15} tone={tone} />}
+      {hasText && (
+        <Text variant="pill" tone={tone} numberOfLines={1}>
+          {text}
+          {Boolean(detail) && <Text variant="caption" tone={tone}>{` · ${detail}`}</Text>}
+        </Text>
+      )}
+    </View>
   );
 }
 
-const makeStyles = ({ colors }) => ({
-  target: {
-    position: 'absolute',
-    height: ROW_HEIGHT,
-    justifyContent: 'center',
-    borderRadius: 8,
-    outlineOffset: -2,
-  },
+/** The shape of a period in its slot. One that is not booked yet is `dashed`. */
+export function Bar({ place, tone, dashed, outlined, children }) {
+  const styles = useStyles(makeStyles);
+  const { bg, fg, border } = useTheme().tones[tone];
+  return (
+    <View
+      style={[
+        styles.bar,
+        { backgroundColor: bg, borderColor: dashed || outlined ? fg : border },
+        dashed && styles.dashed,
+        place.isCutBefore && styles.cutBefore,
+        place.isCutAfter && styles.cutAfter,
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+export const DashedBar = ({ place, ...text }) => (
+  <Bar dashed place={place} tone={text.tone}>
+    <BarText span={{ width: place.width }} {...text} />
+  </Bar>
+);
+
+const makeStyles = () => ({
   bar: {
-    minHeight: 32,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
+    flex: 1,
     marginHorizontal: 1,
-    paddingHorizontal: 7,
+    marginVertical: 1.5,
     borderRadius: 8,
     borderWidth: 1,
     overflow: 'hidden',
   },
-  gap: { justifyContent: 'center', paddingHorizontal: 2 },
-  proposal: { borderStyle: 'dashed', backgroundColor: colors.card },
-  tiny: { justifyContent: 'center', paddingHorizontal: 0 },
+  dashed: { borderStyle: 'dashed' },
   cutBefore: { marginLeft: 0, borderLeftWidth: 0, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
   cutAfter: { marginRight: 0, borderRightWidth: 0, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
-  detail: { marginLeft: 'auto', flexShrink: 0 },
+  texts: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 7,
+  },
+  iconAlone: { justifyContent: 'center', paddingLeft: 0, paddingRight: 4 },
 });

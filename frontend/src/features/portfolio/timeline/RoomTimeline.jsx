@@ -1,110 +1,127 @@
+import { dotted } from '@tenant-housing/common/text/names';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Card, PagedList, Row, Text } from '../../../components';
+import { View } from 'react-native';
+import { Card, Dense, Icon, IconButton, PagedList, Text, Touchable } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
+import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { Grid, Legend, Weeks } from './Frame';
+import { useTextScale } from '../../../platform/layout/textScale';
+import { Axis, Grid, TodayLine } from './Axis';
+import { DraftCaption } from './DraftPreview';
+import { Help } from './Help';
 import { RoomRow } from './RoomRow';
 import { createScale } from './scale';
 import { TimelineSkeleton } from './TimelineSkeleton';
+import { useEditor } from './useEditor';
+import { useFolding } from './useFolding';
 
 const typeOf = (row) => (row.isHeading ? 'heading' : 'room');
 
-const withHeadings = (rooms) =>
-  rooms.flatMap((room, index) =>
-    room.propertyId === rooms[index - 1]?.propertyId
-      ? [room]
-      : [{ isHeading: true, id: room.propertyId, name: room.propertyName }, room],
-  );
-
-function PropertyHeading({ name, counts, todayAt }) {
+function PropertyHeading({ name, isFolded, counts, height, onPress }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   return (
-    <Row justify="space-between" style={styles.heading}>
-      <View style={[StyleSheet.absoluteFill, styles.shade]} />
-      <Text variant="secondary" weight="semibold" color="text" heading={2} numberOfLines={1}>
-        {name}
-      </Text>
-      {counts && <Text variant="caption">{`${counts.city} · ${t('portfolio.occupancy', counts)}`}</Text>}
-      {todayAt && (
-        <View style={[styles.todayAnchor, { left: todayAt - 60 }]}>
-          <Text variant="pill" color="card" style={styles.today}>
-            {t('portfolio.timeline.today')}
+    <View role="heading" aria-level={2}>
+      <Touchable aria-expanded={!isFolded} onPress={onPress} style={[styles.heading, { minHeight: height }]}>
+        <Icon name={isFolded ? 'menu-right' : 'menu-down'} color="text" style={styles.arrow} />
+        <Text variant="secondary" weight="semibold" color="text" numberOfLines={1}>
+          {name}
+        </Text>
+        {counts && (
+          <Text variant="secondary" numberOfLines={1}>
+            {dotted([counts.city, t('portfolio.occupancy', counts)])}
           </Text>
-        </View>
-      )}
-    </Row>
+        )}
+      </Touchable>
+    </View>
   );
 }
 
-/** Rooms by weeks. Only the rows in sight are drawn, and more are fetched on the way down. */
-export function RoomTimeline({ rooms, summary, firstDay, today, period, proposals, selection, empty }) {
+/** Rooms by days. Only the rows in sight are rendered, and more are fetched on the way down. */
+export function RoomTimeline({ portfolio, proposals, selection, empty }) {
   const styles = useStyles(makeStyles);
-  const { t, format } = useText();
+  const { t } = useText();
+  const isStaff = useSession().user.role === 'staff';
+  const textScale = useTextScale();
+  const {
+    summary,
+    firstDay,
+    zoom,
+    today,
+    period,
+    scope: { project },
+  } = portfolio;
   const [width, setWidth] = useState(0);
-  const scale = useMemo(() => createScale(firstDay, width), [firstDay, width]);
-  const rows = useMemo(() => withHeadings(rooms.items), [rooms.items]);
-  const counts = useMemo(
-    () => new Map(summary?.properties.map((property) => [property.id, property])),
-    [summary],
+  const scale = useMemo(
+    () => createScale({ start: firstDay, zoom, width, textScale }),
+    [firstDay, zoom, width, textScale],
   );
-  const todaysPlace = scale.place({ start: today, end: today });
-  const todayAt = todaysPlace && todaysPlace.left + todaysPlace.width / 2;
+  const { rows, query, areAllFolded, toggle, toggleAll } = useFolding(portfolio);
+  const [editor, dialog] = useEditor(rows);
 
-  const renderItem = ({ item, index }) =>
+  const renderItem = ({ item }) =>
     item.isHeading ? (
-      <PropertyHeading name={item.name} counts={counts.get(item.id)} todayAt={index === 0 && todayAt} />
+      <PropertyHeading
+        {...item}
+        counts={summary.data?.properties.find(({ id }) => id === item.id)}
+        height={scale.headingHeight}
+        onPress={() => toggle(item.id)}
+      />
     ) : (
-      <RoomRow room={item} {...{ scale, today, period, proposals, selection }} />
+      <RoomRow room={item} {...{ scale, today, period, project, proposals, selection, isStaff, editor }} />
     );
   // A screen that is covered by another measures as nothing.
   const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width);
 
   return (
-    <Card flush style={styles.fill}>
-      <View style={styles.fill} onLayout={measure}>
-        {width > 0 && (
-          <>
-            <Weeks {...{ scale, period, today }} />
-            <View style={styles.fill}>
-              {rows.length > 0 && <Grid {...{ scale, period, todayAt }} />}
-              <PagedList
-                flush
-                fullWidth
-                skeleton={<TimelineSkeleton />}
-                gap={0}
-                query={rooms}
-                items={rows}
-                getItemType={typeOf}
-                {...{ renderItem, empty }}
-              />
-            </View>
-          </>
-        )}
-      </View>
-      <Legend hasProposals={proposals.length > 0}>
-        {period && summary
-          ? t('portfolio.free.count', {
-              count: summary.free,
-              period: format.period(period.start, period.end),
-            })
-          : t('portfolio.timeline.hint')}
-      </Legend>
-    </Card>
+    <View style={styles.fill}>
+      <Card flush style={styles.fill}>
+        <View style={styles.fill} onLayout={measure}>
+          {width > 0 && (
+            <>
+              <Axis {...{ scale, period, today }}>
+                <Dense>
+                  <IconButton
+                    icon={areAllFolded ? 'unfold-more-horizontal' : 'unfold-less-horizontal'}
+                    label={areAllFolded ? t('portfolio.timeline.unfoldAll') : t('portfolio.timeline.foldAll')}
+                    disabled={!toggleAll}
+                    onPress={toggleAll}
+                  />
+                  <Help />
+                </Dense>
+              </Axis>
+              <View style={styles.fill}>
+                {rows.length > 0 && <Grid {...{ scale, period }} />}
+                <PagedList
+                  flush
+                  fullWidth
+                  skeleton={<TimelineSkeleton />}
+                  gap={0}
+                  items={rows}
+                  getItemType={typeOf}
+                  {...{ query, renderItem, empty }}
+                />
+                {rows.length > 0 && <TodayLine {...{ scale, today }} />}
+              </View>
+            </>
+          )}
+        </View>
+      </Card>
+      <DraftCaption editor={editor} />
+      {dialog}
+    </View>
   );
 }
 
-const makeStyles = ({ colors }) => ({
+const makeStyles = ({ tones }) => ({
   fill: { flex: 1 },
-  heading: { minHeight: 30, paddingHorizontal: 16 },
-  shade: { backgroundColor: colors.text, opacity: 0.05 },
-  todayAnchor: { position: 'absolute', width: 120, alignItems: 'center' },
-  today: {
-    overflow: 'hidden',
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
     paddingHorizontal: 8,
-    paddingVertical: 2,
-    borderRadius: 10,
-    backgroundColor: colors.text,
+    backgroundColor: tones.neutral.bg,
+    outlineOffset: -2,
   },
+  arrow: { marginRight: -10 },
 });

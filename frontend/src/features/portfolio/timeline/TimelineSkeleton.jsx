@@ -10,7 +10,7 @@ export function TimelineSkeleton() {
       {BAR_WIDTHS.map((width) => (
         <Row key={width} gap={44}>
           <Skeleton width={40} />
-          <Skeleton width={width} height={32} radius={8} />
+          <Skeleton width={width} height={22} radius={8} />
         </Row>
       ))}
     </Stack>

@@ -1,8 +1,7 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { freePeriods } from '@tenant-housing/common/rules/timeline';
-import { TARGET } from '../../../styles/layout';
 
-const THINNEST = 8;
+const THINNEST = 2;
 
 /** A stay that closed early gave its remaining days back. */
 function daysHeld(stay) {
@@ -10,14 +9,14 @@ function daysHeld(stay) {
   return lastDay && lastDay < stay.end ? { start: stay.start, end: lastDay } : stay;
 }
 
-/** A stay of a day or two is drawn wide enough to press, and what follows it begins that much later. */
-function widenShortStays(bars, edge) {
+/** A short stay is drawn wide enough to press, and what follows it begins that much later. */
+function widenShortStays(bars, { width: edge, leastTarget }) {
   let widenedTo = 0;
   return bars.map(({ place, ...bar }) => {
     const left = Math.max(place.left, widenedTo);
     let right = place.left + place.width;
-    if (bar.stay && !place.isCutBefore && right - left < TARGET) {
-      right = widenedTo = Math.min(left + TARGET, edge);
+    if (bar.stay && !place.isCutBefore && right - left < leastTarget) {
+      right = widenedTo = Math.min(left + leastTarget, edge);
     }
     return { ...bar, place: { ...place, left, width: right - left } };
   });
@@ -33,8 +32,20 @@ export function barsOf(stays, proposals, { scale, today }) {
   ]
     .filter(({ place }) => place?.width >= THINNEST)
     .sort((one, other) => one.place.left - other.place.left);
-  return widenShortStays(bars, scale.width).filter(({ place }) => place.width >= THINNEST);
+  return widenShortStays(bars, scale).filter(({ place }) => place.width >= THINNEST);
 }
 
-/** A gap of a day or two, or the tip of what lies out of sight, is only drawn. */
-export const isPressable = (place) => Math.round(place.width) >= TARGET;
+/** A short gap, or the tip of what lies out of sight, is too small a target. */
+export const isPressable = (place, scale) => place.width >= scale.leastTarget - 0.01;
+
+/** A stay's away periods and the stretches between them, each as `{ left, width }` within its bar. */
+export function stretchesOf({ away = [] }, bar, scale) {
+  const absent = away
+    .flatMap((period) => scale.place(period) ?? [])
+    .map(({ left, width }) => ({ left: left - bar.left, width }));
+  const present = [{ left: 0, width: 0 }, ...absent].map(({ left, width }, index) => ({
+    left: left + width,
+    width: (absent[index]?.left ?? bar.width) - left - width,
+  }));
+  return { absent, present };
+}
