@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { addLeavingCrew } from '../backend/tests/support/moveOuts.js';
+import { readSheets } from '../backend/tests/support/sheets.js';
 import { becomes, eventually } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
@@ -203,9 +204,13 @@ test('filters live in the address, the export follows them, and a reconnect catc
   await assertAccessible(page);
 
   await buttonWith(page, 'More actions').click();
-  const [download] = await Promise.all([page.waitForEvent('download'), buttonWith(page, /Export/).click()]);
-  const csv = String(Buffer.concat(await (await download.createReadStream()).toArray()));
-  assert.deepEqual([csv.includes('No hot water'), csv.includes('Loose shelf')], [true, false]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    buttonWith(page, /for Excel/).click(),
+  ]);
+  const { Inbox } = await readSheets(Buffer.concat(await (await download.createReadStream()).toArray()));
+  const cells = JSON.stringify(Inbox);
+  assert.deepEqual([cells.includes('No hot water'), cells.includes('Loose shelf')], [true, false]);
 
   await page.goto('/app/inbox');
   await page.waitForURL(/q=lukasz/);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
+import { readSheets } from '../backend/tests/support/sheets.js';
 import { startApp } from './support/app.js';
 import { button, shown } from './support/finding.js';
 import { assertAccessible } from './support/looking.js';
@@ -55,8 +56,15 @@ test('a stop in the basement keeps the time of the tap, and the entry is correct
   await button(page, 'Save').click();
   await button(page, /07:45 – 12:.*Corrected. Was 08:00 – 12:/).waitFor();
 
-  const [file] = await Promise.all([page.waitForEvent('download'), button(page, 'Export as CSV').click()]);
-  assert.match(await readFile(await file.path(), 'utf8'), /North House,2030-03-04 07:45,2030-03-04 12:/);
+  const [file] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Download for Excel').click(),
+  ]);
+  const sheets = await readSheets(await readFile(await file.path()));
+  assert.match(
+    JSON.stringify(sheets['Time entries'].map(Object.values)),
+    /"North House","2030-03-04T07:45:00.000Z","2030-03-04T12:/,
+  );
 
   await page.goto(`/app/time?staffId=${worker.id}&from=nonsense&to=2030-03-03`);
   await shown(page, 'No time entries').waitFor();

@@ -33,6 +33,14 @@ export function stayStatus(stay, today) {
   return stay.moveOutStatus || today > stay.end ? 'moving_out' : 'active';
 }
 
+/** What the portfolio calls a stay. Each is worded at `portfolio.states.<state>`. */
+export function stayState(stay, today) {
+  if (stay.status === 'closed' || stay.end < today) return 'past';
+  if (!stay.userId) return 'blocked';
+  if (stay.start > today) return 'arriving';
+  return stay.end <= addDays(today, SOON_DAYS) ? 'leaving' : 'occupied';
+}
+
 export const daysRemaining = (stay, today) => Math.max(0, daysBetween(today, stay.end));
 
 export const isDoorCodeWindowOpen = (stay, today) =>

@@ -1,8 +1,6 @@
 import { Readable } from 'node:stream';
-import { setImmediate as yieldToOthers } from 'node:timers/promises';
-import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { stringify } from 'csv-stringify/sync';
-import { wordErasedNames } from '../erasedName.js';
+import { rowBatches } from './tables.js';
 
 export const CSV_TYPE = 'text/csv; charset=utf-8';
 
@@ -14,23 +12,11 @@ const optionsFor = (language) => ({
   escape_formulas: true,
 });
 
-/**
- * A paged list as a CSV stream, read a page at a time. `loadPage({ limit, after })` gives `{ items, next }`,
- * and `rowsOf(item)` gives an item's rows, each a list of cells.
- */
-export function csvStream({ language, headings, loadPage, rowsOf }) {
+export function csvStream(table, language) {
   const options = optionsFor(language);
   async function* chunks() {
-    yield stringify([headings], { ...options, bom: true });
-    let after;
-    do {
-      const { items, next } = await loadPage({ limit: LIMITS.page, after });
-      await wordErasedNames(items, language);
-      if (items.length > 0) yield stringify(items.flatMap(rowsOf), options);
-      after = next;
-      // SQLite answers without leaving the event loop, so a long export would hold up every other request.
-      await yieldToOthers();
-    } while (after);
+    yield stringify([table.columns.map(({ heading }) => heading)], { ...options, bom: true });
+    for await (const rows of rowBatches(table)) yield stringify(rows, options);
   }
   return Readable.from(chunks(), { objectMode: false });
 }

@@ -1,21 +1,25 @@
 import { Readable } from 'node:stream';
 
-async function* zipped(files) {
-  const { Zip, ZipPassThrough } = await import('fflate');
+async function* zipped(files, { compress }) {
+  const { Zip, ZipDeflate, ZipPassThrough } = await import('fflate');
   const chunks = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     chunks.push(chunk);
   });
-  for await (const [name, bytes] of files) {
-    const entry = new ZipPassThrough(name);
+  for await (const [name, content] of files) {
+    const entry = compress ? new ZipDeflate(name, { level: 1 }) : new ZipPassThrough(name);
     zip.add(entry);
-    entry.push(bytes, true);
-    yield* chunks.splice(0);
+    for await (const bytes of Readable.from(content, { objectMode: false })) {
+      entry.push(bytes);
+      yield* chunks.splice(0);
+    }
+    entry.push(new Uint8Array(), true);
   }
   zip.end();
   yield* chunks;
 }
 
-/** A ZIP of `[name, bytes]` pairs, made one file at a time as it is read. */
-export const zipStream = (files) => Readable.from(zipped(files), { objectMode: false });
+/** A ZIP of `[name, content]` pairs, made as it is read. Content is text, a buffer, or an iterable of them. */
+export const zipStream = (files, options = {}) =>
+  Readable.from(zipped(files, options), { objectMode: false });

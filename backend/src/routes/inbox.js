@@ -2,11 +2,11 @@ import { id } from '@tenant-housing/common/rules/inputs/fields';
 import { inboxFilters } from '@tenant-housing/common/rules/inputs/reports';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { z } from 'zod';
-import { CSV_TYPE } from '../exports/csv.js';
-import { download, read } from '../http/endpoints.js';
+import { read } from '../http/endpoints.js';
+import { tableDownloads } from '../http/tableDownloads.js';
 import { countUnread } from '../services/cases/unread.js';
 import { countInbox } from '../views/inbox/counts.js';
-import { exportInbox } from '../views/inbox/export.js';
+import { inboxTable } from '../views/inbox/export.js';
 import { listInbox } from '../views/inbox/list.js';
 import { caseRowReply } from './replies/cases.js';
 import { count, listOf, pageQuery, text } from './replies/parts.js';
@@ -52,11 +52,11 @@ export default [
     reply: z.object({ unread: count }),
     load: async (call) => ({ unread: await countUnread(call) }),
   }),
-  download('GET /inbox/export.csv', {
-    summary: 'The filtered inbox as CSV',
+  ...tableDownloads('GET /inbox/export', {
+    summary: 'Export the filtered inbox',
     roles,
     query: inboxFilters,
-    type: CSV_TYPE,
-    load: exportInbox,
+    fileName: ({ today }) => `inbox-${today}`,
+    table: inboxTable,
   }),
 ];

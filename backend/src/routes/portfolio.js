@@ -1,11 +1,11 @@
-import { date, id, language, line } from '@tenant-housing/common/rules/inputs/fields';
+import { date, id, line } from '@tenant-housing/common/rules/inputs/fields';
 import { companyFilter } from '@tenant-housing/common/rules/inputs/stays';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { STAY_SORTS } from '@tenant-housing/common/rules/stays';
 import { z } from 'zod';
-import { CSV_TYPE } from '../exports/csv.js';
-import { download, read } from '../http/endpoints.js';
-import { exportArrivals, exportPeople, exportRooms } from '../views/portfolio/exports.js';
+import { read } from '../http/endpoints.js';
+import { tableDownloads } from '../http/tableDownloads.js';
+import { arrivalsTable, peopleTable, roomsTable } from '../views/portfolio/exports.js';
 import { listPeople } from '../views/portfolio/people.js';
 import { listArrivals } from '../views/portfolio/readiness.js';
 import { listRoomCases, listRooms, loadPortfolioRoom } from '../views/portfolio/rooms.js';
@@ -33,13 +33,13 @@ const sorting = { sort: z.enum(STAY_SORTS).optional(), order: z.enum(['asc', 'de
 const arrivalFilters = { ...scope, ...search, ...sorting, notAccepted: queryFlag };
 const peopleFilters = { ...arrivalFilters, tonight: queryFlag, noPhone: queryFlag };
 
-const csv = (list, filters, load) =>
-  download(`GET /portfolio/${list}.csv`, {
+const exportsOf = (list, filters, table) =>
+  tableDownloads(`GET /portfolio/${list}`, {
     summary: `Export the ${list} that the same filters list`,
     roles,
-    type: CSV_TYPE,
-    query: z.object({ ...filters, language: language.optional() }),
-    load,
+    query: z.object(filters),
+    fileName: ({ today }) => `${list}-${today}`,
+    table,
   });
 
 export default [
@@ -98,7 +98,7 @@ export default [
     reply: peopleReply,
     load: listPeople,
   }),
-  csv('rooms', roomFilters, exportRooms),
-  csv('arrivals', arrivalFilters, exportArrivals),
-  csv('people', peopleFilters, exportPeople),
+  ...exportsOf('rooms', { ...roomFilters, to: date.optional() }, roomsTable),
+  ...exportsOf('arrivals', arrivalFilters, arrivalsTable),
+  ...exportsOf('people', peopleFilters, peopleTable),
 ];

@@ -1,4 +1,4 @@
-import { date, id, language } from '@tenant-housing/common/rules/inputs/fields';
+import { date, id } from '@tenant-housing/common/rules/inputs/fields';
 import {
   clockStartInput,
   clockStopInput,
@@ -6,11 +6,11 @@ import {
   timeCorrectionInput,
 } from '@tenant-housing/common/rules/inputs/timeEntries';
 import { z } from 'zod';
-import { CSV_TYPE } from '../exports/csv.js';
-import { download, read, write } from '../http/endpoints.js';
+import { read, write } from '../http/endpoints.js';
+import { tableDownloads } from '../http/tableDownloads.js';
 import { startClock, stopClock } from '../services/timeEntries/clocking.js';
 import { addMissedShift, correctEntry } from '../services/timeEntries/correcting.js';
-import { exportEntries, listEntries, loadEntry, totalTime } from '../services/timeEntries/reading.js';
+import { entriesTable, listEntries, loadEntry, totalTime } from '../services/timeEntries/reading.js';
 import { count, flag, listOf, maybeText, pageQuery, queryFlag, text } from './replies/parts.js';
 
 const roles = ['staff'];
@@ -78,11 +78,11 @@ export default [
     reply: z.object({ minutes: count }),
     load: totalTime,
   }),
-  download('GET /time-entries.csv', {
+  ...tableDownloads('GET /time-entries', {
     summary: 'Export the time entries that the same filters list',
     roles,
-    type: CSV_TYPE,
-    query: entryFilters.extend({ language: language.optional() }),
-    load: exportEntries,
+    query: entryFilters,
+    fileName: () => 'time-entries',
+    table: entriesTable,
   }),
 ];

@@ -56,7 +56,7 @@ export function textOf({ headers, body }) {
   const heading = JSON.stringify([...headers]);
   if (type.includes('json')) return heading + JSON.stringify(body);
   if (type.includes('pdf')) return heading + readPdf(body).text;
-  if (type.includes('zip')) return heading + Buffer.concat(Object.values(unzipSync(body)));
+  if (/zip|spreadsheetml/.test(type)) return heading + Buffer.concat(Object.values(unzipSync(body)));
   return heading + body;
 }
 

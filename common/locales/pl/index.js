@@ -11,6 +11,7 @@ import mail from './mail.json' with { type: 'json' };
 import messages from './messages.json' with { type: 'json' };
 import moveOut from './moveOut.json' with { type: 'json' };
 import navigation from './navigation.json' with { type: 'json' };
+import nights from './nights.json' with { type: 'json' };
 import outbox from './outbox.json' with { type: 'json' };
 import portfolio from './portfolio.json' with { type: 'json' };
 import problems from './problems.json' with { type: 'json' };
@@ -36,6 +37,7 @@ export default {
   messages,
   moveOut,
   navigation,
+  nights,
   outbox,
   portfolio,
   problems,

@@ -35,7 +35,7 @@ export const useInboxCounts = ({ q, type, propertyId, state }, isShown) =>
 
 export const useUnreadInbox = () => useResource('/inbox/unread').data?.unread ?? 0;
 
-export const exportInbox = (filters, name) => downloadFile('/inbox/export.csv', { name, params: filters });
+export const exportInbox = (filters, name) => downloadFile('/inbox/export.xlsx', { name, params: filters });
 
 /** The decision that has waited longest, other than the one just made. Without a connection there is none. */
 export async function nextDecision(decidedId, filters) {

@@ -19,7 +19,7 @@ export const useAddMissedShift = (staffId) =>
   useWrite((shift) => ({ url: '/time-entries/missed', data: { ...shift, staffId } }));
 
 export const exportTimeEntries = (name, params) =>
-  downloadFile('/time-entries.csv', { name: `${name}.csv`, params });
+  downloadFile('/time-entries.xlsx', { name: `${name}.xlsx`, params });
 
 export const startClock = ({ id, name }) =>
   enqueue('clockStart', { propertyId: id, startedAt: serverNow().toISOString() }, { label: name });

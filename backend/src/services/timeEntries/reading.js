@@ -3,8 +3,7 @@ import { timeIn } from '@tenant-housing/common/rules/timeClock';
 import { sql } from 'kysely';
 import { pageOf } from '../../database/paging.js';
 import { found } from '../../errors.js';
-import { csvStream } from '../../exports/csv.js';
-import { textsFor } from '../../texts.js';
+import { numberColumn, pagesOf, textColumn, timeColumn } from '../../exports/tables.js';
 
 const entriesWithNames = (db) =>
   db
@@ -64,26 +63,20 @@ export function totalTime({ db, settings }, filters) {
   return narrowed(total, settings.timeZone, filters).executeTakeFirst();
 }
 
-const CSV_COLUMNS = ['person', 'property', 'start', 'end', 'minutes', 'correctedAt'];
-
-export async function exportEntries(call, { language = call.user.language, ...filters }) {
+export function entriesTable(call, filters, t) {
   const { timeZone } = call.settings;
-  const { t } = await textsFor(language, timeZone);
+  const heading = (column) => t(`today.columns.${column}`);
   const local = (instant) => instant && `${dateIn(timeZone, instant)} ${timeIn(timeZone, instant)}`;
-  const content = csvStream({
-    language,
-    headings: CSV_COLUMNS.map((column) => t(`today.columns.${column}`)),
-    loadPage: (page) => listEntries(call, { ...filters, ...page }),
-    rowsOf: (entry) => [
-      [
-        entry.staffName,
-        entry.propertyName,
-        local(entry.startedAt),
-        local(entry.endedAt),
-        entry.endedAt && entry.minutes,
-        local(entry.correctedAt),
-      ],
+  return {
+    name: t('admin.menu.TimeEntries'),
+    columns: [
+      textColumn(heading('person'), 'staffName'),
+      textColumn(heading('property'), 'propertyName'),
+      timeColumn(heading('start'), ({ startedAt }) => local(startedAt)),
+      timeColumn(heading('end'), ({ endedAt }) => local(endedAt)),
+      numberColumn(heading('minutes'), ({ endedAt, minutes }) => endedAt && minutes),
+      timeColumn(heading('correctedAt'), ({ correctedAt }) => local(correctedAt)),
     ],
-  });
-  return { content, fileName: 'time-entries.csv' };
+    pages: pagesOf(call, listEntries, filters),
+  };
 }

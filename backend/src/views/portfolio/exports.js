@@ -1,61 +1,98 @@
-// Each list of the portfolio as a CSV file, with the filters that the list takes.
-import { checksOf, READINESS_CHECKS } from '@tenant-housing/common/rules/stays';
-import { csvStream } from '../../exports/csv.js';
-import { maskForReader } from '../../policies/masking/maskCodes.js';
-import { translatorFor } from '../../texts.js';
+// Each list of the portfolio as a table, with the filters that the list takes. New columns go last, since
+// programs may read a CSV file by position.
+import { checksOf, overlaps, READINESS_CHECKS, stayState } from '@tenant-housing/common/rules/stays';
+import { fold } from '@tenant-housing/common/text/fold';
+import { dateColumn, numberColumn, pagesOf, textColumn } from '../../exports/tables.js';
 import { listPeople } from './people.js';
 import { listArrivals } from './readiness.js';
 import { listRooms } from './rooms.js';
 
-/** `cellsOf(t, item)` gives an item's rows, each keyed by column. */
-const exportOf =
-  (name, list, columns, cellsOf) =>
-  async (call, { language = call.user.language, ...filters }) => {
-    const t = await translatorFor(language);
-    const content = csvStream({
-      language,
-      headings: columns.map((column) => t(`portfolio.columns.${column}`)),
-      loadPage: async (page) => maskForReader(call, await list(call, { ...filters, ...page })),
-      rowsOf: (item) => cellsOf(t, item).map((cells) => columns.map((column) => cells[column])),
-    });
-    return { content, fileName: `${name}-${call.today}.csv` };
+const yesOrNo = (t, isSo) => (isSo ? t('portfolio.yes') : t('portfolio.no'));
+
+/** The columns that tables of stays share. */
+export const stayColumns = (t) => ({
+  name: textColumn(t('portfolio.columns.name'), 'userName'),
+  company: textColumn(t('portfolio.columns.company'), 'companyName'),
+  property: textColumn(t('portfolio.columns.property'), 'propertyName'),
+  room: textColumn(t('portfolio.columns.room'), 'roomLabel'),
+  start: dateColumn(t('portfolio.columns.start'), 'start'),
+  end: dateColumn(t('portfolio.columns.end'), 'end'),
+  project: textColumn(t('stays.project.title'), 'project'),
+  phone: textColumn(t('stays.person.phone'), 'phone'),
+  away: textColumn(t('stays.away.name'), ({ away = [] }) =>
+    away.map(({ start, end }) => `${start} – ${end}`).join(', '),
+  ),
+});
+
+/**
+ * A row for each stay between `from` and `to`. A room that is vacant also gets a row that says so: vacant today,
+ * as the portfolio counts, or throughout a period that leaves out today.
+ */
+function rowsOfRoom({ today }, { from = today, to, vacant, project }, room) {
+  const place = { propertyName: room.propertyName, roomLabel: room.label, openReports: room.openReports };
+  const stays = room.stays.filter((stay) => overlaps(stay, { start: from, end: to ?? stay.end }));
+  const showsToday = from <= today && today <= (to ?? today);
+  const isHeldToday = ({ start, end, closedAt }) => !closedAt && start <= today && today <= end;
+  const isVacant = showsToday ? !stays.some(isHeldToday) : stays.length === 0;
+
+  const vacancy = isVacant ? [{ ...place, state: 'vacant' }] : [];
+  const nextStart = room.stays.find(({ start, closedAt }) => !closedAt && start > today)?.start;
+  if (isVacant && showsToday) vacancy[0].nextStart = nextStart;
+  if (vacant && showsToday) return vacancy;
+
+  const listed = stays.filter((stay) => !project || fold(stay.project ?? '') === fold(project));
+  return [...vacancy, ...listed.map((stay) => ({ ...stay, ...place, state: stayState(stay, today) }))];
+}
+
+export function roomsTable(call, filters, t) {
+  const { property, room, name, start, end, project, away } = stayColumns(t);
+  return {
+    name: t('portfolio.lists.rooms'),
+    columns: [
+      ...[property, room, name, start, end],
+      textColumn(t('portfolio.columns.status'), ({ state }) => t(`portfolio.states.${state}`)),
+      numberColumn(t('portfolio.columns.openReports'), 'openReports'),
+      textColumn(t('portfolio.columns.note'), 'note'),
+      ...[project, away],
+      dateColumn(t('stays.nextBooking'), 'nextStart'),
+    ],
+    pages: pagesOf(call, listRooms, filters, (item) => rowsOfRoom(call, filters, item)),
   };
+}
 
-const placeOf = (stay) => ({ ...stay, property: stay.propertyName, room: stay.roomLabel });
+function rowsOfPerson({ name, stays, ...person }) {
+  return (stays.length > 0 ? stays : [{}]).map((stay) => ({ ...stay, ...person, userName: name }));
+}
 
-export const exportRooms = exportOf(
-  'rooms',
-  listRooms,
-  ['property', 'room', 'name', 'start', 'end', 'status', 'openReports', 'note'],
-  (t, { propertyName, label, stays, openReports }) => {
-    const room = { property: propertyName, room: label, openReports };
-    if (stays.length === 0) return [{ ...room, status: t('portfolio.states.vacant') }];
-    return stays.map((stay) => ({
-      ...stay,
-      ...room,
-      name: stay.userName,
-      status: stay.id && !stay.userId ? t('portfolio.states.blocked') : t(`status.${stay.status}`),
-    }));
-  },
-);
+export function peopleTable(call, filters, t) {
+  const { name, company, property, room, start, end, project, phone, away } = stayColumns(t);
+  return {
+    name: t('portfolio.lists.people'),
+    columns: [
+      name,
+      textColumn(t('portfolio.columns.email'), 'email'),
+      textColumn(t('portfolio.columns.language'), 'language'),
+      ...[company, property, room, start, end],
+      textColumn(t('portfolio.columns.invite'), ({ inviteState }) => t(`stays.invite.${inviteState}`)),
+      ...[project, phone, away],
+      textColumn(t('stays.arrivalConfirmed'), (stay) =>
+        stay.start <= call.today ? yesOrNo(t, stay.arrivedAt) : null,
+      ),
+    ],
+    pages: pagesOf(call, listPeople, filters, rowsOfPerson),
+  };
+}
 
-export const exportPeople = exportOf(
-  'people',
-  listPeople,
-  ['name', 'email', 'language', 'company', 'property', 'room', 'start', 'end', 'invite'],
-  (t, { name, email, language, companyName, inviteState, stays }) => {
-    const person = { name, email, language, company: companyName, invite: t(`stays.invite.${inviteState}`) };
-    return stays.length === 0 ? [person] : stays.map((stay) => ({ ...placeOf(stay), ...person }));
-  },
-);
-
-export const exportArrivals = exportOf(
-  'arrivals',
-  listArrivals,
-  ['name', 'property', 'room', 'start', 'end', ...READINESS_CHECKS],
-  (t, stay) => {
-    const answer = (check) => [check, stay.readiness[check] ? t('portfolio.yes') : t('portfolio.no')];
-    const checks = stay.readiness ? checksOf(stay.readiness) : [];
-    return [{ ...placeOf(stay), name: stay.userName, ...Object.fromEntries(checks.map(answer)) }];
-  },
-);
+export function arrivalsTable(call, filters, t) {
+  const { name, property, room, start, end, project, phone } = stayColumns(t);
+  const checks = READINESS_CHECKS.map((check) =>
+    textColumn(t(`portfolio.columns.${check}`), ({ readiness }) =>
+      readiness && checksOf(readiness).includes(check) ? yesOrNo(t, readiness[check]) : null,
+    ),
+  );
+  return {
+    name: t('portfolio.lists.arrivals'),
+    columns: [name, property, room, start, end, ...checks, project, phone],
+    pages: pagesOf(call, listArrivals, filters),
+  };
+}

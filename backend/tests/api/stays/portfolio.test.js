@@ -286,12 +286,12 @@ test('an export holds the filtered view, in the form that Excel reads in that la
 
   assert.equal(
     String(await contact.get('/portfolio/rooms.csv?occupied=true&language=da')),
-    '\ufeffEjendom;Værelse;Navn;Fra;Til;Status;Åbne sager;Note\r\n' +
-      `"Æblehuset; nord";1;"'=HYPERLINK(""x"")";${day(-20)};${day(10)};Aktivt;0;"'+45 late\nshift"\r\n`,
+    '\ufeffEjendom;Værelse;Navn;Fra;Til;Status;Åbne sager;Note;Projekt;Fraværende;Næste booking\r\n' +
+      `"Æblehuset; nord";1;"'=HYPERLINK(""x"")";${day(-20)};${day(10)};Optaget;0;"'+45 late\nshift";;;\r\n`,
   );
   assert.equal(
     String(await contact.get('/portfolio/rooms.csv?vacant=true')).split('\r\n')[1],
-    'Æblehuset; nord,2,,,,Vacant,0,',
+    'Æblehuset; nord,2,,,,Vacant,0,,,,',
   );
 });
 

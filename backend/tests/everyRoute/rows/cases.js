@@ -38,7 +38,7 @@ export default [
   ['POST /enquiries', ['contact', 'otherCompany', 'nextCompany'], sending(() => ({ text: 'Any rooms in May?' }))],
   ['GET /lock-outs', RESIDENTS_AND_STAFF],
   ['GET /report-places', MANAGERS],
-  ...plain(MANAGERS, 'GET /inbox', 'GET /inbox/counts', 'GET /inbox/unread', 'GET /inbox/export.csv'),
+  ...plain(MANAGERS, 'GET /inbox', 'GET /inbox/counts', 'GET /inbox/unread', 'GET /inbox/export.csv', 'GET /inbox/export.xlsx'),
   ['GET /inbox', MANAGERS, () => ({ query: { q: 'wrona' } })],
   ...plain(STAFF, 'GET /assignees', 'GET /today', 'GET /setup'),
 ];

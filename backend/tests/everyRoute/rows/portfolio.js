@@ -4,6 +4,7 @@ import { COMPANY_AND_STAFF, MANAGERS, plain, room, roomOnly } from '../rowParts.
 export default [
   ...plain(MANAGERS, 'GET /portfolio/summary', 'GET /portfolio/rooms', 'GET /portfolio/arrivals', 'GET /portfolio/people'),
   ...plain(MANAGERS, 'GET /portfolio/rooms.csv', 'GET /portfolio/arrivals.csv', 'GET /portfolio/people.csv'),
+  ...plain(MANAGERS, 'GET /portfolio/rooms.xlsx', 'GET /portfolio/arrivals.xlsx', 'GET /portfolio/people.xlsx'),
   ['GET /portfolio/rooms', MANAGERS, ({ day }) => ({ query: { from: day(-30) } })],
   ['GET /portfolio/people', MANAGERS, (house) => ({ query: { companyId: house.company.id } })],
   ['GET /portfolio/people', MANAGERS, () => ({ query: { tonight: true } })],

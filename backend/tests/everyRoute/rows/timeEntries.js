@@ -11,7 +11,7 @@ function freeHour() {
 
 // prettier-ignore
 export default [
-  ...plain(STAFF, 'GET /time-entries', 'GET /time-entries/total', 'GET /time-entries.csv', 'POST /time-entries/stop'),
+  ...plain(STAFF, 'GET /time-entries', 'GET /time-entries/total', 'GET /time-entries.csv', 'GET /time-entries.xlsx', 'POST /time-entries/stop'),
   ['POST /time-entries', STAFF, sending(({ propertyId }) => ({ propertyId }))],
   ['POST /time-entries/missed', STAFF, sending(({ propertyId }) => ({ propertyId, ...freeHour() }))],
   onFresh('PATCH /time-entries/{id}', STAFF, given.runningClock, ({ elsewhere }) => ({ propertyId: elsewhere.propertyId })),

@@ -1,7 +1,11 @@
 import { handOverFile } from '../../platform/device/files';
 import { getBytes } from './api';
 
-const TYPES = { pdf: 'application/pdf', csv: 'text/csv', zip: 'application/zip' };
+const TYPES = {
+  pdf: 'application/pdf',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  zip: 'application/zip',
+};
 // What a file system refuses, and what Android cannot have in a file's URI.
 const NOT_IN_NAMES = /[\\/:*?"<>|%#[\]{}^`]/g;
 

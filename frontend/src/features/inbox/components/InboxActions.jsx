@@ -19,7 +19,7 @@ export function InboxActions({ filters }) {
   const actions = {
     read: () => attempt(markAllRead.run({ only: 'cases' }), t('inbox.allRead')),
     request: () => navigation.navigate('RequestService'),
-    export: () => attempt(exportInbox(filters, `${t('navigation.tabs.Inbox')} ${today}.csv`)),
+    export: () => attempt(exportInbox(filters, `${t('navigation.tabs.Inbox')} ${today}.xlsx`)),
   };
   const options = [
     { value: 'read', icon: 'check-all', label: t('updates.markRead') },
