@@ -57,7 +57,11 @@ export const dialogsOf = (person) =>
 /** The first button on the screen whose name holds the text of `key`, with anything for its placeholders. */
 export function buttonOf(page, texts, key) {
   const text = key.split('.').reduce((group, name) => group[name], texts);
-  const pattern = (text.other ?? text).replace(/[.()?]/g, '\\$&').replace(/%\{\w+\}/g, '.+');
+  // Accessible names are matched without their soft hyphens.
+  const pattern = (text.other ?? text)
+    .replaceAll('\u00ad', '')
+    .replace(/[.()?]/g, '\\$&')
+    .replace(/%\{\w+\}/g, '.+');
   return page.getByRole('button', { name: new RegExp(`${pattern}(?!\\p{L})`, 'u'), disabled: false }).first();
 }
 
