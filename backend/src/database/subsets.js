@@ -40,9 +40,9 @@ export const casesInRooms = (db, roomIds) =>
 export const acrossHistory = (cases) => cases.orderBy('cases.activityAt', 'desc');
 
 /** Counts the inbox's open cases in one pass with no sort. A type and property may have several rows. */
-export const tallyOfOpenCases = (db) =>
+export const tallyOfOpenCases = (db, cases = casesBy(db, 'cases_tally')) =>
   db
-    .selectFrom(casesBy(db, 'cases_tally'))
+    .selectFrom(cases)
     .select((eb) => ['type', 'propertyId', eb.fn.countAll().as('count')])
     .where(IN_INBOX)
     .where(IS_OPEN)

@@ -37,8 +37,8 @@ export const isUnreadBy = (user) =>
 /** The same as a filter, with a bound that spares the older history. A note moves no case up, so it can lie further back. */
 export function onlyUnreadBy(user) {
   const noted = sql`(
-    select min(noted."activityAt") from cases as noted
-    where noted."noteAt" > ${user.inboxReadAt} and noted."activityAt" < ${user.inboxReadAt}
+    select min(case when noted."activityAt" < ${user.inboxReadAt} then noted."activityAt" end)
+    from cases as noted where noted."noteAt" > ${user.inboxReadAt}
   )`;
   const oldest = user.role === 'staff' ? sql`coalesce(${noted}, ${user.inboxReadAt})` : user.inboxReadAt;
   return sql`(cases."activityAt" >= ${oldest} and ${isUnreadBy(user)})`;

@@ -1,6 +1,6 @@
 import { INBOX_TYPES } from '@tenant-housing/common/rules/cases';
 import { sql } from 'kysely';
-import { acrossHistory, IS_OPEN, tallyOfOpenCases } from '../../database/subsets.js';
+import { acrossHistory, tallyOfOpenCases } from '../../database/subsets.js';
 import { visibleCases } from '../../policies/cases.js';
 import { visibleProperties } from '../../policies/places.js';
 import { countCases, inboxCases } from '../../services/cases/unread.js';
@@ -31,18 +31,10 @@ async function propertiesWith({ db, user }, counts) {
     .map(({ id, name }) => ({ id, name, count: counts[id] ?? 0 }));
 }
 
-const tallyOfMatches = (call, matches) =>
-  inboxCases(call, matches)
-    .select((eb) => ['type', 'propertyId', eb.fn.countAll().as('count')])
-    .where(IS_OPEN)
-    .groupBy(['propertyId', 'type']);
-
 export async function countInbox(call, { q, type, propertyId, state }) {
   const { db, user } = call;
   const matches = q ? await searchedCases(call, q) : undefined;
-  const groups = await (
-    q ? tallyOfMatches(call, matches) : tallyOfOpenCases(db).where(visibleCases(user))
-  ).execute();
+  const groups = await tallyOfOpenCases(db, matches).where(visibleCases(user)).execute();
   const types = countsBy('type', groups, { propertyId });
   const narrowed = (more) => filtered(inboxCases(call, matches), call, { type, propertyId, state, ...more });
   const countWith = (more) => countCases(call, narrowed(more));
