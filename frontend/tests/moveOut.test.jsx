@@ -50,7 +50,7 @@ test('the bell leads a resident to a returned move-out with its comments, and is
   await openApp(resident, '/updates');
   await screen.findByText('2 unread');
 
-  await press(/Move-out: Returned/);
+  await press(new RegExp(`comment.*${contact.name}`));
 
   await screen.findByText('“Oven not cleaned”');
   await screen.findByText(`${contact.name}: Spray is under the sink`);

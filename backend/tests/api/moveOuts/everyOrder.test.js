@@ -52,7 +52,7 @@ async function newStory() {
   /** Words are never refused. Only their author replaces them, when `send` gives the id of an earlier answer. */
   async function say(author, send) {
     const words = { comment: `Remark ${count}.`, photoKeys: [author.photos[count++]] };
-    said.set((await send(words)) ?? words.comment, { ...words, author });
+    said.set(`${author.id} ${(await send(words)) ?? words.comment}`, { ...words, author });
     return true;
   }
   const answer = (author, condition, round) =>
@@ -175,7 +175,7 @@ test('every order of answering, submitting, returning, extending, closing and in
 
 test('longer stories with several authors, down to the printed page', async () => {
   const names = Object.keys((await newStory()).steps);
-  const usual = ['answer', 'submit', 'submit', 'return', 'return', 'inspect'];
+  const usual = ['answer', 'staffAnswer', 'submit', 'submit', 'return', 'return', 'inspect'];
   const orders = fc.array(fc.constantFrom(...names, ...usual), { minLength: 8, maxLength: MOST_STEPS });
   const holds = fc.asyncProperty(orders, async (order) => {
     const story = await newStory();

@@ -50,7 +50,7 @@ test('a stay that ends unsubmitted or returned is overdue for company and staff,
   const { id, overdue } = await contact.get(path);
   assert.equal(overdue, true);
   for (const reader of [contact, staff]) {
-    assert.ok((await reader.get('/updates')).items.some(({ link }) => link === `/cases/${id}`));
+    assert.ok((await reader.get('/inbox?unread=true')).items.some((item) => item.id === id));
   }
   const own = (await resident.get('/updates')).items.find((update) => update.id === id);
   assert.deepEqual([own.link, own.params.overdue], [path, true]);
