@@ -20,10 +20,15 @@ export async function startBrowser(url) {
   assert.ok(existsSync(`${WEB_BUILD}index.html`), 'The web app is not built. Run: npm run build');
   const browser = await launchBrowser();
   const faults = [];
+  let cameraBrowser;
+  const browserFor = ({ permissions }) =>
+    permissions?.includes('camera') ? (cameraBrowser ??= launchBrowser({ grantsCamera: true })) : browser;
 
   /** `device` holds Playwright's context options, such as `locale`, and `hasTestClock` for `page.clock`. */
   async function newDevice({ hasTestClock, ...device } = {}) {
-    const context = await browser.newContext({
+    const context = await (
+      await browserFor(device)
+    ).newContext({
       ...PHONE,
       locale: 'en-GB',
       timezoneId: 'Europe/Copenhagen',
@@ -47,6 +52,7 @@ export async function startBrowser(url) {
     },
     async stop() {
       await browser.close();
+      await (await cameraBrowser)?.close();
       assert.deepEqual(faults, []);
     },
   };

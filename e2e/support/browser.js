@@ -2,7 +2,8 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from 'playwright-core';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell has no browser interface to start for each device, and needs far less processor time.
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 // The browser logs these itself when a test goes offline or provokes a refusal.
 const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to|fetching the script/;
@@ -18,10 +19,14 @@ function findChromium() {
   return found;
 }
 
-// A page gets the made-up camera only where its context has the `camera` permission.
 const SWITCHES = ['--disable-gpu', '--disable-quic', '--use-fake-device-for-media-stream'];
 
-export const launchBrowser = () => chromium.launch({ executablePath: findChromium(), args: SWITCHES });
+/** The headless shell grants its made-up camera to every page of a browser, or to none. */
+export const launchBrowser = ({ grantsCamera } = {}) =>
+  chromium.launch({
+    executablePath: findChromium(),
+    args: grantsCamera ? [...SWITCHES, '--use-fake-ui-for-media-stream'] : SWITCHES,
+  });
 
 /** A browser process that keeps its profile in `folder`, so that it can be closed and started again. */
 export const launchWithProfile = (folder, device) =>
