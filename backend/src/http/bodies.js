@@ -7,7 +7,7 @@ export const FORM_OVERHEAD = 64 * 1024;
 /** What the routes that need no session take. They ask for an address and a code. */
 export const OPEN_BODY_BYTES = 10 * 1024;
 // A whole import has some 26,000.
-const MOST_VALUES = 15 * LIMITS.importRows;
+const MOST_VALUES = 18 * LIMITS.importRows;
 
 /** The `file` field of a route with `uploadBytes`. */
 export const uploadedFile = z.instanceof(Buffer).meta({ type: 'string', format: 'binary' });

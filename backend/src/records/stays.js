@@ -64,12 +64,13 @@ export async function lockOpenStay(call, id) {
 export const announceStay = (call, stay) =>
   publish(call, 'status:changed', stayAudience(stay), { kind: 'stay', id: stay.id });
 
+/** An import sets `call.fromList`, since a later list may change what a list did, but not what a person did. */
 export async function recordStayChange(call, stay, kind, details = {}) {
   await insertRow(call, 'stayChanges', {
     id: newId(),
     stayId: stay.id,
     kind,
-    details: JSON.stringify(details),
+    details: JSON.stringify({ ...details, fromList: call.fromList }),
     byUserId: call.user?.id,
     at: call.now,
   });

@@ -1,18 +1,18 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { base, email, id, language, line, name, phone } from './fields.js';
+import { base, email, id, language, line, name, phone, storedEmail } from './fields.js';
 
-export const codeRequestInput = z.object({ email, language: language.optional() });
+export const codeRequestInput = z.object({ email: storedEmail, language: language.optional() });
 
 export const codeCheckInput = z.object({
-  email,
+  email: storedEmail,
   code: z
     .string()
     .trim()
     .regex(/^\d{6}$/, 'bad_code'),
 });
 
-export const linkCheckInput = z.object({ email, key: line(200) });
+export const linkCheckInput = z.object({ email: storedEmail, key: line(200) });
 
 export const profileInput = z.object({
   language: language.optional(),

@@ -28,13 +28,30 @@ export const name = line(LIMITS.name);
 export const language = z.enum(LANGUAGES);
 export const photoKeys = (min = 0) => z.array(id).min(min).max(LIMITS.photos);
 
-export const email = z
+/** Undoes what keyboards and word processors make of an address, and drops what is copied along with it. */
+export const plainAddress = (typed) =>
+  typed
+    .replace(/[’‘´ʼ]/g, "'")
+    .normalize('NFKC')
+    .replace(/[‐-―−]/g, '-')
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .toLowerCase()
+    .replace(/^["“„«»'<(]?(mailto:)?|["”“«»'>)]?[.,;]{0,3}$/g, '');
+
+/** For signing in. Earlier releases stored addresses that `email` refuses, and staff can hand those a code. */
+export const storedEmail = z
   .string()
-  .trim()
-  .toLowerCase()
+  .overwrite(plainAddress)
   .min(1)
-  .max(LIMITS.email)
+  .max(LIMITS.email, { abort: true })
   .regex(/^[^\s@<>()[\]\\,;:"\p{C}]+@([\p{L}\d-]+\.)+[\p{L}\d-]{2,}$/u, 'bad_email');
+
+// A domain may have any letters. Before the @, most mail servers take only ASCII.
+const MAILBOX = /^(?=[^@]{1,64}@)[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@/;
+const DOMAIN = /@([^.-]([^.]{0,61}[^.-])?\.)+(\p{L}{2,63}|xn--[a-z\d-]+)$/u;
+
+export const email = storedEmail.regex(MAILBOX, 'bad_email').regex(DOMAIN, 'bad_email');
 
 /** As it was written, with its spaces and brackets. Empty for none. */
 export const phone = line(30, 0).regex(/^$|^\(?\+?([ ().\-/]*\d){5,}$/, 'bad_phone');
@@ -52,8 +69,9 @@ export const instant = z.iso
 /** In an edit: what each changed field held when the sender began to change it. */
 export const base = z.record(z.string(), z.unknown()).optional();
 
-/** For `.check()` on an object with `start` and `end`. */
+/** For `.check()` on an object with `start` and `end`. It waits until both are dates. */
 export const endNotBeforeStart = z.refine(({ start, end }) => !start || !end || start <= end, {
   path: ['end'],
   error: 'end_before_start',
+  when: ({ issues }) => issues.every(({ path }) => path?.length > 0 && !['start', 'end'].includes(path[0])),
 });

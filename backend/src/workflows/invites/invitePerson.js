@@ -22,12 +22,15 @@ async function companyOfInvitee(call, { role, companyId }, room) {
   return room?.contractCompanyId ?? null;
 }
 
-/** Creates the person, the invite and, with a room, the stay. `call.user` is null on the command line. */
-export async function invitePerson(call, input) {
+/**
+ * Creates the person, the invite and, with a room, the stay. `call.user` is null on the command line.
+ * `lockedPerson` is someone known, whom no address would find.
+ */
+export async function invitePerson(call, input, lockedPerson) {
   const { roomId, start, end, holdBack } = input;
   const room = roomId && (await lockRoom(call, roomId));
   const companyId = await companyOfInvitee(call, input, room);
-  const person = await personToInvite(call, { ...input, companyId });
+  const person = lockedPerson ?? (await personToInvite(call, { ...input, companyId }));
   if (fold(input.name) !== person.searchText) {
     call.warnings?.push({ code: 'known_address', name: person.name, email: person.email });
   }

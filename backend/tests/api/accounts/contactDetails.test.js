@@ -125,3 +125,55 @@ test('when staff change an accepted address, its sessions and codes end and both
   for (const address of [resident.email, email]) await mailbox.take(address, /to new@example\.com/);
   assert.equal((await server.signIn(email)).id, resident.id);
 });
+
+test('an address works as a phone or a word processor types it, or is refused, in forms and lists alike', async () => {
+  const { contact } = await server.addCrew();
+  const unreachable = [
+    'łukasz@example.com',
+    'a..b@example.com',
+    'a…b@example.com',
+    '.a@example.com',
+    'a.@example.com',
+    'a. b@example.com',
+    'a@example,com',
+    'a@-example.com',
+    'a@example.com2',
+    'a“b@example.com',
+    `${'a'.repeat(65)}@example.com`,
+  ];
+  for (const [typed, stored] of [
+    ['Sean.O’Brien@example.com ', "sean.o'brien@example.com"],
+    ['anna–maria@nord‑vind.example.com', 'anna-maria@nord-vind.example.com'],
+    ['\u202aso\u00adft@example.com\u200b', 'soft@example.com'],
+    ['ﬁlip＠example.com', 'filip@example.com'],
+    ['stop@example.com. ', 'stop@example.com'],
+    ['“quoted@example.com”', 'quoted@example.com'],
+    ['<mailto:link+crew@example.com>', 'link+crew@example.com'],
+    ['bo@møller.example', 'bo@møller.example'],
+    ...unreachable.map((address) => [address]),
+  ]) {
+    const person = { name: 'Typed Address', email: typed, language: 'en' };
+    const {
+      rows: [row],
+    } = await contact.post('/crew-imports/check', { rows: [{ line: 1, ...person }] });
+    const { body } = await contact.send('POST', '/invites', { ...person, role: 'resident' });
+    const listed = row.errors.find(({ field }) => field === 'email')?.code ?? row.email;
+    assert.deepEqual(
+      [body.email ?? body.fields.email.code, listed],
+      Array(2).fill(stored ?? 'bad_email'),
+      typed,
+    );
+    if (stored)
+      await server.nobody.post('/auth/verify', { email: typed, code: await server.codeFor(stored) });
+  }
+});
+
+test('someone whose stored address would now be refused can still sign in', async () => {
+  const { resident } = await server.addCrew();
+  await server.db
+    .updateTable('users')
+    .set({ email: 'søren@example.com' })
+    .where('id', '=', resident.id)
+    .execute();
+  assert.equal((await server.signIn('søren@example.com')).id, resident.id);
+});
