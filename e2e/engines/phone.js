@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { By, Key, until } from 'selenium-webdriver';
 import { picture } from '../../backend/tests/support/pictures.js';
-import { readUntil } from '../../backend/tests/support/waiting.js';
+import { eventually, readUntil } from '../../backend/tests/support/waiting.js';
 import { startGateway } from '../support/gateway.js';
 
 const CONTROLS = ':is(button, a, [role=button], [role=radio]):not([aria-disabled=true], [aria-busy=true])';
@@ -55,7 +55,18 @@ export async function openPhone(t, engine, server, options) {
     );
   }
 
-  const press = (name) => retrying(async () => (await find(CONTROLS, name)).click());
+  /** Tells whether it hit: a banner that appears meanwhile moves the control from under the pointer. */
+  async function click(name) {
+    const control = await find(CONTROLS, name);
+    await evaluate((element) => {
+      window.wasHit = false;
+      element.addEventListener('click', () => (window.wasHit = true));
+    }, control);
+    await control.click();
+    return evaluate(() => window.wasHit);
+  }
+
+  const press = (name) => eventually(() => retrying(() => click(name)), `a click on "${name}"`);
   const type = (label, text) => retrying(async () => (await find('input, textarea', label)).sendKeys(text));
 
   return {

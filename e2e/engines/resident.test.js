@@ -51,6 +51,7 @@ for (const [name, start] of Object.entries({ WebKit: startWebKit, Firefox: start
       phone.connection.close();
       await phone.restart();
       await phone.visit('/');
+      await phone.sees('No connection');
       await revealCode(phone);
       await reportDefect(phone);
       await phone.sees('Outbox: 1 waiting to send');
