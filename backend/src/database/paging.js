@@ -94,3 +94,19 @@ export async function mergedPageOf(sources, page) {
   const hasMore = rows.length > page.limit || pages.some(({ next }) => next);
   return { items, next: hasMore ? encodeCursor(positionOf(items.at(-1))) : null };
 }
+
+const comparing = (fields) => (one, other) => {
+  for (const field of fields) if (one[field] !== other[field]) return one[field] < other[field] ? -1 : 1;
+  return 0;
+};
+
+export const sortRows = (rows, fields) => rows.toSorted(comparing(fields));
+
+/** `pageOf` for rows that were worked out in memory, in the order of their text `fields`. */
+export function pageOfRows(rows, { limit, after }, fields) {
+  const asRow = (values) => Object.fromEntries(fields.map((field, index) => [field, values[index]]));
+  const order = asRow(fields);
+  const start = after && asRow(startOf(after, order));
+  const compare = comparing(fields);
+  return asPage(sortRows(start ? rows.filter((row) => compare(row, start) > 0) : rows, fields), limit, order);
+}

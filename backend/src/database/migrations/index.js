@@ -1,5 +1,6 @@
 import { access } from './access.js';
 import { bookings } from './bookings.js';
+import { contractHistory } from './contractHistory.js';
 import { conversations } from './conversations.js';
 import { entranceChange } from './entranceChange.js';
 import { findings } from './findings.js';
@@ -27,4 +28,5 @@ export const MIGRATIONS = {
   '011-findings': findings,
   '012-plain-indexes': plainIndexes,
   '013-stay-lists': stayLists,
+  '014-contract-history': contractHistory,
 };

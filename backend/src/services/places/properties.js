@@ -7,6 +7,7 @@ import { visibleProperties } from '../../policies/places.js';
 import { refuseStaleEdit } from '../../records/edits.js';
 import { runningStays } from '../stays/running.js';
 import { archiveChange, isArchived, refuseStaysAhead } from './archiving.js';
+import { recordContracts } from './contracts.js';
 
 const naming = ({ name, city }) => ({
   name,
@@ -61,15 +62,14 @@ export async function changeProperty(call, { id, archived, ...changes }) {
   await lockRows(call.db, 'properties', [id]);
   const property = await loadProperty(call, id);
   refuseStaleEdit(property, changes);
-  if (archived) {
-    const rooms = call.db.selectFrom('rooms').select('id').where('propertyId', '=', id);
-    await lockRows(call.db, 'rooms', rooms);
-    await refuseStaysAhead(call, rooms);
-  }
+  const rooms = call.db.selectFrom('rooms').select('id').where('propertyId', '=', id);
+  if (archived !== undefined) await lockRows(call.db, 'rooms', rooms);
+  if (archived) await refuseStaysAhead(call, rooms);
   await updateRow(call.db, 'properties', id, {
     ...naming({ ...property, ...changes }),
     ...archiveChange(call, archived),
   });
+  if (archived !== undefined) await recordContracts(call, 'rooms.propertyId', id);
   await announceProperty(call, id);
   return id;
 }

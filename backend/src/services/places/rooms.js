@@ -9,6 +9,7 @@ import { lockRoom, roomsOf } from '../../records/rooms.js';
 import { giveDefaultChecklist } from '../checklists/copying.js';
 import { archiveChange, isArchived, refuseStaysAhead, staysAhead } from './archiving.js';
 import { loadCompany } from './companies.js';
+import { beginContract, recordContracts } from './contracts.js';
 import { loadProperty } from './properties.js';
 
 export const announceRoom = (call, room) =>
@@ -24,7 +25,7 @@ const labelling = (label) => ({ label, sortKey: naturalSortKey(label), searchTex
 const labelTaken = (label) => new Refusal('room_exists', { label }, { label: { code: 'taken' } });
 
 export async function createRoom(call, { propertyId, label, doorCode, contractCompanyId = null }) {
-  await loadProperty(call, propertyId);
+  const property = await loadProperty(call, propertyId);
   if (contractCompanyId) await loadCompany(call, contractCompanyId);
 
   const room = { id: newId(), propertyId, label, doorCode, contractCompanyId };
@@ -35,6 +36,7 @@ export async function createRoom(call, { propertyId, label, doorCode, contractCo
     .executeTakeFirst();
   if (!inserted) throw labelTaken(label);
 
+  if (!property.archivedAt) await beginContract(call, room);
   await giveDefaultChecklist(call, room.id);
   announceRoom(call, room);
   return room.id;
@@ -87,6 +89,7 @@ export async function changeRoom(call, { id, ...changes }) {
     contractCompanyId,
     ...archiveChange(call, archived),
   });
+  await recordContracts(call, 'rooms.id', id);
   announceRoom(call, { id, contractCompanyId });
   return id;
 }

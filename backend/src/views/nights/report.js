@@ -1,0 +1,51 @@
+import { inBatches } from '../../database/inTurns.js';
+import { pageOfRows } from '../../database/paging.js';
+import { addNights, nightCounter, noNights } from './counter.js';
+import { GROUPINGS, headcount, ROW_ORDER } from './groups.js';
+import { exactFrom, roomsEverIn, scopeOf, withLedgers } from './ledger.js';
+
+/**
+ * Counts into `groups` a batch of rooms at a time, and yields each from `batches`, so that no more than a batch of
+ * stays is in memory. `nights` and `totals()` are whole once all have been read.
+ */
+export function startCount(call, filters, groups) {
+  const scope = scopeOf(call, filters);
+  const { nights, countRoom } = nightCounter(filters, scope, call.settings.timeZone);
+  async function* batches() {
+    for await (const batch of inBatches(await roomsEverIn(call, scope, filters))) {
+      const rooms = await withLedgers(call, batch, scope, filters);
+      for (const room of rooms) {
+        const figures = countRoom(room);
+        for (const group of groups) group.add(room, figures);
+      }
+      yield rooms;
+    }
+  }
+  return { scope, batches: batches(), nights, totals: () => nights.reduce(addNights, noNights()) };
+}
+
+async function countAll(call, filters, groups) {
+  const count = startCount(call, filters, groups);
+  while (!(await count.batches.next()).done);
+  return count;
+}
+
+/** Beside all companies, staff get the totals of the rooms that had no contract. Otherwise null. */
+export async function totalsWithoutContract(call, filters) {
+  if (scopeOf(call, filters).companyId !== undefined) return null;
+  return (await countAll(call, { ...filters, companyId: 'none' }, [])).totals();
+}
+
+export async function reportNights(call, { by, ...filters }) {
+  const group = GROUPINGS[by]();
+  const people = headcount();
+  const { scope, nights, totals } = await countAll(call, filters, [group, people]);
+  return {
+    ...pageOfRows(await group.rows(call), filters, ROW_ORDER),
+    totals: totals(),
+    people: people.userIds.size,
+    nights,
+    exactFrom: await exactFrom(call, scope),
+    withoutContract: await totalsWithoutContract(call, filters),
+  };
+}
