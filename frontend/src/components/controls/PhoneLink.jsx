@@ -9,7 +9,7 @@ export function useCall({ phone, name }) {
   const { t } = useText();
   const attempt = useAttempt();
   return {
-    'aria-label': t('stays.person.call', { name, phone }),
+    'aria-label': phone && t('stays.person.call', { name, phone }),
     onPress: () => attempt(Linking.openURL(telephoneLink(phone))),
   };
 }
