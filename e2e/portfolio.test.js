@@ -100,7 +100,7 @@ test('by keyboard alone, a bulk extension shows its one conflict before anything
   await pressByKeyboard(page.getByRole('checkbox', { name: /^Piotr/ }), 'Space');
   await pressByKeyboard(page.getByRole('checkbox', { name: /^Łukasz/ }), 'Space');
   await pressByKeyboard(buttonWith(page, 'Change dates'));
-  await pressByKeyboard(buttonWith(page, '2 weeks'));
+  await pressByKeyboard(buttonWith(page.getByRole('dialog'), '2 weeks'));
 
   await shown(page, 'Tomasz Wójcik has the room 25 Jan – 20 Feb.').waitFor();
   await buttonWith(page, 'Change 1 stay').waitFor();
@@ -109,8 +109,8 @@ test('by keyboard alone, a bulk extension shows its one conflict before anything
 
   await pressByKeyboard(page.getByRole('checkbox', { name: 'End on 24 Jan instead' }), 'Space');
   await pressByKeyboard(buttonWith(page, 'Change 2 stays'));
-  await buttonWith(page, /^Piotr Nowak 17 Dec – 24 Jan/).waitFor();
-  await buttonWith(page, /^Łukasz Kamiński 17 Dec – 30 Jan/).waitFor();
+  await buttonWith(page, /^Piotr Nowak 17 Dec 2026 – 24 Jan/).waitFor();
+  await buttonWith(page, /^Łukasz Kamiński 17 Dec 2026 – 30 Jan/).waitFor();
 });
 
 test('by keyboard alone, a resident moves to another room, and has both on the day', async () => {
@@ -126,6 +126,6 @@ test('by keyboard alone, a resident moves to another room, and has both on the d
   await buttonWith(page, /Before this stay.*Havnehuset 101/).waitFor();
   await assertAccessible(page);
   await pressByKeyboard(buttonWith(page, /^Back$/));
-  await buttonWith(page, /^Piotr Nowak 17 Dec – 6 Jan, Havnehuset 101/).waitFor();
+  await buttonWith(page, /^Piotr Nowak 17 Dec 2026 – 6 Jan, Havnehuset 101/).waitFor();
   await buttonWith(page, /^Piotr Nowak 6 Jan – 16 Jan, Havnehuset 103/).waitFor();
 });

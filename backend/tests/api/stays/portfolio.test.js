@@ -223,8 +223,10 @@ test('people and arrivals are sorted across pages, and found by project and phon
   for (const [sort, order] of Object.entries(orders)) {
     const names = order.split(' ');
     assert.deepEqual(await oneByOne(`arrivals?sort=${sort}`), names);
-    assert.deepEqual(await oneByOne(`people?sort=${sort}&order=desc`), [...names.toReversed(), contact.name]);
+    assert.deepEqual(await oneByOne(`people?sort=${sort}`), [...names, contact.name]);
   }
+  assert.deepEqual(await oneByOne('people?sort=room&order=desc'), ['Ana', 'Cy', 'Bo', contact.name]);
+  assert.deepEqual(await oneByOne('arrivals?sort=project&order=desc'), ['Bo', 'Cy', 'Ana']);
 
   for (const list of ['people', 'arrivals']) {
     assert.deepEqual(await namesIn(contact, `${list}?project=THOR`), ['Bo']);
