@@ -9,8 +9,8 @@ import { filtered } from './filters.js';
 
 const MOST_ON_A_PAGE = 50;
 
-/** The filters of the inbox that leave just these. */
-export const APPROVABLE = { type: 'move_out', needsDecision: true, stillThere: false, isClean: true };
+/** The filters of the inbox that leave just these. Naming the type would lead through every move-out ever made. */
+export const APPROVABLE = { needsDecision: true, stillThere: false, isClean: true };
 
 async function describe(call, record) {
   const stay = await loadStay(call, record.stayId);
