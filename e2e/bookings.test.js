@@ -78,7 +78,7 @@ test('a crew of 20: a shift into the past is questioned, a lost reply extends on
   assert.ok((await stays()).every(({ away }) => away.length === 3));
 
   await selectAll(page, 20);
-  await button(page, 'Project').click();
+  await button(page, 'Project').first().click();
   await dialogOf(page).getByRole('textbox').fill('Quay 4');
   await button(page, 'Change 20 stays').click();
   await becomes(() => all('project'), ['Quay 4']);
