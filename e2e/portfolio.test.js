@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { after, before, test } from 'node:test';
+import { readSheets } from '../backend/tests/support/sheets.js';
 import { becomes } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
@@ -67,10 +68,13 @@ test('search finds Łukasz as Lukasz, and the export holds what is shown', async
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    buttonWith(page, 'Export as CSV').click(),
+    buttonWith(page, 'Download for Excel').click(),
   ]);
-  const lines = (await readFile(await download.path(), 'utf8')).trim().split('\r\n');
-  assert.deepEqual(lines.slice(1), ['Havnehuset,102,Łukasz Kamiński,2026-12-17,2027-01-16,Active,0,']);
+  const { Rooms } = await readSheets(await readFile(await download.path()));
+  assert.deepEqual(
+    Rooms.map((row) => Object.values(row).slice(0, 7)),
+    [['Havnehuset', '102', 'Łukasz Kamiński', new Date('2026-12-17'), new Date('2027-01-16'), 'Occupied', 0]],
+  );
 });
 
 test('by keyboard alone, a gap in the timeline starts an invite with its room and dates', async () => {

@@ -2,6 +2,13 @@ import { addDays, daysBetween } from './dates.js';
 
 export const mondayOf = (date) => addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
 
+const firstOfMonth = (date) => `${date.slice(0, 7)}-01`;
+
+export function monthOf(date) {
+  const from = firstOfMonth(date);
+  return { from, to: addDays(firstOfMonth(addDays(from, 31)), -1) };
+}
+
 /** An ISO week belongs to the year that holds its Thursday. */
 export function isoWeek(date) {
   const thursday = addDays(mondayOf(date), 3);

@@ -28,16 +28,19 @@ export function createFormats(language, timeZone, now = () => new Date()) {
   const date = format({ ...DAY_AND_MONTH, year: 'numeric' });
   const dateAndTime = format({ ...DAY_AND_MONTH, year: 'numeric', ...TIME });
   const day = short(DAY_AND_MONTH, date);
+  let numbers;
 
   return {
     day,
     date,
     fullDate: format({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
     month: format({ month: 'short' }),
+    monthAndYear: format({ month: 'long', year: 'numeric' }),
     weekday: format({ weekday: 'short' }),
     time: format(TIME),
     dayAndTime: short({ ...DAY_AND_MONTH, ...TIME }, dateAndTime),
     dateAndTime,
+    number: (value) => (numbers ??= new Intl.NumberFormat(LOCALES[language])).format(value),
     period: (start, end) => `${day(start)} – ${day(end)}`,
     fullPeriod: (start, end) => `${date(start)} – ${date(end)}`,
     /** The params of a stored notice or mail, with `start`, `end`, `date` and `…Date` written out. */

@@ -29,6 +29,7 @@ const OPENERS = {
     MoveOut: ['moveOut.item.reference'],
     Portfolio: ['portfolio.free.ask'],
     Arrivals: ['stays.address.title', ['stays.select.start', 'stays.select.all', 'stays.bulk.title']],
+    Nights: ['nights.otherDates'],
     Person: ['stays.person.edit'],
     ReportDefect: ['reports.chooseRoom'],
     Stay: [

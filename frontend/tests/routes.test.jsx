@@ -44,7 +44,7 @@ beforeAll(async () => {
       `Home Reports ReportDefect RequestService Documents Messages Settings Outbox Updates Inbox Enquiry Portfolio Arrivals
       People Invite InviteCrew ImportRooms Today Clock TimeEntries Threads More AdminProperties AdminCompanies
       AdminAccounts FailedMail ApproveTogether ReferenceCoverage Templates NewTemplate ManageDocuments NewDocument
-      Jobs Turnarounds LongDeparted`,
+      Jobs Nights NightsStays Turnarounds LongDeparted`,
     ),
     ...sharing(
       { stayId: resident.stayId, itemId: item.id },

@@ -23,6 +23,7 @@ export default [
     roles,
     query: filters.safeExtend({ ...pageQuery.shape, by: z.enum(NIGHTS_TABLES).default('project') }),
     reply: listOf(figures.extend({ id: text, name: maybeText, people: count })).extend({
+      by: text,
       totals: figures,
       people: count,
       nights: z.array(figures.extend({ date: text })),

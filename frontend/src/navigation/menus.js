@@ -8,6 +8,7 @@ const tab = (name, icon, activeIcon, useBadge) => ({ name, icon, activeIcon, use
 const inbox = tab('Inbox', 'inbox-full-outline', 'inbox-full', useUnreadInbox);
 const portfolio = tab('Portfolio', 'office-building-outline', 'office-building');
 const arrivals = tab('Arrivals', 'login', 'login');
+const nights = tab('Nights', 'chart-box-outline', 'chart-box');
 const people = tab('People', 'account-group-outline', 'account-group');
 const settings = tab('Settings', 'cog-outline', 'cog');
 
@@ -23,7 +24,7 @@ const MENUS = {
   },
   company: {
     tabs: [portfolio, inbox, people, settings],
-    shortcuts: [arrivals],
+    shortcuts: [arrivals, nights],
     action: { name: 'Invite', icon: 'plus' },
   },
   staff: {
@@ -34,7 +35,7 @@ const MENUS = {
       tab('More', 'dots-horizontal-circle-outline', 'dots-horizontal-circle'),
     ],
     // The sidebar has room for what a phone keeps under More.
-    shortcuts: [portfolio, people, arrivals, tab('ReferenceCoverage', 'camera-outline', 'camera')],
+    shortcuts: [portfolio, people, arrivals, nights, tab('ReferenceCoverage', 'camera-outline', 'camera')],
     action: { name: 'Clock', icon: 'timer-outline' },
   },
 };

@@ -73,6 +73,8 @@ export const ROUTES = [
   forContactsAndStaff('Portfolio', 'portfolio'),
   forContactsAndStaff('PortfolioProperty', 'portfolio/:propertyId'),
   forContactsAndStaff('Arrivals', 'arrivals'),
+  forContactsAndStaff('Nights', 'nights'),
+  forContactsAndStaff('NightsStays', 'nights/stays'),
   forContactsAndStaff('Room', 'rooms/:roomId'),
   forContactsAndStaff('People', 'people'),
   forContactsAndStaff('Person', 'people/:userId'),

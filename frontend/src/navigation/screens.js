@@ -61,6 +61,8 @@ export {
 } from '../features/portfolio/screens/PortfolioScreen';
 export { ArrivalsScreen as Arrivals } from '../features/portfolio/screens/ArrivalsScreen';
 export { RoomScreen as Room } from '../features/portfolio/screens/RoomScreen';
+export { NightsScreen as Nights } from '../features/portfolio/screens/NightsScreen';
+export { NightsStaysScreen as NightsStays } from '../features/portfolio/screens/NightsStaysScreen';
 export { PeopleScreen as People } from '../features/portfolio/screens/PeopleScreen';
 export { PersonScreen as Person } from '../features/people/screens/PersonScreen';
 export { ReportsScreen as Reports } from '../features/reports/screens/ReportsScreen';

@@ -1,7 +1,7 @@
 // Which entry of the sidebar a screen belongs to, by how its address begins. The first match counts.
 import { ROUTES } from './routes';
 
-const LISTS = ['Portfolio', 'Arrivals', 'People'];
+const LISTS = ['Portfolio', 'Arrivals', 'People', 'Nights'];
 const CASES = ['Inbox', 'Reports', 'Today'];
 
 // With several, it is the one that the user came from, or else the first that their role has.
@@ -12,6 +12,7 @@ const SECTIONS = [
   ['rooms', ['Portfolio']],
   ['portfolio', ['Portfolio']],
   ['invite', LISTS],
+  ['nights', ['Nights']],
   ['people', ['People']],
   ['templates', ['More', 'ReferenceCoverage']],
   ['threads', ['Threads']],

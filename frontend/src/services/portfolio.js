@@ -13,6 +13,9 @@ export const usePortfolioSummary = (filters) => useResource('/portfolio/summary'
 export const usePortfolioRooms = (filters, options) => usePagedList('/portfolio/rooms', filters, options);
 export const useArrivals = (filters) => usePagedList('/portfolio/arrivals', filters, STEADY);
 export const usePortfolioPeople = (filters) => usePagedList('/portfolio/people', filters, STEADY);
+export const useNights = (filters) =>
+  usePagedList('/portfolio/nights', { ...filters, limit: LIMITS.page }, STEADY);
+export const useCountedStays = (filters) => usePagedList('/portfolio/nights/stays', filters);
 
 /** All pages of the list of `rooms`, `arrivals` or `people`. */
 export async function fetchWholeList(list, filters, after) {

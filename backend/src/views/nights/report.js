@@ -42,6 +42,7 @@ export async function reportNights(call, { by, ...filters }) {
   const { scope, nights, totals } = await countAll(call, filters, [group, people]);
   return {
     ...pageOfRows(await group.rows(call), filters, ROW_ORDER),
+    by,
     totals: totals(),
     people: people.userIds.size,
     nights,

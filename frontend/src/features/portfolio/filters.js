@@ -12,7 +12,7 @@ export const ROOM_STATES = ['occupied', 'vacant', 'arriving', 'leaving'];
 export const PEOPLE_FILTERS = ['tonight', 'notAccepted', 'noPhone'];
 
 // Anyone can mistype an address, and a filter that makes no sense filters nothing.
-const lenient = (schema) => schema.optional().catch(undefined);
+export const lenient = (schema) => schema.optional().catch(undefined);
 
 const filterParams = z.object({
   view: lenient(z.enum(['timeline', 'rooms', 'properties'])),

@@ -1,5 +1,6 @@
-import { addDays } from '@tenant-housing/common/rules/dates';
-import { checksOf, SOON_DAYS } from '@tenant-housing/common/rules/stays';
+import { checksOf } from '@tenant-housing/common/rules/stays';
+
+export { stayState } from '@tenant-housing/common/rules/stays';
 
 /** Each is worded at `portfolio.states.<state>`. */
 export const STAY_LOOKS = {
@@ -11,13 +12,6 @@ export const STAY_LOOKS = {
   blocked: { icon: 'lock-outline', tone: 'neutral' },
   past: { icon: 'history', tone: 'neutral' },
 };
-
-export function stayState(stay, today) {
-  if (stay.status === 'closed' || stay.end < today) return 'past';
-  if (!stay.userId) return 'blocked';
-  if (stay.start > today) return 'arriving';
-  return stay.end <= addDays(today, SOON_DAYS) ? 'leaving' : 'occupied';
-}
 
 /** A block goes by its note, and another company's stay by nothing. */
 export const occupantName = (t, stay) => stay.userName ?? stay.note ?? t('portfolio.states.blocked');

@@ -8,6 +8,7 @@ const SECTIONS = {
     icons: {
       Portfolio: 'office-building-outline',
       People: 'account-group-outline',
+      Nights: 'chart-box-outline',
       Invite: 'account-plus-outline',
       ReportDefect: 'wrench-outline',
       Turnarounds: 'autorenew',

@@ -87,8 +87,8 @@ export function ExportButton({ list, params }) {
   const [isBusy, attempt] = useBusyAttempt();
 
   function download() {
-    const name = `${t(`portfolio.lists.${list}`)} ${today}.csv`;
-    return attempt(downloadFile(`/portfolio/${list}.csv`, { name, params: { ...params, language } }));
+    const name = `${t(`portfolio.lists.${list}`)} ${today}.xlsx`;
+    return attempt(downloadFile(`/portfolio/${list}.xlsx`, { name, params: { ...params, language } }));
   }
 
   return (

@@ -3,6 +3,7 @@ import { Button, ChipRow, Dense, MenuChip, Row, Stack } from '../../../component
 import { useText } from '../../../contexts/LanguageContext';
 import { SelectChip } from '../../stays';
 import { NO_FILTERS } from '../filters';
+import { NightsChip } from '../nights/NightsChip';
 import { firstDayShown } from '../timeline/scale';
 import { TimeControls } from '../timeline/TimeControls';
 import { ArrivalsChip } from './ArrivalsChip';
@@ -35,6 +36,7 @@ export function PhoneControls({ portfolio, selection, onChange, isOneProperty })
       <ChipRow>
         <FreePeriod {...{ period, onChange }} />
         <ArrivalsChip scope={scope} />
+        <NightsChip scope={scope} />
         <ScopeChips {...{ filters, onChange, isOneProperty }} />
         <SelectChip selection={selection} />
       </ChipRow>

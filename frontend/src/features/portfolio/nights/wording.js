@@ -1,0 +1,3 @@
+/** Figures as "Booked nights: 20", for each of the `columns`. */
+export const figureTexts = ({ t, format }, figures, columns) =>
+  columns.map((column) => `${t(`nights.columns.${column}`)}: ${format.number(figures[column])}`);
