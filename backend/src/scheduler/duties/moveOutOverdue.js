@@ -1,4 +1,5 @@
 import { lockRows } from '../../database/rows.js';
+import { isPastDue } from '../../services/moveOuts/overdue.js';
 import { followStayChange } from '../../services/moveOuts/stayChanges.js';
 import { staysWithNames } from '../../records/stays.js';
 import { onceWhenDue } from '../dueWork.js';
@@ -10,7 +11,7 @@ export default onceWhenDue({
       .selectFrom('stays')
       .select(['id as subjectId', 'end as dueDate', 'roomId'])
       .where('closedAt', 'is', null)
-      .where('end', '<', today)
+      .where(isPastDue(today))
       .where('userId', 'is not', null),
   async run(call, { subjectId, roomId }) {
     await lockRows(call.db, 'rooms', [roomId]);

@@ -8,6 +8,7 @@ import { attachPhotos } from '../photos.js';
 import { inferArrival } from '../stays/arrival.js';
 import { addLateNote, roundOfLateNote } from './lateNotes.js';
 import { moveOutNotice } from './notices.js';
+import { isStayPastDue } from './overdue.js';
 import { storeChecklist } from './snapshot.js';
 import {
   answersOf,
@@ -36,7 +37,9 @@ async function begin(call, moveOut) {
   if (call.user.id !== stay.userId)
     await notify(call, stay.userId, moveOutNotice('moveOut.notices.started', stay));
   // An overdue or inspected stay has its case before anyone has answered.
-  return record?.isOpen ? record : openDraft(call, moveOut, { overdue: Number(stay.end < call.today) });
+  return record?.isOpen
+    ? record
+    : openDraft(call, moveOut, { overdue: Number(await isStayPastDue(call, stay)) });
 }
 
 export async function startMoveOut(call, { id }) {

@@ -5,6 +5,7 @@ import { updateRow } from '../../database/rows.js';
 import { publish } from '../../events/hints.js';
 import { caseAudience } from '../../policies/cases.js';
 import { moveCase } from '../cases/lifecycle.js';
+import { isStayPastDue } from './overdue.js';
 import { changeStatus, moveOutOf, openDraft } from './state.js';
 import { storeTally } from './tally.js';
 
@@ -53,7 +54,7 @@ export async function followStayChange(call, stay, oldEnd = stay.end) {
     if (record?.isOpen && stay.moveOutStatus)
       await withdraw(call, moveOut, stay.closedAt ? 'closed' : 'extended');
     else if (record?.isOpen) await changeStatus(call, moveOut, WITHDRAWN);
-  } else if (stay.end < call.today) {
+  } else if (await isStayPastDue(call, stay)) {
     if (takesAnswers(status)) await markOverdue(call, moveOut);
   } else if (record?.overdue) {
     await clearOverdue(call, record);

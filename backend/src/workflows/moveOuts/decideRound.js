@@ -2,6 +2,7 @@ import { newId } from '../../database/rows.js';
 import { invalidField, Refusal } from '../../errors.js';
 import { mayDecide } from '../../policies/decisions.js';
 import { closeStay } from '../stays/closeStay.js';
+import { isStayPastDue } from '../../services/moveOuts/overdue.js';
 import { itemsOfStay } from '../../services/moveOuts/snapshot.js';
 import { answersOf, changeStatus, lockMoveOut } from '../../services/moveOuts/state.js';
 
@@ -67,7 +68,7 @@ export async function returnMoveOut(call, input) {
   if (flags.some((itemId) => !itemIds.includes(itemId))) throw invalidField('flaggedItemIds', 'invalid');
 
   await carryAnswersOver(call, moveOut);
-  const overdue = Number(moveOut.stay.end < call.today);
+  const overdue = Number(await isStayPastDue(call, moveOut.stay));
   await changeStatus(call, moveOut, { to: 'returned', comment: note, changes: { overdue } });
   return input.id;
 }

@@ -59,6 +59,20 @@ test('a stay that ends unsubmitted or returned is overdue for company and staff,
   assert.equal((await contact.post(`${path}/return`, { round: 1, note: 'Keys are missing' })).overdue, true);
 });
 
+test('after a room change, the first room’s move-out is overdue only from the third day', async () => {
+  const { company, resident, contact, path } = await addLeavingCrew(server, { start: day(-5), end: day(30) });
+  const { id: roomId } = await server.addRoom({ company });
+  await staff.post(`/stays/${resident.stayId}/move`, { roomId, date: day(0) });
+  assert.equal((await contact.get(path)).stay.end, day(0));
+
+  const overdue = [];
+  while (overdue.length < 3) {
+    await wait(1);
+    overdue.push((await contact.get(path)).overdue);
+  }
+  assert.deepEqual(overdue, [false, false, true]);
+});
+
 test('extending an overdue stay by a few days clears the mark', async () => {
   const { resident, contact, path } = await addLeavingCrew(server);
   await wait(6);
