@@ -1,4 +1,5 @@
 import { access } from './access.js';
+import { addresses } from './addresses.js';
 import { bookings } from './bookings.js';
 import { contractHistory } from './contractHistory.js';
 import { conversations } from './conversations.js';
@@ -29,4 +30,5 @@ export const MIGRATIONS = {
   '012-plain-indexes': plainIndexes,
   '013-stay-lists': stayLists,
   '014-contract-history': contractHistory,
+  '015-addresses': addresses,
 };

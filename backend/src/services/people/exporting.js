@@ -28,6 +28,7 @@ const PROFILE_FIELDS = [
   'name',
   'formerNames',
   'email',
+  'formerEmails',
   'phone',
   'role',
   'companyName',

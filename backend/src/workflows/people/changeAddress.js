@@ -42,10 +42,17 @@ async function redirectInvite(call, person) {
   if (invite) await issueAfresh(call, invite);
 }
 
+async function keepFormerAddress({ db }, { id, email }) {
+  const stored = await db.selectFrom('users').select('formerEmails').where('id', '=', id).executeTakeFirst();
+  const formerEmails = JSON.stringify([...new Set([...JSON.parse(stored.formerEmails), email])]);
+  await updateRow(db, 'users', id, { formerEmails });
+}
+
 /** Gives a locked person their first address, or another. */
 export async function changeAddress(call, person, email) {
   await refuseUnlessInCharge(call, person);
   await refuseKnownAddress(call, email);
+  if (person.email) await keepFormerAddress(call, person);
   await updateRow(call.db, 'users', person.id, { email, wrongCodes: 0, pushToken: null });
   // A code that went to the old address must not open the account.
   await endAllSessions(call, person.id);

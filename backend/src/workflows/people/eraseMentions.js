@@ -9,9 +9,9 @@ const PERSONAL_PARAM = /(name|email|phone)$/i;
 /** Notices and mail to others hold a name as text, so a namesake loses theirs there too. */
 export async function eraseMentions({ db }, people) {
   const replacements = new Map(
-    people.flatMap(({ name, formerNames, email, phone }) => [
+    people.flatMap(({ name, formerNames, email, formerEmails, phone }) => [
       ...[name, ...JSON.parse(formerNames)].map((known) => [known, ERASED_NAME]),
-      ...[email, phone].filter(Boolean).map((known) => [known, '']),
+      ...[email, ...JSON.parse(formerEmails), phone].filter(Boolean).map((known) => [known, '']),
     ]),
   );
   const erased = (param, value) => (PERSONAL_PARAM.test(param) ? (replacements.get(value) ?? value) : value);

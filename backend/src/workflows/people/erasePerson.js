@@ -58,6 +58,7 @@ async function eraseOwnRecords(call, id) {
   await updateRow(db, 'users', id, {
     name: ERASED_NAME,
     formerNames: '[]',
+    formerEmails: '[]',
     searchText: '',
     email: `${id}@erased.invalid`,
     phone: null,

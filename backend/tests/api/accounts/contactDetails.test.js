@@ -170,10 +170,8 @@ test('an address works as a phone or a word processor types it, or is refused, i
 
 test('someone whose stored address would now be refused can still sign in', async () => {
   const { resident } = await server.addCrew();
-  await server.db
-    .updateTable('users')
-    .set({ email: 'søren@example.com' })
-    .where('id', '=', resident.id)
-    .execute();
+  await server.runtime.database.transact((db) =>
+    db.updateTable('users').set({ email: 'søren@example.com' }).where('id', '=', resident.id).execute(),
+  );
   assert.equal((await server.signIn('søren@example.com')).id, resident.id);
 });

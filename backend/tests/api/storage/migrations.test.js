@@ -45,3 +45,13 @@ test('earlier hours get their minutes, and a room with no checklist is still lis
     [[room.id, 0]],
   );
 });
+
+test('an address that was stored with a curly apostrophe or a long dash is mended, unless it would be a second', async (t) => {
+  const addresses = ['bo@example.com', 'o’brien@nord–vind.example', 'd’arc@example.com', "d'arc@example.com"];
+  const person = { name: 'Bo', searchText: 'bo', role: 'staff', language: 'da', inboxReadAt: '' };
+  const users = addresses.map((email) => row({ ...person, email }));
+  const { staff } = await serverOnFirstRelease(t, { users });
+
+  const stored = await Promise.all(users.map(async ({ id }) => (await staff.get(`/users/${id}`)).email));
+  assert.deepEqual(stored, addresses.with(1, "o'brien@nord-vind.example"));
+});
