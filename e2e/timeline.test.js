@@ -64,10 +64,10 @@ const datesInForm = (page) =>
 test('each drag, and the same by keyboard, opens its form filled in', async () => {
   const page = await app.open(contact, '/portfolio', LAPTOP);
   const piotr = buttonWith(page, /^Piotr Nowak/);
-  async function expectDialog(name, dates, choice) {
+  async function expectDialog(name, dates, partOf) {
     const dialog = page.getByRole('dialog', { name });
     await becomes(() => datesInForm(dialog), dates);
-    if (choice) await dialog.getByRole('radio', { name: choice, checked: true }).waitFor();
+    await partOf?.(dialog).waitFor();
     await page.reload();
   }
 
@@ -84,9 +84,11 @@ test('each drag, and the same by keyboard, opens its form filled in', async () =
 
   await drag(page, ['Dokken 101', 10], ['Dokken 105', 10], () => page.keyboard.press('Escape'));
   await drag(page, ['Dokken 101', 10], ['Dokken 104', 10]);
-  await expectDialog('Move to another room', ['2027-01-06'], 'Dokken 104');
+  await expectDialog('Move to another room', ['2027-01-06'], (dialog) =>
+    dialog.getByRole('radio', { name: 'Dokken 104', checked: true }),
+  );
   await pressKeys(piotr, 'ArrowDown Enter');
-  await expectDialog('Swap rooms', ['2027-01-06'], 'Elena Dumitru');
+  await expectDialog('Swap rooms', ['2027-01-06'], (dialog) => shown(dialog, /Elena Dumitru.*Dokken 101/));
   await pressKeys(piotr, 'ArrowLeft ArrowLeft Enter');
   await expectDialog('Extend or shorten', ['2027-01-14']);
 

@@ -27,8 +27,15 @@ function sourceOf(db, rows, sort) {
  * Stays without a project come last.
  */
 export function sortedBy(db, rows, sort) {
-  // The open bounds let SQLite read the stays from an index in that order.
-  if (sort === 'start') return [sourceOf(db, rows.where('stays.start', '>', ''), sort)];
+  // Bounds on the first key let SQLite read the stays from an index in that order.
+  if (sort === 'start')
+    return [
+      sourceOf(
+        db,
+        rows.where((eb) => eb.between('stays.start', '0000-01-01', '9999-12-31')),
+        sort,
+      ),
+    ];
   if (sort !== 'project') return [sourceOf(db, rows, sort)];
   return [
     sourceOf(db, rows.where('stays.projectKey', '>', ''), sort),
