@@ -105,7 +105,7 @@ test('a resident, two contacts and staff work together, and another company sees
 
   await submit();
   for (const page of [mette, henrik]) {
-    await heading(page, 'Needs my decision').waitFor();
+    await heading(page, 'Not left yet').waitFor();
     await buttonWith(page, /Move-out · Andrei Popescu/).click();
   }
   await henrik.getByRole('textbox').fill('Oven not cleaned');
@@ -121,7 +121,7 @@ test('a resident, two contacts and staff work together, and another company sees
   await buttonWith(mette.getByRole('dialog'), /^Approve/).click();
   // The push shows for only a moment.
   await shown(phone, 'Move-out: Approved').waitFor();
-  await heading(mette, 'Needs my decision').waitFor({ state: 'detached' });
+  await heading(mette, 'Not left yet').waitFor({ state: 'detached' });
   await held.continue();
 
   await shown(henrik, /approved.*Mette Lund|Mette Lund.*approved/i).waitFor();

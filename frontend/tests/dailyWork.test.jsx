@@ -109,7 +109,7 @@ test('Today shows one’s job, and the clock follows taps made offline', async (
   });
   for (const name of ['Anker', 'Bryggen']) await server.addProperty({ name });
   await openApp(worker, '/today');
-  await screen.findByText('The tap drips');
+  await screen.findByText(/^House \d+ \d+ · The tap drips$/);
   await press(/The clock is stopped/);
   await screen.findByRole('button', { name: 'Start at Anker' });
 
