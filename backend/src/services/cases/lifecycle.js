@@ -38,13 +38,14 @@ export async function addEvent(
   return id;
 }
 
-/** All that the app needs to word a notification, and to tell whom it concerns. */
+/** All that the app needs to word a notification, and to tell whom and which lists it concerns. */
 export const hintOf = ({ user }, record, about) => ({
   kind: record.type,
   id: record.id,
   status: record.status,
   about,
   lockOut: isLiveLockOut(record),
+  pressing: Boolean(record.urgent || record.chased || record.overdue),
   reporterId: record.reporterId,
   assigneeId: record.assigneeId,
   byName: user?.name,
