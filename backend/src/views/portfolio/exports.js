@@ -35,13 +35,13 @@ function rowsOfRoom({ today }, { from = today, to, vacant, project }, room) {
   const isHeldToday = ({ start, end, closedAt }) => !closedAt && start <= today && today <= end;
   const isVacant = showsToday ? !stays.some(isHeldToday) : stays.length === 0;
 
-  const vacancy = isVacant ? [{ ...place, state: 'vacant' }] : [];
-  const nextStart = room.stays.find(({ start, closedAt }) => !closedAt && start > today)?.start;
-  if (isVacant && showsToday) vacancy[0].nextStart = nextStart;
+  const next = showsToday ? room.stays.find(({ start, closedAt }) => !closedAt && start > today) : null;
+  const vacancy = isVacant ? [{ ...place, state: 'vacant', nextStart: next?.start }] : [];
   if (vacant && showsToday) return vacancy;
 
   const listed = stays.filter((stay) => !project || fold(stay.project ?? '') === fold(project));
-  return [...vacancy, ...listed.map((stay) => ({ ...stay, ...place, state: stayState(stay, today) }))];
+  const stateOf = (stay) => (stay.userId ? stayState(stay, today) : 'blocked');
+  return [...vacancy, ...listed.map((stay) => ({ ...stay, ...place, state: stateOf(stay) }))];
 }
 
 export function roomsTable(call, filters, t) {

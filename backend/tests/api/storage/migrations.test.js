@@ -55,3 +55,40 @@ test('an address that was stored with a curly apostrophe or a long dash is mende
   const stored = await Promise.all(users.map(async ({ id }) => (await staff.get(`/users/${id}`)).email));
   assert.deepEqual(stored, addresses.with(1, "o'brien@nord-vind.example"));
 });
+
+test('earlier contracts are worked out from stays, and marked as not exact', async (t) => {
+  const person = (name, role) =>
+    row({ name, searchText: name, email: `${role}@example.com`, role, language: 'en', inboxReadAt: '' });
+  const [former, present] = ['former', 'present'].map((name) => row({ name, sortKey: name }));
+  const resident = person('Ana', 'resident');
+  const property = row({ name: 'North', city: 'Ribe', sortKey: 'north', searchText: 'north' });
+  const [handedOver, neverBooked, archived] = ['1', '2', '3'].map((label) =>
+    row({
+      propertyId: property.id,
+      label,
+      sortKey: label,
+      searchText: label,
+      doorCode: '1234',
+      contractCompanyId: present.id,
+    }),
+  );
+  const stay = ({ id: companyId }, start, end) =>
+    row({ roomId: handedOver.id, userId: resident.id, companyId, start, end, bookedOn: start });
+  const { staff } = await serverOnFirstRelease(t, {
+    companies: [former, present],
+    users: [person('Bo', 'staff'), resident],
+    properties: [property],
+    rooms: [handedOver, neverBooked, { ...archived, archivedAt: '2026-03-04T10:00:00.000Z' }],
+    stays: [
+      stay(former, '2026-03-02', '2026-03-05'),
+      stay(former, '2026-03-08', '2026-03-10'),
+      stay(present, '2026-03-21', '2026-03-25'),
+    ],
+  });
+
+  const marchOf = ({ id }) => staff.get(`/portfolio/nights?from=2026-03-01&to=2026-03-31&companyId=${id}`);
+  assert.deepEqual((await marchOf(former)).totals, { booked: 7, away: 0, blocked: 0, empty: 2 });
+  const { totals, exactFrom } = await marchOf(present);
+  assert.deepEqual(totals, { booked: 5, away: 0, blocked: 0, empty: 6 + 31 + 3 });
+  assert.ok(exactFrom > '2026-03-31');
+});

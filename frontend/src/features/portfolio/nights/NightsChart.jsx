@@ -68,10 +68,13 @@ const Bars = memo(function Bars({ nights, most, gap, onPoint }) {
   );
 });
 
-function DateAxis({ nights, gap, numbersDays }) {
+function DateAxis({ nights, gap, isRoomy }) {
   const styles = useStyles(makeStyles);
   const { format } = useText();
-  const marked = numbersDays ? nights : [...new Set([nights[0], nights.at(-1)])];
+  const numbersDays = isRoomy && nights.length <= MOST_DAYS_NUMBERED;
+  const shares = isRoomy ? [0, 0.25, 0.5, 0.75, 1] : [0, 1];
+  const spread = new Set(shares.map((share) => nights[Math.round(share * (nights.length - 1))]));
+  const marked = numbersDays ? nights : [...spread];
   return (
     <Row aria-hidden gap={numbersDays ? gap : 12} justify="space-between">
       {marked.map(({ date }) => (
@@ -87,7 +90,7 @@ function Legend() {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   return (
-    <Row aria-hidden wrap style={styles.legend}>
+    <Row aria-hidden wrap gap={14} style={{ flexShrink: 1, rowGap: 4 }}>
       {USES.map((use) => (
         <Row key={use} gap={6}>
           <View style={[styles.swatch, styles[use]]} />
@@ -138,10 +141,7 @@ export function NightsChart({ nights }) {
           >
             <Bars {...{ nights, most, gap }} onPoint={setPointed} />
           </View>
-          <DateAxis
-            {...{ nights, gap }}
-            numbersDays={isWide && !isTextLarge && nights.length <= MOST_DAYS_NUMBERED}
-          />
+          <DateAxis {...{ nights, gap }} isRoomy={isWide && !isTextLarge} />
         </View>
       </Row>
       <Text color="secondary">{pointed?.nights === nights ? describe(text, pointed.bar) : summary}</Text>
@@ -156,7 +156,6 @@ const makeStyles = ({ colors, tones }) => ({
   slot: { justifyContent: 'flex-end' },
   bar: { flexDirection: 'column-reverse', overflow: 'hidden' },
   day: { flex: 1, textAlign: 'center' },
-  legend: { flexShrink: 1, columnGap: 16, rowGap: 4 },
   swatch: { width: 16, height: 16, borderRadius: 4, borderWidth: 1, borderColor: tones.neutral.border },
   booked: { backgroundColor: colors.progress },
   away: hatching(tones.green.bg, tones.green.border),

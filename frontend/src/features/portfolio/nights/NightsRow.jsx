@@ -89,7 +89,7 @@ const styles = {
     paddingVertical: 4,
   },
   headings: { minHeight: 32 },
-  narrow: { flexWrap: 'wrap', justifyContent: 'space-between', paddingLeft: 12 },
+  narrow: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'space-between', paddingLeft: 12 },
   name: { flex: 2 },
   figure: { flex: 1, textAlign: 'right' },
   chevron: { position: 'absolute', right: 12 },

@@ -13,7 +13,7 @@ function Total({ tone, label, value, detail }) {
       <Text variant="label" tone={tone}>
         {label}
       </Text>
-      <Row wrap align="baseline" style={styles.figure}>
+      <Row wrap gap={6} align="baseline" style={{ rowGap: 0 }}>
         <Text variant="title" tone={tone}>
           {format.number(value)}
         </Text>
@@ -58,5 +58,4 @@ export function Totals({ totals, hasContract }) {
 
 const makeStyles = ({ radius }) => ({
   total: { gap: 2, paddingHorizontal: 16, borderRadius: radius.tile },
-  figure: { columnGap: 6, rowGap: 0 },
 });
