@@ -30,6 +30,7 @@ const backendLayers = oneWay('backend/src', [
 const DOMAINS = [
   'auth',
   'documents',
+  'houseNotices',
   'locks',
   'moveOuts',
   'timeEntries',

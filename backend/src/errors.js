@@ -49,6 +49,7 @@ const STATUS_BY_CODE = {
   move_out_incomplete: 409,
   round_closed: 409,
   already_chased: 409,
+  notice_ended: 409,
   already_approved: 409,
   already_returned: 409,
   time_overlap: 409,

@@ -15,6 +15,7 @@ function isTimeZone(timeZone) {
 
 // From the range that Ofcom keeps for drama, so it rings nobody.
 const FICTIONAL_PHONE = '+44 20 7946 0000';
+const FICTIONAL_OPERATOR = 'Kystbo';
 
 const portError = 'must be a whole number from 0 to 65535';
 
@@ -41,6 +42,11 @@ const environmentSchema = z.object({
     .string()
     .regex(/^\+?[\d ()./-]{3,30}$/, 'must be a phone number')
     .optional(),
+  OPERATOR_NAME: z
+    .string()
+    .trim()
+    .regex(/^\P{Cc}{1,60}$/u, 'must be one line of at most 60 characters')
+    .optional(),
   TRUST_PROXY: z.string().default('false'),
 });
 
@@ -65,6 +71,7 @@ export function readSettings(environment, { demo = false } = {}) {
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
     timeZone: data.TIME_ZONE,
     dutyPhone: data.DUTY_PHONE ?? (demo ? FICTIONAL_PHONE : null),
+    operatorName: data.OPERATOR_NAME ?? (demo ? FICTIONAL_OPERATOR : null),
     trustProxy: proxyTrust(data.TRUST_PROXY),
   };
 }

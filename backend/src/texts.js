@@ -3,17 +3,18 @@ import { createFormats } from '@tenant-housing/common/text/formats';
 const translators = new Map();
 
 /** `t(key, params)` for a language, loaded on first use. */
-export async function translatorFor(language) {
-  if (!translators.has(language)) {
+export async function translatorFor(language, operatorName) {
+  const key = `${language} ${operatorName}`;
+  if (!translators.has(key)) {
     const { createTranslator } = await import('@tenant-housing/common/text/translator');
     const { default: texts } = await import(`@tenant-housing/common/locales/${language}/index`);
-    translators.set(language, createTranslator(language, texts));
+    translators.set(key, createTranslator(language, texts, operatorName));
   }
-  return translators.get(language);
+  return translators.get(key);
 }
 
 /** What a mail, a PDF or an export needs to address its reader. */
-export const textsFor = async (language, timeZone) => ({
-  t: await translatorFor(language),
+export const textsFor = async (language, timeZone, operatorName) => ({
+  t: await translatorFor(language, operatorName),
   format: createFormats(language, timeZone),
 });

@@ -4,6 +4,15 @@ import { later, MINUTE, startOfDay } from './dates.js';
 const MINUTES_A_DAY = 24 * 60;
 const timeFormats = new Map();
 
+// A number pad has no colon, so 730, 7.30 and 7,30 are times too, and 9 is 09:00.
+const TYPED_TIME = /^\s*([01]?\d|2[0-3])(?:[:.,]?([0-5]\d))?\s*$/;
+
+/** The time of day that someone typed, or undefined if it is none. */
+export function typedTime(text) {
+  const [, hour, minute = '00'] = TYPED_TIME.exec(text) ?? [];
+  return hour && `${hour.padStart(2, '0')}:${minute}`;
+}
+
 const minutesAfterMidnight = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 /** The time that a clock in `timeZone` shows at `instant`. */

@@ -102,7 +102,7 @@ test('every text that the code names gets the values that it names', () => {
     .flatMap((code) => callsOfT(parser.parse(code, { ecmaVersion: 'latest', sourceType: 'module' })))
     .flatMap(({ arguments: [key, params = { properties: [] }] }) => {
       if (!params.properties?.every(({ type }) => type === 'Property')) return [];
-      const given = params.properties.map((property) => `%{${property.key.name}}`);
+      const given = ['%{operator}', ...params.properties.map((property) => `%{${property.key.name}}`)];
       return literalsIn(key)
         .filter((name) => english.has(name))
         .flatMap((name) => placeholdersOf(english.get(name)).map((needed) => ({ name, needed, given })));
@@ -118,6 +118,26 @@ test('a value that is missing is logged', (t) => {
   const log = t.mock.method(console, 'error', () => {});
   createTranslator('en', { line: 'Ended on %{end}.' })('line', { value: 'Monday' });
   assert.deepEqual(log.mock.calls[0].arguments, ['No value for %{end} in: Ended on %{end}.']);
+});
+
+test('soft hyphens are written as escapes, and no worded text holds one', () => {
+  for (const file of readdirSync(join(root, 'common/locales'), { recursive: true })) {
+    if (file.endsWith('.json'))
+      assert.ok(!readFileSync(join(root, 'common/locales', file), 'utf8').includes('\u00ad'), file);
+  }
+  assert.equal(locales.de.mail.dutyPhone, 'Bereitschafts\u00adtelefon: %{phone}');
+  assert.equal(
+    createTranslator('de', locales.de)('mail.dutyPhone', { phone: '112' }),
+    'Bereitschaftstelefon: 112',
+  );
+});
+
+test('texts name the operator, or else the app', () => {
+  const worded = (operatorName) => createTranslator('en', locales.en, operatorName)('mail.invite.title');
+  assert.deepEqual(['Kystbo', null].map(worded), [
+    'You are invited to Kystbo',
+    'You are invited to Tenant Housing',
+  ]);
 });
 
 test('every text is used', () => {

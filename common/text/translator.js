@@ -1,6 +1,7 @@
 /* global console */
 import { I18n, useMakePlural as withPluralRule } from 'i18n-js';
 import { da, de, en, it, pl, ro } from 'make-plural/plurals';
+import { withoutSoftHyphens } from './hyphens.js';
 
 // Hermes has no Intl.PluralRules.
 const PLURAL_RULES = { da, de, en, it, pl, ro };
@@ -20,16 +21,20 @@ function missingValue(text, param) {
   return '';
 }
 
-/** `t(key, params)` for one language's texts. `count` picks the plural form. */
-export function createTranslator(language, texts) {
+/**
+ * `t(key, params)` for one language's texts. `count` picks the plural form, and any text may name the `operator`.
+ * What it gives holds none of the texts' soft hyphens: see hyphens.js.
+ */
+export function createTranslator(language, texts, operatorName) {
+  const everywhere = { operator: operatorName ?? texts.navigation?.appName };
   const i18n = new I18n({}, { locale: language });
   // The constructor would copy every text, which is felt at a slow phone's start.
   i18n.translations[language] = texts;
   i18n.pluralization.register(language, withPluralRule({ pluralizer: PLURAL_RULES[language] }));
   // One pass, so that a user's text that looks like a placeholder stays text.
   i18n.interpolate = (_, text, params) =>
-    text.replace(/(\b\w+ |)%\{(\w+)\}(\.?)/g, (__, wordBefore, param, stop) => {
-      const value = `${params[param] ?? missingValue(text, param)}`;
+    withoutSoftHyphens(text).replace(/(\b\w+ |)%\{(\w+)\}(\.?)/g, (__, wordBefore, param, stop) => {
+      const value = `${params[param] ?? everywhere[param] ?? missingValue(text, param)}`;
       const elided = DAY_WITH_A_VOWEL.test(value) && ELIDED[language]?.[wordBefore];
       return (elided || wordBefore) + withStop(value, stop);
     });

@@ -20,12 +20,13 @@ async function sampleParams(demo) {
   const { propertyId, contractCompanyId: companyId } = await staff.get(`/rooms/${housed.roomId}`);
   const { id: documentId } = await first(resident, '/documents');
   const { id: templateId } = await first(staff, '/checklist-templates');
+  const { id: noticeId } = await first(staff, '/house-notices');
   const cases = await Promise.all(
     ['type=defect', 'type=request', 'type=move_out&needsDecision=true', 'type=extension'].map((filter) =>
       first(contact, `/inbox?${filter}`),
     ),
   );
-  const shared = { propertyId, companyId, userId: resident.id };
+  const shared = { propertyId, companyId, noticeId, userId: resident.id };
   const document = [{ id: documentId }];
   const template = [{ id: templateId }];
   const managed = {

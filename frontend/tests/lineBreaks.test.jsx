@@ -1,7 +1,12 @@
 import { render, screen } from '@testing-library/react-native';
+import german from '@tenant-housing/common/locales/de/index';
 import { Text } from '../src/components';
 import { ThemeProvider } from '../src/contexts/ThemeContext';
+import { createWording } from '../src/services/session/wording';
 import { setFontScale } from './support/phone';
+
+const mockGerman = createWording('de', german, 'UTC');
+jest.mock('../src/contexts/LanguageContext', () => ({ useText: () => mockGerman }));
 
 /** What the phone is given to draw, with ~ for a soft hyphen and | for a place to break. */
 function drawn(text, fontScale, props) {

@@ -35,6 +35,7 @@ beforeAll(async () => {
   };
   const document = await staff.post('/documents', rules);
   const defect = await server.addDefect(resident);
+  const notice = await staff.post(`/properties/${propertyId}/notices`, { kind: 'water', ...stay });
   await resident.post('/messages', { text: 'Hello' });
 
   people = { resident, company: contact, staff };
@@ -44,7 +45,7 @@ beforeAll(async () => {
       `Home Reports ReportDefect RequestService Documents Messages Settings Outbox Updates Inbox Enquiry Portfolio Arrivals
       People Invite InviteCrew ImportRooms Today Clock TimeEntries Threads More AdminProperties AdminCompanies
       AdminAccounts FailedMail ApproveTogether ReferenceCoverage Templates NewTemplate ManageDocuments NewDocument
-      Jobs Nights NightsStays Turnarounds LongDeparted`,
+      Jobs Nights NightsStays Turnarounds LongDeparted HouseNotices NewHouseNotice`,
     ),
     ...sharing(
       { stayId: resident.stayId, itemId: item.id },
@@ -56,6 +57,7 @@ beforeAll(async () => {
     ...sharing({ id: document.id }, 'Document DocumentOverview NewVersion NewTranslation'),
     ...sharing({ id: template.id }, 'Template ApplyTemplate'),
     AdminCompany: { companyId: company.id },
+    HouseNotice: { noticeId: notice.id },
     Case: { id: defect.id },
   };
 });

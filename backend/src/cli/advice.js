@@ -28,6 +28,7 @@ export async function missingPieces(settings, db) {
       'The address is plain HTTP, so door codes cross the network unencrypted and the app cannot start offline. Put a TLS proxy in front, and set PUBLIC_URL to its https:// address.',
     isOpenToOthers('.env') && 'Other users of this machine can read .env. Run: chmod 600 .env',
     !settings.dutyPhone && 'DUTY_PHONE is not set, so a resident at a locked door has no number to call.',
+    !settings.operatorName && 'OPERATOR_NAME is not set, so invites do not say whose housing this is.',
     !existsSync(WEB_BUILD) && 'The web app is not built. Run: npm run build',
   ].filter(Boolean);
 }

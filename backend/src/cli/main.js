@@ -17,6 +17,7 @@ Settings are environment variables, also read from .env:
   PUBLIC_URL      the address that people open, for links in mail
   TIME_ZONE       the operator's zone (Europe/Copenhagen)
   DUTY_PHONE      shown to people who cannot get in
+  OPERATOR_NAME   your name, shown at sign-in and in mail and PDFs
   TRUST_PROXY     true, or the proxy's address, behind a TLS proxy`;
 
 /** Each command loads only what it needs, so that --help and the short commands start quickly. */

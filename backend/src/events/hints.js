@@ -9,11 +9,12 @@ export const channels = {
  * After the commit, tells the sockets of `audience` that something changed. A hint carries ids and a status,
  * never content: the app fetches that through the policies.
  */
-export function publish(call, event, { staff, companyId, userId }, hint) {
+export function publish(call, event, { staff, companyId, userId, userIds = [] }, hint) {
   const audience = [
     staff && channels.staff,
     companyId && channels.company(companyId),
     userId && channels.user(userId),
+    ...userIds.map(channels.user),
   ].filter(Boolean);
   // To Socket.IO an empty list of rooms means everyone.
   if (audience.length === 0) return;

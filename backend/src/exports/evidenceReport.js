@@ -101,7 +101,7 @@ function roundBlocks(round, { stay }, rows, texts) {
   ];
 }
 
-export function evidenceReport(evidence, { t, format }, { now, timeZone }) {
+export function evidenceReport(evidence, { t, format }, { now, timeZone, operatorName }) {
   const { stay, rounds, inspections, photoDates } = evidence;
   const texts = { t, format, isNumbered: Math.max(evidence.round, rounds.length) > 1 };
   const rows = evidenceRows(evidence);
@@ -118,7 +118,7 @@ export function evidenceReport(evidence, { t, format }, { now, timeZone }) {
       place,
     ]),
     blocks: [
-      { kind: 'title', text: title, subtitle: place },
+      { kind: 'title', text: title, subtitle: dotted([operatorName, place]) },
       overview(evidence, rows, texts),
       ...section(
         t('moveOut.findings.title'),

@@ -4,12 +4,6 @@ import { XLSX_TYPE, xlsxStream } from '../exports/xlsx.js';
 import { translatorFor } from '../texts.js';
 import { download } from './endpoints.js';
 
-/** A spreadsheet would show the soft hyphens that let a screen break long words. */
-async function plainTranslator(language) {
-  const t = await translatorFor(language);
-  return (key, params) => t(key, params).replaceAll('\u00ad', '');
-}
-
 const downloadAs =
   (extension, type, write) =>
   (address, { summary, query, fileName, tables, ...options }) =>
@@ -20,7 +14,7 @@ const downloadAs =
       query: query.safeExtend({ language: knownLanguage.optional() }),
       async load(call, { language = call.user.language, ...filters }) {
         const inLanguage = { ...call, user: { ...call.user, language } };
-        const content = write(await tables(inLanguage, filters, await plainTranslator(language)), language);
+        const content = write(await tables(inLanguage, filters, await translatorFor(language)), language);
         return { content, fileName: `${fileName(call, filters)}.${extension}` };
       },
     });

@@ -10,9 +10,11 @@ import { createLane } from './lane.js';
 const STOP_GRACE = 5000;
 
 // Someone is waiting for a sign-in code, so codes never queue behind other mail.
+// Nor does a lock-out queue behind the thousands of a house notice.
 const LANES = [
   { filter: sql`"secretUntil" is not null`, longestPause: 30_000 },
-  { filter: sql`"secretUntil" is null` },
+  { filter: sql`"secretUntil" is null and "houseNoticeId" is null` },
+  { filter: sql`"houseNoticeId" is not null` },
 ];
 
 /** Shows staff why the mails that have not had their turn are waiting. */
@@ -24,7 +26,7 @@ const blameServer = (db, lastError) =>
     .where('lastError', 'is', null)
     .execute();
 
-/** `currentParts(runtime, mail)` gives what a mail should say when its turn comes, or null to drop it. */
+/** `currentParts(runtime, mail, reader)` gives what a mail should say when its turn comes, or null to drop it. */
 export function createMailer(runtime, currentParts) {
   const backOff = createBackOff(runtime.clock);
 
@@ -56,7 +58,7 @@ export function createMailer(runtime, currentParts) {
     const { db, now, settings } = startCall(runtime);
     const reader = await db.selectFrom('users').selectAll().where('id', '=', mail.userId).executeTakeFirst();
     if (reader.deactivatedAt || (mail.secretUntil && mail.secretUntil <= now)) return forget(mail);
-    const parts = await currentParts(runtime, mail);
+    const parts = await currentParts(runtime, mail, reader);
     if (!parts) return forget(mail);
 
     try {

@@ -12,9 +12,10 @@ export default [
     load: async ({ db }) => (await sql`select 1 as ready`.execute(db)).rows[0],
   }),
   read('GET /installation', {
-    summary: 'The operator’s time zone and duty phone, and the demo’s accounts',
+    summary: 'The operator’s name, time zone and duty phone, and the demo’s accounts',
     open: true,
     reply: z.object({
+      operatorName: maybeText,
       timeZone: text,
       dutyPhone: maybeText,
       demo: flag,

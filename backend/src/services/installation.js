@@ -7,7 +7,7 @@ const SAMPLE_ADDRESSES = ['resident', 'company', 'staff', 'arriving', 'stefan', 
 );
 
 /** What the app may know before anyone has signed in. */
-export async function describeInstallation({ db, settings: { timeZone, dutyPhone, demo } }) {
+export async function describeInstallation({ db, settings: { operatorName, timeZone, dutyPhone, demo } }) {
   const samples = demo
     ? await db
         .selectFrom('users')
@@ -18,7 +18,7 @@ export async function describeInstallation({ db, settings: { timeZone, dutyPhone
   const sampleAccounts = SAMPLE_ADDRESSES.flatMap((address) =>
     samples.filter(({ email }) => email === address),
   );
-  return { timeZone, dutyPhone, demo, sampleAccounts };
+  return { operatorName, timeZone, dutyPhone, demo, sampleAccounts };
 }
 
 export const noteRestore = (db, backupTakenAt) =>

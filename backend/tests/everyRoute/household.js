@@ -54,6 +54,12 @@ async function addRecords(server, { owner, contact, staff, room, propertyId }) {
   return {
     item,
     document,
+    houseNotice: await staff.post(`/properties/${propertyId}/notices`, {
+      kind: 'other',
+      text: 'Bedbugs on the first floor',
+      start: server.day(0),
+      end: server.day(3),
+    }),
     defect: await server.addDefect(owner, { text: 'Mould behind the wardrobe' }),
     request: await owner.post('/service-requests', { roomId: room.id, type: 'keys', note: 'Lost my fob' }),
     extension: await owner.post(`${stay}/extensions`, {

@@ -29,6 +29,10 @@ export function secretsOf(house, { isHandedOver = false } = {}) {
       ['neighbour', 'contact'],
     ],
     [[house.enquiry.id, house.enquiry.text], ['contact']],
+    [
+      [house.houseNotice.id, house.houseNotice.text],
+      ['owner', 'neighbour', 'contact'],
+    ],
     [['Often late for the bus'], ['contact']],
   ];
   const codes = [

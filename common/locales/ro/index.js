@@ -5,6 +5,7 @@ import crew from './crew.json' with { type: 'json' };
 import documents from './documents.json' with { type: 'json' };
 import errors from './errors.json' with { type: 'json' };
 import home from './home.json' with { type: 'json' };
+import houseNotices from './houseNotices.json' with { type: 'json' };
 import inbox from './inbox.json' with { type: 'json' };
 import install from './install.json' with { type: 'json' };
 import mail from './mail.json' with { type: 'json' };
@@ -31,6 +32,7 @@ export default {
   documents,
   errors,
   home,
+  houseNotices,
   inbox,
   install,
   mail,

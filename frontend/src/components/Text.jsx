@@ -1,4 +1,5 @@
 import { Text as NativeText } from 'react-native';
+import { useText } from '../contexts/LanguageContext';
 import { useStyles, useTheme } from '../contexts/ThemeContext';
 import { TYPE_SCALE } from '../platform/layout/textScale';
 import { useIsTextLarge } from '../styles/layout';
@@ -22,7 +23,9 @@ export function Text({ variant = 'body', tone, color, weight, align, heading, st
   const usual = QUIET_VARIANTS.includes(variant) ? colors.secondary : colors.text;
   const ink = tone ? tones[tone].fg : (colors[color] ?? color ?? usual);
   const scaled = HEADLINE_VARIANTS.includes(variant) ? { maxFontSizeMultiplier: 1.5, ...props } : props;
-  const breaking = { isLarge: useIsTextLarge(), isCopyable: props.selectable };
+  // The screen for a failed start has no texts yet.
+  const hyphenate = useText()?.hyphenate;
+  const breaking = { hyphenate: useIsTextLarge() && hyphenate, isCopyable: props.selectable };
   const mayBreak = typeof children === 'string' && props.numberOfLines !== 1;
   return (
     <NativeText

@@ -51,8 +51,14 @@ export function LanguageProvider({ children }) {
         () => {},
       );
     }
-    return pack && { ...createWording(pack.language, pack.texts, settings.timeZone), choice, choose };
-  }, [pack, settings.timeZone, choice]);
+    return (
+      pack && {
+        ...createWording(pack.language, pack.texts, settings.timeZone, settings.operatorName),
+        choice,
+        choose,
+      }
+    );
+  }, [pack, settings.timeZone, settings.operatorName, choice]);
 
   return value && <LanguageContext value={value}>{children}</LanguageContext>;
 }

@@ -10,6 +10,7 @@ const portfolio = tab('Portfolio', 'office-building-outline', 'office-building')
 const arrivals = tab('Arrivals', 'login', 'login');
 const nights = tab('Nights', 'chart-box-outline', 'chart-box');
 const people = tab('People', 'account-group-outline', 'account-group');
+const houseNotices = tab('HouseNotices', 'bullhorn-outline', 'bullhorn');
 const settings = tab('Settings', 'cog-outline', 'cog');
 
 const MENUS = {
@@ -24,7 +25,7 @@ const MENUS = {
   },
   company: {
     tabs: [portfolio, inbox, people, settings],
-    shortcuts: [arrivals, nights],
+    shortcuts: [arrivals, houseNotices, nights],
     action: { name: 'Invite', icon: 'plus' },
   },
   staff: {
@@ -35,7 +36,14 @@ const MENUS = {
       tab('More', 'dots-horizontal-circle-outline', 'dots-horizontal-circle'),
     ],
     // The sidebar has room for what a phone keeps under More.
-    shortcuts: [portfolio, people, arrivals, nights, tab('ReferenceCoverage', 'camera-outline', 'camera')],
+    shortcuts: [
+      portfolio,
+      people,
+      arrivals,
+      houseNotices,
+      nights,
+      tab('ReferenceCoverage', 'camera-outline', 'camera'),
+    ],
     action: { name: 'Clock', icon: 'timer-outline' },
   },
 };

@@ -47,6 +47,10 @@ export const ROUTES = [
   forResidents('AskToExtend', 'stays/:stayId/extend'),
   forStaff('PropertyFacts', 'properties/:propertyId/facts'),
 
+  forContactsAndStaff('HouseNotices', 'house-notices'),
+  forStaff('NewHouseNotice', 'house-notices/new'),
+  forStaff('HouseNotice', 'house-notices/:noticeId'),
+
   forContactsAndStaff('Inbox', 'inbox'),
   forRoles('company')('Enquiry', 'enquiry'),
 

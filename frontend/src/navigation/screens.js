@@ -35,6 +35,12 @@ export { DocumentOverviewScreen as DocumentOverview } from '../features/document
 export { CantGetInScreen as CantGetIn } from '../features/home/screens/CantGetInScreen';
 export { AskToExtendScreen as AskToExtend } from '../features/home/screens/AskToExtendScreen';
 export { PropertyFactsScreen as PropertyFacts } from '../features/home/screens/PropertyFactsScreen';
+
+export { HouseNoticesScreen as HouseNotices } from '../features/houseNotices/screens/HouseNoticesScreen';
+export {
+  HouseNoticeScreen as HouseNotice,
+  NewHouseNoticeScreen as NewHouseNotice,
+} from '../features/houseNotices/screens/NoticeFormScreens';
 export { EnquiryScreen as Enquiry } from '../features/inbox/screens/EnquiryScreen';
 export { InboxScreen as Inbox } from '../features/inbox/screens/InboxScreen';
 export { InviteScreen as Invite } from '../features/invites/screens/InviteScreen';

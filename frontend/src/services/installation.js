@@ -7,6 +7,7 @@ const KEY = 'installation';
 
 /** The operator's public settings, as last heard. */
 export const installation = createObservable({
+  operatorName: null,
   timeZone: 'Europe/Copenhagen',
   dutyPhone: null,
   demo: false,

@@ -1,4 +1,6 @@
+import { useObservable } from '../utils/useObservable';
 import { useDraft } from './forms/useDraft';
+import { installation } from './installation';
 import { usePagedList } from './server/usePagedList';
 import { useResource } from './server/useResource';
 import { useWrite } from './server/useWrite';
@@ -9,7 +11,7 @@ export const useMarkRestoreChecked = () => useWrite(() => ({ url: '/today/restor
 
 const isComplete = (setup) => Boolean(setup) && Object.values(setup.taken).every(Boolean);
 
-/** The `setup` while it has steps left and is not hidden. After that it is not asked for again. */
+/** The `setup` while it has steps left, and the settings that are `unset`, until they are hidden. Once complete it is not asked for again. */
 export function useSetup() {
   const [isHidden, setHidden] = useDraft('setupHidden', false);
   const { data } = useResource(
@@ -17,5 +19,7 @@ export function useSetup() {
     {},
     { enabled: ({ state }) => !isHidden && !isComplete(state.data) },
   );
-  return { setup: isHidden || isComplete(data) ? undefined : data, hide: () => setHidden(true) };
+  const settings = useObservable(installation);
+  const unset = ['operatorName', 'dutyPhone'].filter((name) => data && !isHidden && !settings[name]);
+  return { setup: isHidden || isComplete(data) ? undefined : data, unset, hide: () => setHidden(true) };
 }

@@ -6,6 +6,7 @@ import { conversations } from './conversations.js';
 import { entranceChange } from './entranceChange.js';
 import { findings } from './findings.js';
 import { firstRelease } from './firstRelease/index.js';
+import { houseNotices } from './houseNotices.js';
 import { lateWork } from './lateWork.js';
 import { listIndexes } from './listIndexes.js';
 import { plainIndexes } from './plainIndexes.js';
@@ -31,4 +32,5 @@ export const MIGRATIONS = {
   '013-stay-lists': stayLists,
   '014-contract-history': contractHistory,
   '015-addresses': addresses,
+  '016-house-notices': houseNotices,
 };

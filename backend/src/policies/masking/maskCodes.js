@@ -38,6 +38,12 @@ export async function maskCodes(call, value, readerId) {
   return value;
 }
 
+/** A text that staff wrote to several properties, without the codes of any of them. */
+export async function maskAtProperties(call, text, propertyIds) {
+  const copies = propertyIds.map((id) => ({ place: { table: 'properties', id } }));
+  return withoutCodes(text, copies.flatMap(await knownCodes(call, copies)));
+}
+
 /** `value` as the caller may read it. Every JSON reply passes here; a file must pass its records itself. */
 export const maskForReader = async (call, value) =>
   call.user?.role === 'company' ? maskCodes(call, value, call.user.id) : value;

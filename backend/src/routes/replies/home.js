@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { houseNoticeReply } from './houseNotices.js';
 import { moveOutSummaryReply } from './moveOuts.js';
 import { count, maybeText, stored, text } from './parts.js';
 import { awayReply, stayReply } from './stays.js';
@@ -40,4 +41,9 @@ const pendingItem = z.discriminatedUnion('type', [
   z.object({ type: z.literal('messages'), count, latestText: maybeText }),
 ]);
 
-export const homeReply = z.object({ today: text, stays: z.array(homeStay), pending: z.array(pendingItem) });
+export const homeReply = z.object({
+  today: text,
+  stays: z.array(homeStay),
+  notices: z.array(houseNoticeReply),
+  pending: z.array(pendingItem),
+});

@@ -1,3 +1,4 @@
+import { dotted } from '@tenant-housing/common/text/names';
 import { wordErasedNames } from '../../erasedName.js';
 import { photosForPdf } from '../../exports/pdf/photosForPdf.js';
 import { renderPdf } from '../../exports/pdf/renderPdf.js';
@@ -24,10 +25,10 @@ export async function signedCopy(call, { id }) {
   const signature = await wordErasedNames(stored, stored.language);
   const { documentVersion: version, language, imageKey, userName, issuerName, signedAt } = signature;
   const { title, bodyMarkdown, property } = await signedText(call, signature);
-  const { timeZone } = call.settings;
+  const { timeZone, operatorName } = call.settings;
   const { t, format } = await textsFor(language, timeZone);
   const jpeg = imageKey && (await photosForPdf(call.store, [imageKey])).get(imageKey);
-  const subtitle = t('documents.placeAndVersion', { property, version });
+  const subtitle = dotted([operatorName, t('documents.placeAndVersion', { property, version })]);
   // Loaded on first use, which spares the server's start its parser.
   const { markdownBlocks } = await import('../../exports/markdownBlocks.js');
 

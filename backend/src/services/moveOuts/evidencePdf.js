@@ -27,7 +27,7 @@ export async function evidencePdf(call, { id }) {
   );
   const texts = await textsFor(user.language, settings.timeZone);
   const report = {
-    ...evidenceReport(evidence, texts, { now, timeZone: settings.timeZone }),
+    ...evidenceReport(evidence, texts, { ...settings, now }),
     language: user.language,
   };
 

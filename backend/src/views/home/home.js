@@ -1,6 +1,8 @@
 import { pendingItems } from '@tenant-housing/common/rules/home';
+import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { isDoorCodeWindowOpen } from '@tenant-housing/common/rules/stays';
 import { unsignedDocuments } from '../../services/documents/reading.js';
+import { listHouseNotices } from '../../services/houseNotices/reading.js';
 import { isSendingUnnoted, noteCodeSent } from '../../services/locks/doorCodes.js';
 import { unreadMessages } from '../../services/messages.js';
 import { unansweredFindings } from '../../services/moveOuts/findings.js';
@@ -46,5 +48,6 @@ export async function loadHome(call, { background }, inTransaction) {
     ...(await unsignedDocuments(call)).map((document) => ({ type: 'document', ...document })),
     ...(messages.count > 0 ? [{ type: 'messages', ...messages }] : []),
   ];
-  return { today, stays, pending: pendingItems(stays, others, { today, now }) };
+  const { items: notices } = await listHouseNotices(call, { limit: LIMITS.page });
+  return { today, stays, notices, pending: pendingItems(stays, others, { today, now }) };
 }

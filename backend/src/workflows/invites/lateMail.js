@@ -1,7 +1,9 @@
 // A mail may wait for months, for a mail server or for this one. What it says must still hold when it goes.
 import { DAY, later } from '@tenant-housing/common/rules/dates';
 import { startCall, transact } from '../../database/write.js';
+import { currentNoticePart } from '../../services/houseNotices/announcing.js';
 import { inviteExpiry, staysLeftTo } from '../../services/invites/invites.js';
+import { inviteWording } from '../../services/invites/wording.js';
 import { bookingOf } from '../../services/stays/residentNotices.js';
 
 const NEWS_LIFE = 30 * DAY;
@@ -12,10 +14,16 @@ const changeInvite = (runtime, { id, mailId }, changes) =>
   );
 
 /** The parts to send now, or null when the mail no longer applies. */
-export async function currentParts(runtime, mail) {
-  const call = startCall(runtime);
+export async function currentParts(runtime, mail, reader) {
+  const call = startCall(runtime, reader);
   const { db, now } = call;
   const parts = JSON.parse(mail.parts);
+  const [part] = parts;
+  if (mail.houseNoticeId) {
+    const current = await currentNoticePart(call, mail.houseNoticeId, part);
+    return current && [current];
+  }
+
   const hasWaited = (time) => mail.createdAt < later(now, -time);
   const invite = await db
     .selectFrom('invites')
@@ -25,8 +33,10 @@ export async function currentParts(runtime, mail) {
     .executeTakeFirst();
   if (!invite) return hasWaited(NEWS_LIFE) ? null : parts;
 
-  const [part] = parts;
-  if (!part.params?.room) return invite.expiresAt > now ? parts : null;
+  const worded = async (current, stay) => [
+    { ...current, word: await inviteWording(call, invite, stay, current) },
+  ];
+  if (!part.params?.room) return invite.expiresAt > now ? worded(part) : null;
 
   const stays = await staysLeftTo(call, mail.userId).execute();
   const stay = stays.find(({ id }) => id === invite.stayId) ?? stays[0];
@@ -36,5 +46,5 @@ export async function currentParts(runtime, mail) {
   }
   // The mail promises the invite's full number of days.
   if (hasWaited(DAY)) await changeInvite(runtime, invite, { expiresAt: inviteExpiry(now) });
-  return [{ ...part, params: { ...part.params, ...bookingOf(stay) } }];
+  return worded({ ...part, params: bookingOf(stay) }, stay);
 }

@@ -26,6 +26,7 @@ export function useHomeView(query) {
       ...stay,
       today,
       movesOn,
+      notices: query.data.notices,
       roomCheckedAt: stay.roomCheckedAt ?? queued('moveInCheck')?.createdAt,
       arrivedAt: (queued('arrival') ?? queued('moveInCheck'))?.createdAt ?? stay.arrivedAt,
       phase: isQueued ? 'queued' : phase,

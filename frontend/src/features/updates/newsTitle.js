@@ -1,7 +1,7 @@
 import { statusText } from '@tenant-housing/common/text/statuses';
 
 const WITH_AUTHOR = ['comment', 'photos', 'note', 'chased', 'lockOut'];
-const PLAIN = ['message', 'notice', 'escalated'];
+const PLAIN = ['message', 'notice', 'houseNotice', 'escalated'];
 
 function changeText({ about, kind, status }, t) {
   if (about === 'status' || about === 'scheduled')

@@ -62,6 +62,8 @@ export function useCheckedForm(schema, draft) {
     problems,
     /** Why the last submit failed, when that was not the form's own check. */
     error: failure,
+    /** For the banner of a long form, whose field at fault may have scrolled out of sight. */
+    errorOrProblems: failure ?? (Object.keys(problems).length > 0 && { code: 'invalid_input' }),
     clearError: () => setFailure(null),
     isSubmitting: isSubmitting || isAddingPhoto,
     isChanged,

@@ -19,6 +19,8 @@ export function pushFor(user, event, hint) {
     return by === threadUserId ? { about: 'message', link: `/threads/${threadUserId}` } : null;
   }
   if (kind === 'notice') return { about: 'notice', link: '/updates' };
+  if (kind === 'house_notice' && user.role !== 'staff' && about !== 'ended')
+    return { about: 'houseNotice', link: isResident ? '/home' : '/house-notices' };
   if (!CASE_TYPES.includes(kind) || !status || status === 'draft') return null;
 
   const push = { about, kind, status, byName, link: `/cases/${id}` };

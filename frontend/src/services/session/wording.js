@@ -1,12 +1,13 @@
 import { dateIn, daysBetween } from '@tenant-housing/common/rules/dates';
 import { createFormats } from '@tenant-housing/common/text/formats';
+import { createHyphenator } from '@tenant-housing/common/text/hyphens';
 import { createTranslator } from '@tenant-housing/common/text/translator';
 import { writtenNote } from '@tenant-housing/common/text/written';
 import { serverNow } from '../server/serverClock';
 
 /** All that `useText` gives, for one language. */
-export function createWording(language, texts, timeZone) {
-  const t = createTranslator(language, texts);
+export function createWording(language, texts, timeZone, operatorName) {
+  const t = createTranslator(language, texts, operatorName);
   const formats = createFormats(language, timeZone, serverNow);
 
   /** As in a list of mail: 08:47, Yesterday, 4 Jan, 4 Jan 2025. */
@@ -32,5 +33,11 @@ export function createWording(language, texts, timeZone) {
     return texts.outbox.errors[code] ? t(`outbox.errors.${code}`, params) : t('errors.unknown');
   }
 
-  return { t, language, format: { ...formats, listTime, recentTime, written }, errorText };
+  return {
+    t,
+    language,
+    format: { ...formats, listTime, recentTime, written },
+    errorText,
+    hyphenate: createHyphenator(texts),
+  };
 }

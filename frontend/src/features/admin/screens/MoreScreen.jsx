@@ -11,6 +11,7 @@ const SECTIONS = {
       Nights: 'chart-box-outline',
       Invite: 'account-plus-outline',
       ReportDefect: 'wrench-outline',
+      HouseNotices: 'bullhorn-outline',
       Turnarounds: 'autorenew',
       ReferenceCoverage: 'camera-outline',
       TimeEntries: 'timer-outline',

@@ -56,7 +56,7 @@ export function SignInScreen({ route, navigation }) {
         <View style={styles.hero}>
           <Logo size={64} />
           <Text variant="display" color="onBrand" align="center" heading={1}>
-            {t('navigation.appName')}
+            {settings.operatorName ?? t('navigation.appName')}
           </Text>
           <Text color="onBrand" align="center" style={styles.tagline}>
             {t('auth.tagline')}

@@ -54,10 +54,13 @@ const ROWS = {
   }),
 };
 
-export function PendingList({ title, items, stays }) {
+/** `arrivesOn` is the first day of a resident who has yet to move in, and must fetch their door code then. */
+export function PendingList({ title, items, stays, arrivesOn }) {
   const text = useText();
   const { t } = text;
   const navigation = useNavigation();
+
+  const count = items.length + (arrivesOn ? 1 : 0);
 
   function renderRow(item) {
     const stay = stays.find(({ id }) => id === item.stayId);
@@ -73,13 +76,18 @@ export function PendingList({ title, items, stays }) {
 
   return (
     <>
-      <SectionHeader
-        title={title}
-        detail={items.length > 0 && t('home.pending.count', { count: items.length })}
-      />
+      <SectionHeader title={title} detail={count > 0 && t('home.pending.count', { count })} />
       <ListCard>
         {items.map(renderRow)}
-        {items.length === 0 && <ListRow icon="check" tone="green" title={t('home.pending.none')} />}
+        {Boolean(arrivesOn) && (
+          <ListRow
+            icon="cloud-download-outline"
+            tone="blue"
+            title={t('home.pending.fetchCode', { date: text.format.day(arrivesOn) })}
+            subtitle={t('home.pending.fetchCodeWhy')}
+          />
+        )}
+        {count === 0 && <ListRow icon="check" tone="green" title={t('home.pending.none')} />}
       </ListCard>
     </>
   );

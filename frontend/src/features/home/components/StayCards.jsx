@@ -1,11 +1,21 @@
 import { useDeferredValue } from 'react';
 import { Row } from '../../../components/screen/Layout';
+import { CurrentNotices } from '../../houseNotices/components/CurrentNotices';
 import { ArrivalCard } from './ArrivalCard';
 import { ArrivalQuestion } from './ArrivalQuestion';
 import { AskToExtendButton, DaysCard, ExtensionNews } from './DaysCard';
 import { CantGetInButton, DoorCodeCard } from './DoorCodeCard';
 import { Hero } from './Hero';
 import { PhaseCard } from './PhaseCard';
+
+function BeforeTheCode({ stay }) {
+  return (
+    <>
+      <ArrivalCard stay={stay} />
+      <CurrentNotices notices={stay.notices} propertyId={stay.propertyId} />
+    </>
+  );
+}
 
 function AfterTheCode({ stay }) {
   return (
@@ -30,6 +40,7 @@ function WithTheCode({ stay, children }) {
       <DoorCodeCard stay={stay} />
       {isCodeDrawn && (
         <>
+          <CurrentNotices notices={stay.notices} propertyId={stay.propertyId} />
           {stay.arrivedAt === null && <ArrivalQuestion stay={stay} />}
           {children}
           {!isReturned && <PhaseCard stay={stay} />}
@@ -42,7 +53,7 @@ function WithTheCode({ stay, children }) {
 
 /** `children` go right under the door code. */
 export function StayCards({ stay, children }) {
-  const whenNoCode = stay.phase === 'upcoming' ? ArrivalCard : AfterTheCode;
+  const whenNoCode = stay.phase === 'upcoming' ? BeforeTheCode : AfterTheCode;
   const Cards = stay.hasCode ? WithTheCode : whenNoCode;
   return (
     <>

@@ -100,6 +100,7 @@ const Dashboard = memo(function Dashboard({ data, dataUpdatedAt, navigation }) {
         title={isUpcoming ? t('home.pending.beforeArrival') : t('home.pending.title')}
         items={pending}
         stays={stays}
+        arrivesOn={isUpcoming && stay.start}
       />
       {!stay.closedAt && <HomeScreenOffer />}
       <QuickActions stay={stay} />

@@ -95,11 +95,9 @@ export function PropertyFactsScreen({ route, navigation }) {
     navigation.goBack();
   }
 
-  // The field at fault may have scrolled out of sight.
-  const error = form.error ?? (Object.keys(form.problems).length > 0 && { code: 'invalid_input' });
   const footer = query.data && (
     <>
-      <ErrorBanner error={error} />
+      <ErrorBanner error={form.errorOrProblems} />
       <Button size="large" label={t('ui.save')} busy={form.isSubmitting} onPress={save} />
     </>
   );

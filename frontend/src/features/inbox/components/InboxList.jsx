@@ -11,10 +11,12 @@ import {
   useIsWide,
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
+import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { outlineCase } from '../../../services/cases';
 import { useInboxCounts } from '../../../services/inbox';
 import { CaseRow } from '../../cases';
+import { HouseNoticesLink } from '../../houseNotices';
 import { SECTIONS } from '../arrangeRows';
 import { useHold } from '../useHold';
 import { useInboxRows } from '../useInboxRows';
@@ -56,6 +58,7 @@ export function InboxList({ filters, selectedId, selectedRef, onOpen, onClearFil
   const { t } = useText();
   const navigation = useNavigation();
   const isWide = useIsWide();
+  const isContact = useSession().user.role === 'company';
   const list = useRef();
   const idToFocus = useRef();
   const hold = useHold();
@@ -153,7 +156,14 @@ export function InboxList({ filters, selectedId, selectedRef, onOpen, onClearFil
             <SkeletonList />
           </View>
         }
-        header={!isWide && <NewCaseButtons style={styles.aboveRows} />}
+        header={
+          !isWide && (
+            <>
+              <NewCaseButtons style={styles.aboveRows} />
+              {isContact && <HouseNoticesLink style={styles.aboveRows} />}
+            </>
+          )
+        }
         empty={empty}
       />
       <View role="status" style={styles.news}>

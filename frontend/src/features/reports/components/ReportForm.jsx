@@ -12,6 +12,7 @@ import {
 import { useText } from '../../../contexts/LanguageContext';
 import { enqueue } from '../../../services/outbox/outbox';
 import { useIsOnline } from '../../../services/server/useConnection';
+import { KnownFaults } from '../../houseNotices';
 import { PlaceField } from './PlaceField';
 
 /** The screen around the fields of a `useReportForm`: its room, and Send, which puts it in the outbox. */
@@ -60,6 +61,7 @@ export function ReportForm({ title, form, children }) {
   return (
     <Screen title={title} footer={footer}>
       <Stack gap={16}>
+        <KnownFaults roomId={form.values.roomId} propertyId={form.values.propertyId} />
         <DraftNotice form={form} />
         <PlaceField form={form} />
         {children}

@@ -19,12 +19,14 @@ const STEPS = {
   },
 };
 
+const SETTING_ICONS = { operatorName: 'card-account-details-outline', dutyPhone: 'phone-outline' };
+
 /** The way from an empty installation to its first resident, until every step is taken or it is hidden. */
 export function SetupGuide() {
   const { t } = useText();
   const navigation = useNavigation();
-  const { setup, hide } = useSetup();
-  if (!setup) return null;
+  const { setup, unset, hide } = useSetup();
+  if (!setup && unset.length === 0) return null;
 
   return (
     <>
@@ -32,22 +34,32 @@ export function SetupGuide() {
         <Button variant="text" label={t('today.setup.hide')} onPress={hide} />
       </SectionHeader>
       <ListCard>
-        {Object.entries(STEPS).map(([step, { icon, route }]) => {
-          const isTaken = setup.taken[step];
-          // An import enters those who live there already, and holds their invites back.
-          const hint = step === 'resident' && setup.hasResidents ? 'heldBack' : step;
-          return (
-            <ListRow
-              key={step}
-              icon={icon}
-              tone={isTaken ? 'neutral' : 'blue'}
-              title={t(`today.setup.steps.${step}`)}
-              subtitle={!isTaken && t(`today.setup.hints.${hint}`)}
-              trailing={isTaken && <Pill tone="green" icon="check" label={t('today.setup.taken')} />}
-              onPress={() => navigation.navigate(...route(setup))}
-            />
-          );
-        })}
+        {unset.map((name) => (
+          <ListRow
+            key={name}
+            icon={SETTING_ICONS[name]}
+            tone="amber"
+            title={t(`today.setup.steps.${name}`)}
+            subtitle={t(`today.setup.hints.${name}`)}
+          />
+        ))}
+        {setup &&
+          Object.entries(STEPS).map(([step, { icon, route }]) => {
+            const isTaken = setup.taken[step];
+            // An import enters those who live there already, and holds their invites back.
+            const hint = step === 'resident' && setup.hasResidents ? 'heldBack' : step;
+            return (
+              <ListRow
+                key={step}
+                icon={icon}
+                tone={isTaken ? 'neutral' : 'blue'}
+                title={t(`today.setup.steps.${step}`)}
+                subtitle={!isTaken && t(`today.setup.hints.${hint}`)}
+                trailing={isTaken && <Pill tone="green" icon="check" label={t('today.setup.taken')} />}
+                onPress={() => navigation.navigate(...route(setup))}
+              />
+            );
+          })}
       </ListCard>
     </>
   );

@@ -6,6 +6,7 @@ import { useRoomsDue } from '../../../services/checklists';
 import { useClock } from '../../../services/timeEntries';
 import { useJobs } from '../../../services/today';
 import { PhotosDue } from '../../checklists';
+import { HouseNoticesLink } from '../../houseNotices';
 import { LockOutAlerts } from '../../lockOuts';
 import { ClockFace } from '../components/ClockFace';
 import { GroupedList } from '../components/GroupedList';
@@ -49,6 +50,7 @@ export function TodayScreen({ navigation }) {
       <RestoreNotice backupTakenAt={jobs.data?.pages[0].restoredFrom} />
       <SetupGuide />
       {hasProperties && <Clock clock={clock} onOpen={() => navigation.navigate('Clock')} />}
+      <HouseNoticesLink />
       <TurnaroundSummary />
     </>
   );

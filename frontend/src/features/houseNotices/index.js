@@ -1,0 +1,2 @@
+export { HouseNoticesLink } from './components/HouseNoticesLink';
+export { KnownFaults } from './components/KnownFaults';
