@@ -6,3 +6,13 @@ export class ListRefusal extends Error {
     this.details = details;
   }
 }
+
+/** `{ list }` or `{ refusal }`, for one of several ways to read a file. */
+export function attempt(read) {
+  try {
+    return { list: read() };
+  } catch (error) {
+    if (error instanceof ListRefusal) return { refusal: error };
+    throw error;
+  }
+}

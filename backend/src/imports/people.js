@@ -1,21 +1,26 @@
-const NAME = /^\p{L}[\p{L}\p{M} .,'’`´-]*$/u;
+import { plainAddress } from '@tenant-housing/common/rules/inputs/fields';
+
+// A letter that the file's code page lacks is saved as ?, and the wrong code page reads Ł as £.
+const NAME = /^(?=.*\p{L})[\p{L}?\ufffd¡-¿][\p{L}\p{M}?\ufffd¡-¿ .,'’`-]*$/u;
 const SUFFIX = /^(jr|sr|jun|sen|ii|iii)\.?$/i;
 const SURNAME_THEN_REST = /^((?:(?:d[aeiu]|de[lr]|dell[ao]|dal|l[aeo]|v[ao]n) )*\S+) (.+)$/i;
 
-export const hasAddress = (cell) => /\S@\S/.test(cell);
+export const hasAddress = (cell) => /\S[@＠]\S/.test(cell);
 
 /** A list typed in a mail has "1. Ana Pop - " for a name. */
 export const withoutBullet = (cell) => cell.replace(/^(\d+[.)]|[-–•*]) ?| [-–:]$/g, '');
 
 export const looksLikeName = (cell) => NAME.test(cell);
 
+export const isFullName = (cell) => looksLikeName(cell) && cell.includes(' ');
+
+/** Only a country code tells a phone number from a staff number. */
+export const looksLikePhone = (cell) => /^\+[\d ()/-]{8,20}$/.test(cell);
+
 /** The address in "mailto:ana@…" or "Ana <ana@…>". Any other cell stays as typed, to be shown with its error. */
 export function addressOf(cell) {
   const bracketed = cell.match(/^[^@]*[<(]([^<>()]+@[^<>()]+)[>)]$/)?.[1];
-  return (bracketed ?? cell)
-    .trim()
-    .replace(/^mailto:|[.,;]+$/gi, '')
-    .toLowerCase();
+  return plainAddress(bracketed ?? cell);
 }
 
 const nameBesideAddress = (cell) => cell.match(/^"?([^@"]+?)"? ?[<(].+@/)?.[1] ?? '';

@@ -3,6 +3,7 @@ import { datesIn } from './dates.js';
 import { fieldOfHeading } from './headings.js';
 import { languageOf } from './languages.js';
 import { ListRefusal } from './ListRefusal.js';
+import { looksLikePhone } from './people.js';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 10_000;
@@ -10,7 +11,8 @@ const RECIPIENT = /\s*(?:"([^"]{1,200})" ?|([^"<>;\t\n]{1,200}))<([^<>\s@]+@[^<>
 
 const isUnderstood = (cell) =>
   /^[^\s,;|]+@[^\s,;|]+$|^[^<;|\t]+<[^<>]+>$/.test(cell) ||
-  (!/[,;|\t]/.test(cell) && Boolean(fieldOfHeading(cell) || languageOf(cell) || datesIn(cell).length));
+  (!/[,;|\t]/.test(cell) &&
+    Boolean(fieldOfHeading(cell) || languageOf(cell) || looksLikePhone(cell) || datesIn(cell).length));
 
 /** The separator that leaves most cells with a meaning. Counting separators fails on titles and "Nowak, Anna". */
 function separatorOf(text) {
@@ -21,9 +23,10 @@ function separatorOf(text) {
   return SEPARATORS[scores.indexOf(Math.max(...scores))];
 }
 
-/** Typed lists line their columns up with spaces, or have single spaces from the address on. */
+/** Typed lists line their columns up with spaces, or have single spaces from the address or the dates on. */
 function withTabsForSpaces(text) {
   if (/[\t;|]|@\S*,|,\s*\S*@/.test(text.slice(0, SAMPLE_LENGTH))) return text;
+  if (!/[@,]/.test(text)) return text.replace(/ {2,}| (?=\+\d)|(?<![-–]) (?=\d{1,4}[-./]\d\d?[-./])/g, '\t');
   if (/\S {2,}\S.*@|@.*\S {2,}\S/.test(text.slice(0, SAMPLE_LENGTH))) return text.replace(/ {2,}/g, '\t');
   return text.replace(/ ([^\s<(@]{1,64}@.*)/g, (_, fromAddress) => `\t${fromAddress.replaceAll(' ', '\t')}`);
 }

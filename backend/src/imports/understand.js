@@ -1,28 +1,37 @@
 import { LIMITS } from '@tenant-housing/common/rules/limits';
-import { findColumns, headingCount } from './columns.js';
+import { findColumns, NAME_FIELDS } from './columns.js';
 import { createDateReader, datesIn } from './dates.js';
 import { isTotal } from './headings.js';
 import { languageOf } from './languages.js';
 import { ListRefusal } from './ListRefusal.js';
-import { addressOf, hasAddress, looksLikeName, nameOf } from './people.js';
+import { addressOf, hasAddress, isFullName, looksLikeName, nameOf } from './people.js';
 
 // Titles, headers and totals on top of the most rows that a list may have.
 const MOST_LINES = LIMITS.importRows * 1.5;
-const MOST_COLUMNS = 200;
+export const MOST_COLUMNS = 200;
+
+const ROOM_FIELDS = ['property', 'city', 'room', 'doorCode', 'company'];
 
 const KINDS = {
   crew: {
-    needs: ['email'],
+    // A file with nothing but words in it is more likely notes than names.
+    isList: ({ indexes, hasHeader }, isPasted) =>
+      'email' in indexes ||
+      (NAME_FIELDS.some((field) => field in indexes) && (hasHeader || isPasted || hasDates(indexes))),
     refusal: 'no_addresses',
-    isEntry: ({ name, email, start }) =>
-      email || (name && start) || (looksLikeName(name) && name.includes(' ')),
+    isEntry: ({ name, email, phone, room, start }, { indexes, hasHeader }) =>
+      email ||
+      (name && (phone || room || (start && hasDates(indexes)))) ||
+      (hasHeader && !('email' in indexes) ? looksLikeName(name) : isFullName(name)),
   },
   rooms: {
-    needs: ['property', 'room'],
+    isList: ({ indexes }) => 'property' in indexes && 'room' in indexes,
     refusal: 'no_room_columns',
     isEntry: ({ room, doorCode, email }) => room || doorCode || email,
   },
 };
+
+const hasDates = (indexes) => ['start', 'end', 'period'].some((field) => field in indexes);
 
 const clean = (cell) =>
   cell
@@ -35,14 +44,18 @@ const clean = (cell) =>
     .replace(/^="(.*)"$|^'(.*?)'?$|^(?:[-–—]+|n\/a|#n\/a|null)$/i, '$1$2')
     .normalize('NFC');
 
+// A formula that points at an empty cell shows zero, which as a date is day 0 of 1900.
+const isNothing = (cell) =>
+  /^(0([.,]0+)?|1899-12-3[01]|(0?0\W0?1|0?1\W0?0)\W(19)?00|30\W12\W1899)?$/.test(cell);
+
 function filledRows(table) {
   const rows = [];
-  for (const [index, cells] of table.entries()) {
-    if (!cells.some((cell) => cell.trim())) continue;
+  for (const [index, written] of table.entries()) {
+    if (written.every((cell) => isNothing(cell.trim()))) continue;
     if (rows.length > MOST_LINES) throw new ListRefusal('too_many_rows');
-    rows.push({ line: index + 1, cells: cells.slice(0, MOST_COLUMNS).map(clean) });
+    rows.push({ line: index + 1, cells: written.slice(0, MOST_COLUMNS).map(clean) });
   }
-  return rows.filter(({ cells }) => cells.some(Boolean));
+  return rows.filter(({ cells }) => !cells.every(isNothing));
 }
 
 const periodIn = (cells) => {
@@ -50,32 +63,34 @@ const periodIn = (cells) => {
   return dates.length === 2 ? dates : [];
 };
 
-function toEntry({ line, cells }, indexes, listPeriod) {
-  const values = Object.fromEntries(
-    Object.entries(indexes).map(([field, index]) => [field, cells[index] ?? '']),
-  );
+function valuesOf(cells, indexes, leftOut) {
+  const isKept = ([field, cell]) => !leftOut.includes(field) && (field === 'room' || !isNothing(cell));
+  const values = Object.entries(indexes).map(([field, index]) => [field, cells[index] ?? '']);
+  return Object.fromEntries(values.filter(isKept));
+}
+
+/** A struck name takes its person out, and a struck room its whole row. Any other struck cell is only empty. */
+function readStrokes(struckIndexes, indexes, kind) {
+  const all = Object.keys(indexes);
+  const fields = all.filter((field) => struckIndexes.includes(indexes[field]));
+  const naming = all.filter((field) => NAME_FIELDS.includes(field));
+  const isPersonStruck = (naming.length > 0 ? naming : ['email']).some((field) => fields.includes(field));
+  if (kind === 'crew' ? isPersonStruck : fields.includes('room')) return { isStruck: true, leftOut: [] };
+  const occupant = isPersonStruck ? all.filter((field) => !ROOM_FIELDS.includes(field)) : [];
+  return { isStruck: false, leftOut: [...fields, ...occupant] };
+}
+
+function toEntry(line, values, listPeriod) {
   const [start = '', end = ''] = values.period ? periodIn([values.period]) : listPeriod;
-  const {
-    email = '',
-    language = '',
-    property = '',
-    city = '',
-    room = '',
-    doorCode = '',
-    company = '',
-  } = values;
+  const { email = '', language = '' } = values;
   return {
     line,
     name: nameOf(values).slice(0, LIMITS.importCell),
-    email: addressOf(email),
+    email: addressOf(email).slice(0, LIMITS.importCell),
     language: languageOf(language) ?? language,
     start: values.start || start || (values.period ?? ''),
     end: values.end || end,
-    property,
-    city,
-    room,
-    doorCode,
-    company,
+    ...Object.fromEntries(['phone', 'project', ...ROOM_FIELDS].map((field) => [field, values[field] ?? ''])),
   };
 }
 
@@ -90,40 +105,61 @@ function fillPropertiesDown(entries) {
 }
 
 /**
- * Turns a table into the rows of a `crew` or `rooms` list, with every field as text. What cannot be
- * understood stays as it was typed, so that its error can show it. `skippedLines` held no person or room,
- * and the columns under `guessedHeadings` were known only by what they hold.
+ * Turns a sheet's `table` into the rows of a `crew` or `rooms` list, with every field as text. What cannot be
+ * understood stays as it was typed, so that its error can show it. `skippedLines` are hidden, struck through or
+ * hold no person or room, and the columns under `guessedHeadings` were known only by what they hold.
  */
-export function understand(table, { kind, dateOrder }) {
-  const { needs, refusal, isEntry } = KINDS[kind];
+export function understand(
+  { table, isPasted, struck, hiddenLines = [], hiddenColumns = [] },
+  { kind, dateOrder },
+) {
+  const { isList, refusal, isEntry } = KINDS[kind];
   const lines = filledRows(table);
-  const { indexes, guessedHeadings, above, body } = findColumns(lines);
-  if (!needs.every((field) => field in indexes)) throw new ListRefusal(refusal);
+  const columns = findColumns(lines);
+  const { indexes, guessedHeadings, above, body, isHeaderAgain } = columns;
+  if (!isList(columns, isPasted)) throw new ListRefusal(refusal);
 
-  const hasDates = ['start', 'end', 'period'].some((field) => field in indexes);
-  const listPeriod = hasDates || kind === 'rooms' ? [] : periodIn(above.flatMap(({ cells }) => cells));
-  const entries = body
-    .filter(({ cells }) => headingCount(cells) < 2)
+  const listPeriod =
+    hasDates(indexes) || kind === 'rooms' ? [] : periodIn(above.flatMap(({ cells }) => cells));
+  const candidates = body
+    .filter(({ cells }) => !isHeaderAgain(cells))
     .filter(({ cells }) => !isTotal(cells.find(Boolean)) || cells.some(hasAddress))
-    .map((row) => toEntry(row, indexes, listPeriod));
-  if (kind === 'rooms') fillPropertiesDown(entries);
+    .map(({ line, cells }) => {
+      const strokes = readStrokes(struck?.get(line) ?? [], indexes, kind);
+      return { ...strokes, entry: toEntry(line, valuesOf(cells, indexes, strokes.leftOut), listPeriod) };
+    });
+  if (kind === 'rooms') fillPropertiesDown(candidates.map(({ entry }) => entry));
 
-  const rows = entries.filter((entry) => isEntry({ ...entry, start: hasDates && entry.start }));
+  const listed = candidates.filter(({ entry }) => isEntry(entry, columns));
+  const entriesWhere = (test) => listed.filter(test).map(({ entry }) => entry);
+  const rows = entriesWhere(({ isStruck }) => !isStruck);
   if (rows.length === 0) throw new ListRefusal('empty_list');
   if (rows.length > LIMITS.importRows) throw new ListRefusal('too_many_rows');
 
+  // A phone number such as 20 30 40 50 is no evidence for the order of dates.
   const readDate = createDateReader(
-    lines.flatMap(({ cells }) => cells),
+    lines.flatMap(({ cells }) => cells.filter((_, index) => index !== indexes.phone)),
     dateOrder,
   );
   const readLines = new Set(rows.map(({ line }) => line));
+  const unread = (columns.hasHeader ? body : lines)
+    .map(({ line }) => line)
+    .filter((line) => !readLines.has(line));
   return {
     rows: rows.map((row) => ({
       ...row,
       start: readDate(row.start, row.line),
       end: readDate(row.end, row.line),
     })),
+    sheet: null,
     guessedHeadings,
-    skippedLines: body.map(({ line }) => line).filter((line) => !readLines.has(line)),
+    skippedLines: [...unread, ...hiddenLines].sort((one, other) => one - other),
+    hiddenLines,
+    hiddenColumns,
+    struckRows: entriesWhere(({ isStruck }) => isStruck).map(({ line, name, email, room }) => ({
+      line,
+      label: kind === 'rooms' ? room : name || email,
+    })),
+    partlyStruckLines: entriesWhere(({ leftOut }) => leftOut.length > 0).map(({ line }) => line),
   };
 }

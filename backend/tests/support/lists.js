@@ -9,6 +9,7 @@ export const confirmation = ({ rows }, options) => ({
 });
 
 export const errorsOf = ({ rows }) => rows.map(({ errors }) => errors.map(({ code }) => code).join());
+export const noticesOf = ({ rows }) => rows.map(({ notices }) => notices.map(({ code }) => code).join());
 
 let serial = 0;
 
@@ -53,7 +54,19 @@ export async function addListingCompany(server, houses) {
         .orderBy('name')
         .execute()
     ).map(Object.values);
-  return { company, rooms, contact, person, check, bring, stays };
+  /** The last open stay of this name, with the person's phone number. */
+  const stayOf = (name) =>
+    server.db
+      .selectFrom('stays')
+      .innerJoin('users', 'users.id', 'stays.userId')
+      .selectAll('stays')
+      .select('phone')
+      .where('stays.companyId', '=', company.id)
+      .where('name', '=', name)
+      .where('closedAt', 'is', null)
+      .orderBy('start', 'desc')
+      .executeTakeFirst();
+  return { company, rooms, contact, person, check, bring, stays, stayOf };
 }
 
 export const placesOf = ({ rows }) =>

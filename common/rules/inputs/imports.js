@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { date, email, endNotBeforeStart, id, line, name } from './fields.js';
+import { date, email, endNotBeforeStart, id, line, name, phone } from './fields.js';
 import { doorCode } from './places.js';
 
 export const ROW_ACTIONS = ['new', 'rotation', 'changed', 'unchanged'];
+export const CODE_PAGES = ['windows-1252', 'windows-1250'];
 
 const cell = line(LIMITS.importCell, 0).default('');
 
@@ -12,6 +13,8 @@ export const listRow = z.object({
   line: z.int().min(1),
   name: cell,
   email: cell,
+  phone: cell,
+  project: cell,
   language: cell,
   start: cell,
   end: cell,
@@ -21,10 +24,22 @@ export const listRow = z.object({
   doorCode: cell,
   company: cell,
   roomId: id.nullish(),
+  // The user's ticks: the row goes before what was decided since, and its name replaces the stored one.
+  overrules: z.boolean().optional(),
+  correctsName: z.boolean().optional(),
 });
 
 /** What a row needs before its person gets a stay. */
-export const occupantInput = z.object({ name, email, start: date, end: date }).check(endNotBeforeStart);
+export const occupantInput = z
+  .object({
+    name,
+    email: z.preprocess((text) => text || undefined, email.default('')),
+    start: date,
+    end: date,
+  })
+  .check(endNotBeforeStart);
+
+export const occupantExtras = { phone, project: line(LIMITS.label, 0) };
 
 /** What a row needs before its room is added. */
 export const listedRoomInput = z.object({
@@ -44,7 +59,12 @@ const listOf = (row) =>
     rows: z.array(row).min(1).max(LIMITS.importRows),
   });
 
-export const listPreviewQuery = z.object({ ...wholeList, dateOrder: z.enum(['dmy', 'mdy']).optional() });
+export const listPreviewQuery = z.object({
+  ...wholeList,
+  dateOrder: z.enum(['dmy', 'mdy']).optional(),
+  sheet: z.string().max(LIMITS.name).optional(),
+  encoding: z.enum(CODE_PAGES).optional(),
+});
 
 export const listCheckInput = listOf(listRow);
 

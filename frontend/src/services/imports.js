@@ -16,19 +16,19 @@ const fleeting = (file) => ({
   placeholderData: (data, query) => (query?.meta.fileId === file?.id ? data : undefined),
 });
 
-function read(path, { file, text, dateOrder }) {
-  if (!file) return api.post(`${path}/paste`, { text }, { params: { dateOrder } });
+function read(path, { file, text, answers }) {
+  if (!file) return api.post(`${path}/paste`, { text }, { params: answers });
   if (file.size > LIMITS.importBytes) {
     throw new AppError('too_large', { status: 413, details: { megabytes: LIMITS.importBytes / 1024 ** 2 } });
   }
-  return postFile(`${path}/preview`, file.formPart, { params: { dateOrder } });
+  return postFile(`${path}/preview`, file.formPart, { params: answers });
 }
 
 /** The rows in a picked `file` or pasted `text`. They depend on nothing else, so they are never fetched again. */
 export const useListReading = (kind, source) =>
   useQuery({
     ...fleeting(source.file),
-    queryKey: [PATHS[kind], 'reading', source.file?.id ?? source.text, source.dateOrder],
+    queryKey: [PATHS[kind], 'reading', source.file?.id ?? source.text, source.answers],
     queryFn: () => read(PATHS[kind], source),
     enabled: Boolean(source.file || source.text),
     staleTime: 'static',

@@ -2,9 +2,19 @@ import { Refusal } from '../../errors.js';
 import { groupBy } from '../../groupBy.js';
 import { loadBookings, lockBookings } from '../../services/stays/bookings.js';
 import { book, hold, isFree, isFreeAfterChangeover, loadCalendar } from './calendar.js';
-import { addError, addNotice, isSound, nameKey, toEntry } from './entries.js';
+import { compareDetails } from './details.js';
+import {
+  addError,
+  addNotice,
+  hasPeriod,
+  isSound,
+  nameKey,
+  namesRoomOf,
+  pointOutReformatted,
+  toEntry,
+} from './entries.js';
 import { matchKnownStays } from './knownStays.js';
-import { checkOccupants, recognisePeople } from './occupants.js';
+import { checkOccupants, identifyOccupants } from './occupants.js';
 import { proposeRooms } from './proposals.js';
 import {
   describeEntry,
@@ -37,8 +47,11 @@ function bookNamedRooms(entries, rooms, options) {
     const named = findRooms(entry.given);
     const value = `${entry.given.property} ${entry.given.room}`.trim();
     if (!named) continue;
+    if (named.length === 0 && needsRoom(entry)) pointOutReformatted(entry, 'room');
     if (!needsRoom(entry)) {
-      if (entry.bookedRoom && !named.includes(entry.bookedRoom)) addNotice(entry, 'keeps_room');
+      const isItsRoom =
+        named.includes(entry.bookedRoom) || (entry.sameStay && namesRoomOf(entry, entry.sameStay));
+      if (entry.bookedRoom && !isItsRoom) addNotice(entry, 'keeps_room');
     } else if (named.length === 1) book(entry, named[0], options);
     else addError(entry, 'room', named.length === 0 ? 'unknown_room' : 'ambiguous_room', { value });
   }
@@ -58,7 +71,7 @@ async function bookProposedRooms(entries, rooms, options) {
     // A "Building" column may as well be the building site, so only one of the company's own narrows the choice.
     const choice = roomsByProperty.get(property) ?? rooms;
     for (const entry of waiting) {
-      const lastRoom = roomById.get(entry.knownStays.at(-1)?.roomId);
+      const lastRoom = roomById.get(entry.person.stays.at(-1)?.roomId);
       if (choice.includes(lastRoom) && isFree(lastRoom, entry)) take(entry, lastRoom);
     }
     const left = await proposeRooms(waiting.filter(isWaiting), choice, { colleagues, take });
@@ -95,13 +108,13 @@ async function planCrew(call, { rows, ...options }, readBookings) {
   const companyId = options.companyId ?? (user.role === 'staff' ? null : user.companyId);
   if (user.role !== 'staff' && companyId !== user.companyId) throw new Refusal('forbidden');
 
-  const entries = rows.map(toEntry);
+  const entries = rows.map((row) => ({ ...toEntry(row), companyId }));
   checkOccupants(entries, options);
-  await recognisePeople(call, entries.filter(isSound));
-  const calendar = await loadCalendar(call, firstDayOf(call, entries.filter(isSound)));
+  await identifyOccupants(call, entries, { mayLackDates: true });
+  const calendar = await loadCalendar(call, firstDayOf(call, entries.filter(hasPeriod)));
   const plans = await matchKnownStays(
     call,
-    entries.filter(isSound),
+    entries.filter(hasPeriod),
     new Map(calendar.map((room) => [room.id, room])),
     readBookings,
   );
@@ -110,6 +123,7 @@ async function planCrew(call, { rows, ...options }, readBookings) {
   bookNamedRooms(entries, rooms, options);
   await bookProposedRooms(entries, rooms, options);
   await offerAlternatives(entries, rooms);
+  entries.filter(isSound).forEach(compareDetails);
   return { entries, plans };
 }
 
@@ -123,5 +137,5 @@ export async function importCrew(call, input) {
   await lockListedRooms(call, input.rows);
   const { entries, plans } = await planCrew(call, input, lockBookings);
   refuseSurprises(entries);
-  await writeStays(call, { plans, bookings: entries.filter(needsRoom) });
+  await writeStays(call, { entries, plans, bookings: entries.filter(needsRoom) });
 }

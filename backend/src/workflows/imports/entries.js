@@ -2,9 +2,22 @@
 import { checkInput } from '@tenant-housing/common/rules/inputs/problems';
 import { fold } from '@tenant-housing/common/text/fold';
 
-export const toEntry = (given) => ({ line: given.line, given, action: null, errors: [], notices: [] });
+export const toEntry = (given) => ({
+  line: given.line,
+  given,
+  placeKey: given.room && nameKey(given.property + given.room),
+  action: null,
+  errors: [],
+  notices: [],
+  updates: [],
+});
 
 export const isSound = (entry) => entry.errors.length === 0;
+
+/** Whether the entry is sound and tells of a stay. */
+export const hasPeriod = (entry) => isSound(entry) && Boolean(entry.start);
+
+export const hasSameDates = (one, other) => one.start === other.start && one.end === other.end;
 
 export function addError(entry, field, code, params) {
   entry.errors.push({ line: entry.line, field, code, params });
@@ -26,3 +39,22 @@ export function checkCells(entry, schema, cells) {
 
 /** Names as two lists spell them: "Nordvind A/S" is "nordvind a/s.", and "Værelse 2 A" is "vaerelse 2a". */
 export const nameKey = (name) => fold(name.normalize('NFKC')).replace(/[\s,'’`´]|[.]+$/g, '');
+
+export const namesRoomOf = ({ placeKey }, stay) =>
+  (stay.placeKeys ??= [stay.roomLabel, stay.propertyName + stay.roomLabel].map(nameKey)).includes(placeKey);
+
+/** A spreadsheet drops a number's plus sign and leading zeros. */
+export const phoneKey = (phone) => phone?.replace(/^[\D0]+|\D/g, '');
+
+/** What a spreadsheet makes of a code or a room that it takes for a number or a date: 4711.0, 4.711, 4,7E+03, 14-Feb. */
+const REFORMATTED = [
+  /^\d+[.,]0+$/,
+  /^[1-9]\d{0,2}([.,'’ ]\d{3})+([.,]0+)?$/,
+  /^\d([.,]\d+)?e[+-]\d+$/i,
+  /^\d{4}-\d\d-\d\d$|^\d\d?[-./]\d\d?[-./]\d{4}$|^\d\d[-. ]+\p{L}\p{Ll}{2}$|^\p{L}\p{Ll}{2}[-.]\d\d$/u,
+];
+
+export function pointOutReformatted(entry, field) {
+  const value = entry.given[field];
+  if (REFORMATTED.some((form) => form.test(value))) addNotice(entry, 'reformatted', { value });
+}

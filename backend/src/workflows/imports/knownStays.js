@@ -4,29 +4,46 @@ import { hasMovedIn, overlaps } from '@tenant-housing/common/rules/stays';
 import { changesOf, planNewDates } from '../stays/plans.js';
 import { loadNeighbours, reviewPlans } from '../stays/reviewPlans.js';
 import { addConflict, redate } from './calendar.js';
-import { addError, addNotice, isSound } from './entries.js';
+import { addError, addNotice, hasSameDates, isSound } from './entries.js';
+import { decisionAgainst, lastDecisionOn, onceCovered, overrules } from './laterDecisions.js';
 
 function coversEntry({ settings }, stay, entry) {
-  return overlaps(stay, entry) && (!stay.closedAt || entry.start < dateIn(settings.timeZone, stay.closedAt));
+  if (stay.closeReason === 'cancelled' || !overlaps(stay, entry)) return false;
+  return !stay.closedAt || entry.start < dateIn(settings.timeZone, stay.closedAt);
 }
+
+const isOpen = ({ closedAt }) => !closedAt;
 
 const isUnbroken = (stays) =>
   stays.every((stay, index) => !index || stay.start <= addDays(stays[index - 1].end, 1));
 
-/** After a room change one period is several stays: the row's start is the first one's, its end the last one's. */
-function compare(call, entry, stays, roomById) {
-  const [first, last] = [stays[0], stays.at(-1)];
-  entry.bookedRoom = roomById.get(last.roomId);
-  entry.action = 'unchanged';
-  if (last.closedAt || !entry.bookedRoom) {
-    Object.assign(entry, { start: first.start, end: last.end });
-    return addNotice(entry, 'stay_over');
+/** Whether the decision stands, which leaves the whole row unchanged. */
+function yieldsTo(entry, decision) {
+  entry.isHeld = !overrules(entry, { start: entry.start, end: entry.end }, decision);
+  if (entry.isHeld) entry.action = 'unchanged';
+  return entry.isHeld;
+}
+
+/** A stay that is closed or cancelled never opens again. Choosing its row books another, from `start`. */
+function offerRebooking(call, entry, stay, start) {
+  if (entry.end < call.today || entry.obstacle) {
+    entry.action = 'unchanged';
+    addNotice(entry, 'stay_over');
+  } else if (!yieldsTo(entry, lastDecisionOn(stay))) {
+    Object.assign(entry, { action: 'rotation', start, stays: [], bookedRoom: undefined });
   }
-  if (!isUnbroken(stays)) return addError(entry, 'start', 'several_stays');
+}
 
-  const held = entry.bookedRoom.stays.find(({ id }) => id === last.id);
-  if (held) held.entry = entry;
+function compareWithEnded(call, entry, stays) {
+  const last = stays.at(-1);
+  const isHoused = entry.person.stays.some((stay) => isOpen(stay) && overlaps(stay, entry));
+  if (isHoused) addNotice(entry, 'stay_over');
+  else offerRebooking(call, entry, last, entry.start < call.today ? call.today : entry.start);
+  if (entry.action === 'unchanged') Object.assign(entry, { start: stays[0].start, end: last.end });
+}
 
+/** The first day of someone who has moved in, and a last day that was given up for a changeover. */
+function keepSettledDays(call, entry, first, last) {
   if (entry.start !== first.start && (hasMovedIn(first, call.today) || first.closedAt)) {
     entry.start = first.start;
     addNotice(entry, 'already_arrived', { start: first.start });
@@ -36,6 +53,24 @@ function compare(call, entry, stays, roomById) {
     entry.end = last.end;
     addNotice(entry, 'ends_for_changeover', { end: last.end });
   }
+}
+
+/** After a room change one period is several stays: the row's start is the first one's, its end the last one's. */
+function compare(call, entry, stays, roomById) {
+  const [first, last] = [stays[0], stays.at(-1)];
+  Object.assign(entry, { action: 'unchanged', stays, bookedRoom: roomById.get(last.roomId) });
+  if (last.closedAt || !entry.bookedRoom) return compareWithEnded(call, entry, stays);
+
+  const held = entry.bookedRoom.stays.find(({ id }) => id === last.id);
+  if (held) held.entry = entry;
+  keepSettledDays(call, entry, first, last);
+
+  const stored = { start: first.start, end: last.end };
+  const isSplit = !isUnbroken(stays.filter(isOpen));
+  const decision =
+    decisionAgainst(entry, 'end', isSplit ? first : last) ?? decisionAgainst(entry, 'start', first);
+  if (decision && yieldsTo(entry, decision)) return Object.assign(entry, stored);
+  if (isSplit) return addError(entry, 'start', 'several_stays');
 
   entry.changes = [...new Set([first, last])]
     .map((stay) => ({
@@ -43,9 +78,26 @@ function compare(call, entry, stays, roomById) {
       start: stay === first ? entry.start : stay.start,
       end: stay === last ? entry.end : stay.end,
     }))
-    .filter(({ stay, start, end }) => start !== stay.start || end !== stay.end);
-  if (entry.changes.length === 0) return;
-  Object.assign(entry, { action: 'changed', previous: { start: first.start, end: last.end } });
+    .filter((change) => !hasSameDates(change, change.stay));
+  if (entry.changes.length > 0) Object.assign(entry, { action: 'changed', previous: stored });
+}
+
+/** A row that no stay covers: its stay has been cancelled or moved to other days, or it is a new one. */
+function placeUncovered(call, entry, entryByStay, roomById) {
+  const { person, cutFrom } = entry;
+  const former = (!cutFrom || cutFrom.isHeld) && person.stays.findLast((stay) => onceCovered(stay, entry));
+  const isLeftOver = (stay) => isOpen(stay) && stay.end >= call.today && !entryByStay.has(stay);
+  const moved = person.stays.filter((stay) => stay.history === former?.history && isLeftOver(stay));
+  for (const stay of moved) entryByStay.set(stay, entry);
+
+  if (moved.length > 0) {
+    if (!yieldsTo(entry, lastDecisionOn(former))) return compare(call, entry, moved, roomById);
+    const { end, roomId } = moved.at(-1);
+    Object.assign(entry, { start: moved[0].start, end, bookedRoom: roomById.get(roomId) });
+  } else if (former) offerRebooking(call, entry, former, entry.start);
+  else if (entry.end < call.today) addError(entry, 'end', 'in_the_past', { end: entry.end });
+  else
+    entry.action = person.stays.some(({ closeReason }) => closeReason !== 'cancelled') ? 'rotation' : 'new';
 }
 
 function addRefusal(entry, { code, details, fields }, roomById) {
@@ -76,22 +128,25 @@ async function planChanges(call, entries, roomById, readBookings) {
 
 /** Sets each entry's `action`, and gives the plans for new dates. `readBookings` loads or locks bookings. */
 export async function matchKnownStays(call, entries, roomById, readBookings) {
-  const entryByStay = new Map();
+  const entryByStay = new Map(entries.map((entry) => [entry.sameStay, entry]));
   for (const entry of entries) {
-    const covering = entry.knownStays.filter((stay) => coversEntry(call, stay, entry));
-    const stays = covering.filter((stay) => !entryByStay.has(stay));
+    const { person, sameStay } = entry;
+    const covering = person.stays.filter(
+      (stay) => !sameStay && !entryByStay.get(stay)?.sameStay && coversEntry(call, stay, entry),
+    );
+    const stays = sameStay ? [sameStay] : covering.filter((stay) => !entryByStay.has(stay));
     for (const stay of stays) entryByStay.set(stay, entry);
     entry.cutFrom = covering.map((stay) => entryByStay.get(stay)).find((other) => other !== entry);
     entry.keepsEnd = entry.end === call.today;
     if (stays.length > 0) compare(call, entry, stays, roomById);
-    else if (entry.end < call.today) addError(entry, 'end', 'in_the_past', { end: entry.end });
-    else entry.action = entry.knownStays.length > 0 ? 'rotation' : 'new';
   }
+  for (const entry of entries.filter(({ action }) => !action))
+    placeUncovered(call, entry, entryByStay, roomById);
 
   const changed = entries.filter((entry) => entry.action === 'changed' && isSound(entry));
   const plans = await planChanges(call, changed, roomById, readBookings);
   // A stay split over two rows: the second is free to book only once the first has made room for it.
-  for (const entry of entries.filter(({ cutFrom }) => cutFrom)) {
+  for (const entry of entries.filter(({ cutFrom, isHeld }) => cutFrom && !isHeld)) {
     const { cutFrom } = entry;
     if (!isSound(cutFrom) || overlaps(cutFrom, entry))
       addError(entry, 'email', 'duplicate', { line: cutFrom.line });

@@ -1,7 +1,7 @@
 // Matches the rows of a room list to the properties, companies and rooms there are. A new one has no `id` yet.
 import { listedRoomInput } from '@tenant-housing/common/rules/inputs/imports';
 import { groupBy } from '../../groupBy.js';
-import { addError, addNotice, checkCells, isSound, nameKey } from './entries.js';
+import { addError, addNotice, checkCells, isSound, nameKey, pointOutReformatted } from './entries.js';
 
 export const hasOccupant = ({ given }) => Boolean(given.name || given.email);
 
@@ -46,6 +46,14 @@ function compareWithStored(entry, stored, company) {
   if (stored.contractCompanyId !== (company && company.id)) addNotice(entry, 'company_kept');
 }
 
+/** A stay takes its company from the room's contract, so a row that names another cannot be booked. */
+export function refuseOtherCompany(entry) {
+  const notice = entry.notices.find(({ code }) => code === 'company_kept');
+  if (!notice || !entry.company) return;
+  entry.notices = entry.notices.filter((other) => other !== notice);
+  addError(entry, 'company', 'other_contract', { value: entry.company });
+}
+
 /** A room may come again for its next occupant, as the same room. */
 function compareWithListed(entry, listed, company) {
   const isSame = listed.doorCode === entry.doorCode && listed.company === company;
@@ -78,6 +86,10 @@ export async function matchRooms({ db }, entries, roomById) {
 
     const company = matchCompany(entry, companiesByName);
     const known = property.rooms.get(nameKey(entry.room));
+    // A company that the list adds has no id yet, and goes by its name.
+    entry.companyId = known?.id ? known.contractCompanyId : company && (company.id ?? company.name);
+    if (!known) pointOutReformatted(entry, 'room');
+    if (known?.doorCode !== entry.doorCode) pointOutReformatted(entry, 'doorCode');
     if (known?.id) compareWithStored(entry, known, company);
     else if (known) compareWithListed(entry, known, company);
     else {

@@ -35,7 +35,7 @@ function rankProperties(rooms, entries, colleagues) {
 export async function proposeRooms(entries, rooms, { colleagues, fits = isFree, take }) {
   const waiting = new Set([...entries].sort((one, other) => one.start.localeCompare(other.start)));
   if (waiting.size === 0) return [];
-  const rotations = groupBy(waiting, ({ email }) => email);
+  const rotations = groupBy(waiting, ({ person }) => person);
 
   for (const own of rankProperties(rooms, [...waiting], colleagues)) {
     // Rooms only fill up, so the search for one period goes on where it stopped.
@@ -46,7 +46,7 @@ export async function proposeRooms(entries, rooms, { colleagues, fits = isFree, 
       while (index < own.length && !fits(own[index], entry)) index += 1;
       searchedUpTo.set(period, index);
       if (index === own.length) continue;
-      for (const rotation of rotations.get(entry.email)) {
+      for (const rotation of rotations.get(entry.person)) {
         if (fits(own[index], rotation) && waiting.delete(rotation)) take(rotation, own[index]);
       }
     }

@@ -5,10 +5,11 @@ import { createProperty } from '../../services/places/properties.js';
 import { createRoom } from '../../services/places/rooms.js';
 import { loadBookings, lockBookings } from '../../services/stays/bookings.js';
 import { book, loadCalendar } from './calendar.js';
+import { compareDetails } from './details.js';
 import { addNotice, isSound, toEntry } from './entries.js';
 import { matchKnownStays } from './knownStays.js';
-import { checkListedRooms, hasOccupant, matchRooms } from './listedRooms.js';
-import { checkOccupants, recognisePeople } from './occupants.js';
+import { checkListedRooms, hasOccupant, matchRooms, refuseOtherCompany } from './listedRooms.js';
+import { checkOccupants, identifyOccupants } from './occupants.js';
 import {
   describeEntry,
   firstDayOf,
@@ -25,16 +26,18 @@ async function planRooms(call, { rows, ...options }, readBookings) {
   const occupied = entries.filter(hasOccupant);
   checkListedRooms(entries);
   checkOccupants(occupied, options);
-  await recognisePeople(call, occupied.filter(isSound));
   const calendar = await loadCalendar(call, firstDayOf(call, occupied.filter(isSound)));
   const roomById = new Map(calendar.map((room) => [room.id, room]));
   await matchRooms(call, entries, roomById);
+  await identifyOccupants(call, occupied);
 
   const plans = await matchKnownStays(call, occupied.filter(isSound), roomById, readBookings);
+  occupied.filter(needsRoom).forEach(refuseOtherCompany);
   for (const entry of occupied.filter(isSound)) {
     if (needsRoom(entry)) book(entry, entry.listedRoom, options);
     else if (entry.bookedRoom && entry.bookedRoom !== entry.listedRoom) addNotice(entry, 'keeps_room');
   }
+  occupied.filter(isSound).forEach(compareDetails);
   const bookings = occupied.filter(needsRoom);
   // People who already live there should hear of the app from the operator first.
   for (const entry of bookings) entry.holdBack = entry.start <= call.today;

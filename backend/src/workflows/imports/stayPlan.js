@@ -1,8 +1,12 @@
 import { inTurns } from '../../database/inTurns.js';
 import { lockRows } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
+import { loadInvite } from '../../services/invites/invites.js';
+import { obstacleToInviting } from '../../services/invites/people.js';
 import { invitePerson } from '../invites/invitePerson.js';
+import { lockPerson } from '../people/changePerson.js';
 import { applyPlans } from '../stays/applyPlans.js';
+import { writeDetails } from './details.js';
 import { isSound } from './entries.js';
 
 export const needsRoom = (entry) => isSound(entry) && ['new', 'rotation'].includes(entry.action);
@@ -11,9 +15,20 @@ export const needsRoom = (entry) => isSound(entry) && ['new', 'rotation'].includ
 export const firstDayOf = ({ today }, entries) =>
   entries.reduce((first, { start }) => (start < first ? start : first), today);
 
-/** The row of a reply. */
-export const describeEntry = ({ bookedRoom, ...entry }) => ({
+/** The row of a reply, without the records that the entry points to. */
+export const describeEntry = ({
+  bookedRoom,
+  listedRoom,
+  person,
+  namesakes,
+  stays,
+  sameStay,
+  changes,
+  cutFrom,
+  ...entry
+}) => ({
   ...entry,
+  email: entry.email === '' ? null : entry.email,
   action: isSound(entry) ? entry.action : null,
   roomId: bookedRoom?.id ?? null,
   roomLabel: bookedRoom?.label,
@@ -29,11 +44,27 @@ export function refuseSurprises(entries) {
   if (surprise) throw new Refusal('list_changed', { line: surprise.line });
 }
 
-export async function writeStays(call, { plans, bookings }) {
+async function lockInvitee(call, { person, line }) {
+  const locked = await lockPerson(call, person.id);
+  if (obstacleToInviting(call.user, locked)) throw new Refusal('list_changed', { line });
+  return locked;
+}
+
+async function bookEntry(call, entry) {
+  const { person, name, email, language, start, end, project, bookedRoom, endEarlierStay, holdBack } = entry;
+  const invite = { name, email: email || null, phone: person.phone, language, role: 'resident' };
+  const booking = { roomId: bookedRoom.id, start, end, project, endEarlierStay, holdBack };
+  const inviteId = await invitePerson(
+    call,
+    { ...invite, ...booking },
+    person.id && (await lockInvitee(call, entry)),
+  );
+  if (person.entries.length > 1) person.id ??= (await loadInvite(call, inviteId)).userId;
+}
+
+export async function writeStays(caller, { entries, plans, bookings }) {
+  const call = { ...caller, fromList: true };
   await applyPlans(call, plans);
-  await inTurns(bookings, (entry) => {
-    const { name, email, language, start, end, bookedRoom, endEarlierStay, holdBack } = entry;
-    const booking = { roomId: bookedRoom.id, start, end, endEarlierStay, holdBack };
-    return invitePerson(call, { name, email, language, role: 'resident', ...booking });
-  });
+  await writeDetails(call, entries);
+  await inTurns(bookings, (entry) => bookEntry(call, entry));
 }

@@ -59,6 +59,26 @@ test('dates that could be read both ways are asked about', async () => {
   assert.deepEqual([rows[0].start, rows[0].end], ['2030-03-04', '2030-05-06']);
 });
 
+test('a Windows file cannot be confirmed until its spelling is chosen', async () => {
+  const { contact, stays } = await addCompany({ Birkely: 6 });
+  const file = sample('workbooks/danish-and-polish-1252.csv');
+
+  const unsure = await contact.post('/crew-imports/preview', { file });
+  assert.deepEqual([unsure.encodings.length, new Set(errorsOf(unsure))], [2, new Set(['choose_spelling'])]);
+  await refused(contact.send('POST', '/crew-imports', confirmation(unsure)), 400, 'invalid_input');
+
+  await contact.post(
+    '/crew-imports',
+    confirmation(await contact.post('/crew-imports/preview?encoding=windows-1252', { file })),
+  );
+  assert.ok((await stays()).some(([name]) => name === 'Søren Kjær'));
+});
+
+test('a date that does not exist gets one error', async () => {
+  const { person, check } = await addCompany({ Birkely: 1 });
+  assert.deepEqual(errorsOf(await check([person('ana', 5, 20, { start: '31.02.2030' })])), ['bad_date']);
+});
+
 test('one pair of dates serves the rows that have none, and an unknown language becomes English', async () => {
   const { contact } = await addCompany({ Birkely: 2 });
   const text =

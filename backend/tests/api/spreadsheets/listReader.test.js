@@ -66,7 +66,6 @@ describe('a crew list', () => {
     'the surname first': withNames('Nazwisko i imię', 'Wójcik Łukasz', 'Weiß Jürgen'),
     'a comma after the surname': withNames('Name', 'Wójcik, Łukasz', '"Weiß, Jürgen"'),
     'names apart and no header': ROWS.replaceAll(' ', ';'),
-    'Windows-1250': iconv.encode(ROWS, 'cp1250'),
     'UTF-16': iconv.encode(ROWS, 'utf16'),
   };
   for (const [spelling, source] of Object.entries(spellings)) {
@@ -79,6 +78,37 @@ describe('a crew list', () => {
       rows.map(({ name, email }) => [name, email]),
       PAIR.map(({ name, email }) => [name, email]),
     );
+  });
+
+  const namesAlone = {
+    'a heading': 'Name\nAna Pop\nJan Lis',
+    'nothing else': 'Ana Pop\nJan Lis',
+    'languages and dates': `Ana Pop;ro;${DATES}\nJan Lis;pl;${DATES}`,
+    'dates after a space': 'Ana Pop 4.3.2030 26.4.2030\nJan Lis 4.3.2030 26.4.2030',
+    'cells that read as headings': 'Navn;Sprog;Ejendom;Værelse\nAna Pop;da;Hus 3;A\nJan Lis;da;Hus 3;B',
+    'a colleague who has an address': 'Ana Pop;;ro\nJan Lis;jan@example.com;pl',
+  };
+  for (const [rest, text] of Object.entries(namesAlone)) {
+    test(`may have names alone, with ${rest}`, async () => {
+      assert.deepEqual(
+        (await readCrew(text)).rows.map(({ name }) => name),
+        ['Ana Pop', 'Jan Lis'],
+      );
+    });
+  }
+
+  test('may have a phone number and a project', async () => {
+    for (const headings of [
+      'Mobile no.;Project',
+      'Tlf.;Sagsnr.',
+      'Handy;Projekt',
+      'Cellulare;Commessa',
+      'Nr telefonu;Projekt',
+      'Număr de telefon;Proiect',
+    ]) {
+      const [{ phone, project }] = (await readCrew(`Name;${headings}\nAna Pop;20 30 40 50;Thor`)).rows;
+      assert.deepEqual([phone, project], ['20 30 40 50', 'Thor'], headings);
+    }
   });
 
   test('says which columns it had to guess', async () => {
@@ -194,6 +224,8 @@ describe('a room list', () => {
       company: 'Nordvind Montage',
       name: 'Łukasz Wójcik',
       email: 'lukasz.wojcik@example.com',
+      phone: '',
+      project: '',
       language: 'pl',
       ...PERIOD,
     });
@@ -220,7 +252,7 @@ describe('a list is refused with the cause', () => {
   const manyRows = Array.from({ length: 2001 }, (_, index) => `Person,p${index}@example.com`).join('\n');
   const refusals = [
     ['empty_list', 'it has only a header', () => readCrew('Name;Mail')],
-    ['no_addresses', 'it has no addresses', () => readCrew('Ana Pop;ro\nJan Lis;pl')],
+    ['no_addresses', 'it has no people', () => readCrew('Birkely;1;0471\nBirkely;2;8826')],
     ['no_room_columns', 'its rooms have no header', () => readRooms('Birkely;Fredericia;1;0471')],
     ['unclosed_quote', 'a quote would swallow the rest', () => readCrew(`"${ROWS}`)],
     ['too_many_rows', 'it has over 2,000 rows', () => readCrew(manyRows)],

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { refused } from '../../support/client.js';
-import { confirmation, errorsOf, sample } from '../../support/lists.js';
+import { confirmation, errorsOf, noticesOf, sample } from '../../support/lists.js';
 import { startServer } from '../../support/server.js';
 
 // Søren of the sample has moved in by this day, and Łukasz has not.
@@ -13,7 +13,6 @@ const paste = (...lines) =>
   staff.post('/room-imports/paste', {
     text: ['Property;City;Room;Code;Company;Name;Mail;From;To', ...lines].join('\n'),
   });
-const noticesOf = ({ rows }) => rows.map(({ notices }) => notices.map(({ code }) => code).join());
 const roomOf = (email) =>
   db
     .selectFrom('stays')
@@ -54,10 +53,13 @@ test('an older list undoes no door code or contract, and says so', async () => {
   const { id: propertyId } = await server.addProperty({ name: 'Birkely' });
   const room = await server.addRoom({ propertyId, label: '2A' });
 
-  const preview = await paste('BIRKELY;;2 a;1111;Baltic;Ana Pop;ana@example.com;1.3.2030;9.3.2030');
+  const preview = await paste(
+    'BIRKELY;;2 a;1111;Baltic',
+    'Birkely;;2A;1111;;Ana Pop;ana@example.com;1.3.2030;9.3.2030',
+  );
   await staff.post('/room-imports', confirmation(preview));
 
-  assert.deepEqual([noticesOf(preview), preview.newCompanies], [['code_kept,company_kept'], []]);
+  assert.deepEqual([noticesOf(preview), preview.newCompanies], [['code_kept,company_kept', 'code_kept'], []]);
   assert.deepEqual(await roomOf('ana@example.com'), { id: room.id, doorCode: room.doorCode });
 });
 
@@ -81,9 +83,44 @@ test('what is missing is named, and a code that may have lost its zero is pointe
 
   assert.deepEqual(
     preview.rows.map(({ errors }) => errors.map(({ field }) => field).join()),
-    ['city', '', 'doorCode', 'email,start,end'],
+    ['city', '', 'doorCode', 'start,end'],
   );
   assert.deepEqual(noticesOf(preview), ['', 'short_code', '', '']);
+});
+
+test('an occupant is not booked under another company than the row names', async () => {
+  await staff.post('/room-imports', confirmation(await paste('Fyrhus;Ribe;1;1234;Alfa')));
+
+  const preview = await paste('Fyrhus;Ribe;1;1234;Beta;Fi Lis;fi@example.com;1.3.2030;9.3.2030');
+
+  assert.deepEqual([errorsOf(preview), preview.newCompanies], [['other_contract'], []]);
+});
+
+test('an old room list books nobody twice, and does not bring a leaver back', async () => {
+  const lines = [
+    'Gran;Ribe;1;1234;Gamma;Gry Lis;gry@example.com;20.2.2030;9.4.2030',
+    'Gran;Ribe;2;1235;Gamma;Hal Lis;;20.2.2030;9.4.2030',
+  ];
+  await staff.post('/room-imports', confirmation(await paste(...lines)));
+  const [{ id }] = (await staff.get(`/portfolio/rooms/${(await roomOf('gry@example.com')).id}`)).stays;
+  await staff.post(`/stays/${id}/left`, { lastNight: '2030-02-28' });
+
+  const { rows } = await paste(...lines);
+
+  assert.deepEqual(
+    rows.map(({ action, decision }) => [action, decision?.event]),
+    [
+      ['unchanged', 'left'],
+      ['unchanged', undefined],
+    ],
+  );
+});
+
+test('a code or a room that a spreadsheet has reformatted is pointed out', async () => {
+  const cells = ['1;4711.0', '2;4.711', '3;4,7E+03', '101,0;4711', '14-Feb;4711', '2030-04-01;4711'];
+  const preview = await paste(...[...cells, '1.04;4711#', '2-14;0471'].map((pair) => `Hyld;Ribe;${pair}`));
+
+  assert.deepEqual(noticesOf(preview), [...cells.map(() => 'reformatted'), '', '']);
 });
 
 test('only staff import rooms', async () => {

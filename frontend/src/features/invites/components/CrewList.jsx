@@ -1,15 +1,16 @@
-import { placeName } from '@tenant-housing/common/text/names';
+import { dotted, placeName } from '@tenant-housing/common/text/names';
 import { Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { ListFooter } from '../lists/ListFooter';
 import { ListPreview } from '../lists/ListPreview';
 import { ListSource } from '../lists/ListSource';
+import { OccupantFields } from '../lists/OccupantFields';
 import { RowEditor } from '../lists/RowEditor';
 import { useList } from '../lists/useList';
+import { describeExtras } from '../lists/wording';
 import { CompanyField } from './CompanyField';
 import { PeriodFields } from './PeriodFields';
-import { PersonFields } from './PersonFields';
 import { RoomPicker } from './RoomPicker';
 
 export const useCrewList = (initial) => useList('crew', { draftKey: 'crew', initial });
@@ -20,18 +21,18 @@ function CrewRowEditor({ list, ...props }) {
   const { row } = props;
   const isStaff = useSession().user.role === 'staff';
   // Someone who has a stay changes room from that stay, where the day of the move is asked.
-  const keepsRoom = row.previous || row.action === 'unchanged';
+  const keepsRoom = ['changed', 'unchanged'].includes(row.action) || row.previous;
+  const companyId = isStaff ? (list.values.companyId ?? 'none') : undefined;
   return (
     <RowEditor {...props}>
       {({ values, set, field }) => (
         <>
-          <PersonFields field={field} />
-          <PeriodFields start={field('start')} end={field('end')} />
+          <OccupantFields field={field} companyId={companyId} />
           {!keepsRoom && (
             <RoomPicker
               start={values.start}
               end={values.end}
-              companyId={isStaff ? (list.values.companyId ?? 'none') : undefined}
+              companyId={companyId}
               value={values.roomId}
               error={values.roomId === row.roomId ? field('room').error : undefined}
               onChange={(roomId) => set({ roomId })}
@@ -51,7 +52,7 @@ export function CrewList({ list, autoFocus }) {
   const describe = (row) => ({
     title: row.name || row.email,
     place: placeName(row),
-    details: [`${row.email} · ${t(`crew.languages.${row.language}`)}`],
+    details: [dotted([row.email, t(`crew.languages.${row.language}`)]), describeExtras(row)],
   });
 
   return (
@@ -78,9 +79,11 @@ export function CrewList({ list, autoFocus }) {
 export function CrewFooter({ list, onFinished }) {
   const { t } = useText();
   const count = list.ready.length;
-  const hasChanges = list.ready.some(({ action }) => action === 'changed');
-  const label = hasChanges ? t('crew.crew.confirmChanges', { count }) : t('crew.crew.confirm', { count });
-  const awaitsDates = list.rows.filter(({ action }) => !action).length > list.faulty.length;
+  const onlyInvites = list.ready.every(({ action, email }) => action !== 'changed' && email);
+  const label = t(onlyInvites ? 'crew.crew.confirm' : 'crew.crew.confirmChanges', { count });
+  const awaitsDates =
+    list.rows.filter(({ action }) => !action).length > list.faulty.length ||
+    (count === 0 && list.rows.length > list.faulty.length && list.rows.every(({ start }) => !start));
   return (
     <ListFooter
       list={list}

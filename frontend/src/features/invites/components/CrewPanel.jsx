@@ -18,7 +18,9 @@ export function CrewPanel({ period, companyId, onClose, onProposals }) {
 
   useEffect(() => {
     onProposals(
-      rows.filter(isReady).map(({ line, roomId, name, start, end }) => ({ line, roomId, name, start, end })),
+      rows
+        .filter((row) => isReady(row) && (row.action !== 'changed' || row.previous))
+        .map(({ line, roomId, name, start, end }) => ({ line, roomId, name, start, end })),
     );
     return () => onProposals([]);
   }, [rows, onProposals]);

@@ -12,10 +12,14 @@ export function ListFooter({ list, icon, label, doneMessage, note, onFinished })
     if (outcome?.isFinished) onFinished();
   }
 
+  const differs = rows.some(({ conflict, storedName }) => conflict || storedName);
   const remark =
+    (list.awaitsSpelling && t('crew.errors.choose_spelling')) ||
     note ||
     (faulty.length > 0 && t('crew.list.leftOut', { count: faulty.length })) ||
-    (rows.length > 0 && ready.length === 0 && t('crew.list.nothingNew'));
+    (rows.length > 0 &&
+      ready.length === 0 &&
+      t(differs ? 'crew.list.nothingTicked' : 'crew.list.nothingNew'));
 
   return (
     <>

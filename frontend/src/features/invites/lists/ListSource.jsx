@@ -1,69 +1,7 @@
-import { useState } from 'react';
-import {
-  Banner,
-  Button,
-  ChoiceGroup,
-  IconButton,
-  ListCard,
-  ListRow,
-  Stack,
-  Text,
-  TextField,
-} from '../../../components';
+import { Button, IconButton, ListCard, ListRow, Stack, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useTheme } from '../../../contexts/ThemeContext';
-import { firstFew } from './wording';
-
-/** Stays after it is answered, so that a wrong answer can be taken back. */
-function DateQuestion({ list }) {
-  const { t, format } = useText();
-  const { error } = list.reading;
-  const [question, setQuestion] = useState(null);
-  const isAsking = error?.code === 'ambiguous_dates';
-  if (isAsking && question !== error.details) setQuestion(error.details);
-  if (!question || !(isAsking || list.dateOrder)) return null;
-
-  return (
-    <ChoiceGroup
-      label={t('crew.list.whichDate', question)}
-      hint={t('crew.list.whichDateHint')}
-      options={[
-        { value: 'dmy', label: format.date(question.dayFirstDate) },
-        { value: 'mdy', label: format.date(question.monthFirstDate) },
-      ]}
-      value={list.dateOrder}
-      onChange={list.answerDateOrder}
-    />
-  );
-}
-
-function ReadingNotes({ list }) {
-  const { t, errorText } = useText();
-  const { data, error } = list.reading;
-  const failed = [list.reading, list.check].find((query) => query.error);
-  const skipped = data?.skippedLines ?? [];
-  const canRetry = !(failed?.error.status < 500);
-
-  return (
-    <>
-      <DateQuestion list={list} />
-      {failed && error?.code !== 'ambiguous_dates' && (
-        <Banner
-          tone="red"
-          message={errorText(failed.error)}
-          action={canRetry && { label: t('ui.retry'), onPress: () => failed.refetch() }}
-        />
-      )}
-      {Boolean(data?.sheet) && <Text variant="secondary">{t('crew.list.sheet', { name: data.sheet })}</Text>}
-      {data?.guessedHeadings.length > 0 && (
-        <Text variant="secondary">{t('crew.list.guessed', { names: data.guessedHeadings.join(', ') })}</Text>
-      )}
-      {skipped.length > 0 && (
-        <Text variant="secondary">{t('crew.list.skipped', { lines: firstFew(skipped) })}</Text>
-      )}
-    </>
-  );
-}
+import { ReadingNotes } from './ReadingNotes';
 
 /** Where a list comes in: a field to paste into or a chosen file, and what there is to say about reading it. */
 export function ListSource({ list, hint, example, autoFocus }) {
@@ -103,7 +41,7 @@ export function ListSource({ list, hint, example, autoFocus }) {
           onPress={list.chooseFile}
         />
       )}
-      {list.hasSource && <ReadingNotes list={list} />}
+      {list.hasSource && <ReadingNotes key={list.file?.id} list={list} />}
     </Stack>
   );
 }

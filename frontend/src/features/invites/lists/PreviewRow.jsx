@@ -14,14 +14,27 @@ import {
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { TARGET } from '../../../styles/layout';
+import { RowTicks } from './RowTicks';
 import { faultsOf } from './rows';
-import { describeError, describeNotices, describePeriod } from './wording';
+import { describeError, describeNotices, describePeriod, describeUpdates } from './wording';
 
 const PILL_TONES = { rotation: 'purple', changed: 'amber', unchanged: 'neutral' };
 
 function markOf(action) {
   if (!action) return { name: 'calendar-blank-outline' };
   return action === 'unchanged' ? { name: 'check-circle-outline' } : { name: 'check-circle', color: 'link' };
+}
+
+function Notices({ row }) {
+  const wording = useText();
+  return describeNotices(wording, row).map((notice) => (
+    <Row key={notice} gap={4} align="flex-start">
+      <Icon name="information-outline" size={18} tone="amber" />
+      <Text variant="secondary" tone="amber">
+        {notice}
+      </Text>
+    </Row>
+  ));
 }
 
 function SoundRow({ row, title, place, details, onEdit }) {
@@ -39,7 +52,7 @@ function SoundRow({ row, title, place, details, onEdit }) {
             {place}
           </Text>
         </Row>
-        {details.filter(Boolean).map((detail) => (
+        {[...details, ...describeUpdates(wording, row)].filter(Boolean).map((detail) => (
           <Text key={detail} variant="secondary">
             {detail}
           </Text>
@@ -48,14 +61,7 @@ function SoundRow({ row, title, place, details, onEdit }) {
           {tone && <Pill tone={tone} label={wording.t(`crew.actions.${row.action}`)} />}
           {Boolean(period) && <Text variant="secondary">{period}</Text>}
         </Row>
-        {describeNotices(wording, row).map((notice) => (
-          <Row key={notice} gap={4} align="flex-start">
-            <Icon name="information-outline" size={18} tone="amber" />
-            <Text variant="secondary" tone="amber">
-              {notice}
-            </Text>
-          </Row>
-        ))}
+        <Notices row={row} />
       </Stack>
       <Icon name="pencil-outline" size={18} />
     </Touchable>
@@ -85,6 +91,7 @@ function FaultyRow({ row, title, faults, onEdit, onCorrect }) {
               {describeError(wording, fault)}
             </Text>
           ))}
+          <Notices row={row} />
         </Stack>
         <IconButton
           outlined
@@ -109,15 +116,16 @@ function FaultyRow({ row, title, faults, onEdit, onCorrect }) {
 /** One line of a list as it was understood. Pressing it corrects it. */
 export function PreviewRow({ row, list, isFirst, ...props }) {
   const faults = faultsOf(row, list);
-  if (faults.length > 0) {
-    return (
-      <FaultyRow {...{ row, faults }} {...props} onCorrect={(change) => list.correct(row.line, change)} />
-    );
-  }
+  const isSound = faults.length === 0;
   return (
     <>
-      {!isFirst && <Divider />}
-      <SoundRow row={row} {...props} />
+      {isSound && !isFirst && <Divider />}
+      {isSound ? (
+        <SoundRow row={row} {...props} />
+      ) : (
+        <FaultyRow {...{ row, faults }} {...props} onCorrect={(change) => list.correct(row.line, change)} />
+      )}
+      <RowTicks row={row} list={list} />
     </>
   );
 }

@@ -13,7 +13,7 @@ export function RowEditor({ row, onFinish, onClose, children }) {
   const wording = useText();
   const { t } = wording;
   const [changes, setChanges] = useState({});
-  const shown = { ...row, start: asDate(row.start), end: asDate(row.end) };
+  const shown = { ...row, email: row.email ?? '', start: asDate(row.start), end: asDate(row.end) };
   const values = { ...shown, ...changes };
   const set = (changed) => setChanges((current) => ({ ...current, ...changed }));
 

@@ -8,14 +8,23 @@ export const faultsOf = (row, { sharesDates }) =>
 
 export const isReady = (row) => row.action !== null && row.action !== 'unchanged';
 
+// A row with a tick box keeps its place when it is ticked.
+function rankOf({ action, conflict, storedName }) {
+  if (conflict || storedName) return 1;
+  return { changed: 0, unchanged: 3 }[action] ?? 2;
+}
+
+export const changesFirst = (rows) =>
+  [...rows].sort((one, other) => rankOf(one) - rankOf(other) || one.line - other.line);
+
 /** A correction belongs to a line as it was read, so it never lands on another person when the list changes. */
 export const correctionKey = (given) => JSON.stringify(given);
 
 /** A correction of null leaves its line out. */
-export const applyCorrections = (rows, corrections) =>
+export const applyCorrections = (rows, corrections, ticks) =>
   rows.flatMap((given) => {
-    const correction = corrections[correctionKey(given)];
-    return correction === null ? [] : [{ ...given, ...correction }];
+    const key = correctionKey(given);
+    return corrections[key] === null ? [] : [{ ...given, ...corrections[key], ...ticks[key] }];
   });
 
 /** The sound rows, each held to the room and the action that was shown. */

@@ -1,14 +1,13 @@
 import { dotted } from '@tenant-housing/common/text/names';
 import { Banner, Divider, Screen, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { PeriodFields } from '../components/PeriodFields';
-import { PersonFields } from '../components/PersonFields';
 import { ListFooter } from '../lists/ListFooter';
 import { ListPreview } from '../lists/ListPreview';
 import { ListSource } from '../lists/ListSource';
+import { OccupantFields } from '../lists/OccupantFields';
 import { RowEditor } from '../lists/RowEditor';
 import { useList } from '../lists/useList';
-import { firstFew } from '../lists/wording';
+import { describeExtras, firstFew } from '../lists/wording';
 
 const ROOM_FIELDS = ['property', 'city', 'room', 'doorCode', 'company'];
 
@@ -24,8 +23,7 @@ function ListedRoomEditor(props) {
           {props.row.email !== undefined && (
             <>
               <Divider />
-              <PersonFields field={field} />
-              <PeriodFields start={field('start')} end={field('end')} />
+              <OccupantFields field={field} />
             </>
           )}
         </>
@@ -36,14 +34,15 @@ function ListedRoomEditor(props) {
 
 function describeRoom(t, row) {
   const invite = row.holdBack ? t('crew.rooms.heldBack') : t('crew.rooms.invited');
-  const isCodeKept = row.notices.some(({ code }) => code === 'code_kept');
+  const hasNotice = (wanted) => row.notices.some(({ code }) => code === wanted);
   return {
     title: `${row.property} ${row.room}`,
-    place: isCodeKept ? '' : t('crew.rooms.code', { code: row.doorCode }),
+    place: hasNotice('code_kept') ? '' : t('crew.rooms.code', { code: row.doorCode }),
     details: [
-      dotted([row.city, row.company]),
+      dotted([row.city, !hasNotice('company_kept') && row.company]),
       dotted([row.name, row.email]),
-      row.holdBack !== undefined && invite,
+      describeExtras(row),
+      row.email && row.holdBack !== undefined && invite,
     ],
   };
 }
