@@ -164,7 +164,7 @@ test('a phone that is offline at midnight asks for a connection, and fetches the
 
   app.clock.advance(3 * HOUR);
   await page.clock.fastForward(3 * HOUR);
-  await shown(page, 'Connect once to get your code').waitFor();
+  await shown(page, 'You need internet once to get your door code').waitFor();
   await page.context().setOffline(false);
 
   await revealCode(page);
@@ -187,7 +187,7 @@ test('the code is wiped after 23:59 on a 23-hour last day, offline in Tokyo, and
 
   await page.clock.setSystemTime(Date.now());
   await page.reload();
-  await shown(page, 'Connect once to get your code').waitFor();
+  await shown(page, 'You need internet once to get your door code').waitFor();
 });
 
 test('a changed code arrives at once, says so, and is the one kept for offline and for other tabs', async (t) => {
@@ -266,7 +266,7 @@ test('a code whose key is lost is dropped quietly and fetched again', async (t) 
   await storedKeys(page, /^key:private$/, { remove: true });
 
   await page.reload();
-  await shown(page, 'Connect once to get your code').waitFor();
+  await shown(page, 'You need internet once to get your door code').waitFor();
   await page.context().setOffline(false);
 
   await revealCode(page);

@@ -51,7 +51,7 @@ test('each state of a stay has its card and its next step', async (t) => {
     app.clock.advance(days * DAY);
     await page.reload();
   }
-  await sees('Your room will appear once assigned', 'Message the operator', { code: false });
+  await sees('Your room will appear once assigned', 'Message Tenant Housing', { code: false });
 
   const { room, contact } = await addHousedCrew(app, -30, -20);
   const { stayId } = await app.addResident(room, { email: resident.email, start: day(6), end: day(26) });
@@ -87,7 +87,7 @@ test('each state of a stay has its card and its next step', async (t) => {
   await sees('Move-out approved', 'I can’t get in', { code: false });
 
   await page.goto('/app/report');
-  await sees('Your stay has ended', 'Message the operator', { code: false });
+  await sees('Your stay has ended', 'Message Tenant Housing', { code: false });
 });
 
 test('during a room change each room has its own code', async (t) => {

@@ -208,12 +208,15 @@ test('the picker accounts for every photo, and a report that waits offline can b
   await shown(page, 'Everything is sent').waitFor();
 });
 
-test('a double click on "Send a new code" spends one code', async () => {
+test('a double click on "Send a new sign-in code" spends one code', async () => {
   const { resident } = await app.addCrew();
   const page = await app.open(null, `/sign-in?email=${resident.email}`, LAPTOP);
   let asked = 0;
   page.on('request', (request) => request.url().endsWith('/auth/code') && asked++);
-  await button(page, 'I already have a code').click();
-  await Promise.all([page.waitForResponse('**/auth/code'), button(page, 'Send a new code').dblclick()]);
+  await button(page, 'I already have a sign-in code').click();
+  await Promise.all([
+    page.waitForResponse('**/auth/code'),
+    button(page, 'Send a new sign-in code').dblclick(),
+  ]);
   assert.equal(asked, 1);
 });

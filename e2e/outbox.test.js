@@ -195,8 +195,8 @@ test('a session that ends offline keeps its outbox, which a declined sign-in by 
   await shown(page, 'Your session has ended').waitFor();
 
   await page.getByRole('textbox', { name: 'E-mail' }).fill(neighbour.email);
-  await button(page, 'I already have a code').click();
-  await page.getByLabel('Code').fill(await app.codeFor(neighbour.email));
+  await button(page, 'I already have a sign-in code').click();
+  await page.getByLabel('Sign-in code').fill(await app.codeFor(neighbour.email));
   await shown(page, 'Another person has 1 unsent item').waitFor();
   await button(page, 'Cancel').click();
 

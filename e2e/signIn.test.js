@@ -24,7 +24,7 @@ after(async () => {
 test('acceptance check 1: an uninvited address is turned away, and no account is made', async () => {
   const page = await app.open(null);
   await page.getByLabel('E-mail').fill('stranger@example.com');
-  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByRole('button', { name: 'Send sign-in code' }).click();
 
   await shown(page, 'No invitation found – ask your employer or the operator').waitFor();
   await shown(page, '+45 00 00 00 00').waitFor();
@@ -64,11 +64,11 @@ test('an invite link fills in the address, a wrong code is refused, and the mail
   await app.staff.post('/invites', { name: 'Ewa Kowalska', email, language: 'en', role: 'resident' });
   const { pathname, search } = new URL((await mailbox.take(email)).text.match(/http\S+/)[0]);
   const page = await app.open(null, pathname.replace('/app', '') + search);
-  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByRole('button', { name: 'Send sign-in code' }).click();
   const [code] = (await mailbox.take(email, /\b\d{6}\b/)).text.match(/\b\d{6}\b/);
 
-  await page.getByLabel('Code').fill('000000');
-  await shown(page, 'That code is wrong or has expired.').waitFor();
+  await page.getByLabel('Sign-in code').fill('000000');
+  await shown(page, 'That sign-in code is wrong or has expired.').waitFor();
   await watchForMotion(page);
   await assertAccessible(page);
   assert.deepEqual(await motion(page), []);
@@ -80,11 +80,11 @@ test('an invite link fills in the address, a wrong code is refused, and the mail
 test('the code step outlasts a reload, is too large for Safari to zoom to, and takes a code pasted with spaces', async () => {
   const { resident } = await app.addCrew();
   const page = await app.open(null, `/sign-in?email=${resident.email}`);
-  await button(page, 'I already have a code').click();
-  await shown(page, 'Enter your code').waitFor();
+  await button(page, 'I already have a sign-in code').click();
+  await shown(page, 'Enter your sign-in code').waitFor();
 
   await page.goto('/app/');
-  const field = page.getByLabel('Code');
+  const field = page.getByLabel('Sign-in code');
   await becomes(() => field.evaluate((input) => getComputedStyle(input).fontSize), '16px');
   await field.focus();
   await page.keyboard.insertText(` ${await app.codeFor(resident.email)} `);
@@ -120,9 +120,9 @@ test('a sign-out without a connection ends the session on the server when it is 
   await page.context().setOffline(true);
   await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
-  await button(page, 'Send code').waitFor();
+  await button(page, 'Send sign-in code').waitFor();
   await page.reload();
-  await button(page, 'Send code').waitFor();
+  await button(page, 'Send sign-in code').waitFor();
   assert.equal(await sessions(), 2);
 
   await page.context().setOffline(false);

@@ -80,8 +80,8 @@ export async function openPhone(t, engine, server, options) {
     async signIn({ email }) {
       await visit('/');
       await type('E-mail', email + Key.ENTER);
-      await find('input', 'Code');
-      await type('Code', await server.codeFor(email));
+      await find('input', 'Sign-in code');
+      await type('Sign-in code', await server.codeFor(email));
       await find(CONTROLS, 'Tap to reveal');
     },
 

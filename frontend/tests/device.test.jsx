@@ -33,8 +33,8 @@ test('a notification has its named channel, also where the permission came witho
 test('Back on the code step returns to the address, and does not leave the app', async () => {
   const listen = jest.spyOn(BackHandler, 'addEventListener');
   await openApp(null, '/sign-in?email=ewa@example.com');
-  await press('I already have a code');
-  await screen.findByLabelText('Code');
+  await press('I already have a sign-in code');
+  await screen.findByLabelText('Sign-in code');
 
   const [, goBack] = listen.mock.lastCall;
   expect(goBack()).toBe(true);

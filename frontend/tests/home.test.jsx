@@ -55,7 +55,7 @@ test('a restored backup has the ciphertext without its key: it is dropped and fe
 
   network.isDown = true;
   await restartApp('/home');
-  await screen.findByText('Connect once to get your code');
+  await screen.findByText('You need internet once to get your door code');
   expect(await storedKeys(/:codes$/)).toEqual([]);
 
   network.isDown = false;

@@ -12,14 +12,14 @@ test('a resident signs in from an invite link, and signs out again', async () =>
   const { resident } = await server.addCrew({ name: 'Łukasz Nowak' });
   await openApp(null, `/sign-in?email=${resident.email}&next=/settings`);
 
-  await press('I already have a code');
-  fireEvent.changeText(await screen.findByLabelText('Code'), await server.codeFor(resident.email));
+  await press('I already have a sign-in code');
+  fireEvent.changeText(await screen.findByLabelText('Sign-in code'), await server.codeFor(resident.email));
   await screen.findByText('Łukasz Nowak');
 
   await press('Sign out');
   await screen.findByText('Sign out?');
   fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
-  await screen.findByText('Send code');
+  await screen.findByText('Send sign-in code');
   await waitFor(() => expect([...keychain.keys()]).toEqual([]));
 });
 

@@ -46,7 +46,6 @@ export function ArrivalCard({ stay }) {
         tone="green"
         icon="lock-outline"
         title={t('home.arrival.codeAppears', { date: format.day(stay.start) })}
-        message={t('home.arrival.connectOnce')}
       />
     </FeatureCard>
   );
