@@ -2,3 +2,5 @@
 export const prepareLiveView = async () => {};
 
 export const takePicture = ({ camera }) => camera.takePictureAsync();
+
+export const detachLiveView = () => {};

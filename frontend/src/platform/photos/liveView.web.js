@@ -36,3 +36,11 @@ export async function takePicture({ frame }) {
   canvas.getContext('2d').drawImage(video, 0, 0);
   return { uri: canvas.toDataURL('image/jpeg') };
 }
+
+/** Call it before expo-camera stops the stream: WebKit can freeze when a track is stopped while it plays. */
+export function detachLiveView(frame) {
+  const video = frame?.querySelector('video');
+  if (!video) return;
+  video.pause();
+  video.srcObject = null;
+}

@@ -1,7 +1,7 @@
 import { useCameraPermissions } from 'expo-camera';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { onForeground } from '../../../platform/lifecycle/foreground';
-import { prepareLiveView, takePicture } from '../../../platform/photos/liveView';
+import { detachLiveView, prepareLiveView, takePicture } from '../../../platform/photos/liveView';
 import { keepPhoto } from '../../../services/photos/photos';
 
 function statusOf(permission, viewStatus) {
@@ -20,7 +20,17 @@ export function useLiveCamera({ picker, onPhoto }) {
   const [viewStatus, setViewStatus] = useState('starting');
   const [{ isBusy, error }, setShot] = useState({ isBusy: false, error: null });
   const status = statusOf(permission, viewStatus);
-  const fail = () => setViewStatus('failed');
+
+  function fail() {
+    detachLiveView(frame.current);
+    setViewStatus('failed');
+  }
+
+  // A layout effect, so that its clean-up runs before the camera's own.
+  useLayoutEffect(() => {
+    const view = frame.current;
+    return () => detachLiveView(view);
+  }, []);
 
   // The camera may have been allowed in the phone's settings meanwhile.
   useEffect(
