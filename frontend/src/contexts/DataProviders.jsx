@@ -3,7 +3,8 @@ import { useEffect } from 'react';
 import { sweepOldPhotos, updateProfile } from '../services/account';
 import { isFirstScreenDrawn } from '../services/session/firstScreen';
 import { HomeUpkeep } from '../services/homeUpkeep';
-import { queryClient, refreshQueriesSoon } from '../services/server/queryClient';
+import { queryClient } from '../services/server/queryClient';
+import { refreshEverything } from '../services/server/refreshing';
 import { watchConnection, watchInstallation, watchServer } from '../services/server/staySynced';
 import { useIsOnline } from '../services/server/useConnection';
 import { useObservable } from '../utils/useObservable';
@@ -25,7 +26,7 @@ function ServerLink() {
 
   // The server writes mail, documents and checklists in the reader's language.
   useEffect(() => {
-    if (isLanguageUnknown && isOnline) updateProfile({ language }).then(refreshQueriesSoon, () => {});
+    if (isLanguageUnknown && isOnline) updateProfile({ language }).then(refreshEverything, () => {});
   }, [isLanguageUnknown, language, isOnline]);
 
   return sessionId && user.role === 'resident' ? <HomeUpkeep key={sessionId} /> : null;

@@ -1,14 +1,14 @@
-import { useQueries } from '@tanstack/react-query';
 import { isOpenStatus } from '@tenant-housing/common/rules/cases';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { dotted, placeName } from '@tenant-housing/common/text/names';
 import { newId } from '../platform/device/ids';
 import { api } from './server/api';
 import { enqueue } from './outbox/outbox';
-import { queryClient, refreshQueriesSoon } from './server/queryClient';
+import { queryClient } from './server/queryClient';
+import { refreshAfterQuietWrite } from './server/refreshing';
 import { session } from './session/session';
 import { usePagedList } from './server/usePagedList';
-import { resource, useResource } from './server/useResource';
+import { resource, useResource, useResources } from './server/useResource';
 import { useWrite } from './server/useWrite';
 
 const CASES_KEPT = 3;
@@ -22,7 +22,10 @@ export const useCase = (id) => useResource(`/cases/${id}`);
 /** Keeps the timelines of the latest open `rows` on the device. Not for staff, whose look marks a defect as seen. */
 export function useOpenCasesOffline(rows) {
   const open = rows.filter(({ status }) => isOpenStatus(status)).slice(0, CASES_KEPT);
-  useQueries({ queries: open.map(({ id }) => resource(`/cases/${id}`)), combine: () => null });
+  useResources(
+    open.map(({ id }) => resource(`/cases/${id}`)),
+    () => null,
+  );
 }
 
 /**
@@ -38,7 +41,10 @@ export const outlineCase = (row) =>
 
 /** A mark that does not arrive is sent again when the case next loads. */
 export const markCaseRead = (id, shown) =>
-  api.post(`/cases/${id}/read`, { ...shown, clientId: newId() }).then(refreshQueriesSoon, () => {});
+  api.post(`/cases/${id}/read`, { ...shown, clientId: newId() }).then(
+    () => refreshAfterQuietWrite({ kind: 'read', id }),
+    () => {},
+  );
 
 export const queueCaseEvent = (record, event) =>
   enqueue(

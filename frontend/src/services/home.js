@@ -20,7 +20,11 @@ async function fetchHome(params) {
   return JSON.parse(toJsonWithoutSecrets(home));
 }
 
-export const homeQuery = (params) => ({ queryKey: ['home'], queryFn: () => fetchHome(params) });
+export const homeQuery = (params) => ({
+  queryKey: ['home'],
+  queryFn: () => fetchHome(params),
+  meta: { path: '/home' },
+});
 
 /** A resident's `stays`, today's room first, and what is `pending`. The codes are not in it: see `useCodes`. */
 export const useHome = (options) => useQuery({ ...homeQuery(), ...options });

@@ -10,7 +10,8 @@ export const useResidentSearch = (q) =>
 
 export const useUnreadMessages = () => useResource('/messages/unread').data?.count ?? 0;
 
-export const useMarkThreadRead = (userId) => useWrite((data) => ({ url: `/threads/${userId}/read`, data }));
+export const useMarkThreadRead = (userId) =>
+  useWrite((data) => ({ url: `/threads/${userId}/read`, data }), { kind: 'read', threadUserId: userId });
 
 /** A thread's `messages`, newest first. Those still in the outbox come first, each with its `entry`. */
 export function useThread(userId, sender) {

@@ -1,8 +1,8 @@
-import { keepPreviousData, useQueries } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { api } from './server/api';
 import { usePagedList } from './server/usePagedList';
-import { useResource } from './server/useResource';
+import { useResource, useResources } from './server/useResource';
 
 const A_FEW = { limit: 8 };
 
@@ -29,13 +29,13 @@ const dataOfEach = (queries) => queries.map(({ data }) => data);
 
 /** For each of the properties, its rooms once they are loaded. */
 export const useRoomsOfProperties = (propertyIds, filters) =>
-  useQueries({
-    queries: propertyIds.map((propertyId) => ({
+  useResources(
+    propertyIds.map((propertyId) => ({
       queryKey: ['/portfolio/rooms', 'whole', { ...filters, propertyId }],
       queryFn: () => fetchWholeList('rooms', { ...filters, propertyId }),
     })),
-    combine: dataOfEach,
-  });
+    dataOfEach,
+  );
 
 export const usePortfolioRoom = (id) =>
   useResource(`/portfolio/rooms/${id}`, undefined, { enabled: Boolean(id) });

@@ -6,6 +6,7 @@ export const useUpdates = () => usePagedList('/updates');
 
 export const useUnreadUpdates = () => useResource('/updates/count').data?.unread ?? 0;
 
-export const useMarkUpdatesRead = () => useWrite((data) => ({ url: '/updates/read', data }));
+export const useMarkUpdatesRead = () =>
+  useWrite((data) => ({ url: '/updates/read', data }), { kind: 'read' });
 
 export const isAboutCase = (update) => update.text === 'updates.case';

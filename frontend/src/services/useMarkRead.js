@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { markCaseRead } from './cases';
 
-/** Marks the case of `query` as read while it is in sight. A covered screen or a hidden tab still refetches. */
+/** Marks the case of `query` as read while it is in sight. A hidden tab still refetches. */
 export function useMarkRead({ data, dataUpdatedAt }) {
   const isFocused = useIsFocused();
   const { id, unread, revision, events } = data ?? {};

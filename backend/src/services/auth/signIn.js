@@ -2,7 +2,7 @@ import { DAY, later } from '@tenant-housing/common/rules/dates';
 import { DEMO_CODE } from '@tenant-housing/common/rules/limits';
 import { lockRows, updateRow } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
-import { announcePerson } from '../people/announcing.js';
+import { announceInvite } from '../people/announcing.js';
 import { loadProfile } from '../people/profile.js';
 import { mailWayIn, spendCode } from './codes.js';
 import { spendLink } from './links.js';
@@ -56,7 +56,7 @@ async function admit(call, person, issuedBy) {
     activatedAt: person.activatedAt ?? call.now,
     wrongCodes: 0,
   });
-  if (!person.activatedAt) announcePerson(call, person);
+  if (!person.activatedAt) announceInvite(call, person);
   return {
     token: await openSession(call, person.id, issuedBy),
     user: await loadProfile(call, person.id),

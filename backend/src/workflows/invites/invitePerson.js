@@ -3,7 +3,7 @@ import { insertRow } from '../../database/prepared.js';
 import { newId } from '../../database/rows.js';
 import { invalidField, Refusal } from '../../errors.js';
 import { notify } from '../../events/notices.js';
-import { announcePerson } from '../../services/people/announcing.js';
+import { announceInvite } from '../../services/people/announcing.js';
 import { loadCompany } from '../../services/places/companies.js';
 import { lockRoom } from '../../records/rooms.js';
 import { bookStay } from '../stays/changeStay.js';
@@ -56,6 +56,6 @@ export async function invitePerson(call, input, lockedPerson) {
     expiresAt: inviteExpiry(call.now),
     createdAt: call.now,
   });
-  announcePerson(call, person);
+  announceInvite(call, person);
   return id;
 }

@@ -2,7 +2,7 @@ import { inTurns } from '../../database/inTurns.js';
 import { lockRows, updateRow } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
 import { visiblePeople } from '../../policies/people.js';
-import { announcePerson } from '../../services/people/announcing.js';
+import { announceInvite } from '../../services/people/announcing.js';
 import { ofCompany } from '../../views/portfolio/filters.js';
 import { bookingOf } from '../../services/stays/residentNotices.js';
 import {
@@ -21,7 +21,7 @@ export async function issueAfresh(call, { id, userId, email, companyId, mailId }
     mailId: await mailInvite(call, { id: userId, email }, stay && bookingOf(stay)),
     expiresAt: inviteExpiry(call.now),
   });
-  announcePerson(call, { id: userId, companyId });
+  announceInvite(call, { id: userId, companyId });
 }
 
 /** The lock keeps the person from signing in between the check and the change. */

@@ -2,7 +2,7 @@ import { Refusal } from '../../errors.js';
 import { notify } from '../../events/notices.js';
 import { issueHandedCode } from '../../services/auth/codes.js';
 import { inviteExpiry } from '../../services/invites/invites.js';
-import { announcePerson } from '../../services/people/announcing.js';
+import { announceInvite } from '../../services/people/announcing.js';
 import { lockPerson } from './changePerson.js';
 
 /** A sign-in code for someone whose mail does not arrive. It renews their invite, and they are told of it. */
@@ -22,6 +22,6 @@ export async function handOverCode(call, { id }) {
     link: '/settings',
     mail: true,
   });
-  announcePerson(call, person);
+  announceInvite(call, person);
   return issueHandedCode(call, id);
 }

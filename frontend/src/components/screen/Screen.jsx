@@ -7,6 +7,7 @@ import { useStyles } from '../../contexts/ThemeContext';
 import { useScreenFocus } from '../../platform/inputs/focus';
 import { useFieldInView } from '../../platform/inputs/useFieldInView';
 import { useIsWide } from '../../styles/layout';
+import { CatchingUp } from './CatchingUp';
 import { Header } from './Header';
 import { IconButton } from '../controls/IconButton';
 import { ScreenChrome } from './ScreenChrome';
@@ -88,6 +89,7 @@ export function Screen({
         ) : (
           <View style={[styles.fill, !footer && { paddingBottom: homeBar }]}>{children}</View>
         )}
+        <CatchingUp />
         {footer && (
           <View style={[styles.bar, styles.footer, { paddingBottom: isAboveTabBar ? 20 : homeBar }]}>
             <View style={[insets.column, styles.barContent]}>{footer}</View>

@@ -8,7 +8,7 @@ import { onOtherTab, tellOtherTabs, withLock } from '../../platform/storage/tabs
 import { createObservable } from '../../utils/observable';
 import { api, isServerReachable, isServerStillDown } from '../server/api';
 import { uploadPhoto } from '../photos/photos';
-import { refreshQueriesSoon } from '../server/queryClient';
+import { refreshAfterQuietWrite } from '../server/refreshing';
 import { serverNow } from '../server/serverClock';
 import { onSessionEnd } from '../session/session';
 
@@ -43,7 +43,7 @@ export async function openOutbox(userId) {
     withLock,
     newId,
     onWrite,
-    onSent: refreshQueriesSoon,
+    onSent: refreshAfterQuietWrite,
   });
   const isSending = (entry) => entry.state === 'waiting' && opened.sending.get().includes(entry.clientId);
   const publish = () =>

@@ -2,8 +2,6 @@ import { DAY } from '@tenant-housing/common/rules/dates';
 import { QueryClient } from '@tanstack/react-query';
 import { onSessionEnd } from '../session/session';
 
-const QUIET_TIME = 250;
-
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
@@ -16,31 +14,6 @@ export const queryClient = new QueryClient({
     },
   },
 });
-
-/** Refetches what is on screen now, and marks the rest as stale. */
-export async function refreshQueries() {
-  // A first load that is under way may have been answered before the change, and is not restarted.
-  const isFirstLoad = (query) => query.state.data === undefined;
-  const firstLoads = queryClient.getQueryCache().findAll({ fetchStatus: 'fetching', predicate: isFirstLoad });
-  await queryClient.invalidateQueries();
-  await queryClient.invalidateQueries({ predicate: (query) => firstLoads.includes(query) });
-}
-
-let isRefreshing = false;
-let isWanted = false;
-
-/** The same for hints, which come in bursts: the first is served at once, and the rest together after it. */
-export async function refreshQueriesSoon() {
-  isWanted = true;
-  if (isRefreshing) return;
-  isRefreshing = true;
-  while (isWanted) {
-    isWanted = false;
-    await refreshQueries();
-    await new Promise((resolve) => setTimeout(resolve, QUIET_TIME));
-  }
-  isRefreshing = false;
-}
 
 const fetches = new WeakMap();
 

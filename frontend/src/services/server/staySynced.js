@@ -9,7 +9,7 @@ import { isServerReachable } from './api';
 import { refreshInstallation } from '../installation';
 import { hurryOutbox } from '../outbox/outbox';
 import { pushFor } from '../session/pushes';
-import { refreshQueriesSoon } from './queryClient';
+import { refreshAfterHint, refreshEverything } from './refreshing';
 import { isOnline } from './serverStatus';
 import { sendRevocations } from '../session/revocations';
 import { session } from '../session/session';
@@ -27,7 +27,7 @@ export const reloadIntoNewRelease = createObservable(null);
 
 /** For the navigator to call whenever another screen comes into focus. */
 export function refreshOnScreenFocus() {
-  if (socket && !socket.isConnected()) refreshQueriesSoon();
+  if (socket && !socket.isConnected()) refreshEverything();
 }
 
 function catchUp() {
@@ -36,7 +36,7 @@ function catchUp() {
   if (!socket) return;
   socket.reconnect();
   hurryOutbox();
-  refreshQueriesSoon();
+  refreshEverything();
 }
 
 /** Asks for the operator's settings, reports earlier sign-outs, and looks out for a new release. Gives a function that stops it. */
@@ -59,7 +59,7 @@ export function watchConnection() {
       catchUp();
     } else if (socket) {
       // One lost request is no reason to cut the outbox's backoff short.
-      refreshQueriesSoon();
+      refreshEverything();
     }
   }
 
@@ -84,7 +84,7 @@ export function watchConnection() {
 export function watchServer(sessionId) {
   const opened = openSocket(sessionId, {
     onHint(event, hint) {
-      refreshQueriesSoon();
+      refreshAfterHint(hint);
       const { user } = session.get();
       const push = user && pushFor(user, event, hint);
       if (push) pushChannel.deliver(push);

@@ -2,6 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useContext, useEffect, useMemo, useReducer, useRef } from 'react';
 import { api } from './api';
+import { useInSight } from './inSight';
 
 // Not `isFetching`: the start of a refresh changes nothing that a list shows, except the Retry of a failed one.
 const SHOWN = ['data', 'status', 'dataUpdatedAt', 'isFetchingNextPage'];
@@ -38,8 +39,10 @@ async function loadNextPage({ data, hasNextPage, fetchNextPage }) {
 /** An infinite query over a `{ items, next }` route, with the `items` of all its pages in one list, and `loadMore`. */
 export function usePagedList(url, params = {}, options = {}) {
   const putOff = usePutOff();
+  const queryKey = [url, 'pages', params];
+  useInSight([queryKey]);
   const query = useInfiniteQuery({
-    queryKey: [url, 'pages', params],
+    queryKey,
     queryFn: ({ pageParam }) => api.get(url, { params: { ...params, after: pageParam ?? undefined } }),
     initialPageParam: null,
     getNextPageParam: (page) => page.next,

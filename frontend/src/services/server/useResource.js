@@ -1,10 +1,20 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
 import { api } from './api';
+import { useInSight } from './inSight';
 
-/** The query options for one GET, as `prefetchQuery` and `useQueries` take them. */
+/** The query options for one GET, as `prefetchQuery` and `useResources` take them. */
 export const resource = (url, params = {}) => ({
   queryKey: [url, params],
   queryFn: () => api.get(url, { params }),
 });
 
-export const useResource = (url, params, options) => useQuery({ ...resource(url, params), ...options });
+export function useResource(url, params, options) {
+  const query = resource(url, params);
+  useInSight([query.queryKey]);
+  return useQuery({ ...query, ...options });
+}
+
+export function useResources(queries, combine) {
+  useInSight(queries.map(({ queryKey }) => queryKey));
+  return useQueries({ queries, combine });
+}

@@ -3,7 +3,9 @@ import { newId } from '../../platform/device/ids';
 import { localPhotosIn, mapPhotos } from '../../utils/localPhotos';
 import { api } from './api';
 import { uploadPhoto } from '../photos/photos';
-import { refreshQueries, refreshQueriesSoon } from './queryClient';
+import { refreshAfterQuietWrite, refreshAfterWrite } from './refreshing';
+
+const IDLE = { isPending: false, error: null };
 
 async function send({ method = 'post', data, ...request }, clientId) {
   const keys = {};
@@ -17,10 +19,11 @@ async function send({ method = 'post', data, ...request }, clientId) {
 
 /**
  * A write that needs a connection. `toRequest(input)` gives `{ url, data, method = 'post' }`.
- * `run(input)` resolves with the reply once the screens show the change, and rejects with an AppError.
+ * `run(input)` resolves with the reply, and rejects with an AppError. `isPending` lasts until the screen shows the change.
+ * A write that the user does not wait for, such as a read receipt, gives the `hint` that names what it changes.
  */
-export function useWrite(toRequest) {
-  const [{ isPending, error }, setState] = useState({ isPending: false, error: null });
+export function useWrite(toRequest, hint) {
+  const [{ isPending, error }, setState] = useState(IDLE);
   // A lost reply may hide a stored record, so the same request is repeated under the same clientId.
   const unconfirmed = useRef(new Map());
 
@@ -28,16 +31,17 @@ export function useWrite(toRequest) {
     const request = toRequest(input);
     const content = JSON.stringify(request);
     if (!unconfirmed.current.has(content)) unconfirmed.current.set(content, newId());
-    setState({ isPending: true, error: null });
+    const pending = { isPending: true, error: null };
+    setState(pending);
     try {
       const reply = await send(request, unconfirmed.current.get(content));
-      await refreshQueries();
       unconfirmed.current.clear();
-      setState({ isPending: false, error: null });
+      const shown = hint ? refreshAfterQuietWrite(hint) : refreshAfterWrite();
+      Promise.resolve(shown).then(() => setState((state) => (state === pending ? IDLE : state)));
       return reply;
     } catch (failure) {
       // Someone else got there first, so what is on screen is out of date.
-      if (failure.status === 409) refreshQueriesSoon();
+      if (failure.status === 409) refreshAfterQuietWrite();
       setState({ isPending: false, error: failure });
       throw failure;
     }

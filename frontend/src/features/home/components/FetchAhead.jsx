@@ -5,6 +5,7 @@ import { useDocuments } from '../../../services/documents';
 import { useHome } from '../../../services/home';
 import { useThread } from '../../../services/messages';
 import { usePhotosAhead } from '../../../services/photos/usePhotosAhead';
+import { FetchingAhead } from '../../../services/server/inSight';
 import { useUpdates } from '../../../services/updates';
 import { usePrefetchMoveOut } from '../../moveOut';
 
@@ -45,5 +46,12 @@ export function FetchAhead() {
     return () => clearTimeout(timer);
   }, [isIdle]);
 
-  return hasBegun && data && <OtherScreens stays={data.stays} />;
+  return (
+    hasBegun &&
+    data && (
+      <FetchingAhead value>
+        <OtherScreens stays={data.stays} />
+      </FetchingAhead>
+    )
+  );
 }

@@ -3,6 +3,7 @@ import { CASE_KINDS } from '@tenant-housing/common/rules/caseKinds';
 import { placeName } from '@tenant-housing/common/text/names';
 import { ListRow } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
+import { FetchingAhead } from '../../../services/server/inSight';
 import { useJobs } from '../../../services/today';
 import { CaseRow } from '../../cases';
 import { ArrivalPill } from '../../checklists';
@@ -29,7 +30,12 @@ function FoldedJobs({ job, trailing }) {
 export function JobRow({ job }) {
   const navigation = useNavigation();
   const arrival = job.type === 'door_code' && <ArrivalPill date={job.nextArrival} />;
-  if (job.alike) return <FoldedJobs job={job} trailing={arrival} />;
+  if (job.alike)
+    return (
+      <FetchingAhead value>
+        <FoldedJobs job={job} trailing={arrival} />
+      </FetchingAhead>
+    );
   return (
     <CaseRow placeFirst item={job} onPress={() => navigation.navigate('Case', { id: job.id })}>
       {arrival}

@@ -19,7 +19,12 @@ function VoidButton({ entry, onDone }) {
       icon={voided ? 'cancel' : 'undo'}
       label={voided ? t('today.correction.void') : t('today.correction.restore')}
       busy={isPending}
-      onPress={async () => (await attempt(run({ voided }), done)) && onDone()}
+      onPress={() =>
+        attempt(
+          run({ voided }).then(() => onDone()),
+          done,
+        )
+      }
     />
   );
 }

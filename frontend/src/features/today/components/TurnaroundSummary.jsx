@@ -2,14 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { dotted } from '@tenant-housing/common/text/names';
 import { Card, ListRow } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
+import { FetchingAhead } from '../../../services/server/inSight';
 import { useTurnaroundCounts, useTurnarounds } from '../../../services/turnarounds';
+
+/** So that the list opens in a building without signal. */
+function ListAhead() {
+  useTurnarounds();
+  return null;
+}
 
 function Summary({ properties }) {
   const { t } = useText();
   const navigation = useNavigation();
   const sumOf = (count) => properties.reduce((sum, property) => sum + property[count], 0);
-  // Fetched here, so that the list opens in a building without signal.
-  useTurnarounds();
   return (
     <Card flush>
       <ListRow
@@ -22,6 +27,9 @@ function Summary({ properties }) {
         ])}
         onPress={() => navigation.navigate('Turnarounds')}
       />
+      <FetchingAhead value>
+        <ListAhead />
+      </FetchingAhead>
     </Card>
   );
 }
