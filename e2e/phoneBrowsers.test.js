@@ -178,6 +178,7 @@ test('the web app has a manifest with its icons, and opens standalone', async ()
 test('Home invites a resident once, below the code, with the steps for an iPhone', async () => {
   const { resident } = await app.addCrew();
   const page = await app.open(resident, '/home', IPHONE);
+  await shown(page, INVITATION).click();
   await shown(page, 'In Safari, tap Share').waitFor();
   const [code, invitation] = [
     await button(page, 'Tap to reveal').boundingBox(),
@@ -196,6 +197,7 @@ test('Home invites a resident once, below the code, with the steps for an iPhone
 test('on Android the steps give way to the browser’s own prompt, where it has one', async () => {
   const { resident } = await app.addCrew();
   const page = await app.open(resident, '/home');
+  await shown(page, INVITATION).click();
   await shown(page, 'Open the browser’s menu').waitFor();
   await page.evaluate(() => {
     const prompt = () => (window.wasPrompted = true);

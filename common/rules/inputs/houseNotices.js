@@ -12,7 +12,7 @@ const time = z
   .overwrite((text) => typedTime(text) ?? text);
 
 const fields = z.object({
-  kind: z.enum(Object.keys(HOUSE_NOTICE_KINDS)),
+  kind: z.enum(HOUSE_NOTICE_KINDS),
   text: paragraph(LIMITS.note).nullish(),
   start: date,
   startTime: time.nullish(),

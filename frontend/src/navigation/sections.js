@@ -15,6 +15,7 @@ const SECTIONS = [
   ['nights', ['Nights']],
   ['people', ['People']],
   ['templates', ['More', 'ReferenceCoverage']],
+  ['house-notices', ['HouseNotices']],
   ['threads', ['Threads']],
   ['documents', ['Home']],
   ...['cases', 'enquiry', 'move-out-approvals', 'report', 'request'].map((start) => [start, CASES]),

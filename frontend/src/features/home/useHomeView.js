@@ -26,7 +26,6 @@ export function useHomeView(query) {
       ...stay,
       today,
       movesOn,
-      notices: query.data.notices,
       roomCheckedAt: stay.roomCheckedAt ?? queued('moveInCheck')?.createdAt,
       arrivedAt: (queued('arrival') ?? queued('moveInCheck'))?.createdAt ?? stay.arrivedAt,
       phase: isQueued ? 'queued' : phase,
@@ -37,6 +36,7 @@ export function useHomeView(query) {
   // Since the reply, a midnight may have ended one stay and begun the next.
   const withCode = stays.filter((stay) => stay.hasCode);
   const leading = withCode.length > 0 ? withCode : stays.slice(0, 1);
+  const isFirstInHouse = (stay) => stay === leading.find(({ propertyId }) => propertyId === stay.propertyId);
   const others = stays.filter((stay) => !leading.includes(stay));
   const isLater = ({ phase }) => phase === 'upcoming';
   // Someone who was given another room on their first day need not hear of the one that they never had.
@@ -47,7 +47,7 @@ export function useHomeView(query) {
   const unsettled = query.data.pending.filter((item) => item.type !== 'document' || !isSigned(item));
   return {
     stays,
-    leading,
+    leading: leading.map((stay) => (isFirstInHouse(stay) ? { ...stay, notices: query.data.notices } : stay)),
     comingUp: [...others.filter(isLater), ...awayPeriods].sort((one, other) =>
       one.start > other.start ? 1 : -1,
     ),

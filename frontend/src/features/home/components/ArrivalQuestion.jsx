@@ -1,6 +1,8 @@
 import { placeName } from '@tenant-housing/common/text/names';
-import { Banner } from '../../../components/feedback/Banner';
+import { Card } from '../../../components/Card';
+import { Button } from '../../../components/controls/Button';
 import { useBusyAttempt } from '../../../components/feedback/useAttempt';
+import { ListRow } from '../../../components/lists/ListRow';
 import { useText } from '../../../contexts/LanguageContext';
 import { enqueue } from '../../../services/outbox/outbox';
 
@@ -9,10 +11,13 @@ export function ArrivalQuestion({ stay }) {
   const [isBusy, attempt] = useBusyAttempt();
   const confirm = () => attempt(enqueue('arrival', { stayId: stay.id }, { label: placeName(stay) }));
   return (
-    <Banner
-      icon="map-marker-check-outline"
-      message={t('home.arrival.question')}
-      action={{ label: t('home.arrival.confirm'), busy: isBusy, onPress: confirm }}
-    />
+    <Card flush>
+      <ListRow
+        title={t('home.arrival.question')}
+        trailing={
+          <Button variant="tonal" label={t('home.arrival.confirm')} busy={isBusy} onPress={confirm} />
+        }
+      />
+    </Card>
   );
 }

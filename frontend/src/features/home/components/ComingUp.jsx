@@ -6,12 +6,13 @@ import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/lists/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useText } from '../../../contexts/LanguageContext';
+import { CurrentNotices } from '../../houseNotices/components/CurrentNotices';
 import { HouseFacts } from './HouseFacts';
 
 const SHOWN_AT_FIRST = 4;
 
 /** Away periods and later stays, by date. A later stay opens on how to get to its house. */
-export function ComingUp({ entries }) {
+export function ComingUp({ entries, notices }) {
   const { t, format } = useText();
   const [showsAll, setShowsAll] = useState(false);
   const [openId, setOpenId] = useState(null);
@@ -51,6 +52,7 @@ export function ComingUp({ entries }) {
     <>
       <SectionHeader title={t('home.comingUp.title')} />
       <ListCard>{shown.map(row)}</ListCard>
+      {opened && <CurrentNotices notices={notices} propertyId={opened.propertyId} />}
       {opened && <HouseFacts stay={opened} />}
       {shown.length < entries.length && (
         <Button variant="text" label={t('ui.loadMore')} onPress={() => setShowsAll(true)} />

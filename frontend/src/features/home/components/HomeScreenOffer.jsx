@@ -3,6 +3,8 @@ import { Card } from '../../../components/Card';
 import { Button } from '../../../components/controls/Button';
 import { Banner } from '../../../components/feedback/Banner';
 import { useAttempt } from '../../../components/feedback/useAttempt';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/lists/ListRow';
 import { RoundIcon } from '../../../components/RoundIcon';
 import { Row, Stack } from '../../../components/screen/Layout';
 import { Text } from '../../../components/Text';
@@ -32,6 +34,7 @@ const STEPS = {
 function Invitation({ way, prompt }) {
   const { t } = useText();
   const [isAnswered, setAnswered] = useState(true);
+  const [isOpen, setOpen] = useState(false);
 
   useEffect(() => {
     storage.get(ANSWERED).then(setAnswered, () => {});
@@ -49,25 +52,33 @@ function Invitation({ way, prompt }) {
 
   if (isAnswered) return null;
   return (
-    <Card>
-      <Stack gap={2}>
-        <Text variant="rowTitle" heading={2}>
-          {t('install.title')}
-        </Text>
-        <Text variant="secondary">{t('install.reason')}</Text>
-      </Stack>
-      {STEPS[way].map(({ icon, text }) => (
-        <Row key={text} gap={12}>
-          <RoundIcon icon={icon} tone="green" size={36} />
-          <Text>{t(text)}</Text>
-        </Row>
-      ))}
-      <Row wrap justify="flex-end">
-        <Button variant="text" label={t('install.dismiss')} onPress={close} />
-        {prompt && (
-          <Button variant="tonal" icon="cellphone-arrow-down" label={t('install.add')} onPress={add} />
-        )}
-      </Row>
+    <Card flush>
+      <ListRow
+        icon="cellphone-arrow-down"
+        tone="neutral"
+        title={t('install.title')}
+        subtitle={t('install.reason')}
+        trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />}
+        chevron={false}
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+      />
+      {isOpen && (
+        <Stack style={{ padding: 12, paddingTop: 4 }}>
+          {STEPS[way].map(({ icon, text }) => (
+            <Row key={text} gap={12}>
+              <RoundIcon icon={icon} tone="green" size={36} />
+              <Text>{t(text)}</Text>
+            </Row>
+          ))}
+          <Row wrap justify="flex-end">
+            <Button variant="text" label={t('install.dismiss')} onPress={close} />
+            {prompt && (
+              <Button variant="tonal" icon="cellphone-arrow-down" label={t('install.add')} onPress={add} />
+            )}
+          </Row>
+        </Stack>
+      )}
     </Card>
   );
 }

@@ -102,9 +102,9 @@ const Dashboard = memo(function Dashboard({ data, dataUpdatedAt, navigation }) {
         stays={stays}
         arrivesOn={isUpcoming && stay.start}
       />
-      {!stay.closedAt && <HomeScreenOffer />}
       <QuickActions stay={stay} />
-      <ComingUp entries={comingUp} />
+      {!stay.closedAt && <HomeScreenOffer />}
+      <ComingUp entries={comingUp} notices={data.notices} />
       {!isOnTheWay && (
         <HouseFacts stay={stay} heading={!stay.closedAt && <SectionHeader title={t('home.house.title')} />} />
       )}

@@ -1,9 +1,9 @@
-import { HOUSE_NOTICE_KINDS } from '@tenant-housing/common/rules/houseNotices';
 import { wordHouseNotice } from '@tenant-housing/common/text/houseNotices';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';
 import { useToday } from '../../../services/server/useToday';
+import { NOTICE_ICONS } from '../icons';
 
 const NAMES_SHOWN = 3;
 
@@ -16,7 +16,7 @@ export function placesOf({ properties }) {
 export function HouseNoticeRow({ notice, ...row }) {
   const { title, period } = wordHouseNotice(useText(), notice, useToday());
   return (
-    <ListRow icon={HOUSE_NOTICE_KINDS[notice.kind]} tone="amber" title={title} subtitle={period} {...row}>
+    <ListRow icon={NOTICE_ICONS[notice.kind]} tone="amber" title={title} subtitle={period} {...row}>
       {Boolean(notice.text) && (
         <Text variant="secondary" color="text">
           {notice.text}

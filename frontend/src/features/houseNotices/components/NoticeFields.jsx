@@ -3,6 +3,7 @@ import { houseNoticeInput } from '@tenant-housing/common/rules/inputs/houseNotic
 import { ChoiceGroup, DateField, Field, ListCard, Row, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useRoomForText } from '../../../styles/layout';
+import { NOTICE_ICONS } from '../icons';
 import { HouseNoticeRow } from './HouseNoticeRow';
 
 function DayAndTime({ day, time }) {
@@ -16,9 +17,9 @@ function DayAndTime({ day, time }) {
 
 export function NoticeFields({ form }) {
   const { t } = useText();
-  const kinds = Object.entries(HOUSE_NOTICE_KINDS).map(([value, icon]) => ({
+  const kinds = HOUSE_NOTICE_KINDS.map((value) => ({
     value,
-    icon,
+    icon: NOTICE_ICONS[value],
     label: t(`houseNotices.kinds.${value}`),
   }));
   const { data: preview } = houseNoticeInput.safeParse(form.values);
