@@ -23,7 +23,7 @@ const INBOX_CASES = listedIn('inbox');
 const KINDS = [
   ...CASES,
   ...['stay', 'person', 'invite', 'company', 'property', 'room', 'checklist', 'document'],
-  ...['message', 'read', 'notice', 'clock', 'mail', 'restore'],
+  ...['message', 'read', 'notice', 'house_notice', 'clock', 'mail', 'restore'],
 ];
 
 const NAMES = each(['person', 'company', 'property', 'room']);
@@ -106,6 +106,7 @@ const TABLE = [
   [/^\/reference-coverage\b/, { ...NAMES, ...each(['checklist', 'stay', 'move_out']) }],
   [/^\/time-entries\b/, each(['clock', 'person', 'property'])],
   [/^\/properties$/, each(['property', 'room', 'company'])],
+  [/^\/house-notices\b/, each(['house_notice', 'property', 'room'])],
   [/^\/setup$/, { ...BOOKINGS, ...each(['checklist', 'document']) }],
   [/^\/(companies|users)$/, BOOKINGS],
   [/^\/failed-mails$/, each(['mail', 'person', 'invite'])],

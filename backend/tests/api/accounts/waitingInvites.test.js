@@ -41,7 +41,7 @@ test('an expired invite keeps its booking, and can be sent again', async () => {
   await refused(server.nobody.send('POST', '/auth/code', { email: invite.email }), 403, 'no_invitation');
 
   assert.equal((await contact.post(`/invites/${invite.id}/resend`)).status, 'pending');
-  await mailbox.take('late@example.com', new RegExp(`Room ${room.label}`));
+  await mailbox.take('late@example.com', new RegExp(`booked room ${room.label}`));
   await server.signIn(invite.email);
   await refused(contact.send('POST', `/invites/${invite.id}/resend`), 409, 'invite_accepted');
 });
