@@ -114,6 +114,9 @@ test('a laptop shows 24 rooms, which fold and zoom, and Back undoes each filter'
   await button(page, 'Fold all properties').click();
   await buttonWith(page, /^Dokken.*occupied/).click();
   await becomes(() => rows(page).count(), 13);
+  await button(page, 'Select stays').click();
+  await button(page, 'Select 2 shown').waitFor();
+  await button(page, 'Cancel').click();
   await button(page, 'Unfold all properties').click();
 
   await button(page, '2 weeks').click();

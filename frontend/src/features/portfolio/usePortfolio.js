@@ -6,6 +6,7 @@ import { useToday } from '../../services/server/useToday';
 import { canSelect } from '../stays';
 import { filtersOf, freePeriodOf, isOfProject } from './filters';
 import { firstDayShown, lastDayShown } from './timeline/scale';
+import { useFolding } from './timeline/useFolding';
 
 const ROOMS_AT_A_TIME = 100;
 
@@ -42,7 +43,9 @@ export function usePortfolio(route, { isSelecting, isPlacingCrew, proposals }) {
     { ...roomQuery, limit: ROOMS_AT_A_TIME },
     { ...STEADY, enabled: view !== 'properties' },
   );
-  const selectable = (isSelecting ? rooms.items : [])
+  const folding = useFolding({ rooms, summary, roomQuery, filters });
+  const shownRooms = view === 'timeline' ? folding.unfoldedRooms : rooms.items;
+  const selectable = (isSelecting ? shownRooms : [])
     .flatMap(({ stays }) => stays)
     .filter((stay) => canSelect(stay) && isOfProject(stay, project) && isMeant(stay, show, today));
 
@@ -55,7 +58,7 @@ export function usePortfolio(route, { isSelecting, isPlacingCrew, proposals }) {
     view,
     firstDay,
     zoom,
-    roomQuery,
+    folding,
     exportParams: { ...roomQuery, to: roomQuery.from && lastDayShown(firstDay, zoom) },
     summary,
     rooms,

@@ -74,7 +74,7 @@ export function PeopleTable({ items, isStaff, isTonight, today, selection, ...ta
     },
     {
       title: t('stays.person.phone'),
-      flex: 15,
+      flex: 16,
       cell: ({ person, isFurther }) => !isFurther && <PhoneCell phone={person.phone} name={person.name} />,
     },
     ...details,

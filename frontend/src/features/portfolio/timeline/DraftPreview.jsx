@@ -33,8 +33,8 @@ export function DraftBar({ editor, room, scale }) {
     >
       <DashedBar
         place={place}
-        tone={draft.isTaken ? 'red' : 'purple'}
-        icon={draft.isTaken ? 'cancel' : ICONS[draft.action]}
+        tone={draft.problem ? 'red' : 'purple'}
+        icon={draft.problem ? 'cancel' : ICONS[draft.action]}
         text={describe(draft, wording)}
       />
     </View>
@@ -53,7 +53,7 @@ export function DraftCaption({ editor }) {
           {dotted([
             describe(draft, { t, format }),
             nameOfRoom(draft.room),
-            draft.isTaken && t('portfolio.timeline.taken'),
+            draft.problem && t(draft.problem),
             draft.isByKeys && t('portfolio.timeline.keys'),
           ])}
         </Text>

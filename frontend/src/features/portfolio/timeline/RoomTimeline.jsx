@@ -13,7 +13,6 @@ import { RoomRow } from './RoomRow';
 import { createScale } from './scale';
 import { TimelineSkeleton } from './TimelineSkeleton';
 import { useEditor } from './useEditor';
-import { useFolding } from './useFolding';
 
 const typeOf = (row) => (row.isHeading ? 'heading' : 'room');
 
@@ -56,8 +55,8 @@ export function RoomTimeline({ portfolio, proposals, selection, empty }) {
     () => createScale({ start: firstDay, zoom, width, textScale }),
     [firstDay, zoom, width, textScale],
   );
-  const { rows, query, areAllFolded, toggle, toggleAll } = useFolding(portfolio);
-  const [editor, dialog] = useEditor(rows);
+  const { rows, unfoldedRooms, query, areAllFolded, toggle, toggleAll } = portfolio.folding;
+  const [editor, dialog] = useEditor(unfoldedRooms);
 
   const renderItem = ({ item }) =>
     item.isHeading ? (

@@ -1,8 +1,10 @@
-// A draft is what a drag or the arrow keys have marked: `{ action, room, stay, start, end, isTaken }`.
+// A draft is what a drag or the arrow keys have marked: `{ action, room, stay, start, end, problem }`.
 // `room` is where it is drawn. Its action is `book`, `dates`, `move`, or `swap` with the `other` stay.
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { overlaps } from '@tenant-housing/common/rules/stays';
 import { freePeriods } from '@tenant-housing/common/rules/timeline';
+
+const PROBLEMS = { taken: 'portfolio.timeline.taken', otherCompany: 'portfolio.timeline.otherCompany' };
 
 const openStays = (room) => room.stays.filter(({ status }) => status !== 'closed');
 const covers = ({ start, end }, day) => start <= day && !(end < day);
@@ -29,7 +31,7 @@ export function moveEdge({ start, end }, edge, days) {
 export function datesDraft(room, stay, period) {
   if (period.start === stay.start && period.end === stay.end) return null;
   const isTaken = openStays(room).some((other) => other.id !== stay.id && overlaps(other, period));
-  return { action: 'dates', room, stay, ...period, isTaken };
+  return { action: 'dates', room, stay, ...period, problem: isTaken && PROBLEMS.taken };
 }
 
 /** A stay put down on `day` in another room: a swap with whoever has it then, or else a move once it is free. */
@@ -47,7 +49,10 @@ export function roomChangeDraft(ownRoom, stay, { room, day, today }) {
     other,
     start: clampDay((other ?? gap).start, rest),
     end: stay.end,
-    isTaken: !isPossible || room.contractCompanyId !== ownRoom.contractCompanyId,
+    problem:
+      room.contractCompanyId === ownRoom.contractCompanyId
+        ? !isPossible && PROBLEMS.taken
+        : PROBLEMS.otherCompany,
   };
 }
 

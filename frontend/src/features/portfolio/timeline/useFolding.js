@@ -35,8 +35,11 @@ export function useFolding({ rooms, summary, roomQuery, filters: { show, q } }) 
     });
   }, [areAllFolded, exceptions, opened, properties, rooms.items, show, needsFree]);
 
+  const unfoldedRooms = useMemo(() => rows.filter(({ isHeading }) => !isHeading), [rows]);
+
   return {
     rows,
+    unfoldedRooms,
     query: areAllFolded ? summary : rooms,
     areAllFolded,
     toggle: (id) =>
