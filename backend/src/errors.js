@@ -11,6 +11,7 @@ const STATUS_BY_CODE = {
   no_room_columns: 400,
   unclosed_quote: 400,
   unreadable_list: 400,
+  unknown_sheet: 400,
   signed_out: 401,
   forbidden: 403,
   no_invitation: 403,
