@@ -34,7 +34,8 @@ function rowsBeyond(query, start, limit, order, direction) {
   return query.limit(sql.lit(limit + 1));
 }
 
-function asPage(rows, limit, order) {
+/** `rows` are in order, and more than `limit` if the list goes on. */
+export function asPage(rows, limit, order) {
   const items = rows.slice(0, limit);
   const next =
     rows.length > limit ? encodeCursor(Object.keys(order).map((field) => items.at(-1)[field])) : null;
@@ -100,13 +101,12 @@ const comparing = (fields) => (one, other) => {
   return 0;
 };
 
-export const sortRows = (rows, fields) => rows.toSorted(comparing(fields));
-
 /** `pageOf` for rows that were worked out in memory, in the order of their text `fields`. */
 export function pageOfRows(rows, { limit, after }, fields) {
   const asRow = (values) => Object.fromEntries(fields.map((field, index) => [field, values[index]]));
   const order = asRow(fields);
   const start = after && asRow(startOf(after, order));
   const compare = comparing(fields);
-  return asPage(sortRows(start ? rows.filter((row) => compare(row, start) > 0) : rows, fields), limit, order);
+  const rest = rows.filter((row) => !start || compare(row, start) > 0);
+  return asPage(rest.sort(compare), limit, order);
 }

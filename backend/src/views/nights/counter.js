@@ -1,5 +1,5 @@
 // The rules by which a room's nights are counted. Nights are numbered from the first of the period.
-import { addDays, dateIn, daysBetween } from '@tenant-housing/common/rules/dates';
+import { addDays, dateIn, daysBetween, startOfDay } from '@tenant-housing/common/rules/dates';
 
 // A night holds one of these, or the index of the stay that it is booked for.
 const NOT_COUNTED = -1;
@@ -35,6 +35,14 @@ export function nightCounter({ from, to }, scope, timeZone) {
 
   const uses = new Int32Array(length);
 
+  // Finding the date of each closing would be slow, and few stays close before their last day.
+  const dayStarts = new Map();
+  function closedEarly({ end, closedAt }) {
+    if (!closedAt) return false;
+    if (!dayStarts.has(end)) dayStarts.set(end, startOfDay(timeZone, end));
+    return closedAt < dayStarts.get(end);
+  }
+
   /** Later stays are laid over earlier ones. A stay of someone outside the scope takes the room as a block does. */
   function layOut({ contracts, stays }) {
     const fillUnderContract = (use, first, after) => {
@@ -46,7 +54,7 @@ export function nightCounter({ from, to }, scope, timeZone) {
     fillUnderContract(EMPTY, 0, length);
     stays.forEach((stay, index) => {
       const first = firstNight(stay.start);
-      const after = nightAfter(lastNightOf(stay, timeZone));
+      const after = nightAfter(closedEarly(stay) ? lastNightOf(stay, timeZone) : stay.end);
       if (stay.userId && scope.includes(stay.companyId)) uses.fill(index, first, after);
       else fillUnderContract(BLOCKED, first, after);
     });
@@ -68,10 +76,7 @@ export function nightCounter({ from, to }, scope, timeZone) {
   function countRoom(room) {
     layOut(room);
     const figures = noNights();
-    room.stays.forEach((stay, index) => {
-      stay.booked = 0;
-      stay.away = countAway(stay, index);
-    });
+    room.stays.forEach((stay, index) => (stay.away = countAway(stay, index)));
     for (let night = 0; night < length; night++) {
       const use = uses[night];
       if (use === EMPTY) {

@@ -1,12 +1,12 @@
-// The three tables. Each adds up counted rooms with `add(room, figures)`, and then gives its `rows(call)`.
+// The three tables. Each adds up counted rooms with `add(room, figures)`, and then gives pages of rows from `list(call, page)`.
 import { fold } from '@tenant-housing/common/text/fold';
-import { inBatches } from '../../database/inTurns.js';
+import { asPage, pageOf, pageOfRows } from '../../database/paging.js';
 import { addNights, noNights } from './counter.js';
 
 function sums() {
   const byId = new Map();
   function sumOf(id) {
-    if (!byId.has(id)) byId.set(id, { id, userIds: new Set(), figures: noNights() });
+    if (!byId.has(id)) byId.set(id, { id, userIds: [], figures: noNights() });
     return byId.get(id);
   }
   function addStays({ stays }, idOf) {
@@ -14,7 +14,7 @@ function sums() {
       if (stay.booked === 0) continue;
       const { figures, userIds } = sumOf(idOf(stay));
       addNights(figures, stay);
-      userIds.add(stay.userId);
+      userIds.push(stay.userId);
     }
   }
   return { byId, sumOf, addStays };
@@ -24,24 +24,35 @@ const rowOf = ({ id, userIds, figures }, name, sortKey) => ({
   id,
   name,
   sortKey,
-  people: userIds.size,
+  people: new Set(userIds).size,
   ...figures,
 });
 
-async function namedRows({ db }, byId, table, sortColumn) {
+const NAMES_AT_ONCE = 500;
+
+/** A page of the sums, by name. Among thousands, it reads names in order only until the page is full. */
+async function pageByName({ db }, page, byId, table, sortColumn) {
+  const names = db
+    .selectFrom(table)
+    .select(['id', 'name', `${sortColumn} as sortKey`])
+    .$if(byId.size <= NAMES_AT_ONCE, (all) => all.where('id', 'in', [...byId.keys()]));
+  const order = { sortKey: sortColumn, id: 'id' };
   const rows = [];
-  for await (const ids of inBatches([...byId.keys()])) {
-    const named = db.selectFrom(table).select(['id', 'name', sortColumn]).where('id', 'in', ids);
-    for (const one of await named.execute()) rows.push(rowOf(byId.get(one.id), one.name, one[sortColumn]));
-  }
-  return rows;
+  let { after } = page;
+  do {
+    const { items, next } = await pageOf(names, { limit: NAMES_AT_ONCE, after }, order);
+    for (const { id, name, sortKey } of items)
+      if (byId.has(id)) rows.push(rowOf(byId.get(id), name, sortKey));
+    after = next;
+  } while (after && rows.length <= page.limit);
+  return asPage(rows, page.limit, order);
 }
 
 function byPerson() {
   const { byId, addStays } = sums();
   return {
     add: (room) => addStays(room, ({ userId }) => userId),
-    rows: (call) => namedRows(call, byId, 'users', 'searchText'),
+    list: (call, page) => pageByName(call, page, byId, 'users', 'searchText'),
   };
 }
 
@@ -52,7 +63,7 @@ function byProperty() {
       addStays(room, () => room.propertyId);
       if (blocked + empty > 0) addNights(sumOf(room.propertyId).figures, { ...noNights(), blocked, empty });
     },
-    rows: (call) => namedRows(call, byId, 'properties', 'sortKey'),
+    list: (call, page) => pageByName(call, page, byId, 'properties', 'sortKey'),
   };
 }
 
@@ -71,7 +82,10 @@ function byProject() {
   }
   return {
     add: (room) => addStays(room, idOf),
-    rows: () => [...byId.values()].map((sum) => rowOf(sum, names.get(sum.id) ?? null, sum.id ? '0' : '1')),
+    list(_, page) {
+      const rows = [...byId.values()].map((sum) => rowOf(sum, names.get(sum.id) ?? null, sum.id ? '0' : '1'));
+      return pageOfRows(rows, page, ['sortKey', 'id']);
+    },
   };
 }
 
@@ -85,6 +99,3 @@ export function headcount() {
 }
 
 export const GROUPINGS = { project: byProject, person: byPerson, property: byProperty };
-
-/** The fields that rows are sorted and paged by. */
-export const ROW_ORDER = ['sortKey', 'id'];

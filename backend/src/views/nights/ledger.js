@@ -20,20 +20,6 @@ export function scopeOf({ user }, filters) {
   };
 }
 
-/** The rooms that were ever in the scope, in the portfolio's order. */
-export const roomsEverIn = ({ db }, scope, { propertyId }) =>
-  db
-    .selectFrom('rooms')
-    .innerJoin('properties', 'properties.id', 'rooms.propertyId')
-    .select(['rooms.id', 'rooms.propertyId'])
-    .where('rooms.id', 'in', db.selectFrom('roomContracts').select('roomId').where(scope.on('companyId')))
-    .$if(Boolean(propertyId), (all) => all.where('rooms.propertyId', '=', propertyId))
-    .orderBy('properties.sortKey')
-    .orderBy('properties.id')
-    .orderBy('rooms.sortKey')
-    .orderBy('rooms.id')
-    .execute();
-
 // A room is often entered together with stays that began earlier, so its first contract reaches back to them.
 const EARLIER_USE = sql`case when contract.position = 0 then (
   select min(lived.start) from stays as lived
@@ -41,14 +27,28 @@ const EARLIER_USE = sql`case when contract.position = 0 then (
     and (lived."userId" is null or lived."companyId" is not distinct from contract."companyId")
 ) end`;
 
-const contractsOf = ({ db }, roomIds, scope, { from }) =>
-  db
+/** The rooms that were ever in the scope, in the portfolio's order, each with its `contracts` there. */
+export async function roomsEverIn({ db }, scope, { from, propertyId }) {
+  const contracts = await db
     .selectFrom('roomContracts as contract')
-    .select(['roomId', 'end'])
+    .innerJoin('rooms', 'rooms.id', 'contract.roomId')
+    .innerJoin('properties', 'properties.id', 'rooms.propertyId')
+    .select(['rooms.id', 'rooms.propertyId', 'end'])
     .select(sql`coalesce(case when start > ${from} then ${EARLIER_USE} end, start)`.as('start'))
-    .where('roomId', 'in', roomIds)
-    .where(scope.on('companyId'))
+    .where(scope.on('contract.companyId'))
+    .$if(Boolean(propertyId), (all) => all.where('rooms.propertyId', '=', propertyId))
+    .orderBy('properties.sortKey')
+    .orderBy('properties.id')
+    .orderBy('rooms.sortKey')
+    .orderBy('rooms.id')
     .execute();
+  const rooms = [];
+  for (const contract of contracts) {
+    if (rooms.at(-1)?.id === contract.id) rooms.at(-1).contracts.push(contract);
+    else rooms.push({ id: contract.id, propertyId: contract.propertyId, contracts: [contract] });
+  }
+  return rooms;
+}
 
 const AWAY_PERIODS = sql`(
   select string_agg(away.start || '/' || away."end", ' ') from "awayPeriods" as away where away."stayId" = lived.id
@@ -60,6 +60,8 @@ const staysOf = ({ db }, roomIds, { from, to }) =>
     .selectFrom('stays as lived')
     .select(['id', 'roomId', 'userId', 'companyId', 'project', 'start', 'end', 'closedAt'])
     .select(AWAY_PERIODS.as('awayPeriods'))
+    // For the counter to fill in. Adding fields to thousands of rows afterwards would be slow.
+    .select([sql`0`.as('booked'), sql`0`.as('away')])
     .where('roomId', 'in', roomIds)
     .where(WAS_NOT_CANCELLED)
     .where('start', '<=', to)
@@ -69,27 +71,28 @@ const staysOf = ({ db }, roomIds, { from, to }) =>
     .orderBy('id')
     .execute();
 
-/** Adds to each room its `contracts` within the scope, and its `stays` in the period, in order of start. */
-export async function withLedgers(call, rooms, scope, period) {
+/** Adds to each room its `stays` in the period, in order of start. */
+export async function withStays(call, rooms, period) {
   const ids = rooms.map(({ id }) => id);
-  const byRoom = (rows) => groupBy(rows, ({ roomId }) => roomId);
-  const contracts = byRoom(await contractsOf(call, ids, scope, period));
-  const stays = byRoom(await staysOf(call, ids, period));
-  return rooms.map(({ id, propertyId }) => ({
+  const byRoom = groupBy(await staysOf(call, ids, period), ({ roomId }) => roomId);
+  return rooms.map(({ id, propertyId, contracts }) => ({
     id,
     propertyId,
-    contracts: contracts.get(id) ?? [],
-    stays: stays.get(id) ?? [],
+    contracts,
+    stays: byRoom.get(id) ?? [],
   }));
 }
 
-/** The first date on which the scope's contracts were recorded, not worked out from stays. Null if there are none. */
+/** The date from which the scope's contracts were recorded, and not worked out from stays. */
 export async function exactFrom({ db }, scope) {
-  const { date } = await db
+  const { own, anyones } = await db
     .selectFrom('roomContracts')
-    .select(({ fn }) => fn.min('start').as('date'))
+    .select(({ fn }) => [
+      fn.min('start').filterWhere(scope.on('companyId')).as('own'),
+      fn.min('start').as('anyones'),
+    ])
     .where('isEstimate', '=', 0)
-    .where('roomId', 'in', db.selectFrom('roomContracts').select('roomId').where(scope.on('companyId')))
     .executeTakeFirst();
-  return date;
+  // A company that had left before recording began has only estimates.
+  return own ?? anyones;
 }

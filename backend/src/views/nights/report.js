@@ -1,8 +1,7 @@
 import { inBatches } from '../../database/inTurns.js';
-import { pageOfRows } from '../../database/paging.js';
 import { addNights, nightCounter, noNights } from './counter.js';
-import { GROUPINGS, headcount, ROW_ORDER } from './groups.js';
-import { exactFrom, roomsEverIn, scopeOf, withLedgers } from './ledger.js';
+import { GROUPINGS, headcount } from './groups.js';
+import { exactFrom, roomsEverIn, scopeOf, withStays } from './ledger.js';
 
 /**
  * Counts into `groups` a batch of rooms at a time, and yields each from `batches`, so that no more than a batch of
@@ -13,7 +12,7 @@ export function startCount(call, filters, groups) {
   const { nights, countRoom } = nightCounter(filters, scope, call.settings.timeZone);
   async function* batches() {
     for await (const batch of inBatches(await roomsEverIn(call, scope, filters))) {
-      const rooms = await withLedgers(call, batch, scope, filters);
+      const rooms = await withStays(call, batch, filters);
       for (const room of rooms) {
         const figures = countRoom(room);
         for (const group of groups) group.add(room, figures);
@@ -41,7 +40,7 @@ export async function reportNights(call, { by, ...filters }) {
   const people = headcount();
   const { scope, nights, totals } = await countAll(call, filters, [group, people]);
   return {
-    ...pageOfRows(await group.rows(call), filters, ROW_ORDER),
+    ...(await group.list(call, filters)),
     by,
     totals: totals(),
     people: people.userIds.size,

@@ -4,7 +4,7 @@ import { visibleStays } from '../../policies/stays.js';
 import { staysWithNames } from '../../records/stays.js';
 import { ofProject } from '../portfolio/filters.js';
 import { lastNightOf, nightCounter } from './counter.js';
-import { scopeOf, withLedgers } from './ledger.js';
+import { scopeOf, withStays } from './ledger.js';
 
 /** The stays of people, not the blocks, that belong to the scope. */
 export const staysIn = ({ db, user }, scope) =>
@@ -30,8 +30,8 @@ export async function listCountedStays(call, filters) {
     .$if(Boolean(propertyId), (all) => all.where('rooms.propertyId', '=', propertyId));
   const { items, next } = await pageOf(stays, filters, { start: 'stays.start', id: 'stays.id' });
 
-  const rooms = [...new Set(items.map(({ roomId }) => roomId))].map((id) => ({ id }));
-  const ledgers = await withLedgers(call, rooms, scope, filters);
+  const rooms = [...new Set(items.map(({ roomId }) => roomId))].map((id) => ({ id, contracts: [] }));
+  const ledgers = await withStays(call, rooms, filters);
   ledgers.forEach(nightCounter(filters, scope, timeZone).countRoom);
   const counted = new Map(ledgers.flatMap((room) => room.stays).map((stay) => [stay.id, stay]));
   return {

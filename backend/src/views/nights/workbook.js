@@ -2,12 +2,11 @@
 import { allNights } from '@tenant-housing/common/rules/nights';
 import { overlaps } from '@tenant-housing/common/rules/stays';
 import { inBatches } from '../../database/inTurns.js';
-import { sortRows } from '../../database/paging.js';
 import { wordErasedNames } from '../../erasedName.js';
-import { dateColumn, numberColumn, textColumn } from '../../exports/tables.js';
+import { dateColumn, numberColumn, pagesOf, textColumn } from '../../exports/tables.js';
 import { stayColumns } from '../portfolio/exports.js';
 import { lastNightOf, noNights } from './counter.js';
-import { GROUPINGS, ROW_ORDER } from './groups.js';
+import { GROUPINGS } from './groups.js';
 import { lateChangesIn } from './lateChanges.js';
 import { exactFrom } from './ledger.js';
 import { startCount, totalsWithoutContract } from './report.js';
@@ -42,10 +41,6 @@ async function* pagesOfStays(call, { scope, batches }, period) {
       yield listed.filter(({ id }) => byId.has(id)).map((stay) => Object.assign(byId.get(stay.id), stay));
     }
   }
-}
-
-async function* onePage(load) {
-  yield await load();
 }
 
 function figureColumns(t) {
@@ -87,8 +82,8 @@ async function nameOfScope({ db }, { companyId }, t) {
 
 function totalsTable(call, { scope, totals }, properties, filters, t) {
   const { company, property, start, end } = stayColumns(t);
-  async function load() {
-    const [chosen] = await properties.rows(call);
+  async function* pages() {
+    const [chosen] = (await properties.list(call, { limit: 1 })).items;
     const propertyName = filters.propertyId ? chosen?.name : t('portfolio.allProperties');
     const heading = { start: filters.from, end: filters.to, propertyName };
     const companyName = await nameOfScope(call, scope, t);
@@ -96,7 +91,7 @@ function totalsTable(call, { scope, totals }, properties, filters, t) {
     const others = await totalsWithoutContract(call, filters);
     if (others && allNights(others) > 0)
       rows.push({ ...heading, ...others, companyName: t('nights.withoutContract') });
-    return rows;
+    yield rows;
   }
   return {
     name: t('nights.total'),
@@ -108,7 +103,7 @@ function totalsTable(call, { scope, totals }, properties, filters, t) {
       ...figureColumns(t).all,
       dateColumn(t('nights.columns.exactFrom'), 'exactFrom'),
     ],
-    pages: onePage(load),
+    pages: pages(),
   };
 }
 
@@ -126,9 +121,7 @@ export function nightsTables(call, filters, t) {
         ...(by === 'person' ? [] : [people]),
         ...(by === 'property' ? all : booked),
       ],
-      pages: onePage(async () =>
-        wordErasedNames(sortRows(await group.rows(call), ROW_ORDER), call.user.language),
-      ),
+      pages: pagesOf(call, group.list, {}),
     })),
     {
       name: t('nights.byNight'),
