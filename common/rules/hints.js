@@ -2,6 +2,17 @@
 // A path or a kind of hint that is not named here counts as outdated, so forgetting one only costs a request.
 import { CASE_KINDS } from './caseKinds.js';
 
+/** How long an app waits for the other hints of one event, so that they share their requests. */
+export const SAME_EVENT = 15;
+
+/** How long it gathers hints after a round of requests. */
+export const QUIET_TIME = 500;
+
+const TALLIES = ['/inbox/counts', '/portfolio/summary', '/turnarounds/counts', '/portfolio/nights'];
+
+/** The least time between two fetches that other people's changes cause. A tally reads many rows, and is no news. */
+export const restTime = ({ path }) => (TALLIES.includes(path) ? 3000 : 0);
+
 const texts = new WeakMap();
 
 function holds(data, text) {
@@ -90,7 +101,7 @@ const TABLE = [
   [
     /^\/updates(\/count)?$/,
     {
-      ...each(INBOX_CASES, ifResident),
+      ...each([...INBOX_CASES, 'house_notice'], ifResident),
       notice: always,
       read: (change) => ifResident(change) || !change.hint.id,
     },
@@ -101,8 +112,8 @@ const TABLE = [
     /^\/threads\/[^/]+\/messages$/,
     { ...NAMES, message: ({ hint, path }) => path.includes(hint.threadUserId) },
   ],
-  [/^\/portfolio\/nights(\/stays)?$|^\/projects$/, BOOKINGS],
-  [/^\/portfolio\/(summary|rooms|people|arrivals)\b|^\/stays\/[^/]+$/, ROOM_STATES],
+  [/^\/portfolio\/(summary|nights|nights\/stays)$|^\/projects$/, BOOKINGS],
+  [/^\/portfolio\/(rooms|people|arrivals)\b|^\/stays\/[^/]+$/, ROOM_STATES],
   [/^\/reference-coverage\b/, { ...NAMES, ...each(['checklist', 'stay', 'move_out']) }],
   [/^\/time-entries\b/, each(['clock', 'person', 'property'])],
   [/^\/properties$/, each(['property', 'room', 'company'])],

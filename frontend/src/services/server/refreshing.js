@@ -1,11 +1,15 @@
 // After a change, refetches what is in sight or needed offline, and marks the rest as stale.
-import { isNeededOffline, outdates } from '@tenant-housing/common/rules/hints';
+import {
+  isNeededOffline,
+  outdates,
+  QUIET_TIME,
+  restTime,
+  SAME_EVENT,
+} from '@tenant-housing/common/rules/hints';
 import { createObservable } from '../../utils/observable';
 import { session } from '../session/session';
 import { isInSight } from './inSight';
 import { queryClient } from './queryClient';
-
-const QUIET_TIME = 250;
 
 // A change says of a query whether it `outdates` it, and if so whether it `isDue` to be fetched now.
 const ANYTHING = { outdates: () => true, isDue: () => true };
@@ -23,6 +27,7 @@ function changeOf(hint) {
   return {
     outdates: (query) => Boolean(user) && outdates(hint, replyOf(query), user),
     isDue: (query) => isInSight(query) || isNeededOffline(hint, replyOf(query), user),
+    mayWait: 'by' in hint && hint.by !== user?.id,
   };
 }
 
@@ -40,13 +45,34 @@ queryClient.getQueryCache().subscribe(({ query, action }) => {
     setTimeout(() => invalidate([query], isInSight(query) ? 'active' : 'none'));
 });
 
+// For each query in its rest time, whether it has been outdated since.
+const resting = new WeakMap();
+
+/** Whether `query` may be fetched now. If not, it is when its rest ends. */
+function takeTurn(query) {
+  const rest = restTime(replyOf(query));
+  if (rest === 0) return true;
+  const isResting = resting.has(query);
+  resting.set(query, isResting);
+  if (!isResting) setTimeout(endRest, rest, query);
+  return !isResting;
+}
+
+function endRest(query) {
+  const isWanted = resting.get(query) && isInSight(query);
+  resting.delete(query);
+  if (isWanted && takeTurn(query)) invalidate([query], 'active');
+}
+
 async function refresh() {
   const changes = waiting.splice(0);
   const due = [];
   const later = [];
   for (const query of queryClient.getQueryCache().getAll()) {
     const causes = changes.filter((change) => change.outdates(query));
-    if (causes.length > 0) (causes.some((change) => change.isDue(query)) ? due : later).push(query);
+    const urging = causes.filter((change) => change.isDue(query));
+    const isDue = urging.some(({ mayWait }) => !mayWait) || (urging.length > 0 && takeTurn(query));
+    if (causes.length > 0) (isDue ? due : later).push(query);
   }
   const isFetching = ({ state }) => state.fetchStatus === 'fetching';
   // The library restarts a refetch, but waits for a first load.
@@ -58,9 +84,6 @@ async function refresh() {
 }
 
 const pause = (time) => new Promise((resolve) => setTimeout(resolve, time));
-
-// One event's hints are sent one after another, and should share their requests.
-const SAME_EVENT = 15;
 
 let isRefreshing = false;
 
