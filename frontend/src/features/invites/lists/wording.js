@@ -23,7 +23,7 @@ export function describeNotices(wording, { decision, notices }) {
 export const describeUpdates = ({ t }, { updates }) =>
   updates
     .filter(({ field }) => field !== 'name')
-    .map(({ field, from, to }) => `${t(`crew.fields.${field}`)}: ${from ?? '–'} → ${to}`);
+    .map(({ field, from, to }) => `${t(`crew.fields.${field}`)}: ${from ? `${from} → ${to}` : to}`);
 
 export const describeConflict = ({ format }, { start, end, project, phone }) =>
   dotted([start && format.period(start, end), project, phone]);
