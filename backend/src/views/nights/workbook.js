@@ -38,7 +38,9 @@ async function* pagesOfStays(call, { scope, batches }, period) {
         .execute();
       await wordErasedNames(stays, call.user.language);
       const byId = new Map(stays.map((stay) => [stay.id, stay]));
-      yield listed.filter(({ id }) => byId.has(id)).map((stay) => Object.assign(byId.get(stay.id), stay));
+      yield listed
+        .filter(({ id }) => byId.has(id))
+        .map(({ id, booked, away, late }) => ({ booked, away, late, ...byId.get(id) }));
     }
   }
 }

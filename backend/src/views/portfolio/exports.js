@@ -2,6 +2,7 @@
 // programs may read a CSV file by position.
 import { checksOf, overlaps, READINESS_CHECKS, stayState } from '@tenant-housing/common/rules/stays';
 import { fold } from '@tenant-housing/common/text/fold';
+import { invalidField } from '../../errors.js';
 import { dateColumn, numberColumn, pagesOf, textColumn } from '../../exports/tables.js';
 import { listPeople } from './people.js';
 import { listArrivals } from './readiness.js';
@@ -45,6 +46,7 @@ function rowsOfRoom({ today }, { from = today, to, vacant, project }, room) {
 }
 
 export function roomsTable(call, filters, t) {
+  if (filters.to < (filters.from ?? call.today)) throw invalidField('to', 'end_before_start');
   const { property, room, name, start, end, project, away } = stayColumns(t);
   return {
     name: t('portfolio.lists.rooms'),
