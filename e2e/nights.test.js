@@ -47,7 +47,7 @@ test('at month end a contact reads last month’s nights, follows a project to i
     ['Nights March 2030.xlsx', 20, 11],
   );
 
-  await buttonWith(page, /^Thor, People:\s1, Booked nights:\s20, Of them away:\s5/).click();
+  await buttonWith(page, /^Thor People:\s1 Booked nights:\s20 Of them away:\s5/).click();
   await buttonWith(page, /Ana Pop.*20 nights/).click();
   await page.waitForURL(`**/stays/${resident.stayId}`);
   await button(page, 'Back').click();
@@ -62,7 +62,7 @@ test('at month end a contact reads last month’s nights, follows a project to i
   await shown(page, 'Choose a period of at most two years.').waitFor();
   await button(page, '2030').click();
   await button(page, 'By person').click();
-  await buttonWith(page, /^Bo Later, Booked nights:\s31/).waitFor();
+  await buttonWith(page, /^Bo Later Booked nights:\s31/).waitFor();
   await page.reload();
-  await page.getByRole('group', { name: /^Total, Booked nights:\s51/ }).waitFor();
+  await page.getByRole('img', { name: /^Booked nights:\s51/ }).waitFor();
 });

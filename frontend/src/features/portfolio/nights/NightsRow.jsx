@@ -17,7 +17,7 @@ function useColumnsFit() {
   return useIsWide() && !isTextLarge;
 }
 
-/** Each row names its own figures to a screen reader. */
+/** Each figure names its own column to a screen reader. */
 export function Headings({ by }) {
   const { t } = useText();
   const columnsFit = useColumnsFit();
@@ -32,26 +32,29 @@ export function Headings({ by }) {
   );
 }
 
+function Figure({ figures, column, ...look }) {
+  const text = useText();
+  const [label] = figureTexts(text, figures, [column]);
+  return (
+    <Text role="img" aria-label={label} {...look}>
+      {text.format.number(figures[column])}
+    </Text>
+  );
+}
+
 /** Without `onPress` it is the total. */
 export function NightsRow({ by, name, figures, onPress }) {
   const text = useText();
   const minHeight = useControlHeight();
-  const label = [name, ...figureTexts(text, figures, COLUMNS[by])].join(', ');
-  const spoken = { 'aria-label': label, ...(!onPress && { role: 'group', accessible: true }) };
   const weight = onPress ? undefined : 'bold';
 
   if (!useColumnsFit()) {
     const others = COLUMNS[by].filter((column) => column !== 'booked' && figures[column] > 0);
     return (
       <ListRow
-        {...spoken}
         title={name}
         subtitle={dotted(figureTexts(text, figures, others))}
-        trailing={
-          <Text variant="rowTitle" weight={weight}>
-            {text.format.number(figures.booked)}
-          </Text>
-        }
+        trailing={<Figure column="booked" variant="rowTitle" {...{ figures, weight }} />}
         onPress={onPress}
         style={!onPress && styles.withoutChevron}
       />
@@ -59,14 +62,12 @@ export function NightsRow({ by, name, figures, onPress }) {
   }
   const Frame = onPress ? Touchable : View;
   return (
-    <Frame {...spoken} {...(onPress && { onPress })} style={[styles.row, { minHeight }]}>
+    <Frame {...(onPress && { onPress })} style={[styles.row, { minHeight }]}>
       <Text variant="rowTitle" weight={weight} style={styles.name}>
         {name}
       </Text>
       {COLUMNS[by].map((column) => (
-        <Text key={column} weight={weight} style={styles.figure}>
-          {text.format.number(figures[column])}
-        </Text>
+        <Figure key={column} {...{ figures, column, weight }} style={styles.figure} />
       ))}
       {onPress && (
         <View style={styles.chevron}>
