@@ -128,7 +128,7 @@ export default defineConfig([
         'error',
         {
           selector: `CallExpression[callee.object.name='assert'] CallExpression[callee.property.name=${pageReads}]`,
-          message: 'A page draws a moment after it acts. Wait for the value with `becomes`.',
+          message: 'A page renders a moment after it acts. Wait for the value with `becomes`.',
         },
       ],
     },

@@ -24,7 +24,7 @@ const tours = await everyScreen(demo).catch(async (error) => {
 
 /**
  * Only colours differ between light and dark, so only their rules run again.
- * The page stays as it is turned, which spares drawing each screen a third time.
+ * The page stays as it is turned, which spares rendering each screen a third time.
  */
 async function violationsWhenTurned(page) {
   const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
@@ -39,7 +39,7 @@ async function violationsWhenTurned(page) {
 
 const missingTexts = async (page) => (await page.content()).match(/\[missing [^\]]*\]|%\{\w+\}/g) ?? [];
 
-// A screen that failed to load or to draw would pass every other check.
+// A screen that failed to load or to render would pass every other check.
 const failures = (page) =>
   page
     .getByRole('main')

@@ -1,7 +1,7 @@
 const SHIPPED_AS_SOURCE =
   '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|standard-navigation';
 
-// Android is the stricter, and runs every test. iOS repeats those with code of its own, and draws every route.
+// Android is the stricter, and runs every test. iOS repeats those with code of its own, and renders every route.
 const TESTS = { android: '*', ios: '{routes,device,dateInput,signIn,home}' };
 
 const onPlatform = (platform) => ({

@@ -14,7 +14,7 @@ const ICON_FILES = new Map([
   ['MaterialDesignIcons.ttf', 'icons.woff2'],
 ]);
 
-// zod brings its own messages in dozens of languages; the app words every problem itself.
+// zod brings its own messages in dozens of languages; the app has its own text for every problem.
 const isZodLocales = (name, origin) =>
   /locales\/index\.c?js$/.test(name) && /node_modules.zod\b/.test(origin);
 

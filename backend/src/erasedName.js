@@ -11,7 +11,7 @@ function rename(record, name) {
   }
 }
 
-/** Words the name in place, in each field of `record` that is called `name` or `…Name`, at any depth. */
+/** Translates the name in place, in each field of `record` that is called `name` or `…Name`, at any depth. */
 export async function wordErasedNames(record, language) {
   rename(record, (await translatorFor(language))('admin.person.erasedName'));
   return record;

@@ -6,7 +6,7 @@ import { createScheduler } from './scheduler/scheduler.js';
 import { waitAtMost } from './waitAtMost.js';
 import { currentParts } from './workflows/invites/lateMail.js';
 
-// Due work and mail that are cut off are taken up again at the next start.
+// Scheduled jobs and mail that are cut off are taken up again at the next start.
 const BACKGROUND_GRACE = 20_000;
 
 /** Serves `runtime` until `stop()`, which finishes the requests under way and closes the database. */

@@ -10,7 +10,7 @@ export const QUIET_TIME = 500;
 
 const TALLIES = ['/inbox/counts', '/portfolio/summary', '/turnarounds/counts', '/portfolio/nights'];
 
-/** The least time between two fetches that other people's changes cause. A tally reads many rows, and is no news. */
+/** Throttles the refetches that other people's changes cause: a count reads many rows, and is not urgent. */
 export const restTime = ({ path }) => (TALLIES.includes(path) ? 3000 : 0);
 
 const texts = new WeakMap();

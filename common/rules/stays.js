@@ -33,7 +33,7 @@ export function stayStatus(stay, today) {
   return stay.moveOutStatus || today > stay.end ? 'moving_out' : 'active';
 }
 
-/** What the portfolio calls a stay. Each is worded at `portfolio.states.<state>`. */
+/** What the portfolio calls a stay. Each has its text at `portfolio.states.<state>`. */
 export function stayState(stay, today) {
   if (stay.status === 'closed' || stay.end < today) return 'past';
   if (!stay.userId) return 'blocked';

@@ -12,7 +12,7 @@ function markedWords(texts) {
   return new Map(marked.map((word) => [withoutSoftHyphens(word), word]));
 }
 
-/** Gives a function that puts soft hyphens into those words of any text that `texts` has them in. */
+/** Returns a function that puts soft hyphens into those words of any text that `texts` has them in. */
 export function createHyphenator(texts) {
   let words;
   return (text) => text.replace(WORD, (word) => (words ??= markedWords(texts)).get(word) ?? word);

@@ -38,7 +38,7 @@ export function createTranslator(language, texts, operatorName) {
       const elided = DAY_WITH_A_VOWEL.test(value) && ELIDED[language]?.[wordBefore];
       return (elided || wordBefore) + withStop(value, stop);
     });
-  // Most texts have no params, and a screen asks for the same ones at every draw.
+  // Caches the texts without params, which a screen asks for at every render.
   const fixed = {};
   return (key, params) => (params ? i18n.t(key, params) : (fixed[key] ??= i18n.t(key)));
 }

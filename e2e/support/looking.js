@@ -8,11 +8,11 @@ const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const CONTROLS =
   'a, button, input, select, textarea, [role="button"], [role="checkbox"], [role="link"], [role="radio"], [role="switch"], [role="tab"]';
 
-/** React attaches listeners, and draws a screen's lower part, a moment after the rest shows. */
+/** React attaches listeners, and renders a screen's lower part, a moment after the rest shows. */
 export const idle = (page) =>
   page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout: 1000 })));
 
-/** Waits until nothing on the screen is loading, its fonts and pictures are drawn, and the page is idle. */
+/** Waits until nothing on the screen is loading, its fonts and pictures are rendered, and the page is idle. */
 export async function settled(page) {
   await page.waitForFunction(
     () =>
@@ -60,7 +60,7 @@ export const rowsOutOfOrder = (rows) =>
     return all.filter((_, index) => tops[index] < tops[index - 1]).map((row) => row.textContent);
   });
 
-/** The faults that `check` still finds in `subject` once that has had time to measure and draw itself. */
+/** The faults that `check` still finds in `subject` once that has had time to measure and render itself. */
 export const lasting = (check, subject) =>
   readUntil(
     () => check(subject),

@@ -85,13 +85,13 @@ export async function everyScreen(demo) {
 
 /** Goes to `address` as the browser's own arrows do, which is far quicker than loading the app again. */
 export async function goTo(page, address) {
-  // An app that has only just drawn its first screen does not listen to the arrows yet.
+  // An app that has only just rendered its first screen does not listen to the arrows yet.
   await page.getByRole('main').waitFor();
   await idle(page);
   await page.evaluate(async (path) => {
     history.replaceState(null, '', path);
     dispatchEvent(new PopStateEvent('popstate'));
-    // Lists and panes measure themselves before they draw.
+    // Lists and panes measure themselves before they render.
     for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
   }, `/app${address}`);
   await settled(page);

@@ -32,7 +32,7 @@
         display: flex;
         flex-direction: column;
       }
-      /* The header's place, until the app draws it. */
+      /* The header's place, until the app renders it. */
       #root:empty {
         border-top: calc(56px + env(safe-area-inset-top)) solid #15803d;
       }

@@ -1,4 +1,4 @@
-// Keeps the whole web app on the device and serves it from there, so a hanging network is no slower than none.
+// Caches the whole web app and serves it from there, so a hanging network is no slower than none.
 // Replies of the API never pass through its cache. The build puts the release's name and files before this text.
 /* global RELEASE */
 
@@ -30,7 +30,7 @@ async function store() {
   await skipWaiting();
 }
 
-/** The release before this one stays, for tabs that still run it and have parts of it yet to load. */
+/** The release before this one stays, for tabs that still run it and have chunks yet to load. */
 async function takeOver() {
   const older = (await caches.keys()).filter((name) => name.startsWith(CACHE_PREFIX) && name !== CACHE);
   await Promise.all(older.slice(0, -1).map((name) => caches.delete(name)));

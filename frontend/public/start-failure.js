@@ -1,4 +1,4 @@
-// Words and reveals the page's own failure notice, for when the app's scripts do not arrive or do not run.
+// Translates and shows the page's own failure notice, for when the app's scripts do not arrive or do not run.
 // It keeps to syntax that browsers too old for the app understand. The build puts TEXTS before this text.
 /* global TEXTS */
 {

@@ -4,7 +4,7 @@ import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { getItemAsync, items as keychain } from 'expo-secure-store';
 import { tasks } from 'expo-task-manager';
 import { AppState } from 'react-native';
-import { keepCodesOf, heldCodes, tendCodes } from '../src/services/doorCodes';
+import { keepCodesOf, heldCodes, syncCodes } from '../src/services/doorCodes';
 import { sealedStorage } from '../src/services/session/privateStorage';
 import { serverNow } from '../src/services/server/serverClock';
 import { killApp, network, openApp, press, restartApp, server, signInAs } from './support/app';
@@ -114,10 +114,10 @@ test('turning the clock back while the app runs does not put off the end of the 
   const [anHourBack, aMinuteOn] = [Date.now() - 3_600_000, performance.now() + 61_000];
   Date.now = () => anHourBack;
   performance.now = () => aMinuteOn;
-  const tending = tendCodes();
+  const syncing = syncCodes();
   Date.now = clock;
   performance.now = stopwatch;
-  await tending;
+  await syncing;
 
   expect(heldCodes.get().codes).toEqual([]);
   expect(await storedKeys(/:codes$/)).toEqual([]);
@@ -133,9 +133,9 @@ test('a code that lapses in one tab does not wipe the later one that another tab
   const { now: stopwatch } = performance;
   const aMinuteOn = performance.now() + 61_000;
   performance.now = () => aMinuteOn;
-  const tending = tendCodes();
+  const syncing = syncCodes();
   performance.now = stopwatch;
-  await tending;
+  await syncing;
 
   expect(heldCodes.get().codes).toEqual(codes);
   expect((await sealedStorage.get('codes')).codes).toEqual(codes);

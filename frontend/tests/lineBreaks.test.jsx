@@ -8,8 +8,8 @@ import { setFontScale } from './support/phone';
 const mockGerman = createWording('de', german, 'UTC');
 jest.mock('../src/contexts/LanguageContext', () => ({ useText: () => mockGerman }));
 
-/** What the phone is given to draw, with ~ for a soft hyphen and | for a place to break. */
-function drawn(text, fontScale, props) {
+/** What the phone is given to render, with ~ for a soft hyphen and | for a place to break. */
+function rendered(text, fontScale, props) {
   setFontScale(fontScale);
   render(<Text {...props}>{text}</Text>, { wrapper: ThemeProvider });
   const marked = screen.toJSON().children.join('').replaceAll('\u00ad', '~').replaceAll('\u200b', '|');
@@ -19,7 +19,7 @@ function drawn(text, fontScale, props) {
 
 test('a line can end between the parts of an address, and with large text of a long word', () => {
   const text = 'Bereitschaftstelefon, Zimmer: anna.nowak@mail.example.com.';
-  expect(drawn(text, 2)).toBe('Bereitschafts~telefon, Zimmer: anna|.nowak|@mail|.example.com.');
-  expect(drawn(text, 1)).toBe('Bereitschaftstelefon, Zimmer: anna|.nowak|@mail|.example.com.');
-  expect(drawn(text, 2, { selectable: true })).toBe(text);
+  expect(rendered(text, 2)).toBe('Bereitschafts~telefon, Zimmer: anna|.nowak|@mail|.example.com.');
+  expect(rendered(text, 1)).toBe('Bereitschaftstelefon, Zimmer: anna|.nowak|@mail|.example.com.');
+  expect(rendered(text, 2, { selectable: true })).toBe(text);
 });

@@ -70,7 +70,7 @@ async function faultsOf({ name, path }) {
   await restartApp(`/${path.replace(/:(\w+)/g, (_, param) => paramsOf[name][param])}`);
   await waitFor(
     () => {
-      if (!countOf(SCREENS[name]) && !countOf(ErrorState)) throw new Error(`${name} is not drawn`);
+      if (!countOf(SCREENS[name]) && !countOf(ErrorState)) throw new Error(`${name} is not rendered`);
       if (queryClient.isFetching() || countOf(SkeletonList)) throw new Error(`${name} is still loading`);
     },
     { interval: 20 },
@@ -80,7 +80,7 @@ async function faultsOf({ name, path }) {
 }
 
 test.each(ROLES)(
-  'every route of the role %s is drawn, with nothing that a phone would refuse',
+  'every route of the role %s is rendered, with nothing that a phone would refuse',
   async (role) => {
     await signInAs(people[role]);
     const { tabs, pushed } = routesOf(role);

@@ -19,7 +19,7 @@ export function runningChecksum() {
 
 export const tableNames = async (db) => (await db.introspection.getTables()).map(({ name }) => name);
 
-/** The tables that hold data, as opposed to the schema's own record, events in passing, and what search makes again. */
+/** The tables that hold data, as opposed to the list of migrations, socket events and search indexes. */
 export async function dataTables(db) {
   return (await tableNames(db)).filter(
     (name) => !['migrations', 'socket_io_attachments'].includes(name) && !name.startsWith('wordIndex'),

@@ -65,7 +65,7 @@ if (existsSync('.env')) process.loadEnvFile();
 try {
   await program.parseAsync();
 } catch (error) {
-  // What has a code comes from the system or a server, and its message is all that an operator can use.
+  // An error with a code comes from the system or a server, and its message is all that an operator can use.
   const isExpected = error instanceof SetupError || error.code;
   console.error(isExpected ? `Error: ${error.message || error.code}` : error);
   process.exit(1);

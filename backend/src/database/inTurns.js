@@ -3,7 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 const WRITES_PER_TURN = 20;
 const READS_PER_TURN = 500;
 
-/** SQLite answers without waiting, so a long run of writes has to let other requests in itself. */
+/** SQLite is synchronous, so a long run of writes has to yield to other requests itself. */
 export async function inTurns(items, write) {
   for (const [index, item] of items.entries()) {
     await write(item);

@@ -46,7 +46,7 @@ function connect(file) {
     memoMethod: (text) => withQuickRows(connection.prepare(text)),
   });
   function prepare(text) {
-    // A kept statement would go on naming the columns as they were.
+    // A cached statement would go on naming the columns as they were.
     if (text.startsWith('alter table')) statements.clear();
     return statements.memo(text);
   }

@@ -1,4 +1,4 @@
-// What one process takes on at a time. The rest is asked to come back with a 503, which the outbox simply repeats.
+// What one process takes on at a time. The rest gets a 503, which the outbox retries.
 import { Refusal } from '../errors.js';
 
 export const MOST_REQUESTS = 2000;
@@ -21,7 +21,7 @@ function createBudget(most) {
     else held.delete(userId);
   }
 
-  /** Gives a function that hands the amount back, or null when it does not fit. */
+  /** Returns a function that hands the amount back, or null when it does not fit. */
   function take(userId, amount) {
     if (heldInAll + amount > most || (held.get(userId) ?? 0) + amount > most / 2) return null;
     add(userId, amount);

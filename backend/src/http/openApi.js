@@ -40,7 +40,7 @@ function transform(given) {
   return { url, schema: { ...schema, operationId: operationIdOf(given.route) } };
 }
 
-/** The plugin learns of routes as they are added, so it gets an `app` of its own, which serves nobody. */
+/** The plugin learns of routes as they are added, so it gets an `app` of its own, which never listens. */
 export async function describeApi(app, routes) {
   await app.register(swagger, { openapi, transform, refResolver: { buildLocalReference: ({ $id }) => $id } });
   app.addSchema({ $id: 'Refusal', ...z.toJSONSchema(errorReply) });

@@ -83,7 +83,7 @@ function settledOrder(dates, separator) {
 }
 
 /**
- * Gives a function from a cell to `YYYY-MM-DD`, which leaves a cell that is no date as it was typed.
+ * Returns a function from a cell to `YYYY-MM-DD`, which leaves a cell that is no date as it was typed.
  * All of a list's `cells` are evidence for whether 03/04 is 3 April; without any, the reader has to say.
  */
 export function createDateReader(cells, dateOrder) {

@@ -1,6 +1,6 @@
 import { MINUTE } from '@tenant-housing/common/rules/dates';
 
-// Knocking at a server that is not there costs nothing, unlike a login that it refuses.
+// Retrying an unreachable server costs nothing, unlike a login that it refuses.
 const WHILE_UNREACHABLE = 20_000;
 
 export const retryDelay = (earlierFailures) => Math.min(5_000 * 2 ** earlierFailures, 10 * MINUTE);

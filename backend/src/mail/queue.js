@@ -18,7 +18,7 @@ const wakeMailer = (call) => call.afterCommit.push(({ mailer }) => mailer?.wake(
 /**
  * Stores a mail with the write that causes it, so that a dead mail server loses nothing and fails no request.
  * Each part is `{ text, params, link, advice }`, worded in the reader's language when the mail is sent. The first
- * may name another `language` for the whole mail, and another address to send it `to`. Gives the mail's id, or
+ * may name another `language` for the whole mail, and another address to send it `to`. Returns the mail's id, or
  * null for someone with no address.
  */
 export async function queueMail(call, userId, parts, { secretUntil = null } = {}) {

@@ -20,7 +20,7 @@ function runsToTheEnd(bytes, start) {
 
 /**
  * Whether this is a whole baseline JPEG that holds pixels and a colour profile and nothing else: no EXIF,
- * comment, maker's segment or appended file. sharp's `metadata()` reports only some of those.
+ * comment, vendor's segment or appended file. sharp's `metadata()` reports only some of those.
  */
 export function isBareJpeg(bytes) {
   if (bytes.readUInt16BE(0) !== 0xffd8) return false;

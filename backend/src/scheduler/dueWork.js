@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { startCall, transact } from '../database/write.js';
 
 /**
- * A duty that runs once for each subject and due date, across restarts and processes.
+ * A scheduled job that runs once for each subject and due date, across restarts and processes.
  * `find(call)` is a query whose rows have `subjectId` and `dueDate`; `run(call, row)` does the work.
  */
 export const onceWhenDue =
@@ -29,6 +29,6 @@ export const onceWhenDue =
           .onConflict((conflict) => conflict.doNothing())
           .executeTakeFirst();
         if (claim.numInsertedOrUpdatedRows) await run(write, row);
-      }).catch((err) => runtime.log.error({ err }, `Due work failed, and is tried again: ${kind}`));
+      }).catch((err) => runtime.log.error({ err }, `A scheduled job failed, and is tried again: ${kind}`));
     }
   };

@@ -13,38 +13,40 @@ function repeat(work, interval) {
   return setInterval(run, interval);
 }
 
-/** Runs each file of duties/ at start and every minute. A duty is a function of the runtime. */
+/** Runs each file of jobs/ at start and every minute. A job is a function of the runtime. */
 export async function createScheduler(runtime) {
-  const duties = (await loadFolder(new URL('./duties/', import.meta.url))).flat();
+  const jobs = (await loadFolder(new URL('./jobs/', import.meta.url))).flat();
   const inTurn = pLimit(1);
   const timers = [];
   let isStopped = false;
 
-  async function attempt(duty) {
+  async function attempt(job) {
     if (isStopped) return;
-    await duty(runtime).catch((err) => runtime.log.error({ err }, 'Due work failed, and is tried again'));
+    await job(runtime).catch((err) =>
+      runtime.log.error({ err }, 'A scheduled job failed, and is tried again'),
+    );
   }
 
-  async function runDuties() {
-    for (const duty of duties) await inTurn(attempt, duty);
+  async function runJobs() {
+    for (const job of jobs) await inTurn(attempt, job);
   }
   const queueMail = () => inTurn(attempt, queueActivityMail);
 
   return {
     async sweep() {
-      await runDuties();
+      await runJobs();
       await queueMail();
       await runtime.mailer.deliver();
     },
     start() {
       timers.push(
-        repeat(runDuties, MINUTE),
+        repeat(runJobs, MINUTE),
         repeat(queueMail, MAIL_INTERVAL),
         setInterval(runtime.mailer.wake, MAIL_INTERVAL),
       );
       runtime.mailer.wake();
     },
-    /** Resolves once the duty under way has ended. */
+    /** Resolves once the job under way has ended. */
     stop() {
       isStopped = true;
       timers.forEach(clearInterval);

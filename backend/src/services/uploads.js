@@ -45,7 +45,7 @@ export async function removeFiles(runtime, keys) {
   );
 }
 
-/** Deletes the pictures that `filter` picks and no record shows, and frees their `clientId`s. Gives how many. */
+/** Deletes the pictures that `filter` picks and no record shows, and frees their `clientId`s. Returns how many. */
 export async function discardUnused({ db, afterCommit }, filter) {
   const unused = db.selectFrom('media').select('key').where(filter).where(isUnused);
   const listed = await db
@@ -87,7 +87,7 @@ export const discardLongUnused = (call, limit) =>
     ),
   );
 
-/** Takes up to `limit` pictures that records show out of the search for unused ones. Gives how many. */
+/** Takes up to `limit` pictures that records show out of the search for unused ones. Returns how many. */
 export async function markUsed({ db }, limit) {
   const { numUpdatedRows } = await db
     .updateTable('media')

@@ -23,7 +23,7 @@ const NAMES = ['=SUM(1,2)', 'Łukasz <b> & "Søren" 🙂', 'A_x0041_'];
 
 const parse = (csv) => Papa.parse(String(csv), { delimiter: ',', skipEmptyLines: true }).data;
 
-/** Gives `shown(path, sheet)`: the rows of a sheet of the workbook that came from `path`. */
+/** Returns `shown(path, sheet)`: the rows of a sheet of the workbook that came from `path`. */
 async function openInLibreOffice(t, workbooks) {
   const folder = await mkdtemp(join(tmpdir(), 'housing-workbooks-'));
   t.after(() => rm(folder, { recursive: true }));

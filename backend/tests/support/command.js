@@ -9,7 +9,7 @@ const CHECKOUT_COMMAND = [process.execPath, fileURLToPath(new URL('../../src/cli
 // Away from the checkout, so that a developer's own .env and settings play no part.
 const optionsFor = (environment) => ({ cwd: tmpdir(), env: { PATH: process.env.PATH, ...environment } });
 
-/** Runs `tenant-housing ...args` to its end. Gives `{ code, output }`. */
+/** Runs `tenant-housing ...args` to its end. Returns `{ code, output }`. */
 export const runCommand = (args, environment, [program, ...first] = CHECKOUT_COMMAND) =>
   new Promise((resolve) =>
     execFile(program, [...first, ...args], optionsFor(environment), (error, stdout, stderr) =>

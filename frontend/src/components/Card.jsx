@@ -32,7 +32,7 @@ export function ListCard({ children, ...props }) {
   );
 }
 
-/** One row's slice of a card, for long lists, whose rows are drawn one by one. */
+/** One row's slice of a card, for long lists, whose rows are rendered one by one. */
 export function CardSlice({ first, last, children }) {
   const styles = useStyles(makeStyles);
   return (

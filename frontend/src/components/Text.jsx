@@ -10,7 +10,7 @@ const QUIET_VARIANTS = ['secondary', 'caption', 'label'];
 // Type that is large already grows less, as it does in the phones' own apps.
 const HEADLINE_VARIANTS = ['display', 'title'];
 
-/** Holds the app's own scaling to the limits that a phone takes from the same props. */
+/** In a browser the app scales text itself, so it applies the font scaling props here. */
 function limited({ fontSize, lineHeight }, { allowFontScaling = true, maxFontSizeMultiplier = Infinity }) {
   const share = (allowFontScaling ? maxFontSizeMultiplier : 1) / TYPE_SCALE;
   return share < 1 && { fontSize: fontSize * share, lineHeight: lineHeight * share };

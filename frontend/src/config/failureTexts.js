@@ -1,4 +1,4 @@
-// In the first script for every language, because what failed may be the download of the other texts.
+// In the entry chunk for every language, because what failed may be the download of the other texts.
 import da from '@tenant-housing/common/locales/da/failure.json';
 import de from '@tenant-housing/common/locales/de/failure.json';
 import en from '@tenant-housing/common/locales/en/failure.json';

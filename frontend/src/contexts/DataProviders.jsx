@@ -32,14 +32,14 @@ function ServerLink() {
   return sessionId && user.role === 'resident' ? <HomeUpkeep key={sessionId} /> : null;
 }
 
-/** Until the first screen is drawn, queries give what the device holds and ask for nothing. */
+/** Until the first screen is rendered, queries give what the device holds and ask for nothing. */
 function AfterFirstScreen({ children }) {
   const isRestored = useSession().status !== 'loading';
-  const isDrawn = useObservable(isFirstScreenDrawn);
+  const isRendered = useObservable(isFirstScreenDrawn);
   useEffect(() => (isRestored ? watchConnection() : undefined), [isRestored]);
   return (
-    <IsRestoringProvider value={!isDrawn}>
-      {isDrawn && <ServerLink />}
+    <IsRestoringProvider value={!isRendered}>
+      {isRendered && <ServerLink />}
       {children}
     </IsRestoringProvider>
   );

@@ -8,7 +8,7 @@ import { screensChunk } from './chunks';
 // So that a weak connection carries the first screen's own data first.
 const LEFT_ALONE_FOR = 1000;
 
-function drawTab(navigation, name) {
+function preloadTab(navigation, name) {
   const { routes, history } = navigation.getState();
   const { key, params } = routes.find((route) => route.name === name);
   if (!history.some((visit) => visit.key === key)) navigation.preload(name, params);
@@ -21,7 +21,7 @@ function Preparations({ routes, navigation }) {
     if (!screens) return undefined;
     const steps = [
       screens.fetchReportPlacesAhead,
-      ...routes.tabs.map((tab) => () => drawTab(navigation, tab.name)),
+      ...routes.tabs.map((tab) => () => preloadTab(navigation, tab.name)),
       // A screen's module runs when it is first asked for.
       ...routes.pushed.map((route) => () => screens[route.name]),
     ];
@@ -39,7 +39,7 @@ function Preparations({ routes, navigation }) {
   return screens && routes.tabs[0].name === 'Home' && <screens.FetchAhead />;
 }
 
-/** After the first screen, loads the others and in idle moments draws the tabs out of sight, so that each opens at once. */
+/** After the first screen, loads the others and in idle moments renders the tabs out of sight, so that each opens at once. */
 export function PrepareScreens({ routes, navigation, children }) {
   return (
     <>

@@ -47,7 +47,7 @@ function Shell({ routes, state, navigation, children }) {
   );
 }
 
-// Without memo, each new param or title of a pushed screen would draw the covered tabs again.
+// Without memo, each new param or title of a pushed screen would re-render the covered tabs.
 const RoleTabs = memo(function RoleTabs({ routes }) {
   const isWide = useIsWide();
   return (

@@ -14,6 +14,6 @@ function LaterScreen(props) {
   );
 }
 
-/** Draws the screen of its route. */
+/** Renders the screen of its route. */
 export const RouteScreen = (props) =>
   props.route.name === 'Home' ? <HomeScreen {...props} /> : <LaterScreen {...props} />;

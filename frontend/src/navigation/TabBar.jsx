@@ -61,8 +61,8 @@ function CentreButton({ action, onPress }) {
 export function TabBar({ tabs, action, state, navigation }) {
   const styles = useStyles(makeStyles);
   const insets = useSafeAreaInsets();
-  // The screen is drawn first, and its tabs a moment after it.
-  const isScreenDrawn = useDeferredValue(true, false);
+  // The screen is rendered first, and its tabs a moment after it.
+  const isScreenRendered = useDeferredValue(true, false);
   const slots = tabs.map((tab, index) => (
     <Tab
       key={tab.name}
@@ -79,7 +79,7 @@ export function TabBar({ tabs, action, state, navigation }) {
         { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      {isScreenDrawn ? (
+      {isScreenRendered ? (
         <>
           {slots.slice(0, 2)}
           <CentreButton action={action} onPress={() => navigation.navigate(action.name)} />

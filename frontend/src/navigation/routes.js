@@ -1,4 +1,4 @@
-// Every screen behind sign-in: who may open it, its name and its address. screens.js has what each one draws.
+// Every screen behind sign-in: who may open it, its name and its address. screens.js has what each one renders.
 import { ROLES } from '@tenant-housing/common/rules/limits';
 
 const forRoles =

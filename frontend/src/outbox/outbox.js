@@ -20,7 +20,7 @@ function photosOf(payload, entries) {
 }
 
 /**
- * One user's outbox. It is given all that touches the world:
+ * One user's outbox. Its I/O is injected:
  *   storage   get, set, remove, entries
  *   link      send(request), upload(photo), isReachable(), and isStillDown(), which asks only during an outage
  *   clock     now(), after(delay, work) → cancel, and serverNow() for the time that screens show

@@ -15,7 +15,7 @@ function echoed(reply, clientId) {
 /** Sends the entries that `takes` accepts, one at a time and oldest first, from one tab at a time. */
 export function createSender({ name, takes, store, link, clock, withLock, onSending, onSent }) {
   let isStopped = false;
-  // Null until something gives new hope. From then on, only a failure since counts as a reason to wait.
+  // Null until a backoff is cut short. From then on, only the entries that have failed since keep theirs.
   let triedSinceHurry = null;
   let queuedRun = null;
   let cancelTimer = () => {};
@@ -28,7 +28,7 @@ export function createSender({ name, takes, store, link, clock, withLock, onSend
       entry = await store.note(clientId, { uploaded: { ...entry.uploaded, [photo]: key } });
       if (!entry || isStopped) return;
     }
-    // Once it has been tried, it can no longer be withdrawn. So it is not tried in vain.
+    // A tried entry can no longer be withdrawn, so none is tried during a known outage.
     if (await link.isStillDown()) throw new AppError('offline');
     entry = await store.note(clientId, { mayBeStored: true });
     if (!entry || isStopped) return;

@@ -17,7 +17,7 @@ export function createStore({ userId, storage, withLock, onWrite }) {
 
   async function load() {
     const stored = (await storage.entries(prefix)).map(([, entry]) => withUnsaved(entry)).sort(byPosition);
-    // Mostly nothing has changed, and then no screen needs drawing again.
+    // Usually nothing has changed, and then no screen needs to re-render.
     if (JSON.stringify(stored) !== JSON.stringify(entries.get())) entries.set(stored);
     return entries.get();
   }
@@ -38,7 +38,7 @@ export function createStore({ userId, storage, withLock, onWrite }) {
   /** Runs `work` while nobody else, in any tab, changes the outbox. */
   const change = (work) => withLock('outbox', () => work({ load, put, remove }));
 
-  /** Notes progress on an entry. Gives the entry, or null when it was discarded or replaced meanwhile. */
+  /** Notes progress on an entry. Returns the entry, or null when it was discarded or replaced meanwhile. */
   const note = (clientId, changes) =>
     change(async () => {
       const stored = await storage.get(prefix + clientId);

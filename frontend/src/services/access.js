@@ -2,7 +2,7 @@
 import { useResource } from './server/useResource';
 import { useWrite } from './server/useWrite';
 
-// The copy on the device would lack the codes, and the form would show them as empty.
+// The persisted copy would lack the codes, and the form would show them as empty.
 export const useFacts = (propertyId) =>
   useResource(`/properties/${propertyId}/facts`, {}, { meta: { persist: false } });
 

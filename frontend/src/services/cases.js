@@ -19,7 +19,7 @@ export const useLockOuts = () => usePagedList('/lock-outs');
 
 export const useCase = (id) => useResource(`/cases/${id}`);
 
-/** Keeps the timelines of the latest open `rows` on the device. Not for staff, whose look marks a defect as seen. */
+/** Prefetches the timelines of the latest open `rows`. Not for staff, whose look marks a defect as seen. */
 export function useOpenCasesOffline(rows) {
   const open = rows.filter(({ status }) => isOpenStatus(status)).slice(0, CASES_KEPT);
   useResources(
@@ -30,7 +30,7 @@ export function useOpenCasesOffline(rows) {
 
 /**
  * Lets a list's row stand in until its case is loaded, so that a job opens at once and can be worked on in a
- * basement. It cannot be fetched ahead, since that would tell the reporter that staff have seen it.
+ * basement. It cannot be prefetched, since that would tell the reporter that staff have seen it.
  */
 export const outlineCase = (row) =>
   queryClient.setQueryData(

@@ -63,7 +63,7 @@ export const useCoverage = (filters) => usePagedList('/reference-coverage', filt
 /** The first page of the rooms that lack something, next arrival first. */
 export const useRoomsInNeed = () => useCoverage({ need: 'any' }).items;
 
-/** The first of those that someone moves into within a week, fetched ahead. */
+/** The first of those that someone moves into within a week. Their checklists are prefetched. */
 export function useRoomsDue() {
   const lastDay = addDays(useToday(), DUE_WITHIN_DAYS);
   const rooms = useRoomsInNeed()

@@ -16,7 +16,7 @@ export const heldCodes = createObservable(UNREAD);
 
 const withLock = createLocks();
 
-// The time when the codes arrived, beside a stopwatch that setting the phone's clock does not move.
+// The time when the codes arrived, beside a monotonic timer, which setting the phone's clock does not move.
 let lastKnown = { time: 0, stopwatch: 0 };
 const now = () => Math.max(serverNow(), lastKnown.time + performance.now() - lastKnown.stopwatch);
 
@@ -28,7 +28,7 @@ const store = () =>
     const { isRead, checkedAt, codes } = held;
     if (!isRead) return;
     const writing = codes.length ? sealedStorage.set(NAME, { checkedAt, codes }) : sealedStorage.remove(NAME);
-    // A locked keychain or a full disk: `tendCodes` tries again.
+    // A locked keychain or a full disk: `syncCodes` tries again.
     const isStored = await writing.then(
       () => true,
       () => false,
@@ -69,7 +69,7 @@ async function read() {
 }
 
 /** Reads the codes if that is still to do, wipes those that have lapsed, and stores what could not be stored. */
-export async function tendCodes() {
+export async function syncCodes() {
   const held = heldCodes.get();
   // A locked keychain throws, and is asked again at the next turn.
   if (!held.isRead) return read().catch(() => {});
@@ -81,7 +81,7 @@ export async function tendCodes() {
   else if (hasLapsed) await read().catch(store);
 }
 
-/** Tends the codes now, when one lapses, and whenever the time may have jumped. Gives a function that stops it. */
+/** Syncs the codes now, when one lapses, and whenever the time may have jumped. Returns a function that stops it. */
 export function watchCodes() {
   let timer;
   function wait() {
@@ -90,7 +90,7 @@ export function watchCodes() {
     timer = setTimeout(tend, Math.min(MINUTE, ...untilLapses));
   }
   function tend() {
-    tendCodes();
+    syncCodes();
     wait();
   }
   const stops = [

@@ -1,10 +1,10 @@
-// Keeps a resident's codes right whichever screen is open, and while none is.
+// Keeps a resident's codes up to date whichever screen is open, and while none is.
 import { useEffect } from 'react';
 import { defineBackgroundWork } from '../platform/lifecycle/backgroundWork';
 import { onForeground } from '../platform/lifecycle/foreground';
 import { askToKeepStorage } from '../platform/storage/storage';
 import { restoreSession } from './account';
-import { tendCodes, watchCodes } from './doorCodes';
+import { syncCodes, watchCodes } from './doorCodes';
 import { homeQuery, useHome } from './home';
 import { queryClient } from './server/queryClient';
 import { restoreIfNewer } from './server/queryStorage';
@@ -19,12 +19,12 @@ const backgroundFetch = defineBackgroundWork('fetch-door-code', async () => {
   // The system may have started the app for this alone, with no screen.
   if (session.get().status === 'loading') await restoreSession();
   if (session.get().user?.role !== 'resident') return;
-  await tendCodes();
+  await syncCodes();
   await queryClient.fetchQuery({ ...homeQuery({ background: true }), staleTime: 0 });
 });
 
-// The codes are read beside the rest of the user's data, so that Home's first draw has them.
-session.subscribe(({ user }) => user?.role === 'resident' && tendCodes());
+// The codes are read in parallel with the rest of the user's data, so that Home's first render has them.
+session.subscribe(({ user }) => user?.role === 'resident' && syncCodes());
 
 /** For as long as a resident is signed in. */
 export function HomeUpkeep() {

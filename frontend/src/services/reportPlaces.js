@@ -6,7 +6,7 @@ const PLACES = '/report-places';
 
 export const useReportPlaces = (options) => useResource(PLACES, undefined, options);
 
-/** Puts the list on the device while there is a signal: it is needed in basements. */
+/** Prefetches the list while there is a signal: it is needed in basements. */
 export function fetchReportPlacesAhead() {
   if (['company', 'staff'].includes(session.get().user?.role)) queryClient.prefetchQuery(resource(PLACES));
 }

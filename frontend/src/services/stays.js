@@ -3,7 +3,7 @@ import { api } from './server/api';
 import { useResource } from './server/useResource';
 import { useWrite } from './server/useWrite';
 
-// The copy that an earlier release kept on the device has neither.
+// A stay that an earlier release cached on the device lacks these fields.
 const withBooking = (stay) => ({ booking: [stay], away: [], ...stay });
 
 export const useStay = (id) =>

@@ -29,7 +29,7 @@ export const useAssignRooms = (stayIds) =>
 
 const INSPECTIONS_KEPT = 25;
 
-/** Keeps the checklists of the next rooms to inspect on the device. Each is fetched again when it is opened. */
+/** Prefetches the checklists of the next rooms to inspect. Each is fetched again when it is opened. */
 export function useMoveOutsAhead(rooms) {
   const stayIds = rooms
     .filter((room) => room.hasLeft && !room.isInspected)

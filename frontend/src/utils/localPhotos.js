@@ -8,7 +8,7 @@ export const localPhoto = (id) => PREFIX + id;
 export const localPhotoId = (photo) => photo.slice(PREFIX.length);
 export const isLocalPhoto = (photo) => photo.startsWith(PREFIX);
 
-/** A copy of `value` in which `replace` has had its say on every photo. */
+/** A copy of `value` with every photo mapped through `replace`. */
 export function mapPhotos(value, replace, field = '') {
   if (typeof value === 'string') return PHOTO_FIELD.test(field) ? replace(value) : value;
   if (Array.isArray(value)) return value.map((item) => mapPhotos(item, replace, field));

@@ -1,4 +1,4 @@
-/** Gives `withLock(name, work)`, which runs the works of one name one after the other. */
+/** Returns `withLock(name, work)`, a mutex for each name. */
 export function createLocks() {
   const lastInLine = new Map();
   return (name, work) => {

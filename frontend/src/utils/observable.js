@@ -1,4 +1,4 @@
-/** A value that plain modules change and that others, React included, can watch. */
+/** A value that plain modules set, and that others, React included, subscribe to. */
 export function createObservable(initial) {
   let value = initial;
   const listeners = new Set();

@@ -27,7 +27,7 @@ export async function addPerson(server, propertyId) {
   return { ...person, caseIds, itemIds, news };
 }
 
-/** Gives `nextAction(person, theirEarlierActions)`. Each has its `mark` in its text, and photos told apart by width. */
+/** Returns `nextAction(person, theirEarlierActions)`. Each has its `mark` in its text, and photos told apart by width. */
 export function createActions({ random, photoBytes }) {
   let serial = 0;
 

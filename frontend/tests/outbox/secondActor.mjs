@@ -1,7 +1,7 @@
 // A staff member who moves a resident's cases and stay on, while that resident's work waits on the phone.
 import assert from 'node:assert/strict';
 
-/** Gives `actOn(person)`. It notes in `person.news` how often it changed each case, and sets `isOvertaken` when it ends their round. */
+/** Returns `actOn(person)`. It notes in `person.news` how often it changed each case, and sets `isOvertaken` when it ends their round. */
 export function createSecondActor({ server, random, count }) {
   /** A step that is no longer possible is refused, and then has not happened. */
   async function tryTo(method, path, body) {

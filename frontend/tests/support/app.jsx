@@ -48,7 +48,7 @@ export async function press(name) {
   fireEvent.press(button);
 }
 
-/** Signs in on the phone, without drawing anything. */
+/** Signs in on the phone, without rendering anything. */
 export async function signInAs({ email }) {
   await signIn({ email, code: await server.codeFor(email) }, async () => true);
 }
@@ -67,7 +67,7 @@ export async function restartApp(path = '/') {
   render(<App />);
 }
 
-/** Draws the whole app at `path` for `person`, or signed out with null. Find things with `screen.findBy…`. */
+/** Renders the whole app at `path` for `person`, or signed out with null. Find things with `screen.findBy…`. */
 export async function openApp(person, path) {
   if (person) await signInAs(person);
   await restartApp(path);

@@ -44,7 +44,7 @@ const broken = (values, ruleOf) =>
     .filter(([name, value]) => value !== undefined && ruleOf(name)?.(value) === false)
     .map(([name, value]) => `${name}: ${JSON.stringify(value)}`);
 
-/** The faults in a drawn tree of host elements, as `screen.toJSON()` gives it. */
+/** The faults in a rendered tree of host elements, as `screen.toJSON()` gives it. */
 export function nativeFaults(node, isInText = false) {
   if (Array.isArray(node)) return node.flatMap((child) => nativeFaults(child, isInText));
   if (isText(node)) return isInText || node === '' ? [] : [`text outside <Text>: ${node}`];

@@ -78,7 +78,7 @@ jest.mock('expo-linking', () => ({
   clearInitialURL() {},
 }));
 
-// Nothing is laid out under Jest, and a list with no height draws no rows.
+// Nothing is laid out under Jest, and a list with no height renders no rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
   return {

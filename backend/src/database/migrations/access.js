@@ -65,7 +65,7 @@ async function turnarounds({ table, index, run }) {
     cleanedAt: 'text',
     cleanedBy: 'text references users',
   });
-  // Holds all that finding a room's last resident asks of a stay. Being partial, it draws no other query.
+  // A covering index for finding a room's last resident. It is partial, so that no other query picks it.
   await index('stays', ['roomId', 'start', 'id', 'end', 'userId', 'closedAt', 'closeReason'], {
     name: 'stays_room_history',
     where: `coalesce("closeReason", '') <> 'cancelled'`,

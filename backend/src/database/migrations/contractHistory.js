@@ -71,7 +71,7 @@ export async function contractHistory({ db, table, index, run }) {
   );
   await estimateFromStays(db);
 
-  // The index now holds all that counting nights asks of a stay.
+  // The index now covers the query that counts nights.
   await run('drop index stays_room_history');
   await index(
     'stays',

@@ -1,4 +1,4 @@
-// Holds all that sorting, filtering and searching by project ask of an open stay.
+// A covering index for sorting, filtering and searching open stays by project.
 export const stayLists = ({ index }) =>
   index('stays', ['projectKey', 'userId', 'end', 'start', 'id', 'roomId', 'companyId', 'closedAt'], {
     where: '"closedAt" is null',

@@ -32,7 +32,7 @@ function rule(pdf, color, thickness) {
   pdf.y += thickness;
 }
 
-/** Gives the pill's width. */
+/** Returns the pill's width. */
 function drawPill(pdf, { label, tone }, top) {
   const width = inStyle(pdf, 'pill').widthOfString(label) + 2 * PILL.padding;
   const left = MARGIN + WIDTH - width;

@@ -7,7 +7,7 @@ import { hashOf } from './sessions.js';
 const MAILED_LINK_LIFE = HOUR;
 const LIVE_LINKS_PER_ADDRESS = 5;
 
-/** Gives the link's path in the app. Using either the link or the code `codeId` spends both. */
+/** Returns the link's path in the app. Using either the link or the code `codeId` spends both. */
 export async function issueLink({ db, now }, person, { codeId, issuedBy, expiresAt }) {
   // Mail programs leave a last dash out of a link, so the key is not base64url.
   const key = randomBytes(24).toString('hex');
@@ -18,7 +18,7 @@ export async function issueLink({ db, now }, person, { codeId, issuedBy, expires
   return `/sign-in?${new URLSearchParams({ email: person.email, key })}`;
 }
 
-/** Gives `{ link, expiresAt }` for a mail, or nothing while the mailbox holds enough links that work. */
+/** Returns `{ link, expiresAt }` for a mail, or nothing while the mailbox holds enough links that work. */
 export async function issueMailedLink(call, person, codeId) {
   const expiresAt = later(call.now, MAILED_LINK_LIFE);
   const live = call.db

@@ -63,7 +63,7 @@ async function admit(call, person, issuedBy) {
   };
 }
 
-/** Gives `{ token, user }`, or `{ refusal }`: a wrong try must be committed, so it is not thrown. */
+/** Returns `{ token, user }`, or `{ refusal }`: a wrong try must be committed, so it is not thrown. */
 export async function checkCode(call, { email, code }) {
   const person = await invitedPerson(call, email);
   const lockedOut = isLockedOut(person, call.now);

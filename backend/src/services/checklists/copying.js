@@ -86,7 +86,7 @@ async function togglePhotoWanted({ db }, itemIds) {
 
 /**
  * Adds to each room the template's items that it lacks, and gives those that it has the template's "photo wanted".
- * It removes nothing. Gives the number of rooms that changed.
+ * It removes nothing. Returns the number of rooms that changed.
  */
 export async function applyTemplate(call, { id, roomIds }) {
   const offered = (await loadTemplate(call, id)).items;

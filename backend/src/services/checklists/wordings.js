@@ -10,7 +10,7 @@ function wordingRow({ area, label, translations = {} }) {
   return { id: createHash('sha256').update(JSON.stringify(row)).digest('base64url').slice(0, 22), ...row };
 }
 
-/** Gives the id of each `{ area, label, translations }`. The same words always get the same id. */
+/** Returns the id of each `{ area, label, translations }`. The same words always get the same id. */
 export async function storeWordings({ db }, wordings) {
   const rows = wordings.map(wordingRow);
   await db

@@ -102,7 +102,7 @@ export async function answerItem(call, input) {
 
   if (record.itemCount !== items.length)
     await updateRow(call.db, 'cases', record.id, { itemCount: items.length });
-  // Only a resident for whom staff answer needs to hear of it: a hint makes an app fetch all that it shows.
+  // Only a resident for whom staff answer needs to hear of it: each hint makes an app refetch.
   if (!isResident) publish(call, 'status:changed', { userId: stay.userId }, { kind: 'stay', id: stay.id });
   const replaced = await call.db
     .updateTable('moveOutAnswers')

@@ -22,7 +22,7 @@ const partiesOf = ({ db }, stay) =>
     .unionAll(activeContacts(db).select(['id', 'wantsMail']).where('companyId', '=', stay.companyId))
     .execute();
 
-/** Tells the resident and the company's contacts. The bell is spared what the move-out's own row says. */
+/** Tells the resident and the company's contacts. The bell does not repeat what the move-out's own row says. */
 async function tellParties(call, { stay, record }, text, { mail = false } = {}) {
   const notice = moveOutNotice(text, stay);
   const hasRow = record && (record.status !== 'draft' || record.overdue);

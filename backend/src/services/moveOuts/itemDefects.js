@@ -7,7 +7,7 @@ import { linkPhotos } from '../photos.js';
 import { readEvidence } from './evidence.js';
 import { lockMoveOut } from './state.js';
 
-/** Gives the defect's id. An item becomes one defect, however many ask. */
+/** Returns the defect's id. An item becomes one defect, however many ask. */
 export async function turnItemIntoDefect(call, { id, itemId, text }) {
   const moveOut = await lockMoveOut(call, id);
   const { stay } = moveOut;

@@ -18,7 +18,7 @@ export async function insertStatement({ db }, table, stay, columns) {
   return id;
 }
 
-/** Stores the caller's words and photos from `input`, with further `columns`. Gives the row's id. */
+/** Stores the caller's words and photos from `input`, with further `columns`. Returns the row's id. */
 export async function addStatement(call, table, stay, input, columns) {
   await attachPhotos(call, input.photoKeys, 'stay', stay.id);
   return insertStatement(call, table, stay, { ...statementColumns(call, input), ...columns });

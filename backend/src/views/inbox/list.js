@@ -13,7 +13,7 @@ function pagesOf(casesOf) {
   const readPage = preparedPages(listed, orderOf);
   return async (call, { q, ...input }) => {
     const [order, direction] = orderOf(input);
-    // Ids and the time of day would each make a query of their own in the cache.
+    // Ids and the time of day would each add an entry to the cache of prepared queries.
     const isOneOff = input.ids || input.stillThere !== undefined;
     if (!q) return isOneOff ? pageOf(listed(call, input), input, order, direction) : readPage(call, input);
     const matches = listed(call, input, await searchedCases(call, q));

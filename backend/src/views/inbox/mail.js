@@ -1,4 +1,4 @@
-// Turns the marks that writes leave on cases into mail: one for each reader, however much has happened.
+// Turns the `newsAt` marks that writes leave on cases into mail: one for each reader, however much has happened.
 import { CASE_KINDS } from '@tenant-housing/common/rules/caseKinds';
 import { isLiveLockOut, newsOf } from '@tenant-housing/common/rules/cases';
 import { later, MINUTE } from '@tenant-housing/common/rules/dates';

@@ -106,7 +106,7 @@ function addRefusal(entry, { code, details, fields }, roomById) {
   addError(entry, field, problem.code);
 }
 
-/** Gives the plans that can be applied. The entries of the others get an error. */
+/** Returns the plans that can be applied. The entries of the others get an error. */
 async function planChanges(call, entries, roomById, readBookings) {
   const changes = entries.flatMap((entry) => entry.changes.map((change) => ({ ...change, entry })));
   const chosen = await readBookings(

@@ -36,7 +36,7 @@ export function decisionAgainst(entry, field, edge) {
   return isOutdated || !changes.at(-1)?.fromList ? changes.at(-1) : undefined;
 }
 
-/** Notes who did what, and what is `listed` against it. Gives whether the user has chosen the row all the same. */
+/** Notes who did what, and what is `listed` against it. Returns whether the user has chosen the row all the same. */
 export function overrules(entry, listed, decision) {
   entry.conflict = { ...entry.conflict, ...listed };
   entry.decision ??= decision && { event: decision.event, byName: decision.byName, at: decision.at };

@@ -30,7 +30,7 @@ function rankProperties(rooms, entries, colleagues) {
 
 /**
  * Finds a room that `fits` for each entry, keeping the crew in as few properties as it can and each person in
- * one room. `take(entry, room)` must hold the room. Gives the entries that are left over.
+ * one room. `take(entry, room)` must hold the room. Returns the entries that are left over.
  */
 export async function proposeRooms(entries, rooms, { colleagues, fits = isFree, take }) {
   const waiting = new Set([...entries].sort((one, other) => one.start.localeCompare(other.start)));

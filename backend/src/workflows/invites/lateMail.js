@@ -1,4 +1,4 @@
-// A mail may wait for months, for a mail server or for this one. What it says must still hold when it goes.
+// A mail may wait for months, while the mail server or this one is down. What it says must still hold when it goes.
 import { DAY, later } from '@tenant-housing/common/rules/dates';
 import { startCall, transact } from '../../database/write.js';
 import { currentNoticePart } from '../../services/houseNotices/announcing.js';

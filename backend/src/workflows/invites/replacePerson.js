@@ -22,7 +22,7 @@ const remainderOf = ({ booking, stay }, today) =>
 
 /**
  * The newcomer gets a booking of their own, so they inherit none of the other's records. A no-show, which is
- * already cancelled, can be replaced too. Gives the id of the first new stay.
+ * already cancelled, can be replaced too. Returns the id of the first new stay.
  */
 export async function replacePerson(call, { id, ...person }) {
   const [chosen] = await lockBookings(call, [id]);

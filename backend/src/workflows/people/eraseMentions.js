@@ -1,4 +1,4 @@
-// Where the product wrote a person into records that are not their own.
+// Erases a person's name from the records of others.
 import { sql } from 'kysely';
 import { updateRow } from '../../database/rows.js';
 import { ERASED_NAME } from '../../erasedName.js';

@@ -19,7 +19,7 @@ async function removePrivatePhotos(call, userId) {
   await discardUnused(call, (eb) => eb('uploaderId', '=', userId).or('key', 'in', keys));
 }
 
-/** Gives the person as they were. */
+/** Returns the person as they were. */
 async function eraseOwnRecords(call, id) {
   const { db, now } = call;
   const person = await lockPerson(call, id);
@@ -74,7 +74,7 @@ export async function erasePerson(call, { id }) {
   return id;
 }
 
-/** Leaves out whoever has come back or raised something since the list was read. Gives how many were erased. */
+/** Leaves out whoever has come back or raised something since the list was read. Returns how many were erased. */
 export async function eraseLongDeparted(call, { userIds }) {
   await lockRows(call.db, 'users', userIds);
   const erased = [];

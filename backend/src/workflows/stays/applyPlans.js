@@ -5,7 +5,7 @@ import { updateRow } from '../../database/rows.js';
 import { loadBookings } from '../../services/stays/bookings.js';
 import { projectColumns } from '../../services/stays/projects.js';
 import { canLeaveEarlyFor } from '../../services/stays/vacancy.js';
-import { drawConsequences } from './consequences.js';
+import { applyConsequences } from './consequences.js';
 import { changesOf, planChangeover } from './plans.js';
 import { loadNeighbours, reviewPlans } from './reviewPlans.js';
 import { markWarnings } from './warnings.js';
@@ -52,5 +52,5 @@ export async function applyPlans(call, wanted) {
   }
 
   await inTurns(plans.flatMap(changesOf), (change) => storeChange(call, change));
-  await inTurns(plans, (plan) => drawConsequences(call, plan));
+  await inTurns(plans, (plan) => applyConsequences(call, plan));
 }

@@ -68,7 +68,7 @@ export async function moveStay(call, { id, roomId, date, endEarlierStay }) {
   return plan.after.findLast(({ closedAt }) => !closedAt).id;
 }
 
-/** Gives the ids of both new stays, with a space between them. */
+/** Returns the ids of both new stays, with a space between them. */
 export async function swapRooms(call, { stayIds, date }) {
   const sides = await lockBookings(call, stayIds);
   for (const side of sides) side.room = await lockRoom(call, side.stay.roomId);

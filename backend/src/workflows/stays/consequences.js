@@ -77,7 +77,7 @@ async function tellResidents(call, plan) {
   }
 }
 
-export async function drawConsequences(call, plan) {
+export async function applyConsequences(call, plan) {
   for (const { before, after } of changesOf(plan)) {
     await recordHistory(call, plan, { before, after });
     if (after.userId && (before || after.start <= call.today)) await reviewLock(call, after.roomId, before);

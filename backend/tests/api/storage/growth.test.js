@@ -7,7 +7,7 @@ import { transact } from '../../../src/database/write.js';
 import { seedOnce } from '../../../src/demo/seed.js';
 import { pictureName } from '../../../src/media/store.js';
 import { openRuntime } from '../../../src/runtime.js';
-import pruningDuties from '../../../src/scheduler/duties/pruning.js';
+import pruningJobs from '../../../src/scheduler/jobs/pruning.js';
 import { linkPhotos, recordPhoto } from '../../../src/services/photos.js';
 import { readSettings } from '../../../src/settings.js';
 import { refused } from '../../support/client.js';
@@ -116,7 +116,7 @@ async function assertPruningKeepsUsedPictures(runtime) {
   assert.ok(used.length > 0);
 
   const aYearOn = new Date(runtime.clock().getTime() + 365 * DAY);
-  for (const duty of pruningDuties) await duty({ ...runtime, clock: () => aYearOn });
+  for (const job of pruningJobs) await job({ ...runtime, clock: () => aYearOn });
   assert.deepEqual(await keys(), used);
   await becomes(() => db.selectFrom('discardedMedia').selectAll().execute(), []);
 }

@@ -15,7 +15,7 @@ function Veil({ over, opacity }) {
 }
 
 /**
- * Anything that can be pressed. A veil in its own shape shows hover and press.
+ * Anything that can be pressed. An overlay in its own shape shows hover and press.
  * A double tap counts once, unless it is `repeatable`, as a stepper is.
  */
 export function Touchable({ role = 'button', disabled, repeatable, onPress, style, children, ...props }) {

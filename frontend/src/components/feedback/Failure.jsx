@@ -11,7 +11,7 @@ import { Button } from '../controls/Button';
 import { Stack } from '../screen/Layout';
 import { EmptyState } from './EmptyState';
 
-/** The way out of an unexpected error. It needs no session, storage or language pack: any of them may be the cause. */
+/** The fallback for an unexpected error. It needs no session, storage or language pack: any of them may be the cause. */
 export function Failure() {
   const languages = [useObservable(replyLanguage), ...useDeviceLanguages(), 'en'];
   const texts = languages.map((language) => FAILURE_TEXTS[language]).find(Boolean);

@@ -19,7 +19,7 @@ export function ErrorState({ error, onRetry }) {
   );
 }
 
-/** What stands in for a query that has nothing to show yet. */
+/** The loading, offline or error state of a query that has no data yet. */
 export function QueryPlaceholder({ query, skeleton = <SkeletonList /> }) {
   const { t } = useText();
   if (query.error?.code === 'offline') {

@@ -26,7 +26,7 @@ function Notice({ isVisible, text1, props }) {
 
 const config = { notice: (toast) => <Notice {...toast} /> };
 
-/** On a phone a notice lies over the header's title, where it hides no control. When wide it lies under the header, and clicks go through it. */
+/** On a phone a toast lies over the header's title, where it hides no control. When wide it lies under the header, and clicks go through it. */
 function Toaster({ notice, isStill }) {
   useEffect(() => {
     Toast.show(notice);
@@ -41,12 +41,12 @@ function Toaster({ notice, isStill }) {
   );
 }
 
-/** The library and its animation are drawn from the first notice on. */
+/** Mounts the toast library and its animation only at the first toast. */
 export function Toasts() {
   const notice = useObservable(latestToast);
-  // Asked here, since the answer would come too late for the first notice.
+  // Asked here, since the answer would come too late for the first toast.
   const isStill = useReducedMotion();
-  // Android can close the app's window and keep its memory. The next window must not repeat the notice.
+  // Android can close the app's window and keep its memory. The next window must not repeat the toast.
   useEffect(() => () => latestToast.set(null), []);
   return notice && <Toaster notice={notice} isStill={isStill} />;
 }

@@ -9,7 +9,7 @@ import { Field, labelIn } from './Field';
 function Tile({ label, icon, tone = 'green', isChosen, ...props }) {
   const styles = useStyles(makeStyles);
   const { fg, bg } = useTheme().tones[tone];
-  // Several words take two lines, sooner than the tile takes a row of its own.
+  // A label of several words wraps to two lines before its tile takes a row of its own.
   const room = useRoomForText(88);
   const ink = isChosen ? fg : 'text';
   const chosen = { backgroundColor: bg, borderColor: fg, boxShadow: `inset 0 0 0 1px ${fg}` };

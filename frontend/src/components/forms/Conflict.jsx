@@ -4,7 +4,7 @@ import { Text } from '../Text';
 
 const asText = (value) => (typeof value === 'object' ? Object.values(value).join('\n') : String(value));
 
-/** Under the user's own value: the one that someone else saved meanwhile, as `showValue` words or renders it. */
+/** Under the user's own value: the one that someone else saved meanwhile, as `showValue` renders it. */
 export function Conflict({ problem: { current, take }, showValue = asText }) {
   const { t } = useText();
   const shown = (current === null ? '' : showValue(current)) || t('ui.edit.empty');

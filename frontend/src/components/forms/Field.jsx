@@ -29,7 +29,7 @@ export function useControl({ problem, error, hint }) {
 
 export const labelIn = (options) => (value) => options.find((option) => option.value === value)?.label;
 
-/** A label above its control, and under it the `problem` (`{ code, count? }`), a worded `error`, or the `hint`. */
+/** A label above its control, and under it the `problem` (`{ code, count? }`), an `error` text, or the `hint`. */
 export function Field({ label, optional, hint, problem, error, noteId, showValue, style, children }) {
   const { t } = useText();
   const isConflict = problem?.code === 'changed_meanwhile';

@@ -1,5 +1,5 @@
 // Reanimated and Gesture Handler are a large download, so all that needs them is in one chunk, loaded on first use.
-// Were they imported from a second chunk, the bundler would move them into the script that every start loads.
+// Were they imported from a second chunk, the bundler would move them into the entry chunk, which every start loads.
 import { createChunk, useChunk } from '../../utils/chunks';
 import { ErrorState } from '../feedback/QueryState';
 

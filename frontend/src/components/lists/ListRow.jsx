@@ -72,7 +72,7 @@ const makeStyles = ({ colors, tones }) => ({
     paddingVertical: 8,
   },
   selected: { backgroundColor: tones.green.bg, boxShadow: `inset 4px 0 0 ${colors.link}` },
-  // What leads moves over the texts, and what trails under them, when they would otherwise be squeezed.
+  // Where the texts would be squeezed, `leading` wraps above them and `trailing` below.
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
   content: { flex: 1, columnGap: 12 },
   texts: { gap: 1 },

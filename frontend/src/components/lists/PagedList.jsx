@@ -19,7 +19,7 @@ const TableRow = ({ children }) => (
 /**
  * The rows of a `usePagedList` query, in a `<Screen scroll={false}>`.
  * `items` replaces those rows, to add headings or entries that still wait in the outbox.
- * `joined` draws them as one card, and `after` follows the last of them. Other props go to `LongList`.
+ * `joined` renders them as one card, and `after` follows the last of them. Other props go to `LongList`.
  */
 export function PagedList({
   query,

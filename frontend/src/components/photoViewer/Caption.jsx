@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Text } from '../Text';
 import { useStyles } from '../../contexts/ThemeContext';
 
-/** A few words in a lower corner of a picture. */
+/** A caption in a lower corner of a picture. */
 export function Caption({ text, side = 'left' }) {
   const styles = useStyles(makeStyles);
   if (!text) return null;

@@ -3,7 +3,7 @@ import { useText } from '../../contexts/LanguageContext';
 import { serverNow } from '../../services/server/serverClock';
 import { useToday } from '../../services/server/useToday';
 
-/** Words a departure, which is a date or an instant, as "left 5 Jan" or "leaving 8 Jan". */
+/** Formats a departure, which is a date or an instant, as "left 5 Jan" or "leaving 8 Jan". */
 export function useDepartureText() {
   const { t, format } = useText();
   const today = useToday();

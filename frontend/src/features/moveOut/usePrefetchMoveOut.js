@@ -8,7 +8,7 @@ import { useToday } from '../../services/server/useToday';
 
 const DAYS_AHEAD = 7;
 
-/** Keeps on the device every picture that filling in `moveOut` shows. */
+/** Caches every picture that filling in `moveOut` shows. */
 export function usePhotosOffline(moveOut) {
   const { items = [], moveInNotes = [], answers = [], findings = [] } = moveOut ?? {};
   usePhotosAhead([
@@ -22,7 +22,7 @@ const isNeededSoon = (stay, today) =>
   addDays(today, DAYS_AHEAD) >= moveOutOpensOn(stay) ||
   isMoveInCheckOpen(stay, serverNow());
 
-/** Fetches a stay's checklist and photos ahead, so that its move-out can be started without a connection. */
+/** Prefetches a stay's checklist and photos, so that its move-out can be started without a connection. */
 export function usePrefetchMoveOut(stay) {
   const today = useToday();
   const enabled = Boolean(stay) && !stay.closedAt && stay.start <= today && isNeededSoon(stay, today);

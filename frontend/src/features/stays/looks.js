@@ -2,7 +2,7 @@ import { checksOf } from '@tenant-housing/common/rules/stays';
 
 export { stayState } from '@tenant-housing/common/rules/stays';
 
-/** Each is worded at `portfolio.states.<state>`. */
+/** Each has its text at `portfolio.states.<state>`. */
 export const STAY_LOOKS = {
   occupied: { icon: 'bed', tone: 'green' },
   leaving: { icon: 'logout', tone: 'amber' },

@@ -1,4 +1,4 @@
-/** Known before the first screen, which then need not be drawn twice. */
+/** Known before the first screen, which then need not be rendered twice. */
 export const startsConnected = navigator.onLine;
 
 export function onConnectivityHint(handler) {

@@ -21,7 +21,7 @@ export async function removeTemporaryFiles() {
   folders.filter((folder) => folder.exists).forEach((folder) => folder.delete());
 }
 
-/** Lets the user choose a file. Gives `{ name, size, formPart }`, or null when they cancel. */
+/** Lets the user choose a file. Returns `{ name, size, formPart }`, or null when they cancel. */
 export async function pickFile() {
   const [asset] = (await getDocumentAsync()).assets ?? [];
   if (!asset) return null;

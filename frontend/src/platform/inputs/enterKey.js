@@ -1,5 +1,5 @@
 /** On a phone's keyboard, Enter is the only way to a new line. */
 export const sendOnEnter = () => ({});
 
-/** And in a form it only puts the keyboard away. */
+/** In a form, a phone's Enter only dismisses the keyboard. */
 export const submitOnEnter = () => ({});

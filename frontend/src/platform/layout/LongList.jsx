@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 
 const STAY_AT_TOP = { disabled: true };
 
-/** A list that draws only the rows near the screen. It takes FlashList's props. */
+/** A list that renders only the rows near the screen. It takes FlashList's props. */
 export function LongList(props) {
   return (
     <FlashList

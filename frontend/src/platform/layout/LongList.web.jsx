@@ -17,7 +17,7 @@ import { ScrollView } from 'react-native';
 const HEADER = Symbol('header');
 // The first row is often a heading, so the second stands for those not yet measured.
 const SAMPLE_LINE = 2;
-// Tall, since it is cheaper to add rows after measuring than to draw too many.
+// Tall, since it is cheaper to add rows after measuring than to render too many.
 const FIRST_GUESS = 200;
 const LINES_BEYOND_THE_EDGE = 3;
 const AROUND_THE_FOCUS = [-2, -1, 0, 1, 2];
@@ -26,7 +26,7 @@ const COLUMN = { display: 'flex', flexDirection: 'column' };
 // The virtualizer holds the rows still itself.
 const NO_ANCHORING = { overflowAnchor: 'none' };
 
-/** Scrolling and measuring draw the list again, but not the rows that stay. */
+/** Scrolling and measuring re-render the list, but not the rows that stay. */
 const Row = memo(function Row({ renderItem, item, index }) {
   return renderItem({ item, index });
 });
@@ -44,7 +44,7 @@ export function LongList({
 }) {
   const scroller = useRef(null);
   const usualHeight = useRef(FIRST_GUESS);
-  // What is in sight is drawn first.
+  // What is in sight is rendered first.
   const hasRows = useDeferredValue(data.length > 0, false);
   const [focusedKey, setFocusedKey] = useState();
   const focusedLine = data.findIndex((item) => keyExtractor(item) === focusedKey) + 1;
@@ -54,7 +54,7 @@ export function LongList({
   );
 
   // The focused row and its neighbours stay when they scroll away, so that Tab goes on from there.
-  const linesToDraw = useCallback(
+  const linesToRender = useCallback(
     (range) => {
       const held = focusedLine > 0 ? AROUND_THE_FOCUS.map((step) => focusedLine + step) : [];
       return [...new Set([...defaultRangeExtractor(range), ...held])]
@@ -68,7 +68,7 @@ export function LongList({
   const virtualizer = useVirtualizer({
     count: data.length + 1,
     getItemKey: keyOfLine,
-    rangeExtractor: linesToDraw,
+    rangeExtractor: linesToRender,
     getScrollElement: () => scroller.current,
     estimateSize: () => usualHeight.current,
     measureElement(element, entry, list) {
@@ -77,7 +77,7 @@ export function LongList({
       return measured;
     },
     overscan: hasRows ? LINES_BEYOND_THE_EDGE : 0,
-    // With this, the first rows are drawn before anything is measured.
+    // With this, the first rows are rendered before anything is measured.
     initialRect: { width: window.innerWidth, height: window.innerHeight },
   });
   const lines = virtualizer.getVirtualItems();

@@ -5,7 +5,7 @@ export const fontFamily = (name) => name;
 /** Inter's second set of shapes, which tells I from l and O from 0. */
 export const DISTINCT_SHAPES = { fontVariant: ['stylistic-two'] };
 
-/** A phone does not redraw text when its font arrives, so the app waits for them. */
+/** A phone does not re-render text when its font arrives, so the app waits for them. */
 export function useFontsReady() {
   const [loaded, error] = useFonts({
     'Inter-Regular': require('../../../assets/fonts/Inter-Regular.otf'),

@@ -11,7 +11,7 @@ function addFont(family, url, display = 'swap') {
   font.load().catch(() => {});
 }
 
-/** A browser swaps each font in as it arrives, so nothing waits and nothing is drawn again. */
+/** A browser swaps each font in as it arrives, so nothing waits and nothing is rendered again. */
 export function useFontsReady() {
   useEffect(() => {
     addFont('Inter-Regular', require('../../../assets/fonts/Inter-Regular.woff2'));

@@ -1,2 +1,2 @@
-// CSS can say it, so nothing is measured and drawn again.
+// CSS can say it, so nothing is measured and rendered again.
 export const useContentWidth = () => ['max-content', {}];

@@ -5,7 +5,7 @@ const MINUTES_BETWEEN_RUNS = 60;
 
 /**
  * Work that the system may run while the app is closed, at times of its own choosing.
- * Call this as the app's script loads: such a start draws no screen.
+ * Call this as the app's script loads: such a start renders no screen.
  */
 export function defineBackgroundWork(name, work) {
   defineTask(name, () =>

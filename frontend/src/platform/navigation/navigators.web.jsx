@@ -25,7 +25,7 @@ function StackNavigator(options) {
   return render(<Scenes state={state} descriptors={descriptors} />);
 }
 
-/** A tab is drawn once it is opened or preloaded. The latter gives way to whatever the user does. */
+/** A tab is rendered once it is opened or preloaded. The latter gives way to whatever the user does. */
 function TabScenes({ state, descriptors }) {
   const current = state.routes[state.index].key;
   const [visited, setVisited] = useState([current]);

@@ -1,4 +1,4 @@
-// The server's photos, kept on the device after their first view. A key never changes its picture.
+// The server's photos, cached on the device after their first view. A key never changes its picture.
 import { createFileStore } from '../../platform/storage/fileStore';
 import { getBytes } from '../server/api';
 import { session } from '../session/session';
@@ -18,12 +18,12 @@ async function trimTo(maxBytes) {
   }
 }
 
-/** Never fails: a photo that could not be kept is fetched again. */
+/** Never fails: a photo that could not be cached is fetched again. */
 export async function cachePhoto(key, size, bytes) {
   const write = () => files.write(`${key}-${size}`, bytes);
   try {
     if (writes++ % WRITES_BETWEEN_TRIMS === 0) await trimTo(MAX_BYTES);
-    // On a full disk the older pictures give way.
+    // On a full disk the older pictures are evicted.
     if (session.get().id) await write().catch(() => trimTo(0).then(write));
   } catch {
     writes = 0;

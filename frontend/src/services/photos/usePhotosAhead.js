@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { prefetchPhotos } from './photoCache';
 import { useIsOnline } from '../server/useConnection';
 
-/** Keeps these photos on the device, and fetches what is missing when the connection returns. */
+/** Caches these photos on the device, and fetches what is missing when the connection returns. */
 export function usePhotosAhead(photos, size) {
   const isOnline = useIsOnline();
   const keys = photos.join();

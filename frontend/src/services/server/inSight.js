@@ -4,7 +4,7 @@ import { hashKey } from '@tanstack/react-query';
 import { createContext, useContext, useEffect } from 'react';
 import { queryClient } from './queryClient';
 
-/** True around components that only put data on the device for later. */
+/** True around components that only prefetch. */
 export const FetchingAhead = createContext(false);
 
 const readers = new Set();

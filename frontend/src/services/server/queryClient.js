@@ -5,7 +5,7 @@ import { onSessionEnd } from '../session/session';
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
-      // The system's word on the network is only a hint, so a query always tries, and fails at once if it must.
+      // The system's online flag is only a hint, so a query always tries, and fails at once if it must.
       networkMode: 'always',
       retry: (failures, error) => error.status >= 500 && failures < 2,
       staleTime: 5000,

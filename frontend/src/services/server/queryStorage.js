@@ -1,4 +1,4 @@
-// Keeps each query's last data on the device, within a budget that leaves room for the outbox.
+// Persists the query cache on the device, within a budget that leaves room for the outbox.
 import { hashKey } from '@tanstack/react-query';
 import { MINUTE } from '@tenant-housing/common/rules/dates';
 import { isRefusal } from '../../utils/AppError';

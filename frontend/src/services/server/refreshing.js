@@ -45,10 +45,10 @@ queryClient.getQueryCache().subscribe(({ query, action }) => {
     setTimeout(() => invalidate([query], isInSight(query) ? 'active' : 'none'));
 });
 
-// For each query in its rest time, whether it has been outdated since.
+// For each query that is being throttled, whether it has been outdated since.
 const resting = new WeakMap();
 
-/** Whether `query` may be fetched now. If not, it is when its rest ends. */
+/** Whether `query` may be fetched now. If not, it is fetched when its `restTime` has passed. */
 function takeTurn(query) {
   const rest = restTime(replyOf(query));
   if (rest === 0) return true;

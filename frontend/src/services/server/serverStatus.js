@@ -1,8 +1,8 @@
-// What the app and its requests tell each other. It stands apart from api.js, so that the first screen can be drawn without axios.
+// State that the app shares with its HTTP client. It is outside api.js, so that the first screen renders without axios.
 import { startsConnected } from '../../platform/device/connectivity';
 import { createObservable } from '../../utils/observable';
 
-/** The server words checklists, titles and files in this language. */
+/** The server gives checklists, titles and files in this language. */
 export const replyLanguage = createObservable(null);
 
 /** Whether the server answered the last time that it was asked. */

@@ -39,14 +39,14 @@ function catchUp() {
   refreshEverything();
 }
 
-/** Asks for the operator's settings, reports earlier sign-outs, and looks out for a new release. Gives a function that stops it. */
+/** Asks for the operator's settings, reports earlier sign-outs, and looks out for a new release. Returns a function that stops it. */
 export function watchInstallation() {
   quietly(refreshInstallation());
   sendRevocations();
   return watchReleases(reloadIntoNewRelease.set);
 }
 
-/** Runs for as long as the app does. Gives a function that stops it. */
+/** Runs for as long as the app does. Returns a function that stops it. */
 export function watchConnection() {
   let wasOutage = false;
 
@@ -80,7 +80,7 @@ export function watchConnection() {
   return () => stops.forEach((stop) => stop());
 }
 
-/** Runs for as long as a session does. Gives a function that stops it. */
+/** Runs for as long as a session does. Returns a function that stops it. */
 export function watchServer(sessionId) {
   const opened = openSocket(sessionId, {
     onHint(event, hint) {

@@ -7,16 +7,16 @@ import { useInSight } from './inSight';
 // Not `isFetching`: the start of a refresh changes nothing that a list shows, except the Retry of a failed one.
 const SHOWN = ['data', 'status', 'dataUpdatedAt', 'isFetchingNextPage'];
 
-/** Gives a function that tells whether to put off drawing: a covered screen catches up when it is shown again. */
-function usePutOff() {
+/** Returns a function that tells whether to defer a render: a covered screen catches up when it is shown again. */
+function useDeferredRender() {
   const navigation = useContext(NavigationContext);
   const isBehind = useRef(false);
-  const [, draw] = useReducer((count) => count + 1, 0);
+  const [, render] = useReducer((count) => count + 1, 0);
 
   useEffect(
     () =>
       navigation?.addListener('focus', () => {
-        if (isBehind.current) draw();
+        if (isBehind.current) render();
         isBehind.current = false;
       }),
     [navigation],
@@ -38,7 +38,7 @@ async function loadNextPage({ data, hasNextPage, fetchNextPage }) {
 
 /** An infinite query over a `{ items, next }` route, with the `items` of all its pages in one list, and `loadMore`. */
 export function usePagedList(url, params = {}, options = {}) {
-  const putOff = usePutOff();
+  const deferRender = useDeferredRender();
   const queryKey = [url, 'pages', params];
   useInSight([queryKey]);
   const query = useInfiniteQuery({
@@ -47,8 +47,8 @@ export function usePagedList(url, params = {}, options = {}) {
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
     notifyOnChangeProps() {
-      // The first rows are drawn even so, for a tab that is prepared out of sight.
-      if (query.data && putOff()) return [];
+      // The first rows are rendered even so, for a tab that is prepared out of sight.
+      if (query.data && deferRender()) return [];
       return query.isError ? 'all' : SHOWN;
     },
     ...options,

@@ -3,7 +3,7 @@ import { createObservable } from '../../utils/observable';
 
 const AT_THE_LATEST = 500;
 
-/** The first screen is drawn from what the device holds. Requests wait for this, and so do not hold it up. */
+/** The first screen is rendered from what the device holds. Requests wait for this, and so do not hold it up. */
 export const isFirstScreenDrawn = createObservable(false);
 
 export const noteScreenReady = () => whenIdle(() => isFirstScreenDrawn.set(true), AT_THE_LATEST);

@@ -26,7 +26,7 @@ export function createWording(language, texts, timeZone, operatorName) {
 
   const written = (writtenAt, arrivedAt) => writtenNote({ t, format: formats }, writtenAt, arrivedAt);
 
-  /** The server's refusals are worded in `errors`, and what fails on the device in `outbox.errors`. */
+  /** The server's refusals have their texts in `errors`, and what fails on the device in `outbox.errors`. */
   function errorText({ code, details }) {
     const params = formats.params(details ?? {});
     if (texts.errors[code]) return t(`errors.${code}`, params);

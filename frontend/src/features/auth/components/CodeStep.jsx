@@ -71,7 +71,7 @@ export function CodeStep({ email, mailed, onMailed, onBack }) {
           type="numeric"
           numberOfDigits={DIGITS}
           focusColor={colors.link}
-          // Its blinking caret would redraw every frame for as long as the mail takes.
+          // Its blinking caret would repaint every frame for as long as the mail takes.
           hideStick
           onTextChange={setCode}
           onFilled={check}

@@ -9,7 +9,7 @@ function waitPill(record, today, t) {
   if (!isOpenStatus(record.status)) return null;
   const count = stalledDays(record, { now: serverNow(), today });
   if (count > 0) return { tone: 'amber', label: t('inbox.wait.days', { count }) };
-  // That a new case waits for staff goes without saying.
+  // Every new case waits for staff, so it needs no pill for that.
   return record.askedBy && record.status !== 'new' ? { label: t('inbox.wait.staff') } : null;
 }
 

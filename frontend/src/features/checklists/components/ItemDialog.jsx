@@ -115,7 +115,7 @@ export function NewItemDialog({ others, draftKey, onSave, onClose }) {
   );
 }
 
-/** Words a template's `item` anew. Translations of its old name go, unless the user says that they still fit. */
+/** Edits the wording of a template's `item`. Translations of its old name go, unless the user says that they still fit. */
 export function EditItemDialog({ item, others, draftKey, onSave, onRemove, onClose }) {
   const { t, language } = useText();
   // The two main fields hold the reader's own language.

@@ -7,7 +7,7 @@ import { OrderEditor } from './OrderEditor';
 
 const nameOf = ({ area, label }) => `${area}\n${label}`;
 
-/** The form field for a template's wordings: add, word anew, remove and reorder. */
+/** The form field for a template's wordings: add, edit, remove and reorder. */
 export function TemplateItems({ value: wordings, onChange, problem, draftKey }) {
   const { t, language } = useText();
   // `{}` for a new item.

@@ -32,7 +32,7 @@ function OtherScreens({ stays }) {
 }
 
 /**
- * Keeps the resident's other screens on the device, for a door with no signal. It begins a moment after Home has
+ * Prefetches the data of the resident's other screens, for a door with no signal. It begins a moment after Home has
  * its answer, so that a weak connection carries the door code first.
  */
 export function FetchAhead() {

@@ -29,7 +29,7 @@ function Shade() {
 export function Hero({ stay }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
-  // The photo's libraries load after the door code is drawn.
+  // The photo's libraries load after the door code is rendered.
   const photoKey = useDeferredValue(stay.photoKey, null);
   const isWide = useIsWide();
   // On a phone, large text needs the picture's room too.

@@ -33,12 +33,12 @@ function AfterTheCode({ stay }) {
 /** The door code comes first, unless a move-out has come back. */
 function WithTheCode({ stay, children }) {
   const isReturned = stay.phase === 'returned';
-  const isCodeDrawn = useDeferredValue(true, false);
+  const isCodeRendered = useDeferredValue(true, false);
   return (
     <>
       {isReturned && <PhaseCard stay={stay} />}
       <DoorCodeCard stay={stay} />
-      {isCodeDrawn && (
+      {isCodeRendered && (
         <>
           <CurrentNotices notices={stay.notices} propertyId={stay.propertyId} />
           {stay.arrivedAt === null && <ArrivalQuestion stay={stay} />}

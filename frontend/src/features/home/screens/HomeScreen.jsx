@@ -74,8 +74,8 @@ function NoStay({ pending, navigation }) {
 const Dashboard = memo(function Dashboard({ data, dataUpdatedAt, navigation }) {
   const { t } = useText();
   const { stays, leading, comingUp, others, pending } = useHomeView({ data, dataUpdatedAt });
-  // The door code is drawn first, and the rest a moment after it.
-  const isCodeDrawn = useDeferredValue(true, false);
+  // The door code is rendered first, and the rest a moment after it.
+  const isCodeRendered = useDeferredValue(true, false);
   const isWide = useIsWide();
   const [stay] = leading;
   if (!stay) return <NoStay pending={pending} navigation={navigation} />;
@@ -114,7 +114,7 @@ const Dashboard = memo(function Dashboard({ data, dataUpdatedAt, navigation }) {
       ))}
     </>
   );
-  return <Columns first={first} second={isCodeDrawn && second} />;
+  return <Columns first={first} second={isCodeRendered && second} />;
 });
 
 export function HomeScreen({ navigation }) {

@@ -23,7 +23,7 @@ export function InboxActions({ filters }) {
   };
   const options = [
     { value: 'read', icon: 'check-all', label: t('updates.markRead') },
-    // Staff have a button for it.
+    // Staff have a button for this above the list.
     ...(isContact ? [{ value: 'request', icon: 'broom', label: t('reports.request.title') }] : []),
     { value: 'export', icon: 'tray-arrow-down', label: t('inbox.export') },
   ];

@@ -63,7 +63,7 @@ export function InboxList({ filters, selectedId, selectedRef, onOpen, onClearFil
   const idToFocus = useRef();
   const hold = useHold();
   const { rows, waiting, queries, query } = useInboxRows(filters, { isHeld: hold.isHeld, selectedId });
-  // The filter bar keeps them fresh. Following the focus here would draw every row again as a case opens.
+  // The filter bar keeps them fresh. Following the focus here would re-render every row as a case opens.
   const counts = useInboxCounts(filters, false);
   // The counts know nothing of these filters.
   const isCounted = counts && !(filters.unread || filters.assignee || filters.damageFound);

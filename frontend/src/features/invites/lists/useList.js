@@ -100,7 +100,7 @@ export function useList(kind, { draftKey, initial } = {}) {
     },
     putBack: () =>
       set({ corrections: Object.fromEntries(Object.entries(values.corrections).filter(([, kept]) => kept)) }),
-    /** Gives null on a refusal. A list with lines still to fix stays, and those just sent show as unchanged. */
+    /** Returns null on a refusal. A list with lines still to fix stays, and those just sent show as unchanged. */
     async confirm() {
       const reply = await importing.run({ ...options, rows: toConfirmed(checked) }).catch(() => null);
       if (!reply) return null;

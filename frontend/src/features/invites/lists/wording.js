@@ -19,7 +19,7 @@ export function describeNotices(wording, { decision, notices }) {
   return [...new Set(decision ? [describeDecision(wording, decision), ...texts] : texts)];
 }
 
-/** A new name is told by its tick. */
+/** A new name is shown by its own tick box. */
 export const describeUpdates = ({ t }, { updates }) =>
   updates
     .filter(({ field }) => field !== 'name')

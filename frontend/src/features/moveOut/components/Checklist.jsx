@@ -19,7 +19,7 @@ import { useMoveOutText } from '../useMoveOutText';
 import { ItemRow } from './ItemRow';
 import { SavedMark, StuckNotice } from './SendingState';
 import { THUMBNAIL } from './Thumbnails';
-import { restingWhenCovered } from './WithMoveOut';
+import { frozenWhenCovered } from './WithMoveOut';
 
 const FIRST_ROWS = 8;
 
@@ -52,12 +52,12 @@ function List({ moveOut, answers, query, navigation }) {
   // The introduction stays after the first answer, or the rows would move under the thumb.
   const [isFirstVisit] = useState(answered === 0 && items.length > 0);
   const areas = byArea(items);
-  // What fills the screen is drawn first, and the rest a moment after it.
-  const drawn = new Set(
+  // What fills the screen is rendered first, and the rest a moment after it.
+  const rendered = new Set(
     areas.flatMap((group) => group.items).slice(0, useDeferredValue(Infinity, FIRST_ROWS)),
   );
 
-  // One function for the life of the list, so that its rows need not draw again.
+  // One function for the life of the list, so that its rows need not re-render.
   const latestSave = useRef(save);
   useEffect(() => {
     latestSave.current = save;
@@ -116,7 +116,7 @@ function List({ moveOut, answers, query, navigation }) {
           <Card flush>
             <ColumnTitles />
             {group.items
-              .filter((item) => drawn.has(item))
+              .filter((item) => rendered.has(item))
               .map((item, index) => (
                 <Fragment key={item.id}>
                   {index > 0 && <Divider />}
@@ -136,8 +136,8 @@ function List({ moveOut, answers, query, navigation }) {
   );
 }
 
-const RestingList = restingWhenCovered(List);
+const FrozenList = frozenWhenCovered(List);
 
 export function Checklist(props) {
-  return <RestingList {...props} answers={useAnswers(props.moveOut)} />;
+  return <FrozenList {...props} answers={useAnswers(props.moveOut)} />;
 }

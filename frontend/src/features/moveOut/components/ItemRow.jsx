@@ -60,14 +60,14 @@ function Line({ stayId, item, condition, photo, photoCount, isPhotoWanted, detai
   );
 }
 
-// A row draws again only when its own answer changes.
-const SteadyLine = memo(Line);
+// A row re-renders only when its own answer changes.
+const MemoisedLine = memo(Line);
 
 /** A row that opens its item. With `onOk`, an unanswered one can be marked as fine on the spot. */
 export function ItemRow({ answer, ...props }) {
   const { condition, photoKeys } = answer;
   return (
-    <SteadyLine
+    <MemoisedLine
       {...props}
       condition={condition}
       photo={photoKeys[0]}

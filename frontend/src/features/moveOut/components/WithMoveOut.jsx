@@ -7,9 +7,9 @@ import { useMoveOut } from '../useMoveOut';
 import { usePhotosOffline } from '../usePrefetchMoveOut';
 
 /** For a list that stays mounted under an item's screen, whose every tap would otherwise render it again. */
-export function restingWhenCovered(List) {
+export function frozenWhenCovered(List) {
   const Resting = memo(List, (before, after) => after.isCovered);
-  return function RestingList(props) {
+  return function FrozenList(props) {
     return <Resting {...props} isCovered={!useIsFocused()} />;
   };
 }

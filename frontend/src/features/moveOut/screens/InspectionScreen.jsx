@@ -18,7 +18,7 @@ import { enqueue } from '../../../services/outbox/outbox';
 import { useForm } from '../../../services/forms/useForm';
 import { ConditionPill } from '../components/ConditionPill';
 import { Thumbnails } from '../components/Thumbnails';
-import { restingWhenCovered, WithMoveOut } from '../components/WithMoveOut';
+import { frozenWhenCovered, WithMoveOut } from '../components/WithMoveOut';
 import { useFindingsDraft } from '../findings/useFindingsDraft';
 import { DAMAGE_FOUND } from '../looks';
 import { rowsOf } from '../useMoveOut';
@@ -118,11 +118,11 @@ function InspectionForm({ moveOut, draft: { seenOf, findings, clear }, navigatio
   );
 }
 
-const RestingForm = restingWhenCovered(InspectionForm);
+const FrozenForm = frozenWhenCovered(InspectionForm);
 
 function Inspection(props) {
   usePhotosOffline(props.query.data);
-  return <RestingForm {...props} draft={useFindingsDraft(props.moveOut)} />;
+  return <FrozenForm {...props} draft={useFindingsDraft(props.moveOut)} />;
 }
 
 export function InspectionScreen(props) {

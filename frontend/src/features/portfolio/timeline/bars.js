@@ -9,7 +9,7 @@ function daysHeld(stay) {
   return lastDay && lastDay < stay.end ? { start: stay.start, end: lastDay } : stay;
 }
 
-/** A short stay is drawn wide enough to press, and what follows it begins that much later. */
+/** A short stay is rendered wide enough to press, and what follows it begins that much later. */
 function widenShortStays(bars, { width: edge, leastTarget }) {
   let widenedTo = 0;
   return bars.map(({ place, ...bar }) => {

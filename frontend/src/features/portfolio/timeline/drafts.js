@@ -1,5 +1,5 @@
 // A draft is what a drag or the arrow keys have marked: `{ action, room, stay, start, end, problem }`.
-// `room` is where it is drawn. Its action is `book`, `dates`, `move`, or `swap` with the `other` stay.
+// `room` is where it is rendered. Its action is `book`, `dates`, `move`, or `swap` with the `other` stay.
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { overlaps } from '@tenant-housing/common/rules/stays';
 import { freePeriods } from '@tenant-housing/common/rules/timeline';

@@ -22,7 +22,7 @@ const LOOKS = {
 export function StayHistory({ history }) {
   const { t, format } = useText();
   const entries = history.map(({ id, kind, details, byName, at }) => {
-    // A closing is told by its reason.
+    // A closing is labelled with its reason.
     const event = details.reason ?? kind;
     const periods = [
       details.oldStart && format.period(details.oldStart, details.oldEnd),
