@@ -11,11 +11,13 @@ import {
   submissionInput,
 } from '@tenant-housing/common/rules/inputs/moveOuts';
 import { inboxFilters } from '@tenant-housing/common/rules/inputs/reports';
-import { read, write } from '../http/endpoints.js';
+import { PDF_TYPE } from '../exports/pdf/renderPdf.js';
+import { download, read, write } from '../http/endpoints.js';
 import { loadCase } from '../services/cases/reading.js';
 import { answerItem, cancelEarlyStart, startMoveOut, submitMoveOut } from '../services/moveOuts/answering.js';
 import { approveMoveOut, returnMoveOut } from '../workflows/moveOuts/decideRound.js';
 import { loadEntry, loadEvidence } from '../services/moveOuts/evidence.js';
+import { evidencePdf } from '../services/moveOuts/evidencePdf.js';
 import { addInspection, respondToFinding, withdrawFinding } from '../services/moveOuts/findings.js';
 import { turnItemIntoDefect } from '../services/moveOuts/itemDefects.js';
 import { addMoveInNote, finishMoveInCheck } from '../services/moveOuts/moveIn.js';
@@ -145,5 +147,10 @@ export default [
     reply: defectReply,
     run: turnItemIntoDefect,
     load: (call, id) => loadCase(call, id),
+  }),
+  download('GET /stays/:id/move-out/report.pdf', {
+    summary: "The evidence of a move-out, in the reader's language",
+    type: PDF_TYPE,
+    load: evidencePdf,
   }),
 ];

@@ -1,18 +1,19 @@
 import { personChangeInput, phoneNumbersInput } from '@tenant-housing/common/rules/inputs/accounts';
 import { id } from '@tenant-housing/common/rules/inputs/fields';
 import { stayProjectsInput } from '@tenant-housing/common/rules/inputs/stays';
-import { ROLES } from '@tenant-housing/common/rules/limits';
+import { LIMITS, ROLES } from '@tenant-housing/common/rules/limits';
 import { z } from 'zod';
 import { action, download, read, write } from '../http/endpoints.js';
 import { changePerson, changePhoneNumbers } from '../workflows/people/changePerson.js';
 import { describePerson, listPeople, listResidentsOf } from '../services/people/directory.js';
-import { erasePerson } from '../workflows/people/erasePerson.js';
+import { eraseLongDeparted, erasePerson } from '../workflows/people/erasePerson.js';
 import { exportPerson } from '../services/people/exporting.js';
 import { handOverCode } from '../workflows/people/handOverSignInCode.js';
+import { listLongDeparted } from '../views/longDeparted.js';
 import { listPersonCases } from '../views/personCases.js';
 import { profileReply } from './replies/accounts.js';
 import { caseRowReply } from './replies/cases.js';
-import { listOf, maybeText, pageQuery, queryFlag, searchQuery, text } from './replies/parts.js';
+import { count, listOf, maybeText, pageQuery, queryFlag, searchQuery, text } from './replies/parts.js';
 import { inviteStateReply } from './replies/stays.js';
 
 const roles = ['staff'];
@@ -86,5 +87,22 @@ export default [
     reply: personReply,
     run: erasePerson,
     load: describePerson,
+  }),
+  read('GET /long-departed', {
+    summary: 'List residents whose last stay closed over two years ago, with nothing open or disputed',
+    roles,
+    query: pageQuery,
+    reply: listOf(z.object({ id: text, name: text, companyName: maybeText, lastClosedAt: text })),
+    load: listLongDeparted,
+  }),
+  write('POST /long-departed/erase', {
+    summary: 'Erase those of these residents who are still on that list',
+    roles,
+    status: 200,
+    body: z.object({ userIds: z.array(id).min(1).max(LIMITS.page) }),
+    reply: z.object({ erased: count }),
+    // No record is made, so the count stands in its place for a repeat.
+    run: async (call, input) => String(await eraseLongDeparted(call, input)),
+    load: (_, erased) => ({ erased: Number(erased) }),
   }),
 ];
