@@ -8,12 +8,13 @@ import {
 import pg from 'pg';
 import Cursor from 'pg-cursor';
 import { openPool, poolForEvents } from './postgresPool.js';
+import { OUTDATED_STATEMENT, poolForQueries } from './postgresStatements.js';
 
 const STATEMENT_DEADLINE = 12_000;
 const LONG_WORK_DEADLINE = 10 * MINUTE;
 
-// A deadlock, or a unique or foreign key that another transaction got to first. The next try sees what that one did.
-const LOST_RACE = ['40P01', '23505', '23503'];
+// A deadlock, or a key or a table that another transaction got to first. The next try sees what that one did.
+const LOST_RACE = ['40P01', '23505', '23503', OUTDATED_STATEMENT];
 const TRIES = 4;
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -35,9 +36,15 @@ class ClosableCursor extends Cursor {
 }
 
 export function openPostgres(connectionString, { forLongWork = false } = {}) {
-  const { pool, close } = openPool(connectionString, forLongWork ? LONG_WORK_DEADLINE : STATEMENT_DEADLINE);
+  const { pool, close } = openPool(connectionString, {
+    statementDeadline: forLongWork ? LONG_WORK_DEADLINE : STATEMENT_DEADLINE,
+    // A cursor, which a backup reads by, cannot share a pipeline.
+    pipeline: !forLongWork,
+  });
   const db = new Kysely({
-    dialect: new PostgresDialect({ pool, cursor: ClosableCursor }),
+    dialect: new PostgresDialect(
+      forLongWork ? { pool, cursor: ClosableCursor } : { pool: poolForQueries(pool) },
+    ),
     plugins: [new HandleEmptyInListsPlugin({ strategy: replaceWithNoncontingentExpression })],
   });
 

@@ -7,13 +7,30 @@ const CLOSE_DEADLINE = 2000;
 // Lets PostgreSQL's own timeout arrive first, which keeps the connection.
 const SILENCE_MARGIN = 3000;
 
+// The defaults suit long reports from spinning disks. Compiling a query, or starting workers for it, takes longer
+// than any of ours runs.
+const PLANNER_SETTINGS = { jit: 'off', max_parallel_workers_per_gather: 0, random_page_cost: 1.1 };
+
+/** Statements that follow each other with no wait between them leave in one packet. */
+class GatheringSocket extends Socket {
+  uncork() {
+    process.nextTick(() => super.uncork());
+  }
+}
+
 /** A pool in which nothing waits for ever: after a failover, open connections often go silent and never close. */
-export function openPool(connectionString, statementDeadline) {
+export function openPool(connectionString, { statementDeadline, pipeline }) {
   const sockets = new Set();
   const longestSilence = statementDeadline + SILENCE_MARGIN;
+  const settings = {
+    ...PLANNER_SETTINGS,
+    // PostgreSQL gives up too, or a transaction whose client is cut off would keep its locks.
+    statement_timeout: statementDeadline,
+    idle_in_transaction_session_timeout: longestSilence,
+  };
 
   function newSocket() {
-    const socket = new Socket().once('close', () => sockets.delete(socket));
+    const socket = new GatheringSocket().once('close', () => sockets.delete(socket));
     sockets.add(socket);
     return socket.setTimeout(longestSilence, () => {
       const error = new Error(`PostgreSQL was silent for ${longestSilence / 1000} s`);
@@ -26,10 +43,12 @@ export function openPool(connectionString, statementDeadline) {
     max: 16,
     connectionTimeoutMillis: CONNECT_DEADLINE,
     stream: newSocket,
-    // PostgreSQL gives up too, or a transaction whose client is cut off would keep its locks.
+    pipeline,
     onConnect: (client) =>
       client.query(
-        `set statement_timeout = ${statementDeadline}; set idle_in_transaction_session_timeout = ${longestSilence}`,
+        Object.entries(settings)
+          .map(([name, value]) => `set ${name} = ${value}`)
+          .join('; '),
       ),
   });
   // A dropped connection fails the query that uses it. Unheard, the event would also end the process.

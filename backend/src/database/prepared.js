@@ -6,6 +6,9 @@ const MOST_VARIANTS = 200;
 const CHECKED_RUNS = 20;
 const MISUSE = 'A prepared query can only bind its values. What shapes the query goes in its variant.';
 
+/** `{ needsAnswer }` by SQL text, which is all that reaches a connection. */
+export const preparedStatements = new LRUCache({ max: 2000 });
+
 /** Stands for a value while its query is built. `read({ user, values })` gives the value when it runs. */
 class Placeholder {
   constructor(read) {
@@ -45,7 +48,7 @@ function keyOf(record) {
  * on whether a value is truthy and on how long a list is. To catch any other branch, the first runs also build the
  * query from the real values, and throw if it differs.
  */
-export function prepared(build) {
+export function prepared(build, statement = { needsAnswer: true }) {
   const byDialect = new WeakMap();
 
   function compile({ db, user }, values, variant) {
@@ -69,10 +72,14 @@ export function prepared(build) {
       if (direct.sql !== cached.query.sql || !isDeepStrictEqual(direct.parameters, parameters))
         throw new Error(MISUSE);
     }
+    preparedStatements.set(cached.query.sql, statement);
     return db.executeQuery({ ...cached.query, parameters });
   };
 }
 
-const insert = prepared(({ db }, row, table) => db.insertInto(table).values(row));
+/** `prepared`, for a write whose result nobody reads. A transaction on PostgreSQL goes on without waiting for it. */
+export const preparedWrite = (build) => prepared(build, { needsAnswer: false });
+
+const insert = preparedWrite(({ db }, row, table) => db.insertInto(table).values(row));
 
 export const insertRow = ({ db }, table, row) => insert({ db }, row, table);

@@ -25,6 +25,12 @@ export async function countRows(db, query) {
   return (await counted.executeTakeFirst()).count;
 }
 
+/** `in`, for a list of texts that is bound as JSON, so that one prepared query serves lists of every length. */
+export const isAmong = (db, column, json) =>
+  isSqlite(db)
+    ? sql`${sql.ref(column)} in (select value from json_each(${json}))`
+    : sql`${sql.ref(column)} = any(array(select json_array_elements_text(${json})))`;
+
 /** A filter for rows whose folded `column` holds `foldedText`, wildcards taken literally. */
 export const contains = (column, foldedText) =>
   sql`${sql.ref(column)} like ${`%${foldedText.replace(/[!%_]/g, '!$&')}%`} escape '!'`;

@@ -2,7 +2,8 @@
 // Inside a write, `db` is the transaction and `afterCommit` collects what must wait for it.
 import { dateIn } from '@tenant-housing/common/rules/dates';
 import { Refusal } from '../errors.js';
-import { prepared } from './prepared.js';
+import { prepared, preparedWrite } from './prepared.js';
+import { newId } from './rows.js';
 
 export function startCall({ database, clock, settings, store }, user = null) {
   const now = clock().toISOString();
@@ -33,7 +34,7 @@ const claimWrite = prepared(({ db, user }, write) =>
     .onConflict((conflict) => conflict.doNothing()),
 );
 
-const noteOutcome = prepared(({ db, user }, { clientId, ...outcome }) =>
+const noteOutcome = preparedWrite(({ db, user }, { clientId, ...outcome }) =>
   db.updateTable('writes').set(outcome).where(ofWrite(user, clientId)),
 );
 
@@ -47,18 +48,21 @@ export async function earlierWrite(call, { clientId, operation }) {
 /**
  * A write that happens once however often it is sent. `run` gives the id of its record, and `load` reads
  * that record through its policy. No reply is stored, since a reply may hold a door code.
+ * With `createsRecord`, `run` finds that id in `call.newRecordId`, which saves storing it afterwards.
  */
-export const writeOnce = (runtime, user, { clientId, operation, run, load }) =>
+export const writeOnce = (runtime, user, { clientId, operation, createsRecord, run, load }) =>
   transact(runtime, user, async (call) => {
-    const claim = await claimWrite(call, { clientId, operation });
+    const newRecordId = createsRecord ? newId() : undefined;
+    const claim = await claimWrite(call, { clientId, operation, recordId: newRecordId });
     if (!claim.numAffectedRows) {
       const { recordId, stepDropped } = await earlierWrite(call, { clientId, operation });
       return { repeated: true, stepDropped, record: await load(call, recordId) };
     }
 
-    call.clientId = clientId;
+    Object.assign(call, { clientId, newRecordId });
     const recordId = await run(call);
     const stepDropped = call.stepDropped ? 1 : 0;
-    if (recordId || stepDropped) await noteOutcome(call, { clientId, recordId, stepDropped });
+    if ((recordId && recordId !== newRecordId) || stepDropped)
+      await noteOutcome(call, { clientId, recordId, stepDropped });
     return { repeated: false, stepDropped, record: await load(call, recordId) };
   });

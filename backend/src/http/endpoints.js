@@ -153,6 +153,7 @@ export const write = (address, options) => (runtime) => {
 
       const { repeated, stepDropped, record } = await writeOnce(runtime, user, {
         ...key,
+        createsRecord: options.createsRecord,
         run: (call) => run(Object.assign(call, { writtenAt: timeOfWriting(call, input) }), input),
         load: async (call, recordId) => maskForReader(call, await load(call, recordId, params)),
       });

@@ -20,6 +20,7 @@ const reportRoutes = (path, { type, noun, body, reply, create, present = (record
     queued: true,
     body,
     reply,
+    createsRecord: true,
     run: create,
     load: async (call, id) => present(await loadCase(call, id)),
   }),

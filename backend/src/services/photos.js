@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import pLimit from 'p-limit';
-import { insertRow, prepared } from '../database/prepared.js';
+import { insertRow, prepared, preparedWrite } from '../database/prepared.js';
 import { found, Refusal } from '../errors.js';
 import { cleanPicture, resizePicture } from '../media/pictures.js';
 import { pictureName, thumbnailName } from '../media/store.js';
@@ -22,7 +22,7 @@ export async function recordPhoto(call, file) {
   return file.key;
 }
 
-const insertLinks = prepared(({ db }, { keys, ownerKind, ownerId }) =>
+const insertLinks = preparedWrite(({ db }, { keys, ownerKind, ownerId }) =>
   db
     .insertInto('mediaLinks')
     .values(keys.map((key) => ({ key, ownerKind, ownerId })))

@@ -1,4 +1,6 @@
 // The codes that the author of a text was given. Masking any other would let its author test guesses.
+import { prepared } from '../../database/prepared.js';
+import { isAmong } from '../../database/rows.js';
 import { groupBy } from '../../groupBy.js';
 
 const PLACE_QUERIES = {
@@ -17,14 +19,24 @@ const distinct = (rows, field) => [...new Set(rows.map((row) => row[field]).filt
 
 const rowsWith = (query, column, ids) => (ids.length > 0 ? query.where(column, 'in', ids).execute() : []);
 
-/** A Map from those of the authors who are not staff to their codes. A contact has none. */
-async function codesOfPeople(db, userIds) {
-  const people = db
+const findGivenCodes = prepared(({ db }, { userIds }) =>
+  db
     .selectFrom('users')
     .leftJoin('givenCodes', 'givenCodes.userId', 'users.id')
-    .select(['id', 'role', 'code']);
-  const rows = (await rowsWith(people, 'id', userIds)).filter(({ role }) => role !== 'staff');
-  return new Map([...groupBy(rows, ({ id }) => id)].map(([id, given]) => [id, distinct(given, 'code')]));
+    .select(['id', 'code'])
+    .where(isAmong(db, 'users.id', userIds))
+    .where('role', '<>', 'staff'),
+);
+
+/** A Map from those of the authors who are not staff to their codes. A contact has none. */
+async function codesOfPeople(db, userIds) {
+  const codes = new Map();
+  if (userIds.length === 0) return codes;
+  for (const { id, code } of (await findGivenCodes({ db }, { userIds: JSON.stringify(userIds) })).rows) {
+    if (!codes.has(id)) codes.set(id, []);
+    if (code) codes.get(id).push(code);
+  }
+  return codes;
 }
 
 /** A place without a room stands for its property's rooms, and one without a property for its company's. */

@@ -32,6 +32,7 @@ function withoutCodes(text, codes) {
 /** Masks every typed text in `value`, in place. A text about no place counts as about the company of `readerId`. */
 export async function maskCodes(call, value, readerId) {
   const texts = typedTexts(value, readerId && { table: 'users', id: readerId });
+  if (texts.length === 0) return value;
   await traceStayNotes(call, texts);
   const codesOf = await knownCodes(call, texts);
   for (const text of texts) text.record[text.field] = withoutCodes(text.record[text.field], codesOf(text));

@@ -35,10 +35,11 @@ export function typedTexts(value, placeAround, found = []) {
   // A notice's `text` is a locale key, and its `params` were masked when it was made.
   if (!value || typeof value !== 'object' || 'params' in value) return found;
   const place = placeOf(value) ?? placeAround;
-  for (const [field, item] of Object.entries(value)) {
+  for (const field in value) {
+    const item = value[field];
+    if (!item) continue;
     if (typeof item !== 'string') typedTexts(item, place, found);
-    else if (item && isTyped(field))
-      found.push({ record: value, field, authorId: authorOf(value, field), place });
+    else if (isTyped(field)) found.push({ record: value, field, authorId: authorOf(value, field), place });
   }
   return found;
 }

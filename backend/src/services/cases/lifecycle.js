@@ -64,9 +64,12 @@ const activity = ({ user, now }, type, status, waitingSince) => ({
 const newsMark = ({ now }, record) => newsOf(record) && { newsAt: now };
 
 /** `fields` are columns of `cases`, of which `type` is needed. Gives the new row. */
-export async function createCase(call, { status = 'new', text = '', photoKeys = [], ...fields }) {
+export async function createCase(
+  call,
+  { id = newId(), status = 'new', text = '', photoKeys = [], ...fields },
+) {
   const record = {
-    id: newId(),
+    id,
     clientId: call.clientId,
     ...fields,
     text,

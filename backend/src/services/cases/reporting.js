@@ -14,7 +14,7 @@ const findOwnStay = prepared(({ db, user }, { today, placeId, stayId }, placeCol
   db
     .selectFrom('stays')
     .innerJoin('rooms', 'rooms.id', 'stays.roomId')
-    .select(['stays.id as stayId', 'roomId', 'propertyId', 'companyId'])
+    .select(['stays.id as stayId', 'roomId', 'propertyId', 'companyId', 'arrivedAt'])
     .where('userId', '=', user.id)
     .where(placeColumn, '=', placeId)
     .$if(Boolean(stayId), (query) => query.where('stays.id', '=', stayId))
@@ -41,16 +41,16 @@ async function stampOfSharedArea(call, input) {
   return stamp;
 }
 
-/** Whose report this is, for good: its reporter and company decide who sees it. */
-const stampFor = async (call, input) => ({
-  ...(await (input.roomId ? stampOfRoom : stampOfSharedArea)(call, input)),
-  reporterId: call.user.id,
-});
+/** The `stamp` says whose report this is, for good: its reporter and company decide who sees it. */
+async function originOf(call, input) {
+  const { arrivedAt, ...place } = await (input.roomId ? stampOfRoom : stampOfSharedArea)(call, input);
+  return { arrivedAt, stamp: { id: call.newRecordId, ...place, reporterId: call.user.id } };
+}
 
 export async function reportDefect(call, input) {
   const { text, location, photoKeys } = input;
-  const stamp = await stampFor(call, input);
-  await inferArrival(call, stamp.stayId);
+  const { arrivedAt, stamp } = await originOf(call, input);
+  if (!arrivedAt) await inferArrival(call, stamp.stayId);
   const { id } = await createCase(call, {
     type: 'defect',
     ...stamp,
@@ -67,7 +67,7 @@ export async function requestService(call, input) {
   const isUrgent = isLockOut ? isFreshLockOut(call.writtenAt ?? call.now, call.now) : input.urgent;
   const { id } = await createCase(call, {
     type: 'request',
-    ...(await stampFor(call, input)),
+    ...(await originOf(call, input)).stamp,
     serviceType: input.type,
     text: input.note,
     preferredDate: input.preferredDate,

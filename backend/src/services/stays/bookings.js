@@ -18,11 +18,12 @@ function bookingsAmong(stays) {
   return [...groupBy(counted, (stay) => `${firstOf(stay).id} ${stay.noShow}`).values()];
 }
 
-const ofTheSamePeople = (db, stayIds) => (eb) =>
-  eb.or([
-    eb('stays.id', 'in', stayIds),
-    eb('stays.userId', 'in', db.selectFrom('stays').select('userId').where('id', 'in', stayIds)),
-  ]);
+// With an `or` in place of the union, PostgreSQL would read every stay.
+function ofTheSamePeople(db, stayIds) {
+  const chosen = db.selectFrom('stays').where('id', 'in', stayIds);
+  const theirs = db.selectFrom('stays').select('id').where('userId', 'in', chosen.select('userId'));
+  return (eb) => eb('stays.id', 'in', theirs.unionAll(chosen.select('id')));
+}
 
 /**
  * `{ stay, booking }` for each of the ids, all of which the user must be able to see. Another company's part of a

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
-import { prepared } from '../../../src/database/prepared.js';
+import { insertRow, prepared } from '../../../src/database/prepared.js';
 import { visibleRooms } from '../../../src/policies/places.js';
 import { startServer } from '../../support/server.js';
 
@@ -63,4 +63,20 @@ test('a query that is built once fails if it branches on what a value is', async
   const findRooms = roomsUnless(({ scope }) => scope !== 'own');
   await findRooms({ db }, { id: 'any', scope: 'all' });
   await assert.rejects(findRooms({ db }, { id: 'any', scope: 'own' }), /can only bind/);
+});
+
+test('an insert that nobody waits for still fails its whole transaction, with its own error', async () => {
+  const insertAll = (keys, then = () => {}) =>
+    server.runtime.database.transact(async (writing) => {
+      for (const key of keys) await insertRow({ db: writing }, 'installation', { key, value: 'tried' });
+      return then(writing);
+    });
+  const tried = (reading) =>
+    reading.selectFrom('installation').select('key').where('value', '=', 'tried').execute();
+
+  await assert.rejects(insertAll(['one', 'one']), /unique/i);
+  await assert.rejects(insertAll(['one', 'one', 'two'], tried), /unique/i);
+  assert.deepEqual(await tried(db), []);
+  assert.deepEqual(await insertAll(['one'], tried), [{ key: 'one' }]);
+  assert.deepEqual(await tried(db), [{ key: 'one' }]);
 });
