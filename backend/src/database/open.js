@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { migrate } from './migrate.js';
 import { makePrivate, sqliteFile } from './sqliteFiles.js';
+import { addTrigramIndexes } from './trigramIndexes.js';
 
 const connect = async ({ databaseUrl, dataDir }, options) =>
   databaseUrl
@@ -9,7 +10,7 @@ const connect = async ({ databaseUrl, dataDir }, options) =>
 
 /**
  * `{ engine, db, transact, close }`: `db` reads, and `transact(work)` hands `work` a transaction.
- * With the option `forLongWork`, a statement may take minutes instead of seconds.
+ * With the option `forLongWork`, a statement may take minutes instead of seconds, and its rows may be streamed.
  */
 export function connectDatabase(settings, options) {
   if (!settings.databaseUrl) makePrivate(sqliteFile(settings.dataDir));
@@ -19,7 +20,10 @@ export function connectDatabase(settings, options) {
 export async function openDatabase(settings) {
   const migrating = await connectDatabase(settings, { forLongWork: true });
   try {
-    await migrating.transact((db) => migrate(db, migrating.engine));
+    await migrating.transact(async (db) => {
+      await migrate(db, migrating.engine);
+      if (migrating.engine === 'postgres') await addTrigramIndexes(db);
+    });
     return await connect(settings);
   } finally {
     await migrating.close();

@@ -40,9 +40,9 @@ export const casesInRooms = (db, roomIds) =>
 export const acrossHistory = (cases) => cases.orderBy('cases.activityAt', 'desc');
 
 /** Counts the inbox's open cases in one pass with no sort. A type and property may have several rows. */
-export const tallyOfOpenCases = (db, cases = casesBy(db, 'cases_tally')) =>
+export const tallyOfOpenCases = (db) =>
   db
-    .selectFrom(cases)
+    .selectFrom(casesBy(db, 'cases_tally'))
     .select((eb) => ['type', 'propertyId', eb.fn.countAll().as('count')])
     .where(IN_INBOX)
     .where(IS_OPEN)
@@ -50,6 +50,8 @@ export const tallyOfOpenCases = (db, cases = casesBy(db, 'cases_tally')) =>
 
 /** For a query on `stays as lived`. */
 export const WAS_NOT_CANCELLED = sql`coalesce(lived."closeReason", '') <> 'cancelled'`;
+
+export const EVENT_HAS_WORDS = sql`"statusEvents"."searchText" <> ''`;
 
 export const IS_UNSENT = sql`mails.status <> 'sent'`;
 

@@ -4,7 +4,7 @@
 import { sql } from 'kysely';
 import { contains, countRows, isSqlite } from './rows.js';
 
-const TABLES = ['cases', 'rooms', 'users', 'statusEvents'];
+export const INDEXED_TABLES = ['cases', 'rooms', 'users', 'statusEvents'];
 const BATCH_ROWS = 500;
 const LAST_CHARACTER = '\u{10ffff}';
 
@@ -28,7 +28,7 @@ const startingTrigrams = (table, word) => sql`
 export function rowidsWith(table, words) {
   const holdsEach = words.map((word) => contains('searchText', word));
   const read = sql`select rowid from ${sql.table(table)} where ${sql.join(holdsEach, sql` and `)}`;
-  if (!TABLES.includes(table)) return read;
+  if (!INDEXED_TABLES.includes(table)) return read;
   return sql`
     ${words.every(fillsTrigram) ? matching(table, words) : startingTrigrams(table, words[0])}
     union all ${read} and rowid > ${lastIndexed(table)}`;
@@ -52,7 +52,7 @@ async function indexBatch(db, table) {
 /** Each batch is a write of its own, so that requests are served between them. Rows that come meanwhile can wait. */
 export async function indexNewRows({ db, transact }) {
   if (!isSqlite(db)) return;
-  for (const table of TABLES) {
+  for (const table of INDEXED_TABLES) {
     const newRows = db.selectFrom(table).select('rowid').where('rowid', '>', lastIndexed(table));
     for (let left = await countRows(db, newRows); left > 0; left -= BATCH_ROWS)
       await transact((writing) => indexBatch(writing, table));

@@ -12,6 +12,7 @@ import { listIndexes } from './listIndexes.js';
 import { plainIndexes } from './plainIndexes.js';
 import { pruning } from './pruning.js';
 import { roomCheck } from './roomCheck.js';
+import { searchIndexes } from './searchIndexes.js';
 import { stayLists } from './stayLists.js';
 import { wordIndex } from './wordIndex.js';
 
@@ -33,4 +34,5 @@ export const MIGRATIONS = {
   '014-contract-history': contractHistory,
   '015-addresses': addresses,
   '016-house-notices': houseNotices,
+  '017-search-indexes': searchIndexes,
 };

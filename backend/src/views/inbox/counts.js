@@ -1,11 +1,12 @@
-import { INBOX_TYPES } from '@tenant-housing/common/rules/cases';
+import { INBOX_TYPES, MOST_COUNTED } from '@tenant-housing/common/rules/cases';
 import { sql } from 'kysely';
-import { acrossHistory, tallyOfOpenCases } from '../../database/subsets.js';
+import { isShortlisted } from '../../database/search.js';
+import { acrossHistory, IS_OPEN, tallyOfOpenCases } from '../../database/subsets.js';
 import { visibleCases } from '../../policies/cases.js';
 import { visibleProperties } from '../../policies/places.js';
 import { countCases, inboxCases } from '../../services/cases/unread.js';
 import { APPROVABLE } from './approvable.js';
-import { filtered } from './filters.js';
+import { filtered, passes } from './filters.js';
 import { searchedCases } from './search.js';
 
 /** For each value of one filter, how many open items choosing it would give, with the other as it is. */
@@ -31,28 +32,81 @@ async function propertiesWith({ db, user }, counts) {
     .map(({ id, name }) => ({ id, name, count: counts[id] ?? 0 }));
 }
 
-export async function countInbox(call, { q, type, propertyId, state }) {
-  const { db, user } = call;
-  const matches = q ? await searchedCases(call, q) : undefined;
-  const groups = await tallyOfOpenCases(db, matches).where(visibleCases(user)).execute();
-  const types = countsBy('type', groups, { propertyId });
-  const narrowed = (more) => filtered(inboxCases(call, matches), call, { type, propertyId, state, ...more });
-  const countWith = (more) => countCases(call, narrowed(more));
-  const countInHistory = (more) => countCases(call, acrossHistory(narrowed(more)));
+/** What each count adds to the filters that are set. */
+const countsFor = ({ role }) => ({
+  closed: { state: 'closed' },
+  unread: { unread: true },
+  needsDecision: { needsDecision: true },
+  stillThere: { needsDecision: true, stillThere: true },
+  approvable: APPROVABLE,
+  damageFound: { damageFound: true, state: undefined },
+  ...(role === 'staff' && { mine: { assignee: 'me' }, unassigned: { assignee: 'none' } }),
+});
 
+const IN_HISTORY = ['closed', 'unread'];
+
+/** Each count reads its own index, and stops at `MOST_COUNTED`. */
+async function countEach(call, cases, wanted) {
+  const counts = {};
+  for (const [name, filters] of wanted) {
+    const narrowed = filtered(cases, call, filters);
+    counts[name] = await countCases(call, IN_HISTORY.includes(name) ? acrossHistory(narrowed) : narrowed);
+  }
+  return counts;
+}
+
+/** The counts and the `groups` of open cases, in one pass over all of `cases`. */
+async function countTogether(call, cases, wanted) {
+  const rows = await cases
+    .select((eb) => [
+      ...['type', 'propertyId', eb.fn.countAll().filterWhere(IS_OPEN).as('count')],
+      ...wanted.map(([name, filters]) => eb.fn.countAll().filterWhere(passes(call, filters)).as(name)),
+    ])
+    .groupBy(['propertyId', 'type'])
+    .execute();
+  const totalOf = (name) =>
+    Math.min(
+      MOST_COUNTED,
+      rows.reduce((sum, row) => sum + row[name], 0),
+    );
+  return {
+    groups: rows.filter(({ count }) => count > 0),
+    counts: Object.fromEntries(wanted.map(([name]) => [name, totalOf(name)])),
+  };
+}
+
+async function countAll(call, wanted) {
+  const groups = await tallyOfOpenCases(call.db).where(visibleCases(call.user)).execute();
+  return { groups, counts: await countEach(call, inboxCases(call), wanted) };
+}
+
+const mayBeClosed = ([, { state, needsDecision, assignee }]) =>
+  !needsDecision && (state ? state === 'closed' : !assignee);
+
+/** Each query searches anew, so as many counts as possible share one. */
+async function countMatches(call, wanted, search) {
+  const matches = await searchedCases(call, search, { isForCounting: true });
+  const cases = inboxCases(call, matches);
+  if (isShortlisted(matches)) return countTogether(call, cases, wanted);
+  const { groups, counts } = await countTogether(
+    call,
+    cases.where(IS_OPEN),
+    wanted.filter((one) => !mayBeClosed(one)),
+  );
+  return { groups, counts: { ...counts, ...(await countEach(call, cases, wanted.filter(mayBeClosed))) } };
+}
+
+export async function countInbox(call, { q, type, propertyId, state }) {
+  const wanted = Object.entries(countsFor(call.user)).map(([name, more]) => [
+    name,
+    { type, propertyId, state, ...more },
+  ]);
+  const { groups, counts } = await (q ? countMatches(call, wanted, q) : countAll(call, wanted));
+  const types = countsBy('type', groups, { propertyId });
   return {
     types: Object.fromEntries(INBOX_TYPES.map((one) => [one, types[one] ?? 0])),
     properties: await propertiesWith(call, countsBy('propertyId', groups, { type })),
     open: (type ? [type] : INBOX_TYPES).reduce((sum, one) => sum + (types[one] ?? 0), 0),
-    closed: await countInHistory({ state: 'closed' }),
-    unread: await countInHistory({ unread: true }),
-    needsDecision: await countWith({ needsDecision: true }),
-    stillThere: await countWith({ needsDecision: true, stillThere: true }),
-    approvable: await countWith(APPROVABLE),
-    damageFound: await countWith({ damageFound: true, state: undefined }),
-    ...(user.role === 'staff' && {
-      mine: await countWith({ assignee: 'me' }),
-      unassigned: await countWith({ assignee: 'none' }),
-    }),
+    ...counts,
   };
 }

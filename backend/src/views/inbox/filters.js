@@ -12,28 +12,30 @@ const isStillThere = ({ now, today }) => sql`(
   case when length(cases."leavesAt") > 10 then cases."leavesAt" > ${now} else cases."leavesAt" >= ${today} end
 )`;
 
-/** Narrows a query on `cases` by the inbox's filters, search aside. */
-export function filtered(query, call, filters) {
+/** The inbox's filters, search aside, as a condition on `cases`. */
+export const passes = (call, filters) => (eb) => {
   const { user } = call;
   const { type, propertyId, unread, urgent, raised, ids, assignee, needsDecision } = filters;
   // "Mine" is about work to do, unless closed items are asked for.
   const state = filters.state ?? (assignee === 'me' && 'open');
 
-  if (type) query = query.where(ofCaseType(type));
-  if (propertyId) query = query.where('cases.propertyId', '=', propertyId);
-  if (state) query = query.where('cases.isOpen', '=', Number(state === 'open'));
-  if (unread) query = query.where(onlyUnreadBy(user));
-  if (urgent) query = query.where(IS_URGENT);
-  if (raised) query = query.where(IS_RAISED);
-  if (ids) query = query.where('cases.id', 'in', ids);
-  if (assignee === 'me') query = query.where('cases.assigneeId', '=', user.id);
-  if (assignee === 'none') query = query.where('cases.assigneeId', 'is', null).where(IS_OPEN);
-  if (needsDecision === true) query = query.where(awaitsDecisionBy(user));
-  if (needsDecision === false) query = query.where((eb) => eb.not(awaitsDecisionBy(user)(eb)));
-  if (filters.damageFound) query = query.where(HAS_FINDINGS);
-  if (filters.isClean)
-    query = query.where('cases.exceptionCount', '=', 0).where('cases.findingCount', '=', 0);
-  if (filters.stillThere === true) query = query.where(isStillThere(call));
-  if (filters.stillThere === false) query = query.where(sql`not ${isStillThere(call)}`);
-  return query;
-}
+  const conditions = [];
+  if (type) conditions.push(ofCaseType(type));
+  if (propertyId) conditions.push(eb('cases.propertyId', '=', propertyId));
+  if (state) conditions.push(eb('cases.isOpen', '=', Number(state === 'open')));
+  if (unread) conditions.push(onlyUnreadBy(user));
+  if (urgent) conditions.push(IS_URGENT);
+  if (raised) conditions.push(IS_RAISED);
+  if (ids) conditions.push(eb('cases.id', 'in', ids));
+  if (assignee === 'me') conditions.push(eb('cases.assigneeId', '=', user.id));
+  if (assignee === 'none') conditions.push(eb('cases.assigneeId', 'is', null), IS_OPEN);
+  if (needsDecision === true) conditions.push(awaitsDecisionBy(user)(eb));
+  if (needsDecision === false) conditions.push(eb.not(awaitsDecisionBy(user)(eb)));
+  if (filters.damageFound) conditions.push(HAS_FINDINGS);
+  if (filters.isClean) conditions.push(eb('cases.exceptionCount', '=', 0), eb('cases.findingCount', '=', 0));
+  if (filters.stillThere === true) conditions.push(isStillThere(call));
+  if (filters.stillThere === false) conditions.push(sql`not ${isStillThere(call)}`);
+  return eb.and(conditions);
+};
+
+export const filtered = (query, call, filters) => query.where(passes(call, filters));

@@ -21,7 +21,7 @@ const commentedWith = ({ db, user }, word) =>
     .$if(user.role === 'company', (query) => query.where(isUnmaskedIn('statusEvents.id', word)));
 
 /** The cases in which each word is found: in the text, a comment, the person, the place, or what the reader calls its type. */
-export async function searchedCases({ db, user }, search) {
+export async function searchedCases({ db, user }, search, { isForCounting } = {}) {
   const t = await translatorFor(user.language);
   const placesOf = (word) => {
     const types = INBOX_TYPES.filter((type) => fold(t(`updates.types.${type}`)).includes(word));
@@ -36,8 +36,8 @@ export async function searchedCases({ db, user }, search) {
       { column: 'cases.propertyId', among: rowsWith(db, 'properties', word).select('id') },
     ];
   };
-  const isReadable = user.role === 'company' ? (word) => isUnmaskedIn('cases.id', word) : undefined;
-  return searched(db, 'cases', withoutWordForRoom(search, t), placesOf, isReadable);
+  const mayMatchText = user.role === 'company' ? (word) => isUnmaskedIn('cases.id', word) : undefined;
+  return searched(db, 'cases', withoutWordForRoom(search, t), placesOf, { mayMatchText, isForCounting });
 }
 
 /** `matches` as queries to list one after the other: a room that a word names in full comes before those that only hold it. */

@@ -21,9 +21,16 @@ const FINISHED_DAYS = 2;
 
 function vacatedRooms({ db, today }) {
   const lately = addDays(today, -FINISHED_DAYS);
+  const soon = addDays(today, SOON_DAYS);
+  // True of most rooms, and quicker to tell than who lived there last.
+  const staysOccupied = sql`exists (
+    select 1 from stays as staying
+    where staying."roomId" = rooms.id and staying."closedAt" is null and staying."userId" is not null
+      and staying.start < ${today} and staying."end" > ${soon}
+  )`;
   const leaving = ofLastResident(
     'rooms.id',
-    sql`case when lived."closedAt" is not null or lived."end" <= ${addDays(today, SOON_DAYS)} then lived.id end`,
+    sql`case when lived."closedAt" is not null or lived."end" <= ${soon} then lived.id end`,
     sql`lived.start <= ${today} and (lived.start < ${today} or lived."closedAt" is not null)`,
   );
   return db
@@ -31,6 +38,7 @@ function vacatedRooms({ db, today }) {
     .innerJoin('stays', (join) => join.on('stays.id', '=', leaving))
     .innerJoin('properties', 'properties.id', 'rooms.propertyId')
     .leftJoin('turnarounds', 'turnarounds.stayId', 'stays.id')
+    .where(sql`not ${staysOccupied}`)
     .where(sql`coalesce(rooms."archivedAt", properties."archivedAt") is null`)
     .where(
       sql`(coalesce("cleanedAt", "closedAt", "end") >= ${lately} or ${needsCleaningAfter('stays')} or ${hasLockJob})`,

@@ -1,5 +1,6 @@
 // The one exception to immutable evidence. Rounds, reports and room photos remain, under "Erased person".
 import { lockRows, updateRow } from '../../database/rows.js';
+import { EVENT_HAS_WORDS } from '../../database/subsets.js';
 import { ERASED_NAME } from '../../erasedName.js';
 import { Refusal } from '../../errors.js';
 import { announcePerson } from '../../services/people/announcing.js';
@@ -35,7 +36,12 @@ async function eraseOwnRecords(call, id) {
     .where('userId', '=', id)
     .execute();
   await db.updateTable('cases').set({ searchText: '' }).where('reporterId', '=', id).execute();
-  await db.updateTable('statusEvents').set({ searchText: '' }).where('byUserId', '=', id).execute();
+  await db
+    .updateTable('statusEvents')
+    .set({ searchText: '' })
+    .where('byUserId', '=', id)
+    .where(EVENT_HAS_WORDS)
+    .execute();
   const ownTexts = db.selectFrom('cases').select('id').where('reporterId', '=', id);
   const ownComments = db
     .selectFrom('statusEvents')

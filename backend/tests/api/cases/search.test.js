@@ -7,6 +7,8 @@ import fc from 'fast-check';
 import { runCommand } from '../../support/command.js';
 import { emptyInstallation } from '../../support/database.js';
 import { serverOn } from '../../support/released.js';
+import { transact } from '../../../src/database/write.js';
+import { createCase } from '../../../src/services/cases/lifecycle.js';
 import { startServer } from '../../support/server.js';
 
 const server = await startServer();
@@ -149,4 +151,35 @@ test('a backup holds no index, and what it restores is found on either engine', 
   });
   await restored.sweep();
   assert.deepEqual(await find(restored.staff, '/inbox', 'mould'), [id]);
+});
+
+test('a search is counted alike whether few reports match or nearly all', async (t) => {
+  const busy = await startServer();
+  t.after(busy.stop);
+  const { id: roomId, propertyId } = await busy.addRoom();
+  const mix = [{ status: 'done' }, { status: 'new' }, { status: 'new' }, { assigneeId: busy.staff.id }];
+  await transact(busy.runtime, null, async (call) => {
+    for (let index = 0; index < 1200; index++) {
+      const text = index < 8 ? 'Rusty kettle' : 'Kettle';
+      await createCase(call, {
+        type: 'request',
+        serviceType: 'repair',
+        roomId,
+        propertyId,
+        text,
+        ...mix[index % 4],
+      });
+    }
+  });
+  async function counted(query) {
+    const { open, closed, unread, mine, unassigned } = await busy.staff.get(`/inbox/counts?${query}`);
+    return [open, closed, unread, mine, unassigned];
+  }
+
+  assert.deepEqual(await counted('q=rusty'), [6, 2, 8, 2, 4]);
+  assert.deepEqual(await counted('q=kettle'), [900, 300, 1000, 300, 600]);
+  assert.deepEqual(await counted('q=rusty&state=open'), [6, 2, 6, 2, 4]);
+  assert.deepEqual(await counted('q=kettle&state=open'), [900, 300, 900, 300, 600]);
+  assert.deepEqual(await counted('q=rusty&state=closed'), [6, 2, 2, 0, 0]);
+  assert.deepEqual(await counted('q=kettle&state=closed'), [900, 300, 300, 0, 0]);
 });
