@@ -57,13 +57,12 @@ function dueByAudience(records, now) {
 const readersOf = ({ db }, audience) =>
   db
     .selectFrom('users')
-    .select('id')
+    .select(['id', 'wantsMail'])
     .where((eb) =>
       audience === STAFF
         ? eb('role', '=', 'staff')
         : eb.or([eb('id', '=', audience), eb.and({ companyId: audience, role: 'company' })]),
     )
-    .where('wantsMail', '=', 1)
     .where('activatedAt', 'is not', null)
     .where('deactivatedAt', 'is', null)
     .execute();
@@ -114,7 +113,10 @@ async function mailAudience(call, audience, batch) {
   const records = await claim(call, batch);
   if (!audience) return;
   for (const reader of await readersOf(call, audience)) {
-    const news = records.filter((record) => audience !== STAFF || record.reporterId !== reader.id);
+    const news = records
+      .filter((record) => audience !== STAFF || record.reporterId !== reader.id)
+      // With the app closed, mail is the only way to learn that someone stands at a locked door.
+      .filter((record) => reader.wantsMail || isLiveLockOut(record));
     if (news.length > 0) await queueMail(call, reader.id, partsOf(news));
   }
 }

@@ -97,7 +97,7 @@ test('a resident hears that their move-out was returned, and then that it was ap
   const returned = (await mailAfter(2))(resident);
   assert.deepEqual(
     returned.map(({ subject }) => subject),
-    ['Dein Auszug wurde zurückgegeben'],
+    ['Bitte bessere deinen Auszug nach'],
   );
   assert.ok(returned[0].text.includes(`/app${path}`));
 
@@ -105,7 +105,7 @@ test('a resident hears that their move-out was returned, and then that it was ap
   await contact.post(`${path}/approve`, { round: 2 });
   assert.deepEqual(
     (await mailAfter(2))(resident).map(({ subject }) => subject),
-    ['Dein Auszug ist freigegeben'],
+    ['Dein Auszug ist genehmigt'],
   );
 });
 
@@ -149,4 +149,20 @@ test('a mail server that is down fails no report, and gets its mail once when it
     [true],
   );
   assert.deepEqual((await mailAfter(11))(staff), []);
+});
+
+test('staff who have switched mail off still hear of a lock-out, twice if nobody takes it', async (t) => {
+  const { server, staff, mailAfter } = await start(t);
+  const { resident, room } = await server.addCrew();
+  await staff.patch('/me', { wantsMail: false });
+  await server.addDefect(resident);
+  const { id } = await resident.post('/service-requests', { roomId: room.id, type: 'keys', urgent: true });
+
+  for (const minutes of [0, 10]) {
+    const mails = (await mailAfter(minutes))(staff);
+    assert.deepEqual(
+      mails.map(({ text }) => text.match(/cases\/\S+/g)),
+      [[`cases/${id}`]],
+    );
+  }
 });
