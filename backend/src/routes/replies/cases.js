@@ -99,6 +99,7 @@ export const caseReply = caseRowReply.extend({
   location: maybeText,
   preferredDate: maybeText,
   reporterPhone: maybeText,
+  reporterErasedAt: maybeText,
   companyId: maybeText,
   grantedEnd: maybeText,
   escalatedAt: maybeText,

@@ -1,5 +1,6 @@
 import { REPORT_TYPES } from '@tenant-housing/common/rules/cases';
 import { found } from '../../errors.js';
+import { visiblePeople } from '../../policies/people.js';
 import { lookAtCase } from './progress.js';
 import { caseRows, casesWithNames, listEvents, newsFor } from './reading.js';
 
@@ -16,11 +17,20 @@ const earlierReports = (call, record) =>
     .limit(EARLIER_SHOWN)
     .execute();
 
+/** A contact gets the numbers of their own people alone. */
+const reporterPhone = ({ db, user }) =>
+  db
+    .selectFrom('users')
+    .select('phone')
+    .whereRef('users.id', '=', 'cases.reporterId')
+    .where(visiblePeople(user))
+    .as('reporterPhone');
+
 /** All that the screen of a case shows, whatever its type. */
 export async function readCase(call, id) {
   const record = found(
     await casesWithNames(call)
-      .select([...newsFor(call.user), 'reporter.phone as reporterPhone'])
+      .select([...newsFor(call.user), reporterPhone(call), 'reporter.erasedAt as reporterErasedAt'])
       .where('cases.id', '=', id)
       .executeTakeFirst(),
   );

@@ -55,7 +55,8 @@ function useLinks(record) {
         onPress: to('Room', { roomId }),
       },
     isStaff &&
-      isByResident && {
+      isByResident &&
+      !record.reporterErasedAt && {
         icon: 'message-text-outline',
         value: t('inbox.writeTo', { name: reporterName }),
         onPress: to('Thread', { userId: reporterId }),
