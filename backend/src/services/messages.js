@@ -1,8 +1,8 @@
 // One thread for each resident, with all of staff as the other side.
-import { fold } from '@tenant-housing/common/text/fold';
 import { sql } from 'kysely';
 import { pageOf } from '../database/paging.js';
-import { contains, lockRows, newId } from '../database/rows.js';
+import { lockRows, newId } from '../database/rows.js';
+import { holdsWords } from '../database/search.js';
 import { found, invalidField } from '../errors.js';
 import { publish } from '../events/hints.js';
 import { confidants } from '../policies/people.js';
@@ -95,7 +95,7 @@ export function listThreads(call, { q, ...page }) {
     .select(['last.text as lastText', 'last.photoKey as lastPhotoKey', 'last.senderId as lastSenderId'])
     .select(countOfUnread(call).whereRef('messages.threadUserId', '=', 'threads.userId').as('unread'))
     .where(confidants(call.user))
-    .$if(Boolean(q), (all) => all.where(contains('users.searchText', fold(q))));
+    .where(holdsWords(q, ['users.searchText']));
   return pageOf(threads, page, { lastAt: 'threads.lastAt', userId: 'threads.userId' }, 'desc');
 }
 

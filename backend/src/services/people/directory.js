@@ -1,6 +1,6 @@
-import { fold } from '@tenant-housing/common/text/fold';
 import { pageOf } from '../../database/paging.js';
 import { contains } from '../../database/rows.js';
+import { holdsWords } from '../../database/search.js';
 import { found } from '../../errors.js';
 import { visiblePeople } from '../../policies/people.js';
 import { visibleStays } from '../../policies/stays.js';
@@ -48,9 +48,8 @@ export async function listPeople(call, { role, companyId, q, deactivated, ...pag
   if (companyId) people = people.where('companyId', '=', companyId);
   if (q)
     people = people.where((eb) =>
-      eb.or([contains('searchText', fold(q)), contains('email', q.toLowerCase())]),
+      eb.or([holdsWords(q, ['searchText', 'email'])(eb), contains('email', q.toLowerCase())]),
     );
-
   const { items, next } = await pageOf(people, page, { searchText: 'users.searchText', id: 'users.id' });
   return {
     items: await withInvites(

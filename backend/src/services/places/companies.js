@@ -1,6 +1,7 @@
 import { naturalSortKey } from '@tenant-housing/common/text/fold';
 import { pageOf } from '../../database/paging.js';
 import { contains, lockRows, newId, updateRow } from '../../database/rows.js';
+import { searchWords } from '../../database/search.js';
 import { found, Refusal } from '../../errors.js';
 import { publish } from '../../events/hints.js';
 import { refuseStaleEdit } from '../../records/edits.js';
@@ -29,7 +30,7 @@ export const listCompanies = ({ db }, { q, archived, ...page }) =>
       .selectFrom('companies')
       .selectAll()
       .where(isArchived('companies', archived))
-      .$if(Boolean(q), (all) => all.where(contains('sortKey', naturalSortKey(q)))),
+      .where((eb) => eb.and(searchWords(q).map((word) => contains('sortKey', naturalSortKey(word))))),
     page,
     { sortKey: 'sortKey', id: 'id' },
   );

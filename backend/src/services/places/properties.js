@@ -1,6 +1,7 @@
 import { fold, naturalSortKey } from '@tenant-housing/common/text/fold';
 import { pageOf } from '../../database/paging.js';
-import { contains, lockRows, newId, updateRow } from '../../database/rows.js';
+import { lockRows, newId, updateRow } from '../../database/rows.js';
+import { holdsWords } from '../../database/search.js';
 import { found } from '../../errors.js';
 import { publish } from '../../events/hints.js';
 import { visibleProperties } from '../../policies/places.js';
@@ -53,7 +54,7 @@ export const listProperties = (call, { q, archived, ...page }) =>
   pageOf(
     propertiesOf(call)
       .where(isArchived('properties', archived))
-      .$if(Boolean(q), (all) => all.where(contains('searchText', fold(q)))),
+      .where(holdsWords(q, ['searchText'])),
     page,
     { sortKey: 'sortKey', id: 'id' },
   );

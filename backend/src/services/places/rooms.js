@@ -1,7 +1,8 @@
 import { fold, naturalSortKey } from '@tenant-housing/common/text/fold';
 import { sql } from 'kysely';
 import { pageOf } from '../../database/paging.js';
-import { contains, lockRows, newId, updateRow } from '../../database/rows.js';
+import { lockRows, newId, updateRow } from '../../database/rows.js';
+import { holdsWords } from '../../database/search.js';
 import { Refusal } from '../../errors.js';
 import { publish } from '../../events/hints.js';
 import { refuseStaleEdit } from '../../records/edits.js';
@@ -47,7 +48,7 @@ export const listRooms = (call, { propertyId, q, archived, ...page }) =>
     roomsOf(call)
       .where('rooms.propertyId', '=', propertyId)
       .where(isArchived('rooms', archived))
-      .$if(Boolean(q), (all) => all.where(contains('rooms.searchText', fold(q)))),
+      .where(holdsWords(q, ['rooms.searchText'])),
     page,
     { sortKey: 'rooms.sortKey', id: 'rooms.id' },
   );

@@ -2,7 +2,8 @@
 import { fold } from '@tenant-housing/common/text/fold';
 import { inTurns } from '../../database/inTurns.js';
 import { pageOf } from '../../database/paging.js';
-import { contains, updateRow } from '../../database/rows.js';
+import { updateRow } from '../../database/rows.js';
+import { holdsWords } from '../../database/search.js';
 import { Refusal } from '../../errors.js';
 import { visibleStays } from '../../policies/stays.js';
 import { mayChange, recordStayChange } from '../../records/stays.js';
@@ -34,7 +35,7 @@ export function listProjects({ db, user }, { companyId, q, ...page }) {
     .where('projectKey', 'is not', null)
     .$if(companyId === 'none', (all) => all.where('companyId', 'is', null))
     .$if(Boolean(companyId) && companyId !== 'none', (all) => all.where('companyId', '=', companyId))
-    .$if(Boolean(q), (all) => all.where(contains('projectKey', fold(q))))
+    .where(holdsWords(q, ['projectKey']))
     .groupBy('projectKey');
   return pageOf(projects, page, { projectKey: 'stays.projectKey' });
 }

@@ -167,3 +167,23 @@ test('a company whose only rooms are in an archived property can be archived', a
   await staff.patch(`/properties/${propertyId}`, { archived: true });
   assert.ok((await staff.patch(`/companies/${company.id}`, { archived: true })).archivedAt);
 });
+
+test('staff’s lists find the words of a search in any order', async () => {
+  const company = await server.addCompany('Vestkyst Stilladser 2');
+  const { id: propertyId } = await server.addProperty({ name: 'Møllegården', city: 'Varde' });
+  const room = await server.addRoom({ company, propertyId, label: 'Attic east' });
+  const resident = await server.addResident(room, { name: 'Łukasz Adam Żak', project: 'North quay' });
+  await resident.post('/messages', { text: 'Hello' });
+
+  for (const address of [
+    ...[
+      '/companies?q=2 vestkyst',
+      '/properties?q=varde mølle',
+      `/rooms?propertyId=${propertyId}&q=east attic`,
+    ],
+    ...['/users?q=Zak, Lukasz', '/threads?q=Żak Łukasz', '/projects?q=quay north'],
+  ]) {
+    const countOf = async (more) => (await staff.get(address + more)).items.length;
+    assert.deepEqual([await countOf(''), await countOf(' elsewhere')], [1, 0], address);
+  }
+});
