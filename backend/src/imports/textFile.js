@@ -8,11 +8,11 @@ import { attempt, ListRefusal } from './ListRefusal.js';
 import { readTextTable } from './textTable.js';
 import { understand } from './understand.js';
 
-function readAs(encoding, bytes, options) {
-  const text = iconv.decode(bytes, encoding);
-  if (text.includes('\0')) throw new ListRefusal('unreadable_list');
-  return understand({ table: readTextTable(text) }, options);
-}
+const readAs = (encoding, bytes, options) =>
+  understand({ table: readTextTable(iconv.decode(bytes, encoding)) }, options);
+
+// A byte order mark, or the empty half of the first letter.
+const isUtf16 = (bytes) => bytes.subarray(0, 2).some((byte) => byte === 0xff || byte === 0);
 
 /** The same name as each code page spells it, or else the first other cell that they spell differently. */
 function samplesOf(readings, bytes) {
@@ -29,8 +29,10 @@ function samplesOf(readings, bytes) {
 
 /** Nothing in a Windows file says which code page it has. Where that matters, `encodings` asks the user. */
 export function readTextFile(bytes, options) {
-  if (bytes.includes(0)) return readAs('utf-16', bytes, options);
+  if (isUtf16(bytes)) return readAs('utf-16', bytes, options);
   if (isUtf8(bytes)) return readAs('utf-8', bytes, options);
+  // No text has this byte, but an XLS file and a workbook with a password do.
+  if (bytes.includes(0)) throw new ListRefusal('unreadable_list');
   if (options.encoding) return readAs(options.encoding, bytes, options);
 
   const readings = CODE_PAGES.map((encoding) => attempt(() => readAs(encoding, bytes, options)));

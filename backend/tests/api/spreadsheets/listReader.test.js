@@ -66,6 +66,8 @@ describe('a crew list', () => {
     'the surname first': withNames('Nazwisko i imię', 'Wójcik Łukasz', 'Weiß Jürgen'),
     'a comma after the surname': withNames('Name', 'Wójcik, Łukasz', '"Weiß, Jürgen"'),
     'names apart and no header': ROWS.replaceAll(' ', ';'),
+    'a stray NUL': Buffer.from(ROWS.replace(' ', '\0')),
+    'UTF-16 with no byte order mark': iconv.encode(`Name;Mail\n${ROWS}`, 'utf16le'),
     'UTF-16': iconv.encode(ROWS, 'utf16'),
   };
   for (const [spelling, source] of Object.entries(spellings)) {
@@ -257,6 +259,12 @@ describe('a list is refused with the cause', () => {
     ['unclosed_quote', 'a quote would swallow the rest', () => readCrew(`"${ROWS}`)],
     ['too_many_rows', 'it has over 2,000 rows', () => readCrew(manyRows)],
     ['list_too_large', 'it unpacks to over 50 MB', () => readCrew(workbook({ Big: [['x'.repeat(53e6)]] }))],
+    ['unreadable_list', 'it is an XLS file', () => readCrew(Buffer.from('d0cf11e0a1b11ae10000', 'hex'))],
+    [
+      'too_many_rows',
+      'its sheet goes on past line 5,000',
+      () => readCrew(workbook({ Long: [['Name'], ...Array(5000).fill(['']), ['Ana Pop']] })),
+    ],
     ['unreadable_list', 'the workbook is cut off', () => readCrew(sample('polish.xlsx').subarray(0, 3000))],
   ];
   for (const [code, cause, read] of refusals) test(`when ${cause}`, () => assert.rejects(read, { code }));
