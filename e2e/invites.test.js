@@ -178,3 +178,38 @@ test('staff import rooms from a file, and a code keeps its zero', async () => {
     .executeTakeFirst();
   assert.equal(room.doorCode, '0471');
 });
+
+test('a file’s sheet and spelling are chosen, and an old list rebooks only the line that is ticked', async () => {
+  const { contact, rooms, stays } = await addCompany('Lyngbo', 6);
+  const page = await app.open(contact, '/invite-crew');
+  const choose = (name) => chooseList(page, name, sample(`workbooks/${name}`));
+  async function chooseWindowsFile() {
+    await choose('danish-and-polish-1252.csv');
+    await shown(page, 'Choose the right spelling first.').waitFor();
+    await page.getByRole('radio', { name: 'Søren Kjær' }).click();
+  }
+
+  await choose('two-sheets.xlsx');
+  await buttonWith(page, 'Send 2 invites').waitFor();
+  await page.getByLabel(/^Sheet/).selectOption({ label: 'Team B' });
+  await buttonWith(page, 'Send 1 invite').waitFor();
+  await buttonWith(page, /^Remove/).click();
+
+  await chooseWindowsFile();
+  await buttonWith(page, /Send \d invites/).click();
+  await shown(page, /stays confirmed/).waitFor();
+  const booked = await stays();
+  assert.ok(booked.some(({ name }) => name === 'Jørgen Møller'));
+  const [{ id, userName }] = (await contact.get(`/portfolio/rooms/${rooms[1].id}`)).stays;
+  await contact.post(`/stays/${id}/cancel`);
+
+  await page.goto('/app/invite-crew');
+  await chooseWindowsFile();
+  await shown(page, new RegExp(`Stay cancelled · ${contact.name}`)).waitFor();
+  await shown(page, 'Nothing changes unless you tick a line.').waitFor();
+  await assertAccessible(page);
+  await page.getByRole('checkbox', { name: `Use the list anyway for ${userName}` }).click();
+  await buttonWith(page, 'Send 1 invite').click();
+  await shown(page, '1 stay confirmed').waitFor();
+  assert.equal((await stays()).length, booked.length + 1);
+});

@@ -76,7 +76,20 @@ const crew = (count) => [
   ['Name', 'E-mail'],
   ...Array.from({ length: count }, (_, index) => ['Ivo Marin', `crew${index}@example.com`]),
 ];
+
+/** A zip bomb whose directory says that its one sheet is empty. */
+function understated(file) {
+  const UNPACKED_SIZE_AT = 24;
+  file.writeUInt32LE(0, file.lastIndexOf('PK\x01\x02') + UNPACKED_SIZE_AT);
+  return file;
+}
+
 const LISTS = [
+  [
+    '/crew-imports/preview',
+    { file: understated(workbook({ Crew: [['x'.repeat(200 * MEGABYTE)]] })) },
+    'no_addresses',
+  ],
   ['/crew-imports/preview', { file: workbook({ Crew: crew(2000) }) }, 'done'],
   // 49 MB once unpacked.
   [
