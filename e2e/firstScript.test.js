@@ -4,11 +4,12 @@ import { readdir, readFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import { WEB_BUILD } from '../backend/src/http/webApp.js';
 import { addHousedCrew } from '../backend/tests/support/home.js';
+import { becomes } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { button, shown } from './support/finding.js';
 import { revealCode } from './support/home.js';
 
-const MOST_BYTES = 1_900_000;
+const MOST_BYTES = 1_600_000;
 const LATER_SCRIPTS = /\/screens-\w+\.js$/;
 
 const app = await startApp();
@@ -28,6 +29,21 @@ test('the page starts with no more script than the frame, Home and sign-in', asy
   );
   assert.ok((await readFile(WEB_BUILD + gestures)).includes('[Reanimated]'));
   assert.ok(!code.includes('[Reanimated]'), 'Gestures belong in components/gestures/chunk.js.');
+});
+
+test('icons and text are shown in their own fonts', async () => {
+  const page = await app.open(null);
+  const fontsInUse = () =>
+    page.evaluate(() => {
+      const used = [...document.querySelectorAll('#root *')]
+        .map((one) => getComputedStyle(one).fontFamily)
+        .join();
+      return [...document.fonts]
+        .filter(({ family, status }) => status === 'loaded' && used.includes(family))
+        .map(({ family }) => family);
+    });
+  const wanted = ['Inter-Regular', 'MaterialDesignIcons'];
+  await becomes(async () => (await fontsInUse()).filter((family) => wanted.includes(family)), wanted);
 });
 
 test('the code opens without the later scripts, and another screen says so and can be tried again', async () => {

@@ -1,4 +1,4 @@
-import { plainAddress } from '@tenant-housing/common/rules/inputs/fields';
+import { plainAddress } from '@tenant-housing/common/rules/emails';
 
 // A letter that the file's code page lacks is saved as ?, and the wrong code page reads Ł as £.
 const NAME = /^(?=.*\p{L})[\p{L}?\ufffd¡-¿][\p{L}\p{M}?\ufffd¡-¿ .,'’`-]*$/u;

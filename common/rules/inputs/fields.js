@@ -1,5 +1,6 @@
 // The parts that every input is made of. The app's forms and the server's routes parse with the same schemas.
 import { z } from 'zod';
+import { EMAIL_SHAPE, plainAddress } from '../emails.js';
 import { LANGUAGES, LIMITS } from '../limits.js';
 
 // Control characters other than tab and line ends, and halves of a surrogate pair: no database keeps them intact.
@@ -28,24 +29,13 @@ export const name = line(LIMITS.name);
 export const language = z.enum(LANGUAGES);
 export const photoKeys = (min = 0) => z.array(id).min(min).max(LIMITS.photos);
 
-/** Undoes what keyboards and word processors make of an address, and drops what is copied along with it. */
-export const plainAddress = (typed) =>
-  typed
-    .replace(/[’‘´ʼ]/g, "'")
-    .normalize('NFKC')
-    .replace(/[‐-―−]/g, '-')
-    .replace(/\p{Cf}/gu, '')
-    .trim()
-    .toLowerCase()
-    .replace(/^["“„«»'<(]?(mailto:)?|["”“«»'>)]?[.,;]{0,3}$/g, '');
-
 /** For signing in. Earlier releases stored addresses that `email` refuses, and staff can hand those a code. */
 export const storedEmail = z
   .string()
   .overwrite(plainAddress)
   .min(1)
   .max(LIMITS.email, { abort: true })
-  .regex(/^[^\s@<>()[\]\\,;:"\p{C}]+@([\p{L}\d-]+\.)+[\p{L}\d-]{2,}$/u, 'bad_email');
+  .regex(EMAIL_SHAPE, 'bad_email');
 
 // A domain may have any letters. Before the @, most mail servers take only ASCII.
 const MAILBOX = /^(?=[^@]{1,64}@)[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@/;

@@ -1,43 +1,39 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Header } from '../components/screen/Header';
-import { Failure } from '../components/feedback/Failure';
+import { Toasts } from '../components/feedback/Toasts';
 import { useSession } from '../contexts/SessionContext';
 import { useTheme } from '../contexts/ThemeContext';
+import { SignInScreen } from '../features/auth/screens/SignInScreen';
 import { Stack } from '../platform/navigation/navigators';
 import { isFirstScreenDrawn } from '../services/session/firstScreen';
 import { session } from '../services/session/session';
 import { useObservable } from '../utils/useObservable';
 import { Container } from './Container';
 import { signedOutLinking } from './links';
-import { useChunk } from '../utils/chunks';
-import { screensChunk, signInChunk } from './chunks';
+import { screensChunk } from './chunks';
 import { RoleNavigator } from './RoleNavigator';
 import { useOtherPersonsLink } from './useOtherPersonsLink';
 
 // A head start for the first screen's part, while the user's data and language are still being read.
 session.subscribe(({ user }) => {
-  if (!user) signInChunk.load();
-  else if (user.role !== 'resident') screensChunk.load();
+  if (user && user.role !== 'resident') screensChunk.load();
 });
 
-function Starting({ children }) {
+function Starting() {
   return (
     <View style={{ flex: 1, backgroundColor: useTheme().colors.page }}>
       <Header />
-      {children}
     </View>
   );
 }
 
 function SignedOut({ keepsDestination, linkParams }) {
-  const { exported, error } = useChunk(signInChunk);
   const linking = useMemo(() => signedOutLinking({ keepsDestination }), [keepsDestination]);
-  if (!exported) return <Starting>{error && <Failure />}</Starting>;
   return (
     <Container linking={linking}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="SignIn" component={exported.SignIn} initialParams={linkParams} />
+        <Stack.Screen name="SignIn" component={SignInScreen} initialParams={linkParams} />
       </Stack.Navigator>
     </Container>
   );
@@ -57,11 +53,10 @@ function Screens() {
 }
 
 export function RootNavigator() {
-  const Toasts = useObservable(signInChunk.state).exported?.Toasts;
   return (
     <>
       <Screens />
-      {Toasts && <Toasts />}
+      {useObservable(isFirstScreenDrawn) && <Toasts />}
     </>
   );
 }

@@ -1,9 +1,4 @@
-// The app starts with its frame and a resident's Home. All else is in these chunks.
+// The app starts with its frame, sign-in and a resident's Home. The other screens are in this chunk.
 import { createChunk } from '../utils/chunks';
 
-export const signInChunk = createChunk(() => import('./signIn'));
-
-export const screensChunk = createChunk(() => {
-  signInChunk.load();
-  return import('./screens');
-});
+export const screensChunk = createChunk(() => import('./screens'));

@@ -1,4 +1,6 @@
 // What each route draws, under the route's name. Home is not here, since it must not wait for this part.
+import '../config/zod';
+
 export { LongDepartedScreen as LongDeparted } from '../features/admin/screens/LongDepartedScreen';
 export { MoreScreen as More } from '../features/admin/screens/MoreScreen';
 export {
@@ -84,6 +86,4 @@ export { TimeEntriesScreen as TimeEntries } from '../features/today/screens/Time
 export { UpdatesScreen as Updates } from '../features/updates/screens/UpdatesScreen';
 
 export { FetchAhead } from '../features/home/components/FetchAhead';
-// So that all of the earlier part is shared, and arrives as one script.
-export { SignIn } from './signIn';
 export { fetchReportPlacesAhead } from '../services/reportPlaces';

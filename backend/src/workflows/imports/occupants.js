@@ -1,4 +1,4 @@
-import { plainAddress } from '@tenant-housing/common/rules/inputs/fields';
+import { plainAddress } from '@tenant-housing/common/rules/emails';
 import { occupantExtras, occupantInput } from '@tenant-housing/common/rules/inputs/imports';
 import { LANGUAGES } from '@tenant-housing/common/rules/limits';
 import { overlaps } from '@tenant-housing/common/rules/stays';

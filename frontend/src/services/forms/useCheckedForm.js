@@ -6,7 +6,7 @@ import { checkForm } from '../../utils/checkForm';
  * has `set`, `clear`, `exists`, `isChanged` and its `key`. Problems show from the first submit on, and go as they are put right.
  */
 export function useCheckedForm(schema, draft) {
-  const { values, isChanged } = draft;
+  const { values, isChanged, check = (held) => checkForm(schema, held) } = draft;
   const [hadDraft, setHadDraft] = useState(draft.exists);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -15,7 +15,7 @@ export function useCheckedForm(schema, draft) {
   const [isAddingPhoto, setIsAddingPhoto] = useState(false);
   const isBusy = useRef(false);
 
-  const problems = { ...failure?.fields, ...(wasSubmitted && checkForm(schema, values).fields) };
+  const problems = { ...failure?.fields, ...(wasSubmitted && check(values).fields) };
 
   function set(changed) {
     setFailure(null);
@@ -32,7 +32,7 @@ export function useCheckedForm(schema, draft) {
   /** Checks the form and hands its value to `send`. The draft goes only when that succeeds. */
   async function submit(send) {
     if (isAddingPhoto) return false;
-    const { value, fields } = checkForm(schema, values);
+    const { value, fields } = check(values);
     setWasSubmitted(true);
     if (fields || isBusy.current) return false;
     isBusy.current = true;

@@ -14,12 +14,13 @@ function addedSince(sent, changes) {
 /**
  * A form for something new, over one of the schemas that the server parses with. Its draft holds only what the
  * user changed, so `initial` may arrive late. `pinned` are initial values that the first change puts in the draft
- * too. One that `staysOpen` keeps what is typed while it is being sent.
+ * too. One that `staysOpen` keeps what is typed while it is being sent. `check(values)` can take a schema's place.
  */
-export function useForm({ schema, initial, pinned, staysOpen, draftKey }) {
+export function useForm({ schema, check, initial, pinned, staysOpen, draftKey }) {
   const [changes, setChanges] = useDraft(draftKey, {});
   const exists = Object.keys(changes).length > 0;
   return useCheckedForm(schema, {
+    check,
     key: draftKey,
     values: { ...initial, ...pinned, ...changes },
     exists,

@@ -1,4 +1,4 @@
-import { codeRequestInput } from '@tenant-housing/common/rules/inputs/accounts';
+import { EMAIL_SHAPE, plainAddress } from '@tenant-housing/common/rules/emails';
 import { Button } from '../../../components/controls/Button';
 import { TextField } from '../../../components/forms/TextField';
 import { Text } from '../../../components/Text';
@@ -6,9 +6,16 @@ import { useText } from '../../../contexts/LanguageContext';
 import { requestCode } from '../../../services/account';
 import { useForm } from '../../../services/forms/useForm';
 
+/** With a schema, every start of the web app would have to load its library. */
+function check(values) {
+  const email = plainAddress(values.email ?? '');
+  if (EMAIL_SHAPE.test(email)) return { value: { email } };
+  return { fields: { email: { code: email ? 'bad_email' : 'required' } } };
+}
+
 export function EmailStep({ initialEmail, onDone }) {
   const { t, language, errorText } = useText();
-  const form = useForm({ schema: codeRequestInput, initial: { email: initialEmail } });
+  const form = useForm({ check, initial: { email: initialEmail } });
 
   const sendCode = () =>
     form.submit(async ({ email }) => {
