@@ -4,6 +4,7 @@ import { after, test } from 'node:test';
 import { becomes, eventually } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
+import { holdBack } from './support/device.js';
 import { button, buttonWith, shown } from './support/finding.js';
 
 const app = await startApp();
@@ -16,8 +17,7 @@ function watchRequests(page) {
   const asked = [];
   page.on('request', (request) => {
     const { pathname, search } = new URL(request.url());
-    if (request.resourceType() === 'xhr' && !pathname.includes('/media/'))
-      asked.push(pathname.replace(/^\/api/, '') + search);
+    if (request.resourceType() === 'xhr' && !pathname.includes('/media/')) asked.push(pathname + search);
   });
   return asked;
 }
@@ -83,9 +83,7 @@ test('a dialog closes before the screen is fetched again, which is faded until t
   const dialog = page.getByRole('dialog');
   await dialog.getByRole('textbox').fill('Needs a desk');
 
-  let release;
-  const released = new Promise((resolve) => (release = resolve));
-  await page.route(`**${path}`, (route) => released.then(() => route.continue()));
+  const release = await holdBack(page, `**${path}`);
   await button(dialog, 'Save').click();
   await dialog.waitFor({ state: 'hidden' });
   const veil = page.getByRole('progressbar', { name: 'Loading' });

@@ -14,6 +14,14 @@ export async function choosePhotos(
   );
 }
 
+/** Keeps the page's requests for `urls` waiting. Gives the function that lets them through. */
+export async function holdBack(page, urls) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route(urls, (route) => released.then(() => route.continue()));
+  return release;
+}
+
 /** Waits until the service worker holds the whole app, so that it can start without a connection. */
 export const installed = (page) => page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 

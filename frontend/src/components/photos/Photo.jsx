@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../../contexts/ThemeContext';
+import { photoIdentity } from '../../services/photos/photos';
 import { Icon } from '../Icon';
 import { usePhotoUri } from './usePhotoUri';
 
@@ -24,7 +25,9 @@ export function Photo({ photo, size = 'thumb', fit = 'cover', label, style, onLo
         {Boolean(uri) && (
           <Image
             source={source}
-            recyclingKey={uri}
+            // Under one key, the old picture stays until the new one has loaded.
+            recyclingKey={photoIdentity(photo)}
+            loading="eager"
             contentFit={fit}
             onLoad={onLoad}
             cachePolicy="memory"

@@ -40,6 +40,9 @@ export function useWaiting(kinds, query, stored) {
   return useSyncExternalStore(outboxEntries.subscribe, read);
 }
 
+/** A React key that a waiting entry's row hands on to its record's, so that its photos do not blink. */
+export const lastingKey = ({ id, clientId }) => clientId ?? id;
+
 /** How many of the entries' photos the server has, as `{ sent, total }`. */
 export function photoProgress(entries) {
   const count = (photosOf) => new Set(entries.flatMap(photosOf)).size;

@@ -23,13 +23,21 @@ export async function keepPhoto(uri) {
 
 export const localPhotoUri = (photo) => files.uri(localPhotoId(photo));
 
+const uploadedFrom = new Map();
+
+/** The same for a photo before and after its upload, so that as a React key it keeps the picture on screen. */
+export const photoIdentity = (photo) => uploadedFrom.get(photo) ?? photo;
+
 /** The photo's id is the upload's clientId, so sending it again gives the same key. */
 export async function uploadPhoto(photo) {
   const id = localPhotoId(photo);
   const formPart = await files.formPart(id);
   if (!formPart) throw new AppError('photo_missing');
   const reply = await postFile('/media', formPart, { fields: { clientId: id } });
-  if (reply.key) await cachePhoto(reply.key, 'full', await files.read(id));
+  if (reply.key) {
+    uploadedFrom.set(reply.key, photo);
+    await cachePhoto(reply.key, 'full', await files.read(id));
+  }
   return reply;
 }
 

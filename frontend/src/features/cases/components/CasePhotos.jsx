@@ -4,6 +4,7 @@ import { Photo } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { PhotoViewer } from '../../../components/gestures';
+import { photoIdentity } from '../../../services/photos/photos';
 
 /** Photos that open full screen, with zoom. */
 export function CasePhotos({ photoKeys, title, large }) {
@@ -17,7 +18,7 @@ export function CasePhotos({ photoKeys, title, large }) {
     <Row wrap>
       {photoKeys.map((photo, index) => (
         <Touchable
-          key={photo}
+          key={photoIdentity(photo)}
           aria-label={t('outbox.photos.numbered', { number: index + 1 })}
           onPress={() => setOpened(index)}
           style={[styles.tile, size]}

@@ -5,6 +5,7 @@ import { statusText } from '@tenant-housing/common/text/statuses';
 import { Card, Skeleton, Stack, Text, Timeline } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
+import { lastingKey } from '../../../services/outbox/useOutbox';
 import { EntryPill } from '../../outbox';
 import { REASON_LOOKS, STATUS_LOOKS } from '../caseLooks';
 import { CasePhotos } from './CasePhotos';
@@ -82,7 +83,8 @@ export function CaseTimeline({ record, isLoading }) {
     const look = lookOf(event, record.type, text);
     return {
       ...look,
-      key: event.id,
+      // One write can make two events, but only one of them has its photos.
+      key: event.photoKeys.length > 0 ? lastingKey(event) : event.id,
       time: format.recentTime(event.at),
       detail: dotted([event.byName, format.written(event.writtenAt, event.at)]),
       content: <EventContent event={event} title={look.title} />,

@@ -6,6 +6,7 @@ import { PageScroll, usePageInsets } from '../../../components/screen/scrolling'
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { PhotoViewer } from '../../../components/gestures';
+import { lastingKey } from '../../../services/outbox/useOutbox';
 import { Bubble } from './Bubble';
 
 /** Upside down, so that it opens at the newest message and older ones load above without a jump. */
@@ -56,6 +57,7 @@ export function MessageList({ ref, query, messages, userId, isOurs, emptyMessage
         inverted
         tabIndex={0}
         data={messages}
+        keyExtractor={lastingKey}
         renderItem={renderMessage}
         initialNumToRender={20}
         onEndReached={query.isError ? undefined : query.loadMore}

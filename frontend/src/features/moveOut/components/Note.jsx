@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Icon, Row, Stack, Text, Touchable } from '../../../components';
 import { Photo } from '../../../components/photos';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext';
+import { photoIdentity } from '../../../services/photos/photos';
 import { EntryPill } from '../../outbox';
 import { CONDITION_LOOKS, STANCE_LOOKS } from '../looks';
 import { useMoveOutText } from '../useMoveOutText';
@@ -29,7 +30,7 @@ export function Note({ item, icon, tone = 'neutral', title, comment, photoKeys =
         <Row gap={6} wrap>
           {photoKeys.map((photo, index) => (
             <Touchable
-              key={photo}
+              key={photoIdentity(photo)}
               aria-label={`${title}: ${t('outbox.photos.numbered', { number: index + 1 })}`}
               onPress={() => setOpened(index)}
             >
@@ -84,12 +85,12 @@ export function AnswerNote({ item, answer, label, look = CONDITION_LOOKS[answer.
 
 export function MoveInNotes({ item, notes }) {
   const { t, format } = useMoveOutText();
-  return notes.map(({ id, at, writtenAt, isLate, comment, photoKeys, entry }) => {
+  return notes.map(({ at, writtenAt, isLate, comment, photoKeys, entry }, index) => {
     const date = format.date(at);
     const title = isLate ? t('moveOut.moveIn.notedLate', { date }) : t('moveOut.moveIn.noted', { date });
     return (
       <Note
-        key={id}
+        key={index}
         icon="home-import-outline"
         tone="blue"
         signature={format.written(writtenAt, at)}

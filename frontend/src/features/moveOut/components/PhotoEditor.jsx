@@ -6,6 +6,7 @@ import { Photo, PickerProblem, usePhotoPicker } from '../../../components/photos
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { TARGET } from '../../../styles/layout';
+import { photoIdentity } from '../../../services/photos/photos';
 import { SameAngleCamera } from '../../checklists';
 import { useMoveOutText } from '../useMoveOutText';
 import { ItemViewer } from './ItemViewer';
@@ -67,7 +68,7 @@ export function PhotoEditor({ item, photos, photoDates, owner, onChange, onBusyC
         {photos.length > 1 &&
           photos.map((photo, position) => (
             <Touchable
-              key={photo}
+              key={photoIdentity(photo)}
               aria-label={t('outbox.photos.numbered', { number: position + 1 })}
               aria-current={position === index}
               onPress={() => setChosen(position)}

@@ -2,7 +2,7 @@ import { REPORT_TYPES } from '@tenant-housing/common/rules/cases';
 import { Button, PagedList, Row, Screen } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useOwnReports } from '../../../services/cases';
-import { useWaiting } from '../../../services/outbox/useOutbox';
+import { lastingKey, useWaiting } from '../../../services/outbox/useOutbox';
 import { CaseRow } from '../../cases';
 
 const rowOfEntry = (entry) => ({
@@ -54,6 +54,7 @@ export function ReportsScreen({ navigation }) {
       <PagedList
         joined
         query={query}
+        keyExtractor={lastingKey}
         items={[...waiting.map(rowOfEntry).reverse(), ...query.items]}
         header={header}
         renderItem={renderRow}
