@@ -8,14 +8,15 @@ import { dataTables, tableNames } from './format.js';
 async function ownTables() {
   const scratch = openSqlite(':memory:');
   const names = await scratch
-    .transact((db) => migrate(db, 'sqlite').then(() => tableNames(db)))
+    .transact((db) => migrate(db, { engine: 'sqlite', timeZone: 'UTC' }).then(() => tableNames(db)))
     .finally(scratch.close);
   return [...names, 'socket_io_attachments'];
 }
 
 /** Gives the database empty tables in the format of `migrations`, also where a newer server has been started. */
-export async function prepareEmptyPlace(db, engine, migrations) {
-  await migrate(db, engine, migrations);
+export async function prepareEmptyPlace(db, place, migrations) {
+  const { engine } = place;
+  await migrate(db, place, migrations);
   const tables = await dataTables(db);
   // A server may be running, and must not add what is then dropped.
   if (engine === 'postgres')
@@ -34,5 +35,5 @@ export async function prepareEmptyPlace(db, engine, migrations) {
     await sql`drop table if exists ${sql.id(table)} ${sql.raw(engine === 'postgres' ? 'cascade' : '')}`.execute(
       db,
     );
-  await migrate(db, engine, migrations);
+  await migrate(db, place, migrations);
 }

@@ -17,12 +17,13 @@ async function refuseBrokenReferences(db, engine) {
 }
 
 /** Loads a verified archive in its own format, then migrates it. One transaction: all of it, or nothing. */
-export function restore({ database, store }, file, { migrations, takenAt }, onProgress) {
+export function restore({ database, store, settings }, file, { migrations, takenAt }, onProgress) {
   const { engine, transact } = database;
+  const place = { engine, timeZone: settings.timeZone };
   // While a deferred check is open, SQLite searches the referring tables again for every row that it gets.
   if (engine === 'sqlite') database.stopCheckingReferences();
   return transact(async (db) => {
-    await prepareEmptyPlace(db, engine, migrations);
+    await prepareEmptyPlace(db, place, migrations);
     if (engine === 'postgres') await sql`set constraints all deferred`.execute(db);
 
     const totals = { rows: 0, pictures: 0 };
@@ -45,7 +46,7 @@ export function restore({ database, store }, file, { migrations, takenAt }, onPr
     await storePictures();
 
     await refuseBrokenReferences(db, engine);
-    await migrate(db, engine);
+    await migrate(db, place);
     await noteRestore(db, takenAt);
     return totals;
   });

@@ -44,7 +44,7 @@ export async function restoreCommand(file) {
 
   const store = await openStore(settings);
   const database = await connectDatabase(settings, { forLongWork: true });
-  const totals = await restore({ database, store }, file, manifest, progressReporter()).finally(
+  const totals = await restore({ database, store, settings }, file, manifest, progressReporter()).finally(
     database.close,
   );
   const { t, format } = await textsFor('en', settings.timeZone);

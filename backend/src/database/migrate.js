@@ -1,3 +1,4 @@
+import { dateIn } from '@tenant-housing/common/rules/dates';
 import { sql } from 'kysely';
 import { SetupError } from '../errors.js';
 import { MIGRATIONS } from './migrations/index.js';
@@ -5,7 +6,7 @@ import { MIGRATIONS } from './migrations/index.js';
 const MIGRATION_LOCK = 48_291_600;
 
 /** The few statements that migrations are written in, the same on both engines. */
-function schemaTools(db, engine) {
+function schemaTools(db, engine, timeZone) {
   const run = (text) => sql.raw(text).execute(db);
   // Byte order, as in SQLite, so that cursors and sort keys mean the same; references that a restore can defer.
   const typed = (definition) =>
@@ -18,6 +19,9 @@ function schemaTools(db, engine) {
     db,
     engine,
     run,
+    now: new Date().toISOString(),
+    /** The operator's date at an instant, if there is one. */
+    dateOf: (instant) => instant && dateIn(timeZone, instant),
     table(name, columns, { key } = {}) {
       const lines = Object.entries(columns).map(([column, definition]) => `"${column}" ${typed(definition)}`);
       if (key) lines.push(`primary key (${quoted(key)})`);
@@ -46,8 +50,8 @@ export const appliedMigrations = async (db) =>
  * Applies those of `names` that are missing, in the transaction `db` and under a lock: processes that start
  * together migrate once, and a failure changes nothing.
  */
-export async function migrate(db, engine, names = Object.keys(MIGRATIONS)) {
-  const tools = schemaTools(db, engine);
+export async function migrate(db, { engine, timeZone }, names = Object.keys(MIGRATIONS)) {
+  const tools = schemaTools(db, engine, timeZone);
   if (engine === 'postgres') await tools.run(`select pg_advisory_xact_lock(${MIGRATION_LOCK})`);
   await tools.run('create table if not exists migrations (name text primary key)');
 

@@ -21,7 +21,7 @@ export async function openDatabase(settings) {
   const migrating = await connectDatabase(settings, { forLongWork: true });
   try {
     await migrating.transact(async (db) => {
-      await migrate(db, migrating.engine);
+      await migrate(db, { engine: migrating.engine, timeZone: settings.timeZone });
       if (migrating.engine === 'postgres') await addTrigramIndexes(db);
     });
     return await connect(settings);

@@ -56,7 +56,7 @@ async function signInLinks({ table, index }) {
   await index('signInLinks', ['userId']);
 }
 
-async function turnarounds({ table, index, run }) {
+async function turnarounds({ table, index, run, now, dateOf }) {
   await table('turnarounds', {
     stayId: 'text primary key references stays',
     assigneeId: 'text references users',
@@ -71,8 +71,8 @@ async function turnarounds({ table, index, run }) {
     where: `coalesce("closeReason", '') <> 'cancelled'`,
   });
   // Rooms that were vacated before now are not waiting to be marked as cleaned.
-  await run(`insert into installation select 'cleaningCountsFrom', '${new Date().toISOString()}'
-    where exists (select 1 from stays)`);
+  for (const [key, value] of Object.entries({ cleaningCountsFrom: now, cleaningCountsFromDay: dateOf(now) }))
+    await run(`insert into installation select '${key}', '${value}' where exists (select 1 from stays)`);
 }
 
 export async function access(tools) {

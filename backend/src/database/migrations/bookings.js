@@ -14,15 +14,14 @@ async function projects({ index, run }) {
   await index('stays', ['companyId', 'projectKey', 'project'], { where: '"projectKey" is not null' });
 }
 
-async function arrivals({ run }) {
-  const now = new Date().toISOString();
+async function arrivals({ run, now, dateOf }) {
   await run('alter table stays add column "arrivedAt" text');
   await run('alter table stays add column "arrivedBy" text');
   await run('alter table stays add column "noShow" integer not null default 0');
   await run('alter table stays add column "cancelledAfterStart" integer not null default 0');
   await run(`update stays set "arrivedAt" = '${now}'
     where coalesce("closeReason", '') <> 'cancelled'
-      and (start < '${now.slice(0, 10)}' or "roomCheckedAt" is not null)`);
+      and (start < '${dateOf(now)}' or "roomCheckedAt" is not null)`);
   // A planned room change needs no second arrival.
   await run(`update stays set "arrivedAt" = '${now}' where "closedAt" is null and exists (
     select 1 from stays as earlier

@@ -1,11 +1,10 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { groupBy } from '../../groupBy.js';
 
-const dateOf = (instant) => instant?.slice(0, 10);
 const earliest = (...dates) => dates.filter(Boolean).sort()[0];
 
 /** Each run of one company's stays, from its first day to its last. */
-function runsOf(stays) {
+function runsOf(stays, dateOf) {
   const runs = [];
   for (const { companyId, start, end, closedAt } of stays) {
     if (runs.at(-1)?.companyId !== companyId) runs.push({ companyId, start, end: start });
@@ -16,11 +15,12 @@ function runsOf(stays) {
 }
 
 /** The present company has had the room since its own stays began, or all along if nobody else stayed there. */
-function historyOf(room, stays, today) {
+function historyOf(room, stays, { now, dateOf }) {
+  const today = dateOf(now);
   const { contractCompanyId: companyId } = room;
   const archivedOn = dateOf(earliest(room.archivedAt, room.propertyArchivedAt));
   const lastDay = addDays(archivedOn ?? today, -1);
-  const runs = stays.length > 0 ? runsOf(stays) : [{ companyId }];
+  const runs = stays.length > 0 ? runsOf(stays, dateOf) : [{ companyId }];
   if (runs.at(-1).companyId === companyId) {
     runs.at(-1).end = lastDay;
     if (runs.length === 1) runs[0].start = earliest(runs[0].start, dateOf(room.createdAt));
@@ -33,8 +33,7 @@ function historyOf(room, stays, today) {
   return [...estimates, ...present].map((period, position) => ({ roomId: room.id, position, ...period }));
 }
 
-async function estimateFromStays(db) {
-  const today = dateOf(new Date().toISOString());
+async function estimateFromStays({ db, ...time }) {
   const rooms = await db
     .selectFrom('rooms')
     .innerJoin('properties', 'properties.id', 'rooms.propertyId')
@@ -49,11 +48,12 @@ async function estimateFromStays(db) {
     .orderBy('start')
     .execute();
   const byRoom = groupBy(stays, ({ roomId }) => roomId);
-  const periods = rooms.flatMap((room) => historyOf(room, byRoom.get(room.id) ?? [], today));
+  const periods = rooms.flatMap((room) => historyOf(room, byRoom.get(room.id) ?? [], time));
   while (periods.length > 0) await db.insertInto('roomContracts').values(periods.splice(0, 500)).execute();
 }
 
-export async function contractHistory({ db, table, index, run }) {
+export async function contractHistory(tools) {
+  const { table, index, run } = tools;
   // Who had a room, and when. A room has no period while it is archived.
   await table(
     'roomContracts',
@@ -69,7 +69,7 @@ export async function contractHistory({ db, table, index, run }) {
     },
     { key: ['roomId', 'position'] },
   );
-  await estimateFromStays(db);
+  await estimateFromStays(tools);
 
   // The index now covers the query that counts nights.
   await run('drop index stays_room_history');

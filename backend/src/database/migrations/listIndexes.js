@@ -1,4 +1,4 @@
-const MINUTE_OF = {
+export const MINUTE_OF = {
   sqlite: (column) => `unixepoch("${column}") / 60`,
   postgres: (column) => `floor(extract(epoch from "${column}"::timestamptz) / 60)`,
 };

@@ -23,12 +23,12 @@ export const wasCleanedAfter = (stay) => sql`exists (
   where cleaning."stayId" = ${sql.id(stay, 'id')} and cleaning."cleanedForEnd" >= ${sql.id(stay, 'end')}
 )`;
 
-const CLEANING_COUNTS_FROM = sql`coalesce((select value from installation where key = 'cleaningCountsFrom'), '')`;
+const noted = (key) => sql`coalesce((select value from installation where key = ${sql.lit(key)}), '')`;
 
 /** A room that was vacated before cleaning was recorded waits for none. */
 export const needsCleaningAfter = (stay) => sql`(
-  coalesce(${sql.id(stay, 'closedAt')}, '9999') >= ${CLEANING_COUNTS_FROM}
-  and ${sql.id(stay, 'end')} >= substr(${CLEANING_COUNTS_FROM}, 1, 10)
+  coalesce(${sql.id(stay, 'closedAt')}, '9999') >= ${noted('cleaningCountsFrom')}
+  and ${sql.id(stay, 'end')} >= ${noted('cleaningCountsFromDay')}
   and not ${wasCleanedAfter(stay)}
 )`;
 
