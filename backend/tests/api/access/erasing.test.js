@@ -56,6 +56,32 @@ test('an erased resident is named nowhere, not in the reason for closing their s
   assert.deepEqual(await tablesWith(/zofia|wrona|600 ?700 ?800/i), []);
 });
 
+test('a namesake of an erased person keeps their name in others’ notices', async () => {
+  const namesakes = [
+    await server.addStaff({ name: 'Jan Nowak' }),
+    await server.addStaff({ name: 'Jan Nowak' }),
+  ];
+  const { resident } = await server.addCrew();
+  for (const issuer of namesakes) await issuer.post(`/users/${resident.id}/sign-in-code`);
+
+  await staff.post(`/users/${namesakes[0].id}/erase`);
+
+  const { items } = await resident.get('/updates');
+  assert.deepEqual(items.flatMap(({ params }) => params.name ?? []).sort(), ['Erased person', 'Jan Nowak']);
+});
+
+test('an erased person’s words leave no search text, also once a code has changed', async () => {
+  const colleague = await server.addStaff();
+  const { resident, room } = await server.addCrew();
+  const { id } = await server.addDefect(resident);
+  await colleague.post(`/cases/${id}/events`, { comment: 'Knock Twice, then 482916' });
+
+  await staff.post(`/users/${colleague.id}/erase`);
+  await staff.put(`/rooms/${room.id}/door-code`, { doorCode: '905511' });
+
+  assert.deepEqual(await tablesWith(/knock twice/), []);
+});
+
 test('residents gone for two years with nothing open or disputed are listed, and erased together', async () => {
   const crews = {};
   for (const name of ['Gone', 'Returning', 'Reporting', 'Disputing', 'Recent'])
