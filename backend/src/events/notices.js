@@ -8,13 +8,13 @@ import { publish } from './hints.js';
  * `.title` and `.body` below it, and `link` is a path in the app. Codes in a quoted text are masked.
  */
 export async function notify(call, userId, { mail = false, ...notice }) {
-  const { text, link } = notice;
+  const { text, link, byUserId = call.user?.id } = notice;
   const params = await maskParams(call, userId, notice);
   const id = newId();
   await call.db
     .insertInto('notices')
-    .values({ id, userId, text, params: JSON.stringify(params), link, at: call.now })
+    .values({ id, userId, text, params: JSON.stringify(params), link, byUserId, at: call.now })
     .execute();
   publish(call, 'status:changed', { userId }, { kind: 'notice', id });
-  if (mail) await queueMail(call, userId, [{ ...notice, params }]);
+  if (mail) await queueMail(call, userId, [{ ...notice, params, byUserId }]);
 }

@@ -85,4 +85,6 @@ export async function access(tools) {
   await tools.run('alter table stays add column "staffNote" text');
   // So that erasing also finds a name that has since been corrected.
   await tools.run(`alter table users add column "formerNames" text not null default '[]'`);
+  // So that erasing can tell namesakes apart.
+  await tools.run('alter table notices add column "byUserId" text');
 }

@@ -3,18 +3,24 @@
 import { fold } from '@tenant-housing/common/text/fold';
 import { sql } from 'kysely';
 import { contains } from '../../database/rows.js';
+import { EVENT_HAS_WORDS } from '../../database/subsets.js';
 import { maskCodes } from './maskCodes.js';
 
 const AT_ONCE = 500;
 
+// An erased person's rows have no search text, and must not get it back.
 const SEARCHED = {
-  cases: (db) => db.selectFrom('cases').select(['id', 'id as targetId', 'text', 'location', 'reporterId']),
+  cases: (db) =>
+    db
+      .selectFrom('cases')
+      .select(['id', 'id as targetId', 'text', 'location', 'reporterId'])
+      .where('searchText', '<>', ''),
   statusEvents: (db) =>
     db
       .selectFrom('statusEvents')
       .innerJoin('cases', 'cases.id', 'statusEvents.targetId')
       .select(['statusEvents.id', 'targetId', 'comment', 'byUserId'])
-      .where('comment', 'is not', null),
+      .where(EVENT_HAS_WORDS),
 };
 
 export const SEARCHED_TABLES = Object.keys(SEARCHED);

@@ -6,7 +6,14 @@ import { ERASED_NAME } from '../../erasedName.js';
 const MENTIONED_IN = { notices: 'params', mails: 'parts' };
 const PERSONAL_PARAM = /(name|email|phone)$/i;
 
-/** Notices and mail to others hold a name as text, so a namesake loses theirs there too. */
+async function namesakeIds(db, people) {
+  const names = people.flatMap(({ name, formerNames }) => [name, ...JSON.parse(formerNames)]);
+  return new Set(
+    (await db.selectFrom('users').select('id').where('name', 'in', names).execute()).map(({ id }) => id),
+  );
+}
+
+/** Notices and mail to others hold a name as text. Those that a namesake caused keep it. `people` are erased already. */
 export async function eraseMentions({ db }, people) {
   const replacements = new Map(
     people.flatMap(({ name, formerNames, email, formerEmails, phone }) => [
@@ -14,19 +21,25 @@ export async function eraseMentions({ db }, people) {
       ...[email, ...JSON.parse(formerEmails), phone].filter(Boolean).map((known) => [known, '']),
     ]),
   );
+  const namesakes = await namesakeIds(db, people);
   const erased = (param, value) => (PERSONAL_PARAM.test(param) ? (replacements.get(value) ?? value) : value);
+  const cleaned = (words, { byUserId }) =>
+    namesakes.has(byUserId) ? words : JSON.parse(JSON.stringify(words), erased);
 
   for (const [table, column] of Object.entries(MENTIONED_IN)) {
     const rows = await db
       .selectFrom(table)
-      .select(['id', `${column} as stored`])
+      .selectAll()
       .where((eb) =>
         eb.or(['ame', 'mail', 'hone'].map((ending) => sql`${sql.ref(column)} like ${`%${ending}":%`}`)),
       )
       .execute();
-    for (const { id, stored } of rows) {
-      const without = JSON.stringify(JSON.parse(stored, erased));
-      if (without !== stored) await updateRow(db, table, id, { [column]: without });
+    for (const row of rows) {
+      const stored = JSON.parse(row[column]);
+      const without = JSON.stringify(
+        table === 'mails' ? stored.map((part) => cleaned(part, part)) : cleaned(stored, row),
+      );
+      if (without !== row[column]) await updateRow(db, table, row.id, { [column]: without });
     }
   }
 }

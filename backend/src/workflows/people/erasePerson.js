@@ -20,6 +20,18 @@ async function removePrivatePhotos(call, userId) {
   await discardUnused(call, (eb) => eb('uploaderId', '=', userId).or('key', 'in', keys));
 }
 
+async function eraseSearchText({ db }, userId) {
+  const ownRows = {
+    cases: (eb) => eb('reporterId', '=', userId),
+    statusEvents: (eb) => eb('byUserId', '=', userId).and(EVENT_HAS_WORDS),
+  };
+  const empty = (table) => db.updateTable(table).set({ searchText: '' });
+  for (const [table, isOwn] of Object.entries(ownRows)) {
+    await empty('maskedTexts').where('id', 'in', db.selectFrom(table).select('id').where(isOwn)).execute();
+    await empty(table).where(isOwn).execute();
+  }
+}
+
 /** Returns the person as they were. */
 async function eraseOwnRecords(call, id) {
   const { db, now } = call;
@@ -35,24 +47,7 @@ async function eraseOwnRecords(call, id) {
     .set({ imageKey: null, signedAs: null })
     .where('userId', '=', id)
     .execute();
-  await db.updateTable('cases').set({ searchText: '' }).where('reporterId', '=', id).execute();
-  await db
-    .updateTable('statusEvents')
-    .set({ searchText: '' })
-    .where('byUserId', '=', id)
-    .where(EVENT_HAS_WORDS)
-    .execute();
-  const ownTexts = db.selectFrom('cases').select('id').where('reporterId', '=', id);
-  const ownComments = db
-    .selectFrom('statusEvents')
-    .select('id')
-    .where('targetId', 'in', ownTexts)
-    .where('byUserId', '=', id);
-  await db
-    .updateTable('maskedTexts')
-    .set({ searchText: '' })
-    .where('id', 'in', ownTexts.unionAll(ownComments))
-    .execute();
+  await eraseSearchText(call, id);
   await eraseStayNotes(call, id);
   await db
     .updateTable('moveOutRounds')
