@@ -9,6 +9,7 @@
 //   news       the statuses that are worth a mail: a `report` to staff, or a `result` to the reporter
 //   openedAs   how its timeline words the first event, under `inbox.events`
 //   isWritten  its own text is its title
+//   isRoomJob  its room is its title, and it is due by that room's next arrival
 //   ownLink    where its resident follows it, if not on the case's screen
 export const CASE_KINDS = {
   defect: {
@@ -77,5 +78,6 @@ export const CASE_KINDS = {
     icon: 'key-outline',
     listedIn: ['today'],
     steps: {},
+    isRoomJob: true,
   },
 };

@@ -45,9 +45,12 @@ export async function loadStay({ db, user, today }, id) {
   return withStatus({ ...found(stay), note: noteFor(user, stay) }, today);
 }
 
+export const lockRoomsOfStays = ({ db }, stayIds) =>
+  lockRows(db, 'rooms', db.selectFrom('stays').select('roomId').where('id', 'in', stayIds));
+
 /** The stay as it is once its room is locked. Every change to a stay or its move-out starts here. */
 export async function lockStay(call, id) {
-  await lockRows(call.db, 'rooms', call.db.selectFrom('stays').select('roomId').where('id', '=', id));
+  await lockRoomsOfStays(call, [id]);
   return loadStay(call, id);
 }
 

@@ -10,7 +10,7 @@ import { eraseLongDeparted, erasePerson } from '../workflows/people/erasePerson.
 import { exportPerson } from '../services/people/exporting.js';
 import { handOverCode } from '../workflows/people/handOverSignInCode.js';
 import { listLongDeparted } from '../views/longDeparted.js';
-import { listPersonCases } from '../views/personCases.js';
+import { listPersonCases } from '../views/caseHistory.js';
 import { profileReply } from './replies/accounts.js';
 import { caseRowReply } from './replies/cases.js';
 import { count, listOf, maybeText, pageQuery, queryFlag, searchQuery, text } from './replies/parts.js';

@@ -5,11 +5,12 @@ import { STAY_SORTS } from '@tenant-housing/common/rules/stays';
 import { z } from 'zod';
 import { read } from '../http/endpoints.js';
 import { tableDownloads } from '../http/tableDownloads.js';
+import { listRoomCases } from '../views/caseHistory.js';
 import { arrivalsTable, peopleTable, roomsTable } from '../views/portfolio/exports.js';
 import { listPeople } from '../views/portfolio/people.js';
 import { listArrivals } from '../views/portfolio/readiness.js';
-import { listRoomCases, listRooms, loadPortfolioRoom } from '../views/portfolio/rooms.js';
-import { summarize } from '../views/portfolio/summary.js';
+import { listRooms, loadPortfolioRoom } from '../views/portfolio/rooms.js';
+import { summarizePortfolio } from '../views/portfolio/summary.js';
 import { listPersonStays, listRoomStays } from '../views/stays.js';
 import { caseRowReply } from './replies/cases.js';
 import { listOf, pageQuery, queryFlag, searchQuery } from './replies/parts.js';
@@ -48,7 +49,7 @@ export default [
     roles,
     query: z.object({ ...scope, ...freePeriod }),
     reply: summaryReply,
-    load: summarize,
+    load: summarizePortfolio,
   }),
   read('GET /portfolio/rooms', {
     summary: 'List rooms with their current and coming stays; `from` adds those since that date',

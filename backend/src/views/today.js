@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { pageOf } from '../database/paging.js';
 import { IS_FOR_ANYONE, IS_OPEN } from '../database/subsets.js';
 import { caseRows } from '../services/cases/reading.js';
+import { IS_LOCK_JOB } from '../services/locks/lockJobs.js';
 import { nextArrivalAfter } from './turnarounds/conditions.js';
 
 /** Today's groups, in order. All but `mine` hold unassigned jobs, which every staff member sees. */
@@ -16,9 +17,9 @@ const RANK = sql`case
   else '31' end`;
 
 const nextArrival = (today) =>
-  sql`case when cases.type = 'door_code' then ${nextArrivalAfter('cases', 'stayId', today)} end`;
+  sql`case when ${IS_LOCK_JOB} then ${nextArrivalAfter('cases', 'stayId', today)} end`;
 
-const dueAt = (today) => sql`case when cases.type = 'door_code'
+const dueAt = (today) => sql`case when ${IS_LOCK_JOB}
   then coalesce(${nextArrival(today)}, '9999')
   else coalesce(cases."scheduledDate", cases."preferredDate", cases."createdAt") end`;
 

@@ -1,7 +1,6 @@
-import { lockRows } from '../database/rows.js';
 import { found } from '../errors.js';
 import { loadRoom } from '../records/rooms.js';
-import { lockStay } from '../records/stays.js';
+import { lockRoomsOfStays, lockStay } from '../records/stays.js';
 import { assignCase, refuseUnassignable } from '../services/cases/assigning.js';
 import { findOpenCaseOfStay } from '../services/cases/ofStay.js';
 import { openLockJobs } from '../services/locks/lockJobs.js';
@@ -39,7 +38,7 @@ export async function markCleaned(call, { id, cleaned, end }) {
 /** Hands over each room with its move-out and its lock job, also one that opens later. */
 export async function assignRooms(call, { stayIds, assigneeId }) {
   await refuseUnassignable(call, assigneeId);
-  await lockRows(call.db, 'rooms', call.db.selectFrom('stays').select('roomId').where('id', 'in', stayIds));
+  await lockRoomsOfStays(call, stayIds);
   for (const stayId of stayIds) {
     const stay = await lockStay(call, stayId);
     await storeTurnaround(call, stay, { assigneeId });

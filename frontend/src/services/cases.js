@@ -1,6 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { isOpenStatus } from '@tenant-housing/common/rules/cases';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { dotted, placeName } from '@tenant-housing/common/text/names';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { newId } from '../platform/device/ids';
 import { api } from './server/api';
 import { enqueue } from './outbox/outbox';
@@ -40,11 +43,22 @@ export const outlineCase = (row) =>
   );
 
 /** A mark that does not arrive is sent again when the case next loads. */
-export const markCaseRead = (id, shown) =>
+const markCaseRead = (id, shown) =>
   api.post(`/cases/${id}/read`, { ...shown, clientId: newId() }).then(
     () => refreshAfterQuietWrite({ kind: 'read', id }),
     () => {},
   );
+
+/** Marks the case of `query` as read while it is in sight. A hidden tab still refetches. */
+export function useMarkRead({ data, dataUpdatedAt }) {
+  const isFocused = useIsFocused();
+  const { id, unread, revision, events } = data ?? {};
+  const noteAt = events?.filter(({ internal }) => internal).at(-1)?.at ?? null;
+  useEffect(() => {
+    if (unread && revision && isFocused && AppState.currentState !== 'background')
+      markCaseRead(id, { revision, noteAt });
+  }, [id, unread, revision, noteAt, isFocused, dataUpdatedAt]);
+}
 
 export const queueCaseEvent = (record, event) =>
   enqueue(

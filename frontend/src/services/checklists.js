@@ -2,15 +2,14 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { inLanguage } from '@tenant-housing/common/rules/checklists';
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useText } from '../contexts/LanguageContext';
 import { api } from './server/api';
 import { enqueue } from './outbox/outbox';
-import { queryClient } from './server/queryClient';
 import { serverNow } from './server/serverClock';
 import { useWaiting } from './outbox/useOutbox';
 import { usePagedList } from './server/usePagedList';
-import { resource, useResource } from './server/useResource';
+import { usePrefetch, useResource } from './server/useResource';
 import { useToday } from './server/useToday';
 import { useWrite } from './server/useWrite';
 
@@ -78,17 +77,8 @@ export const useCoverageFilters = (filters) =>
 
 export const fetchCoverageIds = async (params) => (await api.get('/reference-coverage/ids', { params })).ids;
 
-/** Fetches the checklists of the first of `rooms`, so that they open in a building without a signal. */
-export function useChecklistsAhead(rooms) {
-  const roomIds = rooms
-    .slice(0, ROOMS_FETCHED_AHEAD)
-    .map(({ id }) => id)
-    .join();
-  useEffect(() => {
-    for (const id of roomIds.split(',').filter(Boolean))
-      queryClient.prefetchQuery(resource(checklistUrl(id)));
-  }, [roomIds]);
-}
+export const useChecklistsAhead = (rooms) =>
+  usePrefetch(rooms.slice(0, ROOMS_FETCHED_AHEAD).map(({ id }) => checklistUrl(id)));
 
 export const useTemplates = () => useResource(TEMPLATES);
 

@@ -31,6 +31,7 @@ export const useReplacePerson = writeTo('post', (id) => `/stays/${id}/replace`);
 export const useCancelStay = writeTo('post', (id) => `/stays/${id}/cancel`);
 export const useCloseStay = writeTo('post', (id) => `/stays/${id}/close`);
 export const useBlockRoom = writeTo('post', (id) => `/rooms/${id}/blocks`);
+export const useInvite = writeTo('post', () => '/invites');
 export const useResendInvite = writeTo('post', (id) => `/invites/${id}/resend`);
 export const useResendInvites = writeTo('post', () => '/invites/resend');
 export const useCorrectAddress = writeTo('patch', (id) => `/invites/${id}`);

@@ -1,11 +1,9 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { placeName } from '@tenant-housing/common/text/names';
-import { useEffect } from 'react';
 import { enqueue } from './outbox/outbox';
 import { useWaiting } from './outbox/useOutbox';
-import { queryClient } from './server/queryClient';
 import { usePagedList } from './server/usePagedList';
-import { resource, useResource } from './server/useResource';
+import { usePrefetch, useResource } from './server/useResource';
 import { useWrite } from './server/useWrite';
 
 /** The rooms being vacated, with the taps on "Cleaned" that still wait, each as its room's `entry`. */
@@ -31,13 +29,6 @@ const INSPECTIONS_KEPT = 25;
 
 /** Prefetches the checklists of the next rooms to inspect. Each is fetched again when it is opened. */
 export function useMoveOutsAhead(rooms) {
-  const stayIds = rooms
-    .filter((room) => room.hasLeft && !room.isInspected)
-    .slice(0, INSPECTIONS_KEPT)
-    .map(({ id }) => id)
-    .join();
-  useEffect(() => {
-    for (const id of stayIds.split(',').filter(Boolean))
-      queryClient.prefetchQuery(resource(`/stays/${id}/move-out`));
-  }, [stayIds]);
+  const due = rooms.filter((room) => room.hasLeft && !room.isInspected).slice(0, INSPECTIONS_KEPT);
+  usePrefetch(due.map(({ id }) => `/stays/${id}/move-out`));
 }

@@ -11,7 +11,8 @@ import { updateRow } from '../../database/rows.js';
 import { noteCodesGiven } from '../../records/codes.js';
 import { createCase, moveCase } from '../cases/lifecycle.js';
 
-export const IS_OPEN_LOCK_JOB = sql`cases.type = 'door_code' and cases."isOpen" = 1`;
+export const IS_LOCK_JOB = sql`cases.type = 'door_code'`;
+export const IS_OPEN_LOCK_JOB = sql`${IS_LOCK_JOB} and cases."isOpen" = 1`;
 
 export const openLockJobs = ({ db }, roomId) =>
   db.selectFrom('cases').selectAll().where('roomId', '=', roomId).where(IS_OPEN_LOCK_JOB).execute();

@@ -12,7 +12,7 @@ import { isStayPastDue } from './overdue.js';
 import { storeChecklist } from './snapshot.js';
 import {
   answersOf,
-  changeStatus,
+  setMoveOutStatus,
   lockMoveOut,
   openDraft,
   roundsAnswers,
@@ -20,7 +20,7 @@ import {
   withPhotoKeys,
 } from './state.js';
 import { insertStatement, statementColumns } from './statements.js';
-import { withdraw } from './stayChanges.js';
+import { withdrawMoveOut } from './stayChanges.js';
 import { storeTally } from './tally.js';
 
 /** Checks that the current round can be filled in, starts the move-out if need be, and gives its case. */
@@ -54,7 +54,7 @@ export async function cancelEarlyStart(call, { id }) {
   if (stay.moveOutStatus !== 'draft' || call.today >= firstMoveOutDay(stay))
     throw new Refusal('status_not_allowed');
 
-  if ((await answersOf(call, stay, round)).length > 0) await withdraw(call, moveOut, 'cancelled');
+  if ((await answersOf(call, stay, round)).length > 0) await withdrawMoveOut(call, moveOut, 'cancelled');
   else await showOnStay(call, stay, null);
   await storeTally(call, stay);
   await notify(call, stay.userId, moveOutNotice('moveOut.notices.cancelled', stay));
@@ -140,7 +140,7 @@ export async function submitMoveOut(call, input) {
     .execute();
   const notIntact = answers.filter((answer) => answer.condition !== 'ok').map((answer) => answer.itemId);
   await askForRetakes(call, stay.roomId, notIntact);
-  await changeStatus(call, { stay, record }, { to: 'submitted', changes: { round, overdue: 0 } });
+  await setMoveOutStatus(call, { stay, record }, { to: 'submitted', changes: { round, overdue: 0 } });
   await storeTally(call, stay);
   return stay.id;
 }

@@ -7,7 +7,7 @@ import { moveCase } from '../cases/lifecycle.js';
 import { moveOutNotice } from './notices.js';
 import { moveOutOf, openDraft } from './state.js';
 import { insertStatement } from './statements.js';
-import { withdraw } from './stayChanges.js';
+import { withdrawMoveOut } from './stayChanges.js';
 import { storeTally } from './tally.js';
 
 /** The extensions that put the stay's move-out off, each with its time and whether the move-out was open until then. */
@@ -46,7 +46,11 @@ export async function roundOfLateNote(call, moveOut, round) {
   if (!reason || round > moveOut.round) return null;
   if (!round && endedRounds > 0) return endedRounds;
 
-  await withdraw(call, { ...moveOut, record: moveOut.record ?? (await openDraft(call, moveOut)) }, reason);
+  await withdrawMoveOut(
+    call,
+    { ...moveOut, record: moveOut.record ?? (await openDraft(call, moveOut)) },
+    reason,
+  );
   return moveOut.round;
 }
 

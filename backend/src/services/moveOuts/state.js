@@ -65,7 +65,7 @@ export async function showOnStay(call, stay, moveOutStatus) {
 }
 
 /** `move` is what `moveCase` takes. A withdrawn move-out leaves its stay as if none had been started. */
-export async function changeStatus(call, { stay, record }, move) {
+export async function setMoveOutStatus(call, { stay, record }, move) {
   await moveCase(call, record, move);
   await showOnStay(call, stay, move.to === 'withdrawn' ? null : move.to);
 }

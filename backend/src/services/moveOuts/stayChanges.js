@@ -6,7 +6,7 @@ import { publish } from '../../events/hints.js';
 import { caseAudience } from '../../policies/cases.js';
 import { moveCase } from '../cases/lifecycle.js';
 import { isStayPastDue } from './overdue.js';
-import { changeStatus, moveOutOf, openDraft } from './state.js';
+import { setMoveOutStatus, moveOutOf, openDraft } from './state.js';
 import { storeTally } from './tally.js';
 
 const WITHDRAWN = { to: 'withdrawn', changes: { overdue: 0 } };
@@ -15,7 +15,7 @@ const WITHDRAWN = { to: 'withdrawn', changes: { overdue: 0 } };
  * Ends the current round, which keeps what it holds as evidence, so that a later move-out starts afresh.
  * `reason` is `closed`, `extended` or `cancelled`.
  */
-export async function withdraw(call, moveOut, reason) {
+export async function withdrawMoveOut(call, moveOut, reason) {
   const { stay, round } = moveOut;
   const ending = {
     decision: 'withdrawn',
@@ -29,7 +29,7 @@ export async function withdraw(call, moveOut, reason) {
     .values({ stayId: stay.id, round, ...ending })
     .onConflict((conflict) => conflict.columns(['stayId', 'round']).doUpdateSet(ending))
     .execute();
-  await changeStatus(call, moveOut, WITHDRAWN);
+  await setMoveOutStatus(call, moveOut, WITHDRAWN);
 }
 
 async function markOverdue(call, moveOut) {
@@ -52,8 +52,8 @@ export async function followStayChange(call, stay, oldEnd = stay.end) {
 
   if (stay.closedAt || isPostponed) {
     if (record?.isOpen && stay.moveOutStatus)
-      await withdraw(call, moveOut, stay.closedAt ? 'closed' : 'extended');
-    else if (record?.isOpen) await changeStatus(call, moveOut, WITHDRAWN);
+      await withdrawMoveOut(call, moveOut, stay.closedAt ? 'closed' : 'extended');
+    else if (record?.isOpen) await setMoveOutStatus(call, moveOut, WITHDRAWN);
   } else if (await isStayPastDue(call, stay)) {
     if (takesAnswers(status)) await markOverdue(call, moveOut);
   } else if (record?.overdue) {

@@ -5,7 +5,7 @@ import { noteMaskedTextsAt } from '../../policies/masking/maskedSearch.js';
 import { keepPastCodes, noteCodesGiven } from '../../records/codes.js';
 import { refuseStaleEdit } from '../../records/edits.js';
 import { attachPhotos } from '../photos.js';
-import { currentStays, runningStays } from '../stays/running.js';
+import { currentStays } from '../stays/running.js';
 import { announceProperty, loadProperty } from './properties.js';
 
 const CODE_FIELDS = ['entranceCode', 'wifiPassword'];
@@ -22,9 +22,8 @@ function toColumns({ wayInTranslations, ...facts }) {
 }
 
 async function tellOfNewEntranceCode(call, property) {
-  const stays = await runningStays(call).where('rooms.propertyId', '=', property.id).execute();
-  const movedIn = stays.filter((stay) => stay.start <= call.today);
-  for (const userId of new Set(movedIn.map((stay) => stay.userId))) {
+  const stays = await currentStays(call).where('rooms.propertyId', '=', property.id).execute();
+  for (const userId of new Set(stays.map((stay) => stay.userId))) {
     await notify(call, userId, {
       text: 'home.notices.entranceChanged',
       params: { property: property.name },

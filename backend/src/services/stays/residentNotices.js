@@ -1,6 +1,6 @@
 import { notify } from '../../events/notices.js';
 
-export const bookingOf = ({ roomLabel, propertyName, start, end }) => ({
+export const stayParams = ({ roomLabel, propertyName, start, end }) => ({
   room: roomLabel,
   property: propertyName,
   start,
@@ -26,7 +26,7 @@ export async function tellResident(call, stay, text, params) {
   const resident = call.db.selectFrom('users').select('id').where('id', '=', stay.userId);
   await notify(call, stay.userId, {
     text,
-    params: { ...bookingOf(stay), ...params },
+    params: { ...stayParams(stay), ...params },
     link: '/home',
     mail: Boolean(await resident.where(knowsOfTheApp).executeTakeFirst()),
   });

@@ -7,9 +7,7 @@ import { found } from '../../errors.js';
 import { groupBy } from '../../groupBy.js';
 import { visibleCases } from '../../policies/cases.js';
 import { visibleRooms } from '../../policies/places.js';
-import { caseRows } from '../../services/cases/reading.js';
 import { withAway } from '../../services/stays/away.js';
-import { loadRoom } from '../../records/rooms.js';
 import { noteFor, stayVisibility } from '../../records/stays.js';
 import { roomsMatching } from './filters.js';
 import { readinessOf } from './readiness.js';
@@ -121,15 +119,4 @@ export async function loadPortfolioRoom(call, { id }) {
     .executeTakeFirst();
   const [occupied] = await withOccupancy(call, [found(room)]);
   return occupied;
-}
-
-/** The room's reports and move-outs, the newest first. */
-export async function listRoomCases(call, { id, ...page }) {
-  await loadRoom(call, id);
-  return pageOf(
-    caseRows(call).where('cases.roomId', '=', id),
-    page,
-    { createdAt: 'cases.createdAt', id: 'cases.id' },
-    'desc',
-  );
 }

@@ -6,7 +6,7 @@ const COUNTS = ['rooms', 'occupied', 'vacant', 'arriving', 'leaving', 'free'];
 const roomsWhere = (condition) => sql`count(distinct rooms.id) filter (where ${condition})`;
 
 /** The tiles' counts, in all and for each property. `free` counts the rooms that are free in the asked period. */
-export async function summarize(call, filters) {
+export async function summarizePortfolio(call, filters) {
   const period = periodOf(call, filters);
   const earliest = period?.start < call.today ? period.start : call.today;
   // One join reads each room's stays once, for all the counts.

@@ -4,7 +4,7 @@ import { startCall, transact } from '../../database/write.js';
 import { currentNoticePart } from '../../services/houseNotices/announcing.js';
 import { inviteExpiry, staysLeftTo } from '../../services/invites/invites.js';
 import { inviteWording } from '../../services/invites/wording.js';
-import { bookingOf } from '../../services/stays/residentNotices.js';
+import { stayParams } from '../../services/stays/residentNotices.js';
 
 const NEWS_LIFE = 30 * DAY;
 
@@ -46,5 +46,5 @@ export async function currentParts(runtime, mail, reader) {
   }
   // The mail promises the invite's full number of days.
   if (hasWaited(DAY)) await changeInvite(runtime, invite, { expiresAt: inviteExpiry(now) });
-  return worded({ ...part, params: bookingOf(stay) }, stay);
+  return worded({ ...part, params: stayParams(stay) }, stay);
 }

@@ -4,7 +4,7 @@ import { Refusal } from '../../errors.js';
 import { visiblePeople } from '../../policies/people.js';
 import { announceInvite } from '../../services/people/announcing.js';
 import { ofCompany } from '../../views/portfolio/filters.js';
-import { bookingOf } from '../../services/stays/residentNotices.js';
+import { stayParams } from '../../services/stays/residentNotices.js';
 import {
   inviteExpiry,
   loadInvite,
@@ -18,7 +18,7 @@ export async function issueAfresh(call, { id, userId, email, companyId, mailId }
   await call.db.deleteFrom('mails').where('id', '=', mailId).where('status', '!=', 'sent').execute();
   const stay = await staysLeftTo(call, userId).executeTakeFirst();
   await updateRow(call.db, 'invites', id, {
-    mailId: await mailInvite(call, { id: userId, email }, stay && bookingOf(stay)),
+    mailId: await mailInvite(call, { id: userId, email }, stay && stayParams(stay)),
     expiresAt: inviteExpiry(call.now),
   });
   announceInvite(call, { id: userId, companyId });

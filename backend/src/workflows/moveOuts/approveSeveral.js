@@ -1,10 +1,10 @@
 import { isClean } from '@tenant-housing/common/rules/evidence';
 import { isStillLivingThere } from '@tenant-housing/common/rules/moveOuts';
 import { inTurns } from '../../database/inTurns.js';
-import { lockRows, newId } from '../../database/rows.js';
+import { newId } from '../../database/rows.js';
 import { mayDecide } from '../../policies/decisions.js';
 import { visibleStays } from '../../policies/stays.js';
-import { staysWithNames } from '../../records/stays.js';
+import { lockRoomsOfStays, staysWithNames } from '../../records/stays.js';
 import { markRead } from '../../services/cases/unread.js';
 import { lockMoveOut } from '../../services/moveOuts/state.js';
 import { approveMoveOut } from './decideRound.js';
@@ -24,14 +24,7 @@ export async function approveSeveral(call, { items }) {
   const { db } = call;
   const batchId = newId();
   const byStay = new Map(items.map((item) => [item.stayId, item]));
-  await lockRows(
-    db,
-    'rooms',
-    db
-      .selectFrom('stays')
-      .select('roomId')
-      .where('id', 'in', [...byStay.keys()]),
-  );
+  await lockRoomsOfStays(call, [...byStay.keys()]);
 
   await inTurns([...byStay], async ([stayId, seen]) => {
     const moveOut = await lockMoveOut(call, stayId);

@@ -1,10 +1,10 @@
 import { newId } from '../../database/rows.js';
 import { invalidField, Refusal } from '../../errors.js';
 import { mayDecide } from '../../policies/decisions.js';
-import { closeStay } from '../stays/closeStay.js';
+import { closeApprovedStay } from '../stays/changeStay.js';
 import { isStayPastDue } from '../../services/moveOuts/overdue.js';
 import { itemsOfStay } from '../../services/moveOuts/snapshot.js';
-import { answersOf, changeStatus, lockMoveOut } from '../../services/moveOuts/state.js';
+import { answersOf, setMoveOutStatus, lockMoveOut } from '../../services/moveOuts/state.js';
 
 const REFUSAL_AFTER = {
   approved: 'already_approved',
@@ -39,8 +39,8 @@ async function decide(call, { id, round }, columns) {
 
 export async function approveMoveOut(call, input) {
   const moveOut = await decide(call, input, { decision: 'approved', note: input.note || null });
-  await changeStatus(call, moveOut, { to: 'approved', comment: input.note });
-  await closeStay(call, moveOut.stay, 'approved');
+  await setMoveOutStatus(call, moveOut, { to: 'approved', comment: input.note });
+  await closeApprovedStay(call, moveOut.stay);
   return input.id;
 }
 
@@ -69,6 +69,6 @@ export async function returnMoveOut(call, input) {
 
   await carryAnswersOver(call, moveOut);
   const overdue = Number(await isStayPastDue(call, moveOut.stay));
-  await changeStatus(call, moveOut, { to: 'returned', comment: note, changes: { overdue } });
+  await setMoveOutStatus(call, moveOut, { to: 'returned', comment: note, changes: { overdue } });
   return input.id;
 }

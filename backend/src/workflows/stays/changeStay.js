@@ -61,6 +61,10 @@ export async function closeStayByStaff(call, { id, reason }) {
   return id;
 }
 
+/** Closes a stay that `lockStay` gave, and no other of its booking. */
+export const closeApprovedStay = (call, stay) =>
+  applyPlans(call, [planClosing(call, { stay, booking: [stay] }, 'approved')]);
+
 export async function moveStay(call, { id, roomId, date, endEarlierStay }) {
   const chosen = await lockOpenBooking(call, id, [roomId]);
   const plan = planMove(call, chosen, { room: await lockRoom(call, roomId), date });

@@ -46,7 +46,7 @@ function placeOf(record, t, reader) {
 }
 
 /** A case's `title`, and a `subtitle` with what the title leaves out of its type, place and person. */
-export function headlineOf(record, t, reader, placeFirst = record.type === 'door_code') {
+export function headlineOf(record, t, reader, placeFirst = CASE_KINDS[record.type].isRoomJob) {
   const { type, status, serviceType, text, round } = record;
   // Residents see only their own cases.
   const reporterName = reader.role === 'resident' ? undefined : record.reporterName;

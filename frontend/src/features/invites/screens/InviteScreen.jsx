@@ -17,9 +17,9 @@ import {
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { useInvite } from '../../../services/invites';
 import { useForm } from '../../../services/forms/useForm';
 import { useToday } from '../../../services/server/useToday';
+import { useInvite } from '../../../services/stays';
 import { CompanyField } from '../components/CompanyField';
 import { OverlapNotice } from '../components/OverlapNotice';
 import { PeriodFields } from '../components/PeriodFields';

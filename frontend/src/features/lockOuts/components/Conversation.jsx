@@ -4,9 +4,8 @@ import { caseStatusText } from '@tenant-housing/common/text/statuses';
 import { Banner, Button, Divider, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { queueStep, useCase } from '../../../services/cases';
+import { queueStep, useCase, useMarkRead } from '../../../services/cases';
 import { useWaiting } from '../../../services/outbox/useOutbox';
-import { useMarkRead } from '../../../services/useMarkRead';
 import { CaseTimeline, CommentForm, withWaiting } from '../../cases';
 import { AskButton } from './AskButton';
 

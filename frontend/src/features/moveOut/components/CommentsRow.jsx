@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card, ListRow } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { useCase } from '../../../services/cases';
-import { useMarkRead } from '../../../services/useMarkRead';
+import { useCase, useMarkRead } from '../../../services/cases';
 
 /** The way to what is said about a move-out, with the latest of it. Seeing it takes the move-out off the bell. */
 export function CommentsRow({ caseId }) {

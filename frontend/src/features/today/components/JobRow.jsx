@@ -29,7 +29,7 @@ function FoldedJobs({ job, trailing }) {
 /** One job or, when it stands for several `alike`, the way to all of them. */
 export function JobRow({ job }) {
   const navigation = useNavigation();
-  const arrival = job.type === 'door_code' && <ArrivalPill date={job.nextArrival} />;
+  const arrival = CASE_KINDS[job.type].isRoomJob && <ArrivalPill date={job.nextArrival} />;
   if (job.alike)
     return (
       <FetchingAhead value>

@@ -1,3 +1,0 @@
-import { useWrite } from './server/useWrite';
-
-export const useInvite = () => useWrite((data) => ({ url: '/invites', data }));
