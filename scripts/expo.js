@@ -7,7 +7,7 @@ export const frontend = fileURLToPath(new URL('../frontend', import.meta.url));
 
 export const expo = createRequire(path.join(frontend, 'package.json')).resolve('expo/bin/cli');
 
-/** With these settings Expo makes no outside request. */
+/** Expo then sends no telemetry, and needs no account or connection. */
 export const OFFLINE = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 /** Runs `expo export`. It reports on stderr, since `npm pack` owns stdout. */

@@ -16,7 +16,8 @@ const NEW_METHODS = [
   'checkVisibility',
 ];
 
-const { api, javascript } = createRequire(import.meta.url)('@mdn/browser-compat-data');
+const require = createRequire(import.meta.url);
+const { api, javascript } = require('@mdn/browser-compat-data');
 
 const isLacked = ({ __compat }) =>
   __compat &&
