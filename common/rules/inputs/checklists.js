@@ -24,9 +24,14 @@ export const photoWantedInput = z.object({ photoWanted: z.boolean() });
 
 export const checklistOrderInput = z.object({ itemIds: z.array(id).max(LIMITS.checklistItems) });
 
+/** `formerNames` make it a renamed item, which takes the old one's place in a room. */
+const templateItem = wordingInput.extend({
+  formerNames: z.array(z.object({ area, label })).max(LIMITS.checklistItems).optional(),
+});
+
 export const templateInput = z.object({
   name,
-  items: z.array(wordingInput).min(1).max(LIMITS.checklistItems),
+  items: z.array(templateItem).min(1).max(LIMITS.checklistItems),
   isDefault: z.boolean().optional(),
 });
 

@@ -78,7 +78,11 @@ export async function findings(tools) {
   const { run } = tools;
   await addFindings(tools);
   await addColumns(run, 'checklistItems', { photoWanted: 'integer not null default 0' });
-  await addColumns(run, 'checklistTemplates', { photoWantedIds: `text not null default '[]'` });
+  await addColumns(run, 'checklistTemplates', {
+    photoWantedIds: `text not null default '[]'`,
+    // By wording, what a renamed item has been called.
+    formerNames: `text not null default '{}'`,
+  });
   await addColumns(run, 'moveOutAnswers', { writtenAt: 'text' });
   await addColumns(run, 'moveInNotes', { writtenAt: 'text' });
   // Only an itemised inspection without findings has found nothing: any other may tell of damage in its comment.

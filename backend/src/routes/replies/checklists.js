@@ -28,7 +28,13 @@ export const templateReply = z.object({
   id: text,
   name: text,
   isDefault: flag,
-  items: z.array(z.object({ ...wording, photoWanted: flag })),
+  items: z.array(
+    z.object({
+      ...wording,
+      photoWanted: flag,
+      formerNames: z.array(z.object({ area: text, label: text })).optional(),
+    }),
+  ),
 });
 
 export const coverageReply = z.object({

@@ -3,9 +3,10 @@ import { LANGUAGES, LIMITS } from '@tenant-housing/common/rules/limits';
 import { fold } from '@tenant-housing/common/text/fold';
 import { sql } from 'kysely';
 import { prepared } from '../../database/prepared.js';
-import { lockRows, newId } from '../../database/rows.js';
+import { lockRows, newId, updateRow } from '../../database/rows.js';
 import { found, Refusal } from '../../errors.js';
 import { announceChecklists, recount } from './counts.js';
+import { passPhotoOn } from './references.js';
 import { loadTemplate, slotsOf } from './templates.js';
 import { loadWordings } from './wordings.js';
 
@@ -66,7 +67,7 @@ async function itemsByRoom({ db }, roomIds) {
     .leftJoin('checklistItems as items', (join) =>
       join.onRef('items.roomId', '=', 'rooms.id').on('items.retiredAt', 'is', null),
     )
-    .select(['rooms.id as roomId', 'items.id', 'wordingId', 'position', 'photoWanted'])
+    .select(['rooms.id as roomId', 'items.id', 'wordingId', 'position', 'photoWanted', 'changedAt'])
     .where('rooms.id', 'in', roomIds)
     .execute();
   const rooms = new Map(rows.map(({ roomId }) => [roomId, []]));
@@ -84,9 +85,35 @@ async function togglePhotoWanted({ db }, itemIds) {
     .execute();
 }
 
+/** Items are never changed, since stays that have begun read them. So a new one takes the old one's place and photo. */
+async function renameItem(call, item, wording) {
+  const { db, now } = call;
+  const renamed = {
+    ...item,
+    id: newId(),
+    wordingId: wording.id,
+    photoWanted: Number(wording.photoWanted),
+    createdAt: now,
+  };
+  await updateRow(db, 'checklistItems', item.id, { retiredAt: now });
+  await db.insertInto('checklistItems').values(renamed).execute();
+  await passPhotoOn(call, item.id, renamed.id);
+}
+
+/** A Map from those of the `wordings` that are new names to the item that each renames. */
+function renamingsAmong(wordings, items, inUse) {
+  const renamings = new Map();
+  for (const item of items) {
+    const isItsName = (name) => namesOf(inUse.get(item.wordingId)).includes(nameOf(name));
+    const wording = wordings.find(({ formerNames }) => formerNames?.some(isItsName));
+    if (wording) renamings.set(wording, item);
+  }
+  return renamings;
+}
+
 /**
  * Adds to each room the template's items that it lacks, and gives those that it has the template's "photo wanted".
- * It removes nothing. Returns the number of rooms that changed.
+ * A renamed item replaces the old one, and nothing else is removed. Returns the number of rooms that changed.
  */
 export async function applyTemplate(call, { id, roomIds }) {
   const offered = (await loadTemplate(call, id)).items;
@@ -106,9 +133,13 @@ export async function applyTemplate(call, { id, roomIds }) {
   for (const [roomId, items] of rooms) {
     const known = new Set(items.flatMap((item) => matches.get(item.wordingId)));
     const lacking = offered.filter((wording) => !known.has(wording));
-    if (items.length + lacking.length > LIMITS.checklistItems)
+    const others = items.filter((item) => matches.get(item.wordingId).length === 0);
+    const renamings = renamingsAmong(lacking, others, inUse);
+    const added = lacking.filter((wording) => !renamings.has(wording));
+    for (const [wording, item] of renamings) await renameItem(call, item, wording);
+    if (items.length + added.length > LIMITS.checklistItems)
       throw new Refusal('checklist_full', { limit: LIMITS.checklistItems });
-    await appendItems(call, roomId, lacking, Math.max(0, ...items.map(({ position }) => position)) + 1);
+    await appendItems(call, roomId, added, Math.max(0, ...items.map(({ position }) => position)) + 1);
 
     const differing = items.filter(
       (item) => matches.get(item.wordingId)[0]?.photoWanted === !item.photoWanted,

@@ -1,7 +1,7 @@
 import { dateIn } from '@tenant-housing/common/rules/dates';
 import { lockRows, newId } from '../../database/rows.js';
 import { found } from '../../errors.js';
-import { attachPhotos } from '../photos.js';
+import { attachPhotos, linkPhotos } from '../photos.js';
 import { checklistChanged } from './counts.js';
 
 export const findItem = async ({ db }, id) =>
@@ -24,6 +24,21 @@ export async function addReferencePhoto(call, { id, referencePhotoKey: key, take
     .execute();
   await checklistChanged(call, roomId);
   return id;
+}
+
+/** Gives the item `toId` the newest photo of the one that it replaces. */
+export async function passPhotoOn(call, fromId, toId) {
+  const newest = await call.db
+    .selectFrom('referencePhotos')
+    .selectAll()
+    .where('itemId', '=', fromId)
+    .orderBy('takenAt', 'desc')
+    .orderBy('id', 'desc')
+    .executeTakeFirst();
+  if (!newest) return;
+  const photo = { ...newest, id: newId(), itemId: toId };
+  await call.db.insertInto('referencePhotos').values(photo).execute();
+  await linkPhotos(call, [photo.key], 'reference', photo.id);
 }
 
 /** These items no longer look like their photos. The caller holds the room's lock. */

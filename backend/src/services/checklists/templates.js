@@ -14,10 +14,11 @@ export function slotsOf({ wordingIds, photoWantedIds }) {
 
 async function withItems(call, templates) {
   const wordings = await loadWordings(call, [...new Set(templates.flatMap(slotsOf).map(({ id }) => id))]);
-  return templates.map((template) => ({
-    ...template,
-    items: slotsOf(template).map((slot) => ({ ...wordings.get(slot.id), ...slot })),
-  }));
+  return templates.map((template) => {
+    const formerNames = JSON.parse(template.formerNames);
+    const itemOf = (slot) => ({ ...wordings.get(slot.id), ...slot, formerNames: formerNames[slot.id] });
+    return { ...template, items: slotsOf(template).map(itemOf) };
+  });
 }
 
 export const listTemplates = async (call) => ({
@@ -35,6 +36,7 @@ async function itemColumns(call, items) {
   return {
     wordingIds: JSON.stringify([...new Set(ids)]),
     photoWantedIds: JSON.stringify(ids.filter((_, index) => items[index].photoWanted)),
+    formerNames: JSON.stringify(Object.fromEntries(ids.map((id, index) => [id, items[index].formerNames]))),
   };
 }
 

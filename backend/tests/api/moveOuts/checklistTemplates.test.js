@@ -1,3 +1,4 @@
+import { DAY } from '@tenant-housing/common/rules/dates';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
@@ -109,6 +110,33 @@ test('a renamed item reaches the rooms although it keeps its translations, and t
 
   assert.equal(await apply(), 1);
   assert.ok((await labelsIn(room)).includes('Doorbell'));
+});
+
+test('an item with former names takes the old one’s place and photo, except for stays that have begun', async (t) => {
+  const { staff, addCrew, addResident, addTemplate, itemsIn, day, clock } = await installation(t);
+  const { id } = await addTemplate(['Ovn', 'Sink'], { isDefault: true });
+  const { room, resident } = await addCrew();
+  const next = await addResident(room, { start: day(11), end: day(20) });
+  const referencePhotoKey = await staff.upload();
+  await staff.patch(`/checklist-items/${(await itemsIn(room))[0].id}`, { referencePhotoKey });
+  const apply = async () =>
+    (await staff.post(`/checklist-templates/${id}/apply`, { roomIds: [room.id] })).changedRoomCount;
+  clock.advance(2 * DAY);
+
+  const [oven, sink] = wordings(['Oven', 'Sink']);
+  await staff.put(`/checklist-templates/${id}`, {
+    items: [{ ...oven, formerNames: wordings(['Ovn', 'Owen']) }, sink],
+  });
+  assert.deepEqual([await apply(), await apply()], [1, 0]);
+
+  const itemsOf = async (who) =>
+    (await who.get(`/stays/${who.stayId}/move-out`)).items.map((item) => [
+      item.label,
+      item.referencePhotoKey,
+    ]);
+  assert.deepEqual((await itemsOf(next)).flat(), ['Oven', referencePhotoKey, 'Sink', null]);
+  assert.deepEqual((await itemsOf(resident)).flat(), ['Ovn', referencePhotoKey, 'Sink', null]);
+  await next.get(`/media/${referencePhotoKey}`);
 });
 
 test('the built-in template wants five photos, and staff choose their own by template or by room', async (t) => {

@@ -7,6 +7,12 @@ import { OrderEditor } from './OrderEditor';
 
 const nameOf = ({ area, label }) => `${area}\n${label}`;
 
+/** An edited item remembers its names, so that rooms get it in place of the old one. */
+function inPlaceOf({ area, label, formerNames }, wording) {
+  const isRenamed = nameOf(wording) !== nameOf({ area, label });
+  return { ...wording, formerNames: isRenamed ? [...(formerNames ?? []), { area, label }] : formerNames };
+}
+
 /** The form field for a template's wordings: add, edit, remove and reorder. */
 export function TemplateItems({ value: wordings, onChange, problem, draftKey }) {
   const { t, language } = useText();
@@ -25,7 +31,9 @@ export function TemplateItems({ value: wordings, onChange, problem, draftKey }) 
   function save(typed) {
     const wording = withKnownArea(typed, wordings.filter(isOther), language);
     if (!opened.wording) return onChange([...wordings, wording]);
-    return onChange(wordings.map((other, index) => (index === opened.index ? wording : other)));
+    return onChange(
+      wordings.map((other, index) => (index === opened.index ? inPlaceOf(other, wording) : other)),
+    );
   }
 
   function remove() {
