@@ -64,13 +64,15 @@ function SpellingQuestion({ list }) {
 function describeOmissions(t, reading) {
   const { hiddenSheets = [], hiddenColumns, hiddenLines, struckRows, partlyStruckLines } = reading;
   const explained = new Set([...hiddenLines, ...struckRows.map(({ line }) => line)]);
+  // A bare number would read as how many lines there are.
+  const named = (line) => t('crew.list.line', { line });
   return Object.entries({
     hiddenSheets,
     hiddenColumns,
-    hiddenLines,
-    struckRows: struckRows.map(({ line, label }) => `${line} (${label})`),
-    partlyStruckLines,
-    otherLines: reading.skippedLines.filter((line) => !explained.has(line)),
+    hiddenLines: hiddenLines.map(named),
+    struckRows: struckRows.map(({ line, label }) => `${named(line)} (${label})`),
+    partlyStruckLines: partlyStruckLines.map(named),
+    otherLines: reading.skippedLines.filter((line) => !explained.has(line)).map(named),
   })
     .filter(([, items]) => items.length > 0)
     .map(([kind, items]) => t(`crew.omitted.${kind}`, { items: firstFew(items) }));
