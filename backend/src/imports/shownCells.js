@@ -20,21 +20,22 @@ function readCell({ rows, cells }, row, column) {
   return { text: textOf(rows[row][column], style?.numFmt), isStruck: isStruck() || richText.some(isStruck) };
 }
 
-/** For each cell under a merge's first shown column, the cell that holds its value. */
+/** Down a merge's first shown column, the cell that holds its value; along the rest of its first row, null. */
 function mergeOrigins({ rows, merges = [] }, shownColumns) {
   const origins = new Map();
   for (const { startRow, endRow, startCol, endCol } of merges) {
-    const column = shownColumns.find((index) => index >= startCol && index <= endCol);
+    const [column, ...others] = shownColumns.filter((index) => index >= startCol && index <= endCol);
     for (let row = startRow; row <= endRow && rows[row]; row += 1) {
       origins.set(`${row},${column}`, [startRow, startCol]);
     }
+    for (const other of others) origins.set(`${startRow},${other}`, null);
   }
   return origins;
 }
 
 /**
- * The `table` of texts, without hidden columns and with hidden lines left empty. `struck` holds, by line, the
- * indexes of the cells that are struck through.
+ * The `table` of texts, without hidden columns and with hidden lines left empty: those are `hiddenRows`. By line,
+ * `struck` holds the indexes of the cells that are struck through, and `covered` those under the cell to their left.
  */
 export function shownCells(sheet) {
   const { rows, rowDefs, columns = [] } = sheet;
@@ -42,27 +43,35 @@ export function shownCells(sheet) {
   const allColumns = [...(rows[0] ?? []).keys()];
   const shownColumns = allColumns.filter((index) => !isHidden(columns[index]));
   const origins = mergeOrigins(sheet, shownColumns);
-  const hiddenLines = [];
+  const hiddenRows = [];
   const struck = new Map();
+  const covered = new Map();
 
   const table = rows.map((values, row) => {
     if (!values.some(Boolean)) return [];
-    if (isHidden(rowDefs?.get(row))) {
-      hiddenLines.push(row + 1);
-      return [];
-    }
+    const line = row + 1;
     const cells = shownColumns.map((column) =>
       readCell(sheet, ...(origins.get(`${row},${column}`) ?? [row, column])),
     );
+    const texts = cells.map(({ text }) => text);
+    if (isHidden(rowDefs?.get(row))) {
+      hiddenRows.push({ line, cells: texts });
+      return [];
+    }
+    const indexesWhere = (test) => [...cells.keys()].filter(test);
     struck.set(
-      row + 1,
-      cells.flatMap(({ text, isStruck }, index) => (text && isStruck ? [index] : [])),
+      line,
+      indexesWhere((index) => texts[index] && cells[index].isStruck),
     );
-    return cells.map(({ text }) => text);
+    covered.set(
+      line,
+      indexesWhere((index) => origins.get(`${row},${shownColumns[index]}`) === null),
+    );
+    return texts;
   });
 
   const hiddenColumns = allColumns
     .filter((index) => isHidden(columns[index]) && rows.some((values) => values[index]))
     .map((index) => colToLetter(index));
-  return { table, struck, hiddenLines, hiddenColumns };
+  return { table, struck, covered, hiddenRows, hiddenColumns };
 }

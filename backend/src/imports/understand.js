@@ -21,7 +21,8 @@ const KINDS = {
     refusal: 'no_addresses',
     isEntry: ({ name, email, phone, room, start }, { indexes, hasHeader }) =>
       email ||
-      (name && (phone || room || (start && hasDates(indexes)))) ||
+      (name && (phone || room)) ||
+      ((name || phone) && start && hasDates(indexes)) ||
       (hasHeader && !('email' in indexes) ? looksLikeName(name) : isFullName(name)),
   },
   rooms: {
@@ -33,6 +34,9 @@ const KINDS = {
 
 const hasDates = (indexes) => ['start', 'end', 'period'].some((field) => field in indexes);
 
+// What Excel shows for a failed formula, in the six languages, and for a column that is too narrow.
+const FORMULA_ERROR = /^#(N\/[AD]|I\/T|NV|#{2,}|\p{Lu}[\p{Lu}/0]{2,}[!?])$/u;
+
 const clean = (cell) =>
   cell
     .slice(0, LIMITS.importCell)
@@ -41,12 +45,13 @@ const clean = (cell) =>
     .replace(/(?!\u200d)\p{Cf}/gu, '')
     .trim()
     // Ways to keep Excel from reading a cell as a number, and to say that there is nothing.
-    .replace(/^="(.*)"$|^'(.*?)'?$|^(?:[-–—]+|n\/a|#n\/a|null)$/i, '$1$2')
-    .normalize('NFC');
+    .replace(/^="(.*)"$|^'(.*?)'?$|^(?:[-–—]+|n\/a|null)$/i, '$1$2')
+    .normalize('NFC')
+    .replace(FORMULA_ERROR, '');
 
 // A formula that points at an empty cell shows zero, which as a date is day 0 of 1900.
 const isNothing = (cell) =>
-  /^(0([.,]0+)?|1899-12-3[01]|(0?0\W0?1|0?1\W0?0)\W(19)?00|30\W12\W1899)?$/.test(cell);
+  /^(0([., ]0+)?|1899-12-3[01]|1900-01-00|(0?0\W0?1|0?1\W0?0)\W(19)?00|30\W12\W1899)?$/.test(cell);
 
 function filledRows(table) {
   const rows = [];
@@ -80,22 +85,40 @@ function readStrokes(struckIndexes, indexes, kind) {
   return { isStruck: false, leftOut: [...fields, ...occupant] };
 }
 
+/** "Night shift", merged across the list, is no person. */
+function isBanner(cells, coveredIndexes, indexes) {
+  const isCovered = ([field, index]) => !NAME_FIELDS.includes(field) && coveredIndexes.includes(index);
+  return cells.filter(Boolean).length === 1 && Object.entries(indexes).some(isCovered);
+}
+
+/** Both days may share a cell: in a column of their own, or merged across From and To. */
+function datesOf({ start, end, period }, listPeriod) {
+  const [from, to] = start && !end ? periodIn([start]) : [];
+  const [first, last] = period ? periodIn([period]) : listPeriod;
+  return { start: from ?? start ?? first ?? period ?? '', end: to ?? end ?? last ?? '' };
+}
+
 function toEntry(line, values, listPeriod) {
-  const [start = '', end = ''] = values.period ? periodIn([values.period]) : listPeriod;
   const { email = '', language = '' } = values;
   return {
     line,
     name: nameOf(values).slice(0, LIMITS.importCell),
     email: addressOf(email).slice(0, LIMITS.importCell),
     language: languageOf(language) ?? language,
-    start: values.start || start || (values.period ?? ''),
-    end: values.end || end,
+    ...datesOf(values, listPeriod),
     ...Object.fromEntries(['phone', 'project', ...ROOM_FIELDS].map((field) => [field, values[field] ?? ''])),
   };
 }
 
-/** A property is often written once, on its first room or on a line of its own. */
+const propertiesIn = (rows, { indexes, above }) =>
+  rows
+    .filter(({ line }) => line > above.at(-1).line)
+    .map(({ line, cells }) => toEntry(line, valuesOf(cells.map(clean), indexes, []), []))
+    .filter(({ property }) => property);
+
+/** A property is often written once, on its first room or on a line of its own, which a filter may hide. */
 function fillPropertiesDown(entries) {
+  entries.sort((one, other) => one.line - other.line);
   entries.forEach((entry, index) => {
     const above = entries[index - 1];
     if (!above || (entry.property && entry.property !== above.property)) return;
@@ -110,7 +133,7 @@ function fillPropertiesDown(entries) {
  * hold no person or room, and the columns under `guessedHeadings` were known only by what they hold.
  */
 export function understand(
-  { table, isPasted, struck, hiddenLines = [], hiddenColumns = [] },
+  { table, isPasted, struck, covered, hiddenRows = [], hiddenColumns = [] },
   { kind, dateOrder },
 ) {
   const { isList, refusal, isEntry } = KINDS[kind];
@@ -124,11 +147,14 @@ export function understand(
   const candidates = body
     .filter(({ cells }) => !isHeaderAgain(cells))
     .filter(({ cells }) => !isTotal(cells.find(Boolean)) || cells.some(hasAddress))
+    .filter(({ line, cells }) => kind === 'rooms' || !isBanner(cells, covered?.get(line) ?? [], indexes))
     .map(({ line, cells }) => {
       const strokes = readStrokes(struck?.get(line) ?? [], indexes, kind);
       return { ...strokes, entry: toEntry(line, valuesOf(cells, indexes, strokes.leftOut), listPeriod) };
     });
-  if (kind === 'rooms') fillPropertiesDown(candidates.map(({ entry }) => entry));
+  if (kind === 'rooms') {
+    fillPropertiesDown([...candidates.map(({ entry }) => entry), ...propertiesIn(hiddenRows, columns)]);
+  }
 
   const listed = candidates.filter(({ entry }) => isEntry(entry, columns));
   const entriesWhere = (test) => listed.filter(test).map(({ entry }) => entry);
@@ -141,6 +167,7 @@ export function understand(
     lines.flatMap(({ cells }) => cells.filter((_, index) => index !== indexes.phone)),
     dateOrder,
   );
+  const hiddenLines = hiddenRows.map(({ line }) => line);
   const readLines = new Set(rows.map(({ line }) => line));
   const unread = (columns.hasHeader ? body : lines)
     .map(({ line }) => line)

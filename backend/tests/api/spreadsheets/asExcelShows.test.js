@@ -63,6 +63,36 @@ describe('a workbook', () => {
     ]);
   });
 
+  test('takes a cell merged across the list for a heading, and across From and To for both days', async () => {
+    const rows = [HEADER, ['Night Shift'], rowOf(MADS), [KAROL, '', '14.3.2031 - 25.4.2031']];
+    const list = await readCrew(workbook({ Crew: { rows, merges: ['A2:D2', 'A4:B4', 'C4:D4'] } }));
+    assertCrew(list, [MADS, KAROL]);
+    assert.deepEqual(list.skippedLines, [2]);
+  });
+
+  test('keeps a room in its property when a filter hides the line that names it', async () => {
+    const rows = [
+      ['Property', 'City', 'Room'],
+      ['Birkely', 'Esbjerg', 1],
+      ['Old Mill', 'Ribe', 1],
+      ['', '', 2],
+    ];
+    const list = await readRooms(workbook({ Rooms: { rows, hiddenLines: [3] } }));
+    assert.deepEqual(cellsOf(list, 'property', 'city', 'room'), ['Birkely,Esbjerg,1', 'Old Mill,Ribe,2']);
+  });
+
+  test('takes the errors of formulas for empty cells', async () => {
+    const codes = ['#REF!', '#N/A', '#I/T', '#NV', '#N/D!', '#VÆRDI!', '#DIV/0!', '#NAME?', '#####'];
+    const rows = [...codes, '#4711'].map((code) => ['Birkely', 1, code]);
+    const list = await readRooms(workbook({ Rooms: [['Property', 'Room', 'Code'], ...rows] }));
+    assert.deepEqual(cellsOf(list, 'doorCode'), [...codes.map(() => ''), '#4711']);
+  });
+
+  test('keeps a row that has a phone number and dates, but has lost its name', async () => {
+    const rows = [HEADER.with(1, 'Phone'), rowOf('#REF!').with(1, '20304050')];
+    assertCrew(await readCrew(workbook({ Crew: rows })), ['']);
+  });
+
   test('gives the sheet that was open at saving, and offers the others', async () => {
     const list = await readSample('two-sheets.xlsx');
     assert.deepEqual([list.sheet, list.sheets, list.rows.length], ['Team A', ['Team A', 'Team B'], 2]);
@@ -112,7 +142,8 @@ describe('a workbook', () => {
       workbook({ Crew: [HEADER, spare, rowOf(MADS).with(1, 0), ...Array(11_000).fill(spare)] }),
     );
     assert.deepEqual([cellsOf(list, 'name', 'email'), list.skippedLines], [[`${MADS},`], []]);
-    assertCrew(await readCrew([HEADER, rowOf(MADS), '0,0,00-01-1900,1/0/1900'].join('\n')), [MADS]);
+    const saved = ['0,0,00-01-1900,1/0/1900', '0 0,0,1900-01-00,0'];
+    assertCrew(await readCrew([HEADER, rowOf(MADS), ...saved].join('\n')), [MADS]);
   });
 
   test('may have a prefix on every tag', async () => {

@@ -233,8 +233,9 @@ test('an exported list of people imports as unchanged, as CSV and XLSX and in ev
   await staff.patch(`/users/${(await stayOf('deactivated')).userId}`, { deactivated: true });
   const before = await everythingStored();
 
-  for (const [index, language] of LANGUAGES.entries()) {
-    const path = `/portfolio/people.${index % 2 ? 'csv' : 'xlsx'}?language=${language}`;
+  const pathsIn = (language) =>
+    ['csv', 'xlsx'].map((type) => `/portfolio/people.${type}?language=${language}`);
+  for (const path of LANGUAGES.flatMap(pathsIn)) {
     const preview = await contact.post('/crew-imports/preview', { file: await contact.get(path) });
     const doubtful = preview.rows.filter(({ action, conflict }) => action !== 'unchanged' || conflict);
     assert.deepEqual([preview.rows.length, doubtful], [13, []], path);
