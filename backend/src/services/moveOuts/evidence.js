@@ -3,6 +3,7 @@ import { inLanguage } from '@tenant-housing/common/rules/checklists';
 import { lastCountingRound } from '@tenant-housing/common/rules/evidence';
 import { byAuthority, departureOf } from '@tenant-housing/common/rules/moveOuts';
 import { found } from '../../errors.js';
+import { nameOfCompany } from '../../records/companies.js';
 import { loadStay } from '../../records/stays.js';
 import { mayDecide } from '../../policies/decisions.js';
 import { itemsOfStay } from './snapshot.js';
@@ -119,15 +120,6 @@ async function photoDates({ db }, entries) {
   return Object.fromEntries(rows.map(({ key, createdAt }) => [key, createdAt]));
 }
 
-async function companyName({ db }, { companyId }) {
-  const company = await db
-    .selectFrom('companies')
-    .select('name')
-    .where('id', '=', companyId)
-    .executeTakeFirst();
-  return company?.name ?? null;
-}
-
 const defectsOf = ({ db, user }, stayId) =>
   user.role === 'staff'
     ? db.selectFrom('moveOutDefects').selectAll().where('stayId', '=', stayId).execute()
@@ -145,7 +137,7 @@ export async function loadEvidence(call, stayId) {
     ...evidence,
     id: record?.id ?? null,
     stayId,
-    stay: { ...stay, companyName: await companyName(call, stay) },
+    stay: { ...stay, companyName: await nameOfCompany(call, stay.companyId) },
     overdue: Boolean(record?.overdue),
     canDecide: Boolean(record) && (await mayDecide(call, record)),
     revision: record?.revision ?? 0,

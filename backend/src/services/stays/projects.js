@@ -6,6 +6,7 @@ import { updateRow } from '../../database/rows.js';
 import { holdsWords } from '../../database/search.js';
 import { Refusal } from '../../errors.js';
 import { visibleStays } from '../../policies/stays.js';
+import { ofCompany } from '../../records/companies.js';
 import { mayChange, recordStayChange } from '../../records/stays.js';
 import { lockBookings } from './bookings.js';
 
@@ -33,8 +34,7 @@ export function listProjects({ db, user }, { companyId, q, ...page }) {
     .select(['projectKey', ({ fn }) => fn.min('project').as('name')])
     .where(visibleStays(user))
     .where('projectKey', 'is not', null)
-    .$if(companyId === 'none', (all) => all.where('companyId', 'is', null))
-    .$if(Boolean(companyId) && companyId !== 'none', (all) => all.where('companyId', '=', companyId))
+    .$if(Boolean(companyId), (all) => all.where(ofCompany('companyId', companyId)))
     .where(holdsWords(q, ['projectKey']))
     .groupBy('projectKey');
   return pageOf(projects, page, { projectKey: 'stays.projectKey' });

@@ -2,7 +2,7 @@
 import { sql } from 'kysely';
 import { WAS_NOT_CANCELLED } from '../../database/subsets.js';
 import { groupBy } from '../../groupBy.js';
-import { ofCompany } from '../portfolio/filters.js';
+import { ofCompany } from '../../records/companies.js';
 
 /**
  * Whose nights are counted: a contact's own company or, for staff, one company, all of them, or `none`.

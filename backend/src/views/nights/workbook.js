@@ -4,6 +4,7 @@ import { overlaps } from '@tenant-housing/common/rules/stays';
 import { inBatches } from '../../database/inTurns.js';
 import { wordErasedNames } from '../../erasedName.js';
 import { dateColumn, numberColumn, pagesOf, textColumn } from '../../exports/tables.js';
+import { nameOfCompany } from '../../records/companies.js';
 import { stayColumns } from '../portfolio/exports.js';
 import { lastNightOf, noNights } from './counter.js';
 import { GROUPINGS } from './groups.js';
@@ -75,11 +76,10 @@ function staysTable(call, count, period, t) {
   };
 }
 
-async function nameOfScope({ db }, { companyId }, t) {
+function nameOfScope(call, { companyId }, t) {
   if (companyId === undefined) return t('portfolio.allCompanies');
   if (companyId === 'none') return t('nights.withoutContract');
-  return (await db.selectFrom('companies').select('name').where('id', '=', companyId).executeTakeFirst())
-    ?.name;
+  return nameOfCompany(call, companyId);
 }
 
 function totalsTable(call, { scope, totals }, properties, filters, t) {

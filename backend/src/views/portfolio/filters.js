@@ -7,14 +7,11 @@ import { rowsWith, searched, underParents } from '../../database/search.js';
 import { invalidField } from '../../errors.js';
 import { visibleRooms } from '../../policies/places.js';
 import { visibleStays } from '../../policies/stays.js';
+import { ofCompany } from '../../records/companies.js';
 import { phoneColumns } from '../../services/invites/people.js';
 
 // Three digits are more likely a room.
 const PART_OF_PHONE_NUMBER = /^[\s+(]*(\d[\s()./-]*){4,}$/;
-
-/** The `companyId` of a filter is an id, or `none` for what belongs to no company. */
-export const ofCompany = (column, companyId) => (eb) =>
-  companyId === 'none' ? eb(column, 'is', null) : eb(column, '=', companyId);
 
 export const ofProject = (project) => (eb) =>
   project ? eb('stays.projectKey', '=', fold(project)) : eb.and([]);

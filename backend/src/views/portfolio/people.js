@@ -5,10 +5,11 @@ import { searchWords, underParents } from '../../database/search.js';
 import { groupBy } from '../../groupBy.js';
 import { visiblePeople } from '../../policies/people.js';
 import { visibleStays } from '../../policies/stays.js';
+import { ofCompany } from '../../records/companies.js';
 import { staysWithNames, withStatus } from '../../records/stays.js';
 import { withInvites } from '../../services/invites/states.js';
 import { withAway } from '../../services/stays/away.js';
-import { hasPhoneNumber, liveStays, ofCompany, ofProject } from './filters.js';
+import { hasPhoneNumber, liveStays, ofProject } from './filters.js';
 import { sortedBy } from './sorting.js';
 
 const BY_NAME = { searchText: 'users.searchText', id: 'users.id' };

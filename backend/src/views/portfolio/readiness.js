@@ -5,13 +5,14 @@ import { chainedPageOf } from '../../database/paging.js';
 import { holdsWords } from '../../database/search.js';
 import { visiblePeople } from '../../policies/people.js';
 import { visibleStays } from '../../policies/stays.js';
+import { ofCompany } from '../../records/companies.js';
 import { staysWithNames, withStatus } from '../../records/stays.js';
 import { withAway } from '../../services/stays/away.js';
 import { hasCompleteReferences } from './referenceCoverage.js';
 import { hasUnsignedDocuments } from '../../services/documents/reading.js';
 import { withInvites } from '../../services/invites/states.js';
 import { hasLockJob, needsCleaningAfter, ofLastResident } from '../turnarounds/conditions.js';
-import { hasPhoneNumber, ofCompany, ofProject } from './filters.js';
+import { hasPhoneNumber, ofProject } from './filters.js';
 import { sortedBy } from './sorting.js';
 
 /** No job to change the code is open or was given up, and nobody who knows it lives there before this arrival. */

@@ -5,9 +5,9 @@ import { lastDayOf, SOON_DAYS } from '@tenant-housing/common/rules/stays';
 import { sql } from 'kysely';
 import { pageOf } from '../../database/paging.js';
 import { staysWithNames } from '../../records/stays.js';
-import { stayCases } from '../../services/cases/ofStay.js';
 import { caseRows } from '../../services/cases/reading.js';
 import { IS_OPEN_LOCK_JOB } from '../../services/locks/lockJobs.js';
+import { moveOutCases } from '../../services/moveOuts/state.js';
 import {
   hasLockJob,
   needsCleaningAfter,
@@ -66,7 +66,7 @@ const detailsOf = ({ db, today }, stayIds) =>
     .select([sql`"itemCount" > 0`.as('hasChecklist'), sql`"missingCount" + "retakeCount"`.as('photosDue')])
     .select(sql`exists (select 1 from inspections where inspections."stayId" = stays.id)`.as('isInspected'))
     .select((eb) => [
-      stayCases(eb, 'move_out').select('leavesAt').whereRef('cases.stayId', '=', 'stays.id').as('leavesAt'),
+      moveOutCases(eb).select('leavesAt').whereRef('cases.stayId', '=', 'stays.id').as('leavesAt'),
     ])
     .where('stays.id', 'in', stayIds)
     .execute();

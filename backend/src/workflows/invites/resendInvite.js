@@ -2,8 +2,8 @@ import { inTurns } from '../../database/inTurns.js';
 import { lockRows, updateRow } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
 import { visiblePeople } from '../../policies/people.js';
+import { ofCompany } from '../../records/companies.js';
 import { announceInvite } from '../../services/people/announcing.js';
-import { ofCompany } from '../../views/portfolio/filters.js';
 import { stayParams } from '../../services/stays/residentNotices.js';
 import {
   inviteExpiry,

@@ -1,6 +1,5 @@
-import { Linking } from 'react-native';
 import { useText } from '../../contexts/LanguageContext';
-import { telephoneLink } from '../../utils/telephoneLink';
+import { dial } from '../../utils/dial';
 import { useAttempt } from '../feedback/useAttempt';
 import { Button } from './Button';
 
@@ -10,7 +9,7 @@ export function useCall({ phone, name }) {
   const attempt = useAttempt();
   return {
     'aria-label': phone && t('stays.person.call', { name, phone }),
-    onPress: () => attempt(Linking.openURL(telephoneLink(phone))),
+    onPress: () => attempt(dial(phone)),
   };
 }
 

@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
-import { Linking } from 'react-native';
 import { FAILURE_TEXTS } from '../../config/failureTexts';
 import { useDeviceLanguages } from '../../platform/device/deviceLanguages';
 import { reloadApp } from '../../platform/lifecycle/reload';
 import { installation, refreshInstallation } from '../../services/installation';
 import { replyLanguage } from '../../services/server/serverStatus';
-import { telephoneLink } from '../../utils/telephoneLink';
+import { dial } from '../../utils/dial';
 import { useObservable } from '../../utils/useObservable';
 import { Button } from '../controls/Button';
 import { Stack } from '../screen/Layout';
@@ -36,7 +35,7 @@ export function Failure() {
             variant="outline"
             icon="phone-outline"
             label={`${texts.dutyPhone}\n${dutyPhone}`}
-            onPress={() => Linking.openURL(telephoneLink(dutyPhone))}
+            onPress={() => dial(dutyPhone)}
           />
         )}
       </Stack>

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { KeyboardAvoidingView, Linking, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../../components/feedback/Banner';
 import { Card } from '../../../components/Card';
@@ -14,7 +14,7 @@ import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { serverAddress } from '../../../platform/device/serverAddress';
 import { useFieldInView } from '../../../platform/inputs/useFieldInView';
-import { telephoneLink } from '../../../utils/telephoneLink';
+import { dial } from '../../../utils/dial';
 import { CodeStep } from '../components/CodeStep';
 import { EmailStep } from '../components/EmailStep';
 import { MailedLinkStep, OpenedLinkStep } from '../components/LinkSteps';
@@ -74,7 +74,7 @@ export function SignInScreen({ route, navigation }) {
                 icon="phone-outline"
                 overline={t('auth.dutyHint')}
                 title={settings.dutyPhone}
-                onPress={() => Linking.openURL(telephoneLink(settings.dutyPhone))}
+                onPress={() => dial(settings.dutyPhone)}
               />
             </Card>
           )}

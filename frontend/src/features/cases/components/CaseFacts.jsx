@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { isLiveLockOut, isOpenStatus, REPORT_TYPES } from '@tenant-housing/common/rules/cases';
 import { placeName } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
-import { Linking } from 'react-native';
 import { Button, Icon, ListCard, ListRow } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { telephoneLink } from '../../../utils/telephoneLink';
+import { dial } from '../../../utils/dial';
 import { partsOf } from '../kindParts';
 import { AssignDialog } from './AssignDialog';
 import { ScheduleDialog } from './ScheduleDialog';
@@ -68,7 +67,7 @@ function useLinks(record) {
         icon: 'phone-outline',
         label: !isByResident && reporterName,
         value: t('home.help.call', { phone: reporterPhone }),
-        onPress: () => Linking.openURL(telephoneLink(reporterPhone)),
+        onPress: () => dial(reporterPhone),
       },
   ];
 }

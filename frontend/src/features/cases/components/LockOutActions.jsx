@@ -1,9 +1,8 @@
-import { Linking } from 'react-native';
 import { Button, Row, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useAssign } from '../../../services/cases';
-import { telephoneLink } from '../../../utils/telephoneLink';
+import { dial } from '../../../utils/dial';
 
 /** What staff do first about a live lock-out. `children` are further buttons. */
 export function LockOutActions({ record, children }) {
@@ -31,7 +30,7 @@ export function LockOutActions({ record, children }) {
           variant="outline"
           icon="phone"
           label={t('home.help.call', { phone })}
-          onPress={() => Linking.openURL(telephoneLink(phone))}
+          onPress={() => dial(phone)}
         />
       )}
       {children}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { ListCard } from '../../../components/Card';
 import { IconButton } from '../../../components/controls/IconButton';
@@ -14,7 +14,7 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { copyText } from '../../../platform/device/clipboard';
 import { useCodes } from '../../../services/home';
-import { telephoneLink } from '../../../utils/telephoneLink';
+import { dial } from '../../../utils/dial';
 import { letteringOf, MASK, spoken } from '../spelling';
 import { useReveal } from '../useReveal';
 
@@ -113,13 +113,7 @@ export function HouseFacts({ stay = {}, heading, forTheDoor }) {
         icon="phone"
         overline={t('home.house.dutyPhone')}
         title={dutyPhone}
-        trailing={
-          <Button
-            variant="tonal"
-            label={t('home.house.call')}
-            onPress={() => Linking.openURL(telephoneLink(dutyPhone))}
-          />
-        }
+        trailing={<Button variant="tonal" label={t('home.house.call')} onPress={() => dial(dutyPhone)} />}
       />
     ),
   ].filter(Boolean);

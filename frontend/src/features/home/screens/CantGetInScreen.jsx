@@ -1,8 +1,7 @@
-import { Linking } from 'react-native';
 import { Button, Card, Screen, Stack, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { telephoneLink } from '../../../utils/telephoneLink';
+import { dial } from '../../../utils/dial';
 import { AskToBeLetIn } from '../../lockOuts';
 import { HouseFacts } from '../components/HouseFacts';
 import { OwnStay } from '../components/OwnStay';
@@ -17,12 +16,7 @@ function CallCard({ phone }) {
         </Text>
         <Text color="secondary">{t('home.help.callDetail')}</Text>
       </Stack>
-      <Button
-        size="large"
-        icon="phone"
-        label={t('home.help.call', { phone })}
-        onPress={() => Linking.openURL(telephoneLink(phone))}
-      />
+      <Button size="large" icon="phone" label={t('home.help.call', { phone })} onPress={() => dial(phone)} />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { periodInput } from '@tenant-housing/common/rules/inputs/stays';
 import { useState } from 'react';
-import { Button, Chip, Dialog, IconButton, Row, Text } from '../../../components';
+import { Chip, FormDialog, IconButton, Row, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useForm } from '../../../services/forms/useForm';
 import { useToday } from '../../../services/server/useToday';
@@ -10,18 +10,16 @@ function PeriodDialog({ period, onChoose, onClose }) {
   const { t } = useText();
   const today = useToday();
   const form = useForm({ schema: periodInput, initial: period ?? { start: today } });
-  const submit = () => form.submit(onChoose);
   return (
-    <Dialog
-      visible
+    <FormDialog
+      {...{ form, onClose }}
       title={t('portfolio.free.title')}
-      onClose={onClose}
-      onSubmit={submit}
-      footer={<Button size="large" label={t('portfolio.free.submit')} onPress={submit} />}
+      submitLabel={t('portfolio.free.submit')}
+      send={onChoose}
     >
       <PeriodFields start={form.field('start')} end={form.field('end')} />
       <WeekChips from={form.values.start} {...form.field('end')} />
-    </Dialog>
+    </FormDialog>
   );
 }
 

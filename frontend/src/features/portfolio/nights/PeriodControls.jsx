@@ -2,7 +2,7 @@ import { addDays } from '@tenant-housing/common/rules/dates';
 import { nightsPeriod } from '@tenant-housing/common/rules/inputs/nights';
 import { monthOf } from '@tenant-housing/common/rules/timeline';
 import { useState } from 'react';
-import { Button, Chip, Dialog, IconButton, Row, Text } from '../../../components';
+import { Chip, FormDialog, IconButton, Row, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { useForm } from '../../../services/forms/useForm';
@@ -31,14 +31,12 @@ function DatesDialog({ period, onChoose, onClose }) {
   const { t } = useText();
   const thisYear = Number(useToday().slice(0, 4));
   const form = useForm({ schema: nightsPeriod, initial: period });
-  const submit = () => form.submit(onChoose);
   return (
-    <Dialog
-      visible
+    <FormDialog
+      {...{ form, onClose }}
       title={t('nights.otherDates')}
-      onClose={onClose}
-      onSubmit={submit}
-      footer={<Button size="large" label={t('nights.show')} onPress={submit} />}
+      submitLabel={t('nights.show')}
+      send={onChoose}
     >
       <PeriodFields start={form.field('from')} end={form.field('to')} />
       <Row wrap>
@@ -50,7 +48,7 @@ function DatesDialog({ period, onChoose, onClose }) {
           />
         ))}
       </Row>
-    </Dialog>
+    </FormDialog>
   );
 }
 

@@ -1,6 +1,5 @@
 import { dotted } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
-import { Linking } from 'react-native';
 import {
   Avatar,
   Button,
@@ -23,7 +22,7 @@ import { isUnsent } from '../../../outbox/order';
 import { signOut } from '../../../services/account';
 import { outboxEntries } from '../../../services/outbox/outbox';
 import { useUnsent } from '../../../services/outbox/useOutbox';
-import { telephoneLink } from '../../../utils/telephoneLink';
+import { dial } from '../../../utils/dial';
 import { STATE_LOOKS, summarise } from '../../outbox';
 import { ContactDetailsDialog } from '../../people';
 import { NotificationSettings } from '../components/NotificationSettings';
@@ -95,7 +94,7 @@ export function SettingsScreen({ navigation }) {
             tone="blue"
             title={t('auth.dutyPhone')}
             subtitle={settings.dutyPhone}
-            onPress={() => Linking.openURL(telephoneLink(settings.dutyPhone))}
+            onPress={() => dial(settings.dutyPhone)}
           />
         )}
       </ListCard>

@@ -1,1 +1,0 @@
-export const telephoneLink = (number) => `tel:${number.replace(/[^\d+]/g, '')}`;
