@@ -3,6 +3,7 @@ import { warnOfUntrustedProxy } from './http/proxyWarning.js';
 import { openSockets } from './http/sockets.js';
 import { createMailer } from './mail/mailer.js';
 import { createScheduler } from './scheduler/scheduler.js';
+import { listeningUrl } from './settings.js';
 import { waitAtMost } from './waitAtMost.js';
 import { currentParts } from './workflows/invites/lateMail.js';
 
@@ -40,8 +41,7 @@ export async function startServer(runtime, { logStream = process.stderr } = {}) 
     await stop();
     throw error;
   }
-  const host = ['0.0.0.0', '::', '::1'].includes(settings.host) ? 'localhost' : settings.host;
-  const url = `http://${host}:${app.server.address().port}`;
+  const url = listeningUrl(settings.host, app.server.address().port);
   settings.publicUrl ??= url;
   scheduler.start();
 

@@ -75,3 +75,7 @@ export function readSettings(environment, { demo = false } = {}) {
     trustProxy: proxyTrust(data.TRUST_PROXY),
   };
 }
+
+/** Where links lead when there is no PUBLIC_URL. */
+export const listeningUrl = (host, port) =>
+  `http://${['0.0.0.0', '::', '::1'].includes(host) ? 'localhost' : host}:${port}`;

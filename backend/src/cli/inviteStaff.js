@@ -5,7 +5,7 @@ import { SetupError } from '../errors.js';
 import { openRuntime } from '../runtime.js';
 import { issueHandedCode } from '../services/auth/codes.js';
 import { invitePerson } from '../workflows/invites/invitePerson.js';
-import { readSettings } from '../settings.js';
+import { listeningUrl, readSettings } from '../settings.js';
 import { translatorFor } from '../texts.js';
 
 async function checked(input) {
@@ -32,7 +32,9 @@ async function inviteWithCode(call, input) {
 
 export async function inviteStaff(email, { name, language }) {
   const input = await checked({ email, name, language, role: 'staff' });
-  const runtime = await openRuntime(readSettings(process.env));
+  const settings = readSettings(process.env);
+  settings.publicUrl ??= listeningUrl(settings.host, settings.port);
+  const runtime = await openRuntime(settings);
   const { code, link } = await transact(runtime, null, (call) => inviteWithCode(call, input)).finally(
     runtime.database.close,
   );

@@ -29,6 +29,13 @@ async function assertFails(command, pattern) {
   assert.doesNotMatch(output, /^\s+at /m);
 }
 
+test('the link that invite-staff prints leads to where the server will listen', async (t) => {
+  const { environment } = await installation(t);
+  const invite = ['invite-staff', 'sanne@example.com', '--name', 'Sanne'];
+  const { output } = await runCommand(invite, { ...environment, PORT: '3456' });
+  assert.match(output, /^http:\/\/127\.0\.0\.1:3456\/app\/sign-in\?/m);
+});
+
 test('serve starts with nothing, says what to add, and invite-staff works while it runs', async (t) => {
   const { environment, start } = await installation(t);
   const server = await start('serve');
