@@ -62,7 +62,8 @@ test('from an empty database to a resident’s door code, with real mail', async
   await button(staff, 'Use the built-in template').click();
   await button(staff, 'Apply to rooms').waitFor();
   await button(staff, 'Back').click();
-  await button(staff, /^Choose a checklist.*Done/).waitFor();
+  await shown(staff, '2 of 9').waitFor();
+  await row(staff, 'Choose a checklist').waitFor({ state: 'hidden' });
 
   await row(staff, 'Invite a company’s contact').click();
   await addRecord(staff, 'Add company', { Name: 'Nordvind' });

@@ -43,6 +43,7 @@ export default [
         contact: flag,
         resident: flag,
       }),
+      lacksMailServer: flag,
       hasResidents: flag,
       propertyId: maybeText,
     }),

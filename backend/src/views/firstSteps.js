@@ -1,7 +1,7 @@
 const firstOf = (rows) => rows.select('id').limit(1).executeTakeFirst();
 
 /** Which of a new installation's first steps have been taken, and what the others can begin with. */
-export async function describeSetup({ db }) {
+export async function describeSetup({ db, settings }) {
   const has = async (rows) => Boolean(await firstOf(rows));
   const properties = db.selectFrom('properties').where('archivedAt', 'is', null);
   const residents = db.selectFrom('users').where('role', '=', 'resident');
@@ -20,6 +20,7 @@ export async function describeSetup({ db }) {
       contact: await has(db.selectFrom('users').where('role', '=', 'company')),
       resident: await has(invited),
     },
+    lacksMailServer: !settings.smtpUrl && !settings.demo,
     hasResidents: await has(residents),
     propertyId: (await firstOf(properties.orderBy('sortKey')))?.id ?? null,
   };

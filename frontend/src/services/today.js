@@ -9,9 +9,10 @@ export const useJobs = (filters) => usePagedList('/today', filters);
 
 export const useMarkRestoreChecked = () => useWrite(() => ({ url: '/today/restore-checked' }));
 
-const isComplete = (setup) => Boolean(setup) && Object.values(setup.taken).every(Boolean);
+const isComplete = (setup) =>
+  Boolean(setup) && !setup.lacksMailServer && Object.values(setup.taken).every(Boolean);
 
-/** The `setup` while it has steps left, and the settings that are `unset`, until they are hidden. Once complete it is not asked for again. */
+/** The `setup` and the settings that are `unset`, until all is done or they are hidden. Once complete it is not asked for again. */
 export function useSetup() {
   const [isHidden, setHidden] = useDraft('setupHidden', false);
   const { data } = useResource(
@@ -19,7 +20,8 @@ export function useSetup() {
     {},
     { enabled: ({ state }) => !isHidden && !isComplete(state.data) },
   );
-  const settings = useObservable(installation);
-  const unset = ['operatorName', 'dutyPhone'].filter((name) => data && !isHidden && !settings[name]);
-  return { setup: isHidden || isComplete(data) ? undefined : data, unset, hide: () => setHidden(true) };
+  const settings = { ...useObservable(installation), mailServer: !data?.lacksMailServer };
+  const unset = ['mailServer', 'operatorName', 'dutyPhone'].filter((name) => !settings[name]);
+  const isOver = isHidden || (isComplete(data) && unset.length === 0);
+  return { setup: isOver ? undefined : data, unset, hide: () => setHidden(true) };
 }

@@ -77,7 +77,8 @@ test('the first steps of an installation are ticked off as they are taken', asyn
   assert.deepEqual(await left(), ['template', 'rooms', 'facts', 'document', 'contact', 'resident']);
 
   await addCrew();
-  const { propertyId } = await staff.get('/setup');
+  const { propertyId, lacksMailServer } = await staff.get('/setup');
+  assert.equal(lacksMailServer, true);
   await staff.patch(`/properties/${propertyId}/facts`, { address: '', wifiName: 'Havn' });
   assert.deepEqual(await left(), ['template', 'facts', 'document']);
 

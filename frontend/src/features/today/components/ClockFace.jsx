@@ -1,4 +1,4 @@
-import { Button, Card, Row, Stack, Text, useAttempt } from '../../../components';
+import { Button, Card, IconButton, Row, Stack, Text, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { stopClock } from '../../../services/timeEntries';
@@ -6,12 +6,14 @@ import { EntryPill } from '../../outbox';
 import { stopwatchText } from '../durations';
 import { useNow } from '../../../services/server/useNow';
 
-function Stopwatch({ since }) {
+const IN_ONE_LINE = { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: 8 };
+
+function Stopwatch({ since, variant }) {
   const now = useNow();
   return (
     <Text
       role="timer"
-      variant="display"
+      variant={variant}
       color={since ? 'text' : 'secondary'}
       style={{ fontVariant: ['tabular-nums'] }}
     >
@@ -22,7 +24,7 @@ function Stopwatch({ since }) {
 
 /**
  * The state of `useClock()`. It is as tall stopped as running, so the Start buttons under it stay where they are.
- * `onSwitch` adds a button that leads to them.
+ * With `onSwitch`, which leads to them, it is one line high and leaves the screen to the jobs.
  */
 export function ClockFace({ clock: { query, running, entries }, onSwitch }) {
   const { t, format } = useText();
@@ -37,28 +39,27 @@ export function ClockFace({ clock: { query, running, entries }, onSwitch }) {
   }
 
   return (
-    <Card style={{ borderWidth: 2, borderColor: running ? colors.progress : colors.divider }}>
-      <Stack gap={2}>
+    <Card
+      style={[
+        { borderWidth: 2, borderColor: running ? colors.progress : colors.divider },
+        onSwitch && IN_ONE_LINE,
+      ]}
+    >
+      <Stack gap={2} needs={onSwitch && 140}>
         <Row wrap justify="space-between" style={{ minHeight: 24 }}>
           <Text variant="label">{state()}</Text>
           {tap && <EntryPill entry={tap} />}
         </Row>
-        <Stopwatch since={running?.startedAt} />
+        <Stopwatch since={running?.startedAt} variant={onSwitch ? 'title' : 'display'} />
         <Text variant={running ? 'rowTitle' : 'body'}>
           {running?.propertyName ?? t('today.clock.howToStart')}
         </Text>
       </Stack>
-      <Row wrap>
-        <Button grow icon="stop" label={t('today.clock.stop')} disabled={!running} onPress={stop} />
+      <Row>
         {onSwitch && (
-          <Button
-            grow
-            variant="outline"
-            icon="swap-horizontal"
-            label={t('today.clock.switch')}
-            onPress={onSwitch}
-          />
+          <IconButton outlined icon="swap-horizontal" label={t('today.clock.switch')} onPress={onSwitch} />
         )}
+        <Button grow icon="stop" label={t('today.clock.stop')} disabled={!running} onPress={stop} />
       </Row>
     </Card>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button, ListCard, ListRow, Pill, SectionHeader } from '../../../components';
+import { Button, ListCard, ListRow, ProgressBar, Row, SectionHeader, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSetup } from '../../../services/today';
 
@@ -19,14 +19,22 @@ const STEPS = {
   },
 };
 
-const SETTING_ICONS = { operatorName: 'card-account-details-outline', dutyPhone: 'phone-outline' };
+const SETTING_ICONS = {
+  mailServer: 'email-outline',
+  operatorName: 'card-account-details-outline',
+  dutyPhone: 'phone-outline',
+};
+const STEP_COUNT = Object.keys({ ...SETTING_ICONS, ...STEPS }).length;
 
-/** The way from an empty installation to its first resident, until every step is taken or it is hidden. */
+/** What is left of the way from an empty installation to its first resident. Taken steps give their room to the jobs. */
 export function SetupGuide() {
   const { t } = useText();
   const navigation = useNavigation();
   const { setup, unset, hide } = useSetup();
-  if (!setup && unset.length === 0) return null;
+  if (!setup) return null;
+
+  const steps = Object.entries(STEPS).filter(([step]) => !setup.taken[step]);
+  const part = STEP_COUNT - steps.length - unset.length;
 
   return (
     <>
@@ -34,6 +42,10 @@ export function SetupGuide() {
         <Button variant="text" label={t('today.setup.hide')} onPress={hide} />
       </SectionHeader>
       <ListCard>
+        <Row gap={12} style={{ padding: 12 }}>
+          <ProgressBar value={part} max={STEP_COUNT} style={{ flex: 1 }} />
+          <Text variant="secondary">{t('checklists.partOf', { part, total: STEP_COUNT })}</Text>
+        </Row>
         {unset.map((name) => (
           <ListRow
             key={name}
@@ -43,23 +55,20 @@ export function SetupGuide() {
             subtitle={t(`today.setup.hints.${name}`)}
           />
         ))}
-        {setup &&
-          Object.entries(STEPS).map(([step, { icon, route }]) => {
-            const isTaken = setup.taken[step];
-            // An import enters those who live there already, and holds their invites back.
-            const hint = step === 'resident' && setup.hasResidents ? 'heldBack' : step;
-            return (
-              <ListRow
-                key={step}
-                icon={icon}
-                tone={isTaken ? 'neutral' : 'blue'}
-                title={t(`today.setup.steps.${step}`)}
-                subtitle={!isTaken && t(`today.setup.hints.${hint}`)}
-                trailing={isTaken && <Pill tone="green" icon="check" label={t('today.setup.taken')} />}
-                onPress={() => navigation.navigate(...route(setup))}
-              />
-            );
-          })}
+        {steps.map(([step, { icon, route }]) => {
+          // An import enters those who live there already, and holds their invites back.
+          const hint = step === 'resident' && setup.hasResidents ? 'heldBack' : step;
+          return (
+            <ListRow
+              key={step}
+              icon={icon}
+              tone="blue"
+              title={t(`today.setup.steps.${step}`)}
+              subtitle={t(`today.setup.hints.${hint}`)}
+              onPress={() => navigation.navigate(...route(setup))}
+            />
+          );
+        })}
       </ListCard>
     </>
   );
