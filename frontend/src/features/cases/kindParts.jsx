@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { isLiveLockOut, isOpenStatus } from '@tenant-housing/common/rules/cases';
-import { Button } from '../../components';
+import { Button, Card } from '../../components';
 import { useText } from '../../contexts/LanguageContext';
 import { useSession } from '../../contexts/SessionContext';
-import { LockJob } from '../locks';
+import { useLock } from '../../services/access';
+import { LockJob, PresentCode } from '../locks';
 import { MoveOutReview } from '../moveOut';
 import { ExtensionDecision } from './components/ExtensionDecision';
 import { LockOutActions } from './components/LockOutActions';
@@ -20,8 +21,17 @@ function MoveOutTask({ record: { stayId } }) {
   return <Button label={t('inbox.openMoveOut')} onPress={() => navigation.navigate('MoveOut', { stayId })} />;
 }
 
+function LockOutTask({ record }) {
+  return (
+    <Card>
+      <PresentCode query={useLock(record.roomId)} />
+      <LockOutActions record={record} />
+    </Card>
+  );
+}
+
 const RequestTask = ({ record }) =>
-  useSession().user.role === 'staff' && isLiveLockOut(record) && <LockOutActions record={record} />;
+  useSession().user.role === 'staff' && isLiveLockOut(record) && <LockOutTask record={record} />;
 
 const PARTS = {
   request: { Task: RequestTask },

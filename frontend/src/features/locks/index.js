@@ -1,3 +1,3 @@
 export { DoorCodeForm } from './components/DoorCodeForm';
 export { LockJob } from './components/LockJob';
-export { LockRow } from './components/PresentCode';
+export { LockRow, PresentCode } from './components/PresentCode';

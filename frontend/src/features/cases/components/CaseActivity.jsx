@@ -1,3 +1,4 @@
+import { isLiveLockOut } from '@tenant-housing/common/rules/cases';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { Card, Divider, ListCard, Row, SectionHeader, Stack, Text } from '../../../components';
 import { StaleNotice } from '../../../components/feedback/QueryState';
@@ -29,6 +30,8 @@ export function CaseActivity({ query, record, column, onOpen, onDecided }) {
   const { Task, Review } = partsOf(record);
   // A review shows its own photos, and the case's is only the thumbnail of its row.
   const hasPhotos = !Review && record.photoKeys.length > 0;
+  // With someone at a locked door, the conversation comes before the links.
+  const talksFirst = isLiveLockOut(record);
   const isLong = record.text.length > LONGEST_HEADING;
   const { title, subtitle } = headlineOf(isLong ? { ...record, text: '' } : record, t, user);
 
@@ -61,7 +64,7 @@ export function CaseActivity({ query, record, column, onOpen, onDecided }) {
             </Stack>
           </Row>
         ) : (
-          <CaseFacts record={record} />
+          !talksFirst && <CaseFacts record={record} />
         )}
 
         <SectionHeader title={t('inbox.timeline')} />
@@ -71,6 +74,7 @@ export function CaseActivity({ query, record, column, onOpen, onDecided }) {
           <CommentForm record={record} />
         </Card>
 
+        {talksFirst && !hasPhotos && <CaseFacts record={record} />}
         {user.role === 'staff' && <JobTools record={record} />}
 
         {user.role !== 'resident' && record.earlier.length > 0 && (
@@ -84,7 +88,7 @@ export function CaseActivity({ query, record, column, onOpen, onDecided }) {
           </>
         )}
       </PageScroll>
-      <JobSteps record={record} />
+      <JobSteps record={record} column={column} />
     </>
   );
 }

@@ -2,7 +2,6 @@ import { mayTake, stepsFrom } from '@tenant-housing/common/rules/cases';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, Row, useAttempt } from '../../../components';
-import { usePageInsets } from '../../../components/screen/scrolling';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useStyles } from '../../../contexts/ThemeContext';
@@ -32,11 +31,10 @@ function stepsFor(record, user) {
 }
 
 /** The footer that moves a job on. Most steps ask for a comment first. */
-export function JobSteps({ record }) {
+export function JobSteps({ record, column }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   const attempt = useAttempt();
-  const { column } = usePageInsets();
   const steps = stepsFor(record, useSession().user);
   const [chosen, setChosen] = useState(null);
 
