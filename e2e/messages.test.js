@@ -27,7 +27,8 @@ test('staff write first, and the resident’s answer waits offline with its phot
   await ticks(desk, 'Sent').waitFor();
   await phone.getByRole('button', { name: 'Messages: 1 waiting' }).click();
   await ticks(desk, 'Read').waitFor();
-  await desk.getByRole('button', { name: 'Back' }).click();
+  await desk.getByRole('button', { name: /Staff: Hello Yours\?/ }).waitFor();
+  await desk.goto('/app/threads');
 
   await field(phone).fill('Yes, here is the receipt');
   await choosePhotos(phone, [{}]);

@@ -25,6 +25,7 @@ export { ListRow } from './lists/ListRow';
 export { LoadMore } from './lists/LoadMore';
 export { Menu } from './controls/Menu';
 export { PagedList } from './lists/PagedList';
+export { Panes, usePaneChoice } from './screen/Panes';
 export { PhoneLink, useCall } from './controls/PhoneLink';
 export { Pill } from './Pill';
 export { ProgressBar } from './ProgressBar';

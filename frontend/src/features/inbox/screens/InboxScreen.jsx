@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
-import { Screen, useIsWide } from '../../../components';
+import { Panes, Screen, useIsWide, usePaneChoice } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { nextDecision } from '../../../services/inbox';
@@ -12,16 +12,13 @@ import { NothingChosen } from '../components/NothingChosen';
 import { useInboxFilters } from '../useInboxFilters';
 import { usePaneKeys } from '../usePaneKeys';
 
-export function InboxScreen({ route, navigation }) {
+export function InboxScreen() {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   const isWide = useIsWide();
   const [filters, changeFilters, clearFilters] = useInboxFilters();
   const { chosenRow, pane, onKeyDown } = usePaneKeys();
-  const selected = route.params?.selected;
-
-  const select = (id) => navigation.setParams({ selected: id });
-  const open = isWide ? select : (id) => navigation.navigate('Case', { id });
+  const { selected, select, open } = usePaneChoice('Case', 'id');
 
   const latestSelected = useRef();
   useEffect(() => {
@@ -36,45 +33,37 @@ export function InboxScreen({ route, navigation }) {
     pane.current?.focus();
   }
 
-  // A link that was copied on a laptop opens its item on a phone too.
-  useEffect(() => {
-    if (isWide || !selected) return;
-    navigation.setParams({ selected: undefined });
-    navigation.navigate('Case', { id: selected });
-  }, [isWide, selected, navigation]);
+  const list = (
+    <>
+      <InboxFilters filters={filters} onChange={changeFilters} />
+      <InboxList
+        key={JSON.stringify(filters)}
+        filters={filters}
+        selectedId={selected}
+        selectedRef={chosenRow}
+        onOpen={open}
+        onClearFilters={clearFilters}
+      />
+      {isWide && <NewCaseButtons style={styles.belowList} />}
+    </>
+  );
 
   return (
     <Screen title={t('navigation.tabs.Inbox')} scroll={false}>
-      <View style={styles.panes} onKeyDown={onKeyDown}>
-        <View style={isWide ? styles.listPane : styles.fill}>
-          <InboxFilters filters={filters} onChange={changeFilters} />
-          <InboxList
-            key={JSON.stringify(filters)}
-            filters={filters}
-            selectedId={selected}
-            selectedRef={chosenRow}
-            onOpen={open}
-            onClearFilters={clearFilters}
-          />
-          {isWide && <NewCaseButtons style={styles.belowList} />}
+      <Panes list={list} onKeyDown={onKeyDown}>
+        <View ref={pane} tabIndex={selected ? 0 : undefined} style={styles.fill}>
+          {selected ? (
+            <CaseDetail key={selected} id={selected} onOpen={select} onDecided={selectNext} />
+          ) : (
+            <NothingChosen filters={filters} onOpen={select} />
+          )}
         </View>
-        {isWide && (
-          <View ref={pane} tabIndex={selected ? 0 : undefined} style={styles.fill}>
-            {selected ? (
-              <CaseDetail key={selected} id={selected} onOpen={select} onDecided={selectNext} />
-            ) : (
-              <NothingChosen filters={filters} onOpen={select} />
-            )}
-          </View>
-        )}
-      </View>
+      </Panes>
     </Screen>
   );
 }
 
 const makeStyles = ({ colors }) => ({
-  panes: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   belowList: { padding: 12, borderTopWidth: 1, borderColor: colors.divider },
-  listPane: { width: 372, backgroundColor: colors.card, borderRightWidth: 1, borderColor: colors.divider },
 });

@@ -1,92 +1,11 @@
-import { placeName } from '@tenant-housing/common/text/names';
-import { useRef } from 'react';
-import { Banner, EmptyState, IconButton, Screen } from '../../../components';
-import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { useRecord } from '../../../services/admin';
-import { useThread } from '../../../services/messages';
-import { usePersonStays } from '../../../services/portfolio';
-import { useToday } from '../../../services/server/useToday';
-import { Composer } from '../components/Composer';
-import { MessageList } from '../components/MessageList';
-import { useReadReceipts } from '../useReadReceipts';
-
-function Conversation({ userId, subtitle, right, top }) {
-  const { t } = useText();
-  const { user } = useSession();
-  const list = useRef(null);
-  const { query, name, messages } = useThread(userId, user);
-  const isResident = user.id === userId;
-  const isOurs = (message) => (message.senderId === userId) === isResident;
-  const resident = isResident ? undefined : name;
-  useReadReceipts(userId, messages.find((message) => !isOurs(message) && !message.readAt)?.sentAt);
-
-  const composer = query.error?.status !== 404 && (
-    <Composer
-      userId={userId}
-      outboxLabel={resident}
-      onQueued={() => list.current?.scrollToOffset({ offset: 0 })}
-    />
-  );
-  return (
-    <Screen
-      title={resident ?? t('messages.title')}
-      {...{ subtitle, right, top }}
-      scroll={false}
-      footer={composer}
-    >
-      <MessageList
-        ref={list}
-        {...{ query, messages, userId, isOurs }}
-        emptyMessage={isResident ? t('messages.emptyForResident') : t('messages.emptyForStaff')}
-      />
-    </Screen>
-  );
-}
+import { Conversation, ResidentThread } from '../components/Conversation';
 
 /** The resident's one thread with staff. */
 export function MessagesScreen() {
   return <Conversation userId={useSession().user.id} />;
 }
 
-/** Staff see which room the resident is writing from. */
-export function ThreadScreen({ route, navigation }) {
-  const { t } = useText();
-  const { userId } = route.params;
-  const person = useRecord('users', userId).data;
-  const today = useToday();
-  const open = usePersonStays(userId).items.filter(({ status }) => status !== 'closed');
-  const stay = open.find(({ start }) => start <= today) ?? open.at(-1);
-  const toAccount = (
-    <IconButton
-      icon="account-cog-outline"
-      color="onBrand"
-      label={t('stays.account')}
-      onPress={() => navigation.navigate('AdminPerson', { userId })}
-    />
-  );
-
-  if (person?.erasedAt) {
-    return (
-      <Screen title={person.name}>
-        <EmptyState
-          icon="account-off-outline"
-          title={t('errors.person_erased')}
-          message={t('messages.erased')}
-        />
-      </Screen>
-    );
-  }
-  const obstacle =
-    (person?.deactivatedAt && t('messages.deactivated')) ||
-    (person?.email === null && t('messages.noAddress'));
-  return (
-    <Conversation
-      key={userId}
-      userId={userId}
-      subtitle={stay && placeName(stay)}
-      right={toAccount}
-      top={obstacle && <Banner tone="amber" message={obstacle} />}
-    />
-  );
+export function ThreadScreen({ route }) {
+  return <ResidentThread userId={route.params.userId} />;
 }

@@ -1,10 +1,26 @@
 import { useState } from 'react';
-import { Avatar, IconButton, ListRow, PagedList, Row, Screen, SearchBar, Text } from '../../../components';
+import {
+  Avatar,
+  Divider,
+  EmptyState,
+  IconButton,
+  ListRow,
+  PagedList,
+  Panes,
+  Row,
+  Screen,
+  SearchBar,
+  Stack,
+  Text,
+  useIsWide,
+  usePaneChoice,
+} from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useThreads } from '../../../services/messages';
+import { ResidentThread } from '../components/Conversation';
 import { ResidentPicker } from '../components/ResidentPicker';
 
-function ThreadRow({ thread, onPress }) {
+function ThreadRow({ thread, selected, onPress }) {
   const { t, format } = useText();
   const text = thread.lastText.replace(/\s+/g, ' ') || t('messages.photo');
   return (
@@ -16,6 +32,7 @@ function ThreadRow({ thread, onPress }) {
       unread={thread.unread > 0}
       trailing={<Text variant="caption">{format.listTime(thread.lastAt)}</Text>}
       chevron={false}
+      selected={selected}
       onPress={onPress}
     />
   );
@@ -25,6 +42,8 @@ export function ThreadsScreen({ route, navigation }) {
   const { t } = useText();
   const search = route.params?.q;
   const query = useThreads(search);
+  const isWide = useIsWide();
+  const { selected, open } = usePaneChoice('Thread', 'userId');
   const [isPicking, setPicking] = useState(false);
   const newMessage = {
     icon: 'square-edit-outline',
@@ -32,13 +51,13 @@ export function ThreadsScreen({ route, navigation }) {
     onPress: () => setPicking(true),
   };
 
-  function open(userId) {
+  function pick(userId) {
     setPicking(false);
-    navigation.navigate('Thread', { userId });
+    open(userId);
   }
 
   const top = (
-    <Row>
+    <Row style={isWide && { padding: 12 }}>
       <SearchBar
         label={t('messages.search')}
         value={search}
@@ -48,13 +67,23 @@ export function ThreadsScreen({ route, navigation }) {
       <IconButton outlined color="link" {...newMessage} />
     </Row>
   );
-  return (
-    <Screen title={t('messages.title')} scroll={false} top={top}>
+  const list = (
+    <>
+      {isWide && top}
+      {isWide && <Divider />}
       <PagedList
-        joined
+        joined={!isWide}
+        flush={isWide}
+        gap={0}
         query={query}
+        extraData={selected}
         keyExtractor={(thread) => thread.userId}
-        renderItem={({ item }) => <ThreadRow thread={item} onPress={() => open(item.userId)} />}
+        renderItem={({ item }) => (
+          <>
+            <ThreadRow thread={item} selected={item.userId === selected} onPress={() => open(item.userId)} />
+            {isWide && <Divider />}
+          </>
+        )}
         empty={{
           icon: 'message-text-outline',
           title: search ? t('messages.noThread') : t('messages.emptyTitle'),
@@ -62,7 +91,23 @@ export function ThreadsScreen({ route, navigation }) {
           action: newMessage,
         }}
       />
-      {isPicking && <ResidentPicker initialSearch={search} onPick={open} onClose={() => setPicking(false)} />}
+    </>
+  );
+
+  return (
+    <Screen title={t('messages.title')} scroll={false} top={!isWide && top}>
+      <Panes list={list}>
+        {selected ? (
+          <ResidentThread inPane userId={selected} />
+        ) : (
+          <Stack grow style={{ justifyContent: 'center' }}>
+            {query.items.length > 0 && (
+              <EmptyState icon="message-text-outline" title={t('messages.choose')} />
+            )}
+          </Stack>
+        )}
+      </Panes>
+      {isPicking && <ResidentPicker initialSearch={search} onPick={pick} onClose={() => setPicking(false)} />}
     </Screen>
   );
 }

@@ -16,7 +16,10 @@ const TOAST_LOOKS = { lockOut: ALARM, escalated: ALARM };
 
 const isInSight = ({ link }, { name, params }) =>
   AppState.currentState === 'active' &&
-  link === { Messages: '/messages', Thread: `/threads/${params?.userId}` }[name];
+  link ===
+    { Messages: '/messages', Thread: `/threads/${params?.userId}`, Threads: `/threads/${params?.selected}` }[
+      name
+    ];
 
 /** Shows each push as a system notification, or inside the app where those are not allowed. An open conversation needs none. */
 export function PushNotices() {
