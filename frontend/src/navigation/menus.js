@@ -40,6 +40,7 @@ const MENUS = {
       portfolio,
       people,
       arrivals,
+      tab('Turnarounds', 'autorenew', 'autorenew'),
       houseNotices,
       nights,
       tab('ReferenceCoverage', 'camera-outline', 'camera'),

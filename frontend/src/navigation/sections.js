@@ -2,13 +2,13 @@
 import { ROUTES } from './routes';
 
 const LISTS = ['Portfolio', 'Arrivals', 'People', 'Nights'];
-const CASES = ['Inbox', 'Reports', 'Today'];
+const CASES = ['Inbox', 'Reports', 'Today', 'Turnarounds'];
 
 // With several, it is the one that the user came from, or else the first that their role has.
 const SECTIONS = [
   ['stays/:stayId/move-out', ['Home', ...CASES, ...LISTS]],
   ['stays', ['Home', ...LISTS]],
-  ['rooms/:roomId/', ['ReferenceCoverage']],
+  ['rooms/:roomId/', ['ReferenceCoverage', 'Turnarounds']],
   ['rooms', ['Portfolio']],
   ['portfolio', ['Portfolio']],
   ['invite', LISTS],
@@ -19,7 +19,7 @@ const SECTIONS = [
   ['threads', ['Threads']],
   ['documents', ['Home']],
   ...['cases', 'enquiry', 'move-out-approvals', 'report', 'request'].map((start) => [start, CASES]),
-  ...['jobs', 'turnarounds', 'clock'].map((start) => [start, ['Today']]),
+  ...['jobs', 'clock'].map((start) => [start, ['Today']]),
   ['updates', []],
   ['outbox', []],
   ['', ['More']],

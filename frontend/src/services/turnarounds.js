@@ -6,14 +6,18 @@ import { usePagedList } from './server/usePagedList';
 import { usePrefetch, useResource } from './server/useResource';
 import { useWrite } from './server/useWrite';
 
-/** The rooms being vacated, with the taps on "Cleaned" that still wait, each as its room's `entry`. */
+const afterEntry = (room, entry) =>
+  entry.kind === 'inspection'
+    ? { ...room, entry, isInspected: true }
+    : { ...room, entry, isCleaned: entry.payload.cleaned };
+
+/** The rooms being vacated, with the inspections and the taps on "Cleaned" that still wait. A room's latest is its `entry`. */
 export function useTurnarounds(filters) {
   const query = usePagedList('/turnarounds', filters, { placeholderData: keepPreviousData });
-  const entries = new Map(useWaiting('roomCleaned', query).map((entry) => [entry.payload.stayId, entry]));
-  const items = query.items.map((room) => {
-    const entry = entries.get(room.id);
-    return entry ? { ...room, isCleaned: entry.payload.cleaned, entry } : room;
-  });
+  const waiting = useWaiting(['roomCleaned', 'inspection'], query);
+  const items = query.items.map((room) =>
+    waiting.filter(({ payload }) => payload.stayId === room.id).reduce(afterEntry, room),
+  );
   return { ...query, items };
 }
 

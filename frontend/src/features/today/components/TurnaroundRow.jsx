@@ -3,7 +3,7 @@ import { dotted, placeName } from '@tenant-housing/common/text/names';
 import { View } from 'react-native';
 import { Checkbox, Icon, Pill, Row, Stack, Text, Touchable, useAttempt } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { useStyles } from '../../../contexts/ThemeContext';
+import { useStyles, useTheme } from '../../../contexts/ThemeContext';
 import { outlineCase } from '../../../services/cases';
 import { queueCleaned } from '../../../services/turnarounds';
 import { TARGET, useRoomForText } from '../../../styles/layout';
@@ -21,15 +21,19 @@ const LOCK_LOOKS = {
 
 function Step({ room, icon, tone, label, onPress, ...props }) {
   const styles = useStyles(makeStyles);
+  const { tones } = useTheme();
+  // What is left to do stays plain, so that a list of 25 rooms shows at a glance what has been done.
+  const isSettled = tone === 'green' || tone === 'red';
+  const settled = { backgroundColor: tones[tone].bg, borderColor: 'transparent' };
   const Frame = onPress ? Touchable : View;
   return (
     <Frame
       {...(onPress && { onPress, 'aria-label': `${label}, ${placeName(room)}` })}
       {...props}
-      style={[styles.step, onPress && styles.pressable, useRoomForText(126)]}
+      style={[styles.step, onPress && styles.pressable, isSettled && settled, useRoomForText(126)]}
     >
       <Icon name={icon} size={20} tone={tone} />
-      <Text variant="secondary" weight="semibold" tone={tone}>
+      <Text variant="secondary" weight="semibold" {...(tone === 'amber' ? { color: 'text' } : { tone })}>
         {label}
       </Text>
     </Frame>
