@@ -1,5 +1,5 @@
 import { useStyles, useTheme } from '../../contexts/ThemeContext';
-import { TARGET, useRoomForText } from '../../styles/layout';
+import { TARGET, useIsWide, useRoomForText } from '../../styles/layout';
 import { Icon } from '../Icon';
 import { Row, Stack } from '../screen/Layout';
 import { Text } from '../Text';
@@ -11,12 +11,13 @@ function Tile({ label, icon, tone = 'green', isChosen, ...props }) {
   const { fg, bg } = useTheme().tones[tone];
   // A label of several words wraps to two lines before its tile takes a row of its own.
   const room = useRoomForText(88);
+  const sharesEvenly = useIsWide() || label.includes(' ');
   const ink = isChosen ? fg : 'text';
   const chosen = { backgroundColor: bg, borderColor: fg, boxShadow: `inset 0 0 0 1px ${fg}` };
   return (
     <Touchable
       {...props}
-      style={[styles.tile, icon && styles.underIcon, label.includes(' ') && room, isChosen && chosen]}
+      style={[styles.tile, icon && styles.underIcon, sharesEvenly && room, isChosen && chosen]}
     >
       {icon && <Icon name={icon} size={24} color={ink} />}
       <Text variant="button" color={ink} align="center">

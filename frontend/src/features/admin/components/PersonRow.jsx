@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { dotted } from '@tenant-housing/common/text/names';
-import { Avatar, ListRow, Row } from '../../../components';
+import { Avatar, ListRow } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { InvitePill } from '../../stays';
 
@@ -15,13 +15,9 @@ export function PersonRow({ person, subtitle }) {
       leading={<Avatar name={person.name} />}
       title={person.name}
       subtitle={subtitle ?? describeAccount(person, t)}
+      trailing={person.inviteState !== 'accepted' && <InvitePill state={person.inviteState} />}
+      needs={240}
       onPress={() => navigation.navigate('AdminPerson', { userId: person.id })}
-    >
-      {person.inviteState !== 'accepted' && (
-        <Row>
-          <InvitePill state={person.inviteState} />
-        </Row>
-      )}
-    </ListRow>
+    />
   );
 }

@@ -39,7 +39,7 @@ export function MoreScreen({ navigation }) {
   };
 
   return (
-    <Screen title={t('navigation.tabs.More')}>
+    <Screen fullWidth title={t('navigation.tabs.More')}>
       <Row wrap gap={12} align="flex-start">
         {Object.entries(SECTIONS).map(([section, { tone, icons }]) => (
           <Stack key={section} needs={320}>

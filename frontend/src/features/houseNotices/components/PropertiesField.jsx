@@ -1,4 +1,4 @@
-import { Button, Checkbox, Field, SelectField, Stack } from '../../../components';
+import { Button, Checkbox, Field, Row, SelectField, useIsWide } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { usePropertyOptions } from '../../../services/options';
 
@@ -8,6 +8,7 @@ const MOST_LISTED = 8;
 export function PropertiesField({ value: chosen, onChange, problem }) {
   const { t } = useText();
   const options = usePropertyOptions();
+  const isWide = useIsWide();
   const isChosen = ({ value }) => chosen.includes(value);
   const others = options.filter((option) => !isChosen(option));
   const areMany = options.length > MOST_LISTED;
@@ -16,16 +17,17 @@ export function PropertiesField({ value: chosen, onChange, problem }) {
 
   return (
     <Field label={t('houseNotices.where')} error={problem && t('houseNotices.whereNeeded')}>
-      <Stack gap={0} role="group" aria-label={t('houseNotices.where')}>
+      <Row wrap gap={0} role="group" aria-label={t('houseNotices.where')}>
         {(areMany ? options.filter(isChosen) : options).map((option) => (
           <Checkbox
             key={option.value}
             label={option.label}
             value={isChosen(option)}
+            style={{ width: isWide ? '33%' : '100%' }}
             onChange={(isOn) => toggle(option.value, isOn)}
           />
         ))}
-      </Stack>
+      </Row>
       {areMany && !areAllChosen && (
         <SelectField
           label={t('documents.property')}

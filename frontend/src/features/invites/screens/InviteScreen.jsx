@@ -101,15 +101,17 @@ export function InviteScreen({ route, navigation }) {
       }
     >
       <DraftNotice form={form} />
-      <ListCard>
-        <ListRow
-          icon="account-group"
-          tone="blue"
-          title={t('crew.crew.title')}
-          subtitle={t('crew.invite.crewHint')}
-          onPress={() => navigation.replace('InviteCrew')}
-        />
-      </ListCard>
+      {wished.role === 'resident' && (
+        <ListCard>
+          <ListRow
+            icon="account-group"
+            tone="blue"
+            title={t('crew.crew.title')}
+            subtitle={t('crew.invite.crewHint')}
+            onPress={() => navigation.replace('InviteCrew')}
+          />
+        </ListCard>
+      )}
 
       <SectionHeader title={t('crew.invite.person')} />
       <Card>

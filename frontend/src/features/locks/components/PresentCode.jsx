@@ -18,7 +18,7 @@ export function LockRow({ roomId, onPress }) {
     <ListRow
       icon="key-outline"
       tone="neutral"
-      title={wording.t('admin.room.doorCode')}
+      title={wording.t('portfolio.room.links.AdminRoom')}
       subtitle={lock && lastChange(wording, lock)}
       onPress={onPress}
     />

@@ -25,7 +25,6 @@ import { RoomLabel, vacancyText } from '../components/RoomCard';
 const STAFF_LINKS = [
   { name: 'ReferenceCapture', icon: 'camera-outline' },
   { name: 'RoomChecklist', icon: 'format-list-checks' },
-  { name: 'AdminRoom', icon: 'cog-outline' },
 ];
 
 function Overview({ room, today, isStaff, navigation }) {

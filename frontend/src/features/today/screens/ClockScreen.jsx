@@ -1,7 +1,16 @@
 import { dateIn } from '@tenant-housing/common/rules/dates';
 import { minutesOf } from '@tenant-housing/common/rules/timeClock';
 import { useState } from 'react';
-import { Button, ListCard, QueryState, Screen, SectionHeader } from '../../../components';
+import {
+  Button,
+  ListCard,
+  QueryState,
+  Row,
+  Screen,
+  SectionHeader,
+  Stack,
+  useIsWide,
+} from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useClock } from '../../../services/timeEntries';
@@ -41,23 +50,35 @@ export function ClockScreen({ navigation }) {
   const { t } = useText();
   const { user, settings } = useSession();
   const clock = useClock();
+  const isWide = useIsWide();
   const today = useToday();
   const todays = clock.entries.filter(({ startedAt }) => dateIn(settings.timeZone, startedAt) === today);
 
-  return (
-    <Screen title={t('today.clock.title')} onRefresh={clock.query.refetch}>
-      <ClockFace clock={clock} />
+  const starts = (
+    <>
       <SectionHeader title={t('today.clock.properties')} />
       <QueryState query={clock.properties}>
         {() => <PropertyStarts key={clock.query.isPending} {...clock} properties={clock.properties.items} />}
       </QueryState>
-      {todays.length > 0 && <TodaysEntries entries={todays} />}
-      <Button
-        variant="outline"
-        icon="format-list-bulleted"
-        label={t('today.entries.title')}
-        onPress={() => navigation.navigate('TimeEntries', { staffId: user.id })}
-      />
+    </>
+  );
+
+  return (
+    <Screen fullWidth={isWide} title={t('today.clock.title')} onRefresh={clock.query.refetch}>
+      <Row gap={24} align="flex-start">
+        <Stack grow>
+          <ClockFace clock={clock} />
+          {!isWide && starts}
+          {todays.length > 0 && <TodaysEntries entries={todays} />}
+          <Button
+            variant="outline"
+            icon="format-list-bulleted"
+            label={t('today.entries.title')}
+            onPress={() => navigation.navigate('TimeEntries', { staffId: user.id })}
+          />
+        </Stack>
+        {isWide && <Stack grow>{starts}</Stack>}
+      </Row>
     </Screen>
   );
 }
