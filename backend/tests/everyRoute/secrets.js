@@ -54,15 +54,15 @@ export function secretsOf(house, { isHandedOver = false } = {}) {
   ];
 }
 
-/** All that can be read in an answer, whatever its format. */
-export function textOf({ headers, body }) {
+/** What can be read in an answer's body, whatever its format. */
+export function contentOf({ headers, body }) {
   const type = headers.get('content-type');
-  const heading = JSON.stringify([...headers]);
-  if (type.includes('json')) return heading + JSON.stringify(body);
-  if (type.includes('pdf')) return heading + readPdf(body).text;
-  if (/zip|spreadsheetml/.test(type)) return heading + Buffer.concat(Object.values(unzipSync(body)));
-  return heading + body;
+  if (type.includes('json')) return JSON.stringify(body);
+  if (type.includes('pdf')) return readPdf(body).text;
+  return String(/zip|spreadsheetml/.test(type) ? Buffer.concat(Object.values(unzipSync(body))) : body);
 }
+
+export const textOf = (answer) => JSON.stringify([...answer.headers]) + contentOf(answer);
 
 /** The secrets in `text` that are not for the person called `name`. */
 export const leaksIn = (text, name, secrets) =>

@@ -5,7 +5,7 @@ import { once } from 'node:events';
 import { after, test } from 'node:test';
 import { dataTables } from '../../../src/backup/format.js';
 import { handOverRoom, startHousehold } from '../../everyRoute/household.js';
-import { leaksIn, secretsOf, textOf } from '../../everyRoute/secrets.js';
+import { contentOf, leaksIn, secretsOf, textOf } from '../../everyRoute/secrets.js';
 import { addressOf, TABLE } from '../../everyRoute/table.js';
 import { listenAs } from '../../support/sockets.js';
 
@@ -89,6 +89,53 @@ test('each operation has a name of its own, and the refusals that its kind of ro
   assert.deepEqual(Object.keys(responses), ['200', '400', '401', '404', '500', '503', 'default']);
   assert.equal(responses[404].content['application/json'].schema.$ref, '#/components/schemas/Refusal');
   assert.deepEqual(openapi.components.schemas.Refusal.required, ['error', 'message']);
+});
+
+/** All that these people can read, counts and exports included, with what they have heard and been mailed. */
+async function everythingShownTo(names) {
+  await server.sweep();
+  const shown = {};
+  for (const name of names) {
+    const me = people[name];
+    for (const row of TABLE.filter(
+      ({ method, given, who }) => method === 'GET' && !given && who.includes(name),
+    )) {
+      // A PDF says when it was made.
+      server.clock.set(`${house.day()}T10:30:00Z`);
+      shown[`${row.route} as ${name}`] = contentOf(
+        await me.send('GET', addressOf(row, row.request(house, me))),
+      );
+    }
+    shown[name] = [
+      listeners[name].heard.length,
+      house.mailbox.mails.filter(({ to }) => to === me.email).length,
+    ];
+  }
+  return shown;
+}
+
+test('an internal note, a house notice and a duplicate leave no trace for those whom they are not for', async () => {
+  const { staff, neighbour, defect, enquiry, day } = house;
+  const outsiders = ['otherCompany', 'nextCompany', 'next'];
+  async function assertNoTrace(names, act) {
+    const before = await everythingShownTo(names);
+    await act();
+    assert.deepEqual(await everythingShownTo(names), before);
+  }
+  // News that was gathering goes out first.
+  await everythingShownTo(['owner']);
+
+  await assertNoTrace(['owner', 'contact'], async () => {
+    for (const { id } of [defect, enquiry])
+      await staff.post(`/cases/${id}/events`, { comment: house.note.comment, internal: true });
+  });
+  await assertNoTrace(outsiders, () =>
+    staff.post(`/properties/${house.propertyId}/notices`, { kind: 'water', start: day(1), end: day(1) }),
+  );
+  await assertNoTrace(['owner', ...outsiders], async () => {
+    const { id } = await server.addDefect(neighbour);
+    await staff.post(`/cases/${id}/events`, { to: 'resolved', reason: 'duplicate' });
+  });
 });
 
 test('each route serves those it is for, once however often it is sent, and tells the rest nothing', async (t) => {
