@@ -21,6 +21,7 @@ import { markArrived, undoArrival } from '../services/stays/arrival.js';
 import { setAway, withAway } from '../services/stays/away.js';
 import { noteStay } from '../services/stays/notes.js';
 import { listProjects, setProject } from '../services/stays/projects.js';
+import { withProjectAsTyped } from '../services/stays/remarks.js';
 import { loadStayDetail } from '../views/stays.js';
 import { replacePerson } from '../workflows/invites/replacePerson.js';
 import { applyChanges, previewChanges } from '../workflows/stays/bulkChange.js';
@@ -45,7 +46,8 @@ import {
 } from './replies/stays.js';
 
 const roles = ['company', 'staff'];
-const loadManagedStay = async (call, id) => (await withAway(call, [await loadStay(call, id)]))[0];
+const loadManagedStay = async (call, id) =>
+  (await withAway(call, [withProjectAsTyped(call.user, await loadStay(call, id))]))[0];
 const givesStay = { roles, reply: managedStayReply, load: loadManagedStay };
 
 export default [

@@ -5,6 +5,7 @@ import { visibleStays } from '../policies/stays.js';
 import { withInvites } from '../services/invites/states.js';
 import { loadPerson } from '../services/people/directory.js';
 import { loadRoom } from '../records/rooms.js';
+import { withProjectAsTyped } from '../services/stays/remarks.js';
 import { readinessOf } from './portfolio/readiness.js';
 import { noteFor, staysWithNames, withStatus } from '../records/stays.js';
 import { mayUndoArrival } from '../services/stays/arrival.js';
@@ -20,6 +21,12 @@ const historyOf = ({ db }, stayId) =>
     .orderBy('at')
     .orderBy('stayChanges.id')
     .execute();
+
+/** A reason for closing is masked for the closed room's codes, so a room change that it cancelled does not show it. */
+function withDetails(change) {
+  const details = JSON.parse(change.details);
+  return { ...change, details: details.reason === 'cancelled' ? { reason: details.reason } : details };
+}
 
 /** Null for a block, and for someone who has since gone to another company. */
 async function personOf(call, stay) {
@@ -48,7 +55,7 @@ export async function loadStayDetail(call, { id }) {
       .orderBy('stays.id', 'desc')
       .executeTakeFirst()) ?? null;
   return {
-    ...withStatus(stay, call.today),
+    ...withStatus(withProjectAsTyped(call.user, stay), call.today),
     note: noteFor(call.user, stay),
     booking: booking.map((own) => withStatus(own, call.today)),
     mayUndoArrival: !stay.closedAt && wasJustMarked(stay, call.now) && mayUndoArrival(call.user, stay),
@@ -59,7 +66,7 @@ export async function loadStayDetail(call, { id }) {
       stay.closeReason === 'cancelled'
         ? await linked('stays.previousStayId', id)
         : (booking[index + 1] ?? null),
-    history: await historyOf(call, id),
+    history: (await historyOf(call, id)).map(withDetails),
   };
 }
 

@@ -11,7 +11,21 @@ async function projects({ index, run }) {
   await run('alter table stays add column project text');
   // The folded project, for search and filters.
   await run('alter table stays add column "projectKey" text');
+  // A project as staff typed it. `project` then has its codes masked.
+  await run('alter table stays add column "staffProject" text');
   await index('stays', ['companyId', 'projectKey', 'project'], { where: '"projectKey" is not null' });
+}
+
+// Who wrote a stay's note, and about which room. One with no author counts as staff's.
+async function noteOrigins({ run }) {
+  await run('alter table stays add column "noteBy" text');
+  await run('alter table stays add column "noteRoomId" text');
+  await run(`update stays set "noteBy" = (
+    select "byUserId" from "stayChanges" where "stayId" = stays.id and kind = 'note' order by id desc limit 1
+  ) where note is not null`);
+  await run(`update stays set "noteRoomId" = (
+    select "roomId" from stays as earlier where earlier.id = stays."previousStayId"
+  ) where note is not null and "noteBy" is null`);
 }
 
 async function arrivals({ run, now, dateOf }) {
@@ -32,6 +46,7 @@ async function arrivals({ run, now, dateOf }) {
 export async function bookings(tools) {
   await people(tools);
   await projects(tools);
+  await noteOrigins(tools);
   await arrivals(tools);
   await tools.table(
     'awayPeriods',

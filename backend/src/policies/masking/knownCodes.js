@@ -39,21 +39,24 @@ async function codesOfPeople(db, userIds) {
   return codes;
 }
 
-/** A place without a room stands for its property's rooms, and one without a property for its company's. */
+/** A place without a room stands for its property's rooms, and one without a property for all that its company has had. */
 function scopeOf({ id, roomId, propertyId, companyId }) {
-  if (roomId) return { id, column: 'id', value: roomId };
+  if (roomId) return { id, column: 'roomId', value: roomId };
   return propertyId
     ? { id, column: 'propertyId', value: propertyId }
-    : { id, column: 'contractCompanyId', value: companyId };
+    : { id, column: 'companyId', value: companyId };
 }
 
 async function roomsWithCodes(db, column, values) {
   const all = db
     .selectFrom('rooms')
     .innerJoin('properties', 'properties.id', 'rooms.propertyId')
-    .select(['rooms.id', 'propertyId', 'contractCompanyId', 'doorCode', 'entranceCode', 'wifiPassword']);
-  const rooms = await rowsWith(all, `rooms.${column}`, values);
-  const placeIds = [...distinct(rooms, 'id'), ...distinct(rooms, 'propertyId')];
+    .select(['rooms.id as roomId', 'propertyId', 'doorCode', 'entranceCode', 'wifiPassword'])
+    .$if(column === 'companyId', (query) =>
+      query.innerJoin('roomContracts', 'roomContracts.roomId', 'rooms.id').select('companyId'),
+    );
+  const rooms = await rowsWith(all, column === 'roomId' ? 'rooms.id' : column, values);
+  const placeIds = [...distinct(rooms, 'roomId'), ...distinct(rooms, 'propertyId')];
   const past = groupBy(
     await rowsWith(db.selectFrom('pastCodes').selectAll(), 'placeId', placeIds),
     (row) => row.placeId,
@@ -61,7 +64,7 @@ async function roomsWithCodes(db, column, values) {
   const pastOf = (placeId) => distinct(past.get(placeId) ?? [], 'code');
   return rooms.map(({ doorCode, entranceCode, wifiPassword, ...room }) => ({
     ...room,
-    codes: [doorCode, entranceCode, wifiPassword, ...pastOf(room.id), ...pastOf(room.propertyId)].filter(
+    codes: [doorCode, entranceCode, wifiPassword, ...pastOf(room.roomId), ...pastOf(room.propertyId)].filter(
       Boolean,
     ),
   }));

@@ -1,7 +1,7 @@
 // Door codes, entrance codes and Wi-Fi passwords that people type are stored as typed, and masked on the way out.
 import { codeCharacters } from '@tenant-housing/common/rules/doorCodes';
 import { knownCodes } from './knownCodes.js';
-import { traceStayNotes, typedTexts } from './typedTexts.js';
+import { typedTexts } from './typedTexts.js';
 
 const MASK = '•••';
 // A room with a key may have "-" or "0" for a code.
@@ -21,10 +21,16 @@ function patternOf(code) {
   );
 }
 
-function withoutCodes(text, codes) {
+/** A quick test that misses none. */
+export function codesThatMayBeIn(text, codes) {
   const bare = codeCharacters(text);
-  return codes
-    .filter((code) => codeCharacters(code).length >= SHORTEST_CODE && bare.includes(codeCharacters(code)))
+  return codes.filter(
+    (code) => codeCharacters(code).length >= SHORTEST_CODE && bare.includes(codeCharacters(code)),
+  );
+}
+
+function withoutCodes(text, codes) {
+  return codesThatMayBeIn(text, codes)
     .sort((one, other) => other.length - one.length)
     .reduce((rest, code) => rest.replace(patternOf(code), MASK), text);
 }
@@ -33,15 +39,14 @@ function withoutCodes(text, codes) {
 export async function maskCodes(call, value, readerId) {
   const texts = typedTexts(value, readerId && { table: 'users', id: readerId });
   if (texts.length === 0) return value;
-  await traceStayNotes(call, texts);
   const codesOf = await knownCodes(call, texts);
   for (const text of texts) text.record[text.field] = withoutCodes(text.record[text.field], codesOf(text));
   return value;
 }
 
-/** A text that staff wrote to several properties, without the codes of any of them. */
-export async function maskAtProperties(call, text, propertyIds) {
-  const copies = propertyIds.map((id) => ({ place: { table: 'properties', id } }));
+/** A text that staff wrote about several `rooms` or `properties`, without the codes of any of them. */
+export async function maskAt(call, text, table, ids) {
+  const copies = ids.map((id) => ({ place: { table, id } }));
   return withoutCodes(text, copies.flatMap(await knownCodes(call, copies)));
 }
 

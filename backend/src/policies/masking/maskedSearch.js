@@ -43,10 +43,17 @@ export async function noteMaskedTexts(call, rows) {
   }
 }
 
-/** After a code has changed, since staff may have announced it first. `column` is `roomId` or `propertyId`. */
-export async function noteMaskedTextsAt(call, column, id) {
+/** Again for the texts that `mayQuote` a place's new code. A case with no room can be about any of them. */
+export async function noteMaskedTextsAt(call, { roomId, propertyId }, mayQuote) {
+  const isAbout = (eb) =>
+    eb.or([
+      roomId ? eb('cases.roomId', '=', roomId) : eb('cases.propertyId', '=', propertyId),
+      eb('cases.roomId', 'is', null).and(
+        eb('cases.propertyId', '=', propertyId).or('cases.propertyId', 'is', null),
+      ),
+    ]);
   for (const rowsOf of Object.values(SEARCHED)) {
-    const rows = await rowsOf(call.db).where(`cases.${column}`, '=', id).execute();
+    const rows = (await rowsOf(call.db).where(isAbout).execute()).filter((row) => mayQuote(wordsOf(row)));
     while (rows.length > 0) await noteMaskedTexts(call, rows.splice(0, AT_ONCE));
   }
 }

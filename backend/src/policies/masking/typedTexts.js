@@ -39,37 +39,13 @@ export function typedTexts(value, placeAround, found = []) {
     const item = value[field];
     if (!item) continue;
     if (typeof item !== 'string') typedTexts(item, place, found);
-    else if (isTyped(field)) found.push({ record: value, field, authorId: authorOf(value, field), place });
+    else if (isTyped(field))
+      found.push({
+        record: value,
+        field,
+        authorId: authorOf(value, field),
+        place: (field === 'note' && placeOf({ roomId: value.noteRoomId })) || place,
+      });
   }
   return found;
-}
-
-/** A stay's note names no author, and goes along on a room change. Its history tells where it came from. */
-export async function traceStayNotes({ db }, texts) {
-  let tracing = texts
-    .filter(({ record, field, authorId }) => field === 'note' && !authorId && record.id && record.start)
-    .map((text) => ({ text, stayId: text.record.id }));
-  while (tracing.length > 0) {
-    const changes = await db
-      .selectFrom('stayChanges')
-      .innerJoin('stays', 'stays.id', 'stayChanges.stayId')
-      .select(['stayId', 'kind', 'byUserId', 'roomId', 'previousStayId'])
-      .where(
-        'stayId',
-        'in',
-        tracing.map(({ stayId }) => stayId),
-      )
-      .where('kind', 'in', ['booked', 'note'])
-      .orderBy('stayChanges.id')
-      .execute();
-    const latest = new Map(changes.map((change) => [change.stayId, change]));
-    tracing = tracing.flatMap(({ text, stayId }) => {
-      const change = latest.get(stayId);
-      if (!change) return [];
-      Object.assign(text, { authorId: change.byUserId, place: placeOf(change) });
-      return change.kind === 'booked' && change.previousStayId
-        ? [{ text, stayId: change.previousStayId }]
-        : [];
-    });
-  }
 }

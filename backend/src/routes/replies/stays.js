@@ -1,7 +1,7 @@
 import { LANGUAGES, ROLES } from '@tenant-housing/common/rules/limits';
 import { READINESS_CHECKS, STAY_STATUSES } from '@tenant-housing/common/rules/stays';
 import { z } from 'zod';
-import { count, flag, maybeText, stored, text } from './parts.js';
+import { count, flag, maybeText, text } from './parts.js';
 
 export const stayReply = z.object({
   id: text,
@@ -90,9 +90,7 @@ export const stayDetailReply = managedStayReply.extend({
   readiness: readinessReply.nullable(),
   previous: stayPlaceReply.nullable(),
   following: stayPlaceReply.nullable(),
-  history: z.array(
-    z.object({ id: text, kind: text, details: stored(changeDetails), byName: maybeText, at: text }),
-  ),
+  history: z.array(z.object({ id: text, kind: text, details: changeDetails, byName: maybeText, at: text })),
 });
 
 const conflict = z.object({ name: maybeText.optional(), start: text, end: text, firstFreeDate: text });

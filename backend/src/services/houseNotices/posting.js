@@ -4,7 +4,7 @@ import { houseNoticeInput } from '@tenant-housing/common/rules/inputs/houseNotic
 import { checkInput } from '@tenant-housing/common/rules/inputs/problems';
 import { lockRows, newId, updateRow } from '../../database/rows.js';
 import { Refusal } from '../../errors.js';
-import { maskAtProperties } from '../../policies/masking/maskCodes.js';
+import { maskAt } from '../../policies/masking/maskCodes.js';
 import { refuseStaleEdit } from '../../records/edits.js';
 import { announceHouseNotice } from './announcing.js';
 import { loadHouseNotice } from './reading.js';
@@ -12,7 +12,7 @@ import { loadHouseNotice } from './reading.js';
 const columnsOf = async (call, { kind, text, start, startTime, end, endTime }, propertyIds) => ({
   kind,
   text: text || null,
-  masked: text ? await maskAtProperties(call, text, propertyIds) : null,
+  masked: text ? await maskAt(call, text, 'properties', propertyIds) : null,
   start,
   startTime: startTime || null,
   end,

@@ -1,3 +1,4 @@
+import { isDoorCodeWindowOpen } from '@tenant-housing/common/rules/stays';
 import { pageOf } from '../../database/paging.js';
 import { found } from '../../errors.js';
 import { groupBy } from '../../groupBy.js';
@@ -16,6 +17,17 @@ const postings = (call) =>
 const visibleNotices = (call) => postings(call).selectAll('houseNotices').distinct();
 const currentNotices = (call) => visibleNotices(call).where('endsAt', '>', call.now);
 
+/** The ids of the properties in which the caller has a room today. */
+async function homesOf({ db, user, today }) {
+  const stays = await db
+    .selectFrom('stays')
+    .innerJoin('rooms', 'rooms.id', 'stays.roomId')
+    .select(['propertyId', 'start', 'end', 'closedAt'])
+    .where('userId', '=', user.id)
+    .execute();
+  return stays.filter((stay) => isDoorCodeWindowOpen(stay, today)).map(({ propertyId }) => propertyId);
+}
+
 async function asSeenByCaller(call, notices) {
   if (notices.length === 0) return [];
   const ids = notices.map(({ id }) => id);
@@ -25,11 +37,13 @@ async function asSeenByCaller(call, notices) {
     .orderBy('properties.sortKey')
     .execute();
   const propertiesOf = groupBy(rows, ({ noticeId }) => noticeId);
+  const homes = notices.some(({ text, masked }) => text !== masked) ? await homesOf(call) : [];
   return notices.map((notice) => {
     const properties = propertiesOf.get(notice.id) ?? [];
+    const getsCodes = call.user.role === 'staff' || properties.some(({ id }) => homes.includes(id));
     return {
       ...notice,
-      text: call.user.role === 'company' ? notice.masked : notice.text,
+      text: getsCodes ? notice.text : notice.masked,
       properties,
       propertyId: properties.length === 1 ? properties[0].id : null,
     };

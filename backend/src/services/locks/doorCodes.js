@@ -2,7 +2,7 @@ import { isSameCode } from '@tenant-housing/common/rules/doorCodes';
 import { lockRows, updateRow } from '../../database/rows.js';
 import { invalidField, Refusal } from '../../errors.js';
 import { notify } from '../../events/notices.js';
-import { noteMaskedTextsAt } from '../../policies/masking/maskedSearch.js';
+import { maskNewCodes } from '../../policies/masking/newCodes.js';
 import { keepPastCodes } from '../../records/codes.js';
 import { lockRoom } from '../../records/rooms.js';
 import { moveCase } from '../cases/lifecycle.js';
@@ -61,7 +61,7 @@ export async function changeDoorCode(call, { id, doorCode }) {
     await setStates(call, id, 'known').where('userId', 'in', given).execute();
   }
   await reviewLock(call, id);
-  await noteMaskedTextsAt(call, 'roomId', id);
+  await maskNewCodes(call, { roomId: id, propertyId: room.propertyId }, [doorCode]);
   announceRoom(call, room);
   await tellResidents(call, room);
   return id;

@@ -1,7 +1,7 @@
 // What a resident needs to find a property and get into it.
 import { lockRows, updateRow } from '../../database/rows.js';
 import { notify } from '../../events/notices.js';
-import { noteMaskedTextsAt } from '../../policies/masking/maskedSearch.js';
+import { maskNewCodes } from '../../policies/masking/newCodes.js';
 import { keepPastCodes, noteCodesGiven } from '../../records/codes.js';
 import { refuseStaleEdit } from '../../records/edits.js';
 import { attachPhotos } from '../photos.js';
@@ -44,7 +44,11 @@ async function noteNewCodes(call, property, columns) {
   );
   const stays = await currentStays(call).where('rooms.propertyId', '=', property.id).execute();
   for (const { userId, roomId } of stays) await noteCodesGiven(call, userId, roomId);
-  await noteMaskedTextsAt(call, 'propertyId', property.id);
+  await maskNewCodes(
+    call,
+    { propertyId: property.id },
+    changed.flatMap((field) => columns[field] ?? []),
+  );
 }
 
 export async function saveFacts(call, { id, clientId, base, ...facts }) {

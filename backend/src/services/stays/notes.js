@@ -8,7 +8,12 @@ export async function noteStay(call, { id, note, base }) {
   const stay = await maskForReader(call, await lockOpenStay(call, id));
   refuseStaleEdit(stay, { note, base });
   if (note === (stay.note ?? '')) return id;
-  await updateRow(call.db, 'stays', id, { note: note || null, staffNote: null });
+  await updateRow(call.db, 'stays', id, {
+    note: note || null,
+    noteBy: call.user.id,
+    noteRoomId: stay.roomId,
+    staffNote: null,
+  });
   await recordStayChange(call, stay, 'note');
   return id;
 }

@@ -1,5 +1,4 @@
 // The project that a booking is for. Contacts and staff see it; the resident does not.
-import { fold } from '@tenant-housing/common/text/fold';
 import { inTurns } from '../../database/inTurns.js';
 import { pageOf } from '../../database/paging.js';
 import { updateRow } from '../../database/rows.js';
@@ -9,21 +8,27 @@ import { visibleStays } from '../../policies/stays.js';
 import { ofCompany } from '../../records/companies.js';
 import { mayChange, recordStayChange } from '../../records/stays.js';
 import { lockBookings } from './bookings.js';
-
-export const projectColumns = (project) => ({
-  project: project || null,
-  projectKey: project ? fold(project) : null,
-});
+import { typedProjectColumns } from './remarks.js';
 
 /** Closed stays take a project too, since their nights are counted by it. */
 export async function setProject(call, { stayIds, project }) {
-  const stays = [...new Set((await lockBookings(call, stayIds)).flatMap(({ booking }) => booking))];
-  const columns = projectColumns(project);
-  const changing = stays.filter((stay) => stay.project !== columns.project);
-  await inTurns(changing, async (stay) => {
-    if (!mayChange(call.user, stay)) throw new Refusal('forbidden');
-    await updateRow(call.db, 'stays', stay.id, columns);
-    await recordStayChange(call, stay, 'project');
+  const bookings = new Set((await lockBookings(call, stayIds)).map(({ booking }) => booking));
+  await inTurns([...bookings], async (booking) => {
+    // A masked project that comes back in an edit or a list is no change.
+    const changing = booking.filter(
+      (stay) => stay.project !== (project || null) && !(project && stay.staffProject === project),
+    );
+    if (changing.length === 0) return;
+    const columns = await typedProjectColumns(
+      call,
+      project,
+      booking.map(({ roomId }) => roomId),
+    );
+    for (const stay of changing) {
+      if (!mayChange(call.user, stay)) throw new Refusal('forbidden');
+      await updateRow(call.db, 'stays', stay.id, columns);
+      await recordStayChange(call, stay, 'project');
+    }
   });
 }
 

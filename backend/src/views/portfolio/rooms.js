@@ -51,7 +51,18 @@ async function staysOf(call, roomIds, from) {
   const stays = await db
     .selectFrom('stays')
     .leftJoin('users', 'users.id', 'stays.userId')
-    .select(['stays.id', 'roomId', 'userId', 'start', 'end', 'note', 'staffNote', 'project'])
+    .select([
+      'stays.id',
+      'roomId',
+      'userId',
+      'start',
+      'end',
+      'note',
+      'noteBy',
+      'noteRoomId',
+      'staffNote',
+      'project',
+    ])
     .select(['moveOutStatus', 'closedAt', 'closeReason', 'arrivedAt', 'doorCodeSentAt'])
     .select(['users.name as userName', stayVisibility(user)])
     .where('roomId', 'in', roomIds)

@@ -7,17 +7,16 @@ import { bookStay } from '../stays/changeStay.js';
 import { planCancellation } from '../stays/plans.js';
 import { invitePerson } from './invitePerson.js';
 
-/** What is left of the booking from this stay on: its rooms and days, with its note and project. */
+/** What is left of the booking from this stay on: its rooms and days. */
 const remainderOf = ({ booking, stay }, today) =>
   booking
     .slice(booking.indexOf(stay))
     .filter(({ end }) => end >= today)
-    .map(({ roomId, start, end, note, project }) => ({
-      roomId,
-      start: start < today ? today : start,
-      end,
-      note,
-      project,
+    .map((replaced) => ({
+      roomId: replaced.roomId,
+      start: replaced.start < today ? today : replaced.start,
+      end: replaced.end,
+      replaced,
     }));
 
 /**

@@ -3,7 +3,7 @@ import { inTurns } from '../../database/inTurns.js';
 import { insertRow } from '../../database/prepared.js';
 import { updateRow } from '../../database/rows.js';
 import { loadBookings } from '../../services/stays/bookings.js';
-import { projectColumns } from '../../services/stays/projects.js';
+import { remarksOf } from '../../services/stays/remarks.js';
 import { canLeaveEarlyFor } from '../../services/stays/vacancy.js';
 import { applyConsequences } from './consequences.js';
 import { changesOf, planChangeover } from './plans.js';
@@ -27,11 +27,11 @@ function storeChange(call, { before, after }) {
   const changeable = { start, end, previousStayId, closedAt, closeReason, noShow, cancelledAfterStart };
   if (before) return updateRow(call.db, 'stays', id, changeable);
 
-  const { roomId, userId, companyId, note, project, arrivedAt, arrivedBy } = after;
+  const { roomId, userId, companyId, arrivedAt, arrivedBy } = after;
   return insertRow(call, 'stays', {
-    ...{ id, roomId, userId, companyId, note, arrivedBy },
+    ...{ id, roomId, userId, companyId, arrivedBy },
     ...changeable,
-    ...projectColumns(project),
+    ...remarksOf(after),
     // Someone whose stay is entered after its first day is already there.
     arrivedAt: arrivedAt ?? (userId && start < call.today ? call.now : null),
     bookedOn: call.today,

@@ -4,6 +4,7 @@ import { refuseStaleEdit } from '../../records/edits.js';
 import { lockRoom } from '../../records/rooms.js';
 import { lockBookings, lockOpenBooking } from '../../services/stays/bookings.js';
 import { setProject } from '../../services/stays/projects.js';
+import { remarksCarried, typedProjectColumns, withProjectAsTyped } from '../../services/stays/remarks.js';
 import { applyPlans } from './applyPlans.js';
 import {
   planCallingOff,
@@ -17,9 +18,12 @@ import {
   planSwap,
 } from './plans.js';
 
-/** Books a room that `lockRoom` gave. */
-export async function bookStay(call, room, { endEarlierStay, ...fields }) {
-  const plan = planNewStay(room, fields);
+/** Books a room that `lockRoom` gave. In place of the stay `replaced`, it takes that one's remarks. */
+export async function bookStay(call, room, { endEarlierStay, replaced, note, project, ...fields }) {
+  const remarks = replaced
+    ? remarksCarried(replaced, room)
+    : { note, ...(await typedProjectColumns(call, project, [room.id])) };
+  const plan = planNewStay(room, fields, remarks);
   await applyPlans(call, [{ ...plan, endEarlierStay }]);
   return plan.after[0].id;
 }
@@ -31,7 +35,11 @@ export async function changeStay(call, { id, wholeBooking, endEarlierStay, ...ed
   const [{ stay, booking }] = await lockBookings(call, [id]);
   const { start, end, project } = edit;
   if (stay.closedAt && (start || end || project === undefined)) throw new Refusal('stay_closed');
-  refuseStaleEdit(wholeBooking ? { ...stay, start: booking[0].start, end: booking.at(-1).end } : stay, edit);
+  const shown = withProjectAsTyped(call.user, stay);
+  refuseStaleEdit(
+    wholeBooking ? { ...shown, start: booking[0].start, end: booking.at(-1).end } : shown,
+    edit,
+  );
 
   const [plan] = wholeBooking
     ? [planPeriod(call, booking, { start, end })]

@@ -5,6 +5,7 @@ import { hasMovedIn } from '@tenant-housing/common/rules/stays';
 import { newId } from '../../database/rows.js';
 import { invalidField, Refusal } from '../../errors.js';
 import { groupBy } from '../../groupBy.js';
+import { remarksCarried } from '../../services/stays/remarks.js';
 
 /** `{ before, after }` for each stay that the plan concerns. A new stay has no `before`. */
 export const changesOf = (plan) =>
@@ -32,7 +33,8 @@ function refuseAfterMoveIn({ user, today }, stay) {
 
 const newStay = (
   room,
-  { userId = null, userName, start, end, note, project, arrivedAt, arrivedBy, previousStayId },
+  { userId = null, userName, start, end, arrivedAt, arrivedBy, previousStayId },
+  remarks,
 ) => ({
   id: newId(),
   roomId: room.id,
@@ -45,8 +47,7 @@ const newStay = (
   userName,
   start,
   end,
-  note,
-  project,
+  ...remarks,
   arrivedAt,
   arrivedBy,
   away: [],
@@ -59,7 +60,11 @@ function around({ booking, stay }) {
 }
 
 /** Without `userId` the stay is a block. */
-export const planNewStay = (room, fields) => ({ kind: 'booked', before: [], after: [newStay(room, fields)] });
+export const planNewStay = (room, fields, remarks) => ({
+  kind: 'booked',
+  before: [],
+  after: [newStay(room, fields, remarks)],
+});
 
 /** Rooms that the resident would no longer reach are cancelled. */
 function endingOn(call, stays, end) {
@@ -195,7 +200,7 @@ export function planMove(call, chosen, { room, date }) {
   const previousStayId = (skipsRoom && previous?.id) || stay.id;
   const entered = isRedated
     ? withDates(next, { start: date, end })
-    : newStay(room, { ...stay, start: date, end, previousStayId });
+    : newStay(room, { ...stay, start: date, end, previousStayId }, remarksCarried(stay, room));
   const after = [...earlier, left, entered, ...cancelled(call, later.slice(isRedated ? 1 : 0))];
   return { kind: 'moved', before: booking, after, left, entered };
 }
@@ -212,7 +217,11 @@ function planSwapping(call, chosen, room, date) {
   const staysPut = skipsRoom && previous?.roomId === room.id && !previous.closedAt;
   const entered = staysPut
     ? { ...earlier.pop(), end: stay.end }
-    : newStay(room, { ...stay, start: date, previousStayId: (skipsRoom && previous?.id) || stay.id });
+    : newStay(
+        room,
+        { ...stay, start: date, previousStayId: (skipsRoom && previous?.id) || stay.id },
+        remarksCarried(stay, room),
+      );
   const relinked = later.map((next, index) => (index ? next : { ...next, previousStayId: entered.id }));
   return { kind: 'swapped', before: booking, after: [...earlier, left, entered, ...relinked], left, entered };
 }

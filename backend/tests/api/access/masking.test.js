@@ -147,3 +147,127 @@ test('a block’s note stays with staff when the room goes to another company', 
     assert.deepEqual([await reads(contact), await reads(staff)], [false, true], address);
   }
 });
+
+test('a code in the reason for closing a stay is masked in its history', async () => {
+  const { resident, contact, company } = await addHousedCrew(server);
+  const { id: roomId } = await server.addRoom({ company, doorCode: '111222' });
+  const planned = await contact.post(`/stays/${resident.stayId}/move`, { roomId, date: day(5) });
+  await staff.post(`/stays/${resident.stayId}/close`, { reason: TYPED });
+  const reasonFor = async (who) => (await who.get(`/stays/${resident.stayId}`)).history.at(-1).details.note;
+  assert.deepEqual([await reasonFor(contact), await reasonFor(staff)], [MASKED, TYPED]);
+  assert.doesNotMatch(JSON.stringify(await contact.get(`/stays/${planned.id}`)), ANY_CODE);
+});
+
+test('a code in a project reaches no contact, also after a move or when it is set later', async () => {
+  const { resident, contact, company, room } = await addHousedCrew(server);
+  const stay = `/stays/${resident.stayId}`;
+  await staff.patch(stay, { project: 'Dock 482916' });
+  const edit = { project: 'Pier 482916 660044', base: { project: 'Dock 482916' } };
+  assert.equal((await staff.patch(stay, edit)).project, edit.project);
+  const next = await server.addResident(room, { start: day(11), end: day(20), project: 'Pier 7351#' });
+  await contact.post(`/stays/${next.stayId}/replace`, { name: 'Ola Lis', language: 'pl' });
+  const guesser = await server.addResident(room, { start: day(50), end: day(60) });
+  await contact.patch(`/stays/${guesser.stayId}`, { project: 'Guess 905511' });
+  for (const doorCode of ['905511', '660044']) await staff.put(`/rooms/${room.id}/door-code`, { doorCode });
+  const { id: roomId } = await server.addRoom({ company, doorCode: '111222' });
+  await contact.post(`${stay}/move`, { roomId, date: day(2) });
+
+  for (const address of [
+    ...[stay, '/projects', '/portfolio/rooms', '/portfolio/rooms.csv', '/portfolio/people'],
+    ...['/portfolio/arrivals', `/portfolio/nights?from=${day(0)}&to=${day(20)}&by=project`],
+  ]) {
+    const reply = await contact.get(address);
+    const text = Buffer.isBuffer(reply) ? String(reply) : JSON.stringify(reply);
+    assert.doesNotMatch(text, /482916|7351#|660044/, address);
+    assert.ok(text.includes('Pier •••'), address);
+  }
+  assert.deepEqual((await contact.get('/portfolio/rooms?q=482916')).items, []);
+  assert.equal((await contact.get(`/stays/${guesser.stayId}`)).project, 'Guess 905511');
+  assert.equal((await staff.get(stay)).project, edit.project);
+});
+
+test('a company’s note and project do not follow a resident into another company’s room', async () => {
+  const [one, other] = [await server.addCrew(), await server.addCrew()];
+  const stay = `/stays/${one.resident.stayId}`;
+  await one.contact.put(`${stay}/note`, { note: 'On probation' });
+  await one.contact.patch(stay, { project: 'Tender' });
+  const { id: roomId } = await server.addRoom({ company: other.company });
+
+  const moved = await staff.post(`${stay}/move`, { roomId, date: day(5) });
+  const stayIds = [one.resident.stayId, other.resident.stayId];
+  const [swapped] = (await staff.post('/stay-swaps', { stayIds, date: day(2) })).items;
+
+  for (const { id } of [moved, swapped]) {
+    const { note, project } = await other.contact.get(`/stays/${id}`);
+    assert.deepEqual([note, project], [null, null]);
+  }
+});
+
+test('a case gives a contact the phone number of their own people alone', async () => {
+  const { resident, contact, room } = await server.addCrew({ phone: '+48 600 700 800' });
+  const caretaker = await server.addStaff({ phone: '+45 20 30 40 50' });
+  const cases = [await server.addDefect(resident), await server.addDefect(caretaker, { roomId: room.id })];
+  const phonesFor = (who) =>
+    Promise.all(cases.map(async ({ id }) => (await who.get(`/cases/${id}`)).reporterPhone));
+  assert.deepEqual(await phonesFor(contact), ['+48 600 700 800', null]);
+
+  await staff.patch(`/users/${resident.id}`, { companyId: null });
+
+  assert.deepEqual(await phonesFor(contact), [null, null]);
+  assert.deepEqual(await phonesFor(staff), ['+48 600 700 800', '+45 20 30 40 50']);
+});
+
+test('a code that staff announce in a case with no room, and set later, cannot be searched for', async () => {
+  const { contact, room } = await addHousedCrew(server);
+  const enquiry = await contact.post('/enquiries', { text: 'How do my people get in?' });
+  const stairs = await server.addDefect(contact, { propertyId: room.propertyId });
+  for (const record of [enquiry, stairs]) await comment(staff, record, 'Soon 660044, and 246813 outside');
+
+  await staff.put(`/rooms/${room.id}/door-code`, { doorCode: '660044' });
+  assert.deepEqual(await found(contact, '660044'), []);
+  await staff.patch(`/properties/${room.propertyId}/facts`, { entranceCode: '246813' });
+  assert.deepEqual(await found(contact, '246813'), []);
+  assert.equal((await found(contact, 'outside')).length, 2);
+});
+
+test('a code in a note stays masked wherever the note goes, whatever becomes of the first', async () => {
+  const { resident, contact, company } = await addHousedCrew(server, 2, 20);
+  const stay = `/stays/${resident.stayId}`;
+  const noteOf = async ({ id }) => (await contact.get(`/stays/${id}`)).note;
+  await staff.put(`${stay}/note`, { note: TYPED });
+  const { id: roomId } = await server.addRoom({ company, doorCode: '111222' });
+  const second = await contact.post(`${stay}/move`, { roomId, date: day(5) });
+
+  await contact.put(`${stay}/note`, { note: 'Guess 482916' });
+  assert.equal(await noteOf(second), MASKED);
+  assert.equal((await contact.get(`/portfolio/rooms/${roomId}`)).stays[0].note, MASKED);
+
+  const { id } = await contact.post(`${stay}/replace`, { name: 'Ola Lis', language: 'pl' });
+  const { booking } = await contact.get(`/stays/${id}`);
+  assert.deepEqual(await Promise.all(booking.map(noteOf)), ['Guess 482916', MASKED]);
+});
+
+test('a code in an enquiry stays masked after the company has given the room up', async () => {
+  const company = await server.addCompany();
+  const [room, contact] = [await server.addRoom({ company }), await server.addContact(company)];
+  const enquiry = await contact.post('/enquiries', { text: 'How do my people get in?' });
+  await comment(staff, enquiry, 'With 482916');
+  await staff.patch(`/rooms/${room.id}`, { contractCompanyId: null });
+  assert.equal(await lastComment(contact, enquiry), 'With •••');
+});
+
+test('a code that a house notice announces is masked once it is set, also for those yet to arrive', async () => {
+  const { resident, contact, room } = await addHousedCrew(server, -5, 1);
+  const coming = await server.addResident(room, { start: day(3), end: day(9) });
+  const notice = { kind: 'other', text: 'New street code: 246813', start: day(0), end: day(7) };
+  await staff.post(`/properties/${room.propertyId}/notices`, notice);
+
+  await staff.patch(`/properties/${room.propertyId}/facts`, { entranceCode: '246813' });
+
+  const read = async (who) => (await who.get('/house-notices')).items[0].text;
+  assert.deepEqual(await Promise.all([resident, coming, contact].map(read)), [
+    notice.text,
+    'New street code: •••',
+    'New street code: •••',
+  ]);
+});
