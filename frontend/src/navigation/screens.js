@@ -13,7 +13,7 @@ export {
   CompanyScreen as AdminCompany,
 } from '../features/admin/screens/CompanyScreens';
 export { AccountsScreen as AdminAccounts } from '../features/admin/screens/AccountsScreen';
-export { PersonScreen as AdminPerson } from '../features/admin/screens/PersonScreen';
+export { AccountScreen as AdminPerson } from '../features/admin/screens/AccountScreen';
 export { FailedMailScreen as FailedMail } from '../features/admin/screens/FailedMailScreen';
 export { CaseScreen as Case } from '../features/cases/screens/CaseScreen';
 export { ReferenceCoverageScreen as ReferenceCoverage } from '../features/checklists/screens/ReferenceCoverageScreen';

@@ -1,19 +1,10 @@
 import { useState } from 'react';
 import { useText } from '../../contexts/LanguageContext';
-import { Button } from '../controls/Button';
+import { FormFooter, submitAndClose } from '../forms/FormFooter';
 import { Question } from './Confirm';
 import { Dialog } from './Dialog';
-import { ErrorBanner } from '../feedback/ErrorBanner';
-import { showToast } from '../feedback/showToast';
 import { DraftNotice } from '../forms/DraftNotice';
 import { discardQuestion } from '../forms/leaving';
-
-/** Sends `form` with `send`, says any `done`, and closes. `extra` is added to what the form holds. */
-export async function submitAndClose({ form, send, done, onClose }, extra) {
-  if (!(await form.submit((input, all) => send({ ...input, ...extra }, all)))) return;
-  if (done) showToast(done);
-  onClose();
-}
 
 /** A dialog around one form. Closing an edit discards it, after a question. With `explainsError`, its children show the refusal. A `summary` stays in sight above the button. */
 export function FormDialog({ title, submitLabel, danger, explainsError, summary, children, ...submission }) {
@@ -39,13 +30,11 @@ export function FormDialog({ title, submitLabel, danger, explainsError, summary,
       footer={
         <>
           {summary}
-          {!explainsError && <ErrorBanner error={form.error} />}
-          <Button
-            size="large"
+          <FormFooter
+            {...submission}
+            error={!explainsError && form.error}
             variant={danger ? 'danger' : 'primary'}
             label={submitLabel ?? t('ui.save')}
-            busy={form.isSubmitting}
-            onPress={submit}
           />
         </>
       }

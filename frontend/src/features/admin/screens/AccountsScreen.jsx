@@ -1,7 +1,7 @@
 import { ROLES } from '@tenant-housing/common/rules/limits';
 import { MenuChip } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
-import { PersonRow } from '../components/PersonRow';
+import { AccountRow } from '../components/AccountRow';
 import { RecordList } from '../components/RecordList';
 
 export function AccountsScreen({ route, navigation }) {
@@ -24,7 +24,7 @@ export function AccountsScreen({ route, navigation }) {
           onChange={(value) => navigation.setParams({ role: value })}
         />
       }
-      renderRow={(person) => <PersonRow person={person} />}
+      renderRow={(person) => <AccountRow person={person} />}
       empty={{ icon: 'account-group-outline', title: t('admin.nothingFound') }}
       add={{ label: t('admin.menu.Invite'), onPress: () => navigation.navigate('Invite', { role }) }}
     />

@@ -4,7 +4,7 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useRecord } from '../../../services/admin';
 import { ArchivedNotice, ArchiveRow } from '../components/ActionRow';
 import { EditRow } from '../components/EditRow';
-import { PersonRow } from '../components/PersonRow';
+import { AccountRow } from '../components/AccountRow';
 import { CompanyDialog } from '../components/RecordDialogs';
 import { RecordList } from '../components/RecordList';
 
@@ -56,7 +56,7 @@ export function CompanyScreen({ route, navigation }) {
       parent={query}
       header={header}
       listTitle={t('admin.company.contacts')}
-      renderRow={(person) => <PersonRow person={person} subtitle={person.email} />}
+      renderRow={(person) => <AccountRow person={person} subtitle={person.email} />}
       empty={{
         icon: 'account-tie-outline',
         title: t('admin.company.noContact'),

@@ -3,9 +3,8 @@ import {
   Button,
   Card,
   DraftNotice,
-  ErrorBanner,
+  FormFooter,
   Screen,
-  submitAndClose,
   Switch,
   Text,
   TextField,
@@ -28,12 +27,13 @@ function TemplateForm({ title, id, form, onDone, children }) {
   const { t } = useText();
   const saving = useSaveTemplate();
   const send = (value) => saving.run({ ...value, id });
-  const save = () => submitAndClose({ form, send, done: t('checklists.templates.saved'), onClose: onDone });
   const footer = (
-    <>
-      <ErrorBanner error={form.error} />
-      <Button size="large" label={t('ui.save')} busy={form.isSubmitting} onPress={save} />
-    </>
+    <FormFooter
+      {...{ form, send }}
+      label={t('ui.save')}
+      done={t('checklists.templates.saved')}
+      onClose={onDone}
+    />
   );
 
   return (

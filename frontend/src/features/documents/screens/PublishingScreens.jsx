@@ -6,12 +6,11 @@ import {
   Button,
   Card,
   DraftNotice,
-  ErrorBanner,
+  FormFooter,
   QueryState,
   Screen,
   SectionHeader,
   SelectField,
-  showToast,
   useConfirm,
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
@@ -33,11 +32,8 @@ function PublishingScreen({ title, subtitle, form, write, isReady = true, childr
   const navigation = useNavigation();
   const id = useRoute().params?.id;
   const confirm = useConfirm();
-  const failure = form.error ?? (Object.keys(form.problems).length > 0 && { code: 'invalid_input' });
 
-  async function publish() {
-    if (!(await form.submit(write.run))) return;
-    showToast(t('documents.editor.published'));
+  function leave() {
     if (id) navigation.popTo('DocumentOverview', { id });
     else navigation.popTo('ManageDocuments', undefined, { merge: true });
   }
@@ -56,10 +52,14 @@ function PublishingScreen({ title, subtitle, form, write, isReady = true, childr
   }
 
   const footer = isReady && (
-    <>
-      <ErrorBanner error={failure} />
-      <Button size="large" label={t('documents.editor.publish')} busy={form.isSubmitting} onPress={publish} />
-    </>
+    <FormFooter
+      form={form}
+      error={form.errorOrProblems}
+      label={t('documents.editor.publish')}
+      send={write.run}
+      done={t('documents.editor.published')}
+      onClose={leave}
+    />
   );
   return (
     <Screen title={title} subtitle={subtitle} footer={footer}>

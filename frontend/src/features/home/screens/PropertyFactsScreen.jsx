@@ -1,14 +1,12 @@
 import { isSameValue } from '@tenant-housing/common/rules/edits';
 import { factsInput } from '@tenant-housing/common/rules/inputs/home';
 import {
-  Button,
   Card,
   DraftNotice,
-  ErrorBanner,
+  FormFooter,
   QueryState,
   Screen,
   SectionHeader,
-  showToast,
   TextField,
   useDiscardOnLeave,
 } from '../../../components';
@@ -89,17 +87,15 @@ export function PropertyFactsScreen({ route, navigation }) {
   useDiscardOnLeave(form);
   const saveFacts = useSaveFacts(propertyId);
 
-  async function save() {
-    if (!(await form.submit(saveFacts.run))) return;
-    showToast(t('home.facts.saved'));
-    navigation.goBack();
-  }
-
   const footer = query.data && (
-    <>
-      <ErrorBanner error={form.errorOrProblems} />
-      <Button size="large" label={t('ui.save')} busy={form.isSubmitting} onPress={save} />
-    </>
+    <FormFooter
+      form={form}
+      error={form.errorOrProblems}
+      label={t('ui.save')}
+      send={saveFacts.run}
+      done={t('home.facts.saved')}
+      onClose={navigation.goBack}
+    />
   );
   return (
     <Screen title={t('home.facts.title')} subtitle={query.data?.name} footer={footer}>

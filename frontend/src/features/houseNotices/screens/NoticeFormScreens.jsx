@@ -3,10 +3,9 @@ import { houseNoticeInput, severalHousesInput } from '@tenant-housing/common/rul
 import {
   Button,
   DraftNotice,
-  ErrorBanner,
+  FormFooter,
   QueryState,
   Screen,
-  showToast,
   Stack,
   useAttempt,
   useConfirm,
@@ -38,21 +37,6 @@ function useEndingLater(schema) {
   });
 }
 
-function Footer({ form, label, send, done, onDone }) {
-  async function submit() {
-    if (!(await form.submit(send))) return;
-    showToast(done);
-    onDone();
-  }
-
-  return (
-    <>
-      <ErrorBanner error={form.errorOrProblems} />
-      <Button size="large" label={label} busy={form.isSubmitting} onPress={submit} />
-    </>
-  );
-}
-
 export function NewHouseNoticeScreen({ navigation }) {
   const { t } = useText();
   const today = useToday();
@@ -63,12 +47,13 @@ export function NewHouseNoticeScreen({ navigation }) {
   });
   const post = usePostHouseNotice();
   const footer = (
-    <Footer
+    <FormFooter
+      error={form.errorOrProblems}
       form={form}
       label={t('houseNotices.post')}
       send={post.run}
       done={t('houseNotices.posted')}
-      onDone={navigation.goBack}
+      onClose={navigation.goBack}
     />
   );
   return (
@@ -109,12 +94,13 @@ export function HouseNoticeScreen({ route, navigation }) {
   }
 
   const footer = query.data && (
-    <Footer
+    <FormFooter
+      error={form.errorOrProblems}
       form={form}
       label={t('houseNotices.save')}
       send={change.run}
       done={t('admin.saved')}
-      onDone={navigation.goBack}
+      onClose={navigation.goBack}
     />
   );
   return (

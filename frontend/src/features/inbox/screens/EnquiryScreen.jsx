@@ -1,5 +1,5 @@
 import { enquiryInput } from '@tenant-housing/common/rules/inputs/reports';
-import { Button, DraftNotice, ErrorBanner, Screen, showToast, Text, TextField } from '../../../components';
+import { DraftNotice, FormFooter, Screen, Text, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useForm } from '../../../services/forms/useForm';
 import { enqueue } from '../../../services/outbox/outbox';
@@ -10,17 +10,15 @@ export function EnquiryScreen({ navigation }) {
   const isOnline = useIsOnline();
   const form = useForm({ schema: enquiryInput, initial: { text: '' }, draftKey: 'enquiry' });
 
-  async function send() {
-    if (!(await form.submit((enquiry) => enqueue('enquiry', enquiry)))) return;
-    showToast(isOnline ? t('inbox.enquiry.onItsWay') : t('reports.savedOffline'));
-    navigation.goBack();
-  }
-
   const footer = (
-    <>
-      <ErrorBanner error={form.error} />
-      <Button size="large" icon="send" label={t('ui.send')} busy={form.isSubmitting} onPress={send} />
-    </>
+    <FormFooter
+      form={form}
+      icon="send"
+      label={t('ui.send')}
+      send={(enquiry) => enqueue('enquiry', enquiry)}
+      done={isOnline ? t('inbox.enquiry.onItsWay') : t('reports.savedOffline')}
+      onClose={navigation.goBack}
+    />
   );
 
   return (

@@ -7,7 +7,7 @@ import { InvitePill } from '../../stays';
 export const describeAccount = ({ role, companyName, email }, t) =>
   [dotted([t(`auth.roles.${role}`), companyName]), email].filter(Boolean).join('\n');
 
-export function PersonRow({ person, subtitle }) {
+export function AccountRow({ person, subtitle }) {
   const { t } = useText();
   const navigation = useNavigation();
   return (

@@ -21,7 +21,7 @@ import { PersonStays } from '../../people';
 import { InviteActions, InvitePill } from '../../stays';
 import { ActionRow } from '../components/ActionRow';
 import { EditRow } from '../components/EditRow';
-import { describeAccount } from '../components/PersonRow';
+import { describeAccount } from '../components/AccountRow';
 import { PersonDialog } from '../components/RecordDialogs';
 
 function HandedCode({ code, link, expiresAt }) {
@@ -126,7 +126,7 @@ function Account({ person, navigation }) {
   );
 }
 
-export function PersonScreen({ route, navigation }) {
+export function AccountScreen({ route, navigation }) {
   const { t } = useText();
   const query = useRecord('users', route.params.userId);
   return (
