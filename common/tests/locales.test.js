@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import console from 'node:console';
 import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath, URL } from 'node:url';
 import { Parser } from 'acorn';
@@ -51,12 +51,21 @@ const isBelow = (key, group) => key === group || key.startsWith(`${group}.`);
 
 const placeholdersOf = (text) => [...new Set(JSON.stringify(text).match(/%\{\w+\}/g))].sort();
 
+/** A language's pack, and the files beside it that load without it, such as the texts of a failed start. */
+function allTextsOf(language) {
+  const folder = join(root, 'common/locales', language);
+  const apart = readdirSync(folder)
+    .filter((file) => file.endsWith('.json') && !(basename(file, '.json') in locales[language]))
+    .flatMap((file) => flatten(JSON.parse(readFileSync(join(folder, file))), [file]));
+  return new Map([...flatten(locales[language]), ...apart]);
+}
+
 for (const language of LANGUAGES) {
   test(`${language} has every text, with the same placeholders and its own plural forms`, () => {
-    const texts = new Map(flatten(locales[language]));
-    assert.deepEqual([...texts.keys()].sort(), [...keys].sort());
+    const [texts, originals] = [language, 'en'].map(allTextsOf);
+    assert.deepEqual([...texts.keys()].sort(), [...originals.keys()].sort());
     for (const [key, text] of texts) {
-      const original = english.get(key);
+      const original = originals.get(key);
       assert.deepEqual([key, placeholdersOf(text)], [key, placeholdersOf(original)]);
       assert.equal(typeof text, typeof original, key);
       if (typeof text === 'string') assert.ok(text.trim(), key);
