@@ -8,6 +8,7 @@ import { reviewLock } from '../../services/locks/lockJobs.js';
 import { followStayChange } from '../../services/moveOuts/stayChanges.js';
 import { NOT_ARRIVED, storeArrival } from '../../services/stays/arrival.js';
 import { reportAwayChange, storeAway } from '../../services/stays/away.js';
+import { loadBookings } from '../../services/stays/bookings.js';
 import { tellResident } from '../../services/stays/residentNotices.js';
 import { changesOf } from './plans.js';
 
@@ -29,6 +30,13 @@ export async function withdrawExtension(call, stays) {
     const request = await findOpenCaseOfStay(call, id, 'extension');
     if (request) await moveCase(call, request, { to: 'withdrawn' });
   }
+}
+
+/** The stays whose booking now ends otherwise. Closing a room that was left for another changes no last day. */
+async function withNewLastDay(call, plan) {
+  if (!['approved', 'staff'].includes(plan.kind)) return plan.before;
+  const [{ booking }] = await loadBookings(call, [plan.before[0].id]);
+  return booking.at(-1).closedAt ? booking : [];
 }
 
 function recordHistory(call, plan, { before, after }) {
@@ -83,9 +91,10 @@ export async function applyConsequences(call, plan) {
     if (after.userId && (before || after.start <= call.today)) await reviewLock(call, after.roomId, before);
     if (!before) continue;
     await followStayChange(call, after, before.end);
-    if (after.closedAt) await withdrawExtension(call, [after]);
+    if (after.closeReason === 'cancelled') await withdrawExtension(call, [after]);
   }
-  if (lastDay(plan.after) !== lastDay(plan.before)) await withdrawExtension(call, plan.before);
+  if (lastDay(plan.after) !== lastDay(plan.before))
+    await withdrawExtension(call, await withNewLastDay(call, plan));
   const [first] = plan.after;
   const isPostponed = plan.before[0]?.start <= call.today && first.start > call.today;
   if (isPostponed) await storeArrival(call, plan.after, NOT_ARRIVED);

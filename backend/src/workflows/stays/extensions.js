@@ -33,7 +33,7 @@ export async function askToExtend(call, { id, requestedEnd, note }) {
 }
 
 /** The booking that stands in the way of a waiting request. It is for those who answer, never for the resident. */
-async function conflictOf(call, { isOpen, roomId, requestedEnd }, end) {
+async function conflictOf(call, { isOpen, requestedEnd }, { roomId, end }) {
   if (call.user.role === 'resident' || !isOpen || requestedEnd <= end) return null;
   const start = addDays(end, 1);
   return conflictAmong(await openStaysIn(call, [roomId], start), { start, end: requestedEnd });
@@ -42,8 +42,8 @@ async function conflictOf(call, { isOpen, roomId, requestedEnd }, end) {
 export async function loadExtension(call, id) {
   const request = await loadCase(call, id, 'extension');
   const [{ booking }] = await loadBookings(call, [request.stayId]);
-  const { end } = booking.at(-1);
-  return { ...request, note: request.text, end, conflict: await conflictOf(call, request, end) };
+  const last = booking.at(-1);
+  return { ...request, note: request.text, end: last.end, conflict: await conflictOf(call, request, last) };
 }
 
 /** The first answer wins. */
@@ -67,7 +67,8 @@ export async function acceptExtension(call, { id, comment, ...answer }) {
 }
 
 export async function declineExtension(call, { id, comment }) {
-  const { stay, request } = await lockWaiting(call, id);
+  const { booking, request } = await lockWaiting(call, id);
+  const stay = booking.at(-1);
   await moveCase(call, request, { to: 'declined', comment });
   const params = { room: stay.roomLabel, date: request.requestedEnd, end: stay.end };
   await queueMail(call, stay.userId, [

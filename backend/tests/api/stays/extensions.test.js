@@ -135,6 +135,25 @@ test('a request outlives a room change, and accepting it extends the new room', 
   );
 });
 
+test('after a room change a request is about the new room, and ends with that stay only', async () => {
+  const { company, room, resident, contact } = await server.addCrew();
+  const { id } = await ask(resident, 24);
+  const url = `/stays/${resident.stayId}`;
+  const newRoom = await server.addRoom({ company });
+  await contact.post(`${url}/move`, { roomId: newRoom.id, date: day(0) });
+  await server.addResident(room, { start: day(12), end: day(30) });
+  const next = await server.addResident(newRoom, { start: day(20), end: day(30) });
+
+  await resident.post(`${url}/move-out/submit`);
+  await contact.post(`${url}/move-out/approve`, { round: 1 });
+
+  const { status, conflict } = await contact.get(`/extensions/${id}`);
+  assert.deepEqual([status, conflict?.stayId], ['new', next.stayId]);
+  const { booking } = await contact.get(url);
+  await staff.post(`/stays/${booking.at(-1).id}/close`, { reason: 'Went home' });
+  assert.deepEqual(await toDecide(contact), []);
+});
+
 test('a request whose day has passed is accepted only with a later day', async () => {
   const { resident, contact } = await server.addCrew({ end: day(0) });
   const { id } = await ask(resident, 1);
