@@ -13,7 +13,10 @@ const noticesOf = ({ db, user }) => db.selectFrom('notices').where('userId', '='
 
 const noticeUpdate = (notice) => ({ ...notice, unread: !notice.readAt });
 
-const caseUpdate = ({ id, at, unread, type, status, overdue, text, ...record }, event) => ({
+const caseUpdate = (
+  { id, at, unread, type, status, overdue, serviceType, lockOut, text, ...record },
+  event,
+) => ({
   id,
   at,
   unread,
@@ -21,7 +24,10 @@ const caseUpdate = ({ id, at, unread, type, status, overdue, text, ...record }, 
   text: 'updates.case',
   params: {
     ...{ type, status, overdue: Boolean(overdue), summary: text, place: placeName(record) },
+    ...{ serviceType, lockOut: Boolean(lockOut) },
     ...(event && {
+      // The reader's own later step, such as "not fixed", is no news to them.
+      status: event.to,
       about: happeningOf({ ...event, photoKeys: JSON.parse(event.photoKeys) }),
       byName: event.byName,
     }),

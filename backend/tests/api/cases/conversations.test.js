@@ -265,6 +265,7 @@ test('a reporter withdraws a defect or says that it is not fixed, and a duplicat
   const notFixed = { to: 'new', reason: 'not_fixed' };
   await refused(contact.send('POST', `/cases/${defect.id}/events`, notFixed), 403, 'forbidden');
   await say(resident, defect, notFixed);
+  assertHas((await resident.get('/updates')).items[0].params, { about: 'status', status: 'resolved' });
   assertHas(await look(staff, defect), {
     status: 'seen',
     reason: 'not_fixed',
