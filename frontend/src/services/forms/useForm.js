@@ -1,3 +1,4 @@
+import { isSameValue } from '@tenant-housing/common/rules/edits';
 import { useCheckedForm } from './useCheckedForm';
 import { useDraft } from './useDraft';
 
@@ -18,13 +19,13 @@ function addedSince(sent, changes) {
  */
 export function useForm({ schema, check, initial, pinned, staysOpen, draftKey }) {
   const [changes, setChanges] = useDraft(draftKey, {});
-  const exists = Object.keys(changes).length > 0;
+  const blank = { ...initial, ...pinned };
   return useCheckedForm(schema, {
     check,
     key: draftKey,
-    values: { ...initial, ...pinned, ...changes },
-    exists,
-    isChanged: exists,
+    values: { ...blank, ...changes },
+    exists: Object.keys(changes).length > 0,
+    isChanged: Object.keys(changes).some((name) => !isSameValue(changes[name], blank[name])),
     set: (changed) => setChanges((current) => ({ ...pinned, ...current, ...changed })),
     clear: (sent) => setChanges((current) => (sent && staysOpen ? addedSince(sent, current) : undefined)),
   });

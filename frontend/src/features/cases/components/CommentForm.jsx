@@ -1,7 +1,7 @@
 import { INBOX_TYPES } from '@tenant-housing/common/rules/cases';
 import { commentInput } from '@tenant-housing/common/rules/inputs/reports';
 import { useState } from 'react';
-import { Button, Chip, ErrorBanner, Row, Stack, TextField } from '../../../components';
+import { Button, Chip, DraftNotice, ErrorBanner, Row, Stack, TextField } from '../../../components';
 import { PhotoField } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
@@ -41,6 +41,7 @@ export function CommentForm({ record, label }) {
 
   return (
     <Stack gap={8}>
+      <DraftNotice form={form} />
       {user.role === 'staff' && hasOtherReaders && (
         <Row wrap>
           <Chip

@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   DateField,
+  DraftNotice,
   ErrorBanner,
   Icon,
   QueryState,
@@ -96,6 +97,7 @@ function Answers({ request, onDecided }) {
         <LastDay label={t('home.extend.newEnd')} date={requestedEnd} tone={hasPassed ? 'amber' : 'green'} />
       </Row>
       {conflict && <Conflict conflict={conflict} hasFreePart={Boolean(freeUntil)} />}
+      <DraftNotice form={form} />
       {!isOwn && hasPassed && (
         <>
           <Banner tone="amber" message={t('stays.extension.passed')} />

@@ -1,4 +1,4 @@
-import { Button, IconButton, ListCard, ListRow, Stack, TextField } from '../../../components';
+import { Button, DraftNotice, IconButton, ListCard, ListRow, Stack, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { ReadingNotes } from './ReadingNotes';
@@ -9,6 +9,7 @@ export function ListSource({ list, hint, example, autoFocus }) {
   const { type } = useTheme();
   return (
     <Stack>
+      {!list.file && list.values.text !== '' && <DraftNotice form={list.draft} />}
       {list.file ? (
         <ListCard>
           <ListRow

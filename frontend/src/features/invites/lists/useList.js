@@ -24,7 +24,7 @@ function useAfterPause(value) {
  * `set` can change for the whole list: `start`, `end`, `companyId` and `endEarlierStays`.
  */
 export function useList(kind, { draftKey, initial } = {}) {
-  const [changes, setChanges, clearChanges] = useDraft(draftKey, {});
+  const [changes, setChanges, clearChanges, draft] = useDraft(draftKey, {});
   const [file, setFile] = useState(null);
   // Ticks are not part of the draft, so that a list which is chosen again overrules nobody by itself.
   const [ticks, setTicks] = useState(NO_CORRECTIONS);
@@ -65,6 +65,7 @@ export function useList(kind, { draftKey, initial } = {}) {
   return {
     values,
     set,
+    draft,
     file,
     reading,
     check,

@@ -1,6 +1,7 @@
 import { messageInput } from '@tenant-housing/common/rules/inputs/messages';
+import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { ErrorBanner, IconButton, Row, TextField } from '../../../components';
+import { DraftNotice, ErrorBanner, IconButton, Row, TextField } from '../../../components';
 import { Photo, PickerProblem, usePhotoPicker } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { useTheme } from '../../../contexts/ThemeContext';
@@ -26,6 +27,7 @@ export function Composer({ userId, outboxLabel, onQueued }) {
   });
   const picker = usePhotoPicker({ owner: draftKey, onPicked: ([photo]) => form.set({ photoKey: photo }) });
   const { text, photoKey } = form.values;
+  const [firstText] = useState(text);
   const maySend = !picker.isBusy && Boolean(text.trim() || photoKey);
   const least = Math.max(TARGET, TARGET + LINE * (useTextScale() - 1));
   const growing = useGrowingField({ text, least, most: TALLEST_FIELD });
@@ -37,6 +39,8 @@ export function Composer({ userId, outboxLabel, onQueued }) {
 
   return (
     <>
+      {/* Typing needs the room that the keyboard leaves. */}
+      {text === firstText && <DraftNotice form={form} />}
       <PickerProblem picker={picker} />
       <ErrorBanner error={form.error} />
       {picker.isBusy && <ActivityIndicator aria-label={t('outbox.photos.saving')} color={colors.link} />}

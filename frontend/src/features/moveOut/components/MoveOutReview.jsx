@@ -1,7 +1,7 @@
 import { damageOf } from '@tenant-housing/common/rules/evidence';
 import { dotted, placeName } from '@tenant-housing/common/text/names';
 import { View } from 'react-native';
-import { Avatar, Banner, Button, Pill, QueryState, Row, Stack, Text } from '../../../components';
+import { Avatar, Banner, Button, DraftNotice, Pill, QueryState, Row, Stack, Text } from '../../../components';
 import { hasContent, StaleNotice } from '../../../components/feedback/QueryState';
 import { PageScroll, usePageInsets } from '../../../components/screen/scrolling';
 import { useSession } from '../../../contexts/SessionContext';
@@ -112,6 +112,7 @@ function Review({ moveOut, query, column, onDecided }) {
         <Heading moveOut={moveOut} />
         <StuckNotice moveOut={moveOut} />
         <Standing moveOut={moveOut} decision={decision} />
+        {decision.isOpen && <DraftNotice form={decision.form} />}
         {isStaff && <StaffTools moveOut={moveOut} />}
         <Findings moveOut={moveOut} rows={rows} />
         <Inspections moveOut={moveOut} />

@@ -3,6 +3,7 @@ import { inspectionInput } from '@tenant-housing/common/rules/inputs/moveOuts';
 import { Fragment } from 'react';
 import {
   Button,
+  DraftNotice,
   ErrorBanner,
   ListCard,
   ListRow,
@@ -43,7 +44,7 @@ function InspectionRow({ row: { item, answers, condition, photoKeys, isDamageFou
   );
 }
 
-function InspectionForm({ moveOut, draft: { seenOf, findings, clear }, navigation }) {
+function InspectionForm({ moveOut, draft: { seenOf, findings, isRestored, clear }, navigation }) {
   const { t, place } = useMoveOutText();
   const { stayId, stay, items } = moveOut;
   const hasItems = items.length > 0;
@@ -52,6 +53,10 @@ function InspectionForm({ moveOut, draft: { seenOf, findings, clear }, navigatio
     initial: { comment: '', photoKeys: [], findings: hasItems ? findings : undefined },
     draftKey: `inspection:${stayId}`,
   });
+  const wholeDraft = {
+    isRestored: isRestored || form.isRestored,
+    reset: () => Promise.all([form.reset(), clear()]),
+  };
   const open = (item) => navigation.navigate('InspectionItem', { stayId, itemId: item.id });
   const unseen = items.find((item) => !seenOf(item).condition);
 
@@ -82,6 +87,7 @@ function InspectionForm({ moveOut, draft: { seenOf, findings, clear }, navigatio
 
   return (
     <Screen title={t('moveOut.inspection.add')} subtitle={place(stay)} footer={footer}>
+      <DraftNotice form={wholeDraft} />
       {hasItems && <Text color="secondary">{t('moveOut.inspection.intro')}</Text>}
       {unseen && (
         <Button

@@ -1,4 +1,4 @@
-import { Button, Dialog, ErrorBanner, TextField, useAttempt } from '../../../components';
+import { Button, Dialog, DraftNotice, ErrorBanner, TextField, useAttempt } from '../../../components';
 import { PhotoField } from '../../../components/photos';
 import { useText } from '../../../contexts/LanguageContext';
 import { KINDS } from '../../../outbox/kinds';
@@ -10,7 +10,7 @@ export function EditEntryDialog({ entry, onClose }) {
   const { t } = useText();
   const attempt = useAttempt();
   const { clientId, kind, lastError } = entry;
-  const [payload, setPayload, clearDraft] = useDraft(`outbox.${clientId}`, entry.payload);
+  const [payload, setPayload, clearDraft, draft] = useDraft(`outbox.${clientId}`, entry.payload);
 
   const field = (name) => ({
     value: payload[name],
@@ -32,6 +32,7 @@ export function EditEntryDialog({ entry, onClose }) {
       footer={<Button size="large" icon="send" label={t('outbox.sendAgain')} onPress={send} />}
     >
       <ErrorBanner error={lastError} />
+      <DraftNotice form={draft} />
       {KINDS[kind].texts?.map((name) => (
         <TextField
           key={name}
