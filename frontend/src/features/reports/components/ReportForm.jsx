@@ -53,7 +53,7 @@ export function ReportForm({ title, form, children }) {
 
   const footer = (
     <>
-      <ErrorBanner error={form.error} />
+      <ErrorBanner error={form.errorOrProblems} />
       <Button size="large" icon="send" label={t('ui.send')} busy={form.isSubmitting} onPress={send} />
     </>
   );

@@ -5,6 +5,7 @@ import { ChoiceGroup, DateField, Switch, TextField } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useToday } from '../../../services/server/useToday';
 import { SERVICE_ICONS } from '../../cases';
+import { HouseFacts } from '../../home/components/HouseFacts';
 import { ReportForm } from '../components/ReportForm';
 import { useReportForm } from '../useReportForm';
 
@@ -46,6 +47,8 @@ export function RequestServiceScreen({ route }) {
       {form.values.type === 'repair' && (
         <Switch label={t('inbox.urgent')} hint={t('reports.request.urgentHint')} {...form.field('urgent')} />
       )}
+      {/* A request may wait in the outbox, and a leak cannot: offer the duty phone too. */}
+      {isUrgentRepair(form.values) && <HouseFacts />}
       {!isUrgentRepair(form.values) && (
         <DateField optional label={t('reports.request.date')} min={today} {...form.field('preferredDate')} />
       )}
