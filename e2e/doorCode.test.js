@@ -182,7 +182,7 @@ test('the code is wiped after 23:59 on a 23-hour last day, offline in Tokyo, and
   await shown(page, 'Last day').waitFor();
   await revealCode(page);
   await page.clock.fastForward(11 * MINUTE);
-  await shown(page, 'Your door code has ended').waitFor();
+  await shown(page, 'This room’s door code has ended').waitFor();
   await wiped(page);
 
   await page.clock.setSystemTime(Date.now());

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { DAY } from '@tenant-housing/common/rules/dates';
+import { DAY, MINUTE } from '@tenant-housing/common/rules/dates';
 import { addHousedCrew, addHouseRules, FACTS } from '../backend/tests/support/home.js';
 import { becomes } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
@@ -61,9 +61,11 @@ test('each state of a stay has its card and its next step', async (t) => {
   await becomes(clipboard, FACTS.address);
 
   await daysLater(6);
-  await sees('First day', 'Check the room', { code: true });
+  await sees('Are you at the house?', 'I have arrived', { code: true });
   const { y } = await shown(page, FACTS.address).boundingBox();
   assert.ok(y < page.viewportSize().height - 120, 'the address needs no scrolling on the day of travel');
+  await button(page, 'I have arrived').click();
+  await sees('First day', 'Check the room', { code: true });
   await button(page, 'Copy the Wi-Fi password').click();
   await becomes(clipboard, FACTS.wifiPassword);
   await daysLater(5);
@@ -90,7 +92,7 @@ test('each state of a stay has its card and its next step', async (t) => {
   await sees('Your stay has ended', 'Message Tenant Housing', { code: false });
 });
 
-test('during a room change each room has its own code', async (t) => {
+test('during a room change each room has its own code, and the old checklist is late from the third day', async (t) => {
   const { resident, company } = await app.addCrew({ end: day(30) });
   const newRoom = await app.addRoom({ company, doorCode: '0071*' });
   await app.staff.post(`/stays/${resident.stayId}/move`, { roomId: newRoom.id, date: day(0) });
@@ -100,9 +102,18 @@ test('during a room change each room has its own code', async (t) => {
   await revealCode(page, '0071*');
   await revealCode(page, '482916');
   await becomes(() => button(page, 'Ask to extend').count(), 1);
+
+  for (const [days, label] of [
+    [2, 'Room change'],
+    [1, 'Checklist is late'],
+  ]) {
+    app.clock.advance(days * DAY);
+    await page.reload();
+    await shown(page, label).waitFor();
+  }
 });
 
-test('an urgent request says that it has not gone while offline, and arrives once', async (t) => {
+test('an urgent request says that it has not gone while offline, arrives once, and is on Home until it ends', async (t) => {
   const { resident } = await addHousedCrew(app);
   const page = await open(t, resident, '/home');
   await button(page, 'I can’t get in').click();
@@ -114,9 +125,18 @@ test('an urgent request says that it has not gone while offline, and arrives onc
   await shown(page, 'Your request has not gone yet').waitFor();
   await shown(page, 'call the duty phone').waitFor();
   await assertAccessible(page);
+  await button(page, 'Back').click();
+  await button(page, /Locked out.*has not gone yet/).waitFor();
   await page.context().setOffline(false);
 
-  await shown(page, 'Staff have your request').waitFor();
+  await button(page, /Locked out.*Staff have your request/).waitFor();
+  app.clock.advance(11 * MINUTE);
+  await app.sweep();
+  await button(page, /Locked out.*Call the duty phone now/).click();
+  await button(page, 'I am in now').click();
+  await button(page, 'Back').click();
+  await button(page, 'Tap to reveal').waitFor();
+  await button(page, /Locked out/).waitFor({ state: 'detached' });
   const { items } = await resident.get('/service-requests');
   assert.deepEqual(
     items.map(({ type, urgent }) => [type, urgent]),

@@ -50,3 +50,14 @@ export function startOfDay(timeZone, date) {
 
 /** The first instant that is no longer `date` in `timeZone`. */
 export const endOfDay = (timeZone, date) => startOfDay(timeZone, addDays(date, 1));
+
+/** The days of `periods`, as periods in order, none touching the next. */
+export function joinPeriods(periods) {
+  const joined = [];
+  for (const { start, end } of [...periods].sort((one, other) => (one.start > other.start ? 1 : -1))) {
+    const last = joined.at(-1);
+    if (!last || start > addDays(last.end, 1)) joined.push({ start, end });
+    else if (end > last.end) last.end = end;
+  }
+  return joined;
+}

@@ -1,12 +1,12 @@
 // What Home makes of a stay. The app works this out again from its own clock, so it stays right offline.
-import { isMoveInCheckOpen } from './moveOuts.js';
+import { isMoveInCheckOpen, moveOutDueOn } from './moveOuts.js';
 import { moveOutOpensOn } from './stays.js';
 
 export function stayPhase(stay, today) {
   if (stay.closedAt) return stay.closeReason === 'staff' ? 'closed' : stay.closeReason;
   if (today < stay.start) return 'upcoming';
   if (stay.moveOutStatus === 'submitted' || stay.moveOutStatus === 'returned') return stay.moveOutStatus;
-  if (today > stay.end) return 'overdue';
+  if (today > stay.end) return today > moveOutDueOn(stay) ? 'overdue' : 'movedOn';
   if (today === stay.end) return 'lastDay';
   if (stay.moveOutStatus === 'draft') return 'moveOutOpen';
   if (today === stay.start) return 'firstDay';
@@ -30,7 +30,7 @@ export function pendingItems(stays, others, { today, now }) {
     .map(({ id }) => ({ type: 'move_in', stayId: id }));
 
   return [
-    ...moveOutsIn('returned', 'overdue', 'lastDay'),
+    ...moveOutsIn('returned', 'overdue', 'movedOn', 'lastDay'),
     ...others.filter(({ type }) => type === 'findings'),
     ...moveIns,
     ...others.filter(({ type }) => type === 'document'),

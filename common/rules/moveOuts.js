@@ -1,4 +1,4 @@
-import { dateIn, HOUR, later } from './dates.js';
+import { addDays, dateIn, HOUR, later } from './dates.js';
 import { moveOutOpensOn } from './stays.js';
 
 export const CONDITIONS = ['ok', 'damaged', 'missing'];
@@ -12,6 +12,8 @@ export const APPROVAL_OUTCOMES = [
   'forbidden',
 ];
 export const MOST_APPROVED_AT_ONCE = 100;
+/** Someone who only changed rooms is late with the old room's move-out from the third day. */
+export const ROOM_CHANGE_GRACE_DAYS = 2;
 
 const MOVE_IN_CHECK_LASTS = 48 * HOUR;
 
@@ -22,6 +24,8 @@ export const isMoveInCheckOpen = (stay, now) =>
   Boolean(stay.firstOpenedAt) && !stay.closedAt && new Date(now) < new Date(moveInCheckEndsAt(stay));
 
 export const firstMoveOutDay = (stay) => [stay.start, moveOutOpensOn(stay)].sort()[1];
+
+export const moveOutDueOn = ({ end, movesOn }) => (movesOn ? addDays(end, ROOM_CHANGE_GRACE_DAYS) : end);
 
 /** Staff may fill one in at any time, and a resident may go on with one that has been started. */
 export const mayStartMoveOut = (role, stay, today) =>

@@ -63,7 +63,14 @@ export default [
     summary: 'For staff the live lock-outs; for a resident their own that are open or have just ended',
     roles: ['resident', 'staff'],
     query: pageQuery,
-    reply: listOf(caseRowReply.extend({ createdAt: text, assigneeId: maybeText, reporterPhone: maybeText })),
+    reply: listOf(
+      caseRowReply.extend({
+        createdAt: text,
+        assigneeId: maybeText,
+        escalatedAt: maybeText,
+        reporterPhone: maybeText,
+      }),
+    ),
     load: listLockOuts,
   }),
   read('GET /report-places', {

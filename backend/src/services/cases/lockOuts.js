@@ -15,7 +15,7 @@ export function listLockOuts(call, page) {
   const isRecent = (eb) =>
     eb.or([eb('cases.isOpen', '=', 1), eb('cases.activityAt', '>', later(call.now, -OUTCOME_SHOWN))]);
   const lockOuts = caseRows(call)
-    .select(['cases.createdAt', 'cases.assigneeId', 'reporter.phone as reporterPhone'])
+    .select(['cases.createdAt', 'cases.assigneeId', 'cases.escalatedAt', 'reporter.phone as reporterPhone'])
     .where('cases.lockOut', '=', 1)
     .where(call.user.role === 'staff' ? IS_URGENT : isRecent);
   return pageOf(lockOuts, page, { createdAt: 'cases.createdAt', id: 'cases.id' }, 'desc');

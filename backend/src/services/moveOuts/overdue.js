@@ -1,9 +1,8 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
+import { ROOM_CHANGE_GRACE_DAYS } from '@tenant-housing/common/rules/moveOuts';
 import { isNotCalledOff } from '../../records/stays.js';
 
-const DAYS_OF_GRACE = 2;
-
-/** A filter for stays whose move-out should be in by now. Someone who only changed rooms has until the third day. */
+/** A filter for stays whose move-out should be in by now. */
 export const isPastDue = (today) => (eb) => {
   const nextRoom = eb
     .selectFrom('stays as following')
@@ -13,7 +12,7 @@ export const isPastDue = (today) => (eb) => {
     .where(isNotCalledOff);
   return eb.and([
     eb('stays.end', '<', today),
-    eb.or([eb('stays.end', '<', addDays(today, -DAYS_OF_GRACE)), eb.not(eb.exists(nextRoom))]),
+    eb.or([eb('stays.end', '<', addDays(today, -ROOM_CHANGE_GRACE_DAYS)), eb.not(eb.exists(nextRoom))]),
   ]);
 };
 

@@ -1,5 +1,5 @@
 // Periods in which a resident is away and keeps the room.
-import { addDays } from '@tenant-housing/common/rules/dates';
+import { joinPeriods } from '@tenant-housing/common/rules/dates';
 import { isSameValue } from '@tenant-housing/common/rules/edits';
 import { overlaps } from '@tenant-housing/common/rules/stays';
 import { invalidField } from '../../errors.js';
@@ -29,16 +29,13 @@ export async function withAway({ db }, stays) {
 
 /** The days of `periods` that lie within `bounds`, as periods in order, none touching the next. */
 export function periodsWithin(bounds, periods) {
-  const joined = [];
-  const inOrder = periods.toSorted((one, other) => one.start.localeCompare(other.start));
-  for (const period of inOrder.filter((one) => bounds.start <= bounds.end && overlaps(one, bounds))) {
-    const start = period.start < bounds.start ? bounds.start : period.start;
-    const end = period.end > bounds.end ? bounds.end : period.end;
-    const last = joined.at(-1);
-    if (!last || start > addDays(last.end, 1)) joined.push({ start, end });
-    else if (end > last.end) last.end = end;
-  }
-  return joined;
+  const within = periods
+    .filter((one) => bounds.start <= bounds.end && overlaps(one, bounds))
+    .map(({ start, end }) => ({
+      start: start < bounds.start ? bounds.start : start,
+      end: end > bounds.end ? bounds.end : end,
+    }));
+  return joinPeriods(within);
 }
 
 /** Gives a stay that has its `away` its share of `periods`. Tells whether that changed anything. */

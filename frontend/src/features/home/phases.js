@@ -1,4 +1,5 @@
 // What the card of each phase says, and its one next step. `active` and `upcoming` need no such card.
+import { moveOutDueOn } from '@tenant-housing/common/rules/moveOuts';
 
 const inMoveOut = (stay, label) => ({ label, screen: 'MoveOut', stayId: stay.id });
 
@@ -40,6 +41,7 @@ const CARDS = {
     ...toChecklist(text, stay),
   }),
   lastDay: (text, stay) => ({ tone: 'amber', icon: 'clock-outline', ...toChecklist(text, stay) }),
+  movedOn: (text, stay) => ({ tone: 'amber', icon: 'swap-horizontal', ...toChecklist(text, stay) }),
   overdue: (text, stay) => ({ tone: 'red', icon: 'alert-circle-outline', ...toChecklist(text, stay) }),
   queued: (text, stay) => ({ tone: 'amber', icon: 'cloud-off-outline', step: toResult(text, stay) }),
   submitted: (text, stay) => ({
@@ -90,10 +92,12 @@ export function describePhase(text, stay) {
   const params = {
     property: stay.propertyName,
     end: text.format.day(stay.end),
+    due: text.format.day(moveOutDueOn(stay)),
     note: stay.moveOut?.returnNote,
   };
+  const isChangingRooms = stay.movesOn && ['moveOutOpen', 'lastDay'].includes(phase);
   return {
-    label: text.t(`home.phases.${phase}.label`),
+    label: text.t(`home.phases.${isChangingRooms ? 'movedOn' : phase}.label`),
     title: text.t(`home.phases.${phase}.title`, params),
     ...CARDS[phase](text, stay),
   };

@@ -1,8 +1,23 @@
+import { joinPeriods } from '@tenant-housing/common/rules/dates';
 import { pendingItems, stayPhase } from '@tenant-housing/common/rules/home';
 import { isDoorCodeWindowOpen } from '@tenant-housing/common/rules/stays';
 import { serverNow } from '../../services/server/serverClock';
 import { useWaiting } from '../../services/outbox/useOutbox';
 import { useToday } from '../../services/server/useToday';
+
+/** What a stay takes from its booking: the room that follows, its last stay, and the latest request to extend. */
+function inBooking(stay, stays) {
+  const nextOf = ({ id }) => stays.find((other) => other.previousStayId === id && !other.closedAt);
+  const lastOf = (one) => (nextOf(one) ? lastOf(nextOf(one)) : one);
+  const last = lastOf(stay);
+  const requests = stays.flatMap((other) => (lastOf(other) === last && other.extension) || []);
+  return {
+    movesOn: last !== stay,
+    next: nextOf(stay),
+    lastStayId: last.id,
+    extension: requests.sort((one, other) => (one.id > other.id ? 1 : -1)).at(-1),
+  };
+}
 
 /** Home as it stands now: the last reply, read with today's date and with the outbox laid over it. */
 export function useHomeView(query) {
@@ -18,14 +33,16 @@ export function useHomeView(query) {
     const queued = (wanted) =>
       waiting.find(({ kind, payload }) => kind === wanted && payload.stayId === stored.id);
     const submit = queued('moveOutSubmit');
-    const stay = submit ? { ...stored, moveOutStatus: 'submitted' } : stored;
-    const movesOn = query.data.stays.some((next) => next.previousStayId === stay.id && !next.closedAt);
+    const stay = {
+      ...stored,
+      ...inBooking(stored, query.data.stays),
+      ...(submit && { moveOutStatus: 'submitted' }),
+    };
     const phase = stayPhase(stay, today);
     const isQueued = phase === 'submitted' && submit && submit.state !== 'sent';
     return {
       ...stay,
       today,
-      movesOn,
       roomCheckedAt: stay.roomCheckedAt ?? queued('moveInCheck')?.createdAt,
       arrivedAt: (queued('arrival') ?? queued('moveInCheck'))?.createdAt ?? stay.arrivedAt,
       phase: isQueued ? 'queued' : phase,
@@ -41,9 +58,10 @@ export function useHomeView(query) {
   const isLater = ({ phase }) => phase === 'upcoming';
   // Someone who was given another room on their first day need not hear of the one that they never had.
   const isSuperseded = ({ phase }) => phase === 'cancelled' && withCode.length > 0;
-  const awayPeriods = stays
-    .flatMap(({ closedAt, away = [] }) => (closedAt ? [] : away))
-    .filter(({ end }) => end >= today);
+  // A room change cuts an away period in two.
+  const awayPeriods = joinPeriods(stays.flatMap(({ closedAt, away = [] }) => (closedAt ? [] : away))).filter(
+    ({ end }) => end >= today,
+  );
   const unsettled = query.data.pending.filter((item) => item.type !== 'document' || !isSigned(item));
   return {
     stays,

@@ -9,7 +9,7 @@ import { useText } from '../../../contexts/LanguageContext';
 import { CurrentNotices } from '../../houseNotices/components/CurrentNotices';
 import { HouseFacts } from './HouseFacts';
 
-const SHOWN_AT_FIRST = 4;
+const SHOWN_AT_FIRST = 2;
 
 /** Away periods and later stays, by date. A later stay opens on how to get to its house. */
 export function ComingUp({ entries, notices }) {
@@ -18,7 +18,8 @@ export function ComingUp({ entries, notices }) {
   const [openId, setOpenId] = useState(null);
   if (entries.length === 0) return null;
 
-  const shown = showsAll ? entries : entries.slice(0, SHOWN_AT_FIRST);
+  const nextStay = entries.find(({ id }) => id);
+  const shown = entries.filter((entry, index) => showsAll || index < SHOWN_AT_FIRST || entry === nextStay);
   const opened = entries.find(({ id }) => id === openId);
   function row({ id, start, end, roomLabel, propertyName, city }, index) {
     const period = format.period(start, end);

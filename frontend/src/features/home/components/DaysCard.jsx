@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { DAY, daysBetween } from '@tenant-housing/common/rules/dates';
 import { daysRemaining } from '@tenant-housing/common/rules/stays';
+import { placeName } from '@tenant-housing/common/text/names';
 import { Banner } from '../../../components/feedback/Banner';
 import { Button } from '../../../components/controls/Button';
 import { Card } from '../../../components/Card';
@@ -42,13 +43,12 @@ export function ExtensionNews({ stay }) {
 export function AskToExtendButton({ stay, ...props }) {
   const { t } = useText();
   const navigation = useNavigation();
-  // After a room change, it is the new room that can be kept longer.
-  if (stay.movesOn || stay.extension?.status === 'new') return null;
+  if (stay.extension?.status === 'new') return null;
   return (
     <Button
       variant="text"
       label={t('home.extend.title')}
-      onPress={() => navigation.navigate('AskToExtend', { stayId: stay.id })}
+      onPress={() => navigation.navigate('AskToExtend', { stayId: stay.lastStayId })}
       {...props}
     />
   );
@@ -75,6 +75,14 @@ export function DaysCard({ stay }) {
       </Row>
       <ProgressBar value={daysBetween(stay.start, today) + 1} max={daysBetween(stay.start, stay.end) + 1} />
       <Text variant="secondary">{format.period(stay.start, stay.end)}</Text>
+      {stay.movesOn && (
+        <Text weight="semibold">
+          {t('home.days.then', {
+            place: placeName(stay.next),
+            period: format.period(stay.next.start, stay.next.end),
+          })}
+        </Text>
+      )}
       <ExtensionNews stay={stay} />
     </Card>
   );

@@ -72,6 +72,7 @@ function Wifi({ name, password }) {
       icon="wifi"
       overline={name && t('home.house.wifi')}
       title={name ?? t('home.house.wifi')}
+      needs={96}
       trailing={controls}
     >
       {Boolean(password) && (
@@ -113,6 +114,7 @@ export function HouseFacts({ stay = {}, heading, forTheDoor }) {
         icon="phone"
         overline={t('home.house.dutyPhone')}
         title={dutyPhone}
+        needs={140}
         trailing={<Button variant="tonal" label={t('home.house.call')} onPress={() => dial(dutyPhone)} />}
       />
     ),

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { moveInCheckEndsAt } from '@tenant-housing/common/rules/moveOuts';
+import { moveInCheckEndsAt, moveOutDueOn } from '@tenant-housing/common/rules/moveOuts';
 import { dotted, placeName } from '@tenant-housing/common/text/names';
 import { ListCard } from '../../../components/Card';
 import { ListRow } from '../../../components/lists/ListRow';
@@ -7,17 +7,26 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { useText } from '../../../contexts/LanguageContext';
 
-const MOVE_OUT_TONES = { overdue: 'red', returned: 'amber', lastDay: 'amber', moveOutOpen: 'blue' };
+const MOVE_OUT_TONES = {
+  overdue: 'red',
+  returned: 'amber',
+  movedOn: 'amber',
+  lastDay: 'amber',
+  moveOutOpen: 'blue',
+};
 
 const ROWS = {
   move_out: ({ t, format }, item, stay) => ({
     icon: 'logout',
     tone: MOVE_OUT_TONES[stay.phase],
-    title: t('home.pending.moveOut'),
-    subtitle: t('home.pending.moveOutDue', {
-      room: t('home.room', { label: stay.roomLabel }),
-      date: format.day(stay.end),
-    }),
+    title: stay.phase === 'returned' ? t('home.phases.returned.label') : t('home.pending.moveOut'),
+    subtitle:
+      stay.phase === 'returned'
+        ? dotted([t('home.room', { label: stay.roomLabel }), t('home.phases.returned.action')])
+        : t('home.pending.moveOutDue', {
+            room: t('home.room', { label: stay.roomLabel }),
+            date: format.day(stay.hasCode ? stay.end : moveOutDueOn(stay)),
+          }),
     to: ['MoveOut', { stayId: stay.id }],
   }),
   move_in: ({ t, format }, item, stay) => ({

@@ -1,6 +1,7 @@
 import { useDeferredValue } from 'react';
 import { Row } from '../../../components/screen/Layout';
 import { CurrentNotices } from '../../houseNotices/components/CurrentNotices';
+import { LockOutRow } from '../../lockOuts/components/LockOutRow';
 import { ArrivalCard } from './ArrivalCard';
 import { ArrivalQuestion } from './ArrivalQuestion';
 import { AskToExtendButton, DaysCard, ExtensionNews } from './DaysCard';
@@ -18,21 +19,26 @@ function BeforeTheCode({ stay }) {
 }
 
 function AfterTheCode({ stay }) {
+  // After a room change, it is the new room that can be kept longer.
+  const mayGoOn = !stay.closedAt && !stay.movesOn;
   return (
     <>
+      <LockOutRow stay={stay} />
       <PhaseCard stay={stay} />
-      {!stay.closedAt && <ExtensionNews stay={stay} />}
+      {mayGoOn && <ExtensionNews stay={stay} />}
       <Row wrap>
         <CantGetInButton grow stay={stay} />
-        {!stay.closedAt && <AskToExtendButton grow variant="outline" stay={stay} />}
+        {mayGoOn && <AskToExtendButton grow variant="outline" stay={stay} />}
       </Row>
     </>
   );
 }
 
 /** The door code comes first, unless a move-out has come back. */
-function WithTheCode({ stay, children }) {
+function WithTheCode({ stay, isWelcomed, children }) {
   const isReturned = stay.phase === 'returned';
+  const hasCard = stay.phase === 'firstDay' ? isWelcomed : !isReturned;
+  const hasNextRoom = stay.next?.start <= stay.today;
   const isCodeRendered = useDeferredValue(true, false);
   return (
     <>
@@ -40,25 +46,26 @@ function WithTheCode({ stay, children }) {
       <DoorCodeCard stay={stay} />
       {isCodeRendered && (
         <>
+          <LockOutRow stay={stay} />
           <CurrentNotices notices={stay.notices} propertyId={stay.propertyId} />
           {stay.arrivedAt === null && <ArrivalQuestion stay={stay} />}
+          {hasCard && <PhaseCard stay={stay} />}
           {children}
-          {!isReturned && <PhaseCard stay={stay} />}
-          <DaysCard stay={stay} />
+          {!hasNextRoom && <DaysCard stay={stay} />}
         </>
       )}
     </>
   );
 }
 
-/** `children` go right under the door code. */
-export function StayCards({ stay, children }) {
+/** `children` go between the door code and the days that are left. */
+export function StayCards({ stay, ...props }) {
   const whenNoCode = stay.phase === 'upcoming' ? BeforeTheCode : AfterTheCode;
   const Cards = stay.hasCode ? WithTheCode : whenNoCode;
   return (
     <>
       <Hero stay={stay} />
-      <Cards stay={stay}>{children}</Cards>
+      <Cards stay={stay} {...props} />
     </>
   );
 }

@@ -83,12 +83,20 @@ const Dashboard = memo(function Dashboard({ data, dataUpdatedAt, navigation }) {
   const isUpcoming = stay.phase === 'upcoming';
   // Someone who is still on the way needs the address without scrolling.
   const isOnTheWay = !isWide && (isUpcoming || (stay.phase === 'firstDay' && !stay.roomCheckedAt));
+  // A first day asks one thing at a time, and once: to arrive, and then to check the room.
+  const isWelcomed = stay.phase === 'firstDay' && stay.arrivedAt !== null && leading.length === 1;
+  const isInWelcome = ({ type, stayId }) => isWelcomed && type === 'move_in' && stayId === stay.id;
   const first = (
     <>
       {leading.length > 1 && <Banner icon="swap-horizontal" message={t('home.twoRooms')} />}
       {leading.map((current) => (
-        <StayCards key={current.id} stay={current}>
-          {isOnTheWay && current === stay && <HouseFacts stay={stay} />}
+        <StayCards key={current.id} stay={current} isWelcomed={isWelcomed}>
+          {isOnTheWay && current === leading.at(-1) && (
+            <HouseFacts
+              stay={stay}
+              heading={current !== stay && <SectionHeader title={stay.propertyName} />}
+            />
+          )}
         </StayCards>
       ))}
       {isOnTheWay && isUpcoming && <HouseFacts stay={stay} />}
@@ -98,7 +106,7 @@ const Dashboard = memo(function Dashboard({ data, dataUpdatedAt, navigation }) {
     <>
       <PendingList
         title={isUpcoming ? t('home.pending.beforeArrival') : t('home.pending.title')}
-        items={pending}
+        items={pending.filter((item) => !isInWelcome(item))}
         stays={stays}
         arrivesOn={isUpcoming && stay.start}
       />

@@ -1,8 +1,30 @@
 import { MINUTE } from '@tenant-housing/common/rules/dates';
+import { useState } from 'react';
 import { ListCard } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
 import { useText } from '../../../contexts/LanguageContext';
 import { useNow } from '../../../services/server/useNow';
 import { HouseNoticeRow } from './HouseNoticeRow';
+
+const FOLDED = { characters: 120, lines: 2 };
+
+/** A long text is folded, so that what is below the notices stays in sight. */
+function Notice({ notice }) {
+  const [isOpen, setOpen] = useState(false);
+  const text = notice.text ?? '';
+  if (text.length <= FOLDED.characters && text.split('\n').length <= FOLDED.lines)
+    return <HouseNoticeRow notice={notice} />;
+  return (
+    <HouseNoticeRow
+      notice={notice}
+      textLines={isOpen ? undefined : FOLDED.lines}
+      trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />}
+      chevron={false}
+      aria-expanded={isOpen}
+      onPress={() => setOpen(!isOpen)}
+    />
+  );
+}
 
 /** Those of `notices` that are for a property, under a `heading`. Each goes at its end, offline too. */
 export function CurrentNotices({ notices = [], propertyId, heading }) {
@@ -17,7 +39,7 @@ export function CurrentNotices({ notices = [], propertyId, heading }) {
       {heading}
       <ListCard role="group" aria-label={t('houseNotices.title')}>
         {current.map((notice) => (
-          <HouseNoticeRow key={notice.id} notice={notice} />
+          <Notice key={notice.id} notice={notice} />
         ))}
       </ListCard>
     </>

@@ -13,12 +13,12 @@ export function placesOf({ properties }) {
   return names.join(', ') + (more > 0 ? ` +${more}` : '');
 }
 
-export function HouseNoticeRow({ notice, ...row }) {
+export function HouseNoticeRow({ notice, textLines, ...row }) {
   const { title, period } = wordHouseNotice(useText(), notice, useToday());
   return (
     <ListRow icon={NOTICE_ICONS[notice.kind]} tone="amber" title={title} subtitle={period} {...row}>
       {Boolean(notice.text) && (
-        <Text variant="secondary" color="text">
+        <Text variant="secondary" color="text" numberOfLines={textLines}>
           {notice.text}
         </Text>
       )}

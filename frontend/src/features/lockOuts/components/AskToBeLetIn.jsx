@@ -1,12 +1,8 @@
-import { asksToBeLetIn, isFreshLockOut } from '@tenant-housing/common/rules/cases';
-import { MINUTE } from '@tenant-housing/common/rules/dates';
 import { Banner, Card, Stack, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { useLockOuts } from '../../../services/cases';
 import { hurryOutbox, retryEntries } from '../../../services/outbox/outbox';
-import { useWaiting } from '../../../services/outbox/useOutbox';
-import { useNow } from '../../../services/server/useNow';
+import { useOwnLockOut } from '../useOwnLockOut';
 import { AskButton } from './AskButton';
 import { Conversation } from './Conversation';
 
@@ -37,13 +33,7 @@ function OnItsWay({ entry }) {
 /** A resident's lock-out, from the first tap to its outcome. */
 export function AskToBeLetIn({ stay }) {
   const { t } = useText();
-  const now = useNow(MINUTE);
-  const query = useLockOuts();
-  const latest = query.items.find(({ stayId }) => stayId === stay.id);
-  const entry = useWaiting('request', query, query.items).find(
-    ({ payload, createdAt }) =>
-      asksToBeLetIn(payload) && payload.stayId === stay.id && isFreshLockOut(createdAt, now),
-  );
+  const { latest, entry, now } = useOwnLockOut(stay);
 
   return (
     <Card>

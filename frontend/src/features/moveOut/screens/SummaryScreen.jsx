@@ -141,9 +141,7 @@ function Summary({ moveOut, navigation }) {
       )}
       {!hasEnded && <LeavingQuestion {...{ form, stay, today }} />}
       <Banner
-        tone="amber"
-        icon="key-outline"
-        title={t('moveOut.summary.endsDoorCode')}
+        {...(!hasEnded && { tone: 'amber', icon: 'key-outline', title: t('moveOut.summary.endsDoorCode') })}
         message={t('moveOut.summary.final')}
       />
     </Screen>
