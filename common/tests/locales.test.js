@@ -149,6 +149,14 @@ test('texts name the operator, or else the app', () => {
   ]);
 });
 
+test('a centre button’s spoken name holds the word that it shows, so that voice control finds it', () => {
+  for (const language of LANGUAGES) {
+    const t = createTranslator(language, locales[language]);
+    for (const name of Object.keys(locales.en.navigation.actions))
+      assert.match(t(`navigation.actions.${name}`), new RegExp(t(`navigation.tabs.${name}`), 'i'));
+  }
+});
+
 test('every text is used', () => {
   const isUsed = (key) =>
     written.some((group) => isBelow(key, group)) || composed.some((pattern) => pattern.test(key));
