@@ -160,7 +160,8 @@ test('a resident asks to extend, and sees the company decline and then accept', 
 
   await ask();
   await shown(office, new RegExp(`The room is booked .*${next.name}`)).waitFor();
-  await becomes(() => button(office, 'Accept').isDisabled(), true);
+  await button(office, /^Accept until /).waitFor();
+  await button(office, 'Accept').waitFor({ state: 'detached' });
   await button(office, 'Decline').click();
   await shown(page, 'was declined').waitFor();
   await contact.post(`/stays/${next.stayId}/cancel`);
