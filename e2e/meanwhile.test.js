@@ -82,6 +82,17 @@ test('an abandoned contract stays abandoned, a namesake is pointed out, and the 
   await page.getByRole('heading', { name: 'Room 1a' }).waitFor();
   assert.equal((await staff.get(`/rooms/${room.id}`)).contractCompanyId, company.id);
 
+  for (const [path, name] of [
+    [`companies/${rival.id}`, company.name],
+    [`properties/${(await app.addProperty()).id}`, room.propertyName],
+  ]) {
+    await page.goto(`${app.url}/app/admin/${path}`);
+    await button(page, /^Edit details/).click();
+    await field(page, 'Name').fill(name.toUpperCase());
+    await button(page, 'Save').click();
+    await shown(page, new RegExp(`“${name}” exists already`)).waitFor();
+  }
+
   const portfolio = await app.open(await app.addContact(company), '/portfolio');
   await shown(portfolio, room.propertyName).waitFor();
   await staff.patch(`/properties/${room.propertyId}`, { archived: true });
