@@ -34,6 +34,8 @@ const newcomer = {
 export const inviteInput = z
   .object({
     ...newcomer,
+    // A known person, in place of their address.
+    userId: id.nullish(),
     project,
     askFirst,
     role: z.enum(ROLES).default('resident'),

@@ -15,3 +15,9 @@ export const usePhoneNumbers = (stayIds) =>
     gcTime: 0,
     meta: { persist: false },
   });
+
+/** What the Invite screen takes to book this person again, or null if they cannot be booked. */
+export function bookingParams({ id, name, email, role, inviteState }) {
+  if (role !== 'resident' || inviteState === 'deactivated') return null;
+  return email ? { name, email } : { name, userId: id };
+}

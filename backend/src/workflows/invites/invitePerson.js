@@ -6,9 +6,10 @@ import { notify } from '../../events/notices.js';
 import { announceInvite } from '../../services/people/announcing.js';
 import { loadCompany } from '../../services/places/companies.js';
 import { lockRoom } from '../../records/rooms.js';
+import { lockPerson } from '../people/changePerson.js';
 import { bookStay } from '../stays/changeStay.js';
 import { inviteExpiry, mailInvite } from '../../services/invites/invites.js';
-import { personToInvite } from '../../services/invites/people.js';
+import { obstacleToInviting, personToInvite } from '../../services/invites/people.js';
 
 async function companyOfInvitee(call, { role, companyId }, room) {
   const { user } = call;
@@ -22,6 +23,14 @@ async function companyOfInvitee(call, { role, companyId }, room) {
   return room?.contractCompanyId ?? null;
 }
 
+async function lockKnownPerson(call, invite) {
+  const person = await lockPerson(call, invite.userId);
+  if (invite.email && invite.email !== person.email) throw invalidField('email', 'invalid');
+  const obstacle = obstacleToInviting(call.user, person, invite);
+  if (obstacle) throw new Refusal(obstacle);
+  return person;
+}
+
 /**
  * Creates the person, the invite and, with a room, the stay. `call.user` is null on the command line.
  * `lockedPerson` is someone known, whom no address would find.
@@ -30,8 +39,9 @@ export async function invitePerson(call, input, lockedPerson) {
   const { roomId, start, end, holdBack } = input;
   const room = roomId && (await lockRoom(call, roomId));
   const companyId = await companyOfInvitee(call, input, room);
-  const person = lockedPerson ?? (await personToInvite(call, { ...input, companyId }));
-  if (fold(input.name) !== person.searchText) {
+  const person =
+    lockedPerson ?? (await (input.userId ? lockKnownPerson : personToInvite)(call, { ...input, companyId }));
+  if (!input.userId && fold(input.name) !== person.searchText) {
     call.warnings?.push({ code: 'known_address', name: person.name, email: person.email });
   }
   const stayId = room && (await bookStay(call, room, { ...input, userId: person.id, userName: person.name }));

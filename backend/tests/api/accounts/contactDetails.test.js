@@ -175,3 +175,24 @@ test('someone whose stored address would now be refused can still sign in', asyn
   );
   assert.equal((await server.signIn('søren@example.com')).id, resident.id);
 });
+
+test('someone with no address is booked again by their id, by their own company alone', async () => {
+  const [{ contact, room }, other] = [await server.addCrew(), await server.addCrew()];
+  const booking = (days, more) => ({
+    name: 'Jan Lis',
+    language: 'pl',
+    roomId: room.id,
+    start: day(days),
+    end: day(days + 5),
+    ...more,
+  });
+  const { userId } = await contact.post('/invites', booking(20));
+
+  await contact.post('/invites', booking(40, { userId, askFirst: true }));
+
+  assert.equal((await contact.get(`/portfolio/people/${userId}/stays`)).items.length, 2);
+  const asks = (who, more) => who.send('POST', '/invites', booking(60, { userId, ...more }));
+  await refused(asks(other.contact, { roomId: other.room.id }), 404, 'not_found');
+  await refused(asks(contact, { userId: contact.id }), 409, 'not_a_resident');
+  await refused(asks(contact, { email: 'jan@example.com' }), 400, 'invalid_input');
+});

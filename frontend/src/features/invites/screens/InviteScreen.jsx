@@ -30,7 +30,7 @@ import { WeekChips } from '../components/WeekChips';
 import { ADDRESS_REFUSALS, announceInvite, inviteFormInput } from '../inviteForm';
 
 // They come from an address, which anyone can mistype.
-const prefilled = ({ roomId, start, end, role, companyId, name = '', email = '' } = {}, isStaff) => ({
+const prefilled = ({ roomId, start, end, role, companyId, userId, name = '', email = '' } = {}, isStaff) => ({
   name: String(name),
   email: String(email),
   role: isStaff && ROLES.includes(role) ? role : 'resident',
@@ -38,6 +38,7 @@ const prefilled = ({ roomId, start, end, role, companyId, name = '', email = '' 
   roomId: id.safeParse(roomId).data,
   start: asDate(start),
   end: asDate(end),
+  ...(name && id.safeParse(userId).success && { userId }),
 });
 
 export function InviteScreen({ route, navigation }) {
@@ -114,33 +115,45 @@ export function InviteScreen({ route, navigation }) {
       )}
 
       <SectionHeader title={t('crew.invite.person')} />
-      <Card>
-        <PersonFields
-          field={form.field}
-          addressError={isAddressRefused ? errorText(error) : undefined}
-          isAddressOptional={booksRoom}
-        >
-          <PhoneField optional {...form.field('phone')} />
-        </PersonFields>
-        {isStaff && (
-          <ChoiceGroup
-            label={t('crew.invite.role')}
-            options={ROLES.map((value) => ({ value, label: t(`auth.roles.${value}`) }))}
-            {...form.field('role')}
+      {wished.userId ? (
+        <ListCard>
+          <ListRow
+            icon="account-outline"
+            tone="neutral"
+            title={wished.name}
+            subtitle={t('stays.invite.no_address')}
           />
-        )}
-        {isStaff && values.role !== 'staff' && (
-          <CompanyField
-            noneLabel={
-              values.role === 'resident' && (booksRoom ? t('crew.invite.companyOfRoom') : t('crew.noCompany'))
-            }
-            {...form.field('companyId')}
-          />
-        )}
-        {isStaff && values.role === 'resident' && (
-          <Switch label={t('crew.invite.withRoom')} {...form.field('withRoom')} />
-        )}
-      </Card>
+        </ListCard>
+      ) : (
+        <Card>
+          <PersonFields
+            field={form.field}
+            addressError={isAddressRefused ? errorText(error) : undefined}
+            isAddressOptional={booksRoom}
+          >
+            <PhoneField optional {...form.field('phone')} />
+          </PersonFields>
+          {isStaff && (
+            <ChoiceGroup
+              label={t('crew.invite.role')}
+              options={ROLES.map((value) => ({ value, label: t(`auth.roles.${value}`) }))}
+              {...form.field('role')}
+            />
+          )}
+          {isStaff && values.role !== 'staff' && (
+            <CompanyField
+              noneLabel={
+                values.role === 'resident' &&
+                (booksRoom ? t('crew.invite.companyOfRoom') : t('crew.noCompany'))
+              }
+              {...form.field('companyId')}
+            />
+          )}
+          {isStaff && values.role === 'resident' && (
+            <Switch label={t('crew.invite.withRoom')} {...form.field('withRoom')} />
+          )}
+        </Card>
+      )}
 
       {booksRoom && (
         <>

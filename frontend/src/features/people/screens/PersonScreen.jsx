@@ -15,7 +15,7 @@ import {
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { usePerson, usePersonCases } from '../../../services/people';
+import { bookingParams, usePerson, usePersonCases } from '../../../services/people';
 import { usePersonStays } from '../../../services/portfolio';
 import { CaseRow } from '../../cases';
 import { InviteActions, InvitePill } from '../../stays';
@@ -50,6 +50,7 @@ function Actions({ person, navigation }) {
   const { t } = useText();
   const isStaff = useSession().user.role === 'staff';
   const [isEditing, setEditing] = useState(false);
+  const booking = bookingParams(person);
   const open = (screen) => () => navigation.navigate(screen, { userId: person.id });
   return (
     <>
@@ -60,6 +61,13 @@ function Actions({ person, navigation }) {
           title={t('stays.person.edit')}
           onPress={() => setEditing(true)}
         />
+        {booking && (
+          <ListRow
+            icon="calendar-plus"
+            title={t('portfolio.people.book', { name: person.name })}
+            onPress={() => navigation.navigate('Invite', booking)}
+          />
+        )}
         {isStaff && person.role === 'resident' && (
           <ListRow
             icon="message-text-outline"

@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { IconButton, Pill, Row, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
+import { bookingParams } from '../../../services/people';
 import { InvitePill, StayPill } from '../../stays';
 
 /** An invite that waits matters most, except in tonight's list. */
@@ -12,16 +13,17 @@ export function Standing({ person, stay, today, isTonight }) {
   return <Pill label={t(`portfolio.people.without.${person.role}`)} />;
 }
 
-/** For a resident with no room. The form finds them by their address. */
-export function BookButton({ person: { name, email, role, inviteState, stays } }) {
+/** For a resident with no room. */
+export function BookButton({ person }) {
   const { t } = useText();
   const navigation = useNavigation();
-  if (stays.length > 0 || !email || role !== 'resident' || inviteState === 'deactivated') return null;
+  const booking = bookingParams(person);
+  if (person.stays.length > 0 || !booking) return null;
   return (
     <IconButton
       icon="calendar-plus"
-      label={t('portfolio.people.book', { name })}
-      onPress={() => navigation.navigate('Invite', { name, email })}
+      label={t('portfolio.people.book', { name: person.name })}
+      onPress={() => navigation.navigate('Invite', booking)}
     />
   );
 }
