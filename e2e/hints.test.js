@@ -1,10 +1,11 @@
 // What one event makes an open app ask for, and what a screen shows meanwhile.
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { DAY } from '@tenant-housing/common/rules/dates';
 import { becomes, eventually } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
-import { holdBack } from './support/device.js';
+import { holdBack, watchRequests } from './support/device.js';
 import { button, buttonWith, shown } from './support/finding.js';
 
 const app = await startApp();
@@ -12,15 +13,6 @@ after(app.stop);
 
 const MESSAGE_BADGE = '/messages/unread';
 const UPDATES = '/inbox?needsDecision=false';
-
-function watchRequests(page) {
-  const asked = [];
-  page.on('request', (request) => {
-    const { pathname, search } = new URL(request.url());
-    if (request.resourceType() === 'xhr' && !pathname.includes('/media/')) asked.push(pathname + search);
-  });
-  return asked;
-}
 
 test('an event costs at most three requests, and a covered screen catches up when it returns', async () => {
   const { resident } = await app.addCrew();
@@ -73,6 +65,11 @@ test('an event costs at most three requests, and a covered screen catches up whe
     () => app.staff.put(`/cases/${id}/urgent`, { urgent: true }),
     ['/inbox/unread', '/today?fold=true'],
   );
+
+  // The app learns the server's time from its next reply.
+  app.clock.advance(DAY);
+  await write();
+  await eventually(() => asked.includes('/turnarounds/counts'), 'a refetch for the new day');
 });
 
 test('a dialog closes before the screen is fetched again, which is faded until then', async () => {

@@ -25,6 +25,15 @@ const always = () => true;
 const never = () => false;
 const ifShown = ({ hint, data }) => !hint.id || holds(data, hint.id);
 
+// A hint that names no place may be about any. One whose place is null, such as an enquiry's, is about none.
+const ifRoomShown = ({ hint: { roomId }, path, data }) =>
+  roomId === undefined || (roomId !== null && (path.includes(roomId) || holds(data, roomId)));
+
+const isElsewhere = ({ hint, params }) =>
+  Boolean(params.propertyId) && ![undefined, params.propertyId].includes(hint.propertyId);
+
+const unlessElsewhere = (change) => !isElsewhere(change) || ifShown(change);
+
 const each = (kinds, rule = always) => Object.fromEntries(kinds.map((kind) => [kind, rule]));
 
 const CASES = Object.keys(CASE_KINDS);
@@ -33,20 +42,30 @@ const INBOX_CASES = listedIn('inbox');
 
 const KINDS = [
   ...CASES,
-  ...['stay', 'person', 'invite', 'company', 'property', 'room', 'checklist', 'document'],
+  ...['stay', 'answer', 'person', 'account', 'company', 'property', 'room', 'checklist', 'document'],
   ...['message', 'read', 'notice', 'house_notice', 'clock', 'mail', 'restore'],
 ];
 
 const NAMES = each(['person', 'company', 'property', 'room']);
 const CASE_ROWS = { ...NAMES, ...each(['room', 'stay', 'read'], ifShown) };
-const BOOKINGS = { ...NAMES, ...each(['stay', 'invite']) };
-const ROOM_STATES = { ...BOOKINGS, ...each([...CASES, 'checklist', 'document', 'mail']) };
+const ACCOUNTS = each(['person', 'company', 'account', 'mail']);
+const BOOKINGS = { ...NAMES, ...each(['stay', 'account']) };
+const READINESS = {
+  ...BOOKINGS,
+  ...each(['door_code', 'checklist'], ifRoomShown),
+  ...each(['document', 'mail']),
+};
 
-function mayEnterInbox({ kind, status, pressing }, { type, ids, raised, needsDecision, stillThere }) {
-  if (ids || (type && type !== kind)) return false;
-  if (raised) return pressing !== false;
-  if (!needsDecision) return true;
+function mayEnterInbox({ hint, params, user }) {
+  const { kind, status, pressing } = hint;
+  const { type, ids, raised, needsDecision, stillThere } = params;
   const { decidedIn } = CASE_KINDS[kind];
+  if (ids) return ids.includes(hint.id);
+  if ((type && type !== kind) || isElsewhere({ hint, params })) return false;
+  if (raised) return pressing !== false;
+  if (needsDecision === undefined) return true;
+  // A contact decides all that waits in their inbox. Staff cannot tell from a hint whether they do.
+  if (!needsDecision) return user.role !== 'company' || !status || status !== decidedIn;
   return Boolean(decidedIn) && (!status || status === decidedIn) && (!stillThere || kind === 'move_out');
 }
 
@@ -67,7 +86,11 @@ const TABLE = [
   [/^\/home$/, each(KINDS), always],
   [
     /^\/stays\/[^/]+\/move-out$/,
-    { ...NAMES, ...each(['move_out', 'defect', 'checklist']), stay: ifShown, read: ifShown },
+    {
+      ...NAMES,
+      ...each(['move_out', 'checklist', 'room'], ifRoomShown),
+      ...each(['stay', 'answer', 'read'], ifShown),
+    },
     ifResident,
   ],
   [
@@ -91,17 +114,21 @@ const TABLE = [
     /^\/inbox$/,
     {
       ...CASE_ROWS,
-      ...each(INBOX_CASES, (change) => mayEnterInbox(change.hint, change.params) || ifShown(change)),
+      ...each(INBOX_CASES, (change) => mayEnterInbox(change) || ifShown(change)),
     },
   ],
-  [/^\/inbox\/counts$/, { ...NAMES, ...each([...INBOX_CASES, 'stay', 'read']) }],
+  [/^\/inbox\/counts$/, { ...NAMES, ...each([...INBOX_CASES, 'read']) }],
   [/^\/inbox\/unread$/, each([...INBOX_CASES, 'read'])],
-  [/^\/cases\/[^/]+$/, { ...CASE_ROWS, ...each(CASES, ifShown), stay: always }],
+  [
+    /^\/cases\/[^/]+$/,
+    { ...CASE_ROWS, ...each([...CASES, 'stay'], (change) => ifShown(change) || ifRoomShown(change)) },
+  ],
+  [/^\/extensions\//, { ...NAMES, ...each(['extension', 'stay']) }],
   [/^\/reports$|\/cases$/, { ...CASE_ROWS, ...each(CASES) }],
   [
     /^\/updates(\/count)?$/,
     {
-      ...each([...INBOX_CASES, 'house_notice'], ifResident),
+      ...each([...INBOX_CASES, 'house_notice', 'document'], ifResident),
       notice: always,
       read: (change) => ifResident(change) || !change.hint.id,
     },
@@ -113,19 +140,37 @@ const TABLE = [
     { ...NAMES, message: ({ hint, path }) => path.includes(hint.threadUserId) },
   ],
   [/^\/portfolio\/(summary|nights|nights\/stays)$|^\/projects$/, BOOKINGS],
-  [/^\/portfolio\/(rooms|people|arrivals)\b|^\/stays\/[^/]+$/, ROOM_STATES],
+  [
+    /^\/portfolio\/rooms(\/[^/]+)?$/,
+    {
+      ...READINESS,
+      ...each(CASES, ifRoomShown),
+      ...each(['stay', 'room'], unlessElsewhere),
+      account: ifShown,
+      person: (change) => Boolean(change.params.q) || ifShown(change),
+    },
+  ],
+  [/^\/portfolio\/(rooms|people|arrivals)\b|^\/stays\/[^/]+$/, READINESS],
+  [/^\/(stay-changes|phone-numbers|crew-imports|room-imports)\b/, BOOKINGS],
+  [/^\/rooms\/[^/]+(\/lock)?$/, { ...NAMES, ...each(['stay', 'door_code'], ifRoomShown) }],
+  [/^\/rooms\/[^/]+\/checklist$/, { ...NAMES, ...each(['checklist', 'stay'], ifRoomShown) }],
+  [/^\/checklist-templates$/, each(['checklist'])],
+  [/^\/(documents|signatures)\b/, { ...BOOKINGS, document: always }],
   [/^\/reference-coverage\b/, { ...NAMES, ...each(['checklist', 'stay', 'move_out']) }],
   [/^\/time-entries\b/, each(['clock', 'person', 'property'])],
-  [/^\/properties$/, each(['property', 'room', 'company'])],
+  [/^\/properties\b|^\/report-places$/, each(['property', 'room', 'company'])],
   [/^\/house-notices\b/, each(['house_notice', 'property', 'room'])],
   [/^\/setup$/, { ...BOOKINGS, ...each(['checklist', 'document']) }],
-  [/^\/(companies|users)$/, BOOKINGS],
-  [/^\/failed-mails$/, each(['mail', 'person', 'invite'])],
+  [/^\/companies\b/, BOOKINGS],
+  [/^\/(users|assignees)$/, ACCOUNTS],
+  [/^\/users\/[^/]+$/, { ...ACCOUNTS, ...each(['person', 'account'], ifShown) }],
+  [/^\/failed-mails$/, ACCOUNTS],
 ];
 
 function kindOf({ kind, about, threadUserId }) {
   if (threadUserId) return 'message';
-  return about === 'invite' ? about : kind;
+  // A person's invite or language shows in few places, unlike their name.
+  return kind === 'person' && about ? 'account' : kind;
 }
 
 const rowOf = (path) => TABLE.find(([paths]) => paths.test(path)) ?? [];

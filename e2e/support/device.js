@@ -14,6 +14,16 @@ export async function choosePhotos(
   );
 }
 
+/** A list that grows by each request of the page to the API, photos aside. */
+export function watchRequests(page) {
+  const asked = [];
+  page.on('request', (request) => {
+    const { pathname, search } = new URL(request.url());
+    if (request.resourceType() === 'xhr' && !pathname.includes('/media/')) asked.push(pathname + search);
+  });
+  return asked;
+}
+
 /** Keeps the page's requests for `urls` waiting. Gives the function that lets them through. */
 export async function holdBack(page, urls) {
   let release;

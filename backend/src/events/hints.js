@@ -21,6 +21,9 @@ export function publish(call, event, { staff, companyId, userId, userIds = [] },
   call.afterCommit.push(({ sockets }) => sockets?.to(audience).emit(event, { ...hint, by: call.user?.id }));
 }
 
+/** Where a record is, for its hint: an app then leaves its lists of other places alone. */
+export const placeOf = ({ roomId, propertyId }) => ({ roomId, propertyId });
+
 export function disconnect(call, channel) {
   call.afterCommit.push(({ sockets }) => sockets?.in(channel).disconnectSockets(true));
 }

@@ -2,7 +2,7 @@ import { daysRemaining, hasMovedIn, stayStatus } from '@tenant-housing/common/ru
 import { insertRow } from '../database/prepared.js';
 import { lockRows, newId } from '../database/rows.js';
 import { found, Refusal } from '../errors.js';
-import { publish } from '../events/hints.js';
+import { placeOf, publish } from '../events/hints.js';
 import { stayAudience, visibleStays } from '../policies/stays.js';
 
 export const withStatus = (stay, today) => ({
@@ -65,7 +65,7 @@ export async function lockOpenStay(call, id) {
 }
 
 export const announceStay = (call, stay) =>
-  publish(call, 'status:changed', stayAudience(stay), { kind: 'stay', id: stay.id });
+  publish(call, 'status:changed', stayAudience(stay), { kind: 'stay', id: stay.id, ...placeOf(stay) });
 
 /** An import sets `call.fromList`, since a later list may change what a list did, but not what a person did. */
 export async function recordStayChange(call, stay, kind, details = {}) {

@@ -10,10 +10,7 @@ import { queryClient } from './server/queryClient';
 import { restoreIfNewer } from './server/queryStorage';
 import { session } from './session/session';
 import { useIsOnline } from './server/useConnection';
-import { useToday } from './server/useToday';
-
-// The server's midnight may come a moment after ours.
-const ASK_AGAIN_AFTER = 3000;
+import { MIDNIGHT_LAG, useToday } from './server/useToday';
 
 const backgroundFetch = defineBackgroundWork('fetch-door-code', async () => {
   // The system may have started the app for this alone, with no screen.
@@ -32,7 +29,7 @@ export function HomeUpkeep() {
   const isOnline = useIsOnline();
   const isOfEarlierDay = (home) => Boolean(home) && home.today < today;
   const { data, refetch } = useHome({
-    refetchInterval: ({ state }) => isOnline && isOfEarlierDay(state.data) && ASK_AGAIN_AFTER,
+    refetchInterval: ({ state }) => isOnline && isOfEarlierDay(state.data) && MIDNIGHT_LAG,
   });
   const needsNewDay = isOfEarlierDay(data);
 

@@ -10,7 +10,7 @@ import { fold } from '@tenant-housing/common/text/fold';
 import { sql } from 'kysely';
 import { insertRow } from '../../database/prepared.js';
 import { newId, updateRow } from '../../database/rows.js';
-import { publish } from '../../events/hints.js';
+import { placeOf, publish } from '../../events/hints.js';
 import { caseAudience } from '../../policies/cases.js';
 import { waitAfter, waitOfNewCase } from './waiting.js';
 import { noteMaskedTexts } from '../../policies/masking/maskedSearch.js';
@@ -44,6 +44,7 @@ export const hintOf = ({ user }, record, about) => ({
   id: record.id,
   status: record.status,
   about,
+  ...placeOf(record),
   lockOut: isLiveLockOut(record),
   pressing: Boolean(record.urgent || record.chased || record.overdue),
   reporterId: record.reporterId,

@@ -35,10 +35,10 @@ const storeCounts = prepared(({ db }, { roomIds }) => {
 /** Follows every change to the rooms' checklists. The caller holds the rooms' locks. */
 export const recount = ({ db }, roomIds) => storeCounts({ db }, { roomIds });
 
-export const announceChecklists = (call, id) =>
-  publish(call, 'status:changed', { staff: true }, { kind: 'checklist', id });
+export const announceChecklists = (call, id, roomId) =>
+  publish(call, 'status:changed', { staff: true }, { kind: 'checklist', id, roomId });
 
 export async function checklistChanged(call, roomId) {
   await recount(call, [roomId]);
-  announceChecklists(call, roomId);
+  announceChecklists(call, roomId, roomId);
 }

@@ -2,7 +2,7 @@ import { lockRows, newId, updateRow } from '../../database/rows.js';
 import { found, invalidField, Refusal } from '../../errors.js';
 import { publish } from '../../events/hints.js';
 import { notify } from '../../events/notices.js';
-import { loadProperty } from '../places/properties.js';
+import { loadProperty, propertyAudiences } from '../places/properties.js';
 import { residentsOf } from './overview.js';
 import { textForReader } from './reading.js';
 
@@ -16,7 +16,11 @@ async function addTexts({ db, now }, { id: documentId, version }, texts) {
   if (Number(added) !== texts.length) throw invalidField('language', 'taken');
 }
 
-const announce = (call, id) => publish(call, 'status:changed', { staff: true }, { kind: 'document', id });
+/** Companies hear too, since an arrival is ready only once its documents are signed. */
+async function announce(call, { id, propertyId }) {
+  for (const audience of await propertyAudiences(call, propertyId))
+    publish(call, 'status:changed', audience, { kind: 'document', id });
+}
 
 async function addVersion(call, document, { title, language, bodyMarkdown, translations }) {
   const texts = [{ title, language, bodyMarkdown, isOriginal: 1 }, ...translations];
@@ -28,7 +32,7 @@ async function addVersion(call, document, { title, language, bodyMarkdown, trans
       link: `/documents/${document.id}`,
     });
   }
-  announce(call, document.id);
+  await announce(call, document);
   return document.id;
 }
 
@@ -66,15 +70,14 @@ export async function archiveDocument(call, { id }) {
       .deleteFrom('notices')
       .where((eb) => eb.and({ userId: resident.id, link: `/documents/${id}` }))
       .execute();
-    publish(call, 'status:changed', { userId: resident.id }, { kind: 'document', id });
   }
-  announce(call, id);
+  await announce(call, document);
   return id;
 }
 
 export async function addTranslation(call, { id, version, title, language, bodyMarkdown }) {
   const document = await lockDocument(call, id, version);
   await addTexts(call, document, [{ title, language, bodyMarkdown }]);
-  announce(call, id);
+  await announce(call, document);
   return id;
 }

@@ -102,7 +102,12 @@ export async function answerItem(call, input) {
 
   if (record.itemCount !== items.length)
     await updateRow(call.db, 'cases', record.id, { itemCount: items.length });
-  // Only a resident for whom staff answer needs to hear of it: each hint makes an app refetch.
+  publish(
+    call,
+    'status:changed',
+    { staff: true, companyId: stay.companyId },
+    { kind: 'answer', id: stay.id },
+  );
   if (!isResident) publish(call, 'status:changed', { userId: stay.userId }, { kind: 'stay', id: stay.id });
   const replaced = await call.db
     .updateTable('moveOutAnswers')

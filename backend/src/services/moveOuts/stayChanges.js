@@ -2,7 +2,7 @@
 import { takesAnswers } from '@tenant-housing/common/rules/moveOuts';
 import { moveOutOpensOn } from '@tenant-housing/common/rules/stays';
 import { updateRow } from '../../database/rows.js';
-import { publish } from '../../events/hints.js';
+import { placeOf, publish } from '../../events/hints.js';
 import { caseAudience } from '../../policies/cases.js';
 import { moveCase } from '../cases/lifecycle.js';
 import { isStayPastDue } from './overdue.js';
@@ -38,9 +38,17 @@ async function markOverdue(call, moveOut) {
   else if (!record.overdue) await moveCase(call, record, { changes: { overdue: 1 } });
 }
 
+const announceRow = (call, record) =>
+  publish(call, 'status:changed', caseAudience(record), {
+    kind: record.type,
+    id: record.id,
+    pressing: false,
+    ...placeOf(record),
+  });
+
 async function clearOverdue(call, record) {
   await updateRow(call.db, 'cases', record.id, { overdue: 0 });
-  publish(call, 'status:changed', caseAudience(record), { kind: record.type, id: record.id });
+  announceRow(call, record);
 }
 
 /** For a locked stay that has new dates, has closed other than by approval, or has run past its end. */
@@ -60,4 +68,6 @@ export async function followStayChange(call, stay, oldEnd = stay.end) {
     await clearOverdue(call, record);
   }
   if (record || stay.end < call.today) await storeTally(call, stay);
+  // Its departure says in which section of the inbox it waits.
+  if (status === 'submitted') announceRow(call, record);
 }

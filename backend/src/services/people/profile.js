@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { updateRow } from '../../database/rows.js';
+import { announcePerson } from './announcing.js';
 
 export const loadProfile = ({ db }, userId) =>
   db
@@ -10,9 +11,11 @@ export const loadProfile = ({ db }, userId) =>
     .where('users.id', '=', userId)
     .executeTakeFirst();
 
-export async function changeProfile({ db, user }, { language = sql.ref('language'), pushToken, wantsMail }) {
+export async function changeProfile(call, { language, pushToken, wantsMail }) {
+  const { db, user } = call;
+  if (language && language !== user.language) announcePerson(call, user, 'language');
   await updateRow(db, 'users', user.id, {
-    language,
+    language: language ?? sql.ref('language'),
     pushToken,
     wantsMail: wantsMail === undefined ? undefined : Number(wantsMail),
   });

@@ -19,8 +19,8 @@ const naming = ({ name, city }) => ({
 
 const propertiesOf = ({ db, user }) => db.selectFrom('properties').selectAll().where(visibleProperties(user));
 
-/** A hint for all who may have the property on a screen. */
-export async function announceProperty(call, id) {
+/** All who may have the property on a screen. */
+export async function propertyAudiences(call, id) {
   const contracts = call.db
     .selectFrom('rooms')
     .select('contractCompanyId as companyId')
@@ -28,12 +28,12 @@ export async function announceProperty(call, id) {
     .where('propertyId', '=', id)
     .where('contractCompanyId', 'is not', null);
   const stays = await runningStays(call).where('rooms.propertyId', '=', id).execute();
-  const audiences = [
-    { staff: true },
-    ...(await contracts.execute()),
-    ...stays.map(({ userId }) => ({ userId })),
-  ];
-  for (const audience of audiences) publish(call, 'status:changed', audience, { kind: 'property', id });
+  return [{ staff: true }, ...(await contracts.execute()), ...stays.map(({ userId }) => ({ userId }))];
+}
+
+export async function announceProperty(call, id) {
+  for (const audience of await propertyAudiences(call, id))
+    publish(call, 'status:changed', audience, { kind: 'property', id });
 }
 
 export async function createProperty(call, input) {

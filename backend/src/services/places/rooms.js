@@ -18,7 +18,7 @@ export const announceRoom = (call, room) =>
     call,
     'status:changed',
     { staff: true, companyId: room.contractCompanyId },
-    { kind: 'room', id: room.id },
+    { kind: 'room', id: room.id, roomId: room.id, propertyId: room.propertyId },
   );
 
 const labelling = (label) => ({ label, sortKey: naturalSortKey(label), searchText: fold(label) });

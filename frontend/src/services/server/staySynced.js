@@ -14,6 +14,7 @@ import { isOnline } from './serverStatus';
 import { sendRevocations } from '../session/revocations';
 import { session } from '../session/session';
 import { openSocket } from './socket';
+import { MIDNIGHT_LAG, onNewDay } from './useToday';
 
 const PROBE_INTERVAL = 10_000;
 
@@ -100,8 +101,13 @@ export function watchServer(sessionId) {
   socket = opened;
   hurryOutbox();
   quietly(pushChannel.register().then((pushToken) => pushToken && updateProfile({ pushToken })));
+  // No hint says that a day has begun. Of a resident's screens only Home changes then, and it sees to that itself.
+  const stopWatchingDays = onNewDay(() => {
+    if (session.get().user?.role !== 'resident') setTimeout(refreshEverything, MIDNIGHT_LAG);
+  });
 
   return () => {
+    stopWatchingDays();
     opened.close();
     pushChannel.clear();
     socket = null;

@@ -4,6 +4,9 @@ import { onForeground } from '../../platform/lifecycle/foreground';
 import { installation } from '../installation';
 import { clockOffset, serverNow } from './serverClock';
 
+/** The server's midnight may come a moment after ours. */
+export const MIDNIGHT_LAG = 3000;
+
 const today = () => dateIn(installation.get().timeZone, serverNow());
 
 function subscribe(onChange) {
@@ -25,3 +28,12 @@ function subscribe(onChange) {
 
 /** Today's date in the operator's zone, by the server's clock. It changes at midnight. */
 export const useToday = () => useSyncExternalStore(subscribe, today);
+
+/** Returns a function that stops it. */
+export function onNewDay(handler) {
+  let known = today();
+  return subscribe(() => {
+    if (today() !== known) handler();
+    known = today();
+  });
+}
