@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useStyles } from '../contexts/ThemeContext';
+import { useRoomForText } from '../styles/layout';
 import { Row } from './screen/Layout';
 import { RoundIcon } from './RoundIcon';
 import { Text } from './Text';
@@ -7,6 +8,7 @@ import { Text } from './Text';
 /** `entries` are `{ key, icon, tone, title, time, detail?, content? }`. */
 export function Timeline({ entries }) {
   const styles = useStyles(makeStyles);
+  const roomForTitle = useRoomForText(140);
   return (
     <View role="list">
       {entries.map(({ key, icon, tone, title, time, detail, content }, index) => {
@@ -19,7 +21,9 @@ export function Timeline({ entries }) {
             </View>
             <View style={[styles.entry, !isLast && styles.spaced]}>
               <Row justify="space-between" align="baseline" wrap style={styles.heading}>
-                <Text weight="semibold">{title}</Text>
+                <Text weight="semibold" style={roomForTitle}>
+                  {title}
+                </Text>
                 <Text variant="caption">{time}</Text>
               </Row>
               {Boolean(detail) && <Text variant="secondary">{detail}</Text>}

@@ -1,3 +1,4 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { useWaiting } from './outbox/useOutbox';
 import { usePagedList } from './server/usePagedList';
 import { useResource } from './server/useResource';
@@ -6,7 +7,11 @@ import { useWrite } from './server/useWrite';
 export const useThreads = (q) => usePagedList('/threads', { q: q || undefined });
 
 export const useResidentSearch = (q) =>
-  usePagedList('/users', { role: 'resident', q: q || undefined, limit: 20 }, { meta: { persist: false } });
+  usePagedList(
+    '/users',
+    { role: 'resident', q: q || undefined, limit: 20 },
+    { meta: { persist: false }, placeholderData: keepPreviousData },
+  );
 
 export const useUnreadMessages = () => useResource('/messages/unread').data?.count ?? 0;
 
