@@ -47,9 +47,12 @@ const movesSoon = (eb, column, { today, user }, { project }) =>
     ofProject(project)(eb),
   ]);
 
-/** What each tile counts, and filters by: the rooms that have such an open stay. The vacant are those left over. */
+/** A resident or a block has the room. A room with neither is vacant. */
+export const takesToday = (eb, { today }) => takes(eb, { start: today, end: today });
+
+/** What each tile counts, and filters by: the rooms that have such an open stay. */
 export const STAY_STATES = {
-  occupied: (eb, { today }) => takes(eb, { start: today, end: today }),
+  occupied: (eb, call) => takesToday(eb, call).and('stays.userId', 'is not', null),
   arriving: (eb, call, filters) => movesSoon(eb, 'stays.start', call, filters),
   leaving: (eb, call, filters) => movesSoon(eb, 'stays.end', call, filters),
 };
@@ -106,7 +109,7 @@ export async function roomsMatching(call, filters) {
         ...Object.entries(STAY_STATES).flatMap(([state, holds]) =>
           filters[state] ? hasStay(holds(eb, call, filters)) : [],
         ),
-        ...(filters.vacant ? [eb.not(hasStay(STAY_STATES.occupied(eb, call)))] : []),
+        ...(filters.vacant ? [eb.not(hasStay(takesToday(eb, call)))] : []),
         ...(period ? [eb.not(hasStay(takes(eb, period)))] : []),
       ]);
     });

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { periodOf, roomsInScope, STAY_STATES, takes } from './filters.js';
+import { periodOf, roomsInScope, STAY_STATES, takes, takesToday } from './filters.js';
 
 const COUNTS = ['rooms', 'occupied', 'vacant', 'arriving', 'leaving', 'free'];
 
@@ -21,6 +21,7 @@ export async function summarizePortfolio(call, filters) {
       'rooms.propertyId',
       sql`count(distinct rooms.id)`.as('rooms'),
       ...Object.entries(STAY_STATES).map(([state, holds]) => roomsWhere(holds(eb, call, filters)).as(state)),
+      roomsWhere(takesToday(eb, call)).as('takenToday'),
       ...(period ? [roomsWhere(takes(eb, period)).as('taken')] : []),
     ])
     .groupBy('rooms.propertyId');
@@ -36,7 +37,7 @@ export async function summarizePortfolio(call, filters) {
 
   const properties = rows.map((row) => ({
     ...row,
-    vacant: row.rooms - row.occupied,
+    vacant: row.rooms - row.takenToday,
     free: period ? row.rooms - row.taken : 0,
   }));
   const total = (count) => properties.reduce((sum, property) => sum + property[count], 0);

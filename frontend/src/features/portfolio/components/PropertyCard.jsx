@@ -9,7 +9,7 @@ import { STAY_LOOKS } from '../../stays';
 export function PropertyCard({ property, onPress }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
-  const { name, city, photoKey, rooms, occupied } = property;
+  const { name, city, photoKey, rooms, occupied, vacant } = property;
   return (
     <Card onPress={onPress} style={[styles.card, useIsTextLarge() && styles.stacked]}>
       {photoKey ? (
@@ -28,7 +28,7 @@ export function PropertyCard({ property, onPress }) {
           <Icon name="chevron-right" />
         </Row>
         <Row wrap gap={6}>
-          {occupied === rooms && <Pill {...STAY_LOOKS.occupied} label={t('portfolio.full')} />}
+          {vacant === 0 && <Pill {...STAY_LOOKS.occupied} label={t('portfolio.full')} />}
           {['vacant', 'arriving', 'leaving']
             .filter((state) => property[state] > 0)
             .map((state) => (
