@@ -26,7 +26,7 @@ export function lastNightOf({ end, closedAt }, timeZone) {
  * `countRoom(room)` gives a room's figures, and sets `booked` and `away` on each of its stays.
  * `nights` holds, for each date, the figures of all the rooms counted so far.
  */
-export function nightCounter({ from, to }, scope, timeZone) {
+export function nightCounter({ from, to }, timeZone) {
   const length = daysBetween(from, to) + 1;
   const nights = Array.from({ length }, (_, night) => ({ date: addDays(from, night), ...noNights() }));
   const numbers = new Map(nights.map(({ date }, night) => [date, night]));
@@ -43,7 +43,7 @@ export function nightCounter({ from, to }, scope, timeZone) {
     return closedAt < dayStarts.get(end);
   }
 
-  /** Later stays are laid over earlier ones. A stay of someone outside the scope takes the room as a block does. */
+  /** Later stays are laid over earlier ones. */
   function layOut({ contracts, stays }) {
     const fillUnderContract = (use, first, after) => {
       uses.fill(NOT_COUNTED, first, after);
@@ -55,7 +55,7 @@ export function nightCounter({ from, to }, scope, timeZone) {
     stays.forEach((stay, index) => {
       const first = firstNight(stay.start);
       const after = nightAfter(closedEarly(stay) ? lastNightOf(stay, timeZone) : stay.end);
-      if (stay.userId && scope.includes(stay.companyId)) uses.fill(index, first, after);
+      if (stay.userId) uses.fill(index, first, after);
       else fillUnderContract(BLOCKED, first, after);
     });
   }

@@ -6,18 +6,12 @@ import { ofCompany } from '../../records/companies.js';
 
 /**
  * Whose nights are counted: a contact's own company or, for staff, one company, all of them, or `none`.
- * `includes(companyId)` and the filter `on(column)` say the same.
+ * `on(column)` is the filter for a column of companies.
  */
 export function scopeOf({ user }, filters) {
   const companyId = user.role === 'staff' ? filters.companyId : user.companyId;
-  if (companyId === undefined) {
-    return { includes: (id) => id !== null, on: (column) => (eb) => eb(column, 'is not', null) };
-  }
-  return {
-    companyId,
-    includes: (id) => (id ?? 'none') === companyId,
-    on: (column) => ofCompany(column, companyId),
-  };
+  if (companyId === undefined) return { on: (column) => (eb) => eb(column, 'is not', null) };
+  return { companyId, on: (column) => ofCompany(column, companyId) };
 }
 
 // A room is often entered together with stays that began earlier, so its first contract reaches back to them.
@@ -27,20 +21,24 @@ const EARLIER_USE = sql`case when contract.position = 0 then (
     and (lived."userId" is null or lived."companyId" is not distinct from contract."companyId")
 ) end`;
 
-/** The rooms that were ever in the scope, in the portfolio's order, each with its `contracts` there. */
-export async function roomsEverIn({ db }, scope, { from, propertyId }) {
+const inPortfolioOrder = (contracts) =>
+  contracts
+    .innerJoin('properties', 'properties.id', 'rooms.propertyId')
+    .orderBy('properties.sortKey')
+    .orderBy('properties.id')
+    .orderBy('rooms.sortKey');
+
+/** The rooms that were ever in the scope, each with its `contracts` there. */
+export async function roomsEverIn({ db }, scope, { from, propertyId, listsStays }) {
   const contracts = await db
     .selectFrom('roomContracts as contract')
     .innerJoin('rooms', 'rooms.id', 'contract.roomId')
-    .innerJoin('properties', 'properties.id', 'rooms.propertyId')
     .select(['rooms.id', 'rooms.propertyId', 'end'])
     .select(sql`coalesce(case when start > ${from} then ${EARLIER_USE} end, start)`.as('start'))
     .where(scope.on('contract.companyId'))
     .$if(Boolean(propertyId), (all) => all.where('rooms.propertyId', '=', propertyId))
-    .orderBy('properties.sortKey')
-    .orderBy('properties.id')
-    .orderBy('rooms.sortKey')
-    .orderBy('rooms.id')
+    .$if(Boolean(listsStays), inPortfolioOrder)
+    .orderBy('contract.roomId')
     .execute();
   const rooms = [];
   for (const contract of contracts) {
@@ -54,11 +52,16 @@ const AWAY_PERIODS = sql`(
   select string_agg(away.start || '/' || away."end", ' ') from "awayPeriods" as away where away."stayId" = lived.id
 )`;
 
-/** Everyone's stays and blocks, since those of others take nights too. `awayPeriods` is `start/end start/end`, or null. */
-const staysOf = ({ db }, roomIds, { from, to }) =>
+/**
+ * Everyone's stays and blocks. One from outside the scope has no `userId`, since it takes the room as a block does.
+ * `awayPeriods` is `start/end start/end`, or null.
+ */
+const staysOf = ({ db }, scope, roomIds, { from, to, listsStays }) =>
   db
     .selectFrom('stays as lived')
-    .select(['id', 'roomId', 'userId', 'companyId', 'project', 'start', 'end', 'closedAt'])
+    .select(['roomId', 'project', 'start', 'end', 'closedAt'])
+    .select((eb) => eb.case().when(scope.on('companyId')(eb)).then(eb.ref('userId')).end().as('userId'))
+    .$if(Boolean(listsStays), (all) => all.select('id'))
     .select(AWAY_PERIODS.as('awayPeriods'))
     // For the counter to fill in. Adding fields to thousands of rows afterwards would be slow.
     .select([sql`0`.as('booked'), sql`0`.as('away')])
@@ -72,9 +75,9 @@ const staysOf = ({ db }, roomIds, { from, to }) =>
     .execute();
 
 /** Adds to each room its `stays` in the period, in order of start. */
-export async function withStays(call, rooms, period) {
+export async function withStays(call, scope, rooms, filters) {
   const ids = rooms.map(({ id }) => id);
-  const byRoom = groupBy(await staysOf(call, ids, period), ({ roomId }) => roomId);
+  const byRoom = groupBy(await staysOf(call, scope, ids, filters), ({ roomId }) => roomId);
   return rooms.map(({ id, propertyId, contracts }) => ({
     id,
     propertyId,

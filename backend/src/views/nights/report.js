@@ -5,14 +5,15 @@ import { exactFrom, roomsEverIn, scopeOf, withStays } from './ledger.js';
 
 /**
  * Counts into `groups` a batch of rooms at a time, and yields each from `batches`, so that no more than a batch of
- * stays is in memory. `nights` and `totals()` are whole once all have been read.
+ * stays is in memory. `nights` and `totals()` are whole once all have been read. With `filters.listsStays`,
+ * rooms come in the portfolio's order and stays have their `id`, which figures alone need not wait for.
  */
 export function startCount(call, filters, groups) {
   const scope = scopeOf(call, filters);
-  const { nights, countRoom } = nightCounter(filters, scope, call.settings.timeZone);
+  const { nights, countRoom } = nightCounter(filters, call.settings.timeZone);
   async function* batches() {
     for await (const batch of inBatches(await roomsEverIn(call, scope, filters))) {
-      const rooms = await withStays(call, batch, filters);
+      const rooms = await withStays(call, scope, batch, filters);
       for (const room of rooms) {
         const figures = countRoom(room);
         for (const group of groups) group.add(room, figures);

@@ -31,8 +31,8 @@ export async function listCountedStays(call, filters) {
   const { items, next } = await pageOf(stays, filters, { start: 'stays.start', id: 'stays.id' });
 
   const rooms = [...new Set(items.map(({ roomId }) => roomId))].map((id) => ({ id, contracts: [] }));
-  const ledgers = await withStays(call, rooms, filters);
-  ledgers.forEach(nightCounter(filters, scope, timeZone).countRoom);
+  const ledgers = await withStays(call, scope, rooms, { from, to, listsStays: true });
+  ledgers.forEach(nightCounter(filters, timeZone).countRoom);
   const counted = new Map(ledgers.flatMap((room) => room.stays).map((stay) => [stay.id, stay]));
   return {
     items: items

@@ -112,7 +112,7 @@ function totalsTable(call, { scope, totals }, properties, filters, t) {
 /** The stays come last, so that reading them has done the count before any other sheet is written. */
 export function nightsTables(call, filters, t) {
   const groups = Object.fromEntries(Object.entries(GROUPINGS).map(([by, start]) => [by, start()]));
-  const count = startCount(call, filters, Object.values(groups));
+  const count = startCount(call, { ...filters, listsStays: true }, Object.values(groups));
   const { people, booked, all } = figureColumns(t);
   return [
     totalsTable(call, count, groups.property, filters, t),
