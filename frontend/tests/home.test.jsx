@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { getItemAsync, items as keychain } from 'expo-secure-store';
 import { tasks } from 'expo-task-manager';
@@ -147,6 +147,24 @@ test('a resident who cannot get in sends an urgent request with one tap', async 
   await press('Send urgent request');
   await screen.findByText('Staff have your request');
   expect((await resident.get('/service-requests')).items).toMatchObject([{ type: 'keys', urgent: true }]);
+});
+
+test('a message that outlived a restart is announced as a draft, unless it was emptied', async () => {
+  await openApp((await server.addCrew()).resident, '/messages');
+  async function leave(text) {
+    fireEvent.changeText(await screen.findByPlaceholderText('Message'), text);
+    await waitFor(async () => {
+      const drafts = await AsyncStorage.multiGet(await storedKeys(/draft:/));
+      expect(drafts.map(([, draft]) => JSON.parse(draft))).toEqual([{ text }]);
+    });
+    await restartApp('/messages');
+    await screen.findByPlaceholderText('Message');
+  }
+
+  await leave('Where can I park?');
+  expect(screen.getByText('Discard draft')).toBeOnTheScreen();
+  await leave('');
+  expect(screen.queryByText('Discard draft')).not.toBeOnTheScreen();
 });
 
 test('a resident asks to extend', async () => {
