@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { invalidField } from '../errors.js';
-import { prepared } from './prepared.js';
+import { prepared, preparedWithoutPlan } from './prepared.js';
 
 // eslint-disable-next-line no-control-regex
 const cursorValues = z.array(z.string().regex(/^[^\u0000]*$/));
@@ -53,12 +53,14 @@ export async function pageOf(query, { limit, after }, order, direction = 'asc') 
 
 /** `pageOf` as a `prepared` query, for a busy list. `orderOf(filters)` gives its `[order, direction]`. */
 export function preparedPages(queryOf, orderOf) {
-  const read = prepared((call, { start }, { filters, limit }) =>
-    rowsBeyond(queryOf(call, filters), start, limit, ...orderOf(filters)),
-  );
+  const build = (call, { start, ...time }, { filters, limit }) =>
+    rowsBeyond(queryOf({ ...call, ...time }, filters), start, limit, ...orderOf(filters));
+  const [readTop, readNarrowed] = [prepared(build), preparedWithoutPlan(build)];
   return async (call, { limit, after, ...filters }) => {
     const [order] = orderOf(filters);
-    const { rows } = await read(call, { start: startOf(after, order) }, { filters, limit });
+    const { now, today } = call;
+    const read = after || Object.values(filters).some(Boolean) ? readNarrowed : readTop;
+    const { rows } = await read(call, { start: startOf(after, order), now, today }, { filters, limit });
     return asPage(rows, limit, order);
   };
 }

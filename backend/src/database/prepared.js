@@ -72,13 +72,16 @@ export function prepared(build, statement = { needsAnswer: true }) {
       if (direct.sql !== cached.query.sql || !isDeepStrictEqual(direct.parameters, parameters))
         throw new Error(MISUSE);
     }
-    preparedStatements.set(cached.query.sql, statement);
+    if (statement) preparedStatements.set(cached.query.sql, statement);
     return db.executeQuery({ ...cached.query, parameters });
   };
 }
 
 /** `prepared`, for a write whose result nobody reads. A transaction on PostgreSQL goes on without waiting for it. */
 export const preparedWrite = (build) => prepared(build, { needsAnswer: false });
+
+/** `prepared`, but planned anew for each run: PostgreSQL's one plan for all companies would read a large one's every row. */
+export const preparedWithoutPlan = (build) => prepared(build, null);
 
 const insert = preparedWrite(({ db }, row, table) => db.insertInto(table).values(row));
 

@@ -39,14 +39,16 @@ export const casesInRooms = (db, roomIds) =>
 /** For a count that takes in closed cases. In this order an index passes over other types and properties. */
 export const acrossHistory = (cases) => cases.orderBy('cases.activityAt', 'desc');
 
-/** Counts the inbox's open cases in one pass with no sort. A type and property may have several rows. */
+/** Grouped so, the inbox's open cases are read from their own index with no sort. A type and property may have several groups. */
+export const TALLY_GROUPS = ['overdue', 'propertyId', 'type'];
+
 export const tallyOfOpenCases = (db) =>
   db
     .selectFrom(casesBy(db, 'cases_tally'))
     .select((eb) => ['type', 'propertyId', eb.fn.countAll().as('count')])
     .where(IN_INBOX)
     .where(IS_OPEN)
-    .groupBy(['overdue', 'propertyId', 'type']);
+    .groupBy(TALLY_GROUPS);
 
 /** For a query on `stays as lived`. */
 export const WAS_NOT_CANCELLED = sql`coalesce(lived."closeReason", '') <> 'cancelled'`;

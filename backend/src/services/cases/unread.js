@@ -1,6 +1,6 @@
 import { MOST_COUNTED } from '@tenant-housing/common/rules/cases';
 import { sql } from 'kysely';
-import { countRows } from '../../database/rows.js';
+import { preparedWithoutPlan } from '../../database/prepared.js';
 import { IN_INBOX } from '../../database/subsets.js';
 import { publish } from '../../events/hints.js';
 import { visibleCases } from '../../policies/cases.js';
@@ -47,10 +47,15 @@ export function onlyUnreadBy(user) {
 export const inboxCases = ({ db, user }, cases = 'cases') =>
   db.selectFrom(cases).where(visibleCases(user)).where(IN_INBOX);
 
-/** How many cases `query` has, up to `MOST_COUNTED`. */
-export const countCases = ({ db }, query) => countRows(db, query.select('cases.id').limit(MOST_COUNTED));
+/** An expression for how many cases `query` has, up to `MOST_COUNTED`. */
+export const countOfCases = (query) =>
+  sql`(select count(*) from ${query.select('cases.id').limit(sql.lit(MOST_COUNTED))} as counted)`;
 
-export const countUnread = (call) => countCases(call, inboxCases(call).where(onlyUnreadBy(call.user)));
+const findUnreadCount = preparedWithoutPlan((call) =>
+  call.db.selectNoFrom(countOfCases(inboxCases(call).where(onlyUnreadBy(call.user))).as('count')),
+);
+
+export const countUnread = async (call) => (await findUnreadCount(call, {})).rows[0].count;
 
 /** `revision` and `noteAt` are the latest on the reader's screen, so that what has come since stays unread. */
 export async function markRead(call, record, { revision, noteAt = record.noteAt }) {

@@ -1,10 +1,11 @@
 import { INBOX_TYPES, MOST_COUNTED } from '@tenant-housing/common/rules/cases';
 import { sql } from 'kysely';
+import { preparedWithoutPlan } from '../../database/prepared.js';
 import { isShortlisted } from '../../database/search.js';
-import { acrossHistory, IS_OPEN, tallyOfOpenCases } from '../../database/subsets.js';
+import { acrossHistory, IS_OPEN, TALLY_GROUPS, tallyOfOpenCases } from '../../database/subsets.js';
 import { visibleCases } from '../../policies/cases.js';
 import { visibleProperties } from '../../policies/places.js';
-import { countCases, inboxCases } from '../../services/cases/unread.js';
+import { countOfCases, inboxCases } from '../../services/cases/unread.js';
 import { APPROVABLE } from './approvable.js';
 import { filtered, passes } from './filters.js';
 import { searchedCases } from './search.js';
@@ -46,14 +47,13 @@ const countsFor = ({ role }) => ({
 const IN_HISTORY = ['closed', 'unread'];
 
 /** Each count reads its own index, and stops at `MOST_COUNTED`. */
-async function countEach(call, cases, wanted) {
-  const counts = {};
-  for (const [name, filters] of wanted) {
-    const narrowed = filtered(cases, call, filters);
-    counts[name] = await countCases(call, IN_HISTORY.includes(name) ? acrossHistory(narrowed) : narrowed);
-  }
-  return counts;
-}
+const countedApart = (call, cases, wanted) =>
+  call.db.selectNoFrom(
+    wanted.map(([name, filters]) => {
+      const narrowed = filtered(cases, call, filters);
+      return countOfCases(IN_HISTORY.includes(name) ? acrossHistory(narrowed) : narrowed).as(name);
+    }),
+  );
 
 /** The counts and the `groups` of open cases, in one pass over all of `cases`. */
 async function countTogether(call, cases, wanted) {
@@ -62,7 +62,7 @@ async function countTogether(call, cases, wanted) {
       ...['type', 'propertyId', eb.fn.countAll().filterWhere(IS_OPEN).as('count')],
       ...wanted.map(([name, filters]) => eb.fn.countAll().filterWhere(passes(call, filters)).as(name)),
     ])
-    .groupBy(['propertyId', 'type'])
+    .groupBy(TALLY_GROUPS)
     .execute();
   const totalOf = (name) =>
     Math.min(
@@ -75,9 +75,14 @@ async function countTogether(call, cases, wanted) {
   };
 }
 
+const findGroups = preparedWithoutPlan(({ db, user }) => tallyOfOpenCases(db).where(visibleCases(user)));
+
+const findCounts = preparedWithoutPlan((call, time, wanted) => countedApart({ ...call, ...time }, inboxCases(call), wanted));
+
 async function countAll(call, wanted) {
-  const groups = await tallyOfOpenCases(call.db).where(visibleCases(call.user)).execute();
-  return { groups, counts: await countEach(call, inboxCases(call), wanted) };
+  const { now, today } = call;
+  const { rows: groups } = await findGroups(call, {});
+  return { groups, counts: (await findCounts(call, { now, today }, wanted)).rows[0] };
 }
 
 const mayBeClosed = ([, { state, needsDecision, assignee }]) =>
@@ -93,7 +98,8 @@ async function countMatches(call, wanted, search) {
     cases.where(IS_OPEN),
     wanted.filter((one) => !mayBeClosed(one)),
   );
-  return { groups, counts: { ...counts, ...(await countEach(call, cases, wanted.filter(mayBeClosed))) } };
+  const others = await countedApart(call, cases, wanted.filter(mayBeClosed)).executeTakeFirst();
+  return { groups, counts: { ...counts, ...others } };
 }
 
 export async function countInbox(call, { q, type, propertyId, state }) {

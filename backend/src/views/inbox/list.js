@@ -13,9 +13,8 @@ function pagesOf(casesOf) {
   const readPage = preparedPages(listed, orderOf);
   return async (call, { q, ...input }) => {
     const [order, direction] = orderOf(input);
-    // Ids and the time of day would each add an entry to the cache of prepared queries.
-    const isOneOff = input.ids || input.stillThere !== undefined;
-    if (!q) return isOneOff ? pageOf(listed(call, input), input, order, direction) : readPage(call, input);
+    // Each list of ids would add an entry to the cache of prepared queries.
+    if (!q) return input.ids ? pageOf(listed(call, input), input, order, direction) : readPage(call, input);
     const matches = listed(call, input, await searchedCases(call, q));
     const sources = (await bestFirst(call, matches, q)).map((query) => ({ query, order }));
     return chainedPageOf(sources, input, direction);
