@@ -31,6 +31,10 @@ export const isAmong = (db, column, json) =>
     ? sql`${sql.ref(column)} in (select value from json_each(${json}))`
     : sql`${sql.ref(column)} = any(array(select json_array_elements_text(${json})))`;
 
+/** Aggregates a column into the text of a JSON array. */
+export const jsonListOf = (db, column) =>
+  isSqlite(db) ? sql`json_group_array(${sql.ref(column)})` : sql`coalesce(json_agg(${sql.ref(column)})::text, '[]')`;
+
 /** A filter for rows whose folded `column` holds `foldedText`, wildcards taken literally. */
 export const contains = (column, foldedText) =>
   sql`${sql.ref(column)} like ${`%${foldedText.replace(/[!%_]/g, '!$&')}%`} escape '!'`;

@@ -1,3 +1,4 @@
+import { insertRow } from '../database/prepared.js';
 import { newId } from '../database/rows.js';
 import { queueMail } from '../mail/queue.js';
 import { maskParams } from '../policies/masking/maskCodes.js';
@@ -11,10 +12,7 @@ export async function notify(call, userId, { mail = false, ...notice }) {
   const { text, link, byUserId = call.user?.id } = notice;
   const params = await maskParams(call, userId, notice);
   const id = newId();
-  await call.db
-    .insertInto('notices')
-    .values({ id, userId, text, params: JSON.stringify(params), link, byUserId, at: call.now })
-    .execute();
+  await insertRow(call, 'notices', { id, userId, text, params: JSON.stringify(params), link, byUserId, at: call.now });
   publish(call, 'status:changed', { userId }, { kind: 'notice', id });
   if (mail) await queueMail(call, userId, [{ ...notice, params, byUserId }]);
 }

@@ -1,6 +1,6 @@
 // The codes that the author of a text was given. Masking any other would let its author test guesses.
 import { prepared } from '../../database/prepared.js';
-import { isAmong } from '../../database/rows.js';
+import { isAmong, jsonListOf } from '../../database/rows.js';
 import { groupBy } from '../../groupBy.js';
 
 const PLACE_QUERIES = {
@@ -22,21 +22,19 @@ const rowsWith = (query, column, ids) => (ids.length > 0 ? query.where(column, '
 const findGivenCodes = prepared(({ db }, { userIds }) =>
   db
     .selectFrom('users')
-    .leftJoin('givenCodes', 'givenCodes.userId', 'users.id')
-    .select(['id', 'code'])
+    .select((eb) => [
+      'id',
+      eb.selectFrom('givenCodes').select(jsonListOf(db, 'code').as('list')).whereRef('userId', '=', 'users.id').as('codes'),
+    ])
     .where(isAmong(db, 'users.id', userIds))
     .where('role', '<>', 'staff'),
 );
 
 /** A Map from those of the authors who are not staff to their codes. A contact has none. */
 async function codesOfPeople(db, userIds) {
-  const codes = new Map();
-  if (userIds.length === 0) return codes;
-  for (const { id, code } of (await findGivenCodes({ db }, { userIds: JSON.stringify(userIds) })).rows) {
-    if (!codes.has(id)) codes.set(id, []);
-    if (code) codes.get(id).push(code);
-  }
-  return codes;
+  if (userIds.length === 0) return new Map();
+  const { rows } = await findGivenCodes({ db }, { userIds: JSON.stringify(userIds) });
+  return new Map(rows.map(({ id, codes }) => [id, JSON.parse(codes)]));
 }
 
 /** A place without a room stands for its property's rooms, and one without a property for all that its company has had. */

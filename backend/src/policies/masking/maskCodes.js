@@ -25,7 +25,7 @@ function patternOf(code) {
 export function codesThatMayBeIn(text, codes) {
   const bare = codeCharacters(text);
   return codes.filter(
-    (code) => codeCharacters(code).length >= SHORTEST_CODE && bare.includes(codeCharacters(code)),
+    (code) => bare.includes(codeCharacters(code)) && codeCharacters(code).length >= SHORTEST_CODE,
   );
 }
 

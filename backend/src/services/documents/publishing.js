@@ -65,12 +65,8 @@ export async function publishVersion(call, input) {
 export async function archiveDocument(call, { id }) {
   const document = await lockDocument(call, id);
   await updateRow(call.db, 'documents', id, { archivedAt: document.archivedAt ?? call.now });
-  for (const resident of await residentsOf(call, document.propertyId).execute()) {
-    await call.db
-      .deleteFrom('notices')
-      .where((eb) => eb.and({ userId: resident.id, link: `/documents/${id}` }))
-      .execute();
-  }
+  const userIds = (await residentsOf(call, document.propertyId).execute()).map((resident) => resident.id);
+  await call.db.deleteFrom('notices').where('userId', 'in', userIds).where('link', '=', `/documents/${id}`).execute();
   await announce(call, document);
   return id;
 }

@@ -51,7 +51,9 @@ export async function listCoverage(call, input) {
     .select('stays.start as nextArrival')
     .where('stays.closedAt', 'is', null)
     .where('stays.start', '>=', today)
-    .where('stays.start', '=', nextArrival(today));
+    .where('stays.userId', 'is not', null)
+    // With `=`, PostgreSQL would work it out for every room, to join on it.
+    .where('stays.start', '<=', nextArrival(today));
   const others = rooms.select(sql`null`.as('nextArrival')).where(nextArrival(today), 'is', null);
 
   return chainedPageOf(

@@ -82,12 +82,16 @@ export async function listTurnarounds(call, { propertyId, mine, ...page }) {
       'properties.sortKey as propertyKey',
       dueOn.as('dueOn'),
     ])
-    .select(sql`min(${dueOn}) over (partition by "propertyId")`.as('propertyDueOn'))
     .$if(Boolean(propertyId), (all) => all.where('propertyId', '=', propertyId))
     .$if(Boolean(mine), (all) => all.where('assigneeId', '=', call.user.id));
+  const propertyDueOn = sql`min("dueOn") over (partition by "propertyId")`.as('propertyDueOn');
+  const ranked = call.db
+    // Otherwise each use of `dueOn` would look it up anew.
+    .with((named) => named('vacated').materialized(), () => rooms)
+    .selectFrom((eb) => eb.selectFrom('vacated').selectAll().select(propertyDueOn).as('ranked'));
   const order = ['propertyDueOn', 'propertyKey', 'propertyId', 'dueOn', 'sortKey', 'id'];
   const { items, next } = await pageOf(
-    call.db.selectFrom(rooms.as('vacated')).selectAll(),
+    ranked.selectAll(),
     page,
     Object.fromEntries(order.map((column) => [column, column])),
   );
