@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { DAY } from '@tenant-housing/common/rules/dates';
 import { eventually } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
+import { storedOnDevice } from './support/device.js';
 import { button, buttonWith, shown } from './support/finding.js';
 import { assertAccessible } from './support/looking.js';
 
@@ -24,9 +25,11 @@ for (let number = 1; number <= ROOMS; number++) {
   });
 }
 const rooms = async () => (await staff.get('/turnarounds')).items;
+const [, second] = await rooms();
+await staff.post(`/rooms/${second.roomId}/checklist-items`, { area: 'Kitchen', label: 'Oven' });
 const page = await app.open(staff, '/today');
 
-test('staff assign a house’s rooms together, and mark one as cleaned without signal', async () => {
+test('staff assign a house’s rooms together, and clean, inspect and photograph without signal', async () => {
   await buttonWith(page, 'Rooms to get ready').click();
   await button(page, 'Select stays').click();
   await button(page, `Select ${ROOMS} shown`).click();
@@ -35,7 +38,15 @@ test('staff assign a house’s rooms together, and mark one as cleaned without s
   await shown(page, 'Sanne Berg').waitFor();
   await assertAccessible(page);
 
+  for (const path of [`/stays/${second.id}/move-out`, `/rooms/${second.roomId}/checklist`])
+    await eventually(async () => (await storedOnDevice(page)).includes(path));
   await page.context().setOffline(true);
+  await button(page, 'Inspect, Quay 2').click();
+  await button(page, /^Save/).click();
+  await button(page, 'Inspected, Quay 2').waitFor();
+  await button(page, 'Photos to take: 1, Quay 2').click();
+  await shown(page, 'Oven').waitFor();
+  await button(page, 'Back').click();
   const cleaned = { name: 'Cleaned, Quay 1', exact: true };
   await page.getByRole('checkbox', cleaned).click();
   await page.getByRole('checkbox', { ...cleaned, checked: true }).waitFor();

@@ -14,7 +14,7 @@ import { useToday } from './server/useToday';
 import { useWrite } from './server/useWrite';
 
 const TEMPLATES = '/checklist-templates';
-const ROOMS_FETCHED_AHEAD = 12;
+const ROOMS_FETCHED_AHEAD = 25;
 const DUE_WITHIN_DAYS = 7;
 const DUE_SHOWN = 3;
 

@@ -1,5 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { placeName } from '@tenant-housing/common/text/names';
+import { useChecklistsAhead } from './checklists';
 import { enqueue } from './outbox/outbox';
 import { useWaiting } from './outbox/useOutbox';
 import { usePagedList } from './server/usePagedList';
@@ -31,8 +32,11 @@ export const useAssignRooms = (stayIds) =>
 
 const INSPECTIONS_KEPT = 25;
 
-/** Prefetches the checklists of the next rooms to inspect. Each is fetched again when it is opened. */
-export function useMoveOutsAhead(rooms) {
+/** Prefetches the checklists of the next rooms to inspect or photograph. Each is fetched again when it is opened. */
+export function useRoomWorkAhead(rooms) {
   const due = rooms.filter((room) => room.hasLeft && !room.isInspected).slice(0, INSPECTIONS_KEPT);
   usePrefetch(due.map(({ id }) => `/stays/${id}/move-out`));
+  useChecklistsAhead(
+    rooms.filter((room) => room.hasLeft && room.photosDue > 0).map(({ roomId }) => ({ id: roomId })),
+  );
 }
