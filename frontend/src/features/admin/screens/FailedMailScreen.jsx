@@ -34,6 +34,7 @@ function MailRow({ mail, onOpenPerson }) {
         title={mail.name}
         subtitle={t(`${text}.title`, format.params(params))}
         trailing={state}
+        needs={200}
         onPress={onOpenPerson}
       >
         <Text variant="caption">{dotted([mail.email, format.dayAndTime(mail.createdAt)])}</Text>

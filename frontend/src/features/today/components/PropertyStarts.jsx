@@ -39,6 +39,7 @@ export function PropertyStarts({ properties, entries, running }) {
         title={property.name}
         subtitle={property.city}
         trailing={action}
+        needs={96}
         style={{ minHeight: 60 }}
       />
     );

@@ -4,7 +4,7 @@ import { Button, Chip, ChipRow, MenuChip, Row, Screen, useIsWide } from '../../.
 import { useText } from '../../../contexts/LanguageContext';
 import {
   useAssignRooms,
-  useMoveOutsAhead,
+  useRoomWorkAhead,
   useTurnaroundCounts,
   useTurnarounds,
 } from '../../../services/turnarounds';
@@ -46,7 +46,7 @@ export function TurnaroundsScreen({ route, navigation }) {
   const query = useTurnarounds({ propertyId, mine });
   const selection = useStaySelection();
   const bar = selection.isOn && <AssignBar selection={selection} rooms={query.items} />;
-  useMoveOutsAhead(query.items);
+  useRoomWorkAhead(query.items);
 
   const filters = (
     <ChipRow>
