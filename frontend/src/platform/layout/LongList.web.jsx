@@ -70,6 +70,9 @@ export function LongList({
     getItemKey: keyOfLine,
     rangeExtractor: linesToRender,
     getScrollElement: () => scroller.current,
+    // A ScrollView replaces its element's `scrollTo`, and would take the virtualizer's usual call as "to the top".
+    scrollToFn: (offset, { adjustments = 0 }) =>
+      scroller.current?.scrollTo({ y: offset + adjustments, animated: false }),
     estimateSize: () => usualHeight.current,
     measureElement(element, entry, list) {
       const measured = measureElement(element, entry, list);
