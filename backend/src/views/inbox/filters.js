@@ -7,7 +7,7 @@ const awaitsDecisionBy = (user) => (eb) =>
   eb.and([eb('cases.waitingSince', 'is not', null), decidableCases(user)(eb)]);
 
 /** `isStillLivingThere` as a filter. A departure is an instant, or a date that lasts to its end. */
-const isStillThere = ({ now, today }) => sql`(
+export const isStillThere = ({ now, today }) => sql`(
   cases."leavesAt" is not null and
   case when length(cases."leavesAt") > 10 then cases."leavesAt" > ${now} else cases."leavesAt" >= ${today} end
 )`;

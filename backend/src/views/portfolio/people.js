@@ -3,12 +3,14 @@ import { chainedPageOf } from '../../database/paging.js';
 import { contains } from '../../database/rows.js';
 import { searchWords, underParents } from '../../database/search.js';
 import { groupBy } from '../../groupBy.js';
+import { ofCaseType } from '../../database/subsets.js';
 import { visiblePeople } from '../../policies/people.js';
 import { visibleStays } from '../../policies/stays.js';
 import { ofCompany } from '../../records/companies.js';
 import { staysWithNames, withStatus } from '../../records/stays.js';
 import { withInvites } from '../../services/invites/states.js';
 import { withAway } from '../../services/stays/away.js';
+import { isStillThere } from '../inbox/filters.js';
 import { hasPhoneNumber, liveStays, ofProject } from './filters.js';
 import { sortedBy } from './sorting.js';
 
@@ -24,8 +26,15 @@ const isSleptIn = (today) => sql`(stays.start <= ${today} and stays."end" >= ${t
     and moved."closedAt" is null and moved.start <= ${today}
 )))`;
 
+/** By the resident's own word in their move-out, which may wait days for its approval. */
+const hasNotLeft = (clock) => sql`not exists (
+  select 1 from cases
+  where cases."stayId" = stays.id and ${ofCaseType('move_out')}
+    and cases."leavesAt" is not null and not ${isStillThere(clock)}
+)`;
+
 const isStayAskedFor =
-  ({ db, today }, { propertyId, project, tonight }) =>
+  ({ db, now, today }, { propertyId, project, tonight }) =>
   (eb) =>
     eb.and(
       [
@@ -33,6 +42,7 @@ const isStayAskedFor =
         propertyId &&
           eb('stays.roomId', 'in', db.selectFrom('rooms').select('id').where('propertyId', '=', propertyId)),
         tonight && isSleptIn(today),
+        tonight && hasNotLeft({ now, today }),
       ].filter(Boolean),
     );
 

@@ -208,6 +208,20 @@ test('tonight’s list has each person once, in the room they sleep in, and nobo
   assert.deepEqual((await contact.get('/portfolio/rooms')).items[1].stays[0].away, [period(0, 3)]);
 });
 
+test('tonight’s list leaves out who has said that they have left, until their stay is extended', async () => {
+  const { rooms, contact } = await house(['1', '2']);
+  const gone = await server.addResident(rooms[1], { name: 'Gone', ...period(-5, 1) });
+  const packing = await server.addResident(rooms[2], { name: 'Packing', ...period(-5, 1) });
+  await gone.post(`/stays/${gone.stayId}/move-out/submit`, { leavesAt: server.clock.now() });
+  await packing.post(`/stays/${packing.stayId}/move-out/submit`, { leavesAt: day(1) });
+  const tonight = async () =>
+    (await contact.get('/portfolio/people?tonight=true')).items.map(({ name }) => name);
+  assert.deepEqual(await tonight(), ['Packing']);
+
+  await contact.patch(`/stays/${gone.stayId}`, { end: day(3) });
+  assert.deepEqual(await tonight(), ['Gone', 'Packing']);
+});
+
 test('people and arrivals are sorted across pages, and found by project and phone number', async () => {
   const { rooms, contact, find } = await house(['2', '9', '10']);
   const ana = await server.addResident(rooms[10], { name: 'Ana', phone: '+48 601 234 567', ...period(2, 9) });
