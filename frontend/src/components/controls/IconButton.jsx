@@ -1,4 +1,5 @@
 import { useStyles } from '../../contexts/ThemeContext';
+import { tooltip } from '../../platform/inputs/tooltip';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
 import { useControlHeight } from './density';
@@ -11,7 +12,7 @@ export function IconButton({ icon, label, color = 'secondary', badge, outlined, 
   return (
     <Touchable
       aria-label={label}
-      title={label}
+      {...tooltip(label)}
       {...props}
       style={[styles.button, { minWidth: size, minHeight: size }, outlined && styles.outlined, style]}
     >

@@ -1,0 +1,2 @@
+/** Nothing hovers on a phone. */
+export const tooltip = () => undefined;
