@@ -1,11 +1,12 @@
 // The filters are the route's params, so Back, a reload and a link all keep them.
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { date, id } from '@tenant-housing/common/rules/inputs/fields';
 import { companyFilter } from '@tenant-housing/common/rules/inputs/stays';
 import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { STAY_SORTS } from '@tenant-housing/common/rules/stays';
 import { fold } from '@tenant-housing/common/text/fold';
 import { z } from 'zod';
-import { pushParams } from '../../platform/navigation/paramsHistory';
+import { usePushParams } from '../../platform/navigation/usePushParams';
 import { ZOOMS } from './timeline/scale';
 
 export const ROOM_STATES = ['occupied', 'vacant', 'arriving', 'leaving'];
@@ -31,15 +32,21 @@ const filterParams = z.object({
 
 export const filtersOf = (route) => filterParams.parse(route.params ?? {});
 
+const TIME_PARAMS = ['week', 'from', 'to'];
+
 /** `onChange` for a screen's controls. Back undoes a change, but not each letter of a search or step through time. */
-export const filterChanger =
-  ({ route, navigation }) =>
-  (changed) => {
-    const isSmallStep = Object.keys(changed).join() === 'week' || (changed.q && route.params?.q);
-    const isSame = Object.entries(changed).every(([name, value]) => route.params?.[name] === value);
+export function useFilterChange() {
+  const navigation = useNavigation();
+  const { params = {} } = useRoute();
+  const pushParams = usePushParams();
+  return (changed) => {
+    const names = Object.keys(changed);
+    const isSmallStep = names.every((name) => TIME_PARAMS.includes(name)) || (changed.q && params.q);
+    const isSame = names.every((name) => params[name] === changed[name]);
     if (isSmallStep || isSame) navigation.setParams(changed);
-    else navigation.dispatch(pushParams(changed));
+    else pushParams(changed);
   };
+}
 
 export const isOfProject = (stay, project) => !project || fold(stay.project ?? '') === fold(project);
 

@@ -1,5 +1,5 @@
 // React Navigation gives the browser a history entry for each one in a navigator's `history`. These routers add one
-// for a change of params that Back should undo. A phone's routers take it as any other change.
+// for a change of params that Back should undo.
 import { CommonActions, StackRouter, TabRouter } from '@react-navigation/native';
 
 /** An action like `setParams`, which a browser's Back undoes. */

@@ -29,7 +29,7 @@ const describe = ({ t, format }, bar) =>
     ...Object.fromEntries(USES.map((use) => [use, format.number(bar[use])])),
   });
 
-const Bars = memo(function Bars({ nights, most, gap, onPoint }) {
+const Bars = memo(function Bars({ nights, most, gap, pointedDate, onPoint }) {
   const styles = useStyles(makeStyles);
   const text = useText();
   return (
@@ -45,7 +45,7 @@ const Bars = memo(function Bars({ nights, most, gap, onPoint }) {
             aria-label={describe(text, bar)}
             onPointerEnter={point}
             onTouchStart={point}
-            style={[styles.slot, { flex: bar.span }]}
+            style={[styles.slot, { flex: bar.span }, bar.date === pointedDate && styles.pointed]}
           >
             <View
               style={[
@@ -110,6 +110,7 @@ export function NightsChart({ nights }) {
   const isWide = useIsWide();
   const isTextLarge = useIsTextLarge();
   const [pointed, setPointed] = useState(null);
+  const pointedBar = pointed?.nights === nights ? pointed.bar : undefined;
   const most = Math.max(...nights.map(allNights));
   const alwaysEmpty = Math.min(...nights.map(({ empty }) => empty));
   const usualGap = isWide ? 5 : 2;
@@ -139,12 +140,12 @@ export function NightsChart({ nights }) {
             style={{ height }}
             onPointerLeave={({ nativeEvent }) => nativeEvent.pointerType === 'mouse' && setPointed(null)}
           >
-            <Bars {...{ nights, most, gap }} onPoint={setPointed} />
+            <Bars {...{ nights, most, gap }} pointedDate={pointedBar?.date} onPoint={setPointed} />
           </View>
           <DateAxis {...{ nights, gap }} isRoomy={isWide && !isTextLarge} />
         </View>
       </Row>
-      <Text color="secondary">{pointed?.nights === nights ? describe(text, pointed.bar) : summary}</Text>
+      <Text color="secondary">{pointedBar ? describe(text, pointedBar) : summary}</Text>
     </Card>
   );
 }
@@ -154,6 +155,7 @@ const makeStyles = ({ colors, tones }) => ({
   plot: { flex: 1, gap: 4 },
   bars: { flex: 1, flexDirection: 'row' },
   slot: { justifyContent: 'flex-end' },
+  pointed: { zIndex: 1, borderRadius: 4, boxShadow: `0 0 0 2px ${colors.text}` },
   bar: { flexDirection: 'column-reverse', overflow: 'hidden' },
   day: { flex: 1, textAlign: 'center' },
   swatch: { width: 16, height: 16, borderRadius: 4, borderWidth: 1, borderColor: tones.neutral.border },

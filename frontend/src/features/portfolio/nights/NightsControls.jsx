@@ -22,7 +22,7 @@ export function DownloadButton({ period, scope, ...props }) {
   );
 }
 
-export function NightsControls({ period, scope, onChange }) {
+export function NightsControls({ period, scope, hasNights, onChange }) {
   const stepper = <MonthStepper {...{ period, onChange }} />;
   const chips = (
     <>
@@ -36,7 +36,7 @@ export function NightsControls({ period, scope, onChange }) {
       <Row wrap>
         {stepper}
         {chips}
-        <DownloadButton {...{ period, scope }} style={{ marginLeft: 'auto' }} />
+        {hasNights && <DownloadButton {...{ period, scope }} style={{ marginLeft: 'auto' }} />}
       </Row>
     </Dense>
   ) : (

@@ -6,7 +6,7 @@ import { useToday } from '../../../services/server/useToday';
 import { useSelectionBar, useStaySelection } from '../../stays';
 import { CardGrid } from '../components/CardGrid';
 import { ExportButton, noMatches } from '../components/Controls';
-import { filterChanger, filtersOf } from '../filters';
+import { filtersOf, useFilterChange } from '../filters';
 import { ArrivalCard, ArrivalsTable } from '../lists/arrivalRows';
 import { ListControls } from '../lists/ListControls';
 import { useTableFits } from '../lists/Table';
@@ -22,7 +22,7 @@ export function ArrivalsScreen({ route, navigation }) {
   const params = { companyId, propertyId, project, q, sort, order };
   const query = useArrivals(params);
   const selectionBar = useSelectionBar(selection, query.items);
-  const onChange = filterChanger({ route, navigation });
+  const onChange = useFilterChange();
   const nobody = {
     icon: 'login',
     tone: 'blue',

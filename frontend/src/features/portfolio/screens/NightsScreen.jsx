@@ -15,6 +15,7 @@ import {
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useNights } from '../../../services/portfolio';
+import { useFilterChange } from '../filters';
 import { NightsChart } from '../nights/NightsChart';
 import { DownloadButton, NightsControls } from '../nights/NightsControls';
 import { Headings, NightsRow } from '../nights/NightsRow';
@@ -27,15 +28,15 @@ function Overview({ report: { totals, nights, exactFrom, withoutContract }, scop
   const { t, format } = text;
   return (
     <Stack aria-busy={isOutdated} style={isOutdated && { opacity: 0.5 }}>
-      {nights[0].date < exactFrom && (
-        <Banner
-          tone="blue"
-          icon="information-outline"
-          message={t('nights.exactFrom', { date: format.date(exactFrom) })}
-        />
-      )}
       {allNights(totals) > 0 && (
         <>
+          {nights[0].date < exactFrom && (
+            <Banner
+              tone="blue"
+              icon="information-outline"
+              message={t('nights.exactFrom', { date: format.date(exactFrom) })}
+            />
+          )}
           <Totals totals={totals} hasContract={scope.companyId !== 'none'} />
           <NightsChart nights={nights} />
         </>
@@ -64,7 +65,7 @@ export function NightsScreen({ route, navigation }) {
   // While other dates or another table load, this is still the report before.
   const report = hasContent(query) ? query.data.pages[0] : undefined;
   const hasNights = Boolean(report) && allNights(report.totals) > 0;
-  const onChange = (params) => navigation.setParams(params);
+  const onChange = useFilterChange();
 
   const parts = {
     tables: () => (
@@ -116,7 +117,7 @@ export function NightsScreen({ route, navigation }) {
         renderItem={({ item }) => <Dense height={38}>{parts[item.part ?? 'row'](item)}</Dense>}
         header={
           <>
-            <NightsControls {...{ period, scope, onChange }} />
+            <NightsControls {...{ period, scope, hasNights, onChange }} />
             {report && <Overview {...{ report, scope, onChange }} isOutdated={query.isPlaceholderData} />}
           </>
         }

@@ -7,7 +7,7 @@ import { usePortfolioPeople } from '../../../services/portfolio';
 import { useToday } from '../../../services/server/useToday';
 import { useSelectionBar, useStaySelection } from '../../stays';
 import { ExportButton, noMatches } from '../components/Controls';
-import { filterChanger, filtersOf, PEOPLE_FILTERS } from '../filters';
+import { filtersOf, PEOPLE_FILTERS, useFilterChange } from '../filters';
 import { HeldInvites } from '../lists/HeldInvites';
 import { ListControls } from '../lists/ListControls';
 import { PeopleTable } from '../lists/PeopleTable';
@@ -28,7 +28,7 @@ const withHeadcounts = (people, headcounts = []) =>
       : person;
   });
 
-export function PeopleScreen({ route, navigation }) {
+export function PeopleScreen({ route }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   const { user } = useSession();
@@ -38,7 +38,7 @@ export function PeopleScreen({ route, navigation }) {
   const isTable = useTableFits();
   const selection = useStaySelection();
   const filters = filtersOf(route);
-  const onChange = filterChanger({ route, navigation });
+  const onChange = useFilterChange();
   const { companyId, propertyId, project, q, show, order } = filters;
   const isTonight = show === 'tonight';
   const sort = filters.sort ?? (isTonight ? 'room' : 'name');

@@ -9,7 +9,7 @@ import { useSelectionBar, useStaySelection } from '../../stays';
 import { CardList } from '../components/CardList';
 import { ExportButton, noMatches } from '../components/Controls';
 import { PhoneControls, WideControls } from '../components/PortfolioControls';
-import { filterChanger } from '../filters';
+import { useFilterChange } from '../filters';
 import { RoomTimeline } from '../timeline/RoomTimeline';
 import { usePortfolio } from '../usePortfolio';
 
@@ -31,7 +31,7 @@ export function PortfolioScreen({ route, navigation }) {
   const { view, scope, summary, rooms, today, period } = portfolio;
 
   const selectionBar = useSelectionBar(selection, portfolio.selectable);
-  const onChange = filterChanger({ route, navigation });
+  const onChange = useFilterChange();
   const crewButton = {
     ref: panelOpener,
     variant: isPlacingCrew ? 'tonal' : 'primary',
