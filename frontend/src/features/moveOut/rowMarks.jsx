@@ -21,6 +21,7 @@ export function answerPills(record, t) {
       label: t('moveOut.row.missing', { number: missingCount }),
     },
     otherCount > 0 && { ...STANCE_LOOKS.disagrees, label: t('moveOut.row.disputed', { number: otherCount }) },
+    itemCount === 0 && { icon: 'alert-circle', tone: 'amber', label: t('checklists.needs.checklist') },
     itemCount > 0 &&
       isClean(record) && {
         icon: 'check-circle',

@@ -4,5 +4,14 @@ export { MissingChecks, Readiness } from './components/Readiness';
 export { StayPill } from './components/StayPill';
 export { BlockDialog } from './dialogs/BlockDialog';
 export { StayDialog } from './dialogs/StayDialog';
-export { canSelect, isAwaited, listPeriods, needsWork, occupantName, STAY_LOOKS, stayState } from './looks';
+export {
+  canSelect,
+  isAwaited,
+  isByNameAlone,
+  listPeriods,
+  needsWork,
+  occupantName,
+  STAY_LOOKS,
+  stayState,
+} from './looks';
 export { SelectChip, useSelectionBar, useStaySelection } from './bulk/Selection';

@@ -21,6 +21,9 @@ export const isReady = (readiness) => checksOf(readiness).every((check) => readi
 /** The stay is still to come, and something is missing for it. */
 export const needsWork = ({ readiness }) => Boolean(readiness) && !isReady(readiness);
 
+/** The stay is still to come, and its resident cannot sign in, so staff must hand over the door code. */
+export const isByNameAlone = ({ readiness }) => readiness?.inviteState === 'no_address';
+
 export const canSelect = (stay) => Boolean(stay.userId) && stay.status !== 'closed';
 
 /** It has begun, and nobody has said that the resident is there. */

@@ -5,13 +5,13 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useHouseNotices } from '../../../services/houseNotices';
 
 /** Leads to the house notices, while there are any. */
-export function HouseNoticesLink({ style }) {
+export function HouseNoticesLink() {
   const { t } = useText();
   const navigation = useNavigation();
   const kinds = [...new Set(useHouseNotices().items.map(({ kind }) => kind))];
   if (kinds.length === 0) return null;
   return (
-    <Card flush style={style}>
+    <Card flush>
       <ListRow
         icon="bullhorn-outline"
         tone="amber"

@@ -159,8 +159,8 @@ export function InboxList({ filters, selectedId, selectedRef, onOpen, onClearFil
         header={
           !isWide && (
             <>
-              <NewCaseButtons style={styles.aboveRows} />
-              {isContact && <HouseNoticesLink style={styles.aboveRows} />}
+              <NewCaseButtons />
+              {isContact && <HouseNoticesLink />}
             </>
           )
         }
@@ -182,7 +182,7 @@ export function InboxList({ filters, selectedId, selectedRef, onOpen, onClearFil
 
 const makeStyles = ({ radius, shadow }) => ({
   fill: { flex: 1 },
-  amongRows: { margin: 12, marginBottom: 4 },
+  amongRows: { marginHorizontal: 12, marginVertical: 8 },
   aboveRows: { marginBottom: 12 },
   belowTheLine: { paddingTop: 12 },
   news: { position: 'absolute', top: 8, alignSelf: 'center' },

@@ -15,9 +15,9 @@ export function PersonRow({ person, today, isStaff, isTonight, selection }) {
   const stay = stays.find(({ end }) => end >= today) ?? stays.at(-1);
   const describe = (each) =>
     `${dotted([placeName(each), each.project])}\n${format.period(each.start, each.end)}`;
-  const details = [dotted([!isTonight && person.email, isStaff && person.companyName]), phone].filter(
-    Boolean,
-  );
+  // The address tells apart those with no room, and shows a slip in an invite that waits.
+  const showsAddress = !isTonight && (stays.length === 0 || person.inviteState !== 'accepted');
+  const caption = dotted([showsAddress && person.email, isStaff && person.companyName]);
 
   if (selection.isOn) {
     return stays.map((each) => (
@@ -45,11 +45,7 @@ export function PersonRow({ person, today, isStaff, isTonight, selection }) {
           onPress={() => navigation.navigate('Person', { userId: person.id })}
           style={{ flex: 1, paddingVertical: 10 }}
         >
-          {details.map((line) => (
-            <Text key={line} variant="caption">
-              {line}
-            </Text>
-          ))}
+          {Boolean(caption) && <Text variant="caption">{caption}</Text>}
         </ListRow>
         {Boolean(phone) && <IconButton icon="phone-outline" color="link" {...call} />}
         <BookButton person={person} />

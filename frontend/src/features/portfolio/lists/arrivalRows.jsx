@@ -16,7 +16,16 @@ import {
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { ArrivalButtons, InviteActions, MissingChecks, needsWork, Readiness, StayPill } from '../../stays';
+import {
+  ArrivalButtons,
+  InviteActions,
+  InvitePill,
+  isByNameAlone,
+  MissingChecks,
+  needsWork,
+  Readiness,
+  StayPill,
+} from '../../stays';
 import { PersonLink, PhoneCell, useStayColumns } from './columns';
 import { Table } from './Table';
 
@@ -31,6 +40,7 @@ export function ArrivalCard({ stay, today, selection }) {
   const navigation = useNavigation();
   const { readiness, userId, userName, phone } = stay;
   const when = dotted([format.period(stay.start, stay.end), stay.project]);
+  const showsReadiness = needsWork(stay) || isByNameAlone(stay);
   if (selection.isOn) {
     return (
       <Card dense>
@@ -59,8 +69,8 @@ export function ArrivalCard({ stay, today, selection }) {
         onPress={() => navigation.navigate('Stay', { stayId: stay.id })}
       />
       <ArrivalButtons stay={stay} style={{ paddingHorizontal: 12, paddingBottom: 12 }} />
-      {needsWork(stay) && <Divider />}
-      {needsWork(stay) && (
+      {showsReadiness && <Divider />}
+      {showsReadiness && (
         <View style={{ padding: 12 }}>
           <Readiness readiness={readiness} name={userName} roomId={stay.roomId} />
         </View>
@@ -113,6 +123,7 @@ export function ArrivalsTable({ today, selection, ...table }) {
         <Stack gap={2} style={{ maxWidth: '100%' }}>
           {(!needsWork(stay) || stay.start <= today) && <ArrivalPill stay={stay} today={today} />}
           {needsWork(stay) && <MissingChecks readiness={stay.readiness} />}
+          {isByNameAlone(stay) && <InvitePill state={stay.readiness.inviteState} />}
         </Stack>
       ),
     },

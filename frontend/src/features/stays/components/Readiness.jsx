@@ -3,8 +3,8 @@ import { checksOf } from '@tenant-housing/common/rules/stays';
 import { Button, Icon, Row, Stack, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { isReady } from '../looks';
-import { InviteActions } from './InviteState';
+import { isByNameAlone, isReady } from '../looks';
+import { InviteActions, InvitePill } from './InviteState';
 
 const Done = ({ children }) => (
   <Row gap={6}>
@@ -53,6 +53,7 @@ export function Readiness({ readiness, name, roomId, title }) {
       ) : (
         checks.map((check) => <Check key={check} check={check} readiness={readiness} />)
       )}
+      {isByNameAlone({ readiness }) && <InvitePill state={readiness.inviteState} />}
       <InviteActions invite={readiness} name={name} style={{ marginTop: 4 }} />
       {isStaff && !readiness.photosTaken && (
         <Button
