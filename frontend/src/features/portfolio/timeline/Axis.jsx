@@ -1,5 +1,5 @@
 // The dates above the timeline's rows, and the lines that run down from them.
-import { addDays } from '@tenant-housing/common/rules/dates';
+import { addDays, daysBetween } from '@tenant-housing/common/rules/dates';
 import { isoWeek } from '@tenant-housing/common/rules/timeline';
 import { dotted } from '@tenant-housing/common/text/names';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +9,7 @@ import { useStyles } from '../../../contexts/ThemeContext';
 import { spanOf } from './scale';
 
 const ROOM_FOR_NUMBER = 15;
+const ROOM_FOR_EVERY_NUMBER = 19;
 const ROOM_FOR_WEEKDAY = 56;
 const ROOM_FOR_MONTH = 44;
 
@@ -29,13 +30,17 @@ function linesOf(scale, today, { t, format }) {
       scale.mondays.map((monday) => [monday, dayOfMonth(monday)]),
     ];
   }
-  const hasWeekdays = scale.fits(scale.dayWidth, ROOM_FOR_WEEKDAY);
+  function textOf(day) {
+    if (scale.fits(scale.dayWidth, ROOM_FOR_WEEKDAY)) return `${format.weekday(day)} ${dayOfMonth(day)}`;
+    const isNumbered = scale.fits(scale.dayWidth, ROOM_FOR_EVERY_NUMBER) || daysBetween(today, day) % 2 === 0;
+    return isNumbered ? dayOfMonth(day) : '';
+  }
   return [
     scale.mondays.map((monday, index) => [
       monday,
       dotted([weekOf(monday), (index === 0 || dayOfMonth(monday) <= 7) && monthOf(monday)]),
     ]),
-    days.map((day) => [day, hasWeekdays ? `${format.weekday(day)} ${dayOfMonth(day)}` : dayOfMonth(day)]),
+    days.map((day) => [day, textOf(day)]),
   ];
 }
 

@@ -17,6 +17,7 @@ import {
   SectionHeader,
   Stack,
   Text,
+  useIsWide,
 } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
@@ -29,6 +30,8 @@ import { StayActions } from '../components/StayActions';
 import { StayHistory } from '../components/StayHistory';
 import { StayPill } from '../components/StayPill';
 import { neighboursOf } from '../looks';
+
+const SIDE_BY_SIDE = { flexDirection: 'row', gap: 20, width: '100%', maxWidth: 1080, alignSelf: 'center' };
 
 function Overview({ stay, today }) {
   const { t, format } = useText();
@@ -151,24 +154,34 @@ export function StayScreen({ route, navigation }) {
   const { t } = useText();
   const isStaff = useSession().user.role === 'staff';
   const today = useToday();
+  const isWide = useIsWide();
   const query = useStay(route.params.stayId);
   const showStay = (stayId) => navigation.setParams({ stayId });
 
   return (
-    <Screen title={t('stays.title')} subtitle={query.data && placeName(query.data)} onRefresh={query.refetch}>
+    <Screen
+      fullWidth={isWide}
+      title={t('stays.title')}
+      subtitle={query.data && placeName(query.data)}
+      onRefresh={query.refetch}
+    >
       <QueryState query={query}>
         {(stay) => (
-          <>
-            <Overview stay={stay} today={today} />
-            {Boolean(stay.userId || isStaff) && (
-              <StayActions key={stay.id} {...{ stay, isStaff, today }} onReplaced={showStay} />
-            )}
-            <Links {...{ stay, isStaff, navigation }} />
-            <SectionHeader title={t('stays.historyTitle')} />
-            <Card>
-              <StayHistory history={stay.history} />
-            </Card>
-          </>
+          <Stack style={isWide && SIDE_BY_SIDE}>
+            <Stack grow={isWide}>
+              <Overview stay={stay} today={today} />
+              {Boolean(stay.userId || isStaff) && (
+                <StayActions key={stay.id} {...{ stay, isStaff, today }} onReplaced={showStay} />
+              )}
+            </Stack>
+            <Stack grow={isWide}>
+              <Links {...{ stay, isStaff, navigation }} />
+              <SectionHeader title={t('stays.historyTitle')} />
+              <Card>
+                <StayHistory history={stay.history} />
+              </Card>
+            </Stack>
+          </Stack>
         )}
       </QueryState>
     </Screen>
