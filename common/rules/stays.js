@@ -41,6 +41,13 @@ export function stayState(stay, today) {
   return stay.end <= addDays(today, SOON_DAYS) ? 'leaving' : 'occupied';
 }
 
+/** The day that a swap is offered for. It is tomorrow where the stays allow, since today would end both codes at once. */
+export function usualSwapDay(stays, today) {
+  const soonest = stays.every(({ end }) => end > today) ? addDays(today, 1) : today;
+  const isArrivalDay = stays.every(({ start }) => start === today);
+  return [isArrivalDay ? today : soonest, ...stays.map(({ start }) => start)].sort().at(-1);
+}
+
 export const daysRemaining = (stay, today) => Math.max(0, daysBetween(today, stay.end));
 
 export const isDoorCodeWindowOpen = (stay, today) =>

@@ -1,7 +1,7 @@
 // A draft is what a drag or the arrow keys have marked: `{ action, room, stay, start, end, problem }`.
 // `room` is where it is rendered. Its action is `book`, `dates`, `move`, or `swap` with the `other` stay.
 import { addDays } from '@tenant-housing/common/rules/dates';
-import { overlaps } from '@tenant-housing/common/rules/stays';
+import { overlaps, usualSwapDay } from '@tenant-housing/common/rules/stays';
 import { freePeriods } from '@tenant-housing/common/rules/timeline';
 
 const PROBLEMS = { taken: 'portfolio.timeline.taken', otherCompany: 'portfolio.timeline.otherCompany' };
@@ -47,7 +47,7 @@ export function roomChangeDraft(ownRoom, stay, { room, day, today }) {
     room,
     stay,
     other,
-    start: clampDay((other ?? gap).start, rest),
+    start: other?.userId ? usualSwapDay([stay, other], today) : clampDay((other ?? gap).start, rest),
     end: stay.end,
     problem:
       room.contractCompanyId === ownRoom.contractCompanyId

@@ -1,5 +1,6 @@
 import { addDays } from '@tenant-housing/common/rules/dates';
 import { asDate, date as dateField, id } from '@tenant-housing/common/rules/inputs/fields';
+import { usualSwapDay } from '@tenant-housing/common/rules/stays';
 import { dotted, nameOfRoom, placeName } from '@tenant-housing/common/text/names';
 import { useState } from 'react';
 import { z } from 'zod';
@@ -78,7 +79,7 @@ export function SwapDialog({ title, stay: present, today, initial, onReplaced, o
   const [stay] = useState(present);
   const [swap, question] = useAskFirst(useSwapRooms().run);
   const givenPartner = useStay(initial?.otherStayId).data;
-  const firstDay = [today, stay.start, givenPartner?.start ?? today].sort().at(-1);
+  const firstDay = usualSwapDay([stay, givenPartner].filter(Boolean), today);
   const form = useForm({ schema: swapFormInput, initial: { date: firstDay, ...initial } });
   const date = asDate(form.values.date);
   const partner = useStay(form.values.otherStayId).data;
