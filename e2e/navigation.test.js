@@ -67,7 +67,8 @@ test('on a laptop staff reach the portfolio from the sidebar, and come back to i
 
   await button(tabs(page), 'Portfolio').click();
   await heading(page, 'Portfolio').waitFor();
-  await button(page, 'Back').click();
+  await becomes(() => button(page, 'Back').count(), 0);
+  await page.goBack();
   await heading(page, 'Today').waitFor();
 });
 
@@ -110,18 +111,22 @@ test('on a phone held sideways nothing lies under the notch, with tabs or with t
   await becomes(() => outsideSafeArea(page, SIDEWAYS), []);
 });
 
-test('a list keeps its place after Back', async () => {
+test('a list keeps its place after a long scroll over rows of different heights, and after Back', async () => {
   const { resident } = await app.addCrew();
-  for (let number = 1; number <= 20; number++)
+  for (let number = 1; number <= 45; number++)
     await resident.post('/service-requests', {
       roomId: resident.roomId,
       type: 'repair',
-      note: `Hinge ${number}.`,
+      note: `Hinge ${number}.${' It squeaks all night.'.repeat(number < 40 ? 4 : 0)}`,
     });
   const page = await app.open(resident, '/reports');
-  await buttonWith(page, 'Hinge 20.').hover();
-  await page.mouse.wheel(0, 900);
-  const row = buttonWith(page, 'Hinge 9.');
+  const firstRow = buttonWith(page, 'Hinge 45.');
+  await firstRow.hover();
+  await settled(page);
+  await page.mouse.wheel(0, 2000);
+  await firstRow.waitFor({ state: 'detached' });
+  const [name] = (await buttonWith(page, 'Hinge').nth(5).textContent()).match(/Hinge \d+\./);
+  const row = buttonWith(page, name);
   await row.hover();
   await settled(page);
   const place = await row.boundingBox();
@@ -130,4 +135,5 @@ test('a list keeps its place after Back', async () => {
   await page.waitForURL(/cases/);
   await page.goBack();
   await becomes(() => row.boundingBox(), place);
+  await becomes(() => firstRow.count(), 0);
 });

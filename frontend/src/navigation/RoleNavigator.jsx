@@ -12,7 +12,7 @@ import { signedInLinking, TABS } from './links';
 import { routesOf } from './menus';
 import { PrepareScreens } from './PrepareScreens';
 import { RouteScreen } from './RouteScreen';
-import { pushedScreenLayout, tabScreenLayout } from './ScreenFrame';
+import { pushedScreenLayout, sectionScreenLayout, tabScreenLayout } from './ScreenFrame';
 import { sectionOf } from './sections';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
@@ -20,23 +20,24 @@ import { TabBar } from './TabBar';
 const NO_HEADER = { headerShown: false };
 const BACK_TO_IT = { pop: true, merge: true };
 
+const has = (screens, name) => screens.some((screen) => screen.name === name);
+
 /** Lets any screen go to a tab by its name, without knowing whether it is a tab for this role. */
 const reachingTabs = (tabs) => (router) => ({
   getStateForAction(state, action, options) {
     const { name, params } = action.payload ?? {};
-    const isToTab = tabs.some((tab) => tab.name === name);
-    const meant = isToTab ? StackActions.popTo(TABS, { screen: name, params }) : action;
+    const meant = has(tabs, name) ? StackActions.popTo(TABS, { screen: name, params }) : action;
     return router.getStateForAction(state, meant, options);
   },
 });
 
 function Shell({ routes, state, navigation, children }) {
-  const isShortcut = (name) => routes.shortcuts.some((shortcut) => shortcut.name === name);
+  const isShortcut = (name) => has(routes.sidebar, name) && has(routes.pushed, name);
   const current = sectionOf(
     state.routes.map((route) =>
       route.name === TABS ? (getFocusedRouteNameFromRoute(route) ?? routes.tabs[0].name) : route.name,
     ),
-    [...routes.tabs, ...routes.shortcuts].map(({ name }) => name),
+    routes.sidebar.map(({ name }) => name),
   );
   const open = (name) => navigation.navigate(name, undefined, isShortcut(name) ? BACK_TO_IT : {});
   return (
@@ -83,7 +84,7 @@ export function RoleNavigator({ role }) {
               name={name}
               component={RouteScreen}
               options={options}
-              layout={pushedScreenLayout}
+              layout={has(routes.sidebar, name) ? sectionScreenLayout : pushedScreenLayout}
             />
           ))}
         </Stack.Navigator>

@@ -45,5 +45,9 @@ function ScreenFrame({ chrome, children }) {
   );
 }
 
+/** An entry of the sidebar that has no tab: beside the sidebar it looks like the others, and on a phone it has Back. */
+const SectionFrame = (props) => <ScreenFrame chrome={useIsWide() ? TAB : PUSHED} {...props} />;
+
+export const sectionScreenLayout = ({ children }) => <SectionFrame>{children}</SectionFrame>;
 export const tabScreenLayout = ({ children }) => <ScreenFrame chrome={TAB}>{children}</ScreenFrame>;
 export const pushedScreenLayout = ({ children }) => <ScreenFrame chrome={PUSHED}>{children}</ScreenFrame>;

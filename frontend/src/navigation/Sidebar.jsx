@@ -29,7 +29,7 @@ function Entry({ tab, isCurrent, onPress }) {
   );
 }
 
-export function Sidebar({ tabs, shortcuts, action, current, onOpen }) {
+export function Sidebar({ sidebar, action, current, onOpen }) {
   const styles = useStyles(makeStyles);
   const { t } = useText();
   const { user } = useSession();
@@ -48,7 +48,7 @@ export function Sidebar({ tabs, shortcuts, action, current, onOpen }) {
           onPress={() => onOpen(action.name)}
           style={styles.action}
         />
-        {[...tabs.slice(0, -1), ...shortcuts, tabs.at(-1)].map((tab) => (
+        {sidebar.map((tab) => (
           <Entry key={tab.name} tab={tab} isCurrent={tab.name === current} onPress={() => onOpen(tab.name)} />
         ))}
       </ScrollView>

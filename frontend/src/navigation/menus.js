@@ -11,6 +11,9 @@ const arrivals = tab('Arrivals', 'login', 'login');
 const nights = tab('Nights', 'chart-box-outline', 'chart-box');
 const people = tab('People', 'account-group-outline', 'account-group');
 const houseNotices = tab('HouseNotices', 'bullhorn-outline', 'bullhorn');
+const today = tab('Today', 'calendar-check-outline', 'calendar-check');
+const threads = tab('Threads', 'message-text-outline', 'message-text', useUnreadMessages);
+const more = tab('More', 'dots-horizontal-circle-outline', 'dots-horizontal-circle');
 const settings = tab('Settings', 'cog-outline', 'cog');
 
 const MENUS = {
@@ -25,37 +28,36 @@ const MENUS = {
   },
   company: {
     tabs: [portfolio, inbox, people, settings],
-    shortcuts: [arrivals, houseNotices, nights],
+    sidebar: [portfolio, inbox, arrivals, people, nights, houseNotices, settings],
     action: { name: 'Invite', icon: 'plus' },
   },
   staff: {
-    tabs: [
-      tab('Today', 'calendar-check-outline', 'calendar-check'),
-      inbox,
-      tab('Threads', 'message-text-outline', 'message-text', useUnreadMessages),
-      tab('More', 'dots-horizontal-circle-outline', 'dots-horizontal-circle'),
-    ],
+    tabs: [today, inbox, threads, more],
     // The sidebar has room for what a phone keeps under More.
-    shortcuts: [
+    sidebar: [
+      today,
+      inbox,
+      threads,
       portfolio,
-      people,
       arrivals,
+      people,
       tab('Turnarounds', 'autorenew', 'autorenew'),
-      houseNotices,
       nights,
+      houseNotices,
       tab('ReferenceCoverage', 'camera-outline', 'camera'),
+      more,
     ],
     action: { name: 'Clock', icon: 'timer-outline' },
   },
 };
 
-/** A role's screens: its `tabs` (home first), the `action` of its centre button, and those `pushed` over them. */
+/** A role's screens: its `tabs` (home first) or `sidebar`, the `action` of its centre button, and those `pushed` over them. */
 export function routesOf(role) {
-  const { tabs, shortcuts = [], action } = MENUS[role];
+  const { tabs, sidebar = tabs, action } = MENUS[role];
   const allowed = ROUTES.filter((route) => route.roles.includes(role));
   return {
     tabs: tabs.map((entry) => ({ ...allowed.find((route) => route.name === entry.name), ...entry })),
-    shortcuts,
+    sidebar,
     action,
     pushed: allowed.filter((route) => !tabs.some(({ name }) => name === route.name)),
   };
