@@ -48,6 +48,12 @@ export function usePortfolio(route, { isSelecting, isPlacingCrew, proposals }) {
   const selectable = (isSelecting ? shownRooms : [])
     .flatMap(({ stays }) => stays)
     .filter((stay) => canSelect(stay) && isOfProject(stay, project) && isMeant(stay, show, today));
+  const isUsualTimeline = view === 'timeline' && !isFiltered && !week;
+  const isUnbooked =
+    isUsualTimeline &&
+    summary.data?.occupied === 0 &&
+    shownRooms.length > 0 &&
+    shownRooms.every(({ stays }) => stays.length === 0);
 
   return {
     today,
@@ -55,6 +61,7 @@ export function usePortfolio(route, { isSelecting, isPlacingCrew, proposals }) {
     scope,
     period,
     isFiltered,
+    isUnbooked,
     view,
     firstDay,
     zoom,

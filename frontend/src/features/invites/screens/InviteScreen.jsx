@@ -1,5 +1,6 @@
 import { asDate, id } from '@tenant-housing/common/rules/inputs/fields';
 import { ROLES } from '@tenant-housing/common/rules/limits';
+import { nameOfRoom } from '@tenant-housing/common/text/names';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   Button,
@@ -18,6 +19,7 @@ import {
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useForm } from '../../../services/forms/useForm';
+import { usePortfolioRoom } from '../../../services/portfolio';
 import { useToday } from '../../../services/server/useToday';
 import { useInvite } from '../../../services/stays';
 import { CompanyField } from '../components/CompanyField';
@@ -57,6 +59,7 @@ export function InviteScreen({ route, navigation }) {
   });
   const { values, error, problems } = form;
   const booksRoom = values.role === 'resident' && values.withRoom;
+  const room = usePortfolioRoom(values.roomId).data;
   const isByNameAlone = booksRoom && !values.email.trim() && Boolean(values.name);
   const canHoldBack = isStaff && booksRoom && !isByNameAlone && values.start <= today;
   const holdBack = Boolean(canHoldBack && values.holdBack);
@@ -87,6 +90,7 @@ export function InviteScreen({ route, navigation }) {
   return (
     <Screen
       title={isStaff ? t('crew.invite.staffTitle') : t('crew.invite.title')}
+      subtitle={booksRoom && room && nameOfRoom(room)}
       scrollRef={scroller}
       footer={
         <>

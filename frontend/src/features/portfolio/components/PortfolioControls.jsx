@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Button, ChipRow, Dense, MenuChip, Row, Stack } from '../../../components';
+import { Banner, Button, ChipRow, Dense, MenuChip, Row, Stack } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { SelectChip } from '../../stays';
 import { NO_FILTERS } from '../filters';
@@ -61,6 +61,7 @@ function ViewChip({ view, isOneProperty, onChange }) {
   );
 }
 
+/** Beside the panel for a crew, only what helps to place it stays, so that the rows do not wrap. */
 export function WideControls({
   portfolio,
   selection,
@@ -79,7 +80,7 @@ export function WideControls({
           <Search label={t('portfolio.search')} {...{ filters, onChange }} style={styles.search} />
           <ScopeChips {...{ filters, onChange, isOneProperty }} />
           <FreePeriod {...{ period, onChange }} />
-          <SelectChip selection={selection} />
+          {!isPlacingCrew && <SelectChip selection={selection} />}
           <Button label={t('crew.crew.title')} {...crewButton} />
         </Row>
       </Dense>
@@ -88,9 +89,14 @@ export function WideControls({
           {period && !filters.show ? (
             <FreeCount {...{ period, summary }} />
           ) : (
-            <StatePills counts={summary.data} show={filters.show} onChange={onChange} />
+            <StatePills
+              counts={summary.data}
+              show={filters.show}
+              onlyVacant={isPlacingCrew}
+              onChange={onChange}
+            />
           )}
-          <ArrivalsChip scope={scope} />
+          {!isPlacingCrew && <ArrivalsChip scope={scope} />}
           <View style={styles.spacer} />
           <ViewChip {...{ view, isOneProperty, onChange }} />
           {view === 'timeline' && (
@@ -102,6 +108,7 @@ export function WideControls({
         </Row>
         {children}
       </Dense>
+      {portfolio.isUnbooked && !isPlacingCrew && <Banner message={t('portfolio.empty.unbooked')} />}
     </Stack>
   );
 }

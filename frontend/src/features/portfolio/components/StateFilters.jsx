@@ -45,9 +45,10 @@ export function StateChips({ counts, show, onChange }) {
 }
 
 /** The same filters over the timeline, in the colours of its bars. */
-export function StatePills({ counts, show, onChange }) {
+export function StatePills({ counts, show, onlyVacant, onChange }) {
   const { t } = useText();
-  return ROOM_STATES.map((state) => (
+  const states = ROOM_STATES.filter((state) => !onlyVacant || ['vacant', show].includes(state));
+  return states.map((state) => (
     <Chip
       key={state}
       tone={STAY_LOOKS[state].tone}
