@@ -33,7 +33,9 @@ export const isAmong = (db, column, json) =>
 
 /** Aggregates a column into the text of a JSON array. */
 export const jsonListOf = (db, column) =>
-  isSqlite(db) ? sql`json_group_array(${sql.ref(column)})` : sql`coalesce(json_agg(${sql.ref(column)})::text, '[]')`;
+  isSqlite(db)
+    ? sql`json_group_array(${sql.ref(column)})`
+    : sql`coalesce(json_agg(${sql.ref(column)})::text, '[]')`;
 
 /** A filter for rows whose folded `column` holds `foldedText`, wildcards taken literally. */
 export const contains = (column, foldedText) =>

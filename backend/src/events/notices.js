@@ -12,7 +12,15 @@ export async function notify(call, userId, { mail = false, ...notice }) {
   const { text, link, byUserId = call.user?.id } = notice;
   const params = await maskParams(call, userId, notice);
   const id = newId();
-  await insertRow(call, 'notices', { id, userId, text, params: JSON.stringify(params), link, byUserId, at: call.now });
+  await insertRow(call, 'notices', {
+    id,
+    userId,
+    text,
+    params: JSON.stringify(params),
+    link,
+    byUserId,
+    at: call.now,
+  });
   publish(call, 'status:changed', { userId }, { kind: 'notice', id });
   if (mail) await queueMail(call, userId, [{ ...notice, params, byUserId }]);
 }

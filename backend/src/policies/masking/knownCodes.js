@@ -24,7 +24,11 @@ const findGivenCodes = prepared(({ db }, { userIds }) =>
     .selectFrom('users')
     .select((eb) => [
       'id',
-      eb.selectFrom('givenCodes').select(jsonListOf(db, 'code').as('list')).whereRef('userId', '=', 'users.id').as('codes'),
+      eb
+        .selectFrom('givenCodes')
+        .select(jsonListOf(db, 'code').as('list'))
+        .whereRef('userId', '=', 'users.id')
+        .as('codes'),
     ])
     .where(isAmong(db, 'users.id', userIds))
     .where('role', '<>', 'staff'),

@@ -66,7 +66,11 @@ export async function archiveDocument(call, { id }) {
   const document = await lockDocument(call, id);
   await updateRow(call.db, 'documents', id, { archivedAt: document.archivedAt ?? call.now });
   const userIds = (await residentsOf(call, document.propertyId).execute()).map((resident) => resident.id);
-  await call.db.deleteFrom('notices').where('userId', 'in', userIds).where('link', '=', `/documents/${id}`).execute();
+  await call.db
+    .deleteFrom('notices')
+    .where('userId', 'in', userIds)
+    .where('link', '=', `/documents/${id}`)
+    .execute();
   await announce(call, document);
   return id;
 }

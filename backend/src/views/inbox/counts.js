@@ -77,7 +77,9 @@ async function countTogether(call, cases, wanted) {
 
 const findGroups = preparedWithoutPlan(({ db, user }) => tallyOfOpenCases(db).where(visibleCases(user)));
 
-const findCounts = preparedWithoutPlan((call, time, wanted) => countedApart({ ...call, ...time }, inboxCases(call), wanted));
+const findCounts = preparedWithoutPlan((call, time, wanted) =>
+  countedApart({ ...call, ...time }, inboxCases(call), wanted),
+);
 
 async function countAll(call, wanted) {
   const { now, today } = call;

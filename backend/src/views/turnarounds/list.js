@@ -87,7 +87,10 @@ export async function listTurnarounds(call, { propertyId, mine, ...page }) {
   const propertyDueOn = sql`min("dueOn") over (partition by "propertyId")`.as('propertyDueOn');
   const ranked = call.db
     // Otherwise each use of `dueOn` would look it up anew.
-    .with((named) => named('vacated').materialized(), () => rooms)
+    .with(
+      (named) => named('vacated').materialized(),
+      () => rooms,
+    )
     .selectFrom((eb) => eb.selectFrom('vacated').selectAll().select(propertyDueOn).as('ranked'));
   const order = ['propertyDueOn', 'propertyKey', 'propertyId', 'dueOn', 'sortKey', 'id'];
   const { items, next } = await pageOf(
