@@ -18,7 +18,6 @@ export { TextField } from './forms/TextField';
 export { Checkbox, Switch } from './forms/Toggles';
 export { FormDialog } from './dialogs/FormDialog';
 export { FormFooter, submitAndClose } from './forms/FormFooter';
-export { Header } from './screen/Header';
 export { Icon } from './Icon';
 export { IconButton } from './controls/IconButton';
 export { Divider, Row, Stack } from './screen/Layout';
