@@ -45,6 +45,6 @@ test('leaving an edit asks first, and the second half of a double tap does not a
 test('the mail switch says which mail comes all the same', async () => {
   await openApp(await server.addStaff(), '/settings');
   expect(
-    await screen.findByRole('switch', { name: /codes and the dates of a stay always comes/ }),
+    await screen.findByRole('switch', { name: /codes, lock-outs and the dates of a stay always comes/ }),
   ).toBeOnTheScreen();
 });

@@ -2,7 +2,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { renderHook, screen, waitFor } from '@testing-library/react-native';
 import { createTranslator } from '@tenant-housing/common/text/translator';
-import { getLinkingURL } from 'expo-linking';
 import { getLastNotificationResponse, setNotificationChannelAsync } from 'expo-notifications';
 import { AppState, BackHandler, DeviceEventEmitter, Platform, TextInput } from 'react-native';
 import { notifications } from '../src/platform/notifications/notifications';
@@ -12,8 +11,7 @@ import { network, openApp, press, server } from './support/app';
 
 test('a link in a mail, which leads to the server’s address, opens its screen', async () => {
   const { resident } = await server.addCrew();
-  getLinkingURL.mockReturnValueOnce(`${server.url}/app/outbox`);
-  await openApp(resident);
+  await openApp(resident, '/outbox', `${server.url}/app`);
   await screen.findByText('Everything is sent');
 });
 

@@ -18,7 +18,7 @@ test('an invite into a room on its changeover day offers to end the earlier stay
   await screen.findByText(/Jonas Weber has the room/);
   await press(/^End that stay/);
 
-  await screen.findByText(/The mail to Ana Popescu waits/);
+  await screen.findByText(/The e-mail to Ana Popescu waits/);
   const { stays } = await contact.get(`/portfolio/rooms/${room.id}`);
   expect(stays.map((stay) => stay.end)).toEqual([await server.day(9), end]);
 });

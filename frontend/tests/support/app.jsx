@@ -61,16 +61,16 @@ export async function killApp() {
   await runSessionEndHandlers();
 }
 
-export async function restartApp(path = '/') {
+export async function restartApp(path = '/', origin = 'housing:/') {
   await killApp();
-  getLinkingURL.mockReturnValue(`housing:/${path}`);
+  getLinkingURL.mockReturnValue(origin + path);
   render(<App />);
 }
 
 /** Renders the whole app at `path` for `person`, or signed out with null. Find things with `screen.findBy…`. */
-export async function openApp(person, path) {
+export async function openApp(person, path, origin) {
   if (person) await signInAs(person);
-  await restartApp(path);
+  await restartApp(path, origin);
 }
 
 /** Options to find a text with an e-mail address, which holds invisible places to break. */

@@ -126,7 +126,10 @@ test('rooms assigned together bring their lock jobs, also those that open later'
 
 test('a room that was vacated before cleaning was recorded, or never lived in, waits for none', async () => {
   const [old, fresh] = [await server.addCrew({ end: day(-3) }), await server.addCrew({ end: day(-1) })];
-  const upgrade = { key: 'cleaningCountsFrom', value: `${day(-2)}T12:00:00.000Z` };
+  const upgrade = [
+    { key: 'cleaningCountsFrom', value: `${day(-2)}T12:00:00.000Z` },
+    { key: 'cleaningCountsFromDay', value: day(-2) },
+  ];
   await server.runtime.database.transact((db) => db.insertInto('installation').values(upgrade).execute());
 
   const answers = [];

@@ -19,7 +19,12 @@ const pendingOf = async (resident) => (await resident.get('/home')).pending.map(
 
 test('a resident with no stay gets an empty Home, and other roles none', async () => {
   const { contact } = await server.addCrew();
-  assert.deepEqual(await (await server.addResident()).get('/home'), { today: day(), stays: [], pending: [] });
+  assert.deepEqual(await (await server.addResident()).get('/home'), {
+    today: day(),
+    stays: [],
+    notices: [],
+    pending: [],
+  });
   await refused(contact.send('GET', '/home'), 403, 'forbidden');
 });
 
