@@ -66,7 +66,7 @@ test('acceptance check 9: an invited colleague shows in the portfolio, and overl
   await page.getByLabel('First day', { exact: true }).fill('2030-03-20');
   await buttonWith(page, 'Send invite').click();
   await buttonWith(page, 'End that stay on 19 Mar and go ahead').click();
-  await shown(page, 'The mail to Jan Lis waits until a mail server is set up').waitFor();
+  await shown(page, 'The e-mail to Jan Lis waits until a mail server is set up').waitFor();
   assert.deepEqual(
     (await stays()).map(({ end }) => end),
     ['2030-03-19', '2030-03-30'],
