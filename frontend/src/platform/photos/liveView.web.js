@@ -5,13 +5,18 @@ const FRAME_TIMEOUT = 1500;
 
 const pause = (milliseconds) => new Promise((resolve) => setTimeout(resolve, milliseconds));
 
-async function untilPlaying(video) {
+async function until(hasPicture) {
   const giveUpAt = performance.now() + START_TIMEOUT;
-  while (video.paused || video.readyState < video.HAVE_CURRENT_DATA) {
+  while (!hasPicture()) {
     if (performance.now() > giveUpAt) throw new Error('The camera shows no picture.');
     await pause(30);
   }
 }
+
+const untilPlaying = (video) => until(() => !video.paused && video.readyState >= video.HAVE_CURRENT_DATA);
+
+const ALPHA = 3;
+const isLit = ({ data }) => data.some((value, index) => value > 0 && index % 4 !== ALPHA);
 
 /** In a browser expo-camera is "ready" before its first frame, at 640 px, and mirrors a laptop's camera. */
 export async function prepareLiveView(frame) {
@@ -29,11 +34,14 @@ export async function prepareLiveView(frame) {
 /** Not expo-camera's own, which demands a ready state that WebKit may never reach with a camera. */
 export async function takePicture({ frame }) {
   const video = frame.querySelector('video');
-  const canvas = Object.assign(document.createElement('canvas'), {
-    width: video.videoWidth,
-    height: video.videoHeight,
+  const canvas = document.createElement('canvas');
+  const context = canvas.getContext('2d');
+  // On a busy device, WebKit plays empty frames for a while after the camera's size is changed.
+  await until(() => {
+    Object.assign(canvas, { width: video.videoWidth, height: video.videoHeight });
+    context.drawImage(video, 0, 0);
+    return isLit(context.getImageData(0, 0, canvas.width, canvas.height));
   });
-  canvas.getContext('2d').drawImage(video, 0, 0);
   return { uri: canvas.toDataURL('image/jpeg') };
 }
 
