@@ -1,10 +1,11 @@
-import { createContext, useContext, useLayoutEffect, useState } from 'react';
+import { createContext, useContext, useLayoutEffect, useRef, useState } from 'react';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from '../screen/Header';
 import { IconButton } from '../controls/IconButton';
 import { useText } from '../../contexts/LanguageContext';
 import { ThemeProvider, useTheme } from '../../contexts/ThemeContext';
+import { useLateFocus } from '../../platform/inputs/focus';
 import { GestureRoot } from '../../platform/layout/GestureRoot';
 import { ANY_WAY_UP } from '../../styles/layout';
 
@@ -34,12 +35,14 @@ function DarkroomView({ title, subtitle, onClose, onKeyDown, children }) {
   const ground = { backgroundColor: useTheme().colors.hero };
   const setTitle = useContext(TitleContext);
   useLayoutEffect(() => setTitle(title), [setTitle, title]);
+  const view = useRef(null);
+  useLateFocus(view);
 
   return (
     <ThemeProvider scheme="dark">
       {/* On Android a modal lies outside the app's own root for gestures. */}
       <GestureRoot style={FILL}>
-        <View onKeyDown={onKeyDown} onAccessibilityEscape={onClose} style={[FILL, ground]}>
+        <View ref={view} onKeyDown={onKeyDown} onAccessibilityEscape={onClose} style={[FILL, ground]}>
           <Header
             title={title}
             subtitle={subtitle}

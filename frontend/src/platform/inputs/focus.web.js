@@ -46,3 +46,10 @@ export function useDialogFocus(panel) {
     return () => catchFocus(opener);
   }, [panel, opener]);
 }
+
+/** For a view that comes late into an open modal, or replaces another there: the focus goes to its first button. */
+export function useLateFocus(view) {
+  useEffect(() => {
+    if (document.activeElement.contains(view.current)) view.current.querySelector('button').focus();
+  }, [view]);
+}

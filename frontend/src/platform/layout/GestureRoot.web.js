@@ -1,2 +1,2 @@
 // A browser needs no root for gestures, and without one the library loads only with the first screen that has any.
-export { Fragment as GestureRoot } from 'react';
+export const GestureRoot = ({ children }) => children;
