@@ -6,8 +6,9 @@ import { hasInText } from './trigramIndexes.js';
 import { fillsTrigram, rowidsWith } from './wordIndex.js';
 
 // Candidates are few below the square root of this times the table's t rows. With n of them, a page takes sorting n
-// or reading 50 t / n, and sorting costs five times as much. A count up to 1,000 takes reading n or 1,000 t / n.
-const BREAK_EVEN = { page: 10, count: 1000 };
+// or reading 50 t / n, and sorting costs five times as much. A count up to 1,000 takes fetching n or
+// reading 1,000 t / n, and fetching costs over twice as much.
+const BREAK_EVEN = { page: 10, count: 400 };
 
 const wordsOf = (terms) => terms.map(({ word }) => word);
 const placesOf = (terms) => terms.flatMap(({ places }) => places);

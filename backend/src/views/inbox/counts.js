@@ -95,13 +95,15 @@ async function countMatches(call, wanted, search) {
   const matches = await searchedCases(call, search, { isForCounting: true });
   const cases = inboxCases(call, matches);
   if (isShortlisted(matches)) return countTogether(call, cases, wanted);
-  const { groups, counts } = await countTogether(
-    call,
-    cases.where(IS_OPEN),
-    wanted.filter((one) => !mayBeClosed(one)),
-  );
-  const others = await countedApart(call, cases, wanted.filter(mayBeClosed)).executeTakeFirst();
-  return { groups, counts: { ...counts, ...others } };
+  const [{ groups, counts }, ...others] = await Promise.all([
+    countTogether(
+      call,
+      cases.where(IS_OPEN),
+      wanted.filter((one) => !mayBeClosed(one)),
+    ),
+    ...wanted.filter(mayBeClosed).map((one) => countedApart(call, cases, [one]).executeTakeFirst()),
+  ]);
+  return { groups, counts: Object.assign(counts, ...others) };
 }
 
 export async function countInbox(call, { q, type, propertyId, state }) {

@@ -1,19 +1,23 @@
+import { Readable } from 'node:stream';
 import { inBatches } from '../../database/inTurns.js';
 import { addNights, nightCounter, noNights } from './counter.js';
 import { GROUPINGS, headcount } from './groups.js';
 import { exactFrom, roomsEverIn, scopeOf, withStays } from './ledger.js';
 
+// PostgreSQL reads the next batches while one is counted.
+const READING_AHEAD = { concurrency: 3 };
+
 /**
- * Counts into `groups` a batch of rooms at a time, and yields each from `batches`, so that no more than a batch of
- * stays is in memory. `nights` and `totals()` are whole once all have been read. With `filters.listsStays`,
+ * Counts into `groups` a batch of rooms at a time, and yields each from `batches`, so that only a few batches of
+ * stays are in memory. `nights` and `totals()` are whole once all have been read. With `filters.listsStays`,
  * rooms come in the portfolio's order and stays have their `id`, which figures alone need not wait for.
  */
 export function startCount(call, filters, groups) {
   const scope = scopeOf(call, filters);
   const { nights, countRoom } = nightCounter(filters, call.settings.timeZone);
   async function* batches() {
-    for await (const batch of inBatches(await roomsEverIn(call, scope, filters))) {
-      const rooms = await withStays(call, scope, batch, filters);
+    const all = Readable.from(inBatches(await roomsEverIn(call, scope, filters)));
+    for await (const rooms of all.map((batch) => withStays(call, scope, batch, filters), READING_AHEAD)) {
       for (const room of rooms) {
         const figures = countRoom(room);
         for (const group of groups) group.add(room, figures);
@@ -39,14 +43,18 @@ export async function totalsWithoutContract(call, filters) {
 export async function reportNights(call, { by, ...filters }) {
   const group = GROUPINGS[by]();
   const people = headcount();
-  const { scope, nights, totals } = await countAll(call, filters, [group, people]);
+  const [{ nights, totals }, firstExactDate, withoutContract] = await Promise.all([
+    countAll(call, filters, [group, people]),
+    exactFrom(call, scopeOf(call, filters)),
+    totalsWithoutContract(call, filters),
+  ]);
   return {
     ...(await group.list(call, filters)),
     by,
     totals: totals(),
     people: people.userIds.size,
     nights,
-    exactFrom: await exactFrom(call, scope),
-    withoutContract: await totalsWithoutContract(call, filters),
+    exactFrom: firstExactDate,
+    withoutContract,
   };
 }

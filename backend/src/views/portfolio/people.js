@@ -132,7 +132,7 @@ async function describePeople(call, ids, filters) {
 
 const countByProperty = (call, filters, people) =>
   peopleByFirstStay(call, filters)
-    .where('properties.id', 'in', [...new Set(people.flatMap(({ stays }) => stays[0]?.propertyId ?? []))])
+    .where('properties.id', 'in', [...new Set(people.map(({ propertyIdKey }) => propertyIdKey))])
     .select([
       'rooms.propertyId',
       sql`count(*)`.as('people'),
@@ -146,11 +146,10 @@ export async function listPeople(call, asked) {
   const filters = { ...asked, sort: asked.sort ?? (asked.tonight ? 'room' : 'name') };
   const page = await chainedPageOf(sourcesOf(call, filters), filters, filters.order);
   const ids = page.items.map(({ id }) => id);
-  const items = await describePeople(call, ids, filters);
   const isByProperty = filters.tonight && filters.sort === 'room';
-  return {
-    ...page,
-    items,
-    headcounts: isByProperty ? await countByProperty(call, filters, items) : undefined,
-  };
+  const [items, headcounts] = await Promise.all([
+    describePeople(call, ids, filters),
+    isByProperty ? countByProperty(call, filters, page.items) : undefined,
+  ]);
+  return { ...page, items, headcounts };
 }

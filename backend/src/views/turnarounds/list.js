@@ -23,10 +23,11 @@ function vacatedRooms({ db, today }) {
   const lately = addDays(today, -FINISHED_DAYS);
   const soon = addDays(today, SOON_DAYS);
   // True of most rooms, and quicker to tell than who lived there last.
-  const staysOccupied = sql`exists (
-    select 1 from stays as staying
-    where staying."roomId" = rooms.id and staying."closedAt" is null and staying."userId" is not null
+  const staysOccupied = sql`rooms.id in (
+    select staying."roomId" from stays as staying
+    where staying."closedAt" is null and staying."userId" is not null
       and staying.start < ${today} and staying."end" > ${soon}
+    group by staying."roomId"
   )`;
   const leaving = ofLastResident(
     'rooms.id',
