@@ -20,8 +20,8 @@ export async function addLeavingCrew(server, { labels = ['Oven', 'Sink', 'Bed'],
 
   /** Answers what is still unanswered as OK, and submits. */
   async function submit(body) {
-    const { answers } = await crew.resident.get(path);
-    for (const item of items) if (!answers.some(({ itemId }) => itemId === item.id)) await answer(item);
+    const { answers, items: asked } = await crew.resident.get(path);
+    for (const item of asked) if (!answers.some(({ itemId }) => itemId === item.id)) await answer(item);
     return crew.resident.post(`${path}/submit`, body);
   }
 
