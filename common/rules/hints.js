@@ -8,7 +8,13 @@ export const SAME_EVENT = 15;
 /** How long it gathers hints after a round of requests. */
 export const QUIET_TIME = 500;
 
-const TALLIES = ['/inbox/counts', '/portfolio/summary', '/turnarounds/counts', '/portfolio/nights'];
+const TALLIES = [
+  '/reference-coverage',
+  '/inbox/counts',
+  '/portfolio/summary',
+  '/turnarounds/counts',
+  '/portfolio/nights',
+];
 
 /** Throttles the refetches that other people's changes cause: a count reads many rows, and is not urgent. */
 export const restTime = ({ path }) => (TALLIES.includes(path) ? 3000 : 0);
@@ -70,12 +76,14 @@ function mayEnterInbox({ hint, params, user }) {
 }
 
 function changesJobs({ hint, data, params, user }) {
-  const { kind, assigneeId, pressing } = hint;
+  const { kind, assigneeId, formerAssigneeId, pressing } = hint;
   if (params.type && params.type !== kind) return false;
   const isForAnyone = !assigneeId && (pressing !== false || listedIn('today').includes(kind));
   const rows = data?.pages?.flatMap((page) => page.items) ?? data?.items ?? [];
-  const mayBeFolded = rows.some((row) => row.alike && row.type === kind);
-  return assigneeId === user.id || isForAnyone || mayBeFolded || ifShown({ hint, data });
+  const mayBeFolded = rows.some((row) => row.alike && row.type === kind && row.group !== 'mine');
+  return (
+    [assigneeId, formerAssigneeId].includes(user.id) || isForAnyone || mayBeFolded || ifShown({ hint, data })
+  );
 }
 
 const ifResident = ({ user }) => user.role === 'resident';

@@ -17,7 +17,12 @@ test('jobs are outdated by a case that joins or leaves them, also from inside a 
   const outdatesJobs = (hint, ...jobs) => outdates(hint, { path: '/today', data: listOf(...jobs) }, staff);
   assert.ok(!outdatesJobs(defect, { id: 'case-2', type: 'defect' }));
   assert.ok(outdatesJobs(defect, { id: 'case-1', type: 'defect' }));
-  assert.ok(outdatesJobs(defect, { id: 'case-2', type: 'defect', alike: 5 }));
+  const fold = { id: 'case-2', type: 'defect', alike: 5, group: 'mine' };
+  assert.ok(!outdatesJobs(defect, fold));
+  assert.ok(outdatesJobs({ ...defect, formerAssigneeId: staff.id }, fold));
+  assert.ok(
+    outdatesJobs({ ...defect, kind: 'door_code' }, { ...fold, type: 'door_code', group: 'doorCodes' }),
+  );
   assert.ok(outdatesJobs({ ...defect, assigneeId: staff.id }));
   assert.ok(outdatesJobs({ ...defect, assigneeId: null, pressing: true }));
   assert.ok(outdatesJobs({ ...defect, assigneeId: null, kind: 'door_code' }));

@@ -124,6 +124,9 @@ export async function moveCase(call, record, move) {
     ...((isStep || answersReporter) && newsMark(call, moved)),
     revision: sql`revision + 1`,
   });
-  publish(call, 'status:changed', caseAudience(record), hintOf(call, moved, happeningOf(event)));
+  publish(call, 'status:changed', caseAudience(record), {
+    ...hintOf(call, moved, happeningOf(event)),
+    formerAssigneeId: record.assigneeId,
+  });
   return addEvent(call, record.id, event);
 }

@@ -43,6 +43,7 @@ const announceRow = (call, record) =>
     kind: record.type,
     id: record.id,
     pressing: false,
+    assigneeId: record.assigneeId,
     ...placeOf(record),
   });
 
