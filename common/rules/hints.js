@@ -52,10 +52,20 @@ const KINDS = [
   ...['message', 'read', 'notice', 'house_notice', 'clock', 'mail', 'restore'],
 ];
 
-const NAMES = each(['person', 'company', 'property', 'room']);
-const CASE_ROWS = { ...NAMES, ...each(['room', 'stay', 'read'], ifShown) };
+// These change nobody's room or dates, and so no count.
+const isProgress = ({ hint }) => ['arrived', 'not_arrived', 'note', 'progress'].includes(hint.about);
+const unlessProgress = (change) => !isProgress(change) || ifShown(change);
+const unlessTurnaround = (change) => change.hint.about !== 'turnaround' || ifRoomShown(change);
+
+const NAMES = { ...each(['person', 'company', 'property']), room: unlessTurnaround };
+const CASE_ROWS = {
+  ...NAMES,
+  ...each(['room', 'read'], ifShown),
+  stay: (change) => !isProgress(change) && ifShown(change),
+};
 const ACCOUNTS = each(['person', 'company', 'account', 'mail']);
 const BOOKINGS = { ...NAMES, ...each(['stay', 'account']) };
+const OCCUPANCY = { ...BOOKINGS, stay: unlessProgress };
 const READINESS = {
   ...BOOKINGS,
   ...each(['door_code', 'checklist'], ifRoomShown),
@@ -86,6 +96,11 @@ function changesJobs({ hint, data, params, user }) {
   );
 }
 
+const untilTaken =
+  (...steps) =>
+  ({ data }) =>
+    steps.some((step) => !data?.taken[step]);
+
 const ifResident = ({ user }) => user.role === 'resident';
 
 // The first row whose path matches counts. It says when each kind of hint outdates the reply, and then
@@ -107,16 +122,17 @@ const TABLE = [
       ...CASE_ROWS,
       ...each(CASES, changesJobs),
       // A door-code job shows its room's next arrival.
-      stay: (change) => ifShown(change) || holds(change.data, '"door_code"'),
+      stay: (change) => !isProgress(change) && (ifShown(change) || holds(change.data, '"door_code"')),
       restore: always,
     },
     ({ hint }) => CASES.includes(hint.kind),
   ],
   [
-    /^\/turnarounds(\/counts)?$/,
-    { ...NAMES, ...each(['stay', 'move_out', 'door_code', 'checklist']) },
-    ({ hint, path }) => path === '/turnarounds' && ['room', 'door_code'].includes(hint.kind),
+    /^\/turnarounds$/,
+    { ...NAMES, ...each(['room', 'stay', 'move_out', 'door_code', 'checklist']) },
+    ({ hint }) => ['room', 'door_code'].includes(hint.kind),
   ],
+  [/^\/turnarounds\/counts$/, { ...NAMES, ...each(['room', 'door_code']), stay: unlessProgress }],
   [/^\/lock-outs$/, { ...CASE_ROWS, request: (change) => change.hint.lockOut !== false || ifShown(change) }],
   [
     /^\/inbox$/,
@@ -142,12 +158,16 @@ const TABLE = [
     },
   ],
   [/^\/messages\/unread$/, each(['message', 'person'])],
-  [/^\/threads$/, { ...BOOKINGS, message: always }],
+  [/^\/threads$/, { ...OCCUPANCY, message: always }],
   [
     /^\/threads\/[^/]+\/messages$/,
     { ...NAMES, message: ({ hint, path }) => path.includes(hint.threadUserId) },
   ],
-  [/^\/portfolio\/(summary|nights|nights\/stays)$|^\/projects$/, BOOKINGS],
+  [/^\/portfolio\/(summary|nights|nights\/stays)$/, OCCUPANCY],
+  [
+    /^\/projects$/,
+    { ...NAMES, stay: ({ hint }) => [undefined, 'booked', 'closed', 'project'].includes(hint.about) },
+  ],
   [
     /^\/portfolio\/rooms(\/[^/]+)?$/,
     {
@@ -164,12 +184,24 @@ const TABLE = [
   [/^\/rooms\/[^/]+\/checklist$/, { ...NAMES, ...each(['checklist', 'stay'], ifRoomShown) }],
   [/^\/checklist-templates$/, each(['checklist'])],
   [/^\/(documents|signatures)\b/, { ...BOOKINGS, document: always }],
-  [/^\/reference-coverage\b/, { ...NAMES, ...each(['checklist', 'stay', 'move_out']) }],
+  [
+    /^\/reference-coverage\b/,
+    { ...NAMES, checklist: always, stay: unlessProgress, move_out: ({ hint }) => hint.status !== 'draft' },
+  ],
   [/^\/time-entries\b/, each(['clock', 'person', 'property'])],
-  [/^\/properties\b|^\/report-places$/, each(['property', 'room', 'company'])],
-  [/^\/house-notices\b/, each(['house_notice', 'property', 'room'])],
-  [/^\/setup$/, { ...BOOKINGS, ...each(['checklist', 'document']) }],
-  [/^\/companies\b/, BOOKINGS],
+  [/^\/properties\b|^\/report-places$/, { ...each(['property', 'company']), room: unlessTurnaround }],
+  [/^\/house-notices\b/, { ...each(['house_notice', 'property']), room: unlessTurnaround }],
+  [
+    /^\/setup$/,
+    {
+      ...each(['person', 'account', 'stay'], untilTaken('contact', 'resident')),
+      property: always,
+      room: untilTaken('rooms'),
+      checklist: untilTaken('template'),
+      document: untilTaken('document'),
+    },
+  ],
+  [/^\/companies\b/, OCCUPANCY],
   [/^\/(users|assignees)$/, ACCOUNTS],
   [/^\/users\/[^/]+$/, { ...ACCOUNTS, ...each(['person', 'account'], ifShown) }],
   [/^\/failed-mails$/, ACCOUNTS],

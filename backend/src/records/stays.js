@@ -64,8 +64,9 @@ export async function lockOpenStay(call, id) {
   return stay;
 }
 
-export const announceStay = (call, stay) =>
-  publish(call, 'status:changed', stayAudience(stay), { kind: 'stay', id: stay.id, ...placeOf(stay) });
+/** `about` says what changed, so that an app can leave its other lists alone. */
+export const announceStay = (call, stay, about) =>
+  publish(call, 'status:changed', stayAudience(stay), { kind: 'stay', id: stay.id, about, ...placeOf(stay) });
 
 /** An import sets `call.fromList`, since a later list may change what a list did, but not what a person did. */
 export async function recordStayChange(call, stay, kind, details = {}) {
@@ -77,5 +78,5 @@ export async function recordStayChange(call, stay, kind, details = {}) {
     byUserId: call.user?.id,
     at: call.now,
   });
-  announceStay(call, stay);
+  announceStay(call, stay, kind);
 }

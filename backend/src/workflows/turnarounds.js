@@ -13,7 +13,7 @@ async function storeTurnaround(call, stay, columns) {
     .values({ stayId: stay.id, ...columns })
     .onConflict((conflict) => conflict.column('stayId').doUpdateSet(columns))
     .execute();
-  announceRoom(call, await loadRoom(call, stay.roomId));
+  announceRoom(call, await loadRoom(call, stay.roomId), 'turnaround');
 }
 
 export async function markCleaned(call, { id, cleaned, end }) {

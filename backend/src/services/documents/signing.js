@@ -46,7 +46,7 @@ export async function signDocument(call, { documentId, documentVersion, language
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 
-  for (const stay of stays.filter(({ closedAt }) => !closedAt)) announceStay(call, stay);
+  for (const stay of stays.filter(({ closedAt }) => !closedAt)) announceStay(call, stay, 'progress');
   publish(call, 'status:changed', { staff: true, userId: user.id }, { kind: 'document', id: documentId });
   return (
     await db

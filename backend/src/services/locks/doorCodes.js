@@ -62,7 +62,7 @@ export async function changeDoorCode(call, { id, doorCode }) {
   }
   await reviewLock(call, id);
   await maskNewCodes(call, { roomId: id, propertyId: room.propertyId }, [doorCode]);
-  announceRoom(call, room);
+  announceRoom(call, room, 'turnaround');
   await tellResidents(call, room);
   return id;
 }
@@ -76,7 +76,7 @@ export async function leaveLockUnchanged(call, { id, reason }) {
   for (const job of jobs) await moveCase(call, job, { to: 'cancelled', comment: reason });
   await setStates(call, id, 'unchanged').where('doorCodeState', '=', 'known').execute();
   await reviewLock(call, id);
-  announceRoom(call, room);
+  announceRoom(call, room, 'turnaround');
   return id;
 }
 

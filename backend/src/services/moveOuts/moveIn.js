@@ -20,7 +20,7 @@ export async function addMoveInNote(call, { id, itemId, ...note }) {
   found((await storeChecklist(call, stay)).find((item) => item.id === itemId));
 
   const isLate = Number(Boolean(stay.firstOpenedAt ?? stay.closedAt) && !isMoveInCheckOpen(stay, call.now));
-  announceStay(call, stay);
+  announceStay(call, stay, 'progress');
   return addStatement(call, 'moveInNotes', stay, note, { itemId, isLate });
 }
 
@@ -28,6 +28,6 @@ export async function addMoveInNote(call, { id, itemId, ...note }) {
 export async function finishMoveInCheck(call, { id }) {
   const stay = await lockBegunStay(call, id);
   await updateRow(call.db, 'stays', id, { roomCheckedAt: stay.roomCheckedAt ?? call.now });
-  announceStay(call, stay);
+  announceStay(call, stay, 'progress');
   return id;
 }

@@ -61,7 +61,7 @@ export async function openDraft(call, { stay, record, round }, columns) {
 
 export async function showOnStay(call, stay, moveOutStatus) {
   await updateRow(call.db, 'stays', stay.id, { moveOutStatus });
-  announceStay(call, stay);
+  announceStay(call, stay, 'progress');
 }
 
 /** `move` is what `moveCase` takes. A withdrawn move-out leaves its stay as if none had been started. */

@@ -13,12 +13,12 @@ import { loadCompany } from './companies.js';
 import { beginContract, recordContracts } from './contracts.js';
 import { loadProperty } from './properties.js';
 
-export const announceRoom = (call, room) =>
+export const announceRoom = (call, room, about) =>
   publish(
     call,
     'status:changed',
     { staff: true, companyId: room.contractCompanyId },
-    { kind: 'room', id: room.id, roomId: room.id, propertyId: room.propertyId },
+    { kind: 'room', id: room.id, about, roomId: room.id, propertyId: room.propertyId },
   );
 
 const labelling = (label) => ({ label, sortKey: naturalSortKey(label), searchText: fold(label) });
