@@ -47,7 +47,7 @@ test('an event costs at most three requests, and a covered screen catches up whe
   await assertCost(() => report({ text: 'The fan rattles' }), ['/inbox/unread']);
   await assertCost(
     () => app.staff.patch(`/stays/${resident.stayId}`, { end: app.day(30) }),
-    ['/turnarounds/counts', '/reference-coverage?need=any', '/setup'],
+    ['/turnarounds/counts', '/reference-coverage?need=any'],
   );
 
   await buttonWith(page, /^Inbox/).click();
