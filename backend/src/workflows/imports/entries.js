@@ -37,8 +37,11 @@ export function checkCells(entry, schema, cells) {
   }
 }
 
-/** Names as two lists spell them: "Nordvind A/S" is "nordvind a/s.", and "Værelse 2 A" is "vaerelse 2a". */
-export const nameKey = (name) => fold(name.normalize('NFKC')).replace(/[\s,'’`´]|[.]+$/g, '');
+/** Names as two lists spell them: "Nordvind A/S" is "nordvind a/s.", "Værelse 2 A" is "vaerelse 2a", and 1,04 is 1.04. */
+export const nameKey = (name) =>
+  fold(name.normalize('NFKC'))
+    .replace(/(\d),(?=\d\d?$)/, '$1.')
+    .replace(/[\s,'’`´]|[.]+$/g, '');
 
 export const namesRoomOf = ({ placeKey }, stay) =>
   (stay.placeKeys ??= [stay.roomLabel, stay.propertyName + stay.roomLabel].map(nameKey)).includes(placeKey);
@@ -51,10 +54,19 @@ const REFORMATTED = [
   /^\d+[.,]0+$/,
   /^[1-9]\d{0,2}([.,'’ ]\d{3})+([.,]0+)?$/,
   /^\d([.,]\d+)?e[+-]\d+$/i,
-  /^\d{4}-\d\d-\d\d$|^\d\d?[-./]\d\d?[-./]\d{4}$|^\d\d[-. ]+\p{L}\p{Ll}{2}$|^\p{L}\p{Ll}{2}[-.]\d\d$/u,
+  /^\d{4}-\d\d-\d\d$|^\d\d?[-./]\d\d?[-./]\d{4}$|^\d\d?\/\d\d?\/\d\d$/,
+  /^\d\d[-. ]+\p{L}\p{Ll}{2}\.?$|^\p{L}\p{Ll}{2}\.?[-.]\d\d$/u,
 ];
 
-export function pointOutReformatted(entry, field) {
+const numberIn = (text) => (/^[\d.]+$/.test(text) ? Number(text) : NaN);
+
+/** Beside `knownRooms`, 7 and 1.1 are also what is left of 007 and 1.10. */
+export function pointOutReformatted(entry, field, knownRooms = []) {
   const value = entry.given[field];
-  if (REFORMATTED.some((form) => form.test(value))) addNotice(entry, 'reformatted', { value });
+  const number = numberIn(nameKey(value));
+  const hasLostZeros = knownRooms.some(
+    ({ label }) => label.length > value.length && numberIn(label) === number,
+  );
+  if (hasLostZeros || REFORMATTED.some((form) => form.test(value)))
+    addNotice(entry, 'reformatted', { value });
 }

@@ -80,15 +80,14 @@ export async function matchRooms({ db }, entries, roomById) {
     const property = matchProperty(entry, propertiesByName);
     if (property?.archivedAt) addError(entry, 'property', 'archived');
     if (!isSound(entry)) continue;
-    property.rooms ??= new Map(
-      (storedByProperty.get(property.id) ?? []).map((room) => [nameKey(room.label), room]),
-    );
+    const storedRooms = storedByProperty.get(property.id) ?? [];
+    property.rooms ??= new Map(storedRooms.map((room) => [nameKey(room.label), room]));
 
     const company = matchCompany(entry, companiesByName);
     const known = property.rooms.get(nameKey(entry.room));
     // A company that the list adds has no id yet, and goes by its name.
     entry.companyId = known?.id ? known.contractCompanyId : company && (company.id ?? company.name);
-    if (!known) pointOutReformatted(entry, 'room');
+    if (!known) pointOutReformatted(entry, 'room', storedRooms);
     if (known?.doorCode !== entry.doorCode) pointOutReformatted(entry, 'doorCode');
     if (known?.id) compareWithStored(entry, known, company);
     else if (known) compareWithListed(entry, known, company);
