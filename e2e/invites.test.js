@@ -142,6 +142,30 @@ test('a list’s dates are asked about, and its errors are fixed in place', asyn
   );
 });
 
+test('a list shows its changed row first, and asks before it ends a door code at once', async () => {
+  const { contact, rooms, stays } = await addCompany('Granbo', 2);
+  const { email } = await app.addResident(rooms[0], { name: 'Eva Lund', start: '2030-02-10' });
+  const page = await app.open(contact, '/portfolio', LAPTOP);
+  await buttonWith(page, 'Invite a crew').click();
+  await page
+    .getByLabel('Pasted list')
+    .fill(`Ion Pop;ion@example.com;2030-03-04;2030-03-20\nEva Lund;${email};2030-02-10;2030-02-28`);
+  await buttonWith(page, /@example/)
+    .first()
+    .getByText('Eva Lund')
+    .waitFor();
+
+  await buttonWith(page, 'Confirm 2 stays').click();
+  await shown(page, 'Eva Lund loses the door code for Granbo 1 at once.').waitFor();
+  await buttonWith(page.getByRole('dialog'), 'Back').click();
+  assert.equal((await stays()).length, 1);
+  await buttonWith(page, 'Confirm 2 stays').click();
+  await buttonWith(page, 'Yes, go ahead').click();
+
+  await shown(page, '2 stays confirmed').waitFor();
+  assert.equal((await stays())[0].end, '2030-02-28');
+});
+
 async function chooseList(page, name, buffer) {
   const chooser = page.waitForEvent('filechooser');
   await buttonWith(page, 'Choose a CSV or Excel file').click();

@@ -10,6 +10,7 @@ import { uploadedFile } from '../http/bodies.js';
 import { importCrew, previewCrew } from '../workflows/imports/crew.js';
 import { previewSource } from '../workflows/imports/previewSource.js';
 import { importRooms, previewRooms } from '../workflows/imports/rooms.js';
+import { askingFirst } from '../workflows/stays/warnings.js';
 import { crewPreviewReply, roomsPreviewReply } from './replies/imports.js';
 
 const listRoutes = (path, { kind, noun, roles, reply, preview, confirm }) => [
@@ -41,7 +42,7 @@ const listRoutes = (path, { kind, noun, roles, reply, preview, confirm }) => [
     summary: `Import the previewed rows of a ${noun}, all or none`,
     roles,
     body: listConfirmInput,
-    run: confirm,
+    run: askingFirst(confirm),
   }),
 ];
 

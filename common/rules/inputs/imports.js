@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { date, email, endNotBeforeStart, id, line, name, phone } from './fields.js';
 import { doorCode } from './places.js';
+import { askFirst } from './stays.js';
 
 export const ROW_ACTIONS = ['new', 'rotation', 'changed', 'unchanged'];
 export const CODE_PAGES = ['windows-1252', 'windows-1250'];
@@ -69,4 +70,4 @@ export const listPreviewQuery = z.object({
 export const listCheckInput = listOf(listRow);
 
 /** Each row repeats the `action` and `roomId` that its preview showed. */
-export const listConfirmInput = listOf(listRow.extend({ action: z.enum(ROW_ACTIONS) }));
+export const listConfirmInput = listOf(listRow.extend({ action: z.enum(ROW_ACTIONS) })).extend({ askFirst });

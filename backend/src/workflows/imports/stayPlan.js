@@ -6,6 +6,7 @@ import { obstacleToInviting } from '../../services/invites/people.js';
 import { invitePerson } from '../invites/invitePerson.js';
 import { lockPerson } from '../people/changePerson.js';
 import { applyPlans } from '../stays/applyPlans.js';
+import { markWarnings, warningsOfNewStay } from '../stays/warnings.js';
 import { writeDetails } from './details.js';
 import { isSound } from './entries.js';
 
@@ -62,8 +63,23 @@ async function bookEntry(call, entry) {
   if (person.entries.length > 1) person.id ??= (await loadInvite(call, inviteId)).userId;
 }
 
-export async function writeStays(caller, { entries, plans, bookings }) {
+/** A new person whose invite is held back gets no code. */
+async function warningsOfList(call, plans, bookings) {
+  await markWarnings(call, plans);
+  const newStays = bookings
+    .filter(({ holdBack, person }) => !holdBack || person.id)
+    .map((entry) => ({ ...describeEntry(entry), userName: entry.name }));
+  return [
+    ...plans.flatMap(({ warnings }) => warnings),
+    ...newStays.flatMap((stay) => warningsOfNewStay(call, stay)),
+  ];
+}
+
+export async function writeStays({ warnings, ...caller }, { entries, plans, bookings }) {
   const call = { ...caller, fromList: true };
+  // Found beforehand, so that a long list is not written only to be rolled back.
+  warnings?.push(...(await warningsOfList(call, plans, bookings)));
+  if (warnings?.length) return;
   await applyPlans(call, plans);
   await writeDetails(call, entries);
   await inTurns(bookings, (entry) => bookEntry(call, entry));

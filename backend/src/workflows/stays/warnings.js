@@ -25,6 +25,9 @@ function warningsOfChange({ today }, { before, after }, otherStays) {
   ].filter(Boolean);
 }
 
+/** For a stay that is known to give nobody a second room. */
+export const warningsOfNewStay = (call, stay) => warningsOfChange(call, { after: stay }, []);
+
 /** Sets `warnings` on each of the plans, which are not stored yet. */
 export async function markWarnings(call, plans) {
   const ofResidents = (plan) => changesOf(plan).filter(({ after }) => after.userId);

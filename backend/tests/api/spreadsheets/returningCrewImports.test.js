@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { overlaps } from '@tenant-housing/common/rules/stays';
 import fc from 'fast-check';
+import { refused } from '../../support/client.js';
 import { actionsOf, addListingCompany, confirmation, errorsOf, placesOf } from '../../support/lists.js';
 import { startServer } from '../../support/server.js';
 
@@ -50,6 +51,28 @@ test('a list with next week’s dates does not lock out someone who has moved in
 
   assert.equal(rows[0].notices[0].code, 'already_arrived');
   assert.deepEqual(await stays(), [['ana', day(-3), day(30)]]);
+});
+
+test('with askFirst, a list that starts or ends a code at once is described and not written', async () => {
+  const { contact, person, bring, check, stays } = await addCompany({ Birkely: 3 });
+  await bring([person('ana', -5, 20)]);
+  await bring([person('bo', 5, 20)], { askFirst: true });
+  const before = await stays();
+  const preview = await check([person('ana', -5, -1), person('bo', 0, 20), person('cy', -360, 20)]);
+
+  const asking = contact.send('POST', '/crew-imports', confirmation(preview, { askFirst: true }));
+
+  const { details } = await refused(asking, 409, 'needs_confirmation');
+  assert.deepEqual(
+    details.warnings.map(({ name, code, room }) => `${name} ${code} ${room}`),
+    [
+      'ana code_ends Birkely 1',
+      'bo code_starts Birkely 2',
+      'cy starts_in_past Birkely 3',
+      'cy code_starts Birkely 3',
+    ],
+  );
+  assert.deepEqual(await stays(), before);
 });
 
 test('a stay split over two rows is shortened and followed by a rotation', async () => {

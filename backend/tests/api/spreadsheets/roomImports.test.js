@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { refused } from '../../support/client.js';
-import { confirmation, errorsOf, noticesOf, sample } from '../../support/lists.js';
+import { actionsOf, confirmation, errorsOf, noticesOf, sample } from '../../support/lists.js';
 import { startServer } from '../../support/server.js';
 
 // Søren of the sample has moved in by this day, and Łukasz has not.
@@ -121,6 +121,33 @@ test('a code or a room that a spreadsheet has reformatted is pointed out', async
   const preview = await paste(...[...cells, '1.04;4711#', '2-14;0471'].map((pair) => `Hyld;Ribe;${pair}`));
 
   assert.deepEqual(noticesOf(preview), [...cells.map(() => 'reformatted'), '', '']);
+});
+
+test('a room that Excel has made a number or a date of does not become another room unnoticed', async () => {
+  const listOf = (...labels) => paste(...labels.map((label) => `Tjørn;Ribe;${label};4711`));
+  await staff.post('/room-imports', confirmation(await listOf('007', '1.10', '1.04', '104', '2-14')));
+
+  const preview = await listOf('1,04', '104', '8', '7', '1.1', '14-feb.', '2/14/30');
+
+  assert.deepEqual(actionsOf(preview), ['unchanged', 'unchanged', ...Array(5).fill('new')]);
+  assert.deepEqual(noticesOf(preview), ['', '', '', ...Array(4).fill('reformatted')]);
+});
+
+test('with askFirst, a room list asks before it ends a code, and not about an invite that is held back', async () => {
+  const until = async (end, ...more) =>
+    confirmation(await paste(`Røn;Ribe;1;4711;;Eva Lund;eva.lund@example.com;2030-02-01;${end}`, ...more), {
+      askFirst: true,
+    });
+  await staff.post('/room-imports', await until('2030-04-01'));
+
+  const ending = await until('2030-02-27', 'Røn;Ribe;2;4712');
+  const { details } = await refused(staff.send('POST', '/room-imports', ending), 409, 'needs_confirmation');
+
+  assert.deepEqual(
+    details.warnings.map(({ code }) => code),
+    ['code_ends'],
+  );
+  assert.deepEqual(await until('2030-02-27', 'Røn;Ribe;2;4712'), ending);
 });
 
 test('only staff import rooms', async () => {

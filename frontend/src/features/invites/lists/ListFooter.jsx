@@ -37,6 +37,7 @@ export function ListFooter({ list, icon, label, doneMessage, note, onFinished })
         busy={list.isConfirming || (list.isUpdating && ready.length > 0)}
         onPress={confirm}
       />
+      {list.question}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
+import { useAskFirst } from '../../../components';
 import { pickFile } from '../../../platform/device/files';
 import { newId } from '../../../platform/device/ids';
 import { useListCheck, useListImport, useListReading } from '../../../services/imports';
@@ -54,6 +55,7 @@ export function useList(kind, { draftKey, initial } = {}) {
   };
   const check = useListCheck(kind, { ...options, rows: given }, file);
   const importing = useListImport(kind);
+  const [send, question] = useAskFirst(importing.run);
 
   const checked = (given.length > 0 && check.data?.rows) || NO_ROWS;
   const rows = useMemo(() => changesFirst(checked), [checked]);
@@ -81,6 +83,7 @@ export function useList(kind, { draftKey, initial } = {}) {
     isUpdating: text !== values.text.trimEnd() || isLoading(reading) || isLoading(check),
     isConfirming: importing.isPending,
     refusal: importing.error,
+    question,
     /** Takes `dateOrder`, `sheet` or `encoding`. */
     answer: (answer) => set({ answeredFor: sourceKey, answers: { ...answers, ...answer } }),
     removeFile: () => setFile(null),
@@ -103,7 +106,7 @@ export function useList(kind, { draftKey, initial } = {}) {
       set({ corrections: Object.fromEntries(Object.entries(values.corrections).filter(([, kept]) => kept)) }),
     /** Returns null on a refusal. A list with lines still to fix stays, and those just sent show as unchanged. */
     async confirm() {
-      const reply = await importing.run({ ...options, rows: toConfirmed(checked) }).catch(() => null);
+      const reply = await send({ ...options, rows: toConfirmed(checked) }).catch(() => null);
       if (!reply) return null;
       setTicks(NO_CORRECTIONS);
       const isFinished = rows.every(({ action }) => action);
