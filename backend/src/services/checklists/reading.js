@@ -51,6 +51,12 @@ export const currentChecklist = async (call, roomId) =>
 export const currentItem = async (call, roomId, id) =>
   asItStands((await historyOf(call, roomId)).find((item) => item.id === id));
 
+function itemAsOf(item, { instant, until }) {
+  const inTime = item.photos.findLast(({ takenAt }) => takenAt < instant);
+  const photo = inTime ?? item.photos.find(({ takenAt }) => takenAt < until);
+  return { ...withPhoto(item, photo), takenAfterMoveIn: Boolean(photo && !inTime) };
+}
+
 /**
  * The room's items and photos as they stood just before `instant`, worded as they were written (see
  * `inLanguage`). What was lacking then is filled with the first that came later, but before `until`: an item's
@@ -68,11 +74,7 @@ async function checklistAsOf(call, roomId, { instant, until }) {
     items = itemsAt(earliest(endOfDay(timeZone, dateIn(timeZone, firstAdded)), until));
   }
 
-  return inAreas(items).map((item) => {
-    const inTime = item.photos.findLast(({ takenAt }) => takenAt < instant);
-    const photo = inTime ?? item.photos.find(({ takenAt }) => takenAt < until);
-    return { ...withPhoto(item, photo), takenAfterMoveIn: Boolean(photo && !inTime) };
-  });
+  return inAreas(items).map((item) => itemAsOf(item, { instant, until }));
 }
 
 /** A stay takes nothing from after `until`: that is the next occupant's. */
@@ -83,6 +85,14 @@ function periodOf({ settings }, { start, end, bookedOn, closedAt }) {
 
 /** The checklist that a stay is held to. */
 export const checklistOfStay = (call, stay) => checklistAsOf(call, stay.roomId, periodOf(call, stay));
+
+/** `items` with the retired item `id` among them, if the stay's checklist showed it at some time. Otherwise nothing. */
+export async function withRetiredItem(call, stay, items, id) {
+  const period = periodOf(call, stay);
+  const item = (await historyOf(call, stay.roomId)).find((other) => other.id === id);
+  const wasShown = item?.retiredAt > stay.createdAt && item.createdAt < period.instant;
+  return wasShown ? inAreas([...items, itemAsOf(item, period)]) : undefined;
+}
 
 /** A stay's stored items. One without a photo takes the first that has arrived since, so no later one replaces it. */
 export async function withEmptySlotsFilled(call, stay, items) {

@@ -1,6 +1,6 @@
 import { firstMoveOutDay, mayStartMoveOut, takesAnswers } from '@tenant-housing/common/rules/moveOuts';
 import { updateRow } from '../../database/rows.js';
-import { found, Refusal } from '../../errors.js';
+import { Refusal } from '../../errors.js';
 import { publish } from '../../events/hints.js';
 import { notify } from '../../events/notices.js';
 import { askForRetakes } from '../checklists/references.js';
@@ -9,7 +9,7 @@ import { inferArrival } from '../stays/arrival.js';
 import { addLateNote, roundOfLateNote } from './lateNotes.js';
 import { moveOutNotice } from './notices.js';
 import { isStayPastDue } from './overdue.js';
-import { storeChecklist } from './snapshot.js';
+import { storeChecklist, storeChecklistWith } from './snapshot.js';
 import {
   answersOf,
   setMoveOutStatus,
@@ -87,8 +87,7 @@ export async function answerItem(call, input) {
   if (!endedRound && (input.round ?? round) !== round) throw new Refusal('status_not_allowed');
 
   const record = !endedRound && (await begin(call, moveOut));
-  const items = await storeChecklist(call, stay);
-  found(items.find((item) => item.id === itemId));
+  const items = await storeChecklistWith(call, stay, itemId);
   if (!stay.arrivedAt) await inferArrival(call, stay.id);
   const own = { itemId, byUserId: call.user.id };
   const columns = {

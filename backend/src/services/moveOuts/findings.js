@@ -8,7 +8,7 @@ import { announceStay } from '../../records/stays.js';
 import { moveCase } from '../cases/lifecycle.js';
 import { askForRetakes } from '../checklists/references.js';
 import { moveOutNotice } from './notices.js';
-import { storeChecklist } from './snapshot.js';
+import { storeChecklistWith } from './snapshot.js';
 import { lockMoveOut, openDraft } from './state.js';
 import { addStatement } from './statements.js';
 import { storeTally } from './tally.js';
@@ -40,9 +40,8 @@ async function recordOnCase(call, { stay, record }, event) {
 }
 
 async function addFindings(call, stay, inspectionId, findings) {
-  const items = await storeChecklist(call, stay);
   for (const { itemId, condition, ...words } of findings) {
-    found(items.find((item) => item.id === itemId));
+    await storeChecklistWith(call, stay, itemId);
     const columns = { inspectionId, itemId, condition, byUserId: call.user.id };
     await addStatement(call, 'findings', stay, words, columns);
   }

@@ -1,9 +1,9 @@
 import { isMoveInCheckOpen } from '@tenant-housing/common/rules/moveOuts';
 import { updateRow } from '../../database/rows.js';
-import { found, Refusal } from '../../errors.js';
+import { Refusal } from '../../errors.js';
 import { announceStay, lockStay } from '../../records/stays.js';
 import { inferArrival } from '../stays/arrival.js';
-import { storeChecklist } from './snapshot.js';
+import { storeChecklistWith } from './snapshot.js';
 import { addStatement } from './statements.js';
 
 /** A stay whose first day was moved after the resident had opened it still takes what they wrote. */
@@ -17,7 +17,7 @@ async function lockBegunStay(call, id) {
 /** A note that waited in an outbox is never refused for its age. It is dated on arrival and marked as late. */
 export async function addMoveInNote(call, { id, itemId, ...note }) {
   const stay = await lockBegunStay(call, id);
-  found((await storeChecklist(call, stay)).find((item) => item.id === itemId));
+  await storeChecklistWith(call, stay, itemId);
 
   const isLate = Number(Boolean(stay.firstOpenedAt ?? stay.closedAt) && !isMoveInCheckOpen(stay, call.now));
   announceStay(call, stay, 'progress');

@@ -94,6 +94,48 @@ test('a move-in note that arrives after the stay has closed is kept', async () =
   assert.equal((await resident.post(`/stays/${resident.stayId}/move-in-notes`, note)).isLate, true);
 });
 
+test('words about an item that staff took off the checklist meanwhile are kept, with that item', async () => {
+  const { resident, path, items, answer } = await addLeavingCrew(server, {
+    labels: ['Oven', 'Sink', 'Bed', 'Lamp'],
+  });
+  const [oven, sink, bed] = items;
+  for (const { id } of items) await staff.post(`/checklist-items/${id}/retire`);
+
+  await resident.post(`/stays/${resident.stayId}/move-in-notes`, {
+    itemId: oven.id,
+    comment: 'Greasy on arrival',
+    photoKeys: [await resident.upload()],
+  });
+  await answer(bed, { condition: 'damaged', comment: 'A slat broke' });
+  await staff.post(`${path}/inspections`, {
+    findings: [{ itemId: sink.id, condition: 'damaged', comment: 'Chipped rim' }],
+  });
+
+  const kept = (await resident.get(path)).items;
+  assert.deepEqual(
+    kept.map(({ label }) => label),
+    ['Oven', 'Sink', 'Bed'],
+  );
+  const report = await reportOf(path);
+  for (const words of [/Greasy on arrival/, /A slat broke/, /Chipped rim/]) assert.match(report, words);
+  await close(resident);
+  for (const { referencePhotoKey } of kept) await resident.get(`/media/${referencePhotoKey}`);
+});
+
+test('an item that was gone before the booking, or is another room’s, takes no words', async () => {
+  const { room, items, resident } = await addLeavingCrew(server);
+  const elsewhere = (await addLeavingCrew(server)).items[0];
+  await close(resident);
+  await staff.post(`/checklist-items/${items[0].id}/retire`);
+  const next = await server.addResident(room, { start: day(0), end: day(5) });
+  await staff.post(`/checklist-items/${elsewhere.id}/retire`);
+
+  for (const { id } of [items[0], elsewhere]) {
+    const address = `/stays/${next.stayId}/move-out/answers/${id}`;
+    await refused(next.send('PUT', address, { condition: 'ok' }), 404, 'not_found');
+  }
+});
+
 test('a round keeps the name and the dates that it was submitted under, until the person is erased', async () => {
   const { resident, path, submit } = await addLeavingCrew(server, { name: 'Ewa Nowak' });
   await submit();
