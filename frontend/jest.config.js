@@ -17,4 +17,5 @@ const onPlatform = (platform) => ({
   ],
 });
 
-module.exports = { projects: Object.keys(TESTS).map(onPlatform), testTimeout: 120_000, maxWorkers: '100%' };
+// On a first run each worker compiles the whole app, so more of them only add work.
+module.exports = { projects: Object.keys(TESTS).map(onPlatform), testTimeout: 120_000, maxWorkers: 2 };
