@@ -1,4 +1,4 @@
-// Turns the `newsAt` marks that writes leave on cases into mail: one for each reader, however much has happened.
+// Turns the `newsAt` marks that writes leave on cases into mail: for each reader, one for each lock-out and one for the rest.
 import { CASE_KINDS } from '@tenant-housing/common/rules/caseKinds';
 import { isLiveLockOut, newsOf } from '@tenant-housing/common/rules/cases';
 import { later, MINUTE } from '@tenant-housing/common/rules/dates';
@@ -113,11 +113,11 @@ async function mailAudience(call, audience, batch) {
   const records = await claim(call, batch);
   if (!audience) return;
   for (const reader of await readersOf(call, audience)) {
-    const news = records
-      .filter((record) => audience !== STAFF || record.reporterId !== reader.id)
-      // With the app closed, mail is the only way to learn that someone stands at a locked door.
-      .filter((record) => reader.wantsMail || isLiveLockOut(record));
-    if (news.length > 0) await queueMail(call, reader.id, partsOf(news));
+    const news = records.filter((record) => audience !== STAFF || record.reporterId !== reader.id);
+    // With the app closed, a mail's subject is the only way to learn that someone stands at a locked door.
+    for (const lockOut of news.filter(isLiveLockOut)) await queueMail(call, reader.id, [partOf(lockOut)]);
+    const rest = news.filter((record) => !isLiveLockOut(record));
+    if (reader.wantsMail && rest.length > 0) await queueMail(call, reader.id, partsOf(rest));
   }
 }
 

@@ -151,6 +151,19 @@ test('a mail server that is down fails no report, and gets its mail once when it
   assert.deepEqual((await mailAfter(11))(staff), []);
 });
 
+test('a lock-out is never folded into a mail with other news', async (t) => {
+  const { server, staff, mailAfter } = await start(t);
+  const { resident, room } = await server.addCrew({ name: 'Ana Pop' });
+  // Staff decide for someone with no company, and that news waits a minute for more.
+  const lodger = await server.addResident(await server.addRoom());
+  await lodger.post(`/stays/${lodger.stayId}/extensions`, { requestedEnd: server.day(40) });
+  await resident.post('/service-requests', { roomId: room.id, type: 'keys', urgent: true });
+
+  const subjects = (await mailAfter(0))(staff).map(({ subject }) => subject);
+  assert.equal(subjects.length, 2);
+  assert.match(subjects.join(), /Urgent: Ana Pop is locked out/);
+});
+
 test('staff who have switched mail off still hear of a lock-out, twice if nobody takes it', async (t) => {
   const { server, staff, mailAfter } = await start(t);
   const { resident, room } = await server.addCrew();
