@@ -31,7 +31,7 @@ const page = await app.open(staff, '/today');
 
 test('staff assign a house’s rooms together, and clean, inspect and photograph without signal', async () => {
   await buttonWith(page, 'Rooms to get ready').click();
-  await button(page, 'Select stays').click();
+  await button(page, 'Select rooms').click();
   await button(page, `Select ${ROOMS} shown`).click();
   await button(page, `Assign (${ROOMS})`).click();
   await buttonWith(page.getByRole('dialog'), /Me$/).click();

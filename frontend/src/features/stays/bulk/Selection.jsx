@@ -48,12 +48,12 @@ export function useStaySelection() {
   );
 }
 
-export function SelectChip({ selection }) {
+export function SelectChip({ selection, label }) {
   const { t } = useText();
   return (
     <Chip
       icon="checkbox-multiple-marked-outline"
-      label={t('stays.select.start')}
+      label={label ?? t('stays.select.start')}
       selected={selection.isOn}
       onPress={() => selection.set(selection.isOn ? null : [])}
     />

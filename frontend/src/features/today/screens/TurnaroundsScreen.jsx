@@ -65,7 +65,7 @@ export function TurnaroundsScreen({ route, navigation }) {
         selected={Boolean(mine)}
         onPress={() => navigation.setParams({ mine: mine ? undefined : 'true' })}
       />
-      <SelectChip selection={selection} />
+      <SelectChip selection={selection} label={t('checklists.apply.choose')} />
     </ChipRow>
   );
 
