@@ -57,6 +57,49 @@ test('the bell leads a resident to a returned move-out with its comments, and is
   await waitFor(async () => expect(await resident.get('/updates/count')).toEqual({ unread: 0 }));
 });
 
+test('a resident is told that the checklist is late, never that they are overdue', async () => {
+  const { resident } = await server.addCrew();
+  await server.staff.patch(`/stays/${resident.stayId}`, { end: await server.day(-1) });
+  await openApp(resident, '/updates');
+  await screen.findByText('Checklist is late');
+  expect(screen.queryByText(/Overdue/)).toBeNull();
+
+  const { id } = await resident.get(`/stays/${resident.stayId}/move-out`);
+  await restartApp(`/cases/${id}`);
+  await screen.findByText('Timeline');
+  await screen.findByText('Checklist is late');
+  expect(screen.queryByText(/Overdue/)).toBeNull();
+});
+
+test('an approval that follows a finding does not hide it under the bell', async () => {
+  const { resident, contact, items, path } = await addLeavingCrew();
+  for (const { id } of items) await resident.put(`${path}/answers/${id}`, { condition: 'ok' });
+  await resident.post(`${path}/submit`);
+  await server.staff.post(`${path}/inspections`, {
+    findings: [{ itemId: items[0].id, condition: 'damaged' }],
+  });
+  await contact.post(`${path}/approve`, { round: 1 });
+  await openApp(resident, '/updates');
+
+  await press(/Move-out: Approved.*Damage found/);
+
+  await screen.findByText('Do you agree with what staff found?');
+  await screen.findByText('Staff found 1 thing damaged or missing');
+});
+
+test('a stay that staff closed still leads to its move-out, and says that damage was found', async () => {
+  const { resident, contact, items, path } = await addLeavingCrew();
+  await server.staff.post(`${path}/inspections`, {
+    findings: [{ itemId: items[0].id, condition: 'damaged' }],
+  });
+  await server.staff.post(`/stays/${resident.stayId}/close`, { reason: 'Left without notice' });
+  await openApp(contact, `/stays/${resident.stayId}`);
+
+  await press('Withdrawn · Damage found');
+
+  await screen.findByText('Move-out report (PDF)');
+});
+
 test('two move-in checks on one day each name their room', async () => {
   const { company, room, resident } = await addLeavingCrew();
   const other = await server.addRoom({ company });

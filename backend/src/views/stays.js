@@ -1,8 +1,10 @@
 import { DAY, later } from '@tenant-housing/common/rules/dates';
 import { pageOf } from '../database/paging.js';
+import { visibleCases } from '../policies/cases.js';
 import { visiblePeople } from '../policies/people.js';
 import { visibleStays } from '../policies/stays.js';
 import { withInvites } from '../services/invites/states.js';
+import { moveOutCases } from '../services/moveOuts/state.js';
 import { loadPerson } from '../services/people/directory.js';
 import { loadRoom } from '../records/rooms.js';
 import { withProjectAsTyped } from '../services/stays/remarks.js';
@@ -40,6 +42,13 @@ async function personOf(call, stay) {
   return (await withInvites(call, people))[0] ?? null;
 }
 
+const moveOutInBrief = async ({ db, user }, stayId) =>
+  (await moveOutCases(db)
+    .select(['status', 'findingCount'])
+    .where('stayId', '=', stayId)
+    .where(visibleCases(user))
+    .executeTakeFirst()) ?? null;
+
 /** A slip is noticed soon, so only a recent mark is offered for taking back. */
 const wasJustMarked = ({ arrivedAt, arrivedBy }, now) =>
   Boolean(arrivedBy) && arrivedAt > later(now, -3 * DAY);
@@ -60,6 +69,7 @@ export async function loadStayDetail(call, { id }) {
     booking: booking.map((own) => withStatus(own, call.today)),
     mayUndoArrival: !stay.closedAt && wasJustMarked(stay, call.now) && mayUndoArrival(call.user, stay),
     person: await personOf(call, stay),
+    moveOut: await moveOutInBrief(call, id),
     readiness: (await readinessOf(call, [id])).get(id) ?? null,
     previous: booking[index - 1] ?? (await linked('stays.id', stay.previousStayId)),
     following:

@@ -24,7 +24,7 @@ const caseUpdate = (
   text: 'updates.case',
   params: {
     ...{ type, status, overdue: Boolean(overdue), summary: text, place: placeName(record) },
-    ...{ serviceType, lockOut: Boolean(lockOut) },
+    ...{ serviceType, lockOut: Boolean(lockOut), findingCount: record.findingCount },
     ...(event && {
       // The reader's own later step, such as "not fixed", is no news to them.
       status: event.to,

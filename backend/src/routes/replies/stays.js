@@ -87,6 +87,7 @@ export const stayDetailReply = managedStayReply.extend({
   person: inviteStateReply
     .extend({ email: maybeText, phone: maybeText, language: z.enum(LANGUAGES) })
     .nullable(),
+  moveOut: z.object({ status: text, findingCount: count }).nullable(),
   readiness: readinessReply.nullable(),
   previous: stayPlaceReply.nullable(),
   following: stayPlaceReply.nullable(),

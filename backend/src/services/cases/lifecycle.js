@@ -47,6 +47,7 @@ export const hintOf = ({ user }, record, about) => ({
   ...placeOf(record),
   lockOut: isLiveLockOut(record),
   pressing: Boolean(record.urgent || record.chased || record.overdue),
+  findingCount: record.findingCount,
   reporterId: record.reporterId,
   assigneeId: record.assigneeId,
   byName: user?.name,

@@ -1,3 +1,4 @@
+import { dotted } from '@tenant-housing/common/text/names';
 import { statusText } from '@tenant-housing/common/text/statuses';
 
 const WITH_AUTHOR = ['comment', 'photos', 'note', 'chased', 'lockOut'];
@@ -10,9 +11,10 @@ function changeText({ about, kind, status }, t) {
 }
 
 /** One line for a push or a row under the bell. `about` is as `happeningOf` or `pushFor` gives it. */
-export function newsTitle({ about = 'status', kind, status, byName }, t) {
+export function newsTitle({ about = 'status', kind, status, byName, findingCount }, t) {
   if (PLAIN.includes(about)) return t(`updates.push.${about}`);
   if (about === 'case') return t(`updates.arrived.${kind}`);
   if (WITH_AUTHOR.includes(about)) return t(`updates.by.${about}`, { name: byName });
-  return `${t(`updates.types.${kind}`)}: ${changeText({ about, kind, status }, t)}`;
+  const damage = about === 'status' && findingCount > 0 && t('moveOut.findings.title');
+  return `${t(`updates.types.${kind}`)}: ${dotted([changeText({ about, kind, status }, t), damage])}`;
 }

@@ -2,6 +2,7 @@ import { awaitsDecision, isOpenStatus } from '@tenant-housing/common/rules/cases
 import { caseStatusText } from '@tenant-housing/common/text/statuses';
 import { Pill } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
+import { useSession } from '../../../contexts/SessionContext';
 import { answerPills, findingPills } from '../../moveOut';
 import { REASON_LOOKS, STATUS_LOOKS } from '../caseLooks';
 
@@ -36,11 +37,14 @@ export function CasePills({ record }) {
   const { t } = text;
   const isOpen = isOpenStatus(record.status);
   const isOverdue = isOpen && record.overdue;
+  // To a resident, "overdue" would say that they have overstayed.
+  const lateLabel =
+    useSession().user.role === 'resident' ? t('home.phases.overdue.label') : t('status.overdue');
 
   return (
     <>
       {isOpen && record.urgent && <Pill icon="alarm-light" tone="red" label={t('inbox.urgent')} />}
-      {isOverdue && <Pill icon="clock-alert-outline" tone="red" label={t('status.overdue')} />}
+      {isOverdue && <Pill icon="clock-alert-outline" tone="red" label={lateLabel} />}
       {statusPills(record, text).map((pill) => (
         <Pill key={pill.label} {...pill} />
       ))}

@@ -8,7 +8,7 @@ import { useMoveOutText } from '../useMoveOutText';
 const OVERDUE = { icon: 'clock-alert-outline', tone: 'red' };
 
 function wordsFor(
-  { status, stay, rounds, items, answerTo, overdue },
+  { status, stay, rounds, items, answerTo, overdue, findings },
   isResident,
   { t, format, quote, decider },
 ) {
@@ -17,7 +17,14 @@ function wordsFor(
   const opensOn = format.date(firstMoveOutDay(stay));
 
   if (status === 'returned') return [quote(latest.note), when()];
-  if (status === 'approved') return [t('moveOut.status.approved'), when(), latest.note && quote(latest.note)];
+  if (status === 'approved') {
+    const count = findings.filter(isStanding).length;
+    const closed = t('moveOut.status.approved');
+    const note = latest.note && quote(latest.note);
+    return count > 0
+      ? [t('moveOut.findings.headline', { count }), `${closed} · ${when()}`, note]
+      : [closed, when(), note];
+  }
   if (status === 'submitted') {
     return [
       t('moveOut.status.waiting'),

@@ -53,11 +53,7 @@ export function RespondButtons({ stayId, item, finding }) {
           send={send}
           onClose={() => setOpen(false)}
         >
-          <ChoiceGroup
-            label={t('moveOut.findings.pleaseRespond')}
-            options={choices}
-            {...form.field('agrees')}
-          />
+          <ChoiceGroup label={t('moveOut.findings.question')} options={choices} {...form.field('agrees')} />
           <TextField
             multiline
             optional

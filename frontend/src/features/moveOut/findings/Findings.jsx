@@ -11,10 +11,10 @@ import { useMoveOutText } from '../useMoveOutText';
 import { RespondButtons, WithdrawButton } from './FindingActions';
 import { SideBySide } from './SideBySide';
 
-function Responses({ finding, stay }) {
+function Responses({ finding, stay, readerRole }) {
   const { t, signature } = useMoveOutText();
   const isAwaited = (role) =>
-    stanceOf(finding, role) === 'silent' && (role === 'resident' || stay.companyName);
+    role !== readerRole && stanceOf(finding, role) === 'silent' && (role === 'resident' || stay.companyName);
   const awaited = isStanding(finding) && !finding.entry ? PARTIES.filter(isAwaited) : [];
   return (
     <>
@@ -40,10 +40,12 @@ function Responses({ finding, stay }) {
 
 function FindingCard({ moveOut, row, finding }) {
   const { t, quote, signature } = useMoveOutText();
-  const isStaff = useSession().user.role === 'staff';
+  const { role } = useSession().user;
+  const isStaff = role === 'staff';
   const { stayId, stay, photoDates } = moveOut;
   const { item } = row;
   const subject = { stayId, item, finding };
+  const hasActions = isStanding(finding) && !finding.entry;
   return (
     <Card dense role="group" aria-label={`${t('moveOut.findings.foundByStaff')}: ${item.label}`}>
       <Stack gap={4}>
@@ -62,7 +64,7 @@ function FindingCard({ moveOut, row, finding }) {
         <Text variant="caption">{signature(finding)}</Text>
       </Stack>
       <SideBySide {...{ row, finding, photoDates }} />
-      <Responses finding={finding} stay={stay} />
+      <Responses finding={finding} stay={stay} readerRole={role} />
       {!isStanding(finding) && (
         <Note
           icon="undo"
@@ -71,7 +73,10 @@ function FindingCard({ moveOut, row, finding }) {
           signature={signature({ byName: finding.withdrawnByName, at: finding.withdrawnAt })}
         />
       )}
-      {isStanding(finding) && !finding.entry && (
+      {hasActions && !isStaff && stanceOf(finding, role) === 'silent' && (
+        <Text weight="semibold">{t('moveOut.findings.question')}</Text>
+      )}
+      {hasActions && (
         <Row wrap>
           {isStaff && <DefectButton moveOut={moveOut} row={row} />}
           {isStaff ? <WithdrawButton {...subject} /> : <RespondButtons {...subject} />}

@@ -1,6 +1,6 @@
 import { daysBetween } from '@tenant-housing/common/rules/dates';
 import { lastDayOf } from '@tenant-housing/common/rules/stays';
-import { placeName } from '@tenant-housing/common/text/names';
+import { dotted, placeName } from '@tenant-housing/common/text/names';
 import {
   Avatar,
   Banner,
@@ -95,9 +95,27 @@ function Overview({ stay, today }) {
   );
 }
 
+function MoveOutLink({ stay: { closedAt, moveOutStatus, moveOut }, onPress }) {
+  const { t } = useText();
+  const status = closedAt ? moveOut.status : moveOutStatus;
+  const isDamageFound = moveOut?.findingCount > 0;
+  return (
+    <ListRow
+      icon="clipboard-check-outline"
+      tone={isDamageFound ? 'red' : 'amber'}
+      title={t('stays.moveOut')}
+      subtitle={dotted([
+        status ? t(`status.${status}`) : t('stays.notStarted'),
+        isDamageFound && t('moveOut.findings.title'),
+      ])}
+      onPress={onPress}
+    />
+  );
+}
+
 function Links({ stay, isStaff, navigation }) {
   const { t, format } = useText();
-  const hasMoveOut = stay.userId && (stay.moveOutStatus || !['upcoming', 'closed'].includes(stay.status));
+  const hasMoveOut = stay.userId && (stay.moveOut || !['upcoming', 'closed'].includes(stay.status));
   const linked = (other, overline) =>
     other && (
       <ListRow
@@ -130,13 +148,7 @@ function Links({ stay, isStaff, navigation }) {
       {linked(stay.previous, t('stays.previous'))}
       {linked(stay.following, t('stays.following'))}
       {Boolean(hasMoveOut) && (
-        <ListRow
-          icon="clipboard-check-outline"
-          tone="amber"
-          title={t('stays.moveOut')}
-          subtitle={stay.moveOutStatus ? t(`status.${stay.moveOutStatus}`) : t('stays.notStarted')}
-          onPress={() => navigation.navigate('MoveOut', { stayId: stay.id })}
-        />
+        <MoveOutLink stay={stay} onPress={() => navigation.navigate('MoveOut', { stayId: stay.id })} />
       )}
       {isStaff && stay.person && (
         <ListRow

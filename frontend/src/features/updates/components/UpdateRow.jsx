@@ -12,12 +12,13 @@ function describe(update, { t, format }) {
     const worded = (part) => t(`${text}.${part}`, format.params(params));
     return { icon: 'bell-outline', tone: 'green', title: worded('title'), subtitle: worded('body') };
   }
-  const { type, status, overdue, summary, place } = params;
-  const isOverdue = overdue && status === 'draft';
+  const { type, about = 'status', status, overdue, findingCount, summary, place } = params;
+  // Falling overdue opens a draft or marks the one that there is. What is said after that is news of its own.
+  const fellOverdue = overdue && (about === 'status' ? status === 'draft' : about === 'updated');
   return {
     icon: iconOf(params),
-    tone: isOverdue ? 'red' : (REASON_LOOKS[params.about] ?? STATUS_LOOKS[status]).tone,
-    title: newsTitle({ ...params, kind: type, ...(isOverdue && { about: 'status', status: 'overdue' }) }, t),
+    tone: fellOverdue || findingCount > 0 ? 'red' : (REASON_LOOKS[about] ?? STATUS_LOOKS[status]).tone,
+    title: fellOverdue ? t('home.phases.overdue.label') : newsTitle({ ...params, kind: type }, t),
     subtitle: dotted([summary, place]),
   };
 }
