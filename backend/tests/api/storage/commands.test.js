@@ -74,6 +74,11 @@ test('the demo seeds once, keeps changes over a restart, and never opens as the 
   const staff = await second.signIn('staff@example.com');
   await staff.get(`/service-requests/${id}`);
   assert.equal((await staff.get('/portfolio/rooms')).items.length, 40);
+  const [absent] = (await staff.get('/portfolio/people?q=Anders Hansen')).items;
+  assert.deepEqual(
+    (await staff.get(`/portfolio/people/${absent.id}/stays`)).items.map(({ noShow }) => noShow),
+    [true],
+  );
   await second.stop();
   await assertFails(runCommand(['serve'], environment), /sample data/);
 });
