@@ -7,6 +7,7 @@ import {
   PARTIES,
   stanceOf,
 } from '@tenant-housing/common/rules/evidence';
+import { lastDayOf } from '@tenant-housing/common/rules/stays';
 import { dotted } from '@tenant-housing/common/text/names';
 import { facts, itemBlocks, picturesOf, pillOf, roundName, signatureOf, TONES } from './evidenceItems.js';
 
@@ -101,7 +102,8 @@ function roundBlocks(round, { stay }, rows, texts) {
   ];
 }
 
-export function evidenceReport(evidence, { t, format }, { now, timeZone, operatorName }) {
+export function evidenceReport(stored, { t, format }, { now, timeZone, operatorName }) {
+  const evidence = { ...stored, stay: { ...stored.stay, end: lastDayOf(stored.stay, timeZone) } };
   const { stay, rounds, inspections, photoDates } = evidence;
   const texts = { t, format, isNumbered: Math.max(evidence.round, rounds.length) > 1 };
   const rows = evidenceRows(evidence);

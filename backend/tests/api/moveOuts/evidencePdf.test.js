@@ -49,9 +49,10 @@ test('the report tells every round, with who decided what, and prints Polish, Ro
   assertInOrder(text, [
     'Move-out report',
     'Resident Łukasz Żółć',
-    'Status Approved',
+    '10 Mar 2027 – 10 Mar 2027 Status Approved',
     'Søren Kjærgård',
     'Clean now',
+    '10 Mar 2027 – 15 Mar 2027',
     'Returned Ștefan Țăranu · 10 Mar 2027, 10:0',
     'Note Oven not cleaned Flagged items Oven',
     'Approved Ștefan Țăranu',
