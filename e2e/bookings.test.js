@@ -95,7 +95,7 @@ test('a coordinator’s day: a swap, a no-show replaced by name alone, and a dep
     { name: 'Piotr Nowak' },
     { name: 'Elena Dumitru' },
     { name: 'Viktor Hansen', start: app.day(0), project: 'Quay 4' },
-    { name: 'Paolo Greco', end: app.day(-3) },
+    { name: 'Paolo Greco', end: app.day(5) },
   ]);
   const [piotr, elena, viktor, paolo] = residents;
   const moveOut = `/stays/${paolo.stayId}/move-out`;
@@ -141,6 +141,16 @@ test('a coordinator’s day: a swap, a no-show replaced by name alone, and a dep
   await assertAccessible(page);
   await buttonWith(page, /Move-out/).click();
   await shown(page, 'The door is loose').waitFor();
+  // It was approved five days early.
+  await shown(page, /^Havnehuset 104 · 15 Dec.* – 4 Jan/).waitFor();
+  await button(page, 'Person: Paolo Greco').click();
+  await page.waitForURL(`**/people/${paolo.id}`);
+
+  await goTo(page, '/portfolio?freeFrom=2027-01-15&freeTo=2027-01-20');
+  await shown(page, '4 rooms free 15 Jan – 20 Jan').waitFor();
+  await goTo(page, `/stays/${following.id}`);
+  await button(page, 'Move to another room').click();
+  await page.getByRole('radio', { name: 'Havnehuset 104' }).getByText('Esbjerg').waitFor();
 });
 
 test('a resident says offline that they have arrived, sees what is coming, and gets the free part of an extension', async () => {

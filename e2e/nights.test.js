@@ -61,6 +61,7 @@ test('at month end a contact reads last month’s nights, follows a project to i
   await button(page, 'Show the nights').click();
   await shown(page, 'Choose a period of at most two years.').waitFor();
   await button(page, '2030').click();
+  await shown(page, 'empty nights are exact from 20 Feb 2030').waitFor();
   await button(page, 'By person').click();
   await buttonWith(page, /^Bo Later Booked nights:\s31/).waitFor();
   await page.reload();

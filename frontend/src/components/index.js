@@ -26,6 +26,7 @@ export { LoadMore } from './lists/LoadMore';
 export { Menu } from './controls/Menu';
 export { PagedList } from './lists/PagedList';
 export { Panes, usePaneChoice } from './screen/Panes';
+export { PersonButton } from './controls/PersonButton';
 export { PhoneLink, useCall } from './controls/PhoneLink';
 export { Pill } from './Pill';
 export { ProgressBar } from './ProgressBar';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Avatar, Icon, ListRow, PagedList, Text } from '../../../components';
+import { Avatar, Icon, ListRow, PagedList, PersonButton, Row, Text } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useAwaitedSigners, useSignatures } from '../../../services/documents';
 import { SignedCopyButton } from './SignedCopyButton';
@@ -26,12 +26,15 @@ export function Signatures({ document }) {
             time: format.dateAndTime(item.signedAt),
           })}
           trailing={
-            <SignedCopyButton
-              signature={item}
-              fileName={`${document.title} - ${item.userName}`}
-              label={t('documents.copy.short')}
-              aria-label={t('documents.copy.of', { name: item.userName })}
-            />
+            <Row gap={0}>
+              <PersonButton userId={item.userId} name={item.userName} />
+              <SignedCopyButton
+                signature={item}
+                fileName={`${document.title} - ${item.userName}`}
+                label={t('documents.copy.short')}
+                aria-label={t('documents.copy.of', { name: item.userName })}
+              />
+            </Row>
           }
         >
           {Boolean(item.issuerName) && (

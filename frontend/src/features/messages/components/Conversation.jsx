@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { placeName } from '@tenant-housing/common/text/names';
 import { useRef } from 'react';
-import { Banner, EmptyState, IconButton, Screen } from '../../../components';
+import { Banner, EmptyState, PersonButton, Screen } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useRecord } from '../../../services/admin';
@@ -49,20 +48,11 @@ export function Conversation({ userId, frame: Frame = Screen, subtitle, right, t
 /** Staff see which room the resident is writing from. */
 export function ResidentThread({ userId, inPane }) {
   const { t } = useText();
-  const navigation = useNavigation();
   const Frame = inPane ? ThreadPane : Screen;
   const person = useRecord('users', userId).data;
   const today = useToday();
   const open = usePersonStays(userId).items.filter(({ status }) => status !== 'closed');
   const stay = open.find(({ start }) => start <= today) ?? open.at(-1);
-  const toAccount = (
-    <IconButton
-      icon="account-cog-outline"
-      color={inPane ? 'link' : 'onBrand'}
-      label={t('stays.account')}
-      onPress={() => navigation.navigate('AdminPerson', { userId })}
-    />
-  );
 
   if (person?.erasedAt) {
     return (
@@ -84,7 +74,9 @@ export function ResidentThread({ userId, inPane }) {
       frame={Frame}
       userId={userId}
       subtitle={stay && placeName(stay)}
-      right={toAccount}
+      right={
+        person && <PersonButton userId={userId} name={person.name} color={inPane ? 'link' : 'onBrand'} />
+      }
       top={obstacle && <Banner tone="amber" message={obstacle} />}
     />
   );

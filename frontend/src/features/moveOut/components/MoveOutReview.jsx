@@ -1,7 +1,19 @@
 import { damageOf } from '@tenant-housing/common/rules/evidence';
+import { lastDayOf } from '@tenant-housing/common/rules/stays';
 import { dotted, placeName } from '@tenant-housing/common/text/names';
 import { View } from 'react-native';
-import { Avatar, Banner, Button, DraftNotice, Pill, QueryState, Row, Stack, Text } from '../../../components';
+import {
+  Avatar,
+  Banner,
+  Button,
+  DraftNotice,
+  PersonButton,
+  Pill,
+  QueryState,
+  Row,
+  Stack,
+  Text,
+} from '../../../components';
 import { hasContent, StaleNotice } from '../../../components/feedback/QueryState';
 import { PageScroll, usePageInsets } from '../../../components/screen/scrolling';
 import { useSession } from '../../../contexts/SessionContext';
@@ -30,10 +42,11 @@ function Heading({ moveOut: { stay, status, rounds, departure, inspections } }) 
   const { t, format } = useMoveOutText();
   const departureText = useDepartureText();
   const isRoomy = useIsRoomy();
+  const { timeZone } = useSession().settings;
   const isSubmitted = status === 'submitted';
   const facts = [
     placeName(stay),
-    format.period(stay.start, stay.end),
+    format.period(stay.start, lastDayOf(stay, timeZone)),
     isSubmitted && departureText(departure),
     isSubmitted && inspections.length === 0 && t('moveOut.review.notInspected'),
   ];
@@ -41,9 +54,12 @@ function Heading({ moveOut: { stay, status, rounds, departure, inspections } }) 
     <Row gap={12} wrap>
       <Avatar name={stay.userName} />
       <Stack gap={0} needs={200}>
-        <Text variant={isRoomy ? 'title' : 'rowTitle'} heading={2}>
-          {isRoomy ? `${t('moveOut.title')} · ${stay.userName}` : stay.userName}
-        </Text>
+        <Row gap={0}>
+          <Text variant={isRoomy ? 'title' : 'rowTitle'} heading={2}>
+            {isRoomy ? `${t('moveOut.title')} · ${stay.userName}` : stay.userName}
+          </Text>
+          <PersonButton inLine userId={stay.userId} name={stay.userName} />
+        </Row>
         <Text variant="secondary">{dotted(facts)}</Text>
       </Stack>
       {isSubmitted && rounds.length > 1 && (

@@ -1,7 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { dotted, placeName } from '@tenant-housing/common/text/names';
 import { View } from 'react-native';
-import { Checkbox, Icon, Pill, Row, Stack, Text, Touchable, useAttempt } from '../../../components';
+import {
+  Checkbox,
+  Icon,
+  PersonButton,
+  Pill,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+  useAttempt,
+} from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext';
 import { outlineCase } from '../../../services/cases';
@@ -114,7 +124,10 @@ export function TurnaroundRow({ room, selection }) {
         {selection.isOn ? (
           <Checkbox label={title} value={selection.has(room.id)} onChange={() => selection.toggle(room.id)} />
         ) : (
-          <Text variant="rowTitle">{title}</Text>
+          <Row gap={0}>
+            <Text variant="rowTitle">{title}</Text>
+            {Boolean(room.userId) && <PersonButton inLine userId={room.userId} name={room.userName} />}
+          </Row>
         )}
         <Row wrap gap={4}>
           <LeavingPill room={room} />
