@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openApp, press, server } from './support/app';
 
 test('staff go from More to a new property, add a room, and find its code with its leading zero', async () => {
@@ -40,6 +40,21 @@ test('leaving an edit asks first, and the second half of a double tap does not a
   await press('Discard');
   await press('Address, way in and Wi-Fi');
   expect(await screen.findByDisplayValue('Havnegade 2')).toBeOnTheScreen();
+});
+
+test('a door code that a colleague saved meanwhile is shown before it is replaced', async () => {
+  const { id } = await server.addRoom({ doorCode: '4711' });
+  const storedCode = async () => (await server.staff.get(`/rooms/${id}/lock`)).doorCode;
+  await openApp(await server.addStaff(), `/admin/rooms/${id}`);
+  await screen.findByText('4711');
+  fireEvent.changeText(screen.getByLabelText('New code'), '1111');
+  await server.staff.put(`/rooms/${id}/door-code`, { doorCode: '1357' });
+
+  await press('Save door code');
+  await screen.findByText('Someone else saved this meanwhile.');
+  expect(await storedCode()).toBe('1357');
+  await press('Save door code');
+  await waitFor(async () => expect(await storedCode()).toBe('1111'));
 });
 
 test('the mail switch says which mail comes all the same', async () => {

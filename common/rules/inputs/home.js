@@ -10,7 +10,7 @@ const WIFI_LENGTH = 64;
 const note = paragraph(LIMITS.note).nullish();
 const wayIn = paragraph(WAY_IN_LENGTH);
 
-export const doorCodeInput = z.object({ doorCode });
+export const doorCodeInput = z.object({ doorCode, base });
 
 export const extensionInput = z.object({ requestedEnd: date, note });
 

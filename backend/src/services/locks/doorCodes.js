@@ -4,6 +4,7 @@ import { invalidField, Refusal } from '../../errors.js';
 import { notify } from '../../events/notices.js';
 import { maskNewCodes } from '../../policies/masking/newCodes.js';
 import { keepPastCodes } from '../../records/codes.js';
+import { refuseStaleEdit } from '../../records/edits.js';
 import { lockRoom } from '../../records/rooms.js';
 import { moveCase } from '../cases/lifecycle.js';
 import { announceRoom } from '../places/rooms.js';
@@ -38,9 +39,10 @@ async function tellResidents(call, room) {
  * Records the code that is now on the lock. Only a code that the room has not had closes its jobs. Going back to
  * an earlier one, as after an entry in the wrong room, opens a job for each former resident who was given it.
  */
-export async function changeDoorCode(call, { id, doorCode }) {
+export async function changeDoorCode(call, { id, doorCode, base }) {
   const { db } = call;
   const room = await lockRoom(call, id);
+  refuseStaleEdit(room, { doorCode, base });
   await reviewLock(call, id);
   const jobs = await openLockJobs(call, id);
   const spellings = await earlierSpellings(call, room, doorCode);

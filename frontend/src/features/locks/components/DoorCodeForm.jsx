@@ -13,11 +13,23 @@ export function DoorCodeForm({ roomId, saveLabel, done, onSaved, children }) {
   const { type } = useTheme();
   const query = useLock(roomId);
   const offered = query.data?.job?.doorCode;
-  const form = useForm({ schema: doorCodeInput, initial: { doorCode: offered ?? '' } });
+  // Not a `useEditForm`, since the offered code must be sent untouched.
+  const form = useForm({
+    schema: doorCodeInput,
+    initial: { doorCode: offered ?? '' },
+    pinned: query.data && { base: { doorCode: query.data.doorCode } },
+  });
   const change = useChangeDoorCode(roomId);
 
+  // Once a colleague's code has been shown, saving again replaces it.
+  const send = (input) =>
+    change.run(input).catch((error) => {
+      if (error.code === 'changed_meanwhile') form.set({ base: { doorCode: error.fields.doorCode.current } });
+      throw error;
+    });
+
   async function save() {
-    if (!(await form.submit(change.run))) return;
+    if (!(await form.submit(send))) return;
     showToast(done ?? t('home.lock.saved'));
     onSaved?.();
   }
