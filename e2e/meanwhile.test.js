@@ -1,12 +1,14 @@
 // Two people at once, a restart in between, and a finger that taps twice.
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { transact } from '../backend/src/database/write.js';
+import { noteRestore } from '../backend/src/services/installation.js';
 import { addLeavingCrew } from '../backend/tests/support/moveOuts.js';
 import { becomes } from '../backend/tests/support/waiting.js';
 import { startApp } from './support/app.js';
 import { LAPTOP } from './support/browser.js';
 import { choosePhotos } from './support/device.js';
-import { button, shown } from './support/finding.js';
+import { button, buttonWith, shown } from './support/finding.js';
 import { assertAccessible } from './support/looking.js';
 import { tapAtIntervals } from './support/tapping.js';
 
@@ -179,6 +181,35 @@ test('what is typed on while a message is stored stays, and staff are told when 
   await colleague.post(`/stays/${resident.stayId}/close`, { reason: 'Left' });
   await colleague.post(`/users/${resident.id}/erase`);
   await shown(page, 'Their messages were erased too.').waitFor();
+});
+
+test('a row loses its dot under Unread, and shows its new status under Mine', async () => {
+  const { resident } = await app.addCrew();
+  const { id } = await app.addDefect(resident, { text: 'Cold radiator' });
+  await colleague.put(`/cases/${id}/assignee`, { assigneeId: staff.id });
+  const page = await app.open(staff, '/inbox?unread=true', LAPTOP);
+  const dot = buttonWith(page, /Cold radiator/).getByRole('img', { name: 'Unread' });
+  await dot.click();
+  await dot.waitFor({ state: 'detached' });
+  await buttonWith(page, /Cold radiator.*Seen/).waitFor();
+
+  await page.goto('/app/inbox?assignee=me');
+  await buttonWith(page, /Cold radiator/).click();
+  await button(page, 'Start work').waitFor();
+  await colleague.post(`/cases/${id}/events`, { to: 'resolved' });
+  await buttonWith(page, /Cold radiator.*Resolved/).waitFor();
+});
+
+test('after a restore, Today gives the backup’s date until one of the staff has checked', async () => {
+  await transact(app.runtime, null, ({ db }) => noteRestore(db, '2025-03-04T11:00:00.000Z'));
+  const pages = [await app.open(staff, '/today'), await app.open(colleague, '/today')];
+  const notices = pages.map((page) => shown(page, /backup taken .*4\sMar.*2025.*12:00/));
+  for (const notice of notices) await notice.waitFor();
+  await shown(pages[0], /Check the locks and accounts/).waitFor();
+
+  await button(pages[0], 'All checked').click();
+  await button(pages[0].getByRole('dialog'), 'All checked').click();
+  for (const notice of notices) await notice.waitFor({ state: 'hidden' });
 });
 
 test('a double tap answers one item, and quick single taps each answer theirs', async () => {

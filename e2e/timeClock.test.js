@@ -93,6 +93,11 @@ test('a deactivated colleague’s stray entry is voided, and their missed shift 
   await page.getByLabel('Start date').fill('2030-02-27');
   await page.getByLabel('End date').fill('2030-02-27');
   await button(page, 'Save').click();
+  await button(page, 'Property: All properties').click();
+  await shown(page.getByRole('dialog'), 'Old House').click();
+  await button(page, /North House.*Not counted/).waitFor({ state: 'detached' });
+  await button(page, 'Property: Old House').click();
+  await shown(page.getByRole('dialog'), 'All properties').click();
   await button(page, /Old House.*Added afterwards/).click();
   await page.getByRole('combobox', { name: 'Property' }).selectOption({ label: 'South House' });
   await button(page, 'Save').click();

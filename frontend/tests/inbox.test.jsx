@@ -54,6 +54,11 @@ test('staff open and close a job with no connection, and it arrives in order', a
   fireEvent.press(screen.getAllByRole('button', { name: 'Close job' }).at(-1));
   await screen.findByRole('button', { name: 'Reopen' });
 
+  await restartApp('/outbox');
+  await screen.findByText('New status: In progress');
+  await screen.findByText('New status: Resolved · New fuse fitted');
+  expect(screen.getAllByText(/^Fuse has blown · House/)).toHaveLength(2);
+
   network.isDown = false;
   await restartApp('/inbox');
   await waitFor(async () => {

@@ -108,7 +108,9 @@ describe('services that fail', { concurrency: true }, () => {
     const file = await picture();
 
     network.hang();
-    (await thumbnails()).forEach(assertBusy);
+    const uploads = Promise.all(Array.from({ length: 110 }, () => staff.send('POST', '/media', { file })));
+    await staff.post('/service-requests', { roomId, type: 'cleaning' });
+    [...(await thumbnails()), ...(await uploads)].forEach(assertBusy);
     await eventually(() => server.output().includes('The picture store failed: no answer'));
     network.answerWith(
       'HTTP/1.1 503 Slow Down\r\nConnection: close\r\n\r\n<Error><Code>SlowDown</Code></Error>',
