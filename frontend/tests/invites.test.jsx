@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { AS_READ, openApp, press, restartApp, server } from './support/app';
+import { AS_READ, openApp, press, restartApp, server, signInAs } from './support/app';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
@@ -52,8 +52,22 @@ test('a pasted crew and its corrections survive a kill, and are then sent', asyn
   await restartApp('/invite-crew');
   await press('Send 1 invite');
 
-  await screen.findByText('1 stay confirmed');
+  await screen.findByText('1 stay confirmed. The e-mails wait until a mail server is set up.');
   expect((await contact.get(`/portfolio/rooms/${room.id}`)).stays.at(-1).userName).toBe('Jan Lis');
+});
+
+test('with no mail server, invites that are sent together are said to wait', async () => {
+  const person = { name: 'Ola Lis', email: 'ola@example.com', language: 'pl' };
+  const stay = { roomId: (await server.addRoom()).id, start: await server.day(-2), end: await server.day(9) };
+  await server.staff.post('/invites', { ...person, ...stay, holdBack: true });
+  await signInAs(server.staff);
+
+  for (const action of ['Send them all', 'Resend to all']) {
+    await restartApp('/people');
+    await press(action);
+    await press('Send');
+    await screen.findByText('The e-mails wait until a mail server is set up.');
+  }
 });
 
 test('staff import rooms from a file on the phone', async () => {

@@ -7,10 +7,12 @@ import { LIMITS } from '@tenant-housing/common/rules/limits';
 import { z } from 'zod';
 import { action, write } from '../http/endpoints.js';
 import { uploadedFile } from '../http/bodies.js';
+import { describeMailServer } from '../services/failedMail.js';
 import { importCrew, previewCrew } from '../workflows/imports/crew.js';
 import { previewSource } from '../workflows/imports/previewSource.js';
 import { importRooms, previewRooms } from '../workflows/imports/rooms.js';
 import { askingFirst } from '../workflows/stays/warnings.js';
+import { mailServerReply } from './replies/accounts.js';
 import { crewPreviewReply, roomsPreviewReply } from './replies/imports.js';
 
 const listRoutes = (path, { kind, noun, roles, reply, preview, confirm }) => [
@@ -42,7 +44,9 @@ const listRoutes = (path, { kind, noun, roles, reply, preview, confirm }) => [
     summary: `Import the previewed rows of a ${noun}, all or none`,
     roles,
     body: listConfirmInput,
+    reply: mailServerReply,
     run: askingFirst(confirm),
+    load: describeMailServer,
   }),
 ];
 

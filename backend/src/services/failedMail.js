@@ -12,13 +12,15 @@ const shownMails = (db) =>
     .select(['users.name', 'users.email'])
     .where('secretUntil', 'is', null);
 
+export const describeMailServer = ({ settings }) => ({ hasMailServer: Boolean(settings.smtpUrl) });
+
 /** Mails that were refused or are being tried again. Without a mail server, that is every waiting one. */
 export async function listFailedMails({ db, settings }, page) {
   const unsent = shownMails(db)
     .where(IS_UNSENT)
     .$if(Boolean(settings.smtpUrl), (all) => all.where('lastError', 'is not', null));
   return {
-    hasMailServer: Boolean(settings.smtpUrl),
+    ...describeMailServer({ settings }),
     ...(await pageOf(unsent, page, { id: 'mails.id' }, 'desc')),
   };
 }

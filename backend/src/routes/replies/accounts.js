@@ -15,3 +15,5 @@ export const profileReply = z.object({
   pushToken: maybeText,
   wantsMail: flag,
 });
+
+export const mailServerReply = z.object({ hasMailServer: z.boolean() });

@@ -6,4 +6,4 @@ export { EmailField, NameField, PersonFields, PhoneField } from './components/Pe
 export { ProjectField } from './components/ProjectField';
 export { RoomPicker } from './components/RoomPicker';
 export { WeekChips } from './components/WeekChips';
-export { announceInvite } from './inviteForm';
+export { announceInvite, announceInvites } from './inviteForm';

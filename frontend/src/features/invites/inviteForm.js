@@ -26,3 +26,9 @@ export function announceInvite(t, { name, delivery, stayId }) {
   const isAsAsked = !['no_mail_server', 'not_needed'].includes(outcome);
   showToast(t(`stays.delivery.${outcome}`, { name }), isAsAsked ? undefined : { tone: 'amber' });
 }
+
+/** The same for several invites. */
+export function announceInvites(t, { hasMailServer }) {
+  if (hasMailServer) showToast(t('portfolio.people.held.sent'));
+  else showToast(t('crew.list.mailWaits'), { tone: 'amber' });
+}

@@ -8,8 +8,10 @@ export function ListFooter({ list, icon, label, doneMessage, note, onFinished })
 
   async function confirm() {
     const outcome = await list.confirm();
-    if (outcome) showToast(doneMessage);
-    if (outcome?.isFinished) onFinished();
+    if (!outcome) return;
+    if (outcome.isMailWaiting) showToast(`${doneMessage}. ${t('crew.list.mailWaits')}`, { tone: 'amber' });
+    else showToast(doneMessage);
+    if (outcome.isFinished) onFinished();
   }
 
   const differs = rows.some(({ conflict, storedName }) => conflict || storedName);

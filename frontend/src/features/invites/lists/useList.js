@@ -114,7 +114,8 @@ export function useList(kind, { draftKey, initial } = {}) {
         setFile(null);
         await clearChanges();
       }
-      return { isFinished };
+      const sendsMail = ready.some(({ email, holdBack }) => email && !holdBack);
+      return { isFinished, isMailWaiting: sendsMail && !reply.hasMailServer };
     },
   };
 }

@@ -1,6 +1,7 @@
 import { Banner, useAttempt, useConfirm } from '../../../components';
 import { useText } from '../../../contexts/LanguageContext';
 import { useSendHeldInvites } from '../../../services/stays';
+import { announceInvites } from '../../invites';
 
 /** Lets staff send every invite that they held back, for one company or for all. */
 export function HeldInvites({ companyId }) {
@@ -13,7 +14,7 @@ export function HeldInvites({ companyId }) {
   async function send() {
     const message = companyId ? t('portfolio.people.held.company') : t('portfolio.people.held.all');
     if (!(await confirm({ title: label, message, confirmLabel: t('ui.send') }))) return;
-    await attempt(sending.run({ companyId }), t('portfolio.people.held.sent'));
+    await attempt(sending.run({ companyId }).then((reply) => announceInvites(t, reply)));
   }
 
   return (

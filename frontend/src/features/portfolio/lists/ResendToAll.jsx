@@ -3,6 +3,7 @@ import { useText } from '../../../contexts/LanguageContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { fetchWholeList } from '../../../services/portfolio';
 import { useResendInvites } from '../../../services/stays';
+import { announceInvites } from '../../invites';
 
 const MAILED = ['pending', 'expired', 'mail_failed'];
 const MOST_NAMED = 12;
@@ -37,8 +38,7 @@ export function ResendToAll({ list, params, query }) {
       confirmLabel: t('ui.send'),
     });
     if (!isConfirmed) return undefined;
-    await resending.run({ inviteIds: [...names.keys()] });
-    return showToast(t('portfolio.people.held.sent'));
+    return announceInvites(t, await resending.run({ inviteIds: [...names.keys()] }));
   }
 
   if (!query.hasNextPage && waitingAmong(query.items).length === 0) return null;
