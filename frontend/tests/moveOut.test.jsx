@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { scheduleNotificationAsync } from 'expo-notifications';
 import { network, openApp, press, restartApp, server } from './support/app';
 
 async function addLeavingCrew() {
@@ -71,17 +72,21 @@ test('a resident is told that the checklist is late, never that they are overdue
   expect(screen.queryByText(/Overdue/)).toBeNull();
 });
 
-test('an approval that follows a finding does not hide it under the bell', async () => {
+test('an approval that follows a finding hides it neither in the push nor under the bell', async () => {
   const { resident, contact, items, path } = await addLeavingCrew();
   for (const { id } of items) await resident.put(`${path}/answers/${id}`, { condition: 'ok' });
   await resident.post(`${path}/submit`);
   await server.staff.post(`${path}/inspections`, {
     findings: [{ itemId: items[0].id, condition: 'damaged' }],
   });
-  await contact.post(`${path}/approve`, { round: 1 });
-  await openApp(resident, '/updates');
+  await openApp(resident, '/home');
+  await waitFor(async () => expect(await server.socketCount()).toBe(1));
+  const title = 'Move-out: Approved · Damage found';
 
-  await press(/Move-out: Approved.*Damage found/);
+  await contact.post(`${path}/approve`, { round: 1 });
+  await waitFor(() => expect(scheduleNotificationAsync.mock.lastCall?.[0].content.title).toBe(title));
+  await restartApp('/updates');
+  await press(title);
 
   await screen.findByText('Do you agree with what staff found?');
   await screen.findByText('Staff found 1 thing damaged or missing');

@@ -9,9 +9,9 @@ function concerns(user, { kind, about, byRole, reporterId, assigneeId }) {
     : isComment || about === 'damage_found';
 }
 
-/** The push that a socket hint means for `user`, as `{ about, kind, status, byName, link }`, or null. */
+/** The push that a socket hint means for `user`, as `{ about, kind, status, byName, findingCount, link }`, or null. */
 export function pushFor(user, event, hint) {
-  const { kind, id, status, about, lockOut, by, byName, threadUserId } = hint;
+  const { kind, id, status, about, lockOut, by, byName, findingCount, threadUserId } = hint;
   if (by === user.id) return null;
   const isResident = user.role === 'resident';
   if (event === 'message:new') {
@@ -23,7 +23,7 @@ export function pushFor(user, event, hint) {
     return { about: 'houseNotice', link: isResident ? '/home' : '/house-notices' };
   if (!CASE_TYPES.includes(kind) || !status || status === 'draft') return null;
 
-  const push = { about, kind, status, byName, link: `/cases/${id}` };
+  const push = { about, kind, status, byName, findingCount, link: `/cases/${id}` };
   // The resident is told of an escalation by a notice.
   if (isResident) return about === 'escalated' ? null : push;
   if (event === 'inbox:new') return { ...push, about: lockOut ? 'lockOut' : 'case' };
