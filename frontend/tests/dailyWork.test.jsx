@@ -4,7 +4,7 @@ import Svg from 'react-native-svg';
 import sharp from 'sharp';
 import { usualPeriods } from '../src/features/today/periods';
 import { signOut } from '../src/services/account';
-import { hurryOutbox } from '../src/services/outbox/outbox';
+import { enqueue, hurryOutbox } from '../src/services/outbox/outbox';
 import { network, openApp, press, restartApp, server } from './support/app';
 
 const RULES = { title: 'House rules', language: 'en', bodyMarkdown: '# Quiet hours\n\n- From **22:00**' };
@@ -128,4 +128,14 @@ test('Today shows one’s job, and the clock follows taps made offline', async (
   await press('Time entries');
   fireEvent.press((await screen.findAllByText(/· Mads Holm/))[0]);
   await screen.findByLabelText('Start time');
+});
+
+test('an outbox entry behind a refused one says that it waits for it', async () => {
+  const { resident } = await server.addCrew();
+  const onDefect = { caseId: (await server.addDefect(resident)).id, caseType: 'defect' };
+  await openApp(resident, '/outbox');
+  await screen.findByText('Everything is sent');
+  await enqueue('caseEvent', { ...onDefect, comment: 'Too long. '.repeat(1000) });
+  await enqueue('caseEvent', { ...onDefect, comment: 'It still drips' });
+  expect(await screen.findByText(/^Waits for “.+”, which needs attention/)).toBeOnTheScreen();
 });

@@ -88,6 +88,19 @@ test('a write whose reply was lost is stored once when it is tried again', async
   expect((await resident.get('/service-requests')).items).toHaveLength(1);
 });
 
+test('an edit that goes back to an earlier value is stored, also after lost replies', async () => {
+  const { result } = renderHook(() =>
+    useWrite((name) => ({ method: 'patch', url: `/users/${resident.id}`, data: { name } })),
+  );
+  network.losesReplies = true;
+  for (const name of ['Ana Pop', 'Ana Popescu'])
+    await expect(result.current.run(name)).rejects.toMatchObject({ code: 'offline' });
+  network.losesReplies = false;
+  expect((await resident.get('/me')).name).toBe('Ana Popescu');
+  await result.current.run('Ana Pop');
+  expect((await resident.get('/me')).name).toBe('Ana Pop');
+});
+
 test('a file is fetched as the user and shared, and a refusal keeps its code', async () => {
   await downloadFile('/me', { name: 'Room 1/2.json' });
   expect(JSON.parse(await new File(shareAsync.mock.lastCall[0]).text()).email).toBe(resident.email);

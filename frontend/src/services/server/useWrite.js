@@ -30,11 +30,14 @@ export function useWrite(toRequest, hint) {
   async function run(input) {
     const request = toRequest(input);
     const content = JSON.stringify(request);
-    if (!unconfirmed.current.has(content)) unconfirmed.current.set(content, newId());
+    // An edit replaces the one before it, so going back to an earlier value is no repeat.
+    const key = ['put', 'patch'].includes(request.method) ? request.url : content;
+    if (unconfirmed.current.get(key)?.content !== content)
+      unconfirmed.current.set(key, { content, clientId: newId() });
     const pending = { isPending: true, error: null };
     setState(pending);
     try {
-      const reply = await send(request, unconfirmed.current.get(content));
+      const reply = await send(request, unconfirmed.current.get(key).clientId);
       unconfirmed.current.clear();
       const shown = hint ? refreshAfterQuietWrite(hint) : refreshAfterWrite();
       Promise.resolve(shown).then(() => setState((state) => (state === pending ? IDLE : state)));
