@@ -202,7 +202,7 @@ test('a row loses its dot under Unread, and shows its new status under Mine', as
 
 test('after a restore, Today gives the backup’s date until one of the staff has checked', async () => {
   await transact(app.runtime, null, ({ db }) => noteRestore(db, '2025-03-04T11:00:00.000Z'));
-  const pages = [await app.open(staff, '/today'), await app.open(colleague, '/today')];
+  const pages = [await app.open(await app.addStaff(), '/today'), await app.open(colleague, '/today')];
   const notices = pages.map((page) => shown(page, /backup taken .*4\sMar.*2025.*12:00/));
   for (const notice of notices) await notice.waitFor();
   await shown(pages[0], /Check the locks and accounts/).waitFor();
